@@ -1,0 +1,3 @@
+export const LAB_TYPES = ['projectile', 'pendulum', 'incline'] as const;
+
+export type LabType = (typeof LAB_TYPES)[number];
