@@ -1,0 +1,68 @@
+import type { Variable } from '@/domain/units/variable';
+
+/** One closed-form root of a formula for one unknown. */
+export type Rearrangement = {
+  /** The right-hand side, as a textbook prints it. */
+  expression: string;
+  /** One sentence on what this root means physically. */
+  meaning?: string;
+  /** Marks a degenerate case: this form replaces the others when the given expression is zero. */
+  whenZero?: string;
+  /** An equivalent of `expression` without cancellation. It is evaluated and never displayed. */
+  stableExpression?: string;
+};
+
+/** Marks an unknown without a closed form. Its roots are searched within the variable's range. */
+export const NUMERIC = 'numeric';
+
+export type SolveExample = {
+  situation: string;
+  unknown: string;
+  /** Typed text with its unit, keyed by symbol. */
+  inputs: Record<string, string>;
+  /** Every root, calculated outside the engine, to at least four significant figures. */
+  expectedSiValues: number[];
+};
+
+export type Formula = {
+  id: string;
+  name: string;
+  /** An equation with one equals sign, such as `v = u + a*t`. */
+  expression: string;
+  /** An equivalent equation without cancellation. It is evaluated and never displayed. */
+  stableExpression?: string;
+  variables: Variable[];
+  solvable: Record<string, Rearrangement[] | typeof NUMERIC>;
+  /** The physical reason that follows "No real solution", for all unknowns or keyed by unknown. */
+  noRealSolutionReason?: string | Record<string, string>;
+  ignores: string[];
+  keywords: string[];
+  example: SolveExample;
+};
+
+type RearrangementDefinition = string | Rearrangement;
+
+type FormulaDefinition = Omit<Formula, 'solvable'> & {
+  solvable: Record<string, RearrangementDefinition | RearrangementDefinition[]>;
+};
+
+const splitSides = (equation: string) => equation.split('=').map((side) => side.trim());
+
+/** Expands the shorthand of `solvable`. A symbol that stands alone on the left needs no entry. */
+export function defineFormula(definition: FormulaDefinition): Formula {
+  const solvable: Formula['solvable'] = {};
+  const [subject, expression] = splitSides(definition.expression);
+  if (definition.variables.some((variable) => variable.symbol === subject)) {
+    const [stableSubject, stableExpression] = splitSides(definition.stableExpression ?? '');
+    solvable[subject] = [
+      stableSubject === subject ? { expression, stableExpression } : { expression },
+    ];
+  }
+  for (const [symbol, roots] of Object.entries(definition.solvable)) {
+    solvable[symbol] =
+      roots === NUMERIC
+        ? NUMERIC
+        : [roots].flat().map((root) => (typeof root === 'string' ? { expression: root } : root));
+  }
+  return { ...definition, solvable };
+}
