@@ -1,0 +1,34 @@
+import { View } from 'react-native';
+
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { TextInput } from './TextInput';
+
+type SearchFieldProps = { label: string; value: string; onChangeText: (text: string) => void };
+
+export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
+  return (
+    <View className="flex-row items-center gap-2.5 rounded-button bg-panel py-0.5 pl-4">
+      <Icon name="search" color="muted" />
+      <TextInput
+        role="searchbox"
+        label={label}
+        placeholder={label}
+        value={value}
+        onChangeText={onChangeText}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+        numberOfLines={1}
+      />
+      {value !== '' && (
+        <IconButton
+          icon="close-circle"
+          label="Clear search"
+          variant="plain"
+          onPress={() => onChangeText('')}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,57 @@
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { playHaptic } from '@/services/playHaptic';
+
+import type { TabRoutes } from './routes';
+import { TABS } from './tabs';
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  const activeRoute = state.routes[state.index];
+
+  const selectTab = (route: typeof activeRoute) => {
+    playHaptic();
+    // A focused stack listens for tabPress and returns to its first screen.
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (route !== activeRoute) navigation.navigate(route.name);
+  };
+
+  return (
+    <View
+      className="bg-canvas"
+      style={{ paddingBottom: insets.bottom }}
+      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
+    >
+      <View role="tablist" className="flex-row border-t border-divider">
+        {state.routes.map((route) => {
+          const { label, icon, activeIcon } = TABS[route.name as keyof TabRoutes];
+          const isActive = route === activeRoute;
+          const color = isActive ? 'link' : 'muted';
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              label={label}
+              aria-selected={isActive}
+              onPress={() => selectTab(route)}
+              className="flex-1 items-center pb-1.5 pt-2"
+            >
+              <Icon name={isActive ? activeIcon : icon} size={24} color={color} />
+              <Text variant="footnote" color={color} numberOfLines={1} adjustsFontSizeToFit>
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
