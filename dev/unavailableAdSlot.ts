@@ -1,0 +1,3 @@
+import type { AdSlot } from '@/services/adSlot';
+
+export const unavailableAdSlot: AdSlot = { isAvailable: false, render: () => null };

@@ -1,0 +1,3 @@
+export type Clipboard = {
+  copyText(text: string): Promise<void>;
+};

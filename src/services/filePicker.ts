@@ -1,0 +1,11 @@
+export type PickedFile = {
+  name: string;
+  sizeInBytes: number;
+  /** Separate from picking, so that an oversized file is never loaded into memory. */
+  readText(): Promise<string>;
+};
+
+export type FilePicker = {
+  /** Resolves to null when the picker is canceled. */
+  pickFile(): Promise<PickedFile | null>;
+};

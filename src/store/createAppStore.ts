@@ -1,0 +1,84 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { CollectionName, EntityRecords, UserData } from '@/domain/records/entities';
+import type { Settings } from '@/domain/records/settings';
+import type { KeyValueStorage } from '@/services/keyValueStorage';
+
+import { Database } from './Database';
+
+export type AppStoreState = UserData & {
+  isLoaded: boolean;
+  /** Incremented by each save that leaves a change unwritten. */
+  saveFailureCount: number;
+  /**
+   * Loads the keys that have not been read and writes unsaved changes. Every other action calls
+   * it. Resolves to whether all changes are stored; never rejects.
+   */
+  synchronize: () => Promise<boolean>;
+  updateSettings: (patch: Partial<Settings>) => void;
+  /** Appends each record, or replaces the record that has the same identity. */
+  upsertRecords: <Name extends CollectionName>(
+    entity: Name,
+    records: readonly EntityRecords[Name][],
+  ) => void;
+  removeRecords: (entity: CollectionName, identities: readonly string[]) => void;
+  resetData: () => void;
+};
+
+export type AppStore = StoreApi<AppStoreState>;
+
+/** Creates an empty store. The first `synchronize` call loads it. */
+export function createAppStore(storage: KeyValueStorage): AppStore {
+  let database = new Database(storage, 'load');
+  let lastRun = Promise.resolve(true);
+  let isRunQueued = false;
+
+  return createStore<AppStoreState>((set) => {
+    async function runSynchronization(): Promise<boolean> {
+      isRunQueued = false;
+      const isSaved = await database.synchronize();
+      set(({ saveFailureCount }) => ({
+        ...database.getUserData(),
+        isLoaded: true,
+        saveFailureCount: saveFailureCount + (isSaved ? 0 : 1),
+      }));
+      return isSaved;
+    }
+
+    // Runs are serialized, and all calls made before a queued run starts share that run.
+    function synchronize(): Promise<boolean> {
+      if (!isRunQueued) lastRun = lastRun.then(runSynchronization);
+      isRunQueued = true;
+      return lastRun;
+    }
+
+    function commitChange(): void {
+      set(database.getUserData());
+      void synchronize();
+    }
+
+    return {
+      ...database.getUserData(),
+      isLoaded: false,
+      saveFailureCount: 0,
+      synchronize,
+      updateSettings(patch) {
+        database.updateSettings(patch);
+        commitChange();
+      },
+      upsertRecords(entity, records) {
+        database.getTable(entity).upsertRecords(records);
+        commitChange();
+      },
+      removeRecords(entity, identities) {
+        database.getTable(entity).removeRecords(identities);
+        commitChange();
+      },
+      resetData() {
+        database.close();
+        database = new Database(storage, 'truncate');
+        commitChange();
+      },
+    };
+  });
+}

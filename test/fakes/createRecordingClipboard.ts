@@ -1,0 +1,13 @@
+import type { Clipboard } from '@/services/clipboard';
+
+export type RecordingClipboard = Clipboard & { copiedTexts: string[] };
+
+export function createRecordingClipboard(): RecordingClipboard {
+  const copiedTexts: string[] = [];
+  return {
+    copiedTexts,
+    async copyText(text) {
+      copiedTexts.push(text);
+    },
+  };
+}
