@@ -1,0 +1,81 @@
+import { memo, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { layoutTex } from '@/domain/text/layoutTex';
+import { speakTex } from '@/domain/text/speakTex';
+import { measureTex, typesetTex, UNITS_PER_EM } from '@/domain/text/typesetTex';
+import type { ColorToken } from '@/theme/colors';
+
+import { DEFAULT_MATH_FONT_SIZE, GLYPH_PADDING } from './mathStyle';
+import { MathSvg } from './MathSvg';
+import { useScaledFontSize } from './useScaledFontSize';
+
+const ALIGNMENTS = { left: 'flex-start', center: 'center', right: 'flex-end' } as const;
+const LINE_GAP_EM = 0.4;
+const PADDING_EM = (2 * GLYPH_PADDING) / UNITS_PER_EM;
+
+type MathViewProps = {
+  tex: string;
+  /** The spoken form. Derived from `tex` by default. */
+  label?: string;
+  fontSize?: number;
+  color?: ColorToken;
+  align?: keyof typeof ALIGNMENTS;
+};
+
+/** Display math. A long line shrinks slightly, then breaks at a relation, then scrolls. */
+export const MathView = memo(function MathView({
+  tex,
+  label,
+  fontSize = DEFAULT_MATH_FONT_SIZE,
+  color = 'foreground',
+  align = 'center',
+}: MathViewProps) {
+  const scaledFontSize = useScaledFontSize(fontSize);
+  const [availableWidth, setAvailableWidth] = useState(Infinity);
+
+  const naturalWidthEm = Math.max(...layoutTex(tex, Infinity).lines.map(measureTex)) + PADDING_EM;
+  const { lines, scale, isOverflowing } = layoutTex(
+    tex,
+    availableWidth / scaledFontSize - PADDING_EM,
+  );
+
+  const content = (
+    <View
+      style={{
+        alignItems: ALIGNMENTS[isOverflowing ? 'left' : align],
+        gap: LINE_GAP_EM * scaledFontSize,
+      }}
+    >
+      {lines.map((line, index) => (
+        <MathSvg
+          key={index}
+          math={typesetTex(line)}
+          fontSize={scaledFontSize * scale}
+          color={color}
+        />
+      ))}
+    </View>
+  );
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={label ?? speakTex(tex)}
+      className="min-w-0 max-w-full shrink"
+      // A hidden screen reports a width of 0.
+      onLayout={({ nativeEvent }) => setAvailableWidth(nativeEvent.layout.width || Infinity)}
+    >
+      {/* Requests the unbroken width, so that the measured width does not depend on the breaks. */}
+      <View style={{ width: Math.ceil(naturalWidthEm * scaledFontSize) }} />
+      {isOverflowing ? (
+        <ScrollView horizontal persistentScrollbar contentContainerClassName="pb-2">
+          {content}
+        </ScrollView>
+      ) : (
+        content
+      )}
+    </View>
+  );
+});

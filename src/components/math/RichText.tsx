@@ -1,0 +1,62 @@
+import { useMemo } from 'react';
+
+import { Text, type TextProps } from '@/components/ui/Text';
+import { useTheme } from '@/contexts/ThemeContext';
+import { parseRichText } from '@/domain/text/parseRichText';
+import { speakRichText } from '@/domain/text/speakTex';
+import { TYPE_SCALE } from '@/theme/typography';
+
+import { InlineMath } from './InlineMath';
+
+// Both math fonts have a smaller x-height than Poppins.
+const STIX_SIZE_RATIO = 1.16;
+const TEX_SIZE_RATIO = 1.12;
+
+type RichTextProps = Omit<TextProps, 'children'> & { children: string };
+
+/** Bundled prose with inline `$TeX$`. Not for text that a user typed, where `$` is no markup. */
+export function RichText({
+  children,
+  variant = 'body',
+  color = 'foreground',
+  ...props
+}: RichTextProps) {
+  const { textScale } = useTheme();
+  const runs = useMemo(() => parseRichText(children), [children]);
+  const { fontSize } = TYPE_SCALE[variant];
+  const hasSvg = runs.some((run) => run.kind === 'tex');
+
+  return (
+    <Text
+      variant={variant}
+      color={color}
+      aria-label={hasSvg ? speakRichText(children) : undefined}
+      {...props}
+    >
+      {runs.map((run, index) => {
+        if (run.kind === 'tex') {
+          return (
+            <InlineMath
+              key={index}
+              tex={run.tex}
+              fontSize={fontSize * TEX_SIZE_RATIO}
+              color={color}
+            />
+          );
+        }
+        if (run.font === 'body') return run.text;
+        return (
+          <Text
+            key={index}
+            variant={variant}
+            color={color}
+            font={run.font}
+            style={{ fontSize: fontSize * textScale * STIX_SIZE_RATIO }}
+          >
+            {run.text}
+          </Text>
+        );
+      })}
+    </Text>
+  );
+}

@@ -1,0 +1,11 @@
+// Lengths are in thousandths of an em.
+
+/** Thickens the hairlines of the TeX font to sit beside Poppins. */
+export const GLYPH_STROKE_WIDTH = 16;
+/** Keeps the glyph stroke and italic overhangs inside the SVG. */
+export const GLYPH_PADDING = 50;
+export const HIGHLIGHT_RADIUS = 280;
+export const HIGHLIGHT_OPACITY = 0.14;
+
+/** In points, before large text and the system font scale. */
+export const DEFAULT_MATH_FONT_SIZE = 22;
