@@ -457,6 +457,20 @@ export const quantityKinds = {
   ),
   magneticField,
   magneticFieldMagnitude: deriveKind('Magnetic field magnitude', magneticField, MAGNITUDE),
+  magneticFieldRate: defineKind(
+    'Rate of change of magnetic field',
+    { M: 1, T: -3, I: -1 },
+    'T/s mT/s',
+  ),
+  electricFieldRate: defineKind(
+    'Rate of change of electric field',
+    { M: 1, L: 1, T: -4, I: -1 },
+    'V/(m*s) N/(C*s)',
+  ),
+  energyPrice: defineKind('Price per energy', { M: -1, L: -2, T: 2 }, '1/J 1/kWh 1/MJ', {
+    min: 0,
+    defaultUnit: '1/kWh',
+  }),
   magneticFlux: defineKind('Magnetic flux', { M: 1, L: 2, T: -2, I: -1 }, 'Wb mWb uWb T*m^2'),
   magneticDipoleMoment: defineKind('Magnetic dipole moment', { I: 1, L: 2 }, 'A*m^2 J/T eV/T'),
   magnetization: defineKind('Magnetization', { I: 1, L: -1 }, 'A/m kA/m'),
