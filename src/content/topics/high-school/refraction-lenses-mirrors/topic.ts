@@ -1,0 +1,60 @@
+import { defineTopic } from '@/domain/catalog/topic';
+
+export const topic = defineTopic({
+  id: 'refraction-lenses-mirrors',
+  title: 'Refraction, lenses and mirrors',
+  stage: 'high-school',
+  branch: 'waves-light',
+  icon: 'glasses-outline',
+  summary: 'How light bends at a boundary, and where lenses and curved mirrors put their images.',
+  keywords: [
+    'refraction',
+    "Snell's law",
+    'critical angle',
+    'total internal reflection',
+    'optical fiber',
+    'lens',
+    'mirror',
+    'focal length',
+    'converging',
+    'diverging',
+    'concave',
+    'convex',
+    'real image',
+    'virtual image',
+    'diopter',
+    'eyeglasses',
+    'magnifier',
+    'microscope',
+    'geometric optics',
+  ],
+  formulaIds: [
+    'snells-law',
+    'critical-angle',
+    'thin-lens-equation',
+    'magnification-distances',
+    'lens-power-distances',
+    'lensmakers-equation',
+    'refracting-surface',
+    'magnifier-angular-magnification',
+    'microscope-magnification',
+  ],
+  tips: [
+    {
+      kind: 'setup',
+      text: 'Fix the signs first: $f$ is positive for a converging lens or concave mirror, and negative for a diverging lens or convex mirror.',
+    },
+    {
+      kind: 'mistake',
+      text: 'The lens equation gives $1/d_i$. Take the reciprocal before you write down the image distance.',
+    },
+    {
+      kind: 'check',
+      text: 'A ray entering a higher index bends toward the normal, so its angle must get smaller.',
+    },
+    {
+      kind: 'check',
+      text: 'A negative image distance is not an error. It means a virtual image, which cannot be caught on a screen.',
+    },
+  ],
+});

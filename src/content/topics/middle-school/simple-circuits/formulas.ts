@@ -1,0 +1,165 @@
+import { defineFormula } from '@/domain/solver/formula';
+import { defineVariable } from '@/domain/units/variable';
+
+export const formulas = [
+  defineFormula({
+    id: 'ohms-law',
+    name: "Ohm's law",
+    expression: 'V = I*R',
+    variables: [
+      defineVariable('V', 'Voltage', 'voltage'),
+      defineVariable('I', 'Current', 'current'),
+      defineVariable('R', 'Resistance', 'resistance'),
+    ],
+    solvable: { I: 'V/R', R: 'V/I' },
+    ignores: [
+      'Resistance changing as the part heats up',
+      'Parts such as diodes, whose current is not proportional to voltage',
+    ],
+    keywords: ['voltage', 'current', 'resistance', 'resistor', 'potential difference'],
+    example: {
+      situation: 'A 9.00 V battery is connected across a 330 Ω resistor.',
+      unknown: 'I',
+      inputs: { V: '9.00 V', R: '330 ohm' },
+      expectedSiValues: [0.0272727],
+    },
+  }),
+  defineFormula({
+    id: 'electric-current',
+    name: 'Electric current',
+    expression: 'I = Q/t',
+    variables: [
+      defineVariable('I', 'Current', 'current'),
+      defineVariable('Q', 'Charge', 'charge'),
+      defineVariable('t', 'Time', 'time'),
+    ],
+    solvable: { Q: 'I*t', t: 'Q/I' },
+    ignores: ['Changes in the current during that time'],
+    keywords: ['charge', 'ampere', 'coulomb', 'flow of charge', 'battery capacity'],
+    example: {
+      situation: 'A flashlight draws 0.300 A for 5.00 min.',
+      unknown: 'Q',
+      inputs: { I: '0.300 A', t: '5.00 min' },
+      expectedSiValues: [90],
+    },
+  }),
+  defineFormula({
+    id: 'voltage-energy-per-charge',
+    name: 'Voltage as energy per charge',
+    expression: 'V = E/Q',
+    variables: [
+      defineVariable('V', 'Voltage', 'voltage'),
+      defineVariable('E', 'Energy transferred', 'energy'),
+      defineVariable('Q', 'Charge', 'charge'),
+    ],
+    solvable: { E: 'V*Q', Q: 'E/V' },
+    ignores: ['The voltage dropping as a battery runs down'],
+    keywords: ['volt', 'joules per coulomb', 'potential difference', 'work done on a charge'],
+    example: {
+      situation: 'A battery gives 540 J of energy to 120 C of charge.',
+      unknown: 'V',
+      inputs: { E: '540 J', Q: '120 C' },
+      expectedSiValues: [4.5],
+    },
+  }),
+  defineFormula({
+    id: 'series-resistance',
+    name: 'Two resistors in series',
+    expression: 'R = R_1 + R_2',
+    variables: [
+      defineVariable('R', 'Total resistance', 'resistance'),
+      defineVariable('R_1', 'First resistance', 'resistance'),
+      defineVariable('R_2', 'Second resistance', 'resistance'),
+    ],
+    solvable: { R_1: 'R - R_2', R_2: 'R - R_1' },
+    ignores: ['The resistance of the connecting wires'],
+    keywords: ['series circuit', 'total resistance', 'equivalent resistance'],
+    example: {
+      situation: 'A 220 Ω resistor and a 470 Ω resistor are joined end to end.',
+      unknown: 'R',
+      inputs: { R_1: '220 ohm', R_2: '470 ohm' },
+      expectedSiValues: [690],
+    },
+  }),
+  defineFormula({
+    id: 'parallel-resistance',
+    name: 'Two resistors in parallel',
+    expression: '1/R = 1/R_1 + 1/R_2',
+    variables: [
+      defineVariable('R', 'Total resistance', 'resistance'),
+      defineVariable('R_1', 'First resistance', 'resistance'),
+      defineVariable('R_2', 'Second resistance', 'resistance'),
+    ],
+    solvable: { R: 'R_1*R_2/(R_1 + R_2)', R_1: 'R*R_2/(R_2 - R)', R_2: 'R*R_1/(R_1 - R)' },
+    ignores: ['The resistance of the connecting wires'],
+    keywords: ['parallel circuit', 'total resistance', 'equivalent resistance', 'branches'],
+    example: {
+      situation: 'Bulbs of 12 Ω and 24 Ω sit on separate branches across one battery.',
+      unknown: 'R',
+      inputs: { R_1: '12 ohm', R_2: '24 ohm' },
+      expectedSiValues: [8],
+    },
+  }),
+  defineFormula({
+    id: 'series-voltage',
+    name: 'Voltages in series',
+    expression: 'V = V_1 + V_2',
+    variables: [
+      defineVariable('V', 'Supply voltage', 'voltage'),
+      defineVariable('V_1', 'Voltage across the first part', 'voltage'),
+      defineVariable('V_2', 'Voltage across the second part', 'voltage'),
+    ],
+    solvable: { V_1: 'V - V_2', V_2: 'V - V_1' },
+    ignores: ['Voltage lost in the wires and inside the battery'],
+    keywords: ['series circuit', 'shared voltage', 'loop rule', 'Kirchhoff'],
+    example: {
+      situation: 'An LED takes 2.1 V of a 6.0 V supply, and a resistor in series takes the rest.',
+      unknown: 'V_2',
+      inputs: { V: '6.0 V', V_1: '2.1 V' },
+      expectedSiValues: [3.9],
+    },
+  }),
+  defineFormula({
+    id: 'parallel-current',
+    name: 'Currents at a junction',
+    expression: 'I = I_1 + I_2',
+    variables: [
+      defineVariable('I', 'Total current', 'current'),
+      defineVariable('I_1', 'Current in the first branch', 'current'),
+      defineVariable('I_2', 'Current in the second branch', 'current'),
+    ],
+    solvable: { I_1: 'I - I_2', I_2: 'I - I_1' },
+    ignores: ['Current leaking away by any other path'],
+    keywords: ['parallel circuit', 'branch current', 'junction rule', 'Kirchhoff'],
+    example: {
+      situation:
+        'A battery supplies 0.75 A to a motor and a bulb in parallel, and the motor takes 0.45 A.',
+      unknown: 'I_2',
+      inputs: { I: '0.75 A', I_1: '0.45 A' },
+      expectedSiValues: [0.3],
+    },
+  }),
+  defineFormula({
+    id: 'charge-quantization',
+    name: 'Charge of many electrons',
+    expression: 'Q = N*elementaryCharge',
+    variables: [
+      defineVariable('Q', 'Size of the charge', 'chargeMagnitude'),
+      defineVariable('N', 'Number of electrons', 'coefficient'),
+    ],
+    solvable: { N: 'Q/elementaryCharge' },
+    ignores: ['The sign of the charge: extra electrons make it negative'],
+    keywords: [
+      'number of electrons',
+      'elementary charge',
+      'static electricity',
+      'quantized charge',
+    ],
+    example: {
+      situation: 'A balloon rubbed on a sweater picks up 24 nC of negative charge.',
+      unknown: 'N',
+      inputs: { Q: '24 nC' },
+      expectedSiValues: [1.49796e11],
+    },
+  }),
+];

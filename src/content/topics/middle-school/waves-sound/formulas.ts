@@ -1,0 +1,85 @@
+import { defineFormula } from '@/domain/solver/formula';
+import { defineVariable } from '@/domain/units/variable';
+
+export const formulas = [
+  defineFormula({
+    id: 'wave-speed',
+    name: 'Wave speed',
+    expression: 'v = f*lambda',
+    variables: [
+      defineVariable('v', 'Wave speed', 'waveSpeed'),
+      defineVariable('f', 'Frequency', 'frequency'),
+      defineVariable('lambda', 'Wavelength', 'wavelength'),
+    ],
+    solvable: { f: 'v/lambda', lambda: 'v/f' },
+    ignores: [
+      'Changes in the material along the way',
+      'Wind or currents that carry the wave along',
+    ],
+    keywords: ['wave equation', 'wavelength', 'frequency', 'pitch'],
+    example: {
+      situation: 'A flute plays a 587 Hz note in air, where sound travels at 343 m/s.',
+      unknown: 'lambda',
+      inputs: { v: '343 m/s', f: '587 Hz' },
+      expectedSiValues: [0.584327],
+    },
+  }),
+  defineFormula({
+    id: 'wave-speed-period',
+    name: 'Wave speed from the period',
+    expression: 'v = lambda/T',
+    variables: [
+      defineVariable('v', 'Wave speed', 'waveSpeed'),
+      defineVariable('lambda', 'Wavelength', 'wavelength'),
+      defineVariable('T', 'Period', 'time'),
+    ],
+    solvable: { lambda: 'v*T', T: 'lambda/v' },
+    ignores: ['Waves slowing down in shallow water', 'Currents that carry the wave along'],
+    keywords: ['wavelength', 'period', 'water wave', 'crest'],
+    example: {
+      situation: 'Crests 14.0 m apart pass a buoy, one every 3.00 s.',
+      unknown: 'v',
+      inputs: { lambda: '14.0 m', T: '3.00 s' },
+      expectedSiValues: [4.66667],
+    },
+  }),
+  defineFormula({
+    id: 'frequency-from-count',
+    name: 'Frequency from counting cycles',
+    expression: 'f = N/t',
+    variables: [
+      defineVariable('f', 'Frequency', 'frequency'),
+      defineVariable('N', 'Number of cycles', 'coefficient'),
+      defineVariable('t', 'Time', 'time'),
+    ],
+    solvable: { N: 'f*t', t: 'N/f' },
+    ignores: ['Any change in the rhythm while you count'],
+    keywords: ['hertz', 'vibrations per second', 'oscillations', 'cycles'],
+    example: {
+      situation: 'You count 18 waves passing the end of a pier in 45 s.',
+      unknown: 'f',
+      inputs: { N: '18', t: '45 s' },
+      expectedSiValues: [0.4],
+    },
+  }),
+  defineFormula({
+    id: 'echo-distance',
+    name: 'Distance from an echo',
+    expression: 'd = v*t/2',
+    variables: [
+      defineVariable('d', 'Distance to the reflector', 'length'),
+      defineVariable('v', 'Wave speed', 'waveSpeed'),
+      defineVariable('t', 'Time there and back', 'time'),
+    ],
+    solvable: { v: '2*d/t', t: '2*d/v' },
+    ignores: ['Motion of the source or the reflector', 'Changes in wave speed along the path'],
+    keywords: ['echo', 'sonar', 'radar', 'echolocation', 'depth sounder'],
+    example: {
+      situation:
+        "A boat's sonar ping returns from the seabed after 0.120 s, traveling at 1520 m/s.",
+      unknown: 'd',
+      inputs: { v: '1520 m/s', t: '0.120 s' },
+      expectedSiValues: [91.2],
+    },
+  }),
+];
