@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { CollectionName, EntityRecords, UserData } from '@/domain/records/entities';
 import type { Settings } from '@/domain/records/settings';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
+import type { ReminderPermission } from '@/services/reminders';
 
 import { Database } from './Database';
 
@@ -10,8 +11,11 @@ export type AppStoreState = UserData & {
   isLoaded: boolean;
   /** Incremented by each save that leaves a change unwritten. */
   saveFailureCount: number;
+  /** Mirrors the system's state and is not persisted. Null until it is known. */
+  reminderPermission: ReminderPermission | null;
+  setReminderPermission: (permission: ReminderPermission) => void;
   /**
-   * Loads the keys that have not been read and writes unsaved changes. Every other action calls
+   * Loads the keys that have not been read and writes unsaved changes. Each action below calls
    * it. Resolves to whether all changes are stored; never rejects.
    */
   synchronize: () => Promise<boolean>;
@@ -61,6 +65,8 @@ export function createAppStore(storage: KeyValueStorage): AppStore {
       ...database.getUserData(),
       isLoaded: false,
       saveFailureCount: 0,
+      reminderPermission: null,
+      setReminderPermission: (reminderPermission) => set({ reminderPermission }),
       synchronize,
       updateSettings(patch) {
         database.updateSettings(patch);

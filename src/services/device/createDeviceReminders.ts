@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
-import type { ReminderPermission, Reminders } from '../reminders';
+import type { Reminders } from '../reminders';
 
 const CHANNEL_ID = 'study-reminders';
 /** Scheduling with an identifier that is already scheduled replaces that notification. */
@@ -13,10 +13,6 @@ async function createAndroidChannel(): Promise<void> {
     name: 'Study reminders',
     importance: Notifications.AndroidImportance.DEFAULT,
   });
-}
-
-function readPermission(response: Notifications.NotificationPermissionsStatus): ReminderPermission {
-  return response.status;
 }
 
 export function createDeviceReminders(): Reminders {
@@ -31,12 +27,12 @@ export function createDeviceReminders(): Reminders {
 
   return {
     async getPermission() {
-      return readPermission(await Notifications.getPermissionsAsync());
+      return (await Notifications.getPermissionsAsync()).status;
     },
     async requestPermission() {
       // Android 13 and later show the prompt only once a channel exists.
       await createAndroidChannel();
-      return readPermission(await Notifications.requestPermissionsAsync());
+      return (await Notifications.requestPermissionsAsync()).status;
     },
     async scheduleDaily({ hour, minute }) {
       await createAndroidChannel();

@@ -1,0 +1,75 @@
+import {
+  ENTITIES,
+  type CollectionName,
+  type Collections,
+  type EntityRecords,
+  type UserData,
+} from '../records/entities';
+import { isMoreAdvanced } from '../records/isMoreAdvanced';
+import { settingsSchema } from '../records/settings';
+
+export type ImportCount = { entity: CollectionName; addedCount: number; updatedCount: number };
+
+export type ImportPlan = {
+  /** The records to upsert and the settings to apply. */
+  changes: UserData;
+  /** One entry per collection that changes. */
+  counts: ImportCount[];
+  changesSettings: boolean;
+};
+
+/** Merges by identity and deletes nothing. On a conflict the more advanced record wins. */
+export function planImport(current: UserData, imported: UserData): ImportPlan {
+  const counts: ImportCount[] = [];
+
+  function selectChanges<Name extends CollectionName>(
+    entity: Name,
+    canAdd: (record: EntityRecords[Name]) => boolean = () => true,
+  ): EntityRecords[Name][] {
+    const { records, addedCount } = diffCollection(entity, current, imported, canAdd);
+    if (records.length > 0) {
+      counts.push({ entity, addedCount, updatedCount: records.length - addedCount });
+    }
+    return records;
+  }
+
+  const currentPlanIds = new Set(current.examPlans.map((plan) => plan.id));
+  const changes: UserData = {
+    settings: { ...imported.settings, onboarded: true },
+    lessonProgress: selectChanges('lessonProgress'),
+    solveRecords: selectChanges('solveRecords'),
+    labPresets: selectChanges('labPresets'),
+    attempts: selectChanges('attempts'),
+    dailySets: selectChanges('dailySets'),
+    examPlans: selectChanges('examPlans'),
+    // An existing plan keeps its schedule: its tasks can become done, but none is added.
+    planTasks: selectChanges('planTasks', (task) => !currentPlanIds.has(task.planId)),
+  };
+  const changesSettings = settingsSchema
+    .keyof()
+    .options.some((key) => changes.settings[key] !== current.settings[key]);
+
+  return { changes, counts, changesSettings };
+}
+
+function diffCollection<Name extends CollectionName>(
+  entity: Name,
+  current: Collections,
+  imported: Collections,
+  canAdd: (record: EntityRecords[Name]) => boolean,
+) {
+  const { getIdentity } = ENTITIES[entity];
+  const currentRecords = new Map(current[entity].map((record) => [getIdentity(record), record]));
+  const changedRecords = new Map<string, EntityRecords[Name]>();
+  let addedCount = 0;
+
+  for (const record of imported[entity]) {
+    const identity = getIdentity(record);
+    const existing = changedRecords.get(identity) ?? currentRecords.get(identity);
+    const isChange = existing ? isMoreAdvanced(entity, record, existing) : canAdd(record);
+    if (!isChange) continue;
+    changedRecords.set(identity, record);
+    if (!existing) addedCount += 1;
+  }
+  return { records: Array.from(changedRecords.values()), addedCount };
+}
