@@ -1,0 +1,116 @@
+import { defineFormula } from '@/domain/solver/formula';
+import { defineVariable } from '@/domain/units/variable';
+
+export const formulas = [
+  defineFormula({
+    id: 'average-acceleration',
+    name: 'Acceleration',
+    expression: 'a = (v - u)/t',
+    variables: [
+      defineVariable('a', 'Acceleration', 'acceleration'),
+      defineVariable('v', 'Final velocity', 'velocity'),
+      defineVariable('u', 'Initial velocity', 'velocity'),
+      defineVariable('t', 'Time', 'time'),
+    ],
+    solvable: { v: 'u + a*t', u: 'v - a*t', t: '(v - u)/a' },
+    ignores: ['Changes in the acceleration during the interval', 'Motion off the straight line'],
+    keywords: [
+      'change in velocity',
+      'deceleration',
+      'v = u + at',
+      'final velocity',
+      'suvat',
+      'kinematics',
+    ],
+    example: {
+      situation: 'A scooter speeds up from 2.00 m/s to 8.00 m/s in 4.00 s.',
+      unknown: 'a',
+      inputs: { v: '8.00 m/s', u: '2.00 m/s', t: '4.00 s' },
+      expectedSiValues: [1.5],
+    },
+  }),
+  defineFormula({
+    id: 'position-graph-slope',
+    name: 'Velocity from a position graph',
+    expression: 'v = (x_2 - x_1)/(t_2 - t_1)',
+    variables: [
+      defineVariable('v', 'Velocity', 'velocity'),
+      defineVariable('x_1', 'First position', 'displacement'),
+      defineVariable('x_2', 'Second position', 'displacement'),
+      defineVariable('t_1', 'First clock reading', 'time'),
+      defineVariable('t_2', 'Second clock reading', 'time'),
+    ],
+    solvable: {
+      x_1: 'x_2 - v*(t_2 - t_1)',
+      x_2: 'x_1 + v*(t_2 - t_1)',
+      t_1: 't_2 - (x_2 - x_1)/v',
+      t_2: 't_1 + (x_2 - x_1)/v',
+    },
+    ignores: ['Any curve in the graph between the two points'],
+    keywords: ['slope', 'gradient', 'distance-time graph', 'rise over run'],
+    example: {
+      situation: "A toy car's graph passes through 1.50 m at 2.00 s and 6.00 m at 8.00 s.",
+      unknown: 'v',
+      inputs: { x_1: '1.50 m', x_2: '6.00 m', t_1: '2.00 s', t_2: '8.00 s' },
+      expectedSiValues: [0.75],
+    },
+  }),
+  defineFormula({
+    id: 'displacement-from-average-velocity',
+    name: 'Displacement from two velocities',
+    expression: 's = (u + v)/2*t',
+    variables: [
+      defineVariable('s', 'Displacement', 'displacement'),
+      defineVariable('u', 'Initial velocity', 'velocity'),
+      defineVariable('v', 'Final velocity', 'velocity'),
+      defineVariable('t', 'Time', 'time'),
+    ],
+    solvable: { u: '2*s/t - v', v: '2*s/t - u', t: '2*s/(u + v)' },
+    ignores: ['Any change in the acceleration', 'Motion off the straight line'],
+    keywords: ['area under a velocity-time graph', 'trapezoid', 'suvat', 'kinematics'],
+    example: {
+      situation: 'A tram slows steadily from 12.0 m/s to 4.00 m/s in 6.00 s.',
+      unknown: 's',
+      inputs: { u: '12.0 m/s', v: '4.00 m/s', t: '6.00 s' },
+      expectedSiValues: [48],
+    },
+  }),
+  defineFormula({
+    id: 'free-fall-speed',
+    name: 'Speed of a dropped object',
+    expression: 'v = g*t',
+    variables: [
+      defineVariable('v', 'Speed', 'speed'),
+      defineVariable('g', 'Gravitational acceleration', 'gravity'),
+      defineVariable('t', 'Time falling', 'time'),
+    ],
+    solvable: { g: 'v/t', t: 'v/g' },
+    ignores: ['Air resistance', 'Any push at the moment of release'],
+    keywords: ['free fall', 'falling', 'gravity'],
+    example: {
+      situation: 'A pebble dropped from a bridge has been falling for 1.80 s.',
+      unknown: 'v',
+      inputs: { g: '9.81 m/s^2', t: '1.80 s' },
+      expectedSiValues: [17.658],
+    },
+  }),
+  defineFormula({
+    id: 'free-fall-distance',
+    name: 'Distance fallen from rest',
+    expression: 'h = 1/2*g*t^2',
+    variables: [
+      defineVariable('h', 'Distance fallen', 'length'),
+      defineVariable('g', 'Gravitational acceleration', 'gravity'),
+      defineVariable('t', 'Time falling', 'time'),
+    ],
+    solvable: { g: '2*h/t^2', t: 'sqrt(2*h/g)' },
+    ignores: ['Air resistance', 'Any push at the moment of release'],
+    keywords: ['free fall', 'drop height', 'fall time', 'depth of a well'],
+    example: {
+      situation: 'An acorn falls from a branch 7.50 m above the ground.',
+      unknown: 't',
+      inputs: { h: '7.50 m', g: '9.81 m/s^2' },
+      expectedSiValues: [1.23655],
+    },
+  }),
+];

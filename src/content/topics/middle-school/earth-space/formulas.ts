@@ -1,0 +1,123 @@
+import { defineFormula } from '@/domain/solver/formula';
+import { defineVariable } from '@/domain/units/variable';
+
+export const formulas = [
+  defineFormula({
+    id: 'circular-speed',
+    name: 'Speed around a circle',
+    expression: 'v = 2*pi*r/T',
+    variables: [
+      defineVariable('v', 'Speed', 'speed'),
+      defineVariable('r', 'Radius', 'length', { commonValues: 'orbitalRadius' }),
+      defineVariable('T', 'Period', 'time'),
+    ],
+    solvable: { r: 'v*T/(2*pi)', T: '2*pi*r/v' },
+    ignores: ['A path that is oval rather than round', 'Changes of speed along the way'],
+    keywords: ['orbital speed', 'period', 'one lap', 'uniform circular motion'],
+    example: {
+      situation: 'The Moon circles Earth at a distance of 3.84 × 10⁵ km once every 27.3 days.',
+      unknown: 'v',
+      inputs: { r: '3.84e5 km', T: '27.3 d' },
+      expectedSiValues: [1022.9],
+    },
+  }),
+  defineFormula({
+    id: 'light-travel-time',
+    name: 'Light travel time',
+    expression: 't = d/speedOfLight',
+    variables: [
+      defineVariable('t', 'Travel time', 'time'),
+      defineVariable('d', 'Distance', 'astronomicalDistance', {
+        defaultUnit: 'km',
+        commonValues: 'orbitalRadius',
+      }),
+    ],
+    solvable: { d: 't*speedOfLight' },
+    ignores: ['The slowing of light in air, water or glass', 'The expansion of the universe'],
+    keywords: ['speed of light', 'light-year', 'radio signal delay'],
+    example: {
+      situation: 'A radio message is sent to a rover on Mars, 2.25 × 10⁸ km away.',
+      unknown: 't',
+      inputs: { d: '2.25e8 km' },
+      expectedSiValues: [750.519],
+    },
+  }),
+  defineFormula({
+    id: 'average-angular-velocity',
+    name: 'Rate of turning',
+    expression: 'omega = theta/t',
+    variables: [
+      defineVariable('omega', 'Angular velocity', 'angularVelocity'),
+      defineVariable('theta', 'Angle turned', 'angle'),
+      defineVariable('t', 'Time', 'time'),
+    ],
+    solvable: { theta: 'omega*t', t: 'theta/omega' },
+    ignores: ['Any speeding up or slowing down of the spin'],
+    keywords: ['angular velocity', 'spin', 'rotation of Earth', 'angle per time'],
+    example: {
+      situation: 'Earth turns through 45.0° in 3.00 h.',
+      unknown: 'omega',
+      inputs: { theta: '45.0 deg', t: '3.00 h' },
+      expectedSiValues: [7.27221e-5],
+    },
+  }),
+  defineFormula({
+    id: 'sphere-surface-area',
+    name: 'Surface area of a sphere',
+    expression: 'A = 4*pi*r^2',
+    variables: [
+      defineVariable('A', 'Surface area', 'area'),
+      defineVariable('r', 'Radius', 'length', { commonValues: 'astronomicalRadius' }),
+    ],
+    solvable: { r: 'sqrt(A/(4*pi))' },
+    ignores: ['Mountains, craters and any bulge at the equator'],
+    keywords: ['planet', 'ball', 'globe', 'star'],
+    example: {
+      situation: 'The Moon has a radius of 1737 km.',
+      unknown: 'A',
+      inputs: { r: '1737 km' },
+      expectedSiValues: [3.79149e13],
+    },
+  }),
+  defineFormula({
+    id: 'angular-size',
+    name: 'Apparent size in the sky',
+    expression: 'theta = D/d',
+    variables: [
+      defineVariable('theta', 'Angular size', 'angle', { min: 0, max: Math.PI }),
+      defineVariable('D', 'Diameter of the object', 'length', { defaultUnit: 'km' }),
+      defineVariable('d', 'Distance to the object', 'length', { defaultUnit: 'km' }),
+    ],
+    solvable: { D: 'theta*d', d: 'D/theta' },
+    ignores: ['The error of this shortcut for nearby objects, which reaches 1% at about 20°'],
+    keywords: ['angular size', 'angular diameter', 'small angle', 'eclipse'],
+    example: {
+      situation: 'The Moon is 3474 km wide and 3.84 × 10⁵ km away.',
+      unknown: 'theta',
+      inputs: { D: '3474 km', d: '3.84e5 km' },
+      expectedSiValues: [0.00904687],
+    },
+  }),
+  defineFormula({
+    id: 'shadow-length',
+    name: 'Length of a shadow',
+    expression: 'L = h/tan(theta)',
+    variables: [
+      defineVariable('L', 'Shadow length', 'length'),
+      defineVariable('h', 'Height of the object', 'length'),
+      defineVariable('theta', 'Angle of the Sun above the horizon', 'angle', {
+        min: 0,
+        max: Math.PI / 2,
+      }),
+    ],
+    solvable: { h: 'L*tan(theta)', theta: 'atan(h/L)' },
+    ignores: ['Sloping ground', 'The fuzzy edge of the shadow'],
+    keywords: ["Sun's height", 'sundial', 'seasons', 'elevation angle'],
+    example: {
+      situation: 'A 6.00 m flagpole stands in sunlight that comes from 35.0° above the horizon.',
+      unknown: 'L',
+      inputs: { h: '6.00 m', theta: '35.0 deg' },
+      expectedSiValues: [8.56889],
+    },
+  }),
+];

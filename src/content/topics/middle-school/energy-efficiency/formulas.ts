@@ -1,0 +1,126 @@
+import { defineFormula } from '@/domain/solver/formula';
+import { defineVariable } from '@/domain/units/variable';
+
+export const formulas = [
+  defineFormula({
+    id: 'kinetic-energy',
+    name: 'Kinetic energy',
+    expression: 'E_k = 1/2*m*v^2',
+    variables: [
+      defineVariable('E_k', 'Kinetic energy', 'energyMagnitude'),
+      defineVariable('m', 'Mass', 'mass'),
+      defineVariable('v', 'Speed', 'speed'),
+    ],
+    solvable: { m: '2*E_k/v^2', v: 'sqrt(2*E_k/m)' },
+    ignores: ['The energy of any spin', 'Effects that appear near the speed of light'],
+    keywords: ['KE', 'energy of motion', 'half m v squared'],
+    example: {
+      situation: 'A 0.430 kg soccer ball flies at 22.0 m/s.',
+      unknown: 'E_k',
+      inputs: { m: '0.430 kg', v: '22.0 m/s' },
+      expectedSiValues: [104.06],
+    },
+  }),
+  defineFormula({
+    id: 'gravitational-potential-energy',
+    name: 'Gravitational potential energy',
+    expression: 'E_p = m*g*h',
+    variables: [
+      defineVariable('E_p', 'Potential energy', 'energy'),
+      defineVariable('m', 'Mass', 'mass'),
+      defineVariable('g', 'Gravitational acceleration', 'gravity'),
+      defineVariable('h', 'Height', 'displacement'),
+    ],
+    solvable: { m: 'E_p/(g*h)', g: 'E_p/(m*h)', h: 'E_p/(m*g)' },
+    ignores: ['The weakening of gravity with height'],
+    keywords: ['GPE', 'mgh', 'height', 'work done lifting'],
+    example: {
+      situation: 'A 55.0 kg climber goes 12.0 m up a wall.',
+      unknown: 'E_p',
+      inputs: { m: '55.0 kg', g: '9.81 m/s^2', h: '12.0 m' },
+      expectedSiValues: [6474.6],
+    },
+  }),
+  defineFormula({
+    id: 'speed-after-drop',
+    name: 'Speed after a drop in height',
+    expression: 'v = sqrt(2*g*h)',
+    variables: [
+      defineVariable('v', 'Speed at the bottom', 'speed'),
+      defineVariable('g', 'Gravitational acceleration', 'gravity'),
+      defineVariable('h', 'Drop in height', 'length'),
+    ],
+    solvable: { g: 'v^2/(2*h)', h: 'v^2/(2*g)' },
+    ignores: ['Friction and air resistance', 'Any speed at the top', 'The energy of any spin'],
+    keywords: [
+      'conservation of energy',
+      'slide',
+      'roller coaster',
+      "Torricelli's law",
+      'impact speed',
+    ],
+    example: {
+      situation: 'A rider starts from rest at the top of a water slide 4.50 m high.',
+      unknown: 'v',
+      inputs: { g: '9.81 m/s^2', h: '4.50 m' },
+      expectedSiValues: [9.39628],
+    },
+  }),
+  defineFormula({
+    id: 'energy-efficiency',
+    name: 'Efficiency from energy',
+    expression: 'eta = E_out/E_in',
+    variables: [
+      defineVariable('eta', 'Efficiency', 'efficiency'),
+      defineVariable('E_out', 'Useful energy or work out', 'energyMagnitude'),
+      defineVariable('E_in', 'Total energy in', 'energyMagnitude'),
+    ],
+    solvable: { E_out: 'eta*E_in', E_in: 'E_out/eta' },
+    ignores: ['Energy lost before it reaches the device', 'Energy that stays stored inside it'],
+    keywords: ['useful energy', 'input', 'output', 'thermal efficiency', 'percent'],
+    example: {
+      situation: 'A motor takes in 2400 J and does 1560 J of useful lifting.',
+      unknown: 'eta',
+      inputs: { E_out: '1560 J', E_in: '2400 J' },
+      expectedSiValues: [0.65],
+    },
+  }),
+  defineFormula({
+    id: 'power-efficiency',
+    name: 'Efficiency from power',
+    expression: 'eta = P_out/P_in',
+    variables: [
+      defineVariable('eta', 'Efficiency', 'efficiency'),
+      defineVariable('P_out', 'Useful power out', 'power'),
+      defineVariable('P_in', 'Total power in', 'power'),
+    ],
+    solvable: { P_out: 'eta*P_in', P_in: 'P_out/eta' },
+    ignores: ['Warming up and changes in the load'],
+    keywords: ['useful power', 'input', 'output', 'percent'],
+    example: {
+      situation: 'A solar panel that is 21.0% efficient receives 1600 W of sunlight.',
+      unknown: 'P_out',
+      inputs: { eta: '21.0 %', P_in: '1600 W' },
+      expectedSiValues: [336],
+    },
+  }),
+  defineFormula({
+    id: 'wasted-energy',
+    name: 'Wasted energy',
+    expression: 'E_wasted = E_in - E_out',
+    variables: [
+      defineVariable('E_wasted', 'Wasted energy', 'energyMagnitude'),
+      defineVariable('E_in', 'Total energy in', 'energyMagnitude'),
+      defineVariable('E_out', 'Useful energy out', 'energyMagnitude'),
+    ],
+    solvable: { E_in: 'E_out + E_wasted', E_out: 'E_in - E_wasted' },
+    ignores: ['Energy that stays stored inside the device'],
+    keywords: ['dissipated energy', 'Sankey diagram', 'conservation of energy'],
+    example: {
+      situation: 'A lamp takes in 540 J and gives out 190 J of light.',
+      unknown: 'E_wasted',
+      inputs: { E_in: '540 J', E_out: '190 J' },
+      expectedSiValues: [350],
+    },
+  }),
+];

@@ -1,0 +1,127 @@
+import { defineFormula } from '@/domain/solver/formula';
+import { defineVariable } from '@/domain/units/variable';
+
+export const formulas = [
+  defineFormula({
+    id: 'average-speed',
+    name: 'Average speed',
+    expression: 'v = d/t',
+    variables: [
+      defineVariable('v', 'Average speed', 'speed'),
+      defineVariable('d', 'Distance', 'length'),
+      defineVariable('t', 'Time', 'time'),
+    ],
+    solvable: { d: 'v*t', t: 'd/v' },
+    ignores: ['Speeding up and slowing down along the way', 'The direction of travel'],
+    keywords: ['speed', 'distance', 'time', 'how fast', 'constant speed'],
+    example: {
+      situation: 'A cyclist rides 13.5 km to the lake in 45.0 min.',
+      unknown: 'v',
+      inputs: { d: '13.5 km', t: '45.0 min' },
+      expectedSiValues: [5],
+    },
+  }),
+  defineFormula({
+    id: 'average-velocity',
+    name: 'Average velocity',
+    expression: 'v = (x - x_0)/t',
+    variables: [
+      defineVariable('v', 'Average velocity', 'velocity'),
+      defineVariable('x', 'Final position', 'displacement'),
+      defineVariable('x_0', 'Initial position', 'displacement'),
+      defineVariable('t', 'Time', 'time'),
+    ],
+    solvable: { x: 'x_0 + v*t', x_0: 'x - v*t', t: '(x - x_0)/v' },
+    ignores: ['Any detours between the two positions', 'Motion off the straight line'],
+    keywords: ['displacement', 'position', 'constant velocity', 'uniform motion'],
+    example: {
+      situation: 'A dog runs from the 80.0 m mark of a track back to the 20.0 m mark in 8.00 s.',
+      unknown: 'v',
+      inputs: { x: '20.0 m', x_0: '80.0 m', t: '8.00 s' },
+      expectedSiValues: [-7.5],
+    },
+  }),
+  defineFormula({
+    id: 'two-leg-average-speed',
+    name: 'Average speed of a two-part trip',
+    expression: 'v = (d_1 + d_2)/(t_1 + t_2)',
+    variables: [
+      defineVariable('v', 'Average speed', 'speed'),
+      defineVariable('d_1', 'First distance', 'length'),
+      defineVariable('t_1', 'First time', 'time'),
+      defineVariable('d_2', 'Second distance', 'length'),
+      defineVariable('t_2', 'Second time', 'time'),
+    ],
+    solvable: {
+      d_1: 'v*(t_1 + t_2) - d_2',
+      t_1: '(d_1 + d_2)/v - t_2',
+      d_2: 'v*(t_1 + t_2) - d_1',
+      t_2: '(d_1 + d_2)/v - t_1',
+    },
+    ignores: ['Any wait between the two parts', 'Changes of speed within each part'],
+    keywords: ['journey', 'total distance', 'total time'],
+    example: {
+      situation: 'You walk 600 m in 8.00 min, then ride a bus 5.40 km in 12.0 min.',
+      unknown: 'v',
+      inputs: { d_1: '600 m', t_1: '8.00 min', d_2: '5.40 km', t_2: '12.0 min' },
+      expectedSiValues: [5],
+    },
+  }),
+  defineFormula({
+    id: 'round-trip-average-speed',
+    name: 'Average speed of a round trip',
+    expression: 'v = 2*v_1*v_2/(v_1 + v_2)',
+    variables: [
+      defineVariable('v', 'Average speed', 'speed'),
+      defineVariable('v_1', 'Speed going out', 'speed'),
+      defineVariable('v_2', 'Speed coming back', 'speed'),
+    ],
+    solvable: { v_1: 'v*v_2/(2*v_2 - v)', v_2: 'v*v_1/(2*v_1 - v)' },
+    ignores: ['Time spent at the far end', 'A return route of a different length'],
+    keywords: ['there and back', 'return journey', 'harmonic mean'],
+    example: {
+      situation: 'A runner climbs a hill at 2.00 m/s and comes back down at 4.50 m/s.',
+      unknown: 'v',
+      inputs: { v_1: '2.00 m/s', v_2: '4.50 m/s' },
+      expectedSiValues: [2.76923],
+    },
+  }),
+  defineFormula({
+    id: 'catch-up-time',
+    name: 'Time to catch up',
+    expression: 't = d/(v_1 - v_2)',
+    variables: [
+      defineVariable('t', 'Time to catch up', 'time'),
+      defineVariable('d', 'Head start', 'length'),
+      defineVariable('v_1', 'Speed of the chaser', 'speed'),
+      defineVariable('v_2', 'Speed of the leader', 'speed'),
+    ],
+    solvable: { d: 't*(v_1 - v_2)', v_1: 'v_2 + d/t', v_2: 'v_1 - d/t' },
+    ignores: ['The time it takes to get up to speed', 'Any difference between the two routes'],
+    keywords: ['chase', 'head start', 'overtake', 'closing speed'],
+    example: {
+      situation: 'You cycle at 6.00 m/s after a friend who is 180 m ahead and walking at 1.50 m/s.',
+      unknown: 't',
+      inputs: { d: '180 m', v_1: '6.00 m/s', v_2: '1.50 m/s' },
+      expectedSiValues: [40],
+    },
+  }),
+  defineFormula({
+    id: 'circle-circumference',
+    name: 'Distance around a circle',
+    expression: 'C = 2*pi*r',
+    variables: [
+      defineVariable('C', 'Circumference', 'length'),
+      defineVariable('r', 'Radius', 'length'),
+    ],
+    solvable: { r: 'C/(2*pi)' },
+    ignores: ['Any flattening or stretching of the circle'],
+    keywords: ['circumference', 'perimeter', 'lap', 'wheel'],
+    example: {
+      situation: 'A bicycle wheel with a radius of 34.0 cm rolls through one full turn.',
+      unknown: 'C',
+      inputs: { r: '34.0 cm' },
+      expectedSiValues: [2.13628],
+    },
+  }),
+];
