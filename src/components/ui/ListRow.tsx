@@ -13,6 +13,7 @@ const VARIANT_CLASSES = {
   plain: 'py-2',
   outlined: 'rounded-card border border-divider px-4 py-3.5',
   panel: 'rounded-panel bg-panel px-4 py-3',
+  selected: 'rounded-card border-2 border-link bg-panel px-[15px] py-[13px]',
 };
 
 type ListRowProps = Omit<TouchableProps, 'label' | 'children'> & {
