@@ -5,6 +5,7 @@ import {
 import { useContext } from 'react';
 import { View } from 'react-native';
 
+import { AdBanner } from '@/components/ads/AdBanner';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -30,6 +31,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       style={{ paddingBottom: insets.bottom }}
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
     >
+      {activeRoute.name !== 'LabsTab' && <AdBanner />}
       <View role="tablist" className="flex-row border-t border-divider">
         {state.routes.map((route) => {
           const { label, icon, activeIcon } = TABS[route.name as keyof TabRoutes];

@@ -1,0 +1,21 @@
+import { ListRow } from '@/components/ui/ListRow';
+import { useDataImport } from '@/hooks/settings/useDataImport';
+
+import { ImportSheet } from './ImportSheet';
+
+export function ImportRow() {
+  const dataImport = useDataImport();
+  return (
+    <>
+      <ListRow
+        title="Import JSON"
+        subtitle={dataImport.isReading ? 'Opening the file…' : 'Bring progress from another phone'}
+        icon="download"
+        iconColor="blue"
+        disabled={dataImport.isReading}
+        onPress={dataImport.chooseFile}
+      />
+      <ImportSheet dataImport={dataImport} />
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { View } from 'react-native';
+
+import { LearnerCard } from '@/components/me/LearnerCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import type { ScreenProps } from '@/navigation/routes';
+
+export function MeScreen({ navigation }: ScreenProps<'Me'>) {
+  return (
+    <Screen>
+      <ScreenTitle title="Me" />
+      <LearnerCard />
+      <View>
+        <ListRow
+          title="Progress"
+          subtitle="Accuracy by topic and over time"
+          icon="stats-chart"
+          iconColor="teal"
+          onPress={() => navigation.navigate('Progress')}
+        />
+        <ListRow
+          title="Exam plans"
+          subtitle="Daily tasks up to test day"
+          icon="calendar"
+          iconColor="coral"
+          onPress={() => navigation.navigate('PlanList')}
+        />
+        <ListRow
+          title="Settings"
+          subtitle="Appearance, reminder, your data"
+          icon="settings"
+          onPress={() => navigation.navigate('Settings')}
+        />
+        <ListRow
+          title="About"
+          subtitle="Verified formulas and privacy"
+          icon="information-circle"
+          iconColor="blue"
+          onPress={() => navigation.navigate('About')}
+        />
+      </View>
+    </Screen>
+  );
+}
