@@ -232,7 +232,7 @@ export const formulas = [
       defineVariable('g', 'Gravitational acceleration', 'gravity'),
       defineVariable('t', 'Time', 'time'),
     ],
-    solvable: { u: 'g*t + v', g: '(u - v)/t', t: '(u - v)/g' },
+    solvable: { u: 'v + g*t', g: '(u - v)/t', t: '(u - v)/g' },
     ignores: ['Air resistance', 'The weakening of gravity with height'],
     keywords: ['free fall', 'time to the top', 'vertical velocity'],
     example: {

@@ -127,7 +127,7 @@ export const formulas = [
       defineVariable('rho', 'Density of the material', 'density'),
       defineVariable('rho_w', 'Density of water', 'density'),
     ],
-    solvable: { rho: 'rho_w*SG', rho_w: 'rho/SG' },
+    solvable: { rho: 'SG*rho_w', rho_w: 'rho/SG' },
     ignores: ["The change in water's density with temperature"],
     keywords: ['specific gravity', 'float or sink', 'compared with water'],
     example: {

@@ -32,7 +32,7 @@ export const formulas = [
         commonValues: 'orbitalRadius',
       }),
     ],
-    solvable: { d: 't*speedOfLight' },
+    solvable: { d: 'speedOfLight*t' },
     ignores: ['The slowing of light in air, water or glass', 'The expansion of the universe'],
     keywords: ['speed of light', 'light-year', 'radio signal delay'],
     example: {

@@ -58,7 +58,7 @@ export const formulas = [
       defineVariable('F_load', 'Load', 'forceMagnitude'),
       defineVariable('F_effort', 'Effort', 'forceMagnitude'),
     ],
-    solvable: { F_load: 'F_effort*MA', F_effort: 'F_load/MA' },
+    solvable: { F_load: 'MA*F_effort', F_effort: 'F_load/MA' },
     ignores: ['The extra force needed to get the load moving'],
     keywords: ['force multiplier', 'load', 'effort'],
     example: {
