@@ -94,7 +94,7 @@ export function flattenMathSvg(root: LiteElement): FlattenedMath {
       error ??= 'Frames and table rules are not supported';
       return;
     }
-    if (attributes.fill) {
+    if (attributes.fill && attributes.fill !== 'currentColor') {
       if (isColorToken(attributes.fill)) state.color = attributes.fill;
       else error ??= `Unknown color token "${attributes.fill}"`;
     }
