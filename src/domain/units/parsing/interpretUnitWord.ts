@@ -1,0 +1,106 @@
+import { getUnit } from '../getUnit';
+import type { UnitTerm } from '../unit';
+import { NO_PREFIX } from '../unitPrefixes';
+import { findCaseInsensitiveTerms, findExactTerm } from './unitSpellings';
+
+/** Each level adds interpretations to the one before it. */
+export type MatchLevel = 'exact' | 'contextual' | 'caseInsensitive';
+export type Interpretation = readonly UnitTerm[];
+
+type WordTable = readonly (readonly [words: string[], unitIds: string[]])[];
+
+const ABBREVIATIONS: WordTable = [
+  [['Cal', 'Calorie', 'Calories', 'kcals'], ['kcal']],
+  [['kph', 'kmph', 'kmh'], ['km/h']],
+  [['mps'], ['m/s']],
+  [['fps'], ['ft/s']],
+  [['rps'], ['rev/s']],
+  [['bpm', 'cpm'], ['1/min']],
+  [['cc'], ['cm^3']],
+  [['kgs', 'kilo', 'kilos'], ['kg']],
+  [['mcg'], ['ug']],
+  [['micron', 'microns'], ['um']],
+  [['kilohm', 'kilohms'], ['kohm']],
+  [['megohm', 'megohms'], ['Mohm']],
+];
+
+/** What a learner means by a word when its standard meaning does not fit the field. */
+const CONTEXTUAL_WORDS: WordTable = [
+  [['g', 'gs', "g's"], ['g0']],
+  [['gm', 'gms'], ['g']],
+  [['kms'], ['km']],
+  [['cms'], ['cm']],
+  [['C'], ['degC']],
+  [['F'], ['degF']],
+  [
+    ['°', 'deg', 'degree', 'degrees'],
+    ['degC', 'degF'],
+  ],
+  [['lb', 'lbs', 'pound', 'pounds'], ['lbf']],
+  [
+    ['ton', 'tons'],
+    ['t', 'ton_us'],
+  ],
+  [["'"], ['ft']],
+  [['"'], ['in']],
+  [['r'], ['rev']],
+  [['b'], ['barn']],
+  [['D'], ['debye']],
+  [['rad', 'rads'], ['cGy']],
+];
+
+const MAX_JOINED_UNIT_COUNT = 3;
+const MAX_JOINED_WORD_LENGTH = 8;
+const JOINABLE_NON_SI_IDS = ['h', 'min', 'ft', 'in', 'lb', 'lbf', 'degC', 'degF'];
+const JOINABLE_PREFIXED_IDS = ['kg', 'cm', 'mm'];
+
+function findInTable(table: WordTable, word: string, level: MatchLevel): Interpretation[] {
+  const isMatch = (entry: string) =>
+    level === 'caseInsensitive' ? entry.toLowerCase() === word.toLowerCase() : entry === word;
+  return table
+    .filter(([words]) => words.some(isMatch))
+    .flatMap(([, unitIds]) => unitIds.map((unitId) => getUnit(unitId).terms));
+}
+
+/** Lists the meanings of `word` as the name or symbol of one unit. */
+export function interpretUnitWord(word: string, level: MatchLevel): Interpretation[] {
+  const abbreviations = findInTable(ABBREVIATIONS, word, level);
+  const exactTerm = abbreviations.length === 0 ? findExactTerm(word) : undefined;
+  return [
+    ...(exactTerm ? [[exactTerm]] : abbreviations),
+    ...(level === 'exact' ? [] : findInTable(CONTEXTUAL_WORDS, word, level)),
+    ...(level === 'caseInsensitive' ? findCaseInsensitiveTerms(word).map((term) => [term]) : []),
+  ];
+}
+
+function canJoinTerm({ prefix, definition }: UnitTerm, precedingTerms: Interpretation): boolean {
+  const isPrefixAllowed =
+    precedingTerms.length === 0 ||
+    prefix === NO_PREFIX ||
+    JOINABLE_PREFIXED_IDS.includes(prefix.id + definition.id);
+  return (
+    isPrefixAllowed &&
+    (definition.isPrefixable || JOINABLE_NON_SI_IDS.includes(definition.id)) &&
+    // `mm^2` is never m·m².
+    precedingTerms.every((term) => term.definition.kind !== definition.kind)
+  );
+}
+
+/** Lists the meanings of `word` as a product written without separators, such as `Nm` or `kgm`. */
+export function splitUnitWord(
+  word: string,
+  level: MatchLevel,
+  precedingTerms: Interpretation = [],
+): Interpretation[] {
+  if (word === '') return precedingTerms.length > 1 ? [precedingTerms] : [];
+  if (word.length > MAX_JOINED_WORD_LENGTH || precedingTerms.length === MAX_JOINED_UNIT_COUNT) {
+    return [];
+  }
+  return [...word].flatMap((_, index) =>
+    interpretUnitWord(word.slice(0, index + 1), level)
+      .filter((terms) => terms.length === 1 && canJoinTerm(terms[0], precedingTerms))
+      .flatMap((terms) =>
+        splitUnitWord(word.slice(index + 1), level, [...precedingTerms, ...terms]),
+      ),
+  );
+}
