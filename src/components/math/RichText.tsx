@@ -7,10 +7,7 @@ import { speakRichText } from '@/domain/text/speakTex';
 import { TYPE_SCALE } from '@/theme/typography';
 
 import { InlineMath } from './InlineMath';
-
-// Both math fonts have a smaller x-height than Poppins.
-const STIX_SIZE_RATIO = 1.16;
-const TEX_SIZE_RATIO = 1.12;
+import { STIX_SIZE_RATIO, TEX_SIZE_RATIO } from './mathStyle';
 
 type RichTextProps = Omit<TextProps, 'children'> & { children: string };
 

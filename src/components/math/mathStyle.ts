@@ -9,3 +9,7 @@ export const HIGHLIGHT_OPACITY = 0.14;
 
 /** In points, before large text and the system font scale. */
 export const DEFAULT_MATH_FONT_SIZE = 22;
+
+// Both math fonts have a smaller x-height than Poppins.
+export const STIX_SIZE_RATIO = 1.16;
+export const TEX_SIZE_RATIO = 1.12;

@@ -1,0 +1,54 @@
+import { memo, useMemo } from 'react';
+import { View } from 'react-native';
+import Svg from 'react-native-svg';
+
+import { useTheme } from '@/contexts/ThemeContext';
+
+import { AnimatedLayers } from './AnimatedLayers';
+import { findScene } from './findScene';
+import { flattenDrawing } from './scene/flattenDrawing';
+import { resolveMarks } from './scene/mark';
+import { CANVAS_HEIGHT, CANVAS_WIDTH } from './scene/scene';
+import { StaticMark } from './StaticMark';
+
+type DiagramProps = { diagramId: string; isPaused?: boolean };
+
+export const Diagram = memo(function Diagram({ diagramId, isPaused = false }: DiagramProps) {
+  const { colors, isReduceMotionEnabled } = useTheme();
+  const scene = findScene(diagramId);
+  if (!scene) throw new Error(`Unknown diagramId "${diagramId}"`);
+
+  const layers = useMemo(() => flattenDrawing(scene.draw()), [scene]);
+  const animation = isReduceMotionEnabled ? undefined : scene.animation;
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={scene.description}
+      testID={animation ? 'diagram-animated' : 'diagram-static'}
+      className="w-full overflow-hidden rounded-card bg-panel"
+      style={{ aspectRatio: CANVAS_WIDTH / CANVAS_HEIGHT }}
+    >
+      <Svg
+        key={diagramId}
+        width="100%"
+        height="100%"
+        viewBox={`0 0 ${CANVAS_WIDTH} ${CANVAS_HEIGHT}`}
+      >
+        {animation ? (
+          <AnimatedLayers
+            layers={layers}
+            animation={animation}
+            isPaused={isPaused}
+            colors={colors}
+          />
+        ) : (
+          resolveMarks(layers, scene.animation?.staticPhase ?? 0).map((mark, index) => (
+            <StaticMark key={index} mark={mark} colors={colors} />
+          ))
+        )}
+      </Svg>
+    </View>
+  );
+});
