@@ -513,6 +513,26 @@ export const quantityKinds = {
     defaultUnit: 'km/(s*Mpc)',
     commonValues: 'hubbleRate',
   }),
+
+  // Constants with a dimension of their own
+  gravitationalConstant: defineKind(
+    'Gravitational constant',
+    { M: -1, L: 3, T: -2 },
+    'N*m^2/kg^2 m^3/(kg*s^2) cm^3/(g*s^2)',
+    MAGNITUDE,
+  ),
+  coulombConstant: defineKind(
+    'Coulomb constant',
+    { M: 1, L: 3, T: -4, I: -2 },
+    'N*m^2/C^2 m/F',
+    MAGNITUDE,
+  ),
+  radiationCoefficient: defineKind(
+    'Radiation coefficient',
+    { M: 1, T: -3, Θ: -4 },
+    'W/(m^2*K^4) erg/(s*cm^2*K^4)',
+    MAGNITUDE,
+  ),
 } satisfies Record<string, QuantityKind>;
 
 export type QuantityKindId = keyof typeof quantityKinds;

@@ -1,14 +1,14 @@
 import { replaceSuperscripts } from '../superscripts';
 
-// Matches whatever the replacements below could change, so clean text skips them.
-const NEEDS_NORMALIZATION = /[^ -~]|[=~{'`]|\*\*| {2}|^ |[ .,;]$/;
+// Text that the replacements below would leave unchanged.
+const CLEAN_TEXT = /^[\w.+-]*\w(?: [\w/^()%-]+(?:\*[\w/^()]+)*)?$/;
 
 /**
  * Maps keyboard and pasted variants to one spelling: ASCII digits, signs and operators, `^` for a
  * superscript and single spaces. Drops a leading `v =` and trailing punctuation.
  */
 export function normalizeQuantityText(text: string): string {
-  if (!NEEDS_NORMALIZATION.test(text)) return text;
+  if (CLEAN_TEXT.test(text)) return text;
   // NFKC would flatten superscripts, turn º into o and join 1½ into 11/2, so those come first.
   return replaceSuperscripts(text)
     .replace(/[º˚∘]/g, '°')

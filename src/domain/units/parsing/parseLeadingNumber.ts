@@ -17,6 +17,8 @@ export type NumberFailure =
 
 type NumberResult = LeadingNumber | NumberFailure;
 
+// Most input: a decimal that cannot overflow, alone or before a word that cannot continue it.
+const SIMPLE_NUMBER = /^(-?(\d+(?:\.\d+)?)(?:e[+-]?\d\d?)?)(?: (?!x|pi|e[^a-z])([a-z].*))?$/i;
 // A short group after a space is part of the number unless it starts a unit such as `1/s`.
 const DIGITS = /^[\d.,]+(?:[ ']\d{3}[\d.,]*| \d\d?(?![\d^]| ?\/))*/;
 const E_EXPONENT = /^[eE] ?([+-]?) ?(\d+)/;
@@ -88,6 +90,17 @@ function parseMagnitude(text: string): NumberResult {
 
 /** Parses the number at the start of normalized `text`. */
 export function parseLeadingNumber(text: string): NumberResult {
+  const match = SIMPLE_NUMBER.exec(text);
+  if (match) {
+    // Adding 0 normalizes -0.
+    const value = Number(match[1]) + 0;
+    return {
+      ok: true,
+      value,
+      sigFigs: countSignificantFigures(match[2]),
+      remainder: match[3] ?? '',
+    };
+  }
   const sign = text[0];
   if (sign !== '-' && sign !== '+') return parseMagnitude(text);
   const result = parseMagnitude(text.slice(1).trim());

@@ -32,9 +32,9 @@ const MATCH_PASSES: readonly MatchPass[] = [
 
 const MAX_WORD_COUNT = 8;
 const MAX_CANDIDATE_COUNT = 128;
-const MAX_CACHE_SIZE = 2000;
+const MAX_CACHE_SIZE = 200;
 
-const resultCache = new Map<string, UnitResult>();
+const resultCaches: Partial<Record<QuantityKindId | 'any', Map<string, UnitResult>>> = {};
 
 function interpretWord({ word, power, outerPower }: UnitWord, { level, canSplit }: MatchPass) {
   const whole = interpretUnitWord(word, level).map((terms) =>
@@ -105,12 +105,12 @@ function resolveUnit(unitText: string, kind: QuantityKindId | null): UnitResult 
 
 /** Interprets normalized `unitText` for a field of `kind`, or for any kind when that is null. */
 export function parseTypedUnit(unitText: string, kind: QuantityKindId | null): UnitResult {
-  const cacheKey = `${kind} ${unitText}`;
-  let result = resultCache.get(cacheKey);
+  const resultCache = (resultCaches[kind ?? 'any'] ??= new Map<string, UnitResult>());
+  let result = resultCache.get(unitText);
   if (!result) {
     if (resultCache.size >= MAX_CACHE_SIZE) resultCache.clear();
     result = resolveUnit(unitText, kind);
-    resultCache.set(cacheKey, result);
+    resultCache.set(unitText, result);
   }
   return result;
 }
