@@ -16,7 +16,12 @@ function describeComparison(variable: Variable, bound: 'min' | 'max'): string {
 }
 
 /** States a bound of `variable` in `unitId`, followed by its reason where it has one. */
-export function describeLimit(variable: Variable, bound: 'min' | 'max', unitId: string): string {
+export function describeLimit(
+  variable: Variable,
+  bound: 'min' | 'max',
+  unitId: string,
+  symbolText = printVariable(variable).plain,
+): string {
   const siLimit = variable[bound];
   if (siLimit === null) throw new Error(`Variable "${variable.symbol}" has no ${bound}`);
   const limit = roundToSigFigs(
@@ -24,7 +29,7 @@ export function describeLimit(variable: Variable, bound: 'min' | 'max', unitId: 
     unitId === 'c' ? LIGHT_SPEED_SIG_FIGS : LIMIT_SIG_FIGS,
   );
   const comparison = describeComparison(variable, bound);
-  const sentence = `${printVariable(variable).plain} must be ${comparison} ${formatQuantity(limit, unitId)}.`;
+  const sentence = `${symbolText} must be ${comparison} ${formatQuantity(limit, unitId)}.`;
   // With both bounds, the reason explains the upper one unless the lower one is nonzero too.
   const isSignLimit = bound === 'min' && siLimit === 0 && variable.max !== null;
   return variable.limitReason && !isSignLimit ? `${sentence} ${variable.limitReason}` : sentence;

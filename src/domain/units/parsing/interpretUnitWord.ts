@@ -12,6 +12,8 @@ type WordTable = readonly (readonly [words: string[], unitIds: string[]])[];
 const ABBREVIATIONS: WordTable = [
   [['Cal', 'Calorie', 'Calories', 'kcals'], ['kcal']],
   [['kph', 'kmph', 'kmh'], ['km/h']],
+  [['Nm'], ['N*m']],
+  [['Ns'], ['N*s']],
   [['mps'], ['m/s']],
   [['fps'], ['ft/s']],
   [['rps'], ['rev/s']],

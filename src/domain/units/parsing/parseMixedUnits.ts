@@ -1,5 +1,5 @@
 import type { QuantityKindId } from '../quantityKinds';
-import { countSignificantFigures } from '../significantFigures';
+import { countSignificantFigures, MAX_SIG_FIGS, roundToSigFigs } from '../significantFigures';
 import { findBareDefinition, type Unit } from '../unit';
 import type { Measurement } from './parseMeasurement';
 import { parseTypedUnit } from './parseTypedUnit';
@@ -29,6 +29,6 @@ export function parseMixedUnits(text: string, kind: QuantityKindId | null): Meas
     partKind = unitKind;
   }
   if (!unit) return null;
-  const value = text.startsWith('-') ? 0 - total : total;
+  const value = roundToSigFigs(text.startsWith('-') ? -total : total, MAX_SIG_FIGS);
   return { ok: true, value, sigFigs: countSignificantFigures(total.toFixed(decimalCount)), unit };
 }

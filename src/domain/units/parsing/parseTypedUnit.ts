@@ -9,7 +9,6 @@ import {
 } from './interpretUnitWord';
 import { parseUnitExpression, type UnitWord } from './parseUnitExpression';
 import { replaceUnitPhrases } from './replaceUnitPhrases';
-import { findExactTerm } from './unitSpellings';
 
 export type UnitFailure =
   | { ok: false; code: 'unknownUnit'; unitText: string }
@@ -71,7 +70,9 @@ function removeEquivalentUnits(units: Unit[]): Unit[] {
 
 function selectPasses(words: UnitWord[]): readonly MatchPass[] {
   const [{ word, power }] = words;
-  if (words.length > 1 || power !== 1 || !findExactTerm(word)) return MATCH_PASSES;
+  const isLoneSymbol =
+    words.length === 1 && power === 1 && interpretUnitWord(word, 'exact').length > 0;
+  if (!isLoneSymbol) return MATCH_PASSES;
   // A lone symbol is not split (`mN` is not m·N), and its mixed case is deliberate (`Pa` is not pA).
   const isMixedCase = word !== word.toLowerCase() && word !== word.toUpperCase();
   return MATCH_PASSES.filter(
