@@ -48,6 +48,7 @@ export const formulas = [
     variables: [
       defineVariable('K_max', 'Greatest electron kinetic energy', 'energyMagnitude', {
         defaultUnit: 'eV',
+        limitReason: 'A photon with less energy than the work function frees no electron.',
       }),
       defineVariable('f', 'Frequency of the light', 'frequency'),
       defineVariable('phi', 'Work function', 'energyMagnitude', {
@@ -76,6 +77,7 @@ export const formulas = [
     variables: [
       defineVariable('K_max', 'Greatest electron kinetic energy', 'energyMagnitude', {
         defaultUnit: 'eV',
+        limitReason: 'A photon with less energy than the work function frees no electron.',
       }),
       defineVariable('lambda', 'Wavelength of the light', 'wavelength', {
         commonValues: 'lightWavelength',
@@ -128,7 +130,9 @@ export const formulas = [
     name: 'Stopping potential for a given light',
     expression: 'elementaryCharge*V_0 = planckConstant*speedOfLight/lambda - phi',
     variables: [
-      defineVariable('V_0', 'Stopping potential', 'voltageMagnitude'),
+      defineVariable('V_0', 'Stopping potential', 'voltageMagnitude', {
+        limitReason: 'A photon with less energy than the work function frees no electron.',
+      }),
       defineVariable('lambda', 'Wavelength of the light', 'wavelength', {
         commonValues: 'lightWavelength',
         defaultUnit: 'nm',
@@ -176,21 +180,24 @@ export const formulas = [
     },
   }),
   defineFormula({
-    id: 'photon-momentum-energy',
-    name: 'Photon momentum',
-    expression: 'p = E/speedOfLight',
+    id: 'photon-momentum',
+    name: 'Momentum and wavelength',
+    expression: 'p = planckConstant/lambda',
     variables: [
-      defineVariable('p', 'Photon momentum', 'momentumMagnitude'),
-      defineVariable('E', 'Photon energy', 'energyMagnitude', { defaultUnit: 'eV' }),
+      defineVariable('p', 'Momentum', 'momentumMagnitude'),
+      defineVariable('lambda', 'Wavelength', 'wavelength', {
+        commonValues: 'lightWavelength',
+        defaultUnit: 'nm',
+      }),
     ],
-    solvable: { E: 'speedOfLight*p' },
-    ignores: ['Light inside a material', 'Particles with mass'],
-    keywords: ['momentum of light', 'massless particle', 'recoil'],
+    solvable: { lambda: 'planckConstant/p' },
+    ignores: ['Light inside a material', 'The spread of wavelengths in a short pulse'],
+    keywords: ['photon momentum', 'de Broglie relation', 'matter wave', 'recoil'],
     example: {
-      situation: 'A nucleus recoils as it emits a 662 keV gamma ray.',
+      situation: 'An atom in a laser trap absorbs a photon of wavelength 780 nm.',
       unknown: 'p',
-      inputs: { E: '662 keV' },
-      expectedSiValues: [3.53792e-22],
+      inputs: { lambda: '780 nm' },
+      expectedSiValues: [8.49496e-28],
     },
   }),
   defineFormula({

@@ -32,7 +32,7 @@ export const topic = defineTopic({
     'threshold-frequency',
     'stopping-potential-wavelength',
     'stopping-potential',
-    'photon-momentum-energy',
+    'photon-momentum',
     'photon-emission-rate',
     'x-ray-cutoff-wavelength',
   ],

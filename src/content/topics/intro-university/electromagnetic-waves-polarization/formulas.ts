@@ -64,7 +64,7 @@ export const formulas = [
       defineVariable('p', 'Radiation pressure', 'pressure'),
       defineVariable('I', 'Intensity', 'intensity'),
     ],
-    solvable: { I: 'speedOfLight*p' },
+    solvable: { I: 'p*speedOfLight' },
     ignores: ['Reflection', 'Light arriving at a slant', 'Heat radiated back by the surface'],
     keywords: ['light pressure', 'black surface', 'momentum of light'],
     example: {
@@ -82,7 +82,7 @@ export const formulas = [
       defineVariable('p', 'Radiation pressure', 'pressure'),
       defineVariable('I', 'Intensity', 'intensity'),
     ],
-    solvable: { I: 'speedOfLight*p/2' },
+    solvable: { I: 'p*speedOfLight/2' },
     ignores: ['Absorption by the mirror', 'Light arriving at a slant'],
     keywords: ['light pressure', 'perfect reflector', 'solar sail'],
     example: {
@@ -103,9 +103,9 @@ export const formulas = [
       defineVariable('A', 'Area', 'area'),
     ],
     solvable: {
-      R: 'speedOfLight*F/(I*A) - 1',
-      I: 'speedOfLight*F/(A*(1 + R))',
-      A: 'speedOfLight*F/(I*(1 + R))',
+      R: 'F*speedOfLight/(I*A) - 1',
+      I: 'F*speedOfLight/(A*(1 + R))',
+      A: 'F*speedOfLight/(I*(1 + R))',
     },
     ignores: ['Light arriving at a slant', 'Diffuse scattering', 'Light passing through'],
     keywords: ['solar sail', 'radiation pressure', 'reflectivity', 'light force'],

@@ -48,8 +48,8 @@ export const formulas = [
       }),
     ],
     solvable: {
-      d: 'lambda*(m + 1/2)/sin(theta)',
-      theta: 'asin(lambda*(m + 1/2)/d)',
+      d: '(m + 1/2)*lambda/sin(theta)',
+      theta: 'asin((m + 1/2)*lambda/d)',
       m: 'd*sin(theta)/lambda - 1/2',
       lambda: 'd*sin(theta)/(m + 1/2)',
     },
@@ -223,8 +223,8 @@ export const formulas = [
       }),
     ],
     solvable: {
-      n: 'lambda*(m + 1/2)/(2*t)',
-      t: 'lambda*(m + 1/2)/(2*n)',
+      n: '(m + 1/2)*lambda/(2*t)',
+      t: '(m + 1/2)*lambda/(2*n)',
       m: '2*n*t/lambda - 1/2',
       lambda: '2*n*t/(m + 1/2)',
     },
