@@ -1,0 +1,12 @@
+import type { LabGraph } from './labDefinition';
+import type { LabUnit } from './formatLabQuantity';
+
+/** Summarizes the span of a graph; `formatValue` gives the written or the spoken form. */
+export function describeGraph(
+  { min, max, unit }: LabGraph,
+  duration: number,
+  formatValue: (value: number, unit: LabUnit) => string,
+): string {
+  if (min === max) return `Stays at ${formatValue(min, unit)}`;
+  return `Between ${formatValue(min, unit)} and ${formatValue(max, unit)} over ${formatValue(duration, 's')}`;
+}

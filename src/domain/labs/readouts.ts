@@ -1,0 +1,41 @@
+import { appendUnit, formatLabNumber } from './formatLabQuantity';
+import type { LabDefinition, LabReadout } from './labDefinition';
+import type { LabMeasurement, LabParams } from './labModel';
+import { speakLabQuantity } from './speakLabQuantity';
+
+/** Gives the clock two decimals from the start of a run. */
+const TIME_READOUT_PEAK = 10;
+
+export function getLiveReadouts(
+  lab: LabDefinition,
+  measurement: LabMeasurement,
+  params: LabParams,
+): LabReadout[] {
+  const speeds = measurement.vectors
+    .filter(({ id }) => id === 'velocity')
+    .map(({ x, y }) => Math.hypot(x, y));
+  return [
+    { label: 'Time', values: [measurement.time], unit: 's', peak: TIME_READOUT_PEAK },
+    lab.getPositionReadout(measurement, params),
+    {
+      label: 'Velocity',
+      values: speeds,
+      unit: 'm/s',
+      peak: lab.model.getPeakMagnitudes(params).velocity,
+    },
+    { label: 'Energy', values: [measurement.energy.total], unit: 'J' },
+  ];
+}
+
+export function formatReadout({ values, unit, peak }: LabReadout): string {
+  if (values.length === 0) return '—';
+  return appendUnit(values.map((value) => formatLabNumber(value, peak)).join(', '), unit);
+}
+
+export function speakReadoutValue({ values, unit, peak }: LabReadout): string {
+  return values.map((value) => speakLabQuantity(value, unit, peak)).join(', ') || 'none';
+}
+
+export function speakReadout(readout: LabReadout): string {
+  return `${readout.label}: ${speakReadoutValue(readout)}`;
+}
