@@ -278,6 +278,17 @@ export const commonValues = {
     { label: 'Ice on ice, sliding', text: '0.030', unitId: '1' },
     { label: 'PTFE on steel', text: '0.040', unitId: '1' },
   ],
+  inertiaShapeFactor: [
+    { label: 'Hoop or point mass', text: '1.000', unitId: '1' },
+    { label: 'Hollow sphere', text: '2/3', unitId: '1' },
+    { label: 'Disk or solid cylinder', text: '1/2', unitId: '1' },
+    { label: 'Solid sphere', text: '2/5', unitId: '1' },
+  ],
+  degreesOfFreedom: [
+    { label: 'Monatomic gas', text: '3.000', unitId: '1' },
+    { label: 'Diatomic gas near room temperature', text: '5.000', unitId: '1' },
+    { label: 'Rigid nonlinear molecule', text: '6.000', unitId: '1' },
+  ],
   dragCoefficient: [
     { label: 'Streamlined body', text: '0.040', unitId: '1' },
     { label: 'Modern car', text: '0.30', unitId: '1' },
