@@ -1,0 +1,16 @@
+import { SUBSCRIPTS, SUPERSCRIPTS } from '@/domain/text/scriptCharacters';
+
+/** Returns a converter that gives null when Unicode has no glyph for one of the characters. */
+function createConverter(sources: string, glyphs: string) {
+  return (text: string): string | null => {
+    const indexes = Array.from(text, (character) => sources.indexOf(character));
+    return indexes.includes(-1) ? null : indexes.map((index) => glyphs[index]).join('');
+  };
+}
+
+export const convertToSubscript = createConverter(
+  '0123456789aehijklmnoprstuvx½∞⊥∥',
+  `${SUBSCRIPTS}ₐₑₕᵢⱼₖₗₘₙₒₚᵣₛₜᵤᵥₓ½∞⊥∥`,
+);
+
+export const convertToSuperscript = createConverter('0123456789+−nγ', `${SUPERSCRIPTS}ⁿᵞ`);

@@ -1,0 +1,78 @@
+import type { Variable } from '@/domain/units/variable';
+
+import { compileEquation, type Equation } from '../compileEquation';
+import type { EquationSet } from '../equationSet';
+import { NUMERIC } from '../formula';
+
+/** A subset of an equation set's variables: bit i stands for variables[i]. */
+export type VariableMask = number;
+
+/** One possible step: `equation` gives `variable` once every variable in `inputMask` is known. */
+export type Edge = {
+  equation: Equation;
+  variable: Variable;
+  outputMask: VariableMask;
+  inputMask: VariableMask;
+  isConditional: boolean;
+};
+
+export type DependencyGraph = {
+  equations: Equation[];
+  /** Edges with fewer roots come first, so that they win ties. */
+  edges: Edge[];
+  getMask: (variables: Variable[]) => VariableMask;
+};
+
+// Bitwise operators work on signed 32-bit integers.
+const MAX_VARIABLE_COUNT = 31;
+
+function getEdgeCost({ equation, variable }: Edge): number {
+  const rootForms = equation.rootForms[variable.symbol];
+  return rootForms === NUMERIC ? Number.MAX_SAFE_INTEGER : rootForms.length;
+}
+
+function buildGraph({ id, variables, equations: boundFormulas }: EquationSet): DependencyGraph {
+  if (variables.length > MAX_VARIABLE_COUNT) {
+    throw new Error(`Equation set "${id}" has more than ${MAX_VARIABLE_COUNT} variables`);
+  }
+  const getMask = (subset: Variable[]) =>
+    subset.reduce((mask, variable) => mask | (1 << variables.indexOf(variable)), 0);
+
+  const equations: Equation[] = [];
+  const edges: Edge[] = [];
+  for (const { getFormula, bindings, name, isConditional = false } of boundFormulas) {
+    const compiled = compileEquation(getFormula(), variables, bindings);
+    const equation = { ...compiled, name: name ?? compiled.name };
+    equations.push(equation);
+    for (const variable of equation.variables) {
+      const outputMask = getMask([variable]);
+      const inputMask = getMask(equation.variables) & ~outputMask;
+      edges.push({ equation, variable, outputMask, inputMask, isConditional });
+    }
+  }
+  edges.sort((first, second) => getEdgeCost(first) - getEdgeCost(second));
+  return { equations, edges, getMask };
+}
+
+const graphsBySet = new WeakMap<EquationSet, DependencyGraph>();
+
+/** The set's formulas are parsed and bound on the first call. */
+export function getDependencyGraph(equationSet: EquationSet): DependencyGraph {
+  const graph = graphsBySet.get(equationSet) ?? buildGraph(equationSet);
+  graphsBySet.set(equationSet, graph);
+  return graph;
+}
+
+/** True when the edge's variable is the only unknown of its equation. */
+export function isEdgeReady(edge: Edge, knownMask: VariableMask): boolean {
+  return (edge.outputMask & knownMask) === 0 && (edge.inputMask & ~knownMask) === 0;
+}
+
+/** Returns `knownMask` plus every variable that one-unknown steps reach from it. */
+export function findReachableMask(edges: Edge[], knownMask: VariableMask): VariableMask {
+  let reachableMask = knownMask;
+  for (const edge of edges) {
+    if ((edge.inputMask & ~reachableMask) === 0) reachableMask |= edge.outputMask;
+  }
+  return reachableMask === knownMask ? knownMask : findReachableMask(edges, reachableMask);
+}

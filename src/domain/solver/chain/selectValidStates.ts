@@ -1,0 +1,97 @@
+import type { Scope } from '@/domain/expression/evaluateExpression';
+
+import type { Equation } from '../compileEquation';
+import { satisfiesEquation } from '../satisfiesEquation';
+import type { Known } from '../solution';
+import { diagnoseEquation } from '../solveEquation';
+import type { SolveError, StepError } from '../solveError';
+import type { DependencyGraph, VariableMask } from './dependencyGraph';
+import { traceDependencies, type State } from './deriveStates';
+import { holdsWithinPrecision } from './holdsWithinPrecision';
+
+/** `equation` does not hold in `scope`. With `stepError`, its last unknown has no valid root. */
+type Violation = { equation: Equation; scope: Scope; stepError?: StepError };
+
+type Selection = { ok: true; states: State[] } | { ok: false; error: SolveError };
+
+/** Lists the equations that no step used, whose variables are all known, and that do not hold. */
+function listUnsatisfiedEquations(graph: DependencyGraph, state: State): Violation[] {
+  const { scope, knownMask } = state;
+  const usedEquations = new Set(state.derivations.map(({ edge }) => edge.equation));
+  const isViolated = (equation: Equation) =>
+    !usedEquations.has(equation) &&
+    (graph.getMask(equation.variables) & ~knownMask) === 0 &&
+    !satisfiesEquation(equation, scope) &&
+    diagnoseEquation(equation, scope).code !== 'zeroDenominator';
+  return graph.equations.filter(isViolated).map((equation) => ({ equation, scope }));
+}
+
+/**
+ * Lists the steps that show the state to be impossible. A zero denominator or an overflow does
+ * not: it leaves one variable undetermined or infinite, such as the image of an object at the focus.
+ */
+function listImpossibleSteps(state: State): Violation[] {
+  return state.failures.flatMap(({ edge, error }) => {
+    if (edge.isConditional || edge.outputMask & state.knownMask) return [];
+    if (error.code === 'zeroDenominator' || error.code === 'overflow') return [];
+    const nearestValue = error.code === 'outOfRange' ? edge.variable[error.bound] : null;
+    const scope = { ...state.scope, [edge.variable.symbol]: nearestValue ?? NaN };
+    return [{ equation: edge.equation, scope, stepError: error }];
+  });
+}
+
+/** Returns the error of each violation that the rounding of the inputs does not explain. */
+function listErrors(
+  graph: DependencyGraph,
+  knowns: Known[],
+  state: State,
+  violations: Violation[],
+) {
+  return violations.flatMap(({ equation, scope, stepError }): SolveError[] => {
+    const { steps, dependencyMask } = traceDependencies(state, graph.getMask(equation.variables));
+    const inputs = knowns.filter(({ variable }) => graph.getMask([variable]) & dependencyMask);
+    if (holdsWithinPrecision(equation, scope, inputs, steps)) return [];
+    const conflictingVariables = inputs.map(({ variable }) => variable);
+    return [stepError ?? { code: 'contradiction', equation, conflictingVariables }];
+  });
+}
+
+const countConflicts = (error: SolveError) =>
+  error.code === 'contradiction' ? error.conflictingVariables.length : Number.MAX_SAFE_INTEGER;
+
+const countContradictions = (errors: SolveError[]) =>
+  errors.filter((error) => error.code === 'contradiction').length;
+
+/**
+ * Keeps the states that reach the target and satisfy every equation. Agreement within the inputs'
+ * significant figures is accepted only if no state agrees exactly, since with few figures it would
+ * also admit a wrong choice of root.
+ */
+export function selectValidStates(
+  graph: DependencyGraph,
+  knowns: Known[],
+  states: State[],
+  targetMask: VariableMask,
+): Selection {
+  const hasTarget = (state: State) => (state.knownMask & targetMask) !== 0;
+  const violations = states.map((state) => [
+    ...listUnsatisfiedEquations(graph, state),
+    ...listImpossibleSteps(state),
+  ]);
+  const exactStates = states.filter(
+    (state, index) => hasTarget(state) && violations[index].length === 0,
+  );
+  if (exactStates.length > 0) return { ok: true, states: exactStates };
+
+  const errors = states.map((state, index) => [
+    ...listErrors(graph, knowns, state, violations[index]),
+    ...(hasTarget(state) ? [] : state.failures.map(({ error }) => error)),
+  ]);
+  const approximateStates = states.filter((_, index) => errors[index].length === 0);
+  if (approximateStates.length > 0) return { ok: true, states: approximateStates };
+
+  // The most nearly consistent state names the smallest group of conflicting inputs.
+  errors.sort((first, second) => countContradictions(first) - countContradictions(second));
+  errors[0].sort((first, second) => countConflicts(first) - countConflicts(second));
+  return { ok: false, error: errors[0][0] };
+}

@@ -1,0 +1,128 @@
+import {
+  listSymbols,
+  type EquationSides,
+  type ExpressionNode,
+} from '@/domain/expression/expressionNode';
+import { inferDimension } from '@/domain/expression/inferDimension';
+import { isolateSymbol } from '@/domain/expression/isolateSymbol';
+import { parseEquation, parseExpression } from '@/domain/expression/parseExpression';
+import { substituteSymbols } from '@/domain/expression/substituteSymbols';
+import { areDimensionsEqual } from '@/domain/units/dimension';
+import type { Variable } from '@/domain/units/variable';
+
+import { NUMERIC, type Formula } from './formula';
+
+/** A parsed Rearrangement. */
+export type RootForm = {
+  node: ExpressionNode;
+  stableNode: ExpressionNode;
+  whenZeroNode: ExpressionNode | null;
+  meaning?: string;
+  hasUnknownsDimension: boolean;
+};
+
+/** A parsed formula, in the symbols of `variables`. */
+export type Equation = {
+  formula: Formula;
+  name: string;
+  sides: EquationSides;
+  stableSides: EquationSides;
+  variables: Variable[];
+  rootForms: Record<string, RootForm[] | typeof NUMERIC>;
+  noRealSolutionReasons: Record<string, string | undefined>;
+};
+
+/** The expression that each of the formula's symbols stands for. */
+type Replacements = Record<string, ExpressionNode>;
+
+function compileSides(source: string, replacements: Replacements): EquationSides {
+  const { left, right } = parseEquation(source);
+  return {
+    left: substituteSymbols(left, replacements),
+    right: substituteSymbols(right, replacements),
+  };
+}
+
+function compileRootForms(
+  formula: Formula,
+  replacements: Replacements,
+  variables: Variable[],
+  { unknown, formulaSymbol }: { unknown: Variable; formulaSymbol: string },
+): RootForm[] | typeof NUMERIC {
+  const rearrangements = formula.solvable[formulaSymbol];
+  if (!rearrangements) {
+    throw new Error(`Formula "${formula.id}" has no solvable entry for "${formulaSymbol}"`);
+  }
+  if (rearrangements === NUMERIC) return NUMERIC;
+
+  const compileSource = (source: string) =>
+    substituteSymbols(parseExpression(source), replacements);
+  const compileRoot = (source: string) => {
+    const node = isolateSymbol(replacements[formulaSymbol], compileSource(source), unknown.symbol);
+    if (node) return node;
+    throw new Error(
+      `The binding of "${formulaSymbol}" in "${formula.id}" cannot be solved for "${unknown.symbol}"`,
+    );
+  };
+  return rearrangements.map(({ expression, stableExpression, whenZero, meaning }) => {
+    const node = compileRoot(expression);
+    const inferred = inferDimension(node, variables);
+    return {
+      node,
+      stableNode: stableExpression ? compileRoot(stableExpression) : node,
+      whenZeroNode: whenZero ? compileSource(whenZero) : null,
+      meaning,
+      hasUnknownsDimension:
+        (node.type === 'number' && node.value === 0) ||
+        (inferred.ok && areDimensionsEqual(inferred.dimension, unknown.dimension)),
+    };
+  });
+}
+
+/** `bindings` maps symbols of `formula` to expressions in the symbols of `availableVariables`. */
+export function compileEquation(
+  formula: Formula,
+  availableVariables: Variable[],
+  bindings: Record<string, string>,
+): Equation {
+  const formulaSymbols = formula.variables.map((variable) => variable.symbol);
+  const replacements: Replacements = Object.fromEntries(
+    formulaSymbols.map((symbol) => [symbol, parseExpression(bindings[symbol] ?? symbol)]),
+  );
+  const sides = compileSides(formula.expression, replacements);
+  const variables = listSymbols(sides.left, sides.right).map((symbol) => {
+    const variable = availableVariables.find((candidate) => candidate.symbol === symbol);
+    if (variable) return variable;
+    throw new Error(`Symbol "${symbol}" in "${formula.id}" is neither a variable nor a constant`);
+  });
+
+  const { name, stableExpression, noRealSolutionReason: reason } = formula;
+  const rootForms: Equation['rootForms'] = {};
+  const noRealSolutionReasons: Equation['noRealSolutionReasons'] = {};
+  for (const unknown of variables) {
+    const [formulaSymbol, ...otherSymbols] = formulaSymbols.filter((symbol) =>
+      listSymbols(replacements[symbol]).includes(unknown.symbol),
+    );
+    // An unknown that occurs in two bindings is on both sides of every rearrangement.
+    rootForms[unknown.symbol] =
+      otherSymbols.length > 0
+        ? NUMERIC
+        : compileRootForms(formula, replacements, variables, { unknown, formulaSymbol });
+    noRealSolutionReasons[unknown.symbol] =
+      typeof reason === 'string' ? reason : reason?.[formulaSymbol];
+  }
+  const stableSides = stableExpression ? compileSides(stableExpression, replacements) : sides;
+  return { formula, name, sides, stableSides, variables, rootForms, noRealSolutionReasons };
+}
+
+const equationsByFormula = new WeakMap<Formula, Equation>();
+
+/** Returns `formula` in its own symbols. It is parsed on the first call. */
+export function getEquation(formula: Formula): Equation {
+  let equation = equationsByFormula.get(formula);
+  if (!equation) {
+    equation = compileEquation(formula, formula.variables, {});
+    equationsByFormula.set(formula, equation);
+  }
+  return equation;
+}

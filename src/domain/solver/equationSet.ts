@@ -1,0 +1,36 @@
+import type { Branch } from '@/domain/catalog/branches';
+import type { Stage } from '@/domain/catalog/stages';
+import type { Variable } from '@/domain/units/variable';
+
+import type { Formula, SolveExample } from './formula';
+
+/** A catalog formula applied to the variables of one equation set. */
+export type BoundFormula = {
+  /** A function, so that the catalog is not indexed at module load. */
+  getFormula: () => Formula;
+  /** Maps a formula symbol to an expression in the set's symbols. Others keep their name. */
+  bindings: Record<string, string>;
+  /** Replaces the formula's name in the worked solution. */
+  name?: string;
+  /**
+   * The equation describes something that need not exist, such as a critical angle. When it has
+   * no root, the other quantities of the set remain valid.
+   */
+  isConditional?: boolean;
+};
+
+/** A physical situation. All of its equations hold at once. */
+export type EquationSet = {
+  id: string;
+  name: string;
+  branch: Branch;
+  stage: Stage;
+  summary: string;
+  keywords: string[];
+  /** Full statements, such as "The string does not stretch". */
+  assumptions: string[];
+  diagramId: string;
+  variables: Variable[];
+  equations: BoundFormula[];
+  example: SolveExample;
+};

@@ -1,0 +1,62 @@
+import { joinWithEquals, type MathText } from '@/domain/expression/mathText';
+import {
+  createSymbolLabels,
+  printEquation,
+  printExpression,
+} from '@/domain/expression/printExpression';
+import { printVariable } from '@/domain/expression/printSymbol';
+
+import type { Solution, SolveStep } from '../solution';
+import { printResultQuantity } from './buildWorkedResult';
+import { createValueLabels } from './createValueLabels';
+import { printDimensionCheck } from './printDimensionCheck';
+import { printIntermediate } from './printQuantity';
+import type { WorkedLine } from './workedSolution';
+
+function dropRepetitions(texts: MathText[]): MathText[] {
+  return texts.filter((text, index) => texts.findIndex(({ tex }) => tex === text.tex) === index);
+}
+
+export function createLines(role: WorkedLine['role'], texts: MathText[]): WorkedLine[] {
+  return dropRepetitions(texts).map(({ tex, plain, speech }) => ({ role, tex, plain, speech }));
+}
+
+/** Only the unknown is rounded, and only in `unitId`, the unit that it is shown in. */
+function printStepValues(step: SolveStep, solution: Solution, unitId: string): MathText[] {
+  const { variable, siValue } = step;
+  const intermediate = printIntermediate(siValue, variable.siUnit, solution.sigFigs);
+  if (variable !== solution.unknown) return [intermediate];
+  const result = printResultQuantity(siValue, variable, unitId, solution.sigFigs);
+  return unitId === variable.siUnit ? [result] : [intermediate, result];
+}
+
+function printSubstitution(step: SolveStep, solution: Solution, unitId: string): MathText[] {
+  const { equation, variable, rootForm } = step;
+  const nodes = rootForm ? [rootForm.node] : [equation.sides.left, equation.sides.right];
+  const labels = { ...createSymbolLabels([variable]), ...createValueLabels(nodes, step, solution) };
+  const symbol = printVariable(variable);
+  const values = printStepValues(step, solution, unitId);
+  if (!rootForm) return [printEquation(equation.sides, labels), joinWithEquals(symbol, ...values)];
+  const substitution = printExpression(rootForm.node, labels);
+  return [joinWithEquals(symbol, ...dropRepetitions([substitution, ...values]))];
+}
+
+/** Prints `steps`, which are the roots of one equation for one variable. */
+export function buildStepLines(steps: SolveStep[], solution: Solution, unitId: string) {
+  const { equation, variable } = steps[0];
+  const labels = createSymbolLabels(equation.variables);
+  const rearrangements = steps.flatMap(({ rootForm }) =>
+    rootForm
+      ? [joinWithEquals(printVariable(variable), printExpression(rootForm.node, labels))]
+      : [],
+  );
+  const substitutions = steps.flatMap((step) => printSubstitution(step, solution, unitId));
+  return {
+    formulaLines: createLines('formula', [
+      printEquation(equation.sides, labels),
+      ...rearrangements,
+    ]),
+    substitutionLines: createLines('substitution', substitutions),
+    dimensionLines: createLines('dimensionCheck', [printDimensionCheck(steps[0])]),
+  };
+}

@@ -1,0 +1,79 @@
+import { listNamedNodes } from '@/domain/expression/expressionNode';
+import { joinWithEquals } from '@/domain/expression/mathText';
+import { createSymbolLabels, printExpression } from '@/domain/expression/printExpression';
+import { printVariable } from '@/domain/expression/printSymbol';
+
+import { createProse, type Prose } from '../prose';
+import type { Solution, SolveStep } from '../solution';
+import { buildStepLines, createLines } from './buildStepLines';
+import { printConstantValue, printKnownInSi } from './createValueLabels';
+import { printIntermediate, printQuantity } from './printQuantity';
+import type { WorkedStep } from './workedSolution';
+
+/** Builds the SI conversions and the list of constants, leaving out a step that has no lines. */
+function buildPreparationSteps({ knowns, steps, sigFigs }: Solution): WorkedStep[] {
+  const conversions = knowns
+    .filter(({ variable, quantity }) => quantity.unitId !== variable.siUnit)
+    .map((known) => {
+      const { value, unitId, sigFigs: typedSigFigs } = known.quantity;
+      const typedQuantity =
+        typedSigFigs === null
+          ? printQuantity(value, unitId)
+          : printIntermediate(value, unitId, sigFigs, typedSigFigs);
+      const symbol = printVariable(known.variable);
+      return joinWithEquals(symbol, typedQuantity, printKnownInSi(known, sigFigs));
+    });
+  const constants = steps
+    .flatMap(({ equation }) => [equation.sides.left, equation.sides.right])
+    .flatMap(listNamedNodes)
+    .filter((node) => node.type === 'constant')
+    .map((node) =>
+      joinWithEquals(printExpression(node), printConstantValue(node.constant, sigFigs)),
+    );
+  return [
+    { title: createProse('Convert to SI units'), lines: createLines('conversion', conversions) },
+    { title: createProse('Look up the constants'), lines: createLines('constant', constants) },
+  ].filter((step) => step.lines.length > 0);
+}
+
+/** Returns a remark on a numeric or degenerate root, or nothing for an ordinary one. */
+function describeMethod({ equation, rootForm }: SolveStep): Prose {
+  if (!rootForm) return createProse('. It cannot be rearranged, so it is solved numerically');
+  if (!rootForm.whenZeroNode) return createProse();
+  const zeroTerm = printExpression(rootForm.whenZeroNode, createSymbolLabels(equation.variables));
+  return createProse(', given that ', zeroTerm, ' is zero');
+}
+
+export function buildFormulaSteps(solution: Solution, unitId: string): WorkedStep[] {
+  const { steps, unknown } = solution;
+  const { formulaLines, substitutionLines, dimensionLines } = buildStepLines(
+    steps,
+    solution,
+    unitId,
+  );
+  const opening = formulaLines.length > 1 ? 'Rearrange' : 'Start from';
+  const title = [`${opening} the formula for `, printVariable(unknown), describeMethod(steps[0])];
+  return [
+    { title: createProse(...title), lines: formulaLines },
+    ...buildPreparationSteps(solution),
+    { title: createProse('Substitute'), lines: substitutionLines },
+    { title: createProse('Check the dimensions'), lines: dimensionLines },
+  ];
+}
+
+/** Builds one step for each link of the chain, with its formula, substitution and dimensions. */
+export function buildChainSteps(solution: Solution, unitId: string): WorkedStep[] {
+  const chainSteps = solution.steps.flatMap((step) => {
+    const { equation, variable } = step;
+    const group = solution.steps.filter(
+      (other) => other.equation === equation && other.variable === variable,
+    );
+    if (group[0] !== step) return [];
+    const lines = buildStepLines(group, solution, unitId);
+    return {
+      title: createProse(`${equation.name}: find `, printVariable(variable), describeMethod(step)),
+      lines: [...lines.formulaLines, ...lines.substitutionLines, ...lines.dimensionLines],
+    };
+  });
+  return [...buildPreparationSteps(solution), ...chainSteps];
+}

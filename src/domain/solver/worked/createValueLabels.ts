@@ -1,0 +1,45 @@
+import { listNamedNodes, type ExpressionNode } from '@/domain/expression/expressionNode';
+import type { Label, Labels } from '@/domain/expression/layoutRules';
+import type { PhysicalConstant } from '@/domain/units/constants';
+
+import type { Known, Solution, SolveStep } from '../solution';
+import { findExactFigureCount, printIntermediate, printQuantity } from './printQuantity';
+
+const MAX_UNPADDED_FIGURE_COUNT = 6;
+
+/** An exact value has no figure count, so a short one is printed without padding zeros. */
+function printExactValue(value: number, unitId: string, resultSigFigs: number): Label {
+  return findExactFigureCount(value, 1, MAX_UNPADDED_FIGURE_COUNT) === null
+    ? printIntermediate(value, unitId, resultSigFigs)
+    : printQuantity(value, unitId);
+}
+
+export function printConstantValue(constant: PhysicalConstant, resultSigFigs: number): Label {
+  return printExactValue(constant.value, constant.unitId, resultSigFigs);
+}
+
+export function printKnownInSi({ variable, quantity }: Known, resultSigFigs: number): Label {
+  return quantity.sigFigs === null
+    ? printExactValue(quantity.siValue, variable.siUnit, resultSigFigs)
+    : printIntermediate(quantity.siValue, variable.siUnit, resultSigFigs, quantity.sigFigs);
+}
+
+/** Returns labels that print the SI value of each known variable and constant of `step`. */
+export function createValueLabels(
+  nodes: ExpressionNode[],
+  step: SolveStep,
+  { knowns, sigFigs }: Solution,
+): Labels {
+  const labels: Record<string, Label> = {};
+  for (const variable of step.equation.variables) {
+    if (variable === step.variable) continue;
+    const known = knowns.find((candidate) => candidate.variable === variable);
+    labels[variable.symbol] = known
+      ? printKnownInSi(known, sigFigs)
+      : printIntermediate(step.scope[variable.symbol], variable.siUnit, sigFigs);
+  }
+  for (const node of nodes.flatMap(listNamedNodes)) {
+    if (node.type === 'constant') labels[node.name] = printConstantValue(node.constant, sigFigs);
+  }
+  return labels;
+}

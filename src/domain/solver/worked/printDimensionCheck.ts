@@ -1,0 +1,68 @@
+import { createBinary } from '@/domain/expression/createNode';
+import {
+  hasOperator,
+  listNamedNodes,
+  type ExpressionNode,
+  type NamedNode,
+} from '@/domain/expression/expressionNode';
+import { isTrigonometricCall, type Label } from '@/domain/expression/layoutRules';
+import { joinWithEquals, type MathText } from '@/domain/expression/mathText';
+import { createSymbolLabels, printExpression } from '@/domain/expression/printExpression';
+import { formatUnit, formatUnitSpeech, formatUnitTex } from '@/domain/units/formatUnit';
+import { DIMENSIONLESS_UNIT_ID } from '@/domain/units/unit';
+import type { Variable } from '@/domain/units/variable';
+
+import type { SolveStep } from '../solution';
+
+const ONE: ExpressionNode = { type: 'number', value: 1 };
+
+function getUnitId(node: NamedNode, variables: Variable[]): string {
+  if (node.type === 'constant') return node.constant.unitId;
+  return variables.find(({ symbol }) => symbol === node.name)?.siUnit ?? DIMENSIONLESS_UNIT_ID;
+}
+
+function printUnit(unitId: string): Label {
+  if (unitId === DIMENSIONLESS_UNIT_ID) {
+    return { tex: '1', plain: '1', speech: 'a pure number', form: 'number' };
+  }
+  const plain = formatUnit(unitId);
+  const form = /^[A-Za-z]+$/.test(unitId) ? 'number' : 'quantity';
+  return { tex: formatUnitTex(unitId), plain, speech: formatUnitSpeech(unitId), form };
+}
+
+/** Removes the signs and the factors that have no unit. Exponents are kept as they are. */
+function removePureNumbers(node: ExpressionNode, variables: Variable[]): ExpressionNode {
+  const ignoredUnits = isTrigonometricCall(node)
+    ? [DIMENSIONLESS_UNIT_ID, 'rad']
+    : [DIMENSIONLESS_UNIT_ID];
+  const unitIds = listNamedNodes(node).map((leaf) => getUnitId(leaf, variables));
+  if (unitIds.every((unitId) => ignoredUnits.includes(unitId))) return ONE;
+
+  const reduceChild = (child: ExpressionNode) => removePureNumbers(child, variables);
+  if (node.type === 'negation') return reduceChild(node.operand);
+  if (node.type === 'call') return { ...node, args: node.args.map(reduceChild) };
+  if (node.type !== 'binary') return node;
+  const right = hasOperator(node, '+', '-', '*', '/') ? reduceChild(node.right) : node.right;
+  return createBinary(node.operator, reduceChild(node.left), right);
+}
+
+/** Prints `node` with the SI unit of each variable and constant in its place. */
+export function printUnits(node: ExpressionNode, variables: Variable[]): MathText {
+  const labels = { ...createSymbolLabels(variables) };
+  for (const leaf of listNamedNodes(node)) {
+    const unitId = getUnitId(leaf, variables);
+    if (unitId !== DIMENSIONLESS_UNIT_ID) labels[leaf.name] = printUnit(unitId);
+  }
+  return printExpression(removePureNumbers(node, variables), labels);
+}
+
+/** Gives "m/s + (m/s²)(s) = [m/s]". A numeric root shows the units of both sides instead. */
+export function printDimensionCheck({ equation, variable, rootForm }: SolveStep): MathText {
+  const { sides, variables } = equation;
+  if (!rootForm) {
+    return joinWithEquals(printUnits(sides.left, variables), printUnits(sides.right, variables));
+  }
+  const { tex, plain, speech } = printUnit(variable.siUnit);
+  const expectedUnit = { tex: `\\left[${tex}\\right]`, plain: `[${plain}]`, speech };
+  return joinWithEquals(printUnits(rootForm.node, variables), expectedUnit);
+}

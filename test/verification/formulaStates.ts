@@ -1,0 +1,65 @@
+import { evaluateExpression, type Scope } from '@/domain/expression/evaluateExpression';
+import { hasOperator, type ExpressionNode } from '@/domain/expression/expressionNode';
+import { parseEquation } from '@/domain/expression/parseExpression';
+import { createSeededRandom } from '@/domain/practice/random/seededRandom';
+import { getEquation } from '@/domain/solver/compileEquation';
+import { createExampleRequest } from '@/domain/solver/createExampleRequest';
+import type { Formula } from '@/domain/solver/formula';
+import { solveEquation } from '@/domain/solver/solveEquation';
+import { solveFormula } from '@/domain/solver/solveFormula';
+
+import { varyValue, type Spread } from './sampleStates';
+
+export const solveExample = (formula: Formula) =>
+  solveFormula(formula, createExampleRequest(formula.variables, formula.example));
+
+/** Returns the value of every variable, once for each root of the example. */
+export function listExampleStates(formula: Formula): Scope[] {
+  const result = solveExample(formula);
+  const steps = result.ok ? result.steps : [];
+  return steps.map(({ scope, variable, siValue }) => ({ ...scope, [variable.symbol]: siValue }));
+}
+
+/** Varies the example's inputs `attemptCount` times, seeded by the id, and keeps solvable states. */
+export function listRandomStates(formula: Formula, spread: Spread, attemptCount: number): Scope[] {
+  const result = solveExample(formula);
+  if (!result.ok) return [];
+  const { unknown, knowns } = result;
+  const random = createSeededRandom(formula.id);
+  return Array.from({ length: attemptCount }).flatMap(() => {
+    const scope = Object.fromEntries(
+      knowns.map(({ variable, quantity }) => [
+        variable.symbol,
+        varyValue(quantity.siValue, variable, spread, random),
+      ]),
+    );
+    const varied = solveEquation(getEquation(formula), unknown, scope);
+    return varied.ok
+      ? varied.roots.map((step) => ({ ...scope, [unknown.symbol]: step.siValue }))
+      : [];
+  });
+}
+
+/** The magnitude that `node` would have if none of its terms canceled. */
+function calculateScale(node: ExpressionNode, scope: Scope): number {
+  if (node.type === 'negation') return calculateScale(node.operand, scope);
+  if (hasOperator(node, '+', '-', '*')) {
+    const [left, right] = [calculateScale(node.left, scope), calculateScale(node.right, scope)];
+    return node.operator === '*' ? left * right : left + right;
+  }
+  if (hasOperator(node, '/')) {
+    return calculateScale(node.left, scope) / Math.abs(evaluateExpression(node.right, scope));
+  }
+  return Math.abs(evaluateExpression(node, scope));
+}
+
+/** Compares the two sides of `equation` directly, without the solver's own root check. */
+export function areSidesEqual(equation: string, scope: Scope, tolerance = 1e-6): boolean {
+  const { left, right } = parseEquation(equation);
+  const difference = evaluateExpression(left, scope) - evaluateExpression(right, scope);
+  const scale = calculateScale(left, scope) + calculateScale(right, scope);
+  return Number.isFinite(difference) && Math.abs(difference) <= tolerance * scale;
+}
+
+export const satisfiesFormula = (formula: Formula, scope: Scope) =>
+  areSidesEqual(formula.stableExpression ?? formula.expression, scope);
