@@ -1,5 +1,3 @@
-import { SUBSCRIPTS, SUPERSCRIPTS } from '@/domain/text/scriptCharacters';
-
 /** Returns a converter that gives null when Unicode has no glyph for one of the characters. */
 function createConverter(sources: string, glyphs: string) {
   return (text: string): string | null => {
@@ -10,7 +8,7 @@ function createConverter(sources: string, glyphs: string) {
 
 export const convertToSubscript = createConverter(
   '0123456789aehijklmnoprstuvx½∞⊥∥',
-  `${SUBSCRIPTS}ₐₑₕᵢⱼₖₗₘₙₒₚᵣₛₜᵤᵥₓ½∞⊥∥`,
+  '₀₁₂₃₄₅₆₇₈₉ₐₑₕᵢⱼₖₗₘₙₒₚᵣₛₜᵤᵥₓ½∞⊥∥',
 );
 
-export const convertToSuperscript = createConverter('0123456789+−nγ', `${SUPERSCRIPTS}ⁿᵞ`);
+export const convertToSuperscript = createConverter('0123456789+−nγ', '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻ⁿᵞ');
