@@ -1,10 +1,15 @@
 import type { PartialUserData } from '@/store/upsertUserData';
 
+import { createSampleLabPresets } from './createSampleLabPresets';
+import { createSamplePlans } from './createSamplePlans';
+
 const FINISHED_LESSON_IDS = ['vectors', 'constant-acceleration', 'newtons-laws'];
 
 export function createSampleData(now: Date): PartialUserData {
   return {
     settings: { onboarded: true, stage: 'high-school' },
+    ...createSamplePlans(now),
+    labPresets: createSampleLabPresets(now),
     lessonProgress: FINISHED_LESSON_IDS.map((lessonId) => ({
       lessonId,
       completedAt: now.toISOString(),

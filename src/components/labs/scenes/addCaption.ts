@@ -1,0 +1,17 @@
+import { addFixedLabel, createText, getLineHeight } from '../canvas/labels';
+import { reserveSquare, type Point, type Scene } from '../canvas/scene';
+import { LEGEND_INSET } from './vectorLegend';
+
+export const SWATCH_HALF_WIDTH = 7;
+
+/** Adds `text` in the bottom left corner, and returns the center of the swatch that precedes it. */
+export function addCaption(scene: Scene, text: string): Point {
+  'worklet';
+  const swatch = {
+    x: LEGEND_INSET + SWATCH_HALF_WIDTH,
+    y: scene.height - 10 - getLineHeight(scene) / 2,
+  };
+  addFixedLabel(scene, createText(text), { x: swatch.x + SWATCH_HALF_WIDTH + 5, y: swatch.y }, 0);
+  reserveSquare(scene, swatch, SWATCH_HALF_WIDTH);
+  return swatch;
+}

@@ -1,0 +1,110 @@
+import type { LabVector, VectorId, VectorQuantity } from '@/domain/labs/labModel';
+import { VECTOR_STYLES } from '@/domain/labs/vectorStyles';
+
+import { addFloatingLabel, type LabelContent } from '../canvas/labels';
+import {
+  addPolyline,
+  DASHED,
+  offsetPoint,
+  reserveSquare,
+  type Point,
+  type Scene,
+  type TextRun,
+} from '../canvas/scene';
+import type { SceneFrame } from './labScene';
+
+/** The peak magnitude, in SI units, whose arrow is 71 % of `maxLength`. */
+const REFERENCE_MAGNITUDES: Record<VectorQuantity, number> = {
+  velocity: 2,
+  acceleration: 6,
+  force: 1,
+};
+const MIN_ARROW_LENGTH = 3;
+/** A shorter component would hide under the body, and the other would repeat the vector. */
+const MIN_COMPONENT_LENGTH = 9;
+const OBSTACLE_SPACING = 9;
+
+export interface VectorLayout {
+  /** Direction of the lab's x axis, in radians counterclockwise from the right. */
+  axisAngle: number;
+  maxLength: number;
+  origin: Point;
+  /** Origins of the vectors that do not start at `origin`. */
+  originOverrides?: Partial<Record<VectorId, Point>>;
+}
+
+interface Arrow {
+  start: Point;
+  angle: number;
+  length: number;
+  isComponent: boolean;
+  label: LabelContent;
+}
+
+export function getVisibleVectors({ measurement, visibility }: SceneFrame): LabVector[] {
+  'worklet';
+  return measurement.vectors.filter(({ id }) => visibility[VECTOR_STYLES[id].quantity]);
+}
+
+function createArrows(vector: LabVector, frame: SceneFrame, layout: VectorLayout): Arrow[] {
+  'worklet';
+  const { symbol, quantity, color } = VECTOR_STYLES[vector.id];
+  const peak = frame.peakMagnitudes[quantity];
+  if (peak === 0) return [];
+  // One scale holds for a whole run. It saturates with the peak, so every setup fits the canvas.
+  const scale = layout.maxLength / Math.sqrt(peak * (peak + REFERENCE_MAGNITUDES[quantity]));
+  const createArrow = (x: number, y: number, subscript: string): Arrow => {
+    const runs: TextRun[] = [{ text: symbol, font: 'symbol' }];
+    if (subscript) runs.push({ text: subscript, font: 'subscript' });
+    return {
+      start: layout.originOverrides?.[vector.id] ?? layout.origin,
+      angle: layout.axisAngle + Math.atan2(y, x),
+      length: Math.hypot(x, y) * scale,
+      isComponent: subscript !== '',
+      label: { runs, color },
+    };
+  };
+  const arrows = [createArrow(vector.x, vector.y, '')];
+  const shorterComponentLength = Math.min(Math.abs(vector.x), Math.abs(vector.y)) * scale;
+  if (frame.visibility.components && shorterComponentLength >= MIN_COMPONENT_LENGTH) {
+    arrows.push(createArrow(vector.x, 0, 'x'), createArrow(0, vector.y, 'y'));
+  }
+  return arrows.filter(({ length }) => length >= MIN_ARROW_LENGTH);
+}
+
+function addArrow(
+  scene: Scene,
+  { start, angle, length, isComponent, label: { color } }: Arrow,
+): void {
+  'worklet';
+  const headLength = Math.min(isComponent ? 6 : 9, length);
+  const shaftLength = length - headLength;
+  addPolyline(
+    scene,
+    [start, offsetPoint(start, angle, shaftLength)],
+    isComponent ? { color, strokeWidth: 1.5, dashIntervals: DASHED } : { color, strokeWidth: 2.5 },
+  );
+  addPolyline(
+    scene,
+    [
+      offsetPoint(start, angle, length),
+      offsetPoint(start, angle, shaftLength, headLength * 0.55),
+      offsetPoint(start, angle, shaftLength, -headLength * 0.55),
+    ],
+    { color },
+  );
+  for (let distance = length - 3; distance > 0; distance -= OBSTACLE_SPACING) {
+    reserveSquare(scene, offsetPoint(start, angle, distance), 3);
+  }
+}
+
+export function addVectorArrows(scene: Scene, frame: SceneFrame, layout: VectorLayout): void {
+  'worklet';
+  const arrows = getVisibleVectors(frame).flatMap((vector) => createArrows(vector, frame, layout));
+  // Longest first, so that a shorter arrow in the same direction stays visible.
+  arrows.sort((first, second) => second.length - first.length);
+  for (const arrow of arrows) addArrow(scene, arrow);
+  for (const { start, angle, length, label } of arrows) {
+    addFloatingLabel(scene, label, offsetPoint(start, angle, length - 3), angle);
+  }
+}

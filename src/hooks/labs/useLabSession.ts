@@ -1,0 +1,69 @@
+import { useEffect, useRef, useState } from 'react';
+
+import { useTheme } from '@/contexts/ThemeContext';
+import type { LabDefinition } from '@/domain/labs/labDefinition';
+import type { LabParams } from '@/domain/labs/labModel';
+import { normalizeParams } from '@/domain/labs/labParams';
+
+import { usePlayback } from './usePlayback';
+import { useReadoutAnnouncements } from './useReadoutAnnouncements';
+import { useRunLog } from './useRunLog';
+import { useSuspendWhenHidden } from './useSuspendWhenHidden';
+
+/**
+ * The state of one open lab. It plays by itself on opening and after each change of setup, except
+ * under reduce motion and after the user has stopped it.
+ */
+export function useLabSession(lab: LabDefinition, initialParams: LabParams = lab.defaultParams) {
+  const { isReduceMotionEnabled } = useTheme();
+  const [params, setParams] = useState(() => normalizeParams(lab, initialParams));
+  const { playback, reportStore, sendCommand } = usePlayback(lab.model, params);
+  const runLog = useRunLog(lab, reportStore);
+  const isStoppedByUser = useRef(false);
+  useSuspendWhenHidden(sendCommand);
+  useReadoutAnnouncements(lab, reportStore);
+
+  // Read once: turning reduce motion off in Settings must not start a lab in a hidden tab.
+  const [shouldPlayOnMount] = useState(!isReduceMotionEnabled);
+  useEffect(() => {
+    if (shouldPlayOnMount) sendCommand({ type: 'play' });
+  }, [shouldPlayOnMount, sendCommand]);
+
+  /** Shows the changed setup at its release point, as while a slider is held. */
+  const previewParams = (patch: LabParams) => {
+    const nextParams = normalizeParams(lab, { ...params, ...patch });
+    setParams(nextParams);
+    sendCommand({ type: 'setParams', params: nextParams });
+  };
+
+  const startAutoplay = () => {
+    if (!isReduceMotionEnabled && !isStoppedByUser.current) sendCommand({ type: 'play' });
+  };
+
+  const applyParams = (patch: LabParams) => {
+    previewParams(patch);
+    startAutoplay();
+  };
+
+  const controlPlayback = (type: 'play' | 'pause' | 'step' | 'reset') => {
+    isStoppedByUser.current = type !== 'play';
+    sendCommand({ type });
+  };
+
+  const setRate = (rate: number) => sendCommand({ type: 'setRate', rate });
+
+  return {
+    lab,
+    params,
+    playback,
+    reportStore,
+    runLog,
+    previewParams,
+    startAutoplay,
+    applyParams,
+    controlPlayback,
+    setRate,
+  };
+}
+
+export type LabSession = ReturnType<typeof useLabSession>;
