@@ -1,5 +1,6 @@
+import { formatSuperscript } from '@/domain/units/superscripts';
+
 import { GREEK_LETTERS } from './greekLetters';
-import { convertToScript, SUBSCRIPTS, SUPERSCRIPTS } from './scriptCharacters';
 import type { TextRun } from './splitByFont';
 
 const NO_BREAK_SPACE = '\u00a0';
@@ -26,8 +27,11 @@ const TOKEN_PATTERN =
 const SUPERSCRIPT_PATTERN = /\^(\d|\{-?\d+\})/g;
 
 const stripScriptMarkup = (token: string) => token.replace(/[_^{}]/g, '');
-const convertSuperscript = (token: string) =>
-  convertToScript(stripScriptMarkup(token), SUPERSCRIPTS);
+const convertSuperscript = (token: string) => formatSuperscript(Number(stripScriptMarkup(token)));
+const convertSubscript = (token: string) =>
+  stripScriptMarkup(token).replace(/\d/g, (digit) =>
+    String.fromCharCode('₀'.charCodeAt(0) + Number(digit)),
+  );
 const isOperandEnd = (token: string) => !/^(|[=<>(,+/-]|\\times|\\div|\\cdot)$/.test(token);
 
 function convertUprightToken(token: string, previousToken: string): string | undefined {
@@ -42,7 +46,7 @@ function convertUprightToken(token: string, previousToken: string): string | und
   // Text cannot stack a superscript on a subscript.
   if (/^[_^]/.test(token) && /^[_^]/.test(previousToken)) return undefined;
   if (/^\^[\d{]/.test(token)) return convertSuperscript(token);
-  if (/^_\{?\d/.test(token)) return convertToScript(stripScriptMarkup(token), SUBSCRIPTS);
+  if (/^_\{?\d/.test(token)) return convertSubscript(token);
   const text = /^\\\w+\{(.*)\}$/.exec(token)?.[1].replace(SUPERSCRIPT_PATTERN, convertSuperscript);
   if (text !== undefined) return /^[a-zA-Z\d ./()°·µμΩÅ⁻¹²³⁴-]*$/.test(text) ? text : undefined;
   return UPRIGHT_TOKENS[token];

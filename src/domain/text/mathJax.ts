@@ -21,7 +21,8 @@ function createDocument() {
   return mathjax.document('', {
     InputJax: new TeX({
       packages: ['base', 'ams', 'bbox', 'boldsymbol', 'color', 'configmacros'],
-      macros: { hl: ['{\\bbox[#1,0.2em]{\\textcolor{#1}{\\kern0.08em{#2}\\kern0.08em}}}', 2] },
+      // \bbox truncates its horizontal padding to an integer, so the padding is given in mu.
+      macros: { hl: ['{\\bbox[#1,4mu]{\\textcolor{#1}{\\kern0.06em{#2}\\kern0.06em}}}', 2] },
     }),
     OutputJax: new SVG({ fontCache: 'none' }),
   });

@@ -1,4 +1,5 @@
-import { convertFromScript, SUBSCRIPTS, SUPERSCRIPTS } from './scriptCharacters';
+const SUPERSCRIPTS = '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻';
+const SUBSCRIPTS = '₀₁₂₃₄₅₆₇₈₉';
 
 const TEX_BY_CHARACTER: Record<string, string> = {
   '\u00b5': '{\\mu}',
@@ -18,9 +19,8 @@ const MISSING_GLYPHS = new RegExp(
 );
 
 function convertToTex(characters: string): string {
-  if (SUPERSCRIPTS.includes(characters[0]))
-    return `^{${convertFromScript(characters, SUPERSCRIPTS)}}`;
-  if (SUBSCRIPTS.includes(characters[0])) return `_{${convertFromScript(characters, SUBSCRIPTS)}}`;
+  if (SUPERSCRIPTS.includes(characters[0])) return `^{${characters.normalize('NFKC')}}`;
+  if (SUBSCRIPTS.includes(characters[0])) return `_{${characters.normalize('NFKC')}}`;
   return TEX_BY_CHARACTER[characters];
 }
 

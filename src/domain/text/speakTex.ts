@@ -2,6 +2,7 @@ import type { AbstractMmlTokenNode, MmlNode } from 'mathjax-full/js/core/MmlTree
 
 import { convertTexToMathMl } from './mathJax';
 import { memoizeRecent } from './memoizeRecent';
+import { spellOutUnits } from './spellOutUnits';
 import { splitInlineTex } from './splitInlineTex';
 import { SPOKEN_ACCENTS, SPOKEN_SYMBOLS } from './spokenSymbols';
 
@@ -81,7 +82,7 @@ function speakNode(node: MmlNode | null): string {
 
 /** Returns `tex` as English for a screen reader. */
 export const speakTex = memoizeRecent(CACHE_CAPACITY, (tex) =>
-  speakNode(convertTexToMathMl(tex))
+  speakNode(convertTexToMathMl(spellOutUnits(tex)))
     .replace(/\s+/g, ' ')
     .replace(/( ?,)+/g, ',')
     .replace(/^, ?|,$/g, ''),

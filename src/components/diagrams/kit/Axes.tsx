@@ -75,7 +75,7 @@ export function Axes({
           {...tick}
           gap={9}
           color="muted"
-          size={tick.text.startsWith('$') ? 14 : 11}
+          size={tick.text.startsWith('$') ? 15 : 12}
         />
       ))}
       <Label

@@ -3,6 +3,7 @@ import { getAngle, movePoint, type Point } from '@/domain/geometry/vectors';
 import { Group, Label } from '../scene/nodes';
 import type { Stroke } from './arrows';
 import { CircuitPart, type PartProps, WIRE_WIDTH } from './CircuitPart';
+import { getContrastColor } from './getContrastColor';
 import { Circle, Dots, Line, Path, Polyline } from './shapes';
 
 export function Wire(props: Stroke & { points: readonly Point[] }) {
@@ -41,7 +42,11 @@ export function Bulb({ brightness = 1, ...props }: PartProps & { brightness?: nu
           <Circle at={[0, 0]} radius={14 + 13 * brightness} tint={stroke.color} opacity={0.6} />
           <Circle at={[0, 0]} radius={14 + 6.5 * brightness} tint={stroke.color} />
           <Circle at={[0, 0]} radius={14} fill="canvas" {...stroke} />
-          <Path d="M-14 0H-8C1 0 6 -8 0 -8S-1 0 8 0H14" {...stroke} strokeWidth={2} />
+          <Circle at={[0, 0]} radius={14} fill={stroke.color} opacity={brightness} />
+          <Path
+            d="M-13 0H-8C1 0 6 -8 0 -8S-1 0 8 0H13"
+            color={brightness > 0.55 ? getContrastColor(stroke.color) : stroke.color}
+          />
         </>
       )}
     </CircuitPart>

@@ -1,5 +1,5 @@
 import { createRange, getPolylineLength, getPoseAlong } from '@/domain/geometry/polyline';
-import { interpolateNumber, movePoint, type Point } from '@/domain/geometry/vectors';
+import { getDistance, interpolateNumber, movePoint, type Point } from '@/domain/geometry/vectors';
 import { mulberry32 } from '@/domain/practice/random/mulberry32';
 
 import { Dots, type DotStyle, type Segment } from './shapes';
@@ -64,14 +64,19 @@ type FlowProps = DotStyle & {
   /** The distance moved, in spacings. An integer multiple of the phase loops seamlessly. */
   shift?: number;
   spacing?: number;
+  /** The centers of symbols on the line, over which no dot is drawn. */
+  gaps?: readonly Point[];
 };
 
+const GAP_RADIUS = 22;
+
 /** Evenly spaced dots along a polyline: charge in a wire, or fluid on a streamline. */
-export function Flow({ points, shift = 0, spacing = 26, ...style }: FlowProps) {
+export function Flow({ points, shift = 0, spacing = 26, gaps = [], ...style }: FlowProps) {
   const count = Math.round(getPolylineLength(points) / spacing);
   const dots = Array.from(
     { length: count },
     (_, index) => getPoseAlong(points, wrapPhase((index + shift) / count)).at,
   );
-  return <Dots points={dots} color="teal" radius={3.5} {...style} />;
+  const isVisible = (dot: Point) => gaps.every((gap) => getDistance(gap, dot) > GAP_RADIUS);
+  return <Dots points={dots} isVisible={isVisible} color="teal" radius={3.5} {...style} />;
 }

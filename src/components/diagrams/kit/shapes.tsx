@@ -6,7 +6,7 @@ import {
   transformOutline,
 } from '@/domain/geometry/outline';
 import { type Interval, sampleArc, samplePoints } from '@/domain/geometry/polyline';
-import { addVectors, type Point } from '@/domain/geometry/vectors';
+import type { Point } from '@/domain/geometry/vectors';
 import { memoizeRecent } from '@/domain/text/memoizeRecent';
 import type { ColorToken } from '@/theme/colors';
 
@@ -96,13 +96,28 @@ export function Dot({ at, radius = 4, color = 'foreground', opacity }: DotStyle 
   return <Circle at={at} radius={radius} fill={color} opacity={opacity} />;
 }
 
+type DotsProps = DotStyle & {
+  points: readonly Point[];
+  isVisible?: (point: Point, index: number) => boolean;
+};
+
 /** Many equal dots as a single element: each is the round cap of a very short line. */
 export function Dots({
   points,
+  isVisible = () => true,
   radius = 3,
   color = 'link',
   opacity,
-}: DotStyle & { points: readonly Point[] }) {
-  const lines = points.map((point) => [point, addVectors(point, [0.05, 0])]);
-  return <Lines lines={lines} color={color} strokeWidth={2 * radius} opacity={opacity} />;
+}: DotsProps) {
+  // A hidden dot keeps its coordinates, so that every keyframe has the same number of them.
+  const commands = points.map((point, index) => (isVisible(point, index) ? 'ML' : 'MM')).join('');
+  const coordinates = points.flatMap(([x, y]) => [x, y, x + 0.05, y]);
+  return (
+    <Shape
+      outline={{ commands, coordinates }}
+      color={color}
+      strokeWidth={2 * radius}
+      opacity={opacity}
+    />
+  );
 }

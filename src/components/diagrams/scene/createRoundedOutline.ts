@@ -2,7 +2,7 @@ import { createPolylineOutline, type Outline } from '@/domain/geometry/outline';
 import { getDistance, interpolatePoint, type Point } from '@/domain/geometry/vectors';
 
 /** The control point offset, per unit radius, at which a cubic curve best fits a quarter circle. */
-export const CIRCLE_CONTROL_RATIO = 0.5523;
+const CIRCLE_CONTROL_RATIO = 0.5523;
 
 /** A closed polygon whose corners are rounded over `radius`, or half an edge if that is shorter. */
 export function createRoundedOutline(points: readonly Point[], radius: number): Outline {

@@ -19,8 +19,8 @@ import { createRoundedOutline } from './createRoundedOutline';
 import type { Mark, Placement } from './mark';
 import type { LabelProps, Side, SideName } from './nodes';
 
-const TEX_FONT_SIZE = 17;
-const WORD_FONT_SIZE = 12;
+const TEX_FONT_SIZE = 18;
+const WORD_FONT_SIZE = 13;
 const DEFAULT_GAP = 7;
 const GLYPH_STROKE_WIDTH = 0.35;
 const BACKDROP_PADDING = 4;

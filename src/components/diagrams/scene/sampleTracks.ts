@@ -21,13 +21,15 @@ const EMPTY_OUTLINE: Outline = { commands: '', coordinates: [] };
 const areArraysEqual = (a: number[], b: number[]) =>
   a === b || (a.length === b.length && a.every((value, index) => value === b[index]));
 
+const areOutlinesEqual = (a: Outline, b: Outline) =>
+  a.commands === b.commands && areArraysEqual(a.coordinates, b.coordinates);
+
 const getOutline = (mark?: Mark) => (mark?.kind === 'path' ? mark.outline : EMPTY_OUTLINE);
 
 function createKeyframes(mark: Mark, samples: (Mark | undefined)[]): Keyframes | null {
   const poses = samples.map((sample) => (sample ? [...sample.origin, sample.opacity] : []));
   const isRigid = samples.every(
-    (sample) =>
-      !sample || areArraysEqual(getOutline(sample).coordinates, getOutline(mark).coordinates),
+    (sample) => !sample || areOutlinesEqual(getOutline(sample), getOutline(mark)),
   );
   if (isRigid)
     return poses.every((pose) => areArraysEqual(pose, poses[0])) ? null : { poses, outlines: null };

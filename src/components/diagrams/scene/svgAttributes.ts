@@ -1,23 +1,29 @@
 import { STIX_SIZE_RATIO } from '@/components/math/mathStyle';
 import type { TextRun } from '@/domain/text/splitByFont';
-import type { Palette } from '@/theme/colors';
+import { type Palette, PALETTES } from '@/theme/colors';
 import { FONT_FAMILIES } from '@/theme/typography';
 
 import type { PathStyle, TextStyle } from './mark';
 
 const TINT_OPACITY = 0.2;
 
+const LUMINOUS_EDGE_WIDTH = 1;
+
 export function getPathAttributes(
   { stroke, strokeWidth = 0, dash, fill, isTinted }: PathStyle,
   colors: Palette,
 ) {
   const dashArrays = { dashed: [4, 3 + strokeWidth], dotted: [0.1, 3 + strokeWidth] };
+  // The light theme's yellow is a brown that suits text but not a sun or a bulb. A yellow area stays
+  // bright in both themes, and its edge carries the contrast.
+  const isLuminous = fill === 'yellow' && (isTinted || stroke !== fill);
+  const edge = stroke ?? (isLuminous && !isTinted ? fill : undefined);
   return {
-    fill: fill ? colors[fill] : 'none',
+    fill: fill ? (isLuminous ? PALETTES.dark : colors)[fill] : 'none',
     fillOpacity: isTinted ? TINT_OPACITY : 1,
-    stroke: stroke ? colors[stroke] : 'none',
-    strokeWidth,
-    strokeDasharray: dash && dashArrays[dash],
+    stroke: edge ? colors[edge] : 'none',
+    strokeWidth: stroke ? strokeWidth : LUMINOUS_EDGE_WIDTH,
+    strokeDasharray: dash && dashArrays[dash].join(' '),
     strokeLinecap: 'round',
     strokeLinejoin: 'round',
   } as const;

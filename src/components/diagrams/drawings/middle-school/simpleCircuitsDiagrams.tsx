@@ -1,0 +1,302 @@
+import {
+  Animate,
+  Arrow,
+  Axes,
+  Battery,
+  Bulb,
+  Charge,
+  createPlot,
+  Ellipse,
+  Flow,
+  getProgress,
+  Group,
+  Label,
+  Meter,
+  PlotCurve,
+  type Point,
+  Rect,
+  Resistor,
+  type Scenes,
+  Switch,
+  Wire,
+  wrapPhase,
+} from '@/components/diagrams/kit';
+
+const TOP_LEFT: Point = [80, 62];
+const TOP_RIGHT: Point = [270, 62];
+const BOTTOM_RIGHT: Point = [270, 214];
+const BOTTOM_LEFT: Point = [80, 214];
+
+/** Clockwise, which is the direction of conventional current. */
+const LOOP = [BOTTOM_LEFT, TOP_LEFT, TOP_RIGHT, BOTTOM_RIGHT, BOTTOM_LEFT];
+
+const LEFT_SIDE = { from: BOTTOM_LEFT, to: TOP_LEFT };
+const TOP_SIDE = { from: TOP_LEFT, to: TOP_RIGHT };
+const RIGHT_SIDE = { from: TOP_RIGHT, to: BOTTOM_RIGHT };
+const BOTTOM_SIDE = { from: BOTTOM_LEFT, to: BOTTOM_RIGHT };
+
+/** A 6 V loop, 110 wide and 120 high, whose dots move at a speed proportional to its current. */
+function ResistorLoop({ at, resistance }: { at: Point; resistance: number }) {
+  const current = 6 / resistance;
+  const corners: Point[] = [
+    [0, 0],
+    [110, 0],
+    [110, 120],
+    [0, 120],
+    [0, 0],
+  ];
+  return (
+    <Group at={at}>
+      <Resistor
+        from={corners[0]}
+        to={corners[1]}
+        color="coral"
+        label={`$${resistance}\\ \\Omega$`}
+      />
+      <Wire points={corners.slice(1, 3)} />
+      <Battery
+        from={corners[2]}
+        to={corners[3]}
+        color="link"
+        label="$6\ \mathrm{V}$"
+        labelSide="below"
+      />
+      <Wire points={corners.slice(3)} />
+      <Animate>
+        {(phase) => (
+          <Flow
+            points={corners}
+            shift={2 * current * phase}
+            gaps={[
+              [55, 0],
+              [55, 120],
+            ]}
+          />
+        )}
+      </Animate>
+      <Label at={[55, 58]} text={`$${current}\\ \\mathrm{A}$`} color="teal" size={22} />
+    </Group>
+  );
+}
+
+const BATTERY_CENTER: Point = [80, 138];
+const LOAD_CENTER: Point = [270, 138];
+
+function Current({ shift, gaps = [] }: { shift: number; gaps?: Point[] }) {
+  return <Flow points={LOOP} shift={shift} gaps={[BATTERY_CENTER, LOAD_CENTER, ...gaps]} />;
+}
+
+export const simpleCircuitsDiagrams: Scenes = {
+  loop: {
+    description:
+      'A battery, a switch and a bulb form one loop. When the switch closes, charge moves all around the loop at once and the bulb lights.',
+    animation: { duration: 5, staticPhase: 0.5 },
+    draw: () => (
+      <>
+        <Battery {...LEFT_SIDE} color="link" label="Battery" labelSide="right" />
+        <Wire points={[BOTTOM_LEFT, BOTTOM_RIGHT]} />
+        <Animate>
+          {(phase) => {
+            const isClosed = phase > 0.25;
+            return (
+              <>
+                <Switch
+                  {...TOP_SIDE}
+                  isClosed={isClosed}
+                  label={isClosed ? 'Switch closed' : 'Switch open'}
+                />
+                <Bulb
+                  {...RIGHT_SIDE}
+                  brightness={isClosed ? 1 : 0}
+                  label="Bulb"
+                  labelSide="left"
+                  labelGap={11}
+                />
+                <Current shift={6 * getProgress(phase, 0.25, 1)} gaps={[[175, 62]]} />
+              </>
+            );
+          }}
+        </Animate>
+      </>
+    ),
+  },
+
+  current: {
+    description:
+      'A close-up of a wire. Charges drift to the right through a ring, where the charge that passes each second is counted.',
+    animation: { duration: 8, staticPhase: 0.04 },
+    draw: () => (
+      <>
+        <Rect from={[20, 92]} to={[330, 180]} cornerRadius={22} fill="canvas" color="outline" />
+        <Ellipse at={[175, 136]} radiusX={15} radiusY={54} color="yellow" tint="yellow" />
+        <Label
+          at={[175, 82]}
+          text="Count what passes here each second"
+          side="above"
+          gap={14}
+          color="yellow"
+        />
+        <Animate>
+          {(phase) =>
+            Array.from({ length: 15 }, (_, index) => {
+              const fraction = wrapPhase(phase + index / 15);
+              const edgeOpacity = Math.min(1, 14 * fraction, 14 * (1 - fraction));
+              return (
+                <Charge
+                  key={index}
+                  at={[36 + 278 * fraction, 111 + 25 * ((2 * index) % 3)]}
+                  sign="+"
+                  radius={8}
+                  color="blue"
+                  opacity={edgeOpacity}
+                />
+              );
+            })
+          }
+        </Animate>
+        <Arrow from={[120, 216]} to={[230, 216]} color="teal" label="$I$" />
+      </>
+    ),
+  },
+
+  voltage: {
+    description:
+      'Two loops with the same bulb. One cell of 1.5 volts makes it glow dimly. Two cells, 3 volts, make it shine brightly.',
+    draw: () =>
+      [1, 2].map((cellCount) => (
+        <Group key={cellCount} at={[cellCount === 1 ? 40 : 200, 78]}>
+          <Bulb
+            from={[0, 0]}
+            to={[110, 0]}
+            brightness={cellCount ** 2 / 4}
+            label={cellCount === 1 ? 'Dim' : 'Bright'}
+            labelGap={12}
+          />
+          <Wire
+            points={[
+              [0, 0],
+              [0, 120],
+              [25, 120],
+            ]}
+          />
+          <Wire
+            points={[
+              [110, 0],
+              [110, 120],
+              [85, 120],
+            ]}
+          />
+          {Array.from({ length: cellCount }, (_, index) => (
+            <Battery
+              key={index}
+              from={[85 - (60 * index) / cellCount, 120]}
+              to={[85 - (60 * (index + 1)) / cellCount, 120]}
+              color="link"
+            />
+          ))}
+          <Label
+            at={[55, 144]}
+            text={`$${1.5 * cellCount}\\ \\mathrm{V}$`}
+            side="below"
+            gap={0}
+            color="link"
+          />
+          <Arrow
+            from={[18, 60 + 16 * cellCount]}
+            length={32 * cellCount}
+            angle={90}
+            color="teal"
+            label="$I$"
+            labelAt={0.5}
+            labelSide="right"
+          />
+        </Group>
+      )),
+  },
+
+  resistance: {
+    description:
+      'Two loops, each with a 6 volt battery. With 2 ohms the current is 3 amperes. With 6 ohms it is only 1 ampere, and the charge moves a third as fast.',
+    animation: { duration: 3, staticPhase: 0 },
+    draw: () => (
+      <>
+        <ResistorLoop at={[40, 72]} resistance={2} />
+        <ResistorLoop at={[200, 72]} resistance={6} />
+      </>
+    ),
+  },
+
+  example: {
+    description:
+      'A 9 volt battery drives a current through an 18 ohm resistor. An ammeter in the loop reads 0.5 amperes.',
+    animation: { duration: 3, staticPhase: 0 },
+    draw: () => (
+      <>
+        <Battery {...LEFT_SIDE} color="link" label="$9\ \mathrm{V}$" />
+        <Meter {...TOP_SIDE} symbol="A" color="teal" label="$0.5\ \mathrm{A}$" />
+        <Resistor {...RIGHT_SIDE} color="coral" label="$18\ \Omega$" />
+        <Wire points={[BOTTOM_LEFT, BOTTOM_RIGHT]} />
+        <Animate>{(phase) => <Current shift={3 * phase} gaps={[[175, 62]]} />}</Animate>
+      </>
+    ),
+  },
+
+  mistake: {
+    description:
+      'One ammeter sits before a glowing bulb and another after it. Both read 0.5 amperes.',
+    animation: { duration: 3, staticPhase: 0 },
+    draw: () => (
+      <>
+        <Battery {...LEFT_SIDE} color="link" />
+        <Meter {...TOP_SIDE} symbol="A" color="teal" label="0.5 A going in" />
+        <Bulb {...RIGHT_SIDE} label="Energy leaves here" labelSide="left" labelGap={11} />
+        <Meter
+          {...BOTTOM_SIDE}
+          symbol="A"
+          color="teal"
+          label="0.5 A coming out"
+          labelSide="below"
+        />
+        <Animate>
+          {(phase) => (
+            <Current
+              shift={3 * phase}
+              gaps={[
+                [175, 62],
+                [175, 214],
+              ]}
+            />
+          )}
+        </Animate>
+      </>
+    ),
+  },
+
+  limits: {
+    description:
+      'A graph of current against voltage. A resistor gives a straight line. The curve for a filament bulb starts along that line, then flattens as the bulb heats up.',
+    draw: () => {
+      const plot = createPlot({ x: [0, 9], y: [0, 0.5] });
+      return (
+        <>
+          <Axes
+            plot={plot}
+            xLabel="Voltage (V)"
+            yLabel="Current (A)"
+            xTicks={[0, 3, 6, 9]}
+            yTicks={[0.25, 0.5]}
+            hasGrid
+          />
+          <PlotCurve plot={plot} getY={(voltage) => voltage / 18} color="coral" />
+          <PlotCurve
+            plot={plot}
+            getY={(voltage) => voltage / (18 * (1 + (voltage / 2) ** 2) ** 0.25)}
+            color="yellow"
+          />
+          <Label at={plot.toCanvas(7, 7 / 18)} text="Resistor" side="above-left" color="coral" />
+          <Label at={plot.toCanvas(7.3, 0.14)} text="Hot bulb" color="yellow" />
+        </>
+      );
+    },
+  },
+};
