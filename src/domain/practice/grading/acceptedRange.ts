@@ -1,0 +1,32 @@
+import { roundToSigFigs } from '@/domain/units/significantFigures';
+
+import type { NumericQuestion } from '../question';
+
+// Keeps the bounds inclusive in floating point, where 5.15 - 5 exceeds 0.03 * 5.
+const RELATIVE_ROUNDING_ERROR = 1e-12;
+
+export type Tolerance = Pick<NumericQuestion, 'sigFigs' | 'tolerancePct' | 'absoluteTolerance'>;
+export type AcceptedRange = { min: number; max: number };
+
+/** Returns the values that count as `target`: its tolerance, extended to reach `roundedTarget`. */
+export function getAcceptedRange(
+  target: number,
+  { sigFigs, tolerancePct, absoluteTolerance }: Tolerance,
+  roundedTarget = roundToSigFigs(target, sigFigs),
+): AcceptedRange {
+  const { abs, min, max } = Math;
+  const tolerance = max((abs(target) * tolerancePct) / 100, absoluteTolerance);
+  const margin = (abs(target) + tolerance) * RELATIVE_ROUNDING_ERROR;
+  return {
+    min: min(target - tolerance, roundedTarget) - margin,
+    max: max(target + tolerance, roundedTarget) + margin,
+  };
+}
+
+export function isInRange(value: number, { min, max }: AcceptedRange): boolean {
+  return value >= min && value <= max;
+}
+
+export function doRangesOverlap(first: AcceptedRange, second: AcceptedRange): boolean {
+  return first.min <= second.max && second.min <= first.max;
+}

@@ -1,0 +1,95 @@
+import { evaluateExpression } from '@/domain/expression/evaluateExpression';
+import { resolvePrecision } from '@/domain/solver/parseKnowns';
+import type { Known } from '@/domain/solver/solution';
+import { convertFromSi } from '@/domain/units/convertUnit';
+import { formatQuantity } from '@/domain/units/formatQuantity';
+
+import { doRangesOverlap, getAcceptedRange } from '../grading/acceptedRange';
+import type { NumericQuestion } from '../question';
+import type { RandomSource } from '../random/mulberry32';
+import { pickIndex, pickItem } from '../random/seededRandom';
+import type { CompiledTemplate } from './compileTemplate';
+import { createKnown } from './createKnown';
+import { fillPrompt } from './fillPrompt';
+import { solveSteps, type Rejection } from './solveSteps';
+
+const DEFAULT_TOLERANCE_PCT = 2;
+const NO_BREAK_SPACE = '\u00A0';
+
+function createPrompt(prompt: string, words: Record<string, string>, givens: Known[]): string {
+  const texts = { ...words };
+  for (const { variable, quantity } of givens) {
+    const text = formatQuantity(quantity.value, quantity.unitId, quantity.sigFigs ?? undefined);
+    texts[variable.symbol] = text.replace(/ /g, NO_BREAK_SPACE);
+  }
+  return fillPrompt(prompt, texts);
+}
+
+/** Returns why a response to `question` could not be graded unambiguously, or null if it can. */
+function findGradingDefect(question: NumericQuestion): string | null {
+  if (question.answer === 0 && question.absoluteTolerance === 0) {
+    return 'The answer is zero, which needs an `absoluteTolerance`';
+  }
+  const ranges = [{ name: 'the answer', range: getAcceptedRange(question.answer, question) }];
+  for (const { wrongValue, misconceptionId: name } of question.hintRules) {
+    if (!Number.isFinite(wrongValue)) return `The wrong value of ${name} is not finite`;
+    const range = getAcceptedRange(wrongValue, question);
+    const overlap = ranges.find((other) => doRangesOverlap(other.range, range));
+    if (overlap) return `The wrong value of ${name} is within tolerance of ${overlap.name}`;
+    ranges.push({ name, range });
+  }
+  return null;
+}
+
+/** Samples each parameter once and solves the template with those values. */
+export function sampleQuestion(
+  compiled: CompiledTemplate,
+  random: RandomSource,
+): { ok: true; question: NumericQuestion } | Rejection {
+  const { template, answerVariable: variable } = compiled;
+  const { words, parameters } = pickItem(compiled.variants, random);
+  const givens = parameters.map((parameter) =>
+    createKnown(parameter.variable, parameter.getValue(pickIndex(parameter.valueCount, random))),
+  );
+  const defaultKnowns = compiled.steps.flatMap((step) => step.defaultKnowns);
+
+  const solved = solveSteps(compiled.steps, [...givens, ...defaultKnowns]);
+  if (!solved.ok) return solved;
+  const { steps, scope } = solved;
+  for (const { source, greater, lesser } of compiled.constraints) {
+    const isSatisfied = evaluateExpression(greater, scope) > evaluateExpression(lesser, scope);
+    if (!isSatisfied) return { ok: false, reason: `Constraint "${source}" does not hold` };
+  }
+
+  const unitId = variable.defaultUnit;
+  const usedGivens = givens.filter((given) =>
+    steps.some(({ equation }) => equation.variables.includes(given.variable)),
+  );
+  const question: NumericQuestion = {
+    id: template.id,
+    topicId: template.topicId,
+    stage: template.stage,
+    diagramId: template.diagramId,
+    type: 'numeric',
+    prompt: createPrompt(template.prompt, words, givens),
+    answer: convertFromSi(scope[variable.symbol], unitId, variable.kind),
+    unitId,
+    variable,
+    sigFigs: resolvePrecision([...givens, ...defaultKnowns]).sigFigs,
+    tolerancePct: template.tolerancePct ?? DEFAULT_TOLERANCE_PCT,
+    absoluteTolerance: template.absoluteTolerance ?? 0,
+    hintRules: compiled.hintRules.map(({ misconceptionId, node }) => ({
+      misconceptionId,
+      wrongValue: convertFromSi(evaluateExpression(node, scope), unitId, variable.kind),
+    })),
+    knowns: [
+      ...usedGivens,
+      ...defaultKnowns,
+      ...compiled.steps.flatMap((step) => step.fixedKnowns),
+    ],
+    defaultKnowns,
+    steps,
+  };
+  const defect = findGradingDefect(question);
+  return defect ? { ok: false, reason: defect } : { ok: true, question };
+}
