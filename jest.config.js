@@ -20,7 +20,12 @@ const nodeProject = {
   roots,
   testEnvironment: 'node',
   testMatch: ['**/*.test.ts'],
-  transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  transform: {
+    '\\.[jt]sx?$': [
+      '@swc/jest',
+      { jsc: { target: 'es2022', transform: { react: { runtime: 'automatic' } } } },
+    ],
+  },
   transformIgnorePatterns: ['/node_modules/(?!d3-|internmap)'],
   moduleNameMapper: pathAliases,
 };

@@ -17,3 +17,8 @@ export async function enterText(label: string | RegExp, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await advanceTime();
 }
+
+export async function pressFirstButton(name: string | RegExp) {
+  fireEvent.press(screen.getAllByRole('button', { name })[0]);
+  await advanceTime();
+}

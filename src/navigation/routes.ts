@@ -20,7 +20,8 @@ export type PracticeSessionParams =
 
 /** Registered in the Learn, Practice and Me stacks, so that Back returns to where they were opened. */
 export type StudyRoutes = {
-  Lesson: { lessonId: string; planTaskId?: string };
+  /** Finishing returns to the previous screen, unless `opensTopicOnFinish` is set. */
+  Lesson: { lessonId: string; opensTopicOnFinish?: boolean };
   PracticeSession: PracticeSessionParams;
 };
 

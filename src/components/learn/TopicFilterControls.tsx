@@ -1,0 +1,26 @@
+import { SearchField } from '@/components/ui/SearchField';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { STAGE_LABELS } from '@/domain/catalog/stages';
+import type { TopicFilter } from '@/hooks/learn/useTopicFilter';
+
+export function TopicFilterControls({ filter }: { filter: TopicFilter }) {
+  const options = [
+    { value: false, label: STAGE_LABELS[filter.stage] },
+    { value: true, label: 'All stages' },
+  ];
+  return (
+    <>
+      <SearchField
+        label="Search topics and formulas"
+        value={filter.query}
+        onChangeText={filter.setQuery}
+      />
+      <SegmentedControl
+        label="Stage filter"
+        options={options}
+        value={filter.isAllStages}
+        onChange={filter.setIsAllStages}
+      />
+    </>
+  );
+}

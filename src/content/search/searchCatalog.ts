@@ -1,0 +1,26 @@
+import type { Topic } from '@/domain/catalog/topic';
+import { printSymbol } from '@/domain/expression/printSymbol';
+import { createSearchIndex } from '@/domain/search/createSearchIndex';
+import type { Formula } from '@/domain/solver/formula';
+import { printFormula } from '@/domain/solver/printFormula';
+import type { Variable } from '@/domain/units/variable';
+
+import { formulas } from '../formulaCatalog';
+import { topics } from '../topicCatalog';
+
+const getVariableText = ({ name, symbol }: Variable) =>
+  `${name} ${symbol} ${printSymbol(symbol).plain}`;
+
+export function createCatalogSearch(items: (Topic | Formula)[]) {
+  return createSearchIndex(items, {
+    title: { boost: 6, getText: (item) => ('title' in item ? item.title : item.name) },
+    keywords: { boost: 3, getText: (item) => item.keywords.join(' ').replaceAll('=', ' ') },
+    equation: { getText: (item) => ('variables' in item ? printFormula(item).plain : '') },
+    variables: {
+      getText: (item) => ('variables' in item ? item.variables.map(getVariableText).join(' ') : ''),
+    },
+  });
+}
+
+/** Searches topics and formulas in the one index that the atlas and the formula picker share. */
+export const searchCatalog = createCatalogSearch([...topics, ...formulas]);

@@ -1,0 +1,35 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+
+import { searchTopics, type TopicMatch } from '@/content/search/searchTopics';
+import { topics } from '@/content/topicCatalog';
+import { useAppStore } from '@/contexts/StoreContext';
+
+export type TopicFilter = ReturnType<typeof useTopicFilter>;
+
+/** Filters the topics by a search query and, unless `isAllStages` is set, by the learner's stage. */
+export function useTopicFilter() {
+  const stage = useAppStore((state) => state.settings.stage);
+  const [query, setQuery] = useState('');
+  const [isAllStages, setIsAllStages] = useState(false);
+  const searchText = useDeferredValue(query.trim());
+
+  const allStageMatches = useMemo<TopicMatch[]>(
+    () => (searchText ? searchTopics(searchText) : topics.map((topic) => ({ topic }))),
+    [searchText],
+  );
+  const matches = useMemo(
+    () => allStageMatches.filter(({ topic }) => isAllStages || topic.stage === stage),
+    [allStageMatches, isAllStages, stage],
+  );
+
+  return {
+    stage,
+    query,
+    setQuery,
+    isAllStages,
+    setIsAllStages,
+    matches,
+    isSearching: searchText !== '',
+    otherStageMatchCount: allStageMatches.length - matches.length,
+  };
+}

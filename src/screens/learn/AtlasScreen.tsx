@@ -1,0 +1,32 @@
+import { View } from 'react-native';
+
+import { AtlasRow } from '@/components/learn/AtlasRow';
+import { TopicFilterControls } from '@/components/learn/TopicFilterControls';
+import { TopicSearchFooter } from '@/components/learn/TopicSearchFooter';
+import { UpNextCard } from '@/components/learn/UpNextCard';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenList } from '@/components/ui/ScreenList';
+import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import { useAtlas } from '@/hooks/learn/useAtlas';
+
+export function AtlasScreen() {
+  const { filter, items, nextTopic } = useAtlas();
+  return (
+    <Screen isScrollable={false}>
+      <ScreenList
+        data={items}
+        keyExtractor={(item) => (item.type === 'topic' ? item.topic.id : item.branch)}
+        getItemType={(item) => item.type}
+        renderItem={({ item }) => <AtlasRow item={item} />}
+        ListHeaderComponent={
+          <View className="gap-block pb-1">
+            <ScreenTitle title="Learn" />
+            <TopicFilterControls filter={filter} />
+            {!filter.isSearching && <UpNextCard topic={nextTopic} />}
+          </View>
+        }
+        ListFooterComponent={<TopicSearchFooter filter={filter} />}
+      />
+    </Screen>
+  );
+}
