@@ -1,0 +1,49 @@
+import type { Page } from '@playwright/test';
+
+import { test } from '../fixtures';
+
+const pressButton = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name }).click();
+
+async function openPlanList(page: Page) {
+  await page.getByRole('tab', { name: 'Me', exact: true }).click();
+  await pressButton(page, /^Exam plans/);
+}
+
+test('plan form', async ({ page, openApp, saveScreenshot }) => {
+  await openApp();
+  await openPlanList(page);
+  await saveScreenshot('plans-empty');
+  await pressButton(page, 'New plan');
+  await pressButton(page, 'Save plan');
+  await saveScreenshot('plans-form-errors');
+  await page.getByLabel('Plan name').fill('Spring midterm');
+  await pressButton(page, /^Test date/);
+  await pressButton(page, 'Next month');
+  await saveScreenshot('plans-date-picker');
+  await pressButton(page, /day, \w+ 1(,|$)/);
+  await pressButton(page, /^Topics/);
+  await pressButton(page, 'Select all');
+  await saveScreenshot('plans-topic-picker');
+  await pressButton(page, /^Done/);
+  await pressButton(page, '15 minutes');
+  await page.getByText('Reviews').scrollIntoViewIfNeeded();
+  await saveScreenshot('plans-form');
+  await pressButton(page, 'Go back');
+  await saveScreenshot('plans-discard');
+});
+
+test('plan detail', async ({ page, openApp, saveScreenshot }) => {
+  await openApp({ hasSampleData: true });
+  await openPlanList(page);
+  await saveScreenshot('plans-list');
+  await pressButton(page, /^Mechanics test/);
+  await saveScreenshot('plans-detail');
+  await pressButton(page, /, Today/);
+  await saveScreenshot('plans-calendar');
+  await pressButton(page, 'Go back');
+  await pressButton(page, /^End-of-term/);
+  await saveScreenshot('plans-finished');
+  await pressButton(page, 'Delete plan');
+  await saveScreenshot('plans-delete');
+});

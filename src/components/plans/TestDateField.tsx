@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+
+import { Sheet } from '@/components/ui/Sheet';
+import { getTestDateRange } from '@/domain/plans/createPlanFormSchema';
+import { formatDay } from '@/domain/text/formatDay';
+import type { PlanFormControl } from '@/hooks/plans/usePlanForm';
+import { useToday } from '@/hooks/useToday';
+
+import { CalendarCard } from './CalendarCard';
+import { CalendarDay } from './CalendarDay';
+import { PickerField } from './PickerField';
+
+export function TestDateField({ control }: { control: PlanFormControl }) {
+  const { field, fieldState } = useController({ control, name: 'testDate' });
+  const [isOpen, setIsOpen] = useState(false);
+  const today = useToday();
+  const { minDate, maxDate } = getTestDateRange(today);
+
+  const selectDate = (date: string) => {
+    field.onChange(date);
+    setIsOpen(false);
+  };
+  const renderDay = (date: string) => (
+    <CalendarDay
+      date={date}
+      today={today}
+      status={date === field.value ? 'test' : 'free'}
+      isSelected={date === field.value}
+      disabled={date < minDate || date > maxDate}
+      onPress={selectDate}
+    />
+  );
+
+  return (
+    <>
+      <PickerField
+        label="Test date"
+        placeholder="Pick a day"
+        icon="calendar-outline"
+        value={field.value && formatDay(field.value, today)}
+        error={fieldState.error?.message}
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet isOpen={isOpen} title="When is your test?" onClose={() => setIsOpen(false)}>
+        <CalendarCard
+          initialDate={field.value > minDate ? field.value : minDate}
+          minDate={minDate}
+          maxDate={maxDate}
+          renderDay={renderDay}
+        />
+      </Sheet>
+    </>
+  );
+}

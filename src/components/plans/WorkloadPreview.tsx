@@ -1,0 +1,64 @@
+import { Card } from '@/components/ui/Card';
+import { KpiRow } from '@/components/ui/KpiRow';
+import { Notice } from '@/components/ui/Notice';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Text } from '@/components/ui/Text';
+import { MINUTES_PER_TASK } from '@/domain/plans/planRules';
+import type { Schedule } from '@/domain/plans/schedulePlan';
+import type { PlanTaskKind } from '@/domain/records/planTask';
+import { formatCount } from '@/domain/text/formatCount';
+
+export function WorkloadPreview({
+  schedule,
+  isEditing,
+}: {
+  schedule: Schedule | undefined;
+  isEditing: boolean;
+}) {
+  return (
+    <Card className="gap-3">
+      <SectionHeader title="Your workload" />
+      {schedule ? (
+        <ScheduleSummary schedule={schedule} />
+      ) : (
+        <Text color="muted">Fill in the date, topics and minutes to see it.</Text>
+      )}
+      {isEditing && (
+        <Text variant="caption" color="muted">
+          Done tasks, earlier days and today stay as they are.
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+function ScheduleSummary({ schedule }: { schedule: Schedule }) {
+  const { addedTasks, tasksPerDay, isOverBudget } = schedule;
+  const dayCount = new Set(addedTasks.map((task) => task.date)).size;
+  const formatTaskCount = (kind: PlanTaskKind) =>
+    String(addedTasks.filter((task) => task.kind === kind).length);
+  return (
+    <>
+      <Text color="muted">
+        {dayCount > 0
+          ? `${formatCount(tasksPerDay, 'task')} of ${MINUTES_PER_TASK} minutes a day, for ${formatCount(dayCount, 'day')}.`
+          : 'No days are left to plan after today.'}
+      </Text>
+      <KpiRow
+        items={[
+          { label: 'Lessons', value: formatTaskCount('lesson') },
+          { label: 'Practice', value: formatTaskCount('practice') },
+          { label: 'Reviews', value: formatTaskCount('review') },
+        ]}
+      />
+      {isOverBudget && (
+        <Notice tone="warning">
+          <Text>
+            Covering every topic takes {tasksPerDay * MINUTES_PER_TASK} minutes a day. Choose fewer
+            topics for a lighter plan.
+          </Text>
+        </Notice>
+      )}
+    </>
+  );
+}

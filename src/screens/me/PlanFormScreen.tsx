@@ -1,0 +1,52 @@
+import { useEffect, useState } from 'react';
+
+import { DailyMinutesField } from '@/components/plans/DailyMinutesField';
+import { PlanNameField } from '@/components/plans/PlanNameField';
+import { PlanTopicsField } from '@/components/plans/PlanTopicsField';
+import { TestDateField } from '@/components/plans/TestDateField';
+import { WorkloadPreview } from '@/components/plans/WorkloadPreview';
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { usePlanForm } from '@/hooks/plans/usePlanForm';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import type { ScreenProps } from '@/navigation/routes';
+
+export function PlanFormScreen({ route, navigation }: ScreenProps<'PlanForm'>) {
+  const isEditing = route.params !== undefined;
+  const { form, previewSchedule, savePlan } = usePlanForm(route.params?.planId);
+  const [savedPlanId, setSavedPlanId] = useState<string | null>(null);
+  const guard = useDiscardGuard(form.formState.isDirty && savedPlanId === null);
+
+  // Navigating in an effect lets the guard switch off first.
+  useEffect(() => {
+    if (savedPlanId) navigation.popTo('PlanDetail', { planId: savedPlanId });
+  }, [navigation, savedPlanId]);
+
+  const submitForm = form.handleSubmit((values) => setSavedPlanId(savePlan(values)));
+
+  return (
+    <Screen
+      header={<ScreenHeader title={isEditing ? 'Edit plan' : 'New plan'} />}
+      footer={
+        <Button label="Save plan" disabled={savedPlanId !== null} onPress={() => submitForm()} />
+      }
+    >
+      <PlanNameField control={form.control} />
+      <TestDateField control={form.control} />
+      <PlanTopicsField control={form.control} />
+      <DailyMinutesField control={form.control} />
+      <WorkloadPreview schedule={previewSchedule} isEditing={isEditing} />
+      <ConfirmSheet
+        isOpen={guard.isConfirming}
+        title="Discard your changes?"
+        message="What you entered here has not been saved."
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        onConfirm={guard.confirmDiscard}
+        onClose={guard.cancelDiscard}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,166 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildExamPlan, buildPlanTask } from '@test/builders/records';
+import { renderApp, restartApp } from '@test/renderApp';
+import { enterText, openTab, pressButton, pressControl } from '@test/userActions';
+
+// The test clock starts on Monday, March 1, 2027.
+const topicId = 'friction-inclined-planes';
+const LESSON_TASK_NAME = /^Lesson: Friction and inclined planes/;
+const plan = buildExamPlan({
+  name: 'Midterm',
+  testDate: '2027-03-11',
+  topicIds: [topicId],
+  dailyMinutes: 15,
+});
+const planTasks = [
+  buildPlanTask({
+    id: 'missed',
+    planId: plan.id,
+    topicId,
+    date: '2027-02-27',
+    kind: 'practice',
+    done: false,
+  }),
+  buildPlanTask({
+    id: 'today',
+    planId: plan.id,
+    topicId,
+    date: '2027-03-01',
+    kind: 'lesson',
+    done: false,
+  }),
+  buildPlanTask({
+    id: 'later',
+    planId: plan.id,
+    topicId,
+    date: '2027-03-09',
+    kind: 'review',
+    done: false,
+  }),
+];
+
+async function openPlanList() {
+  await openTab('Me');
+  await pressButton(/^Exam plans/);
+}
+
+async function renderPlanDetail(testDate = plan.testDate) {
+  const app = await renderApp({ data: { examPlans: [{ ...plan, testDate }], planTasks } });
+  await openPlanList();
+  await pressButton(/^Midterm/);
+  return app;
+}
+
+async function renderPlanForm() {
+  await renderApp();
+  await openPlanList();
+  await pressButton('New plan');
+}
+
+async function pickTestDate(dayName: RegExp) {
+  await pressButton(/^Test date/);
+  await pressButton(dayName);
+}
+
+async function pickAllTopics() {
+  await pressButton(/^Topics/);
+  await pressButton('Select all');
+  await pressButton(/^Done/);
+}
+
+describe('plan form', () => {
+  it('acceptance check 9: a test 10 days ahead shows 10 days left and review on the last 2 days', async () => {
+    await renderPlanForm();
+    await enterText('Plan name', 'Midterm');
+    await pickTestDate(/March 11/);
+    await pickAllTopics();
+    await pressButton('Save plan');
+
+    expect(screen.getByText('10 days left')).toBeOnTheScreen();
+    expect(screen.getAllByLabelText(/, Review$/)).toHaveLength(2);
+    expect(screen.getByLabelText('Tuesday, March 9, Review')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Wednesday, March 10, Review')).toBeOnTheScreen();
+  });
+
+  it('shows an error beside each missing field', async () => {
+    await renderPlanForm();
+    await pressButton('Save plan');
+    expect(screen.getAllByRole('alert').map((alert) => alert.props.children)).toEqual([
+      'Give your plan a name',
+      'Pick the day of your test',
+      'Choose at least one topic',
+    ]);
+  });
+
+  it('says how many minutes a day it takes to cover more topics than fit', async () => {
+    await renderPlanForm();
+    await pickTestDate(/March 5$/);
+    await pickAllTopics();
+    // 24 topics over 4 days is 6 tasks of 15 minutes a day.
+    expect(screen.getByText(/Covering every topic takes 90 minutes a day/)).toBeOnTheScreen();
+  });
+
+  it('asks before it discards typed text', async () => {
+    await renderPlanForm();
+    await enterText('Plan name', 'Midterm');
+    await pressButton('Go back');
+    await pressButton('Keep editing');
+    expect(screen.getByLabelText('Plan name')).toHaveDisplayValue('Midterm');
+  });
+
+  it('moves the review days when the test date is edited', async () => {
+    await renderPlanDetail();
+    await pressButton('Edit plan');
+    await pickTestDate(/March 20/);
+    await pressButton('Save plan');
+    expect(screen.getByLabelText('Tuesday, March 9, Study')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Friday, March 19, Review')).toBeOnTheScreen();
+  });
+});
+
+describe('plan detail', () => {
+  it('keeps a ticked task after a restart', async () => {
+    const { services } = await renderPlanDetail();
+    await pressControl('checkbox', LESSON_TASK_NAME);
+    await restartApp(services);
+    await openTab('Me');
+    await pressButton('Next exam: Midterm, 10 days left');
+    expect(screen.getByRole('checkbox', { name: LESSON_TASK_NAME })).toBeChecked();
+  });
+
+  it('ticks a task when its lesson is finished', async () => {
+    await renderPlanDetail();
+    await pressButton(/^Start Lesson/);
+    while (screen.queryByRole('button', { name: 'Next' })) await pressButton('Next');
+    await pressButton('Finish');
+    expect(screen.getByRole('checkbox', { name: LESSON_TASK_NAME })).toBeChecked();
+  });
+
+  it('lists a missed task with its date', async () => {
+    await renderPlanDetail();
+    expect(screen.getByText('Practice · Feb 27')).toBeOnTheScreen();
+  });
+
+  it('shows the tasks of a day picked in the calendar', async () => {
+    await renderPlanDetail();
+    await pressButton(/March 9,/);
+    expect(screen.getByRole('checkbox', { name: /^Review: Friction/ })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['2027-03-01', 'Test day'],
+    ['2027-02-28', 'Finished'],
+  ])('shows a test on %s as "%s"', async (testDate, expectedText) => {
+    await renderPlanDetail(testDate);
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('deletes the plan and its tasks after confirmation', async () => {
+    const { services } = await renderPlanDetail();
+    await pressButton('Delete plan');
+    await pressButton('Delete');
+    expect(screen.getByText('No plans yet')).toBeOnTheScreen();
+    expect([...services.storage.items.values()].join()).not.toContain(plan.id);
+  });
+});
