@@ -210,31 +210,43 @@ export const formulas = [
     },
   }),
   defineFormula({
-    id: 'amplitude-resonance-frequency',
-    name: 'Frequency of the resonance peak',
-    expression: 'omega_r = omega_0*sqrt(1 - 2*zeta^2)',
+    id: 'rlc-ringing-frequency',
+    name: 'Free oscillation of an RLC circuit',
+    expression: 'omega = sqrt(1/(L*C) - (R/(2*L))^2)',
     variables: [
-      defineVariable('omega_r', 'Driving frequency at the peak', 'angularFrequency'),
-      defineVariable('omega_0', 'Natural angular frequency', 'angularFrequency'),
-      defineVariable('zeta', 'Damping ratio', 'coefficient'),
+      defineVariable('omega', 'Angular frequency', 'angularFrequency'),
+      defineVariable('L', 'Inductance', 'inductance', { defaultUnit: 'mH' }),
+      defineVariable('C', 'Capacitance', 'capacitance', { defaultUnit: 'uF' }),
+      defineVariable('R', 'Resistance (0 for an ideal LC circuit)', 'resistance'),
     ],
-    solvable: { omega_0: 'omega_r/sqrt(1 - 2*zeta^2)', zeta: 'sqrt((1 - omega_r^2/omega_0^2)/2)' },
-    noRealSolutionReason: {
-      omega_r: 'With a damping ratio above 0.707 the response has no peak.',
-      omega_0: 'With a damping ratio above 0.707 the response has no peak.',
-      zeta: 'Damping can only move the peak below the natural frequency.',
+    solvable: {
+      L: [
+        {
+          expression: '(1 + sqrt(1 - (omega*R*C)^2))/(2*C*omega^2)',
+          meaning: 'The larger inductance, which is lightly damped.',
+        },
+        {
+          expression: '(1 - sqrt(1 - (omega*R*C)^2))/(2*C*omega^2)',
+          stableExpression: 'R^2*C/(2*(1 + sqrt(1 - (omega*R*C)^2)))',
+          meaning: 'The smaller inductance, which is close to critical damping.',
+        },
+      ],
+      C: '4*L/(4*L^2*omega^2 + R^2)',
+      R: '2*L*sqrt(1/(L*C) - omega^2)',
     },
-    ignores: [
-      'Velocity and power, which peak at the natural frequency',
-      'Shaking through the support',
-    ],
-    keywords: ['amplitude resonance', 'peak response', 'resonant frequency'],
+    noRealSolutionReason: {
+      omega: 'The circuit is overdamped: the charge drains away without oscillating.',
+      R: 'Resistance can only lower the frequency below its undamped value.',
+      L: 'No inductor rings that fast with this resistor and capacitor.',
+    },
+    ignores: ['Parallel circuits', 'Losses in the core and the dielectric', 'Radiation'],
+    keywords: ['LC oscillation', 'damped circuit', 'ringing', 'angular frequency'],
     example: {
       situation:
-        'An instrument mount has a natural frequency of 60.0 rad/s and a damping ratio of 0.300.',
-      unknown: 'omega_r',
-      inputs: { omega_0: '60.0 rad/s', zeta: '0.300' },
-      expectedSiValues: [54.3323],
+        'A charged 2.00 µF capacitor is switched across a 20.0 mH coil with 56.0 Ω of resistance.',
+      unknown: 'omega',
+      inputs: { L: '20.0 mH', C: '2.00 uF', R: '56.0 ohm' },
+      expectedSiValues: [4800],
     },
   }),
   defineFormula({

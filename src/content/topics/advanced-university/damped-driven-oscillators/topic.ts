@@ -32,7 +32,7 @@ export const topic = defineTopic({
     'oscillator-quality-factor',
     'logarithmic-decrement',
     'driven-amplitude',
-    'amplitude-resonance-frequency',
+    'rlc-ringing-frequency',
     'resonance-bandwidth',
     'rlc-quality-factor',
   ],

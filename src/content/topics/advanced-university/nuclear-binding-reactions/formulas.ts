@@ -179,7 +179,7 @@ export const formulas = [
     variables: [
       defineVariable('E', 'Total energy', 'energyMagnitude'),
       defineVariable('m', 'Mass of fuel that reacts', 'mass'),
-      defineVariable('M', 'Molar mass of the fuel', 'molarMass'),
+      defineVariable('M', 'Molar mass of the fuel', 'molarMass', { commonValues: undefined }),
       defineVariable('Q', 'Energy per reaction', 'energyMagnitude', { defaultUnit: 'MeV' }),
     ],
     solvable: {

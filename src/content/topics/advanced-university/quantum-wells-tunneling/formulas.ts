@@ -49,10 +49,10 @@ export const formulas = [
     keywords: ['infinite square well', 'photon energy', 'dye molecule', 'transition'],
     example: {
       situation:
-        'In a dye molecule 1.10 nm long, an electron of mass 9.109 × 10⁻³¹ kg jumps from level 4 to level 5.',
+        'In a well 1.50 nm wide, an electron of mass 9.109 × 10⁻³¹ kg drops from level 4 to level 1.',
       unknown: 'Delta_E',
-      inputs: { n_1: '4', n_2: '5', m: '9.109e-31 kg', L: '1.10 nm' },
-      expectedSiValues: [4.48135e-19],
+      inputs: { n_1: '1', n_2: '4', m: '9.109e-31 kg', L: '1.50 nm' },
+      expectedSiValues: [4.01661e-19],
     },
   }),
   defineFormula({
@@ -175,12 +175,11 @@ export const formulas = [
   }),
   defineFormula({
     id: 'tunneling-probability',
-    name: 'Tunneling through a thick barrier',
-    expression: 'T = 16*E/U_0*(1 - E/U_0)*exp(-2*L*sqrt(2*m*(U_0 - E))/reducedPlanckConstant)',
+    name: 'Tunneling through a rectangular barrier',
+    expression:
+      'T = 1/(1 + U_0^2*sinh(L*sqrt(2*m*(U_0 - E))/reducedPlanckConstant)^2/(4*E*(U_0 - E)))',
     variables: [
-      defineVariable('T', 'Transmission probability', 'probability', {
-        limitReason: 'The barrier is too thin or too low for this approximation.',
-      }),
+      defineVariable('T', 'Transmission probability', 'probability'),
       defineVariable('E', 'Energy of the particle', 'energyMagnitude', { defaultUnit: 'eV' }),
       defineVariable('U_0', 'Height of the barrier', 'energyMagnitude', { defaultUnit: 'eV' }),
       defineVariable('L', 'Width of the barrier', 'length', { defaultUnit: 'nm' }),
@@ -189,24 +188,28 @@ export const formulas = [
     solvable: {
       E: NUMERIC,
       U_0: NUMERIC,
-      L: 'reducedPlanckConstant*ln(16*E*(1 - E/U_0)/(T*U_0))/(2*sqrt(2*m*(U_0 - E)))',
-      m: 'reducedPlanckConstant^2*ln(16*E*(1 - E/U_0)/(T*U_0))^2/(8*L^2*(U_0 - E))',
+      L: 'reducedPlanckConstant/sqrt(2*m*(U_0 - E))*asinh(2/U_0*sqrt(E*(U_0 - E)*(1 - T)/T))',
+      m: 'reducedPlanckConstant^2/(2*L^2*(U_0 - E))*asinh(2/U_0*sqrt(E*(U_0 - E)*(1 - T)/T))^2',
     },
     noRealSolutionReason: {
       T: 'The particle is above the barrier, so it is not tunneling.',
       L: 'The particle is above the barrier, so it is not tunneling.',
+      m: 'The particle is above the barrier, so it is not tunneling.',
+      E: 'A particle below the top of this barrier never gets through that often.',
+      U_0: 'A particle below the top of this barrier never gets through that often.',
     },
     ignores: [
-      'Thin barriers and energies near the top, where $\\kappa L$ is not well above 1',
       'Barriers that are not rectangular',
+      'Energy lost inside the barrier',
+      'A different potential on the far side',
     ],
-    keywords: ['transmission coefficient', 'rectangular barrier', 'quantum tunneling'],
+    keywords: ['transmission coefficient', 'square barrier', 'quantum tunneling'],
     example: {
       situation:
-        'An electron of mass 9.109 × 10⁻³¹ kg and energy 1.50 eV meets a barrier 4.00 eV high and 0.600 nm wide.',
+        'An electron of mass 9.109 × 10⁻³¹ kg and energy 1.50 eV meets a barrier 4.00 eV high and 0.200 nm wide.',
       unknown: 'T',
-      inputs: { E: '1.50 eV', U_0: '4.00 eV', L: '0.600 nm', m: '9.109e-31 kg' },
-      expectedSiValues: [0.000225166],
+      inputs: { E: '1.50 eV', U_0: '4.00 eV', L: '0.200 nm', m: '9.109e-31 kg' },
+      expectedSiValues: [0.137234],
     },
   }),
   defineFormula({

@@ -79,7 +79,7 @@ export const formulas = [
       defineVariable('n', 'Free electrons per volume', 'numberDensity'),
       defineVariable('z', 'Free electrons per atom', 'quantumNumber'),
       defineVariable('rho', 'Density', 'density'),
-      defineVariable('M', 'Molar mass', 'molarMass'),
+      defineVariable('M', 'Molar mass', 'molarMass', { commonValues: undefined }),
     ],
     solvable: {
       z: 'n*M/(avogadroConstant*rho)',
@@ -150,20 +150,23 @@ export const formulas = [
   }),
   defineFormula({
     id: 'ionic-lattice-energy',
-    name: 'Binding energy of an ionic crystal',
-    expression: 'U = alpha*coulombConstant*elementaryCharge^2/r_0*(1 - 1/n)',
+    name: 'Lattice energy of an ionic crystal',
+    expression: 'U = -alpha*coulombConstant*elementaryCharge^2/r_0*(1 - 1/n)',
     variables: [
-      defineVariable('U', 'Energy to separate one ion pair', 'energyMagnitude', {
+      defineVariable('U', 'Potential energy per ion pair', 'energy', {
+        max: 0,
         defaultUnit: 'eV',
+        limitReason:
+          'A bound crystal has negative potential energy. Its size is the energy needed to separate the ions.',
       }),
       defineVariable('alpha', 'Madelung constant', 'coefficient'),
       defineVariable('r_0', 'Nearest-neighbor distance', 'length', { defaultUnit: 'nm' }),
       defineVariable('n', 'Born exponent', 'coefficient', { min: 1 }),
     ],
     solvable: {
-      alpha: 'U*r_0/(coulombConstant*elementaryCharge^2*(1 - 1/n))',
-      r_0: 'coulombConstant*elementaryCharge^2*alpha*(1 - 1/n)/U',
-      n: '1/(1 - U*r_0/(coulombConstant*elementaryCharge^2*alpha))',
+      alpha: 'U*r_0/(coulombConstant*elementaryCharge^2*(1/n - 1))',
+      r_0: 'coulombConstant*elementaryCharge^2*alpha*(1/n - 1)/U',
+      n: '1/(U*r_0/(coulombConstant*elementaryCharge^2*alpha) + 1)',
     },
     ignores: ['Ions with more than one charge', 'Van der Waals attraction', 'Zero-point vibration'],
     keywords: [
@@ -178,7 +181,7 @@ export const formulas = [
         'Lithium fluoride has ions 0.201 nm apart, a Madelung constant of 1.748 and a Born exponent of 6.00.',
       unknown: 'U',
       inputs: { alpha: '1.748', r_0: '0.201 nm', n: '6.00' },
-      expectedSiValues: [1.67196e-18],
+      expectedSiValues: [-1.67196e-18],
     },
   }),
   defineFormula({

@@ -174,7 +174,11 @@ export const formulas = [
     expression: 'M = -f_o/f_e',
     variables: [
       defineVariable('M', 'Angular magnification (negative if inverted)', 'number'),
-      defineVariable('f_o', 'Focal length of the objective', 'length', { defaultUnit: 'mm' }),
+      defineVariable('f_o', 'Focal length of the objective', 'length', {
+        defaultUnit: 'mm',
+        limitReason:
+          'A converging eyepiece inverts the image, so enter the magnification as negative.',
+      }),
       defineVariable('f_e', 'Focal length of the eyepiece', 'displacement', { defaultUnit: 'mm' }),
     ],
     solvable: { f_o: '-M*f_e', f_e: '-f_o/M' },

@@ -215,7 +215,7 @@ export const formulas = [
     keywords: ['drift speed', 'charge carriers', 'free electrons', 'number density'],
     example: {
       situation:
-        'A 2.50 mm² copper wire with 8.47 × 10²⁸ per m³ carriers of 1.602 × 10⁻¹⁹ C each carries 8.00 A.',
+        'A 2.50 mm² copper wire carries 8.00 A; its carriers, of 1.602 × 10⁻¹⁹ C each, number 8.47 × 10²⁸ per m³.',
       unknown: 'v_d',
       inputs: { I: '8.00 A', n: '8.47e28 1/m^3', q: '1.602e-19 C', A: '2.50 mm^2' },
       expectedSiValues: [0.000235833],

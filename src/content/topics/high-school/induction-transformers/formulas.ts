@@ -34,9 +34,13 @@ export const formulas = [
     expression: 'emf = -N*Delta_Phi/Delta_t',
     variables: [
       defineVariable('emf', 'Average induced emf', 'voltage'),
-      defineVariable('N', 'Number of turns', 'count'),
+      defineVariable('N', 'Number of turns', 'count', {
+        limitReason: 'The emf opposes the change in flux, so enter the two with opposite signs.',
+      }),
       defineVariable('Delta_Phi', 'Change in flux through one turn', 'magneticFlux'),
-      defineVariable('Delta_t', 'Time taken', 'time'),
+      defineVariable('Delta_t', 'Time taken', 'time', {
+        limitReason: 'The emf opposes the change in flux, so enter the two with opposite signs.',
+      }),
     ],
     solvable: {
       N: '-emf*Delta_t/Delta_Phi',

@@ -165,7 +165,7 @@ export const formulas = [
     variables: [
       defineVariable('A', 'Activity', 'activity'),
       defineVariable('m', 'Mass of the isotope', 'mass', { defaultUnit: 'g' }),
-      defineVariable('M', 'Molar mass', 'molarMass'),
+      defineVariable('M', 'Molar mass', 'molarMass', { commonValues: undefined }),
       defineVariable('t_half', 'Half-life', 'time', {
         commonValues: 'halfLife',
         defaultUnit: 'yr',

@@ -111,7 +111,7 @@ export const formulas = [
     variables: [
       defineVariable('E', 'Field (positive if outward)', 'electricField', { defaultUnit: 'N/C' }),
       defineVariable('Q', 'Total charge', 'charge', { defaultUnit: 'nC' }),
-      defineVariable('r', 'Distance from the center', 'length'),
+      defineVariable('r', 'Distance from the center (at most R)', 'length'),
       defineVariable('R', 'Radius of the sphere', 'length'),
     ],
     solvable: {

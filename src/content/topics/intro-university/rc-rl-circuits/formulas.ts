@@ -149,7 +149,7 @@ export const formulas = [
     keywords: ['inductor', 'switch off', 'exponential decay', 'transient'],
     example: {
       situation:
-        'A current of 3.00 A in a 800 mH electromagnet dies away through 16.0 Ω for 75.0 ms.',
+        'A current of 3.00 A in an 800 mH electromagnet dies away through 16.0 Ω for 75.0 ms.',
       unknown: 'I',
       inputs: { I_0: '3.00 A', R: '16.0 ohm', t: '75.0 ms', L: '800 mH' },
       expectedSiValues: [0.66939],

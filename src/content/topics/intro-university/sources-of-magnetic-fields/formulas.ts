@@ -143,7 +143,7 @@ export const formulas = [
     keywords: ['turns per meter', 'relative permeability', 'iron core', 'electromagnet'],
     example: {
       situation:
-        'A long coil with turns at 800 per m carries 0.500 A around a core of relative permeability 600.',
+        'A long coil of 800 turns per meter carries 0.500 A around a core of relative permeability 600.',
       unknown: 'B',
       inputs: { mu_r: '600', n: '800 1/m', I: '0.500 A' },
       expectedSiValues: [0.301593],
@@ -181,7 +181,7 @@ export const formulas = [
     variables: [
       defineVariable('B', 'Magnetic field', 'magneticFieldMagnitude', { defaultUnit: 'mT' }),
       defineVariable('I', 'Total current', 'currentMagnitude'),
-      defineVariable('r', 'Distance from the axis', 'length', { defaultUnit: 'mm' }),
+      defineVariable('r', 'Distance from the axis (at most R)', 'length', { defaultUnit: 'mm' }),
       defineVariable('R', 'Radius of the wire', 'length', { defaultUnit: 'mm' }),
     ],
     solvable: {

@@ -7,7 +7,7 @@ export const topic = defineTopic({
   branch: 'waves-light',
   icon: 'flashlight-outline',
   summary:
-    'Light travels in straight lines at a huge speed, bounces off mirrors and slows down in water and glass.',
+    'Light travels in straight lines at a huge speed, bounces off mirrors, and slows and bends in water and lenses.',
   keywords: [
     'light',
     'ray',
@@ -22,6 +22,11 @@ export const topic = defineTopic({
     'normal',
     'image',
     'magnification',
+    'lens',
+    'focal length',
+    'diopter',
+    'apparent depth',
+    'lux',
   ],
   formulaIds: [
     'light-travel-time',

@@ -101,6 +101,25 @@ export const formulas = [
     },
   }),
   defineFormula({
+    id: 'identical-resistors-parallel',
+    name: 'Identical resistors in parallel',
+    expression: 'R = R_1/N',
+    variables: [
+      defineVariable('R', 'Total resistance', 'resistance'),
+      defineVariable('R_1', 'Resistance of each one', 'resistance'),
+      defineVariable('N', 'Number of resistors', 'quantumNumber'),
+    ],
+    solvable: { R_1: 'R*N', N: 'R_1/R' },
+    ignores: ['Differences between the resistors', 'The resistance of the connecting wires'],
+    keywords: ['parallel circuit', 'equal resistors', 'identical bulbs'],
+    example: {
+      situation: 'A trailer has 6 marker lamps of 48 Ω each, all wired in parallel.',
+      unknown: 'R',
+      inputs: { R_1: '48 ohm', N: '6' },
+      expectedSiValues: [8],
+    },
+  }),
+  defineFormula({
     id: 'series-voltage',
     name: 'Voltages in series',
     expression: 'V = V_1 + V_2',

@@ -34,6 +34,7 @@ export const topic = defineTopic({
     'voltage-energy-per-charge',
     'series-resistance',
     'parallel-resistance',
+    'identical-resistors-parallel',
     'series-voltage',
     'parallel-current',
     'charge-quantization',

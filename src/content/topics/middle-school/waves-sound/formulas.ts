@@ -82,4 +82,28 @@ export const formulas = [
       expectedSiValues: [91.2],
     },
   }),
+  defineFormula({
+    id: 'wave-energy-delivered',
+    name: 'Energy delivered by a wave',
+    expression: 'E = I*A*t',
+    variables: [
+      defineVariable('E', 'Energy delivered', 'energyMagnitude'),
+      defineVariable('I', 'Intensity (power per area)', 'intensity'),
+      defineVariable('A', 'Area', 'area'),
+      defineVariable('t', 'Time', 'time'),
+    ],
+    solvable: { I: 'E/(A*t)', A: 'E/(I*t)', t: 'E/(I*A)' },
+    ignores: [
+      'Energy that is reflected',
+      'A surface tilted away from the wave',
+      'Changes in the intensity',
+    ],
+    keywords: ['intensity', 'sunlight', 'solar panel', 'sound energy', 'exposure'],
+    example: {
+      situation: 'Sunlight of intensity 850 W/m² falls on a 1.20 m² solar cooker for 10.0 min.',
+      unknown: 'E',
+      inputs: { I: '850 W/m^2', A: '1.20 m^2', t: '10.0 min' },
+      expectedSiValues: [612000],
+    },
+  }),
 ];

@@ -33,6 +33,7 @@ export const topic = defineTopic({
     'wave-speed-period',
     'frequency-from-count',
     'echo-distance',
+    'wave-energy-delivered',
     'speed-of-sound-air',
   ],
   tips: [
