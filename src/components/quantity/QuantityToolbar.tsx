@@ -26,8 +26,14 @@ function ToolbarKey({ text, isAction = false, ...props }: ToolbarKeyProps) {
   );
 }
 
+type QuantityToolbarProps = {
+  hasNextKey?: boolean;
+  /** Replaces Done, for a form whose action the keyboard would cover. */
+  submitKey?: { label: string; onPress: () => void };
+};
+
 /** The keys that a phone's decimal keypad lacks. Renders nothing until a QuantityField has focus. */
-export function QuantityToolbar({ hasNextKey = true }: { hasNextKey?: boolean }) {
+export function QuantityToolbar({ hasNextKey = true, submitKey }: QuantityToolbarProps) {
   const field = useFocusedQuantityField();
   if (!field) return null;
   return (
@@ -57,7 +63,15 @@ export function QuantityToolbar({ hasNextKey = true }: { hasNextKey?: boolean })
           onPress={() => KeyboardController.setFocusTo('next')}
         />
       )}
-      <ToolbarKey isAction text="Done" label="Hide keyboard" onPress={() => Keyboard.dismiss()} />
+      <ToolbarKey
+        isAction
+        text={submitKey?.label ?? 'Done'}
+        label={submitKey ? `Hide keyboard and ${submitKey.label.toLowerCase()}` : 'Hide keyboard'}
+        onPress={() => {
+          Keyboard.dismiss();
+          submitKey?.onPress();
+        }}
+      />
     </View>
   );
 }

@@ -284,6 +284,13 @@ export const commonValues = {
     { label: 'Disk or solid cylinder', text: '1/2', unitId: '1' },
     { label: 'Solid sphere', text: '2/5', unitId: '1' },
   ],
+  saturatedVaporDensity: [
+    { label: 'Saturated air at 0 °C', text: '4.85', unitId: 'g/m^3' },
+    { label: 'Saturated air at 10 °C', text: '9.40', unitId: 'g/m^3' },
+    { label: 'Saturated air at 20 °C', text: '17.3', unitId: 'g/m^3' },
+    { label: 'Saturated air at 25 °C', text: '23.0', unitId: 'g/m^3' },
+    { label: 'Saturated air at 30 °C', text: '30.4', unitId: 'g/m^3' },
+  ],
   degreesOfFreedom: [
     { label: 'Monatomic gas', text: '3.000', unitId: '1' },
     { label: 'Diatomic gas near room temperature', text: '5.000', unitId: '1' },

@@ -1,0 +1,59 @@
+import { useCallback } from 'react';
+
+import { Sheet } from '@/components/ui/Sheet';
+import { searchFormulas } from '@/content/search/searchFormulas';
+import { listFormulasByStage } from '@/content/solver/listFormulaSections';
+import { useAppStore } from '@/contexts/StoreContext';
+import {
+  listCarryTargets,
+  type CarriedResult,
+  type CarryTarget,
+} from '@/domain/problems/carriedResult';
+import { createProse, describeVariable } from '@/domain/solver/prose';
+import type { OpenFormula } from '@/hooks/solver/useSolver';
+
+import { FormulaRow } from './FormulaRow';
+import { SearchableList } from './SearchableList';
+
+export type CarryRequest = { title: string; result: CarriedResult };
+
+type CarrySheetProps = { request: CarryRequest | null; onSelect: OpenFormula; onClose: () => void };
+
+export function CarrySheet({ request, onSelect, onClose }: CarrySheetProps) {
+  const stage = useAppStore((state) => state.settings.stage);
+
+  const listItems = useCallback(
+    (query: string) => {
+      if (!request) return [];
+      return listCarryTargets(
+        query === '' ? listFormulasByStage(stage) : searchFormulas(query),
+        request.result,
+      );
+    },
+    [request, stage],
+  );
+
+  function selectTarget({ formula, variable }: CarryTarget) {
+    onClose();
+    if (request) onSelect(formula, { inputs: { [variable.symbol]: request.result.input } });
+  }
+
+  return (
+    <Sheet isFullHeight isOpen={request !== null} title={request?.title ?? ''} onClose={onClose}>
+      {request && (
+        <SearchableList<CarryTarget>
+          noun="formulas"
+          hint="Only formulas that can take this value are listed. Try another word."
+          listItems={listItems}
+          renderItem={(target) => (
+            <FormulaRow
+              formula={target.formula}
+              note={createProse('As ', describeVariable(target.variable))}
+              onPress={() => selectTarget(target)}
+            />
+          )}
+        />
+      )}
+    </Sheet>
+  );
+}

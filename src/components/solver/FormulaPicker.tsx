@@ -1,0 +1,57 @@
+import { useCallback, useState } from 'react';
+
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { searchFormulas } from '@/content/search/searchFormulas';
+import { listFormulaSections } from '@/content/solver/listFormulaSections';
+import { useAppStore } from '@/contexts/StoreContext';
+import type { Formula } from '@/domain/solver/formula';
+import type { OpenFormula } from '@/hooks/solver/useSolver';
+
+import { FormulaFinder } from './FormulaFinder';
+import { FormulaRow } from './FormulaRow';
+import { SearchableList } from './SearchableList';
+
+const METHODS = [
+  { value: 'name', label: 'By name' },
+  { value: 'quantities', label: 'By quantities' },
+] as const;
+
+type FormulaPickerProps = { recentFormulas: Formula[]; onSelect: OpenFormula };
+
+export function FormulaPicker({ recentFormulas, onSelect }: FormulaPickerProps) {
+  const stage = useAppStore((state) => state.settings.stage);
+  const [method, setMethod] = useState<(typeof METHODS)[number]['value']>('name');
+
+  const listItems = useCallback(
+    (query: string) => {
+      if (query !== '') return searchFormulas(query);
+      return [{ title: 'Recent', formulas: recentFormulas }, ...listFormulaSections(stage)]
+        .filter(({ formulas }) => formulas.length > 0)
+        .flatMap(({ title, formulas }) => [title, ...formulas]);
+    },
+    [recentFormulas, stage],
+  );
+
+  return (
+    <>
+      <SegmentedControl
+        label="Find a formula"
+        options={METHODS}
+        value={method}
+        onChange={setMethod}
+      />
+      {method === 'name' ? (
+        <SearchableList<Formula>
+          noun="formulas"
+          hint="Try a name, a quantity such as momentum, or symbols such as F = ma."
+          listItems={listItems}
+          renderItem={(formula) => (
+            <FormulaRow formula={formula} onPress={() => onSelect(formula)} />
+          )}
+        />
+      ) : (
+        <FormulaFinder onSelect={onSelect} />
+      )}
+    </>
+  );
+}

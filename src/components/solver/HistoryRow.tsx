@@ -1,0 +1,87 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { MathView } from '@/components/math/MathView';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import type { HistoryEntry } from '@/content/solver/listHistoryEntries';
+import { printRecordResults } from '@/domain/problems/problemRecords';
+import { formatTimestamp } from '@/domain/text/formatTimestamp';
+import { useDeleteSolveRecord } from '@/hooks/solver/useDeleteSolveRecord';
+
+const DELETE_SWIPE_DISTANCE = 80;
+
+type HistoryRowProps = {
+  entry: HistoryEntry;
+  today: string;
+  onOpen: (entry: HistoryEntry) => void;
+  /** Adds a visible alternative to the swipe. */
+  hasDeleteButton?: boolean;
+};
+
+function renderDeleteAction() {
+  return (
+    <View aria-hidden className="flex-1 items-end justify-center rounded-panel bg-coral pr-6">
+      <Icon name="trash" color="canvas" size={22} />
+    </View>
+  );
+}
+
+export const HistoryRow = memo(function HistoryRow({
+  entry,
+  today,
+  onOpen,
+  hasDeleteButton = false,
+}: HistoryRowProps) {
+  const { record, model, unknown, timestamp } = entry;
+  const deleteRecord = useDeleteSolveRecord();
+  const deleteEntry = () => deleteRecord(record);
+  const results = printRecordResults(record, unknown);
+  const time = formatTimestamp(timestamp, today);
+  const summary = `${model.name}, ${results.map(({ speech }) => speech).join(' or ')}, ${time}`;
+
+  return (
+    // The key resets the swipe offset when a list recycles this row for another record.
+    <ReanimatedSwipeable
+      key={record.id}
+      rightThreshold={DELETE_SWIPE_DISTANCE}
+      renderRightActions={renderDeleteAction}
+      onSwipeableOpen={deleteEntry}
+    >
+      <View className="flex-row items-center rounded-panel bg-panel">
+        <Touchable
+          label={`Reopen ${summary}`}
+          accessibilityActions={[{ name: 'delete', label: 'Delete' }]}
+          onAccessibilityAction={deleteEntry}
+          onPress={() => onOpen(entry)}
+          className={`flex-1 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1.5 py-3 pl-4 ${hasDeleteButton ? '' : 'pr-4'}`}
+        >
+          <View className="grow basis-36">
+            <Text font="semibold" numberOfLines={2}>
+              {model.name}
+            </Text>
+            <Text variant="caption" color="muted">
+              {time}
+            </Text>
+          </View>
+          <View className="max-w-full gap-1">
+            {results.map(({ tex, speech }, index) => (
+              <MathView key={index} tex={tex} label={speech} fontSize={17} align="left" />
+            ))}
+          </View>
+        </Touchable>
+        {hasDeleteButton && (
+          <IconButton
+            variant="plain"
+            icon="trash-outline"
+            label={`Delete ${summary}`}
+            onPress={deleteEntry}
+          />
+        )}
+      </View>
+    </ReanimatedSwipeable>
+  );
+});

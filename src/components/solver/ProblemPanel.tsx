@@ -1,0 +1,67 @@
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { isFormula, type SolverModel } from '@/domain/problems/problem';
+import type { SolverForm } from '@/hooks/solver/useSolverForm';
+
+import type { CarryRequest } from './CarrySheet';
+import { ModelCard } from './ModelCard';
+import { ResultCard } from './ResultCard';
+import { SolveErrorNotice } from './SolveErrorNotice';
+import { VariableRows } from './VariableRows';
+
+export type ProblemPanelProps<Model extends SolverModel> = {
+  form: SolverForm<Model>;
+  onCarry: (request: CarryRequest) => void;
+  onOutcomeLayout: (outcomeId: string, offset: number) => void;
+};
+
+/** Returns a fragment, so that the outcome's layout offset is its offset in the scroll content. */
+export function ProblemPanel<Model extends SolverModel>({
+  form,
+  onCarry,
+  onOutcomeLayout,
+  onChangeModel,
+}: ProblemPanelProps<Model> & { onChangeModel: () => void }) {
+  const { model, outcome } = form;
+  if (!model) return null;
+  return (
+    <>
+      <ModelCard model={model} onChange={onChangeModel} />
+      {!isFormula(model) && (
+        <Text color="muted">
+          Fill in what you know, leave the rest blank, and tap Find on what you want.
+        </Text>
+      )}
+      <VariableRows key={model.id} model={model} form={form} />
+      <View className="flex-row gap-2">
+        <Button label="Solve" onPress={form.solve} className="flex-1" />
+        <Button
+          variant="secondary"
+          label="Clear"
+          spokenLabel="Clear values"
+          onPress={() => form.loadProblem(model)}
+        />
+      </View>
+      {outcome && (
+        <View
+          key={outcome.id}
+          onLayout={({ nativeEvent }) => onOutcomeLayout(outcome.id, nativeEvent.layout.y)}
+        >
+          {outcome.result.ok ? (
+            <ResultCard
+              model={model}
+              outcome={outcome}
+              solution={outcome.result}
+              control={form.control}
+              onCarry={onCarry}
+            />
+          ) : (
+            <SolveErrorNotice error={outcome.result.error} />
+          )}
+        </View>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import { joinWithEquals, type MathText } from '@/domain/expression/mathText';
+import { printVariable } from '@/domain/expression/printSymbol';
+import type { SolveRecord } from '@/domain/records/solveRecord';
+import type { Solution } from '@/domain/solver/solution';
+import { printResultQuantity } from '@/domain/solver/worked/buildWorkedResult';
+import { convertFromSi, convertToSi } from '@/domain/units/convertUnit';
+import { parseQuantity } from '@/domain/units/parseQuantity';
+import type { Variable } from '@/domain/units/variable';
+
+import {
+  createBlankInputs,
+  createProblem,
+  isFormula,
+  type Problem,
+  type SolverModel,
+} from './problem';
+
+export function createSolveRecord(
+  model: SolverModel,
+  problem: Problem,
+  { unknown, roots, sigFigs }: Solution,
+  identity: Pick<SolveRecord, 'id' | 'createdAt'>,
+): SolveRecord {
+  const inputs = model.variables.flatMap((variable) => {
+    const input = problem.inputs[variable.symbol];
+    const quantity = parseQuantity(input, variable);
+    if (variable === unknown || !quantity.ok) return [];
+    return { ...input, symbol: variable.symbol, value: quantity.value, unitId: quantity.unitId };
+  });
+  const convertRoots = (unitId: string) =>
+    roots.map(({ siValue }) => convertFromSi(siValue, unitId, unknown.kind));
+  // JSON cannot hold a root that overflows in a small unit.
+  const resultUnit = convertRoots(problem.resultUnitId).every(Number.isFinite)
+    ? problem.resultUnitId
+    : unknown.siUnit;
+  const values = convertRoots(resultUnit);
+  return {
+    ...identity,
+    ...(isFormula(model) ? { formulaId: model.id } : { equationSetId: model.id }),
+    inputs,
+    unknown: unknown.symbol,
+    result: values[0],
+    roots: values,
+    resultUnit,
+    sigFigs,
+  };
+}
+
+export function restoreProblem(model: SolverModel, record: SolveRecord): Problem {
+  const inputs = createBlankInputs(model);
+  for (const { symbol, text, unitId, sigFigs } of record.inputs) {
+    inputs[symbol] = { text, unitId, sigFigs };
+  }
+  return createProblem(model, { inputs, unknown: record.unknown, resultUnitId: record.resultUnit });
+}
+
+/** Prints each stored root as the result card printed it. */
+export function printRecordResults(
+  { roots, resultUnit, sigFigs }: SolveRecord,
+  unknown: Variable,
+): MathText[] {
+  return roots.map((root) => {
+    const siValue = convertToSi(root, resultUnit, unknown.kind);
+    return joinWithEquals(
+      printVariable(unknown),
+      printResultQuantity(siValue, unknown, resultUnit, sigFigs),
+    );
+  });
+}
