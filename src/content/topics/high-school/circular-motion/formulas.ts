@@ -43,8 +43,8 @@ export const formulas = [
     name: 'Speed of a point on a rotating object',
     expression: 'v = omega*r',
     variables: [
-      defineVariable('v', 'Tangential speed', 'speed'),
-      defineVariable('omega', 'Angular speed', 'angularSpeed'),
+      defineVariable('v', 'Tangential velocity', 'velocity'),
+      defineVariable('omega', 'Angular velocity', 'angularVelocity'),
       defineVariable('r', 'Radius', 'length'),
     ],
     solvable: { omega: 'v/r', r: 'v/omega' },

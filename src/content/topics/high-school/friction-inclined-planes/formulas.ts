@@ -70,7 +70,7 @@ export const formulas = [
     ignores: ['Friction and other forces along the slope'],
     keywords: ['parallel component of weight', 'mg sin θ', 'downhill force'],
     example: {
-      situation: 'A 18.0 kg stroller is held on a path that slopes at 8.00°.',
+      situation: 'An 18.0 kg stroller is held on a path that slopes at 8.00°.',
       unknown: 'F_parallel',
       inputs: { m: '18.0 kg', g: '9.81 m/s^2', theta: '8.00 deg' },
       expectedSiValues: [24.5752],
@@ -182,7 +182,7 @@ export const formulas = [
     ignores: ['Changes of the resisting force with speed', 'Rolling'],
     keywords: ['resistance', 'slope', 'net force down a ramp'],
     example: {
-      situation: 'A 70.0 kg snowboarder on a 18.0° slope feels 55.0 N of resistance.',
+      situation: 'A 70.0 kg snowboarder on an 18.0° slope feels 55.0 N of resistance.',
       unknown: 'a',
       inputs: { g: '9.81 m/s^2', theta: '18.0 deg', f: '55.0 N', m: '70.0 kg' },
       expectedSiValues: [2.24574],

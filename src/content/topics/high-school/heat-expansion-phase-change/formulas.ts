@@ -206,7 +206,7 @@ export const formulas = [
     keywords: ['heating curve', 'total heat', 'boil away'],
     example: {
       situation:
-        'A pan warms 0.400 kg of water, with 4186 J/(kg·K), by 80.0 °C and boils it all away at 2256 kJ/kg.',
+        'A pan warms 0.400 kg of water, with a specific heat of 4186 J/(kg·K), by 80.0 °C and boils it all away at 2256 kJ/kg.',
       unknown: 'Q',
       inputs: { m: '0.400 kg', c: '4186 J/(kg*K)', Delta_T: '80.0 degC', L: '2256 kJ/kg' },
       expectedSiValues: [1.03635e6],

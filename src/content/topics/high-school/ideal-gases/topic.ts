@@ -36,7 +36,7 @@ export const topic = defineTopic({
     'moles-from-mass',
     'particles-from-moles',
     'gas-density',
-    'partial-pressure',
+    'monatomic-internal-energy-change',
   ],
   tips: [
     {

@@ -33,7 +33,7 @@ export const topic = defineTopic({
     'spring-restoring-force',
     'pendulum-restoring-force',
     'pendulum-max-speed',
-    'hanging-spring-extension',
+    'spring-speed-at-position',
     'springs-in-series',
     'springs-in-parallel',
   ],

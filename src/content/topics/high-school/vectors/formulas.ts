@@ -97,7 +97,11 @@ export const formulas = [
     name: 'Direction of a force from its components',
     expression: 'theta = atan2(F_y, F_x)',
     variables: [
-      defineVariable('theta', 'Angle from the x-axis', 'angle', { min: -Math.PI, max: Math.PI }),
+      defineVariable('theta', 'Angle from the x-axis', 'angle', {
+        min: -Math.PI,
+        max: Math.PI,
+        limitReason: 'Directions run from −180° to 180°, so enter 225° as −135°.',
+      }),
       defineVariable('F_x', 'Component along x', 'force'),
       defineVariable('F_y', 'Component along y', 'force'),
     ],
@@ -195,7 +199,11 @@ export const formulas = [
     name: 'Direction of a displacement',
     expression: 'theta = atan2(y, x)',
     variables: [
-      defineVariable('theta', 'Angle from the x-axis', 'angle', { min: -Math.PI, max: Math.PI }),
+      defineVariable('theta', 'Angle from the x-axis', 'angle', {
+        min: -Math.PI,
+        max: Math.PI,
+        limitReason: 'Directions run from −180° to 180°, so enter 225° as −135°.',
+      }),
       defineVariable('x', 'Displacement along x', 'displacement'),
       defineVariable('y', 'Displacement along y', 'displacement'),
     ],
@@ -247,7 +255,11 @@ export const formulas = [
     name: 'Direction of a velocity',
     expression: 'theta = atan2(v_y, v_x)',
     variables: [
-      defineVariable('theta', 'Angle from the x-axis', 'angle', { min: -Math.PI, max: Math.PI }),
+      defineVariable('theta', 'Angle from the x-axis', 'angle', {
+        min: -Math.PI,
+        max: Math.PI,
+        limitReason: 'Directions run from −180° to 180°, so enter 225° as −135°.',
+      }),
       defineVariable('v_x', 'Velocity along x', 'velocity'),
       defineVariable('v_y', 'Velocity along y', 'velocity'),
     ],

@@ -30,9 +30,15 @@ export const formulas = [
     variables: [
       defineVariable('E_s', 'Stored energy', 'energyMagnitude'),
       defineVariable('k', 'Spring constant', 'springConstant'),
-      defineVariable('x', 'Stretch or compression', 'length'),
+      defineVariable('x', 'Stretch or compression', 'displacement'),
     ],
-    solvable: { k: '2*E_s/x^2', x: 'sqrt(2*E_s/k)' },
+    solvable: {
+      k: '2*E_s/x^2',
+      x: [
+        { expression: 'sqrt(2*E_s/k)', meaning: 'The spring is stretched.' },
+        { expression: '-sqrt(2*E_s/k)', meaning: 'The spring is compressed.' },
+      ],
+    },
     ignores: ['Stretching past the elastic limit', 'Energy that warms the spring'],
     keywords: ['elastic potential energy', 'half k x squared', 'oscillator energy'],
     example: {

@@ -104,6 +104,9 @@ export const formulas = [
       rho_f: 'rho_s - 9*eta*v_t/(2*g*r^2)',
       eta: '2*g*r^2*(rho_s - rho_f)/(9*v_t)',
     },
+    noRealSolutionReason: {
+      r: 'A sphere denser than the fluid sinks, and a less dense one rises.',
+    },
     ignores: [
       'The inertia of the fluid, which matters above a Reynolds number of about 1',
       'Nearby walls and other particles',

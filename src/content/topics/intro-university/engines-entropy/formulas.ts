@@ -67,7 +67,7 @@ export const formulas = [
     name: 'Performance of a refrigerator',
     expression: 'COP = Q_c/W',
     variables: [
-      defineVariable('COP', 'Coefficient of performance', 'coefficient'),
+      defineVariable('COP', 'Coefficient of performance for cooling', 'coefficient'),
       defineVariable('Q_c', 'Heat removed from the cold space', 'energyMagnitude'),
       defineVariable('W', 'Work put in', 'energyMagnitude'),
     ],

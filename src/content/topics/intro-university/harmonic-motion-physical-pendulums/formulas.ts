@@ -1,4 +1,4 @@
-import { defineFormula, NUMERIC } from '@/domain/solver/formula';
+import { defineFormula } from '@/domain/solver/formula';
 import { defineVariable } from '@/domain/units/variable';
 
 export const formulas = [
@@ -30,11 +30,7 @@ export const formulas = [
       defineVariable('A', 'Amplitude', 'length'),
       defineVariable('omega', 'Angular frequency', 'angularFrequency'),
       defineVariable('t', 'Time', 'time'),
-      defineVariable('phi', 'Phase constant', 'angle', {
-        min: -Math.PI,
-        max: Math.PI,
-        defaultUnit: 'rad',
-      }),
+      defineVariable('phi', 'Phase constant', 'angle', { max: 2 * Math.PI, defaultUnit: 'rad' }),
     ],
     solvable: {
       A: 'x/cos(omega*t + phi)',
@@ -54,6 +50,10 @@ export const formulas = [
           meaning:
             'It arrives moving in the positive direction. Adding whole cycles gives higher frequencies that also fit.',
         },
+        {
+          expression: '(2*pi + acos(x/A) - phi)/t',
+          meaning: 'It arrives moving in the negative direction, in the next cycle.',
+        },
       ],
       t: [
         {
@@ -69,8 +69,23 @@ export const formulas = [
           expression: '(2*pi - acos(x/A) - phi)/omega',
           meaning: 'Moving in the positive direction. This repeats every period.',
         },
+        {
+          expression: '(2*pi + acos(x/A) - phi)/omega',
+          meaning: 'Moving in the negative direction, in the next cycle.',
+        },
       ],
-      phi: NUMERIC,
+      phi: [
+        {
+          expression: 'acos(x/A) - omega*t',
+          meaning:
+            'Moving in the negative direction at that time. Adding whole turns gives the same motion.',
+        },
+        {
+          expression: '-acos(x/A) - omega*t',
+          meaning:
+            'Moving in the positive direction at that time. Adding whole turns gives the same motion.',
+        },
+      ],
     },
     noRealSolutionReason: {
       t: 'The displacement can never exceed the amplitude.',
@@ -162,40 +177,6 @@ export const formulas = [
     },
   }),
   defineFormula({
-    id: 'spring-speed-at-position',
-    name: 'Speed of a mass on a spring',
-    expression: 'v = sqrt(k*(A^2 - x^2)/m)',
-    variables: [
-      defineVariable('v', 'Speed', 'speed'),
-      defineVariable('k', 'Spring constant', 'springConstant'),
-      defineVariable('m', 'Mass', 'mass'),
-      defineVariable('A', 'Amplitude', 'length'),
-      defineVariable('x', 'Displacement', 'displacement'),
-    ],
-    solvable: {
-      k: 'm*v^2/(A^2 - x^2)',
-      m: 'k*(A^2 - x^2)/v^2',
-      A: 'sqrt(x^2 + m*v^2/k)',
-      x: [
-        { expression: 'sqrt(A^2 - m*v^2/k)', meaning: 'On the positive side of equilibrium.' },
-        { expression: '-sqrt(A^2 - m*v^2/k)', meaning: 'On the negative side of equilibrium.' },
-      ],
-    },
-    noRealSolutionReason: {
-      v: 'The displacement can never exceed the amplitude.',
-      x: 'That is faster than this oscillator moves even at equilibrium.',
-    },
-    ignores: ['The mass of the spring', 'Damping'],
-    keywords: ['energy in harmonic motion', 'amplitude', 'kinetic and potential energy'],
-    example: {
-      situation:
-        'A 0.800 kg block on a 50.0 N/m spring is released from 10.0 cm and passes 4.00 cm.',
-      unknown: 'v',
-      inputs: { k: '50.0 N/m', m: '0.800 kg', A: '10.0 cm', x: '4.00 cm' },
-      expectedSiValues: [0.724569],
-    },
-  }),
-  defineFormula({
     id: 'physical-pendulum-period',
     name: 'Period of a physical pendulum',
     expression: 'T = 2*pi*sqrt(I/(m*g*d))',
@@ -253,6 +234,9 @@ export const formulas = [
       defineVariable('d', 'Distance between the axes', 'length'),
     ],
     solvable: { I_cm: 'I - m*d^2', m: '(I - I_cm)/d^2', d: 'sqrt((I - I_cm)/m)' },
+    noRealSolutionReason: {
+      d: 'No parallel axis has a smaller moment of inertia than the one through the center of mass.',
+    },
     ignores: ['Axes that are not parallel', 'Flexing of the body'],
     keywords: ["Steiner's theorem", 'moment of inertia', 'shifted axis'],
     example: {
@@ -279,6 +263,25 @@ export const formulas = [
       unknown: 'I',
       inputs: { m: '0.600 kg', L: '1.50 m' },
       expectedSiValues: [0.45],
+    },
+  }),
+  defineFormula({
+    id: 'rod-center-moment-of-inertia',
+    name: 'Moment of inertia of a rod about its center',
+    expression: 'I = 1/12*m*L^2',
+    variables: [
+      defineVariable('I', 'Moment of inertia', 'momentOfInertia'),
+      defineVariable('m', 'Mass', 'mass'),
+      defineVariable('L', 'Length', 'length'),
+    ],
+    solvable: { m: '12*I/L^2', L: 'sqrt(12*I/m)' },
+    ignores: ['The thickness of the rod', 'Weights on its ends'],
+    keywords: ['rotational inertia', 'baton', 'propeller', 'torsion balance'],
+    example: {
+      situation: 'A 0.240 kg baton 0.700 m long twirls about its middle.',
+      unknown: 'I',
+      inputs: { m: '0.240 kg', L: '0.700 m' },
+      expectedSiValues: [0.0098],
     },
   }),
 ];

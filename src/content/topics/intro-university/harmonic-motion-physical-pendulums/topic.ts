@@ -30,11 +30,11 @@ export const topic = defineTopic({
     'harmonic-speed-at-position',
     'harmonic-max-speed',
     'harmonic-acceleration',
-    'spring-speed-at-position',
     'physical-pendulum-period',
     'torsion-pendulum-period',
     'parallel-axis-theorem',
     'rod-moment-of-inertia',
+    'rod-center-moment-of-inertia',
   ],
   labId: 'pendulum',
   tips: [

@@ -287,7 +287,7 @@ export const formulas = [
     name: 'Performance of a heat pump',
     expression: 'COP = Q_h/W',
     variables: [
-      defineVariable('COP', 'Coefficient of performance', 'coefficient'),
+      defineVariable('COP', 'Coefficient of performance for heating', 'coefficient'),
       defineVariable('Q_h', 'Heat delivered', 'energyMagnitude'),
       defineVariable('W', 'Work put in', 'energyMagnitude'),
     ],

@@ -24,6 +24,26 @@ export const formulas = [
     },
   }),
   defineFormula({
+    id: 'pivot-support-force',
+    name: 'Force from the pivot of a balanced beam',
+    expression: 'F_p = (m_1 + m_2)*g',
+    variables: [
+      defineVariable('F_p', 'Upward force from the pivot', 'forceMagnitude'),
+      defineVariable('m_1', 'First mass', 'mass'),
+      defineVariable('m_2', 'Second mass', 'mass'),
+      defineVariable('g', 'Gravitational acceleration', 'gravity'),
+    ],
+    solvable: { m_1: 'F_p/g - m_2', m_2: 'F_p/g - m_1', g: 'F_p/(m_1 + m_2)' },
+    ignores: ['The weight of the beam itself'],
+    keywords: ['first condition of equilibrium', 'seesaw', 'support force'],
+    example: {
+      situation: 'A porter balances baskets of 14.0 kg and 9.00 kg on a light shoulder pole.',
+      unknown: 'F_p',
+      inputs: { m_1: '14.0 kg', m_2: '9.00 kg', g: '9.81 m/s^2' },
+      expectedSiValues: [225.63],
+    },
+  }),
+  defineFormula({
     id: 'beam-support-force',
     name: 'Support force under a loaded beam',
     expression: 'F_B = (m*x/L + M/2)*g',

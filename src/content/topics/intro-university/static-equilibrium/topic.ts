@@ -29,8 +29,8 @@ export const topic = defineTopic({
   ],
   formulaIds: [
     'torque',
-    'lever-balance',
     'seesaw-balance',
+    'pivot-support-force',
     'beam-support-force',
     'sagging-cable-tension',
     'two-cable-tension',

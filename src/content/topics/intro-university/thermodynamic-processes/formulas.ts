@@ -35,8 +35,8 @@ export const formulas = [
     ],
     solvable: {
       f: '2*U/(n*gasConstant*T)',
-      n: '2*U/(gasConstant*f*T)',
-      T: '2*U/(n*gasConstant*f)',
+      n: '2*U/(f*gasConstant*T)',
+      T: '2*U/(f*n*gasConstant)',
     },
     ignores: [
       'Forces between the molecules',

@@ -113,4 +113,23 @@ export const formulas = [
       expectedSiValues: [1.23655],
     },
   }),
+  defineFormula({
+    id: 'g-force',
+    name: "Acceleration in g's",
+    expression: 'n = a/g',
+    variables: [
+      defineVariable('n', 'Multiple of g', 'number'),
+      defineVariable('a', 'Acceleration', 'acceleration'),
+      defineVariable('g', 'Gravitational acceleration', 'gravity'),
+    ],
+    solvable: { a: 'n*g', g: 'a/n' },
+    ignores: ['Your ordinary weight, which you feel as well'],
+    keywords: ['g-force', 'multiples of g', 'roller coaster'],
+    example: {
+      situation: 'A roller coaster launches its riders at 14.5 m/s².',
+      unknown: 'n',
+      inputs: { a: '14.5 m/s^2', g: '9.81 m/s^2' },
+      expectedSiValues: [1.47808],
+    },
+  }),
 ];

@@ -28,6 +28,7 @@ export const topic = defineTopic({
     'displacement-from-average-velocity',
     'free-fall-speed',
     'free-fall-distance',
+    'g-force',
   ],
   labId: 'incline',
   tips: [

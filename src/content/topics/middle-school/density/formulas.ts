@@ -138,6 +138,31 @@ export const formulas = [
     },
   }),
   defineFormula({
+    id: 'u-tube-densities',
+    name: 'Two liquids in a U-tube',
+    expression: 'rho_1*h_1 = rho_2*h_2',
+    variables: [
+      defineVariable('rho_1', 'First density', 'density'),
+      defineVariable('h_1', 'First height above the boundary', 'length', { defaultUnit: 'cm' }),
+      defineVariable('rho_2', 'Second density', 'density'),
+      defineVariable('h_2', 'Second height above the boundary', 'length', { defaultUnit: 'cm' }),
+    ],
+    solvable: {
+      rho_1: 'rho_2*h_2/h_1',
+      h_1: 'rho_2*h_2/rho_1',
+      rho_2: 'rho_1*h_1/h_2',
+      h_2: 'rho_1*h_1/rho_2',
+    },
+    ignores: ['Mixing of the liquids', 'Liquid creeping up a narrow tube'],
+    keywords: ['balancing columns', 'oil and water', 'manometer'],
+    example: {
+      situation: 'A 12.5 cm column of oil balances 11.0 cm of water of density 1000 kg/m³.',
+      unknown: 'rho_1',
+      inputs: { h_1: '12.5 cm', rho_2: '1000 kg/m^3', h_2: '11.0 cm' },
+      expectedSiValues: [880],
+    },
+  }),
+  defineFormula({
     id: 'mixture-density',
     name: 'Density of a mixture',
     expression: 'rho = (rho_1*V_1 + rho_2*V_2)/(V_1 + V_2)',

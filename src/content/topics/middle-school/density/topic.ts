@@ -33,6 +33,7 @@ export const topic = defineTopic({
     'prism-volume',
     'density-by-displacement',
     'relative-density',
+    'u-tube-densities',
     'mixture-density',
   ],
   tips: [

@@ -101,7 +101,7 @@ export const formulas = [
   defineFormula({
     id: 'shadow-length',
     name: 'Length of a shadow',
-    expression: 'L = h/tan(theta)',
+    expression: 'L = h*cos(theta)/sin(theta)',
     variables: [
       defineVariable('L', 'Shadow length', 'length'),
       defineVariable('h', 'Height of the object', 'length'),
@@ -110,7 +110,7 @@ export const formulas = [
         max: Math.PI / 2,
       }),
     ],
-    solvable: { h: 'L*tan(theta)', theta: 'atan(h/L)' },
+    solvable: { h: 'L*tan(theta)', theta: ['atan(h/L)', { expression: 'pi/2', whenZero: 'L' }] },
     ignores: ['Sloping ground', 'The fuzzy edge of the shadow'],
     keywords: ["Sun's height", 'sundial', 'seasons', 'elevation angle'],
     example: {

@@ -42,6 +42,26 @@ export const formulas = [
     },
   }),
   defineFormula({
+    id: 'mechanical-energy',
+    name: 'Total mechanical energy',
+    expression: 'E = E_k + E_p',
+    variables: [
+      defineVariable('E', 'Mechanical energy', 'energy'),
+      defineVariable('E_k', 'Kinetic energy', 'energyMagnitude'),
+      defineVariable('E_p', 'Potential energy', 'energy'),
+    ],
+    solvable: { E_k: 'E - E_p', E_p: 'E - E_k' },
+    ignores: ['Energy that friction has turned into heat'],
+    keywords: ['kinetic plus potential energy', 'conservation of energy'],
+    example: {
+      situation:
+        'Halfway down a ramp, a skateboarder has 620 J of kinetic energy and 540 J of potential energy.',
+      unknown: 'E',
+      inputs: { E_k: '620 J', E_p: '540 J' },
+      expectedSiValues: [1160],
+    },
+  }),
+  defineFormula({
     id: 'speed-after-drop',
     name: 'Speed after a drop in height',
     expression: 'v = sqrt(2*g*h)',
@@ -121,6 +141,35 @@ export const formulas = [
       unknown: 'E_wasted',
       inputs: { E_in: '540 J', E_out: '190 J' },
       expectedSiValues: [350],
+    },
+  }),
+  defineFormula({
+    id: 'hydroelectric-power',
+    name: 'Power from falling water',
+    expression: 'P = eta*rho*Q*g*h',
+    variables: [
+      defineVariable('P', 'Electric power', 'power', { defaultUnit: 'kW' }),
+      defineVariable('eta', 'Efficiency', 'efficiency'),
+      defineVariable('rho', 'Density of the water', 'density'),
+      defineVariable('Q', 'Flow rate', 'volumeFlowRate'),
+      defineVariable('g', 'Gravitational acceleration', 'gravity'),
+      defineVariable('h', 'Height of the fall', 'length'),
+    ],
+    solvable: {
+      eta: 'P/(rho*g*Q*h)',
+      rho: 'P/(eta*g*Q*h)',
+      Q: 'P/(eta*rho*g*h)',
+      g: 'P/(eta*rho*Q*h)',
+      h: 'P/(eta*rho*g*Q)',
+    },
+    ignores: ['The speed of the water before and after the fall', 'Changes in the water level'],
+    keywords: ['hydroelectric dam', 'turbine', 'waterfall', 'renewable energy'],
+    example: {
+      situation:
+        'A turbine that is 80.0% efficient takes 2.50 m³/s of water, of density 1000 kg/m³, falling 18.0 m.',
+      unknown: 'P',
+      inputs: { eta: '80.0 %', rho: '1000 kg/m^3', Q: '2.50 m^3/s', g: '9.81 m/s^2', h: '18.0 m' },
+      expectedSiValues: [353160],
     },
   }),
 ];

@@ -25,10 +25,12 @@ export const topic = defineTopic({
   formulaIds: [
     'kinetic-energy',
     'gravitational-potential-energy',
+    'mechanical-energy',
     'speed-after-drop',
     'energy-efficiency',
     'power-efficiency',
     'wasted-energy',
+    'hydroelectric-power',
   ],
   labId: 'pendulum',
   tips: [

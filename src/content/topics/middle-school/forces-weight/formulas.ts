@@ -60,6 +60,29 @@ export const formulas = [
     },
   }),
   defineFormula({
+    id: 'level-friction',
+    name: 'Friction on level ground',
+    expression: 'f = mu*m*g',
+    variables: [
+      defineVariable('f', 'Friction force', 'forceMagnitude'),
+      defineVariable('mu', 'Coefficient of friction', 'frictionCoefficient'),
+      defineVariable('m', 'Mass', 'mass'),
+      defineVariable('g', 'Gravitational acceleration', 'gravity'),
+    ],
+    solvable: { mu: 'f/(m*g)', m: 'f/(mu*g)', g: 'f/(mu*m)' },
+    ignores: [
+      'Any push that presses down or lifts up',
+      'The smaller friction on an object that is not about to slip',
+    ],
+    keywords: ['sliding friction', 'maximum static friction', 'coefficient of friction', 'μmg'],
+    example: {
+      situation: 'A 32.0 kg dresser slides over a floor with a coefficient of friction of 0.450.',
+      unknown: 'f',
+      inputs: { mu: '0.450', m: '32.0 kg', g: '9.81 m/s^2' },
+      expectedSiValues: [141.264],
+    },
+  }),
+  defineFormula({
     id: 'hookes-law',
     name: "Hooke's law",
     expression: 'F = k*x',
@@ -95,6 +118,26 @@ export const formulas = [
       unknown: 'x',
       inputs: { L: '27.5 cm', L_0: '12.0 cm' },
       expectedSiValues: [0.155],
+    },
+  }),
+  defineFormula({
+    id: 'hanging-spring-extension',
+    name: 'Stretch of a spring under a hanging mass',
+    expression: 'x = m*g/k',
+    variables: [
+      defineVariable('x', 'Extension', 'length'),
+      defineVariable('m', 'Mass', 'mass'),
+      defineVariable('g', 'Gravitational acceleration', 'gravity'),
+      defineVariable('k', 'Spring constant', 'springConstant'),
+    ],
+    solvable: { m: 'k*x/g', g: 'k*x/m', k: 'm*g/x' },
+    ignores: ['The weight of the spring', 'Any bouncing before it settles'],
+    keywords: ['equilibrium position', 'vertical spring', 'sag'],
+    example: {
+      situation: 'A 1.20 kg fish stretches the spring of a scale by 3.00 cm.',
+      unknown: 'k',
+      inputs: { x: '3.00 cm', m: '1.20 kg', g: '9.81 m/s^2' },
+      expectedSiValues: [392.4],
     },
   }),
   defineFormula({

@@ -73,6 +73,53 @@ export const formulas = [
     },
   }),
   defineFormula({
+    id: 'pressure-difference-force',
+    name: 'Force from a pressure difference',
+    expression: 'F = (P_1 - P_2)*A',
+    variables: [
+      defineVariable('F', 'Net force', 'force'),
+      defineVariable('P_1', 'Pressure on one side', 'pressure', { commonValues: 'pressure' }),
+      defineVariable('P_2', 'Pressure on the other side', 'pressure', { commonValues: 'pressure' }),
+      defineVariable('A', 'Area', 'area'),
+    ],
+    solvable: { P_1: 'P_2 + F/A', P_2: 'P_1 - F/A', A: 'F/(P_1 - P_2)' },
+    ignores: ['Leaks around the edge', 'Changes of pressure across the surface'],
+    keywords: ['suction cup', 'airplane window', 'air pressure', 'net force'],
+    example: {
+      situation:
+        'An airplane window of area 0.0700 m² has cabin air at 78.0 kPa inside and air at 24.0 kPa outside.',
+      unknown: 'F',
+      inputs: { P_1: '78.0 kPa', P_2: '24.0 kPa', A: '0.0700 m^2' },
+      expectedSiValues: [3780],
+    },
+  }),
+  defineFormula({
+    id: 'force-on-dam',
+    name: 'Force of water on a wall',
+    expression: 'F = 1/2*rho*g*w*h^2',
+    variables: [
+      defineVariable('F', 'Force on the wall', 'forceMagnitude'),
+      defineVariable('rho', 'Density of the liquid', 'density'),
+      defineVariable('g', 'Gravitational acceleration', 'gravity'),
+      defineVariable('w', 'Width of the wall', 'length'),
+      defineVariable('h', 'Depth of the liquid', 'length'),
+    ],
+    solvable: {
+      rho: '2*F/(g*w*h^2)',
+      g: '2*F/(rho*w*h^2)',
+      w: '2*F/(rho*g*h^2)',
+      h: 'sqrt(2*F/(rho*g*w))',
+    },
+    ignores: ['Waves and currents', 'A wall that slopes or curves', 'Water on the other side'],
+    keywords: ['dam', 'aquarium', 'average pressure', 'lock gate'],
+    example: {
+      situation: 'A canal gate 5.00 m wide holds back 3.00 m of water of density 1000 kg/m³.',
+      unknown: 'F',
+      inputs: { rho: '1000 kg/m^3', g: '9.81 m/s^2', w: '5.00 m', h: '3.00 m' },
+      expectedSiValues: [220725],
+    },
+  }),
+  defineFormula({
     id: 'hydraulic-press',
     name: 'Hydraulic press',
     expression: 'F_1/A_1 = F_2/A_2',

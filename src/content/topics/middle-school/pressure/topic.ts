@@ -28,6 +28,8 @@ export const topic = defineTopic({
     'pressure',
     'pressure-under-weight',
     'hydrostatic-pressure',
+    'pressure-difference-force',
+    'force-on-dam',
     'hydraulic-press',
     'rectangle-area',
     'circle-area',

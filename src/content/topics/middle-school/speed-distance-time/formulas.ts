@@ -42,6 +42,25 @@ export const formulas = [
     },
   }),
   defineFormula({
+    id: 'displacement',
+    name: 'Displacement',
+    expression: 's = x - x_0',
+    variables: [
+      defineVariable('s', 'Displacement', 'displacement'),
+      defineVariable('x', 'Final position', 'displacement'),
+      defineVariable('x_0', 'Initial position', 'displacement'),
+    ],
+    solvable: { x: 'x_0 + s', x_0: 'x - s' },
+    ignores: ['The route taken between the two positions'],
+    keywords: ['change in position', 'distance and direction'],
+    example: {
+      situation: 'An elevator goes from 36.0 m above the street down to 9.00 m.',
+      unknown: 's',
+      inputs: { x: '9.00 m', x_0: '36.0 m' },
+      expectedSiValues: [-27],
+    },
+  }),
+  defineFormula({
     id: 'two-leg-average-speed',
     name: 'Average speed of a two-part trip',
     expression: 'v = (d_1 + d_2)/(t_1 + t_2)',

@@ -28,6 +28,7 @@ export const topic = defineTopic({
   formulaIds: [
     'average-speed',
     'average-velocity',
+    'displacement',
     'two-leg-average-speed',
     'round-trip-average-speed',
     'catch-up-time',

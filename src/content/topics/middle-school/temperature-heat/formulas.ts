@@ -131,6 +131,30 @@ export const formulas = [
     },
   }),
   defineFormula({
+    id: 'phase-change-time',
+    name: 'Time to melt or boil away',
+    expression: 't = m*L/P',
+    variables: [
+      defineVariable('t', 'Time', 'time'),
+      defineVariable('m', 'Mass that melts or boils', 'mass'),
+      defineVariable('L', 'Specific latent heat', 'latentHeat'),
+      defineVariable('P', 'Heating power', 'power'),
+    ],
+    solvable: { m: 'P*t/L', L: 'P*t/m', P: 'm*L/t' },
+    ignores: [
+      'The time needed to reach the melting or boiling point',
+      'Heat that leaks to the air',
+    ],
+    keywords: ['latent heat', 'evaporation rate', 'sweating', 'melting ice'],
+    example: {
+      situation:
+        'A 1200 W burner boils away 0.150 kg of water, which has a latent heat of 2256 kJ/kg.',
+      unknown: 't',
+      inputs: { m: '0.150 kg', L: '2256 kJ/kg', P: '1200 W' },
+      expectedSiValues: [282],
+    },
+  }),
+  defineFormula({
     id: 'mixing-temperature',
     name: 'Mixing hot and cold water',
     expression: 'T = (m_1*T_1 + m_2*T_2)/(m_1 + m_2)',
@@ -154,6 +178,32 @@ export const formulas = [
       unknown: 'T',
       inputs: { m_1: '45.0 kg', T_1: '60.0 degC', m_2: '40.0 kg', T_2: '15.0 degC' },
       expectedSiValues: [311.974],
+    },
+  }),
+  defineFormula({
+    id: 'relative-humidity',
+    name: 'Relative humidity',
+    expression: 'RH = rho/rho_sat',
+    variables: [
+      defineVariable('RH', 'Relative humidity', 'ratio', { defaultUnit: '%' }),
+      defineVariable('rho', 'Water vapor in the air', 'density', {
+        defaultUnit: 'g/m^3',
+        commonValues: 'saturatedVaporDensity',
+      }),
+      defineVariable('rho_sat', 'Water vapor in saturated air', 'density', {
+        defaultUnit: 'g/m^3',
+        commonValues: 'saturatedVaporDensity',
+      }),
+    ],
+    solvable: { rho: 'rho_sat*RH', rho_sat: 'rho/RH' },
+    ignores: ['Colder spots in the room, where dew forms first'],
+    keywords: ['weather', 'water vapor', 'saturation', 'dew point', 'atmosphere'],
+    example: {
+      situation:
+        'A room has 7.80 g/m³ of water vapor, and saturated air at that temperature has 17.3 g/m³.',
+      unknown: 'RH',
+      inputs: { rho: '7.80 g/m^3', rho_sat: '17.3 g/m^3' },
+      expectedSiValues: [0.450867],
     },
   }),
 ];

@@ -29,7 +29,9 @@ export const topic = defineTopic({
     'heat-between-temperatures',
     'heat-capacity',
     'heating-time',
+    'phase-change-time',
     'mixing-temperature',
+    'relative-humidity',
   ],
   tips: [
     {

@@ -62,6 +62,26 @@ export const formulas = [
     },
   }),
   defineFormula({
+    id: 'acceleration-power',
+    name: 'Average power to reach a speed',
+    expression: 'P = m*v^2/(2*t)',
+    variables: [
+      defineVariable('P', 'Average power', 'power'),
+      defineVariable('m', 'Mass', 'mass'),
+      defineVariable('v', 'Final speed', 'speed'),
+      defineVariable('t', 'Time from rest', 'time'),
+    ],
+    solvable: { m: '2*P*t/v^2', v: 'sqrt(2*P*t/m)', t: 'm*v^2/(2*P)' },
+    ignores: ['Friction and air resistance', 'Any change in height'],
+    keywords: ['sprint', 'from rest', 'engine power', 'kinetic energy per second'],
+    example: {
+      situation: 'A 60.0 kg sprinter reaches 8.00 m/s from rest in 2.50 s.',
+      unknown: 'P',
+      inputs: { m: '60.0 kg', v: '8.00 m/s', t: '2.50 s' },
+      expectedSiValues: [768],
+    },
+  }),
+  defineFormula({
     id: 'power-force-speed',
     name: 'Power from force and speed',
     expression: 'P = F*v',

@@ -26,6 +26,7 @@ export const topic = defineTopic({
     'work',
     'power',
     'lifting-power',
+    'acceleration-power',
     'power-force-speed',
     'gravitational-potential-energy',
   ],
