@@ -117,6 +117,34 @@ export const formulas = [
     },
   }),
   defineFormula({
+    id: 'magnification-focal-length',
+    name: 'Magnification from the focal length',
+    expression: 'm = f/(f - d_o)',
+    variables: [
+      defineVariable('m', 'Magnification (negative if inverted)', 'number'),
+      defineVariable('f', 'Focal length (negative if diverging)', 'displacement', {
+        defaultUnit: 'cm',
+      }),
+      defineVariable('d_o', 'Object distance', 'displacement', { defaultUnit: 'cm' }),
+    ],
+    solvable: { f: 'm*d_o/(m - 1)', d_o: 'f*(1 - 1/m)' },
+    ignores: ['The thickness of the lens', 'Distortion near the edge of the image'],
+    keywords: [
+      'lateral magnification',
+      'where to place the object',
+      'image size',
+      'lens',
+      'mirror',
+    ],
+    example: {
+      situation:
+        'A dentist holds a concave mirror of focal length 20.0 mm at 12.0 mm from a tooth.',
+      unknown: 'm',
+      inputs: { f: '20.0 mm', d_o: '12.0 mm' },
+      expectedSiValues: [2.5],
+    },
+  }),
+  defineFormula({
     id: 'lens-power-distances',
     name: 'Lens power from object and image distances',
     expression: 'P = 1/d_o + 1/d_i',

@@ -33,6 +33,7 @@ export const topic = defineTopic({
     'critical-angle',
     'thin-lens-equation',
     'magnification-distances',
+    'magnification-focal-length',
     'lens-power-distances',
     'lensmakers-equation',
     'refracting-surface',
