@@ -4,21 +4,21 @@ import { defineVariable } from '@/domain/units/variable';
 export const formulas = [
   defineFormula({
     id: 'average-acceleration',
-    name: 'Acceleration',
-    expression: 'a = (v - u)/t',
+    name: 'Final velocity with constant acceleration',
+    expression: 'v = u + a*t',
     variables: [
-      defineVariable('a', 'Acceleration', 'acceleration'),
       defineVariable('v', 'Final velocity', 'velocity'),
       defineVariable('u', 'Initial velocity', 'velocity'),
+      defineVariable('a', 'Acceleration', 'acceleration'),
       defineVariable('t', 'Time', 'time'),
     ],
-    solvable: { v: 'u + a*t', u: 'v - a*t', t: '(v - u)/a' },
+    solvable: { u: 'v - a*t', a: '(v - u)/t', t: '(v - u)/a' },
     ignores: ['Changes in the acceleration during the interval', 'Motion off the straight line'],
     keywords: [
       'change in velocity',
       'deceleration',
       'v = u + at',
-      'final velocity',
+      'average acceleration',
       'suvat',
       'kinematics',
     ],
