@@ -43,7 +43,8 @@ function describeMark({ mark, label }: MarkGeometry): string {
 function findCollisions(label: MarkGeometry, geometries: MarkGeometry[]): string[] {
   const neighbors = geometries.filter(
     (other) =>
-      !isSameElement(other.mark, label.mark) && doBoxesOverlap(other.box, expandBox(label.box, 1)),
+      !(other.label && isSameElement(other.mark, label.mark)) &&
+      doBoxesOverlap(other.box, expandBox(label.box, 1)),
   );
   const isCrossedBy = ({ mark, polylines }: MarkGeometry) =>
     doPolylinesCrossBox(polylines, expandBox(label.box, getStrokeRadius(mark) - 0.5));

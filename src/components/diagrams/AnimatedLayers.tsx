@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import type { Palette } from '@/theme/colors';
 
@@ -6,8 +6,9 @@ import { AnimatedMark } from './AnimatedMark';
 import type { Layer } from './scene/mark';
 import { sampleTracks } from './scene/sampleTracks';
 import type { SceneAnimation } from './scene/scene';
+import { StaticLayers } from './StaticLayers';
 import { StaticMark } from './StaticMark';
-import { useDiagramClock } from './useDiagramClock';
+import { getInitialPhase, useDiagramClock } from './useDiagramClock';
 
 type AnimatedLayersProps = {
   layers: Layer[];
@@ -16,7 +17,7 @@ type AnimatedLayersProps = {
   colors: Palette;
 };
 
-export function AnimatedLayers({ layers, animation, isPaused, colors }: AnimatedLayersProps) {
+function SampledLayers({ layers, animation, isPaused, colors }: AnimatedLayersProps) {
   const clock = useDiagramClock(animation, isPaused);
   const tracks = useMemo(() => sampleTracks(layers, animation.duration), [layers, animation]);
 
@@ -26,5 +27,15 @@ export function AnimatedLayers({ layers, animation, isPaused, colors }: Animated
     ) : (
       <StaticMark key={index} mark={mark} colors={colors} />
     ),
+  );
+}
+
+/** Paints the first frame before sampling, so that sampling does not delay the screen. */
+export function AnimatedLayers(props: AnimatedLayersProps) {
+  const { layers, animation, isPaused, colors } = props;
+  const hasPainted = useDeferredValue(true, false);
+  if (hasPainted) return <SampledLayers {...props} />;
+  return (
+    <StaticLayers layers={layers} phase={getInitialPhase(animation, isPaused)} colors={colors} />
   );
 }

@@ -7,9 +7,8 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { AnimatedLayers } from './AnimatedLayers';
 import { findScene } from './findScene';
 import { flattenDrawing } from './scene/flattenDrawing';
-import { resolveMarks } from './scene/mark';
 import { CANVAS_HEIGHT, CANVAS_WIDTH } from './scene/scene';
-import { StaticMark } from './StaticMark';
+import { StaticLayers } from './StaticLayers';
 
 type DiagramProps = { diagramId: string; isPaused?: boolean };
 
@@ -44,9 +43,7 @@ export const Diagram = memo(function Diagram({ diagramId, isPaused = false }: Di
             colors={colors}
           />
         ) : (
-          resolveMarks(layers, scene.animation?.staticPhase ?? 0).map((mark, index) => (
-            <StaticMark key={index} mark={mark} colors={colors} />
-          ))
+          <StaticLayers layers={layers} phase={scene.animation?.staticPhase ?? 0} colors={colors} />
         )}
       </Svg>
     </View>

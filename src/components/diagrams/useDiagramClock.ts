@@ -9,9 +9,13 @@ import {
 
 import type { SceneAnimation } from './scene/scene';
 
+export const getInitialPhase = ({ staticPhase }: SceneAnimation, isPaused: boolean) =>
+  isPaused ? staticPhase : 0;
+
 /** The fractional part of the returned value is the phase. Pausing holds it. */
-export function useDiagramClock({ duration, staticPhase }: SceneAnimation, isPaused: boolean) {
-  const clock = useSharedValue(isPaused ? staticPhase : 0);
+export function useDiagramClock(animation: SceneAnimation, isPaused: boolean) {
+  const { duration } = animation;
+  const clock = useSharedValue(getInitialPhase(animation, isPaused));
 
   useEffect(() => {
     if (isPaused) return;

@@ -39,6 +39,7 @@ export function joinOutlines(outlines: Outline[]): Outline {
 }
 
 export function transformOutline(outline: Outline, [a, b, c, d, e, f]: Matrix): Outline {
+  if (a === 1 && b === 0 && c === 0 && d === 1 && e === 0 && f === 0) return outline;
   const coordinates: number[] = [];
   for (let index = 0; index < outline.coordinates.length; index += 2) {
     const x = outline.coordinates[index];

@@ -10,7 +10,7 @@ import {
 export type Interval = readonly [start: number, end: number];
 
 const DEFAULT_SAMPLE_COUNT = 81;
-const ARC_SAMPLE_COUNT = 41;
+const ARC_SAMPLES_PER_QUADRANT = 12;
 
 /** Returns `count` evenly spaced values, including `start` and `end`. */
 export function createRange(start: number, end: number, count: number): number[] {
@@ -27,8 +27,14 @@ export function samplePoints(
   return createRange(start, end, sampleCount).map((parameter) => getPoint(parameter));
 }
 
-export const sampleArc = (center: Point, radius: number, angles: Interval) =>
-  samplePoints((angle) => movePoint(center, radius, angle), angles, ARC_SAMPLE_COUNT);
+export function sampleArc(center: Point, radius: number, angles: Interval): Point[] {
+  const quadrantCount = Math.floor(Math.abs(angles[1] - angles[0]) / 90) + 1;
+  return samplePoints(
+    (angle) => movePoint(center, radius, angle),
+    angles,
+    quadrantCount * ARC_SAMPLES_PER_QUADRANT + 1,
+  );
+}
 
 export function getPolylineLength(points: readonly Point[]): number {
   return points

@@ -75,7 +75,8 @@ function combineParts(node: MmlNode, parts: string[]): string {
 
 function speakNode(node: MmlNode | null): string {
   if (!node) return '';
-  if (!node.isToken) return combineParts(node, Array.from(getChildren(node), speakNode)).trim();
+  if (!node.isToken || node.isKind('mspace'))
+    return combineParts(node, Array.from(getChildren(node), speakNode)).trim();
   const text = getRawText(node).trim();
   return SPOKEN_SYMBOLS[text] ?? text;
 }

@@ -1,10 +1,4 @@
-import {
-  Fragment,
-  type FunctionComponent,
-  isValidElement,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { Fragment, type PropsWithChildren, isValidElement, type ReactNode } from 'react';
 
 import {
   IDENTITY_MATRIX,
@@ -17,19 +11,21 @@ import { transformOutline } from '@/domain/geometry/outline';
 import { addVectors, type Point, toRadians } from '@/domain/geometry/vectors';
 
 import { layoutLabel } from './layoutLabel';
-import { type Layer, type Mark, type PathStyle, type Placement, resolveMarks } from './mark';
-import { Animate, Group, type GroupProps, Label, Shape, type ShapeProps } from './nodes';
+import { type Layer, type Placement, resolveMarks } from './mark';
+import {
+  Animate,
+  type AnimateProps,
+  Group,
+  type GroupProps,
+  Label,
+  type LabelProps,
+  Shape,
+  type ShapeProps,
+} from './nodes';
 
 const DEFAULT_STROKE_WIDTH = 2;
 
 type InheritedState = { key: string; matrix: Matrix; opacity: number };
-
-function isElementOf<Props>(
-  node: ReactNode,
-  type: FunctionComponent<Props>,
-): node is ReactElement<Props> {
-  return isValidElement(node) && node.type === type;
-}
 
 /** One character per level keeps the keys in painting order under string comparison. */
 const appendIndex = (key: string, index: number) => key + String.fromCharCode(index);
@@ -55,54 +51,68 @@ function getPlacement(
   };
 }
 
-function layoutShape(props: ShapeProps, state: InheritedState): Mark[] {
+function appendShape(layers: Layer[], props: ShapeProps, state: InheritedState) {
+  if (props.outline.commands === '') return;
   const { fill, tint, dash, strokeWidth = DEFAULT_STROKE_WIDTH } = props;
-  if (props.outline.commands === '') return [];
-  const stroke = props.color ?? (fill || tint ? undefined : 'outline');
-  const styles: PathStyle[] = [
-    { stroke, strokeWidth, dash, fill: tint ?? fill, isTinted: Boolean(tint) },
-  ];
-  if (fill && tint) styles.unshift({ fill });
+  const { key, origin, opacity } = getPlacement(props, state);
   const outline = transformOutline(props.outline, removeTranslation(state.matrix));
-  return styles.map((style) => ({ ...getPlacement(props, state), kind: 'path', outline, style }));
+  const stroke = props.color ?? (fill || tint ? undefined : 'outline');
+  const style = { stroke, strokeWidth, dash, fill: tint ?? fill, isTinted: tint !== undefined };
+  if (fill && tint)
+    layers.push({
+      kind: 'path',
+      key: appendIndex(key, 0),
+      origin,
+      opacity,
+      outline,
+      style: { fill },
+    });
+  layers.push({ kind: 'path', key: appendIndex(key, 1), origin, opacity, outline, style });
 }
 
-const assignKeys = (marks: Mark[]) =>
-  marks.map((mark, index) => ({ ...mark, key: appendIndex(mark.key, index) }));
+function appendLabel(layers: Layer[], props: LabelProps, state: InheritedState) {
+  layoutLabel(props, getPlacement(props, state), state.matrix).forEach((mark, index) => {
+    layers.push({ ...mark, key: appendIndex(mark.key, index) });
+  });
+}
+
+function appendAnimation(layers: Layer[], { children }: AnimateProps, state: InheritedState) {
+  const getMarks = (phase: number) => resolveMarks(flattenNode(children(phase), state), phase);
+  layers.push({ kind: 'animated', getMarks });
+}
+
+function appendGroup(layers: Layer[], props: GroupProps, state: InheritedState) {
+  appendNode(layers, props.children, {
+    key: state.key,
+    matrix: multiplyMatrices(state.matrix, getGroupMatrix(props)),
+    opacity: state.opacity * (props.opacity ?? 1),
+  });
+}
+
+function appendNode(layers: Layer[], node: ReactNode, state: InheritedState): void {
+  if (!node) return;
+  if (!isValidElement(node)) {
+    if (!Array.isArray(node))
+      throw new Error(`A drawing may contain only kit elements, but contains "${String(node)}"`);
+    const { key, matrix, opacity } = state;
+    node.forEach((child, index) =>
+      appendNode(layers, child, { key: appendIndex(key, index), matrix, opacity }),
+    );
+    return;
+  }
+  const { type, props } = node;
+  if (type === Shape) appendShape(layers, props as ShapeProps, state);
+  else if (type === Label) appendLabel(layers, props as LabelProps, state);
+  else if (type === Group) appendGroup(layers, props as GroupProps, state);
+  else if (type === Animate) appendAnimation(layers, props as AnimateProps, state);
+  else if (type === Fragment) appendNode(layers, (props as PropsWithChildren).children, state);
+  else appendNode(layers, (type as (props: unknown) => ReactNode)(props), state);
+}
 
 function flattenNode(node: ReactNode, state: InheritedState): Layer[] {
-  if (Array.isArray(node)) {
-    return node.flatMap((child, index) =>
-      flattenNode(child, { ...state, key: appendIndex(state.key, index) }),
-    );
-  }
-  if (!node) return [];
-  if (isElementOf(node, Shape)) return assignKeys(layoutShape(node.props, state));
-  if (isElementOf(node, Label))
-    return assignKeys(layoutLabel(node.props, getPlacement(node.props, state), state.matrix));
-  if (isElementOf(node, Animate)) {
-    const drawPhase = node.props.children;
-    return [
-      {
-        kind: 'animated',
-        getMarks: (phase) => resolveMarks(flattenNode(drawPhase(phase), state), phase),
-      },
-    ];
-  }
-  if (isElementOf(node, Group)) {
-    const matrix = multiplyMatrices(state.matrix, getGroupMatrix(node.props));
-    return flattenNode(node.props.children, {
-      key: state.key,
-      matrix,
-      opacity: state.opacity * (node.props.opacity ?? 1),
-    });
-  }
-  if (isElementOf(node, Fragment)) return flattenNode(node.props.children, state);
-  if (isValidElement(node) && typeof node.type === 'function') {
-    const drawComponent = node.type as (props: unknown) => ReactNode;
-    return flattenNode(drawComponent(node.props), state);
-  }
-  throw new Error(`A drawing may contain only kit elements, but contains "${String(node)}"`);
+  const layers: Layer[] = [];
+  appendNode(layers, node, state);
+  return layers;
 }
 
 /**

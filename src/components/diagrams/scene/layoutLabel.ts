@@ -21,6 +21,7 @@ import type { LabelProps, Side, SideName } from './nodes';
 
 const TEX_FONT_SIZE = 18;
 const WORD_FONT_SIZE = 13;
+const CACHE_CAPACITY = 100;
 const DEFAULT_GAP = 7;
 const GLYPH_STROKE_WIDTH = 0.35;
 const BACKDROP_PADDING = 4;
@@ -44,7 +45,7 @@ type Anchor = Placement & { alignment: Point };
 type LabelLayout = { marks: Mark[]; box: Box };
 
 /** `cacheKey` is the font size, a space and the TeX. */
-const scaleGlyphs = memoizeRecent(100, (cacheKey) => {
+const scaleGlyphs = memoizeRecent(CACHE_CAPACITY, (cacheKey) => {
   const scale = parseFloat(cacheKey) / UNITS_PER_EM;
   return typesetTex(cacheKey.slice(cacheKey.indexOf(' ') + 1)).layers.map(({ color, outline }) => ({
     color,
@@ -108,14 +109,21 @@ function layoutWords(
 }
 
 /** Words are set in Poppins. A label that is all TeX, or that needs MathJax anywhere, is typeset. */
-function layoutContent(props: LabelProps, anchor: Anchor): LabelLayout {
-  const segments = splitInlineTex(props.text);
+const parseLabel = memoizeRecent(CACHE_CAPACITY, (text): { runs: TextRun[] } | { tex: string } => {
+  const segments = splitInlineTex(text);
   if (segments.some((segment) => !segment.isTex)) {
-    const runs = parseRichText(props.text);
-    if (runs.every((run) => run.kind === 'text')) return layoutWords(runs, props, anchor);
+    const runs = parseRichText(text);
+    if (runs.every((run) => run.kind === 'text')) return { runs };
   }
   const tex = segments.map(({ isTex, source }) => (isTex ? source : `\\text{${source}}`)).join('');
-  return layoutGlyphs(`\\textstyle ${tex}`, props, anchor);
+  return { tex: `\\textstyle ${tex}` };
+});
+
+function layoutContent(props: LabelProps, anchor: Anchor): LabelLayout {
+  const content = parseLabel(props.text);
+  return 'runs' in content
+    ? layoutWords(content.runs, props, anchor)
+    : layoutGlyphs(content.tex, props, anchor);
 }
 
 /** `matrix` is the transform of the enclosing groups; `placement.origin` is already transformed. */

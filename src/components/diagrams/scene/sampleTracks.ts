@@ -4,6 +4,7 @@ import { createRange } from '@/domain/geometry/polyline';
 import type { AnimatedLayer, Layer, Mark } from './mark';
 
 const KEYFRAMES_PER_SECOND = 20;
+const MAX_INTERVAL_COUNT = 100;
 
 /** Evenly spaced from phase 0 to phase 1. An entry is empty where the mark is not drawn. */
 export type Keyframes = {
@@ -24,6 +25,14 @@ const areArraysEqual = (a: number[], b: number[]) =>
 const areOutlinesEqual = (a: Outline, b: Outline) =>
   a.commands === b.commands && areArraysEqual(a.coordinates, b.coordinates);
 
+const PATH_STYLE_KEYS = ['stroke', 'strokeWidth', 'dash', 'fill', 'isTinted', 'tex'] as const;
+
+function areStylesEqual(a: Mark, b: Mark): boolean {
+  return a.kind === 'path' && b.kind === 'path'
+    ? PATH_STYLE_KEYS.every((name) => a.style[name] === b.style[name])
+    : JSON.stringify(a.style) === JSON.stringify(b.style);
+}
+
 const getOutline = (mark?: Mark) => (mark?.kind === 'path' ? mark.outline : EMPTY_OUTLINE);
 
 function createKeyframes(mark: Mark, samples: (Mark | undefined)[]): Keyframes | null {
@@ -43,21 +52,23 @@ function createKeyframes(mark: Mark, samples: (Mark | undefined)[]): Keyframes |
  * changes becomes one track per style, each visible in its own phases.
  */
 function sampleLayer(layer: AnimatedLayer, duration: number): Track[] {
-  const phases = createRange(0, 1, Math.ceil(duration * KEYFRAMES_PER_SECOND) + 1);
-  const seriesById = new Map<string, { mark: Mark; samples: (Mark | undefined)[] }>();
+  const intervalCount = Math.min(Math.ceil(duration * KEYFRAMES_PER_SECOND), MAX_INTERVAL_COUNT);
+  const phases = createRange(0, 1, intervalCount + 1);
+  const seriesByKey = new Map<string, { mark: Mark; samples: (Mark | undefined)[] }[]>();
   phases.forEach((phase, index) => {
     for (const mark of layer.getMarks(phase)) {
-      const id = mark.key + JSON.stringify(mark.style);
-      const series = seriesById.get(id) ?? {
-        mark,
-        samples: phases.map((): Mark | undefined => undefined),
-      };
+      const candidates = seriesByKey.get(mark.key) ?? [];
+      let series = candidates.find((candidate) => areStylesEqual(candidate.mark, mark));
+      if (!series) {
+        series = { mark, samples: phases.map(() => undefined) };
+        seriesByKey.set(mark.key, [...candidates, series]);
+      }
       series.samples[index] = mark;
-      seriesById.set(id, series);
     }
   });
-  return Array.from(seriesById.values())
-    .sort((a, b) => (a.mark.key < b.mark.key ? -1 : Number(a.mark.key > b.mark.key)))
+  return Array.from(seriesByKey)
+    .sort(([firstKey], [secondKey]) => (firstKey < secondKey ? -1 : 1))
+    .flatMap(([, series]) => series)
     .map(({ mark, samples }) => ({ mark, keyframes: createKeyframes(mark, samples) }));
 }
 
