@@ -33,9 +33,9 @@ function listNumericLines(question: NumericQuestion, template: QuestionTemplate)
   return [
     ...referenceLines,
     `Answer: ${formatValue(question.answer)} (other seeds: ${range})`,
-    ...buildQuestionSolution(question).steps.map(
-      ({ text, lines }, index) =>
-        `${index + 1}. ${text} | ${lines.map((line) => line.plain).join(' | ')}`,
+    ...buildQuestionSolution(question).map(
+      ({ title, lines }, index) =>
+        `${index + 1}. ${title.rich} | ${lines.map((line) => line.plain).join(' | ')}`,
     ),
     ...question.hintRules.map(
       (rule) => `Wrong ${formatValue(rule.wrongValue)}: ${getHintText(rule.misconceptionId)}`,

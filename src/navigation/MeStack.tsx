@@ -3,6 +3,7 @@ import { MeScreen } from '@/screens/me/MeScreen';
 import { PlanDetailScreen } from '@/screens/me/PlanDetailScreen';
 import { PlanFormScreen } from '@/screens/me/PlanFormScreen';
 import { PlanListScreen } from '@/screens/me/PlanListScreen';
+import { ProgressScreen } from '@/screens/me/ProgressScreen';
 import { SettingsScreen } from '@/screens/me/SettingsScreen';
 
 import { Stack, StackScreen } from './Stack';
@@ -12,6 +13,7 @@ export function MeStack() {
   return (
     <Stack>
       <StackScreen name="Me" getComponent={() => MeScreen} />
+      <StackScreen name="Progress" getComponent={() => ProgressScreen} />
       <StackScreen name="PlanList" getComponent={() => PlanListScreen} />
       <StackScreen name="PlanForm" getComponent={() => PlanFormScreen} />
       <StackScreen name="PlanDetail" getComponent={() => PlanDetailScreen} />

@@ -1,4 +1,5 @@
 import { LessonScreen } from '@/screens/learn/LessonScreen';
+import { PracticeSessionScreen } from '@/screens/practice/PracticeSessionScreen';
 
 import { StackScreen } from './Stack';
 
@@ -6,5 +7,6 @@ import { StackScreen } from './Stack';
 export const studyScreens = (
   <>
     <StackScreen name="Lesson" getComponent={() => LessonScreen} />
+    <StackScreen name="PracticeSession" getComponent={() => PracticeSessionScreen} />
   </>
 );

@@ -82,8 +82,8 @@ function listPlaceholderProblems({ prompt, parameters, variants = [] }: NumericT
 }
 
 function listSolutionProblems(question: NumericQuestion): string[] {
-  return buildQuestionSolution(question).steps.flatMap(({ text, lines }) => [
-    ...listNotationProblems(text),
+  return buildQuestionSolution(question).flatMap(({ title, lines }) => [
+    ...listNotationProblems(title.rich),
     ...lines
       .filter((line) => /NaN|undefined|out of range/.test(line.tex))
       .map((line) => `The worked solution prints "${line.plain}"`),

@@ -1,16 +1,18 @@
 import type { MathText } from '@/domain/expression/mathText';
 import { substituteSymbols } from '@/domain/expression/substituteSymbols';
+import { createProse } from '@/domain/solver/prose';
 import type { Solution, SolveStep } from '@/domain/solver/solution';
 import { printResultQuantity } from '@/domain/solver/worked/buildWorkedResult';
 import { buildChainSteps } from '@/domain/solver/worked/buildWorkedSteps';
+import type { WorkedStep } from '@/domain/solver/worked/workedSolution';
 
 import type { NumericQuestion } from './question';
 
-export type QuestionSolution = {
-  answer: MathText;
-  /** `text` may hold inline TeX between dollar signs. */
-  steps: { text: string; lines: MathText[] }[];
-};
+/** Prints the answer rounded to the figures of the given values. */
+export function printAnswer({ steps, unitId, sigFigs }: NumericQuestion): MathText {
+  const { siValue, variable } = steps[steps.length - 1];
+  return printResultQuantity(siValue, variable, unitId, sigFigs);
+}
 
 /** Simplifies the rearranged formula where a value is zero, as for a start from rest. */
 function dropZeroTerms(step: SolveStep): SolveStep {
@@ -25,7 +27,7 @@ function dropZeroTerms(step: SolveStep): SolveStep {
 }
 
 /** Prints the solver's steps under the template's sentences. */
-export function buildQuestionSolution(question: NumericQuestion): QuestionSolution {
+export function buildQuestionSolution(question: NumericQuestion): WorkedStep[] {
   const { knowns, sigFigs, unitId } = question;
   const steps = question.steps.map(dropZeroTerms);
   const { variable: unknown, siValue } = steps[steps.length - 1];
@@ -43,11 +45,9 @@ export function buildQuestionSolution(question: NumericQuestion): QuestionSoluti
   // The solver puts its unit conversions and constants before one entry for each of `steps`.
   const workedSteps = buildChainSteps(solution, unitId);
   const preparationCount = workedSteps.length - steps.length;
-  return {
-    answer: printResultQuantity(siValue, unknown, unitId, sigFigs),
-    steps: workedSteps.map(({ title, lines }, index) => ({
-      text: index < preparationCount ? title.rich : steps[index - preparationCount].text,
-      lines: lines.filter((line) => line.role !== 'dimensionCheck'),
-    })),
-  };
+  return workedSteps.map(({ title, lines }, index) => ({
+    title:
+      index < preparationCount ? title : createProse(question.steps[index - preparationCount].text),
+    lines: lines.filter((line) => line.role !== 'dimensionCheck'),
+  }));
 }

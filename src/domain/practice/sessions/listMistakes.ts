@@ -2,22 +2,26 @@ import type { Attempt } from '@/domain/records/attempt';
 
 import type { TemplateIdentity } from '../templates/questionTemplate';
 
-/** Returns the ids of the templates whose latest attempt was wrong, oldest mistake first. */
-export function listMistakes(
+export type Mistake<Template> = { template: Template; attempt: Attempt; timeMs: number };
+
+/** Lists the templates whose latest attempt was wrong, oldest mistake first. */
+export function listMistakes<Template extends TemplateIdentity>(
   attempts: readonly Attempt[],
-  templates: readonly TemplateIdentity[],
-): string[] {
+  templates: readonly Template[],
+): Mistake<Template>[] {
   // An import appends older records, so array order is only the tie-breaker.
-  const latestAttempts = new Map<string, Attempt>();
+  const latestByQuestionId = new Map<string, { attempt: Attempt; timeMs: number }>();
   for (const attempt of attempts) {
-    const latestAttempt = latestAttempts.get(attempt.questionId);
-    if (!latestAttempt || attempt.createdAt >= latestAttempt.createdAt) {
-      latestAttempts.set(attempt.questionId, attempt);
+    const timeMs = Date.parse(attempt.createdAt);
+    const latest = latestByQuestionId.get(attempt.questionId);
+    if (!latest || timeMs >= latest.timeMs) {
+      latestByQuestionId.set(attempt.questionId, { attempt, timeMs });
     }
   }
   return templates
-    .flatMap((template) => latestAttempts.get(template.id) ?? [])
-    .filter((attempt) => !attempt.correct)
-    .sort((first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt))
-    .map((attempt) => attempt.questionId);
+    .flatMap((template) => {
+      const latest = latestByQuestionId.get(template.id);
+      return latest && !latest.attempt.correct ? [{ template, ...latest }] : [];
+    })
+    .sort((first, second) => first.timeMs - second.timeMs);
 }

@@ -17,6 +17,10 @@ function getQuestionStatus(attempts: Attempt[]): QuestionStatus {
   return attempts.length < MAX_ATTEMPTS_PER_QUESTION ? 'hinted' : 'revealed';
 }
 
+export function isQuestionCorrect({ status }: QuestionProgress): boolean {
+  return status === 'correct' || status === 'correctAfterHint';
+}
+
 export function isQuestionFinished({ status }: QuestionProgress): boolean {
   return status !== 'unanswered' && status !== 'hinted';
 }
@@ -33,4 +37,10 @@ export function getSessionProgress(
       .sort((first, second) => Number(first.hintShown) - Number(second.hintShown));
     return { questionId, status: getQuestionStatus(questionAttempts), attempts: questionAttempts };
   });
+}
+
+/** Returns the index of the first unfinished question, or `progress.length` when there is none. */
+export function findOpenQuestionIndex(progress: readonly QuestionProgress[]): number {
+  const index = progress.findIndex((question) => !isQuestionFinished(question));
+  return index < 0 ? progress.length : index;
 }

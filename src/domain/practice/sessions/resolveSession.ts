@@ -1,8 +1,6 @@
 import type { Attempt } from '@/domain/records/attempt';
 
-import { createSeededRandom, shuffleItems } from '../random/seededRandom';
 import type { TemplateIdentity } from '../templates/questionTemplate';
-import { listMistakes } from './listMistakes';
 import {
   getSessionProgress,
   isQuestionFinished,
@@ -10,64 +8,49 @@ import {
   type PracticeSession,
 } from './practiceSession';
 
-/**
- * Seeds are `seedPrefix` plus a sequence number. Returns the latest session while it is unfinished,
- * otherwise the next. Attempted questions keep their order, and `listCandidateIds` fills the rest.
- */
-function resolveSession(
-  seedPrefix: string,
+const MAX_SKIPPED_SEED_COUNT = 50;
+
+/** Sessions whose seeds are `seedPrefix` followed by a sequence number. */
+type SessionSeries = {
+  seedPrefix: string;
+  templates: readonly TemplateIdentity[];
+  /** Lists the questions to ask, most important first. */
+  listCandidateIds: (seed: string, sessionAttempts: Attempt[]) => string[];
+  /** A new session skips the seeds for which this returns true. */
+  shouldSkip?: (session: PracticeSession) => boolean;
+};
+
+/** Returns the series' latest session while it is unfinished, and otherwise its next session. */
+export function resolveSession(
+  { seedPrefix, templates, listCandidateIds, shouldSkip }: SessionSeries,
   attempts: readonly Attempt[],
-  templates: readonly TemplateIdentity[],
-  listCandidateIds: (seed: string) => string[],
 ): PracticeSession {
   const knownIds = new Set(templates.map((template) => template.id));
   const seriesAttempts = attempts.filter(
     (attempt) => attempt.seed.startsWith(seedPrefix) && knownIds.has(attempt.questionId),
   );
-  const createSession = (sequenceNumber: number): PracticeSession => {
+
+  function createSession(sequenceNumber: number): PracticeSession {
     const seed = `${seedPrefix}${sequenceNumber}`;
-    const attemptedIds = seriesAttempts
-      .filter((attempt) => attempt.seed === seed)
-      .map((attempt) => attempt.questionId);
-    const questionIds = [...new Set([...attemptedIds, ...listCandidateIds(seed)])];
-    return { seed, questionIds: questionIds.slice(0, QUESTIONS_PER_SESSION) };
-  };
+    const sessionAttempts = seriesAttempts.filter((attempt) => attempt.seed === seed);
+    const questionIds = new Set([
+      ...sessionAttempts.map((attempt) => attempt.questionId),
+      ...listCandidateIds(seed, sessionAttempts),
+    ]);
+    return { seed, questionIds: [...questionIds].slice(0, QUESTIONS_PER_SESSION) };
+  }
 
   const latestNumber = seriesAttempts.reduce(
     (maximum, attempt) => Math.max(maximum, Number(attempt.seed.slice(seedPrefix.length)) || 0),
-    1,
+    0,
   );
-  const latestSession = createSession(latestNumber);
-  const isFinished = getSessionProgress(latestSession, seriesAttempts).every(isQuestionFinished);
-  return isFinished ? createSession(latestNumber + 1) : latestSession;
-}
+  if (latestNumber > 0) {
+    const session = createSession(latestNumber);
+    if (!getSessionProgress(session, seriesAttempts).every(isQuestionFinished)) return session;
+  }
 
-/** Asks the topic's least-asked templates, in an order set by the seed. */
-export function resolveTopicSession(
-  topicId: string,
-  attempts: readonly Attempt[],
-  templates: readonly TemplateIdentity[],
-): PracticeSession {
-  const topicTemplates = templates.filter((template) => template.topicId === topicId);
-  const firstAttempts = attempts.filter(
-    (attempt) => attempt.topicId === topicId && !attempt.hintShown,
-  );
-  const candidates = topicTemplates.map(({ id }) => ({
-    id,
-    askedCount: firstAttempts.filter((attempt) => attempt.questionId === id).length,
-  }));
-  return resolveSession(`topic:${topicId}:`, attempts, topicTemplates, (seed) =>
-    shuffleItems(candidates, createSeededRandom(seed))
-      .sort((first, second) => first.askedCount - second.askedCount)
-      .map((candidate) => candidate.id),
-  );
-}
-
-/** Asks the oldest mistakes again. The new seed gives them new numbers. */
-export function resolveReviewSession(
-  attempts: readonly Attempt[],
-  templates: readonly TemplateIdentity[],
-): PracticeSession {
-  const mistakeIds = listMistakes(attempts, templates);
-  return resolveSession('review:', attempts, templates, () => mistakeIds);
+  for (let skippedCount = 0; ; skippedCount += 1) {
+    const session = createSession(latestNumber + 1 + skippedCount);
+    if (skippedCount === MAX_SKIPPED_SEED_COUNT || !shouldSkip?.(session)) return session;
+  }
 }

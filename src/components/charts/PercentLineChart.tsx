@@ -1,0 +1,100 @@
+import { scaleLinear } from 'd3-scale';
+import { area, line } from 'd3-shape';
+import { useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import Svg, { Circle, G, Line, Path, Text as SvgText } from 'react-native-svg';
+
+import { Text } from '@/components/ui/Text';
+import { useTheme } from '@/contexts/ThemeContext';
+import { FONT_FAMILIES, TYPE_SCALE } from '@/theme/typography';
+
+const CHART_HEIGHT = 132;
+const MARKER_RADIUS = 5;
+const AXIS_GAP = 8;
+const AXIS_LABEL_WIDTH_EM = 2.6;
+const AREA_OPACITY = 0.15;
+const GRID_PERCENTS = [0, 50, 100];
+
+type ChartPoint = { x: number; percent: number };
+
+type PercentLineChartProps = {
+  /** At least one point, in ascending order of `x`. A single point is centered. */
+  points: ChartPoint[];
+  /** Spread along the x axis from its start to its end. */
+  xLabels: string[];
+  /** What a screen reader speaks. */
+  label: string;
+};
+
+export function PercentLineChart({ points, xLabels, label }: PercentLineChartProps) {
+  const { colors, textScale } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const [width, setWidth] = useState(0);
+
+  const fontSize = TYPE_SCALE.footnote.fontSize * textScale * fontScale;
+  const plotLeft = fontSize * AXIS_LABEL_WIDTH_EM + AXIS_GAP;
+  const plotRight = width - MARKER_RADIUS;
+  const lastPoint = points[points.length - 1];
+  const scaleX = scaleLinear([points[0].x, lastPoint.x], [plotLeft, plotRight]);
+  const scaleY = scaleLinear([0, 100], [CHART_HEIGHT - fontSize / 2, fontSize / 2]);
+  const coordinates = points.map(({ x, percent }): [number, number] => [
+    scaleX(x),
+    scaleY(percent),
+  ]);
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+    >
+      <Svg width={width} height={CHART_HEIGHT}>
+        {GRID_PERCENTS.map((percent) => (
+          <G key={percent} transform={`translate(0 ${scaleY(percent)})`}>
+            <Line x1={plotLeft} x2={plotRight} stroke={colors.divider} />
+            <SvgText
+              x={plotLeft - AXIS_GAP}
+              y={fontSize / 3}
+              textAnchor="end"
+              fontFamily={FONT_FAMILIES.regular}
+              fontSize={fontSize}
+              fill={colors.muted}
+            >
+              {`${percent}%`}
+            </SvgText>
+          </G>
+        ))}
+        <Path
+          d={area().y0(scaleY(0))(coordinates) ?? ''}
+          fill={colors.link}
+          fillOpacity={AREA_OPACITY}
+        />
+        <Path
+          d={line()(coordinates) ?? ''}
+          fill="none"
+          stroke={colors.link}
+          strokeWidth={2.5}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+        <Circle
+          cx={scaleX(lastPoint.x)}
+          cy={scaleY(lastPoint.percent)}
+          r={MARKER_RADIUS}
+          fill={colors.link}
+        />
+      </Svg>
+      <View
+        className={`flex-row ${xLabels.length > 1 ? 'justify-between' : 'justify-center'}`}
+        style={{ paddingLeft: plotLeft }}
+      >
+        {xLabels.map((xLabel) => (
+          <Text key={xLabel} variant="footnote" font="regular" color="muted">
+            {xLabel}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}

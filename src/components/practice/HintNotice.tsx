@@ -1,0 +1,31 @@
+import { MathView } from '@/components/math/MathView';
+import { RichText } from '@/components/math/RichText';
+import { Notice } from '@/components/ui/Notice';
+import { findFormula } from '@/content/formulaCatalog';
+import { findMisconception } from '@/content/questionCatalog';
+import { GENERIC_HINT_TEXT } from '@/domain/practice/grading/generalMisconceptions';
+import type { Question } from '@/domain/practice/question';
+import type { Attempt } from '@/domain/records/attempt';
+import { printFormula } from '@/domain/solver/printFormula';
+import { speakRichText } from '@/domain/text/speakTex';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
+const TITLE = 'Not quite. Try once more';
+const FORMULA_FONT_SIZE = 18;
+
+export function HintNotice({ question, attempt }: { question: Question; attempt: Attempt }) {
+  const hintText = findMisconception(attempt.misconceptionId ?? '')?.hintText ?? GENERIC_HINT_TEXT;
+  const steps = question.type === 'numeric' ? question.steps : [];
+  // The lookup omits expression steps, which would give the method away.
+  const formulas = new Set(steps.flatMap((step) => findFormula(step.equation.formulaId) ?? []));
+  useAnnouncement(`${TITLE}. ${speakRichText(hintText)}`);
+
+  return (
+    <Notice tone="warning" icon="bulb" title={TITLE}>
+      <RichText>{hintText}</RichText>
+      {[...formulas].map(printFormula).map(({ tex, speech }) => (
+        <MathView key={tex} tex={tex} label={speech} fontSize={FORMULA_FONT_SIZE} align="left" />
+      ))}
+    </Notice>
+  );
+}

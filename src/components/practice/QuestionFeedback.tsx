@@ -1,0 +1,61 @@
+import { memo, useState } from 'react';
+import { View } from 'react-native';
+
+import { WorkedSteps } from '@/components/solver/WorkedSteps';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { findTopic } from '@/content/topicCatalog';
+import { buildQuestionSolution } from '@/domain/practice/buildQuestionSolution';
+import type { Question } from '@/domain/practice/question';
+import type { QuestionProgress } from '@/domain/practice/sessions/practiceSession';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+
+import { HintNotice } from './HintNotice';
+import { ResultNotice } from './ResultNotice';
+
+type QuestionFeedbackProps = { question: Question; progress: QuestionProgress };
+
+/** `progress` has at least one attempt. */
+export const QuestionFeedback = memo(function QuestionFeedback({
+  question,
+  progress,
+}: QuestionFeedbackProps) {
+  const navigation = useAppNavigation();
+  const [isSolutionRequested, setIsSolutionRequested] = useState(false);
+  if (progress.status === 'hinted') {
+    return <HintNotice question={question} attempt={progress.attempts[0]} />;
+  }
+
+  const topic = findTopic(question.topicId);
+  const isSolutionShown = progress.status === 'revealed' || isSolutionRequested;
+  return (
+    <View className="gap-block">
+      <ResultNotice question={question} progress={progress} />
+      {question.type === 'numeric' &&
+        (isSolutionShown ? (
+          <Card className="gap-3">
+            <SectionHeader title="Worked solution" />
+            <WorkedSteps steps={buildQuestionSolution(question)} />
+          </Card>
+        ) : (
+          <Button
+            variant="secondary"
+            icon="list"
+            label="Show solution"
+            onPress={() => setIsSolutionRequested(true)}
+          />
+        ))}
+      {isSolutionShown && topic && (
+        <ListRow
+          variant="outlined"
+          icon="book-outline"
+          title="Review the lesson"
+          subtitle={topic.title}
+          onPress={() => navigation.navigate('Lesson', { lessonId: topic.lessonIds[0] })}
+        />
+      )}
+    </View>
+  );
+});

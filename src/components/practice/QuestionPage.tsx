@@ -1,0 +1,91 @@
+import { useMemo, useRef, type ReactNode } from 'react';
+import { Keyboard, View, type LayoutChangeEvent } from 'react-native';
+
+import { QuantityToolbar } from '@/components/quantity/QuantityToolbar';
+import { Button } from '@/components/ui/Button';
+import { Screen, type ScreenScrollRef } from '@/components/ui/Screen';
+import { generateCatalogQuestion } from '@/content/generateCatalogQuestion';
+import { useTheme } from '@/contexts/ThemeContext';
+import type { Grade } from '@/domain/practice/grading/gradeAnswer';
+import type { Question } from '@/domain/practice/question';
+import {
+  isQuestionFinished,
+  type QuestionProgress,
+} from '@/domain/practice/sessions/practiceSession';
+import { useAnswerForm } from '@/hooks/practice/useAnswerForm';
+
+import { ChoiceList } from './ChoiceList';
+import { NumericAnswer } from './NumericAnswer';
+import { QuestionFeedback } from './QuestionFeedback';
+import { QuestionPrompt } from './QuestionPrompt';
+
+/** Points kept visible above new feedback, enough for the answer that it refers to. */
+const FEEDBACK_TOP_MARGIN = 110;
+
+type QuestionPageProps = {
+  seed: string;
+  progress: QuestionProgress;
+  header: ReactNode;
+  /** Replaces "Check answer" once the question is finished. */
+  nextAction: { label: string; onPress: () => void };
+  onGraded: (question: Question, grade: Grade) => void;
+};
+
+export function QuestionPage({ seed, progress, header, nextAction, onGraded }: QuestionPageProps) {
+  const { isReduceMotionEnabled } = useTheme();
+  const { questionId, attempts } = progress;
+  const question = useMemo(() => generateCatalogQuestion(questionId, seed), [questionId, seed]);
+  const scrollRef = useRef<ScreenScrollRef>(null);
+  const hasNewFeedback = useRef(false);
+
+  const form = useAnswerForm(question, attempts, (grade) => {
+    Keyboard.dismiss();
+    hasNewFeedback.current = true;
+    onGraded(question, grade);
+  });
+
+  function scrollToNewFeedback({ nativeEvent }: LayoutChangeEvent) {
+    if (!hasNewFeedback.current) return;
+    hasNewFeedback.current = false;
+    const y = Math.max(0, nativeEvent.layout.y - FEEDBACK_TOP_MARGIN);
+    scrollRef.current?.scrollTo({ y, animated: !isReduceMotionEnabled });
+  }
+
+  const action = isQuestionFinished(progress)
+    ? nextAction
+    : { label: 'Check answer', disabled: !form.canSubmit, onPress: form.submitAnswer };
+  const footer = (
+    <>
+      <QuantityToolbar hasNextKey={false} />
+      <Button {...action} />
+    </>
+  );
+
+  return (
+    <Screen header={header} footer={footer} scrollRef={scrollRef}>
+      <QuestionPrompt question={question} />
+      {question.type === 'choice' ? (
+        <ChoiceList
+          question={question}
+          progress={progress}
+          value={form.choice}
+          onChange={form.selectChoice}
+        />
+      ) : (
+        <NumericAnswer
+          question={question}
+          progress={progress}
+          value={form.input}
+          error={form.error}
+          onChange={form.changeInput}
+          onSubmit={form.submitAnswer}
+        />
+      )}
+      {attempts.length > 0 && (
+        <View key={attempts.length} onLayout={scrollToNewFeedback}>
+          <QuestionFeedback question={question} progress={progress} />
+        </View>
+      )}
+    </Screen>
+  );
+}

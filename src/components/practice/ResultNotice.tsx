@@ -1,0 +1,32 @@
+import { RichText } from '@/components/math/RichText';
+import { Notice } from '@/components/ui/Notice';
+import { findMisconception } from '@/content/questionCatalog';
+import { printAnswer } from '@/domain/practice/buildQuestionSolution';
+import type { Question } from '@/domain/practice/question';
+import {
+  isQuestionCorrect,
+  type QuestionProgress,
+} from '@/domain/practice/sessions/practiceSession';
+import { speakRichText } from '@/domain/text/speakTex';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
+type ResultNoticeProps = { question: Question; progress: QuestionProgress };
+
+export function ResultNotice({ question, progress }: ResultNoticeProps) {
+  const isCorrect = isQuestionCorrect(progress);
+  const title = isCorrect ? 'Correct' : 'Not this time';
+  const misconception = findMisconception(progress.attempts.at(-1)?.misconceptionId ?? '');
+  const paragraphs =
+    question.type === 'choice'
+      ? [question.explanation]
+      : [`The answer is $${printAnswer(question).tex}$.`, misconception?.hintText ?? []].flat();
+  useAnnouncement(`${title}. ${speakRichText(paragraphs.join(' '))}`);
+
+  return (
+    <Notice tone={isCorrect ? 'success' : 'error'} title={title}>
+      {paragraphs.map((paragraph) => (
+        <RichText key={paragraph}>{paragraph}</RichText>
+      ))}
+    </Notice>
+  );
+}

@@ -1,0 +1,90 @@
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { GradientCard } from '@/components/ui/GradientCard';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import {
+  isQuestionCorrect,
+  type QuestionProgress,
+} from '@/domain/practice/sessions/practiceSession';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+
+import { ScoreHeader } from './ScoreHeader';
+import { StreakBadge } from './StreakBadge';
+import { SummaryRow } from './SummaryRow';
+
+type SessionSummaryProps = {
+  sessionTitle: string;
+  isDailySet: boolean;
+  seed: string;
+  progress: QuestionProgress[];
+  onSelectQuestion: (index: number) => void;
+};
+
+function describeOutcome(progress: QuestionProgress[]): string {
+  const missedCount = progress.filter(({ status }) => status === 'revealed').length;
+  const hintedCount = progress.filter(({ status }) => status === 'correctAfterHint').length;
+  if (missedCount > 0) return `${missedCount} to retry in Review mistakes`;
+  return hintedCount > 0 ? `${hintedCount} with a hint` : 'No hints needed';
+}
+
+export function SessionSummary({
+  sessionTitle,
+  isDailySet,
+  seed,
+  progress,
+  onSelectQuestion,
+}: SessionSummaryProps) {
+  const navigation = useAppNavigation();
+  const correctCount = progress.filter(isQuestionCorrect).length;
+  useAnnouncement(`Set complete. ${correctCount} of ${progress.length} correct.`);
+
+  function openProgress() {
+    navigation.goBack();
+    navigation.navigate('MeTab', { screen: 'Progress', initial: false, pop: true });
+  }
+
+  const footer = (
+    <View className="flex-row gap-3">
+      <Button
+        label="Done"
+        variant="secondary"
+        className="min-w-28"
+        onPress={() => navigation.goBack()}
+      />
+      <Button label="See progress" className="flex-1" onPress={openProgress} />
+    </View>
+  );
+
+  return (
+    <Screen header={<ScreenHeader title="Summary" />} footer={footer}>
+      <GradientCard>
+        <ScoreHeader
+          caption={sessionTitle}
+          title={`${correctCount} of ${progress.length} correct`}
+          detail={describeOutcome(progress)}
+          count={correctCount}
+          totalCount={progress.length}
+          countLabel="correct"
+        />
+      </GradientCard>
+      <View>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3 pb-1">
+          <SectionHeader title="Your answers" />
+          {isDailySet && <StreakBadge />}
+        </View>
+        {progress.map((questionProgress, index) => (
+          <SummaryRow
+            key={questionProgress.questionId}
+            seed={seed}
+            progress={questionProgress}
+            onPress={() => onSelectQuestion(index)}
+          />
+        ))}
+      </View>
+    </Screen>
+  );
+}
