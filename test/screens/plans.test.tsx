@@ -98,7 +98,7 @@ describe('plan form', () => {
     await pickTestDate(/March 5$/);
     await pickAllTopics();
     // 24 topics over 4 days is 6 tasks of 15 minutes a day.
-    expect(screen.getByText(/Covering every topic takes 90 minutes a day/)).toBeOnTheScreen();
+    expect(screen.getByText(/Covering every topic takes up to 90 minutes a day/)).toBeOnTheScreen();
   });
 
   it('asks before it discards typed text', async () => {

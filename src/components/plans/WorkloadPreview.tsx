@@ -21,7 +21,7 @@ export function WorkloadPreview({
       {schedule ? (
         <ScheduleSummary schedule={schedule} />
       ) : (
-        <Text color="muted">Fill in the date, topics and minutes to see it.</Text>
+        <Text color="muted">Pick a date and topics to see it.</Text>
       )}
       {isEditing && (
         <Text variant="caption" color="muted">
@@ -39,9 +39,17 @@ function ScheduleSummary({ schedule }: { schedule: Schedule }) {
     String(addedTasks.filter((task) => task.kind === kind).length);
   return (
     <>
+      {isOverBudget && (
+        <Notice tone="warning">
+          <Text>
+            Covering every topic takes up to {tasksPerDay * MINUTES_PER_TASK} minutes a day. Choose
+            fewer topics for a lighter plan.
+          </Text>
+        </Notice>
+      )}
       <Text color="muted">
         {dayCount > 0
-          ? `${formatCount(tasksPerDay, 'task')} of ${MINUTES_PER_TASK} minutes a day, for ${formatCount(dayCount, 'day')}.`
+          ? `${formatCount(addedTasks.length, 'task')} of ${MINUTES_PER_TASK} minutes over ${formatCount(dayCount, 'day')}.`
           : 'No days are left to plan after today.'}
       </Text>
       <KpiRow
@@ -51,14 +59,6 @@ function ScheduleSummary({ schedule }: { schedule: Schedule }) {
           { label: 'Reviews', value: formatTaskCount('review') },
         ]}
       />
-      {isOverBudget && (
-        <Notice tone="warning">
-          <Text>
-            Covering every topic takes {tasksPerDay * MINUTES_PER_TASK} minutes a day. Choose fewer
-            topics for a lighter plan.
-          </Text>
-        </Notice>
-      )}
     </>
   );
 }

@@ -34,7 +34,7 @@ describe('a new plan', () => {
 
   it.each([
     ['2027-03-02', ['01 review a', '01 review b', '01 review c']],
-    ['2027-03-03', ['01 review a', '01 review b', '02 review c', '02 review a']],
+    ['2027-03-03', ['01 review a', '01 review b', '02 review c']],
   ])('only reviews, and covers every topic, for a test on %s', (testDate, expectedTasks) => {
     expect(formatTasks(createSchedule({ testDate }).addedTasks)).toEqual(expectedTasks);
   });
@@ -55,6 +55,10 @@ describe('a new plan', () => {
       tasksPerDay: 3,
       isOverBudget: true,
     });
+  });
+
+  it('exceeds the daily minutes only as far as covering every topic needs', () => {
+    expect(createSchedule({ topicIds: createTopicIds(11) }).addedTasks).toHaveLength(11);
   });
 
   it('starts a topic with practice when its lesson is finished', () => {

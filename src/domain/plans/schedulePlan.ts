@@ -3,7 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 
 import type { ExamPlan } from '../records/examPlan';
 import { formatDateKey } from '../records/formatDateKey';
-import type { PlanTask, PlanTaskKind } from '../records/planTask';
+import type { PlanTask } from '../records/planTask';
 import { countDaysLeft } from './countDaysLeft';
 import { MINUTES_PER_TASK, REVIEW_DAY_COUNT } from './planRules';
 
@@ -21,6 +21,7 @@ type ScheduleRequest = {
 export type Schedule = {
   addedTasks: TaskDraft[];
   removedTaskIds: string[];
+  /** The task count of the busiest day. */
   tasksPerDay: number;
   /** True when covering every topic takes more tasks a day than `dailyMinutes` allows. */
   isOverBudget: boolean;
@@ -44,27 +45,34 @@ function listOpenDays({ plan, today }: ScheduleRequest, keptTasks: PlanTask[]): 
   return days[0].keptTaskCount > 0 && daysLeft > 1 ? days.slice(1) : days;
 }
 
-function countFreeSlots(days: OpenDay[], tasksPerDay: number): number {
-  return days.reduce((sum, day) => sum + Math.max(0, tasksPerDay - day.keptTaskCount), 0);
-}
-
-function assignRoundRobin(
-  days: OpenDay[],
-  tasksPerDay: number,
-  topicIds: string[],
-  lessonTopicIds: string[],
-): TaskDraft[] {
-  const pendingLessons = new Set(lessonTopicIds);
-  const tasks: TaskDraft[] = [];
-  for (const { date, isReview, keptTaskCount } of days) {
-    for (let slotIndex = keptTaskCount; slotIndex < tasksPerDay; slotIndex += 1) {
-      const topicId = topicIds[tasks.length % topicIds.length];
-      const studyKind: PlanTaskKind = pendingLessons.has(topicId) ? 'lesson' : 'practice';
-      pendingLessons.delete(topicId);
-      tasks.push({ date, topicId, kind: isReview ? 'review' : studyKind });
+/**
+ * Returns one entry of `days` for each task to add. Every day is filled to `budgetTasksPerDay`, and
+ * the earliest days take further tasks until there are `minSlotCount`.
+ */
+function allocateSlots(days: OpenDay[], budgetTasksPerDay: number, minSlotCount: number) {
+  const slotCounts = days.map((day) => Math.max(0, budgetTasksPerDay - day.keptTaskCount));
+  let missingCount = minSlotCount - slotCounts.reduce((sum, count) => sum + count, 0);
+  let tasksPerDay = budgetTasksPerDay;
+  while (missingCount > 0) {
+    tasksPerDay += 1;
+    for (const [dayIndex, day] of days.entries()) {
+      if (missingCount > 0 && day.keptTaskCount < tasksPerDay) {
+        slotCounts[dayIndex] += 1;
+        missingCount -= 1;
+      }
     }
   }
-  return tasks;
+  const slots = days.flatMap((day, dayIndex) => Array<OpenDay>(slotCounts[dayIndex]).fill(day));
+  return { slots, tasksPerDay };
+}
+
+function assignRoundRobin(slots: OpenDay[], topics: { id: string; needsLesson: boolean }[]) {
+  return slots.map(({ date, isReview }, slotIndex): TaskDraft => {
+    const { id: topicId, needsLesson } = topics[slotIndex % topics.length];
+    if (isReview) return { date, topicId, kind: 'review' };
+    const isFirstRound = slotIndex < topics.length;
+    return { date, topicId, kind: isFirstRound && needsLesson ? 'lesson' : 'practice' };
+  });
 }
 
 /** Schedules a new plan, or replaces the undone tasks after today of an edited one. */
@@ -76,26 +84,19 @@ export function schedulePlan(request: ScheduleRequest): Schedule {
   // A missed task is kept, but it does not count toward covering its topic.
   const coveringTasks = existingTasks.filter((task) => task.done || task.date === today);
   const topics = plan.topicIds
-    .map((id) => ({ id, tasks: coveringTasks.filter((task) => task.topicId === id) }))
-    .sort((first, second) => first.tasks.length - second.tasks.length);
-  const uncoveredTopicCount = topics.filter(({ tasks }) => tasks.length === 0).length;
-  const lessonTopicIds = topics
-    .filter(
-      ({ id, tasks }) => !finishedLessonIds.has(id) && !tasks.some(({ kind }) => kind === 'lesson'),
-    )
-    .map(({ id }) => id);
+    .map((id) => {
+      const tasks = coveringTasks.filter((task) => task.topicId === id);
+      const hasLesson = finishedLessonIds.has(id) || tasks.some(({ kind }) => kind === 'lesson');
+      return { id, taskCount: tasks.length, needsLesson: !hasLesson };
+    })
+    .sort((first, second) => first.taskCount - second.taskCount);
+  const uncoveredTopicCount = topics.filter(({ taskCount }) => taskCount === 0).length;
 
   const budgetTasksPerDay = Math.max(1, Math.floor(plan.dailyMinutes / MINUTES_PER_TASK));
-  let tasksPerDay = budgetTasksPerDay;
-  while (countFreeSlots(days, tasksPerDay) < uncoveredTopicCount) tasksPerDay += 1;
+  const { slots, tasksPerDay } = allocateSlots(days, budgetTasksPerDay, uncoveredTopicCount);
 
   return {
-    addedTasks: assignRoundRobin(
-      days,
-      tasksPerDay,
-      topics.map(({ id }) => id),
-      lessonTopicIds,
-    ),
+    addedTasks: assignRoundRobin(slots, topics),
     removedTaskIds: existingTasks.filter((task) => !isKept(task)).map((task) => task.id),
     tasksPerDay,
     isOverBudget: tasksPerDay > budgetTasksPerDay,
