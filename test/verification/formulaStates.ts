@@ -1,5 +1,4 @@
-import { evaluateExpression, type Scope } from '@/domain/expression/evaluateExpression';
-import { hasOperator, type ExpressionNode } from '@/domain/expression/expressionNode';
+import type { Scope } from '@/domain/expression/evaluateExpression';
 import { parseEquation } from '@/domain/expression/parseExpression';
 import { createSeededRandom } from '@/domain/practice/random/seededRandom';
 import { getEquation } from '@/domain/solver/compileEquation';
@@ -8,6 +7,7 @@ import type { Formula } from '@/domain/solver/formula';
 import { solveEquation } from '@/domain/solver/solveEquation';
 import { solveFormula } from '@/domain/solver/solveFormula';
 
+import { areSidesEqual } from './areSidesEqual';
 import { varyValue, type Spread } from './sampleStates';
 
 export const solveExample = (formula: Formula) =>
@@ -40,26 +40,5 @@ export function listRandomStates(formula: Formula, spread: Spread, attemptCount:
   });
 }
 
-/** The magnitude that `node` would have if none of its terms canceled. */
-function calculateScale(node: ExpressionNode, scope: Scope): number {
-  if (node.type === 'negation') return calculateScale(node.operand, scope);
-  if (hasOperator(node, '+', '-', '*')) {
-    const [left, right] = [calculateScale(node.left, scope), calculateScale(node.right, scope)];
-    return node.operator === '*' ? left * right : left + right;
-  }
-  if (hasOperator(node, '/')) {
-    return calculateScale(node.left, scope) / Math.abs(evaluateExpression(node.right, scope));
-  }
-  return Math.abs(evaluateExpression(node, scope));
-}
-
-/** Compares the two sides of `equation` directly, without the solver's own root check. */
-export function areSidesEqual(equation: string, scope: Scope, tolerance = 1e-6): boolean {
-  const { left, right } = parseEquation(equation);
-  const difference = evaluateExpression(left, scope) - evaluateExpression(right, scope);
-  const scale = calculateScale(left, scope) + calculateScale(right, scope);
-  return Number.isFinite(difference) && Math.abs(difference) <= tolerance * scale;
-}
-
 export const satisfiesFormula = (formula: Formula, scope: Scope) =>
-  areSidesEqual(formula.stableExpression ?? formula.expression, scope);
+  areSidesEqual(parseEquation(formula.stableExpression ?? formula.expression), scope);

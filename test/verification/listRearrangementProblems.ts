@@ -1,18 +1,14 @@
 import { evaluateExpression, type Scope } from '@/domain/expression/evaluateExpression';
 import { listSymbols } from '@/domain/expression/expressionNode';
-import { parseExpression } from '@/domain/expression/parseExpression';
+import { parseEquation, parseExpression } from '@/domain/expression/parseExpression';
 import { getEquation } from '@/domain/solver/compileEquation';
 import { findNumericRoots } from '@/domain/solver/findNumericRoots';
 import { NUMERIC, type Formula, type Rearrangement } from '@/domain/solver/formula';
 import { solveEquation } from '@/domain/solver/solveEquation';
 import type { Variable } from '@/domain/units/variable';
 
-import {
-  areSidesEqual,
-  listExampleStates,
-  listRandomStates,
-  satisfiesFormula,
-} from './formulaStates';
+import { areSidesEqual } from './areSidesEqual';
+import { listExampleStates, listRandomStates, satisfiesFormula } from './formulaStates';
 import { describeResult } from './listExampleProblems';
 import { hasRoot } from './sampleStates';
 
@@ -50,7 +46,11 @@ function listFormProblems(formula: Formula, symbol: string, form: Rearrangement,
     return satisfiesFormula(formula, { ...state, [symbol]: root });
   };
   const matchesStableForm = (state: Scope) =>
-    areSidesEqual(`${expression} = ${stableExpression}`, state, STABLE_FORM_TOLERANCE);
+    areSidesEqual(
+      parseEquation(`${expression} = ${stableExpression}`),
+      state,
+      STABLE_FORM_TOLERANCE,
+    );
   if (!formStates.some(isRoot)) return [`"${symbol} = ${stableExpression}" is never a root`];
   return formStates.some(matchesStableForm) ? [] : [`"${expression}" differs from its stable form`];
 }
@@ -72,7 +72,11 @@ export function listRearrangementProblems(formula: Formula): string[] {
   });
 
   const allStates = [...states, ...listRandomStates(formula, WIDE_SPREAD, WIDE_ATTEMPT_COUNT)];
-  if (!allStates.some((state) => areSidesEqual(formula.expression, state, STABLE_FORM_TOLERANCE))) {
+  if (
+    !allStates.some((state) =>
+      areSidesEqual(parseEquation(formula.expression), state, STABLE_FORM_TOLERANCE),
+    )
+  ) {
     problems.push('expression differs from stableExpression');
   }
   for (const [symbol, forms] of Object.entries(formula.solvable)) {

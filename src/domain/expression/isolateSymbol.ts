@@ -1,11 +1,32 @@
 import { createBinary, createNegation } from './createNode';
-import { hasOperator, listSymbols, type ExpressionNode } from './expressionNode';
+import {
+  hasOperator,
+  listSymbols,
+  type BinaryOperator,
+  type ExpressionNode,
+} from './expressionNode';
+import type { FunctionName } from './mathFunctions';
 
 const INVERSE_OPERATORS = { '+': '-', '-': '+', '*': '/', '/': '*' } as const;
 
+const INVERSE_FUNCTIONS: Partial<Record<FunctionName, FunctionName>> = {
+  sin: 'asin',
+  cos: 'acos',
+  tan: 'atan',
+  exp: 'ln',
+};
+
+/** Applies an inverse operation in textbook form: a number first, and no fraction in a numerator. */
+function applyInverse(operator: BinaryOperator, value: ExpressionNode, operand: ExpressionNode) {
+  if (operator === '*' && operand.type === 'number') return createBinary('*', operand, value);
+  return operator === '/' && hasOperator(value, '/')
+    ? createBinary('/', value.left, createBinary('*', operand, value.right))
+    : createBinary(operator, value, operand);
+}
+
 /**
- * Solves `node = value` for `symbol`. Returns null unless the symbol occurs exactly once in
- * `node`, under the four arithmetic operations only.
+ * Solves `node = value` for `symbol`, taking the principal value of a square root or an inverse
+ * function. Returns null unless the symbol occurs exactly once, under invertible operations.
  */
 export function isolateSymbol(
   node: ExpressionNode,
@@ -14,6 +35,13 @@ export function isolateSymbol(
 ): ExpressionNode | null {
   if (node.type === 'variable') return node.name === symbol ? value : null;
   if (node.type === 'negation') return isolateSymbol(node.operand, createNegation(value), symbol);
+  if (node.type === 'call') {
+    const name = INVERSE_FUNCTIONS[node.name];
+    return name ? isolateSymbol(node.args[0], { type: 'call', name, args: [value] }, symbol) : null;
+  }
+  if (hasOperator(node, '^') && node.right.type === 'number' && node.right.value === 2) {
+    return isolateSymbol(node.left, { type: 'call', name: 'sqrt', args: [value] }, symbol);
+  }
   if (!hasOperator(node, '+', '-', '*', '/')) return null;
 
   const { operator, left, right } = node;
@@ -21,10 +49,10 @@ export function isolateSymbol(
   if (isOnLeft === listSymbols(right).includes(symbol)) return null;
 
   const inverseOperator = INVERSE_OPERATORS[operator];
-  if (isOnLeft) return isolateSymbol(left, createBinary(inverseOperator, value, right), symbol);
+  if (isOnLeft) return isolateSymbol(left, applyInverse(inverseOperator, value, right), symbol);
   const isCommutative = operator === '+' || operator === '*';
   const rightValue = isCommutative
-    ? createBinary(inverseOperator, value, left)
+    ? applyInverse(inverseOperator, value, left)
     : createBinary(operator, left, value);
   return isolateSymbol(right, rightValue, symbol);
 }

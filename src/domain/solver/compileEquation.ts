@@ -1,3 +1,4 @@
+import { createNegation } from '@/domain/expression/createNode';
 import {
   listSymbols,
   type EquationSides,
@@ -10,7 +11,7 @@ import { substituteSymbols } from '@/domain/expression/substituteSymbols';
 import { areDimensionsEqual } from '@/domain/units/dimension';
 import type { Variable } from '@/domain/units/variable';
 
-import { NUMERIC, type Formula } from './formula';
+import { NUMERIC, type Formula, type Relation } from './formula';
 
 /** A parsed Rearrangement. */
 export type RootForm = {
@@ -23,7 +24,7 @@ export type RootForm = {
 
 /** A parsed formula, in the symbols of `variables`. */
 export type Equation = {
-  formula: Formula;
+  formulaId: string;
   name: string;
   sides: EquationSides;
   stableSides: EquationSides;
@@ -43,8 +44,26 @@ function compileSides(source: string, replacements: Replacements): EquationSides
   };
 }
 
+/**
+ * A formula written for a magnitude lists only the principal square root or inverse cosine.
+ * Applied to a signed variable, it has the negative root too.
+ */
+function addNegativeRoot(rootForms: RootForm[], unknown: Variable): RootForm[] {
+  const [form] = rootForms;
+  const isSigned = unknown.min === null || unknown.min < 0;
+  const isPrincipalValue = form.node.type === 'call' && ['sqrt', 'acos'].includes(form.node.name);
+  if (rootForms.length > 1 || !isSigned || !isPrincipalValue) return rootForms;
+  const negativeForm = {
+    ...form,
+    node: createNegation(form.node),
+    stableNode: createNegation(form.stableNode),
+    meaning: undefined,
+  };
+  return [form, negativeForm];
+}
+
 function compileRootForms(
-  formula: Formula,
+  formula: Relation,
   replacements: Replacements,
   variables: Variable[],
   { unknown, formulaSymbol }: { unknown: Variable; formulaSymbol: string },
@@ -64,7 +83,7 @@ function compileRootForms(
       `The binding of "${formulaSymbol}" in "${formula.id}" cannot be solved for "${unknown.symbol}"`,
     );
   };
-  return rearrangements.map(({ expression, stableExpression, whenZero, meaning }) => {
+  const rootForms = rearrangements.map(({ expression, stableExpression, whenZero, meaning }) => {
     const node = compileRoot(expression);
     const inferred = inferDimension(node, variables);
     return {
@@ -77,15 +96,17 @@ function compileRootForms(
         (inferred.ok && areDimensionsEqual(inferred.dimension, unknown.dimension)),
     };
   });
+  return addNegativeRoot(rootForms, unknown);
 }
 
 /** `bindings` maps symbols of `formula` to expressions in the symbols of `availableVariables`. */
 export function compileEquation(
-  formula: Formula,
+  formula: Relation,
   availableVariables: Variable[],
   bindings: Record<string, string>,
 ): Equation {
-  const formulaSymbols = formula.variables.map((variable) => variable.symbol);
+  const formulaSides = parseEquation(formula.expression);
+  const formulaSymbols = listSymbols(formulaSides.left, formulaSides.right);
   const replacements: Replacements = Object.fromEntries(
     formulaSymbols.map((symbol) => [symbol, parseExpression(bindings[symbol] ?? symbol)]),
   );
@@ -112,7 +133,15 @@ export function compileEquation(
       typeof reason === 'string' ? reason : reason?.[formulaSymbol];
   }
   const stableSides = stableExpression ? compileSides(stableExpression, replacements) : sides;
-  return { formula, name, sides, stableSides, variables, rootForms, noRealSolutionReasons };
+  return {
+    formulaId: formula.id,
+    name,
+    sides,
+    stableSides,
+    variables,
+    rootForms,
+    noRealSolutionReasons,
+  };
 }
 
 const equationsByFormula = new WeakMap<Formula, Equation>();

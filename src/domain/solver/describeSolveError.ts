@@ -13,10 +13,11 @@ import type { SolveError } from './solveError';
 export type SolveErrorText = { message: Prose; detail: Prose | null };
 
 function describeRange(variable: Variable, bound: 'min' | 'max'): Prose {
-  const symbol = printVariable(variable);
-  // The sentence starts with the plain symbol, which the rich form typesets.
-  const sentence = describeLimit(variable, bound, variable.defaultUnit);
-  return createProse(symbol, sentence.slice(symbol.plain.length));
+  const symbol = createProse(printVariable(variable));
+  return {
+    rich: describeLimit(variable, bound, variable.defaultUnit, symbol.rich),
+    plain: describeLimit(variable, bound, variable.defaultUnit, symbol.plain),
+  };
 }
 
 function describeMissingInputs(sufficientVariables: Variable[]): Prose {
@@ -63,7 +64,7 @@ export function describeSolveError(error: SolveError): SolveErrorText {
       };
     case 'outOfRange':
       return {
-        message: createProse('No physical solution'),
+        message: createProse('No physical solution for ', describeVariable(error.variable)),
         detail: describeRange(error.variable, error.bound),
       };
     case 'insufficientInputs':

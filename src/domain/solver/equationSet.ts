@@ -2,12 +2,12 @@ import type { Branch } from '@/domain/catalog/branches';
 import type { Stage } from '@/domain/catalog/stages';
 import type { Variable } from '@/domain/units/variable';
 
-import type { Formula, SolveExample } from './formula';
+import type { Relation, SolveExample } from './formula';
 
-/** A catalog formula applied to the variables of one equation set. */
+/** A catalog formula, or a definition, applied to the variables of one equation set. */
 export type BoundFormula = {
   /** A function, so that the catalog is not indexed at module load. */
-  getFormula: () => Formula;
+  getFormula: () => Relation;
   /** Maps a formula symbol to an expression in the set's symbols. Others keep their name. */
   bindings: Record<string, string>;
   /** Replaces the formula's name in the worked solution. */

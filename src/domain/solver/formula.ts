@@ -24,17 +24,21 @@ export type SolveExample = {
   expectedSiValues: number[];
 };
 
-export type Formula = {
+/** An equation and its solutions: the part of a formula that the solver compiles. */
+export type Relation = {
   id: string;
   name: string;
   /** An equation with one equals sign, such as `v = u + a*t`. */
   expression: string;
   /** An equivalent equation without cancellation. It is evaluated and never displayed. */
   stableExpression?: string;
-  variables: Variable[];
   solvable: Record<string, Rearrangement[] | typeof NUMERIC>;
   /** The physical reason that follows "No real solution", for all unknowns or keyed by unknown. */
   noRealSolutionReason?: string | Record<string, string>;
+};
+
+export type Formula = Relation & {
+  variables: Variable[];
   ignores: string[];
   keywords: string[];
   example: SolveExample;

@@ -1,6 +1,5 @@
 import { createBinary } from '@/domain/expression/createNode';
 import {
-  hasOperator,
   listNamedNodes,
   type ExpressionNode,
   type NamedNode,
@@ -30,7 +29,7 @@ function printUnit(unitId: string): Label {
   return { tex: formatUnitTex(unitId), plain, speech: formatUnitSpeech(unitId), form };
 }
 
-/** Removes the signs and the factors that have no unit. Exponents are kept as they are. */
+/** Removes the signs and the factors that have no unit. A power keeps its pure base or exponent. */
 function removePureNumbers(node: ExpressionNode, variables: Variable[]): ExpressionNode {
   const ignoredUnits = isTrigonometricCall(node)
     ? [DIMENSIONLESS_UNIT_ID, 'rad']
@@ -42,8 +41,9 @@ function removePureNumbers(node: ExpressionNode, variables: Variable[]): Express
   if (node.type === 'negation') return reduceChild(node.operand);
   if (node.type === 'call') return { ...node, args: node.args.map(reduceChild) };
   if (node.type !== 'binary') return node;
-  const right = hasOperator(node, '+', '-', '*', '/') ? reduceChild(node.right) : node.right;
-  return createBinary(node.operator, reduceChild(node.left), right);
+  const [left, right] = [reduceChild(node.left), reduceChild(node.right)];
+  if (node.operator !== '^') return createBinary(node.operator, left, right);
+  return left === ONE ? { ...node, right } : { ...node, left };
 }
 
 /** Prints `node` with the SI unit of each variable and constant in its place. */

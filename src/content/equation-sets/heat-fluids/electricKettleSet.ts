@@ -1,0 +1,40 @@
+import type { EquationSet } from '@/domain/solver/equationSet';
+import { defineVariable } from '@/domain/units/variable';
+
+import { bindFormula } from '../bindFormula';
+
+export const electricKettleSet: EquationSet = {
+  id: 'electric-kettle',
+  name: 'Heating water in a kettle',
+  branch: 'heat-fluids',
+  stage: 'middle-school',
+  summary:
+    'An electric heater warms something up. Its power and the time set how much the temperature rises.',
+  keywords: ['specific heat', 'heater', 'power', 'temperature rise', 'immersion heater'],
+  assumptions: ["All the heater's energy goes into the contents", 'Nothing melts or boils'],
+  diagramId: 'heat-fluids-situations/electricKettle',
+  variables: [
+    defineVariable('m', 'Mass', 'mass'),
+    defineVariable('c', 'Specific heat', 'specificHeatCapacity'),
+    defineVariable('T_1', 'Starting temperature', 'temperature', { defaultUnit: 'degC' }),
+    defineVariable('T_2', 'Final temperature', 'temperature', { defaultUnit: 'degC' }),
+    defineVariable('P', 'Power of the heater', 'power'),
+    defineVariable('t', 'Time', 'time'),
+    defineVariable('Delta_T', 'Temperature rise', 'temperatureDifference', { defaultUnit: 'degC' }),
+    defineVariable('Q', 'Heat supplied', 'energyMagnitude'),
+    defineVariable('V', 'Voltage', 'voltageMagnitude'),
+    defineVariable('I', 'Current', 'currentMagnitude'),
+  ],
+  equations: [
+    bindFormula('temperature-change'),
+    bindFormula('specific-heat'),
+    bindFormula('power', { W: 'Q' }),
+    bindFormula('electric-power'),
+  ],
+  example: {
+    situation: 'A 1500 W kettle heats 0.800 kg of water from 18.0 °C to 95.0 °C.',
+    unknown: 't',
+    inputs: { m: '0.800 kg', c: '4186 J/(kg*K)', T_1: '18.0 degC', T_2: '95.0 degC', P: '1500 W' },
+    expectedSiValues: [171.905],
+  },
+};

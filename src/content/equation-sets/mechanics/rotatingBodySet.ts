@@ -1,0 +1,81 @@
+import type { EquationSet } from '@/domain/solver/equationSet';
+import { defineVariable } from '@/domain/units/variable';
+
+import { bindFormula } from '../bindFormula';
+import { defineQuantity } from '../defineQuantity';
+
+export const rotatingBodySet: EquationSet = {
+  id: 'rotating-body',
+  name: 'Rotating body',
+  branch: 'mechanics',
+  stage: 'intro-university',
+  summary: 'A steady torque spins up a wheel about a fixed axis.',
+  keywords: [
+    'torque',
+    'moment of inertia',
+    'angular acceleration',
+    'flywheel',
+    'disk',
+    'rotational energy',
+  ],
+  assumptions: [
+    'The body is rigid and its axis is fixed',
+    'The net torque is constant, from a force along the rim',
+    'The mass gives the moment of inertia only for a uniform disk',
+  ],
+  diagramId: 'mechanics-situations/rotatingBody',
+  variables: [
+    defineVariable('omega_0', 'Initial angular velocity', 'angularVelocity'),
+    defineVariable('omega', 'Final angular velocity', 'angularVelocity'),
+    defineVariable('alpha', 'Angular acceleration', 'angularAcceleration'),
+    defineVariable('t', 'Time', 'time'),
+    defineVariable('theta', 'Angle turned', 'angle', { defaultUnit: 'rad' }),
+    defineVariable('R', 'Radius', 'length'),
+    defineVariable('F', 'Force along the rim', 'force'),
+    defineVariable('tau', 'Net torque', 'torque'),
+    defineVariable('I', 'Moment of inertia', 'momentOfInertia'),
+    defineVariable('M', 'Mass, if a uniform disk', 'mass'),
+    defineVariable('v', 'Final velocity of the rim', 'velocity'),
+    defineVariable('a_t', 'Tangential acceleration of the rim', 'acceleration'),
+    defineVariable('s', 'Distance moved by the rim', 'displacement'),
+    defineVariable('L', 'Final angular momentum', 'angularMomentum'),
+    defineVariable('Delta_L', 'Change in angular momentum', 'angularMomentum'),
+    defineVariable('K', 'Final kinetic energy', 'energyMagnitude'),
+    defineVariable('W', 'Work done', 'energy'),
+    defineVariable('P', 'Final power', 'signedPower'),
+    defineVariable('f', 'Final rotation frequency', 'frequency'),
+    defineVariable('T', 'Final period', 'time'),
+    defineVariable('d', 'Diameter', 'length'),
+  ],
+  equations: [
+    bindFormula('angular-acceleration'),
+    bindFormula('angular-displacement'),
+    bindFormula('angular-velocity-displacement'),
+    defineQuantity('Angle from the average angular velocity', 'theta = (omega_0 + omega)/2*t'),
+    bindFormula(
+      'moment-of-force',
+      { M: 'tau', d: 'R' },
+      { name: 'Torque of a force along the rim' },
+    ),
+    bindFormula('rotational-second-law'),
+    bindFormula('disk-moment-of-inertia'),
+    bindFormula('tangential-speed', { r: 'R' }),
+    bindFormula('tangential-acceleration', { r: 'R' }),
+    bindFormula('arc-length', { r: 'R' }),
+    bindFormula('angular-momentum'),
+    bindFormula('angular-impulse'),
+    bindFormula('rotational-kinetic-energy', { E_rot: 'K' }),
+    bindFormula('rotational-work'),
+    bindFormula('rotational-power'),
+    bindFormula('angular-frequency', {}, { isConditional: true }),
+    bindFormula('period-frequency'),
+    bindFormula('circle-diameter', { r: 'R' }),
+  ],
+  example: {
+    situation:
+      'A potter pushes the rim of a resting 28.0 kg wheel of radius 35.0 cm with 40.0 N for 3.00 s.',
+    unknown: 'omega',
+    inputs: { M: '28.0 kg', R: '35.0 cm', F: '40.0 N', t: '3.00 s', omega_0: '0 rad/s' },
+    expectedSiValues: [24.4898],
+  },
+};
