@@ -19,6 +19,8 @@ const nodeProject = {
   displayName: 'node',
   roots,
   testEnvironment: 'node',
+  // A global lookup in Jest's sandbox is slow, and the numeric tests call Math millions of times.
+  sandboxInjectedGlobals: ['Math'],
   testMatch: ['**/*.test.ts'],
   transform: {
     '\\.[jt]sx?$': [

@@ -1,5 +1,6 @@
 import { SearchField } from '@/components/ui/SearchField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { buildCatalogIndex } from '@/content/search/searchCatalog';
 import { STAGE_LABELS } from '@/domain/catalog/stages';
 import type { TopicFilter } from '@/hooks/learn/useTopicFilter';
 
@@ -14,6 +15,7 @@ export function TopicFilterControls({ filter }: { filter: TopicFilter }) {
         label="Search topics and formulas"
         value={filter.query}
         onChangeText={filter.setQuery}
+        onFocus={buildCatalogIndex}
       />
       <SegmentedControl
         label="Stage filter"

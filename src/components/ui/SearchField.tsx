@@ -4,9 +4,15 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TextInput } from './TextInput';
 
-type SearchFieldProps = { label: string; value: string; onChangeText: (text: string) => void };
+type SearchFieldProps = {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  /** A chance to build a search index while the keyboard opens. */
+  onFocus?: () => void;
+};
 
-export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
+export function SearchField({ label, value, onChangeText, onFocus }: SearchFieldProps) {
   return (
     <View className="flex-row items-center gap-2.5 rounded-button bg-panel py-0.5 pl-4">
       <Icon name="search" color="muted" />
@@ -16,6 +22,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
         placeholder={label}
         value={value}
         onChangeText={onChangeText}
+        onFocus={onFocus}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"

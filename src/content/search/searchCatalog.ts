@@ -12,15 +12,24 @@ const getVariableText = ({ name, symbol }: Variable) =>
   `${name} ${symbol} ${printSymbol(symbol).plain}`;
 
 export function createCatalogSearch(items: (Topic | Formula)[]) {
-  return createSearchIndex(items, {
+  const searchWords = createSearchIndex(items, {
     title: { boost: 6, getText: (item) => ('title' in item ? item.title : item.name) },
     keywords: { boost: 3, getText: (item) => item.keywords.join(' ').replaceAll('=', ' ') },
-    equation: { getText: (item) => ('variables' in item ? printFormula(item).plain : '') },
     variables: {
       getText: (item) => ('variables' in item ? item.variables.map(getVariableText).join(' ') : ''),
     },
+    initial: { boost: 12, getText: (item) => ('title' in item ? item.title[0] : '') },
   });
+  // Indexing the equations parses every formula, so it waits for a query that is an equation.
+  const searchEquations = createSearchIndex(items, {
+    equation: { getText: (item) => ('variables' in item ? printFormula(item).plain : '') },
+  });
+  return (query: string) => (query.includes('=') ? searchEquations(query) : searchWords(query));
 }
 
 /** Searches topics and formulas in the one index that the atlas and the formula picker share. */
 export const searchCatalog = createCatalogSearch([...topics, ...formulas]);
+
+export function buildCatalogIndex() {
+  searchCatalog('');
+}

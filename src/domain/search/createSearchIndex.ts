@@ -3,6 +3,7 @@ import MiniSearch from 'minisearch';
 import { tokenizeSearchText } from './tokenizeSearchText';
 
 const MAX_QUERY_LENGTH = 100;
+const EXACT_TITLE_BOOST = 10;
 
 type SearchField<Item> = { getText: (item: Item) => string; boost?: number };
 
@@ -22,7 +23,6 @@ function buildIndex<Item>(items: readonly Item[], fields: Record<string, SearchF
       boost: Object.fromEntries(
         Object.entries(fields).map(([name, { boost = 1 }]) => [name, boost]),
       ),
-      prefix: true,
     },
   });
   index.addAll([...items.keys()]);
@@ -31,7 +31,7 @@ function buildIndex<Item>(items: readonly Item[], fields: Record<string, SearchF
 
 /**
  * Returns a function that lists the items matching every term of a query, best first.
- * The index is built on the first call.
+ * The first field is the item's title. The index is built on the first call.
  */
 export function createSearchIndex<Item>(
   items: readonly Item[],
@@ -44,22 +44,30 @@ export function createSearchIndex<Item>(
 
     // Each term uses the fewest edits that give a match, so "lens" does not also find "lenz".
     const findMatches = (term: string, editDistance = 0): Map<number, number> => {
-      const results = index.search(term, { fuzzy: editDistance });
+      // Nearly every item has a word that starts with a given letter, so one letter is no prefix.
+      const results = index.search(term, { fuzzy: editDistance, prefix: term.length > 1 });
       return results.length === 0 && editDistance < getMaxEditDistance(term)
         ? findMatches(term, editDistance + 1)
         : new Map(results.map(({ id, score }) => [id, score]));
     };
 
-    const scoresByTerm = tokenizeSearchText(query.slice(0, MAX_QUERY_LENGTH)).map((term) =>
+    const terms = tokenizeSearchText(query.slice(0, MAX_QUERY_LENGTH));
+    // A last single letter after a word is the start of another word that is still being typed.
+    const hasUnfinishedWord = terms.at(-1)?.length === 1 && terms.some((term) => term.length > 2);
+    const scoresByTerm = (hasUnfinishedWord ? terms.slice(0, -1) : terms).map((term) =>
       findMatches(term),
     );
+    const [titleField] = Object.values(fields);
+    const typedTitle = query.trim().toLowerCase();
     return [...(scoresByTerm[0]?.keys() ?? [])]
       .filter((itemIndex) => scoresByTerm.every((scores) => scores.has(itemIndex)))
-      .map((itemIndex) => ({
-        itemIndex,
-        score: scoresByTerm.reduce((sum, scores) => sum + (scores.get(itemIndex) ?? 0), 0),
-      }))
+      .map((itemIndex) => {
+        const item = items[itemIndex];
+        const score = scoresByTerm.reduce((sum, scores) => sum + (scores.get(itemIndex) ?? 0), 0);
+        const isExactTitle = titleField.getText(item).toLowerCase() === typedTitle;
+        return { item, score: isExactTitle ? score * EXACT_TITLE_BOOST : score };
+      })
       .sort((first, second) => second.score - first.score)
-      .map(({ itemIndex }) => items[itemIndex]);
+      .map(({ item }) => item);
   };
 }

@@ -19,20 +19,33 @@ const STOP_WORDS = new Set([
   'equations',
 ]);
 
+const ORDINALS = new Map([
+  ['1st', 'first'],
+  ['2nd', 'second'],
+  ['3rd', 'third'],
+]);
+
 const APOSTROPHES_AND_ACCENTS = /['’\u0300-\u036f]/g;
-const WORD_SEPARATORS = /[^\p{L}\p{N}]+/u;
-const EQUATION_PUNCTUATION = /[^\p{L}\p{N}=]+/gu;
+const SUBSCRIPTS = /[₀-₉ₐ-ₜᵢ-ᵥ]|_[a-z0-9]+/gi;
+const WORD_SEPARATORS = /[^a-z0-9α-ω]+/;
+const EQUATION_PUNCTUATION = /[^a-z0-9α-ω=]+/g;
+
+const normalizeText = (text: string) =>
+  text.normalize('NFKD').toLowerCase().replace(APOSTROPHES_AND_ACCENTS, '');
 
 /**
- * Splits text into lowercase terms. Text with an equals sign is one term without its operators,
- * so "E = mc²" and "e=m*c^2" are the same term.
+ * Splits text into lowercase terms. Text with an equals sign is one term without its operators
+ * and subscripts, so "E₀ = mc²" and "e=m*c^2" are the same term.
  */
 export function tokenizeSearchText(text: string): string[] {
-  const normalizedText = text.normalize('NFKD').toLowerCase().replace(APOSTROPHES_AND_ACCENTS, '');
-  if (normalizedText.includes('=')) return [normalizedText.replace(EQUATION_PUNCTUATION, '')];
+  if (text.includes('='))
+    return [normalizeText(text.replace(SUBSCRIPTS, '')).replace(EQUATION_PUNCTUATION, '')];
 
-  const words = normalizedText.split(WORD_SEPARATORS).filter(Boolean);
+  const words = normalizeText(text)
+    .split(WORD_SEPARATORS)
+    .filter(Boolean)
+    .map((word) => ORDINALS.get(word) ?? word);
   const keywords = words.filter((word) => !STOP_WORDS.has(word));
   // On its own, "for" or "the" is the start of "force" or "thermal".
-  return keywords.length > 0 ? keywords : words;
+  return [...new Set(keywords.length > 0 ? keywords : words)];
 }

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { searchTopics, type TopicMatch } from '@/content/search/searchTopics';
 import { topics } from '@/content/topicCatalog';
@@ -11,7 +11,7 @@ export function useTopicFilter() {
   const stage = useAppStore((state) => state.settings.stage);
   const [query, setQuery] = useState('');
   const [isAllStages, setIsAllStages] = useState(false);
-  const searchText = useDeferredValue(query.trim());
+  const searchText = query.trim();
 
   const allStageMatches = useMemo<TopicMatch[]>(
     () => (searchText ? searchTopics(searchText) : topics.map((topic) => ({ topic }))),

@@ -1,0 +1,20 @@
+import { searchFormulas } from './searchFormulas';
+
+it.each([
+  ['kinetic energy', 'Kinetic energy'],
+  ['ohms law', "Ohm's law"],
+  ['newton’s 2nd law', "Newton's second law"],
+  ['F = ma', "Newton's second law"],
+  ['pv=nrt', 'Ideal gas law'],
+])('ranks the intended formula first for "%s"', (query, expectedName) => {
+  expect(searchFormulas(query)[0].name).toBe(expectedName);
+});
+
+it.each([
+  ['a typo', 'pendlum', 'Period of a simple pendulum'],
+  ['a keyword', 'suvat', 'Displacement with constant acceleration'],
+  ['symbols', 'ρ g h', 'Pressure from a depth of liquid'],
+  ['quantities', 'voltage current resistance', "Ohm's law"],
+])('finds a formula by %s', (_, query, expectedName) => {
+  expect(searchFormulas(query).map((formula) => formula.name)).toContain(expectedName);
+});
