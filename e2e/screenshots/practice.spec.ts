@@ -1,0 +1,110 @@
+import type { Page } from '@playwright/test';
+
+import { generateCatalogQuestion } from '@/content/generateCatalogQuestion';
+import type { DailySet } from '@/domain/records/dailySet';
+import { formatDateKey } from '@/domain/records/formatDateKey';
+
+import { test } from '../fixtures';
+
+const dailySet: DailySet = {
+  date: formatDateKey(new Date()),
+  stage: 'high-school',
+  seed: 'screenshots',
+  state: 'inProgress',
+  questionIds: [
+    'friction-inclined-planes/cart-on-ramp',
+    'friction-inclined-planes/playground-slide',
+    'friction-inclined-planes/two-crates',
+    'simple-circuits/flashlight-current',
+    'simple-circuits/current-after-bulb',
+  ],
+};
+
+const clickButton = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true }).click();
+const clickTab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true }).click();
+
+/** Enters the answer, or with `ruleIndex` the wrong answer of that hint rule. */
+async function enterAnswer(page: Page, questionIndex: number, ruleIndex = -1) {
+  const question = generateCatalogQuestion(dailySet.questionIds[questionIndex], dailySet.seed);
+  if (question.type === 'choice') {
+    const name = question.hintRules[ruleIndex]?.pattern ?? question.answer;
+    await page.getByRole('radio').filter({ hasText: name }).click();
+  } else {
+    const value = question.hintRules[ruleIndex]?.wrongValue ?? question.answer;
+    await page.getByRole('textbox').fill(String(Number(value.toPrecision(3))));
+  }
+}
+
+async function submitAnswer(page: Page, questionIndex: number, ruleIndex?: number) {
+  await enterAnswer(page, questionIndex, ruleIndex);
+  await clickButton(page, 'Check answer');
+}
+
+test('a new learner', async ({ page, openApp, saveScreenshot }) => {
+  await openApp();
+  await clickTab(page, 'Practice');
+  await saveScreenshot('practice-new');
+  await clickButton(page, /^Review mistakes/);
+  await saveScreenshot('practice-no-mistakes');
+  await clickTab(page, 'Me');
+  await clickButton(page, /^Progress/);
+  await saveScreenshot('progress-empty');
+});
+
+test('a daily set', async ({ page, openApp, saveScreenshot }) => {
+  await openApp({ data: { dailySets: [dailySet] } });
+  await clickTab(page, 'Practice');
+  await clickButton(page, /^Continue/);
+  await saveScreenshot('question-numeric');
+  await page.getByRole('textbox').fill('120 km');
+  await clickButton(page, 'Check answer');
+  await saveScreenshot('question-invalid');
+  await submitAnswer(page, 0, 0);
+  await saveScreenshot('question-hint');
+  await submitAnswer(page, 0);
+  await saveScreenshot('question-correct');
+
+  await clickButton(page, 'Next question');
+  await submitAnswer(page, 1, 0);
+  await submitAnswer(page, 1, 1);
+  await saveScreenshot('question-solution');
+  await page.getByRole('button', { name: /^Review the lesson/ }).scrollIntoViewIfNeeded();
+  await saveScreenshot('question-solution-end');
+
+  await clickButton(page, 'Next question');
+  await submitAnswer(page, 2, 0);
+  await enterAnswer(page, 2);
+  await saveScreenshot('question-choice-hint');
+  await clickButton(page, 'Check answer');
+  await saveScreenshot('question-choice-correct');
+
+  await clickButton(page, 'Next question');
+  await saveScreenshot('question-diagram');
+  await submitAnswer(page, 3);
+  await clickButton(page, 'Next question');
+  await submitAnswer(page, 4);
+  await clickButton(page, 'See summary');
+  await saveScreenshot('practice-summary');
+  await clickButton(page, 'See progress');
+  await saveScreenshot('progress-not-enough-data');
+  await clickTab(page, 'Practice');
+  await saveScreenshot('practice-done');
+});
+
+test('eight weeks of practice', async ({ page, openApp, saveScreenshot }) => {
+  await openApp({ hasSampleData: true });
+  await clickTab(page, 'Practice');
+  await saveScreenshot('practice');
+  await clickTab(page, 'Me');
+  await clickButton(page, /^Progress/);
+  await saveScreenshot('progress');
+  await clickTab(page, 'Activity');
+  await saveScreenshot('progress-activity');
+  await clickTab(page, 'Mistakes');
+  await page
+    .getByRole('button', { name: /times?$/ })
+    .first()
+    .click();
+  await saveScreenshot('progress-mistakes');
+});
