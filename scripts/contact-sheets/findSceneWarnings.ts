@@ -15,6 +15,7 @@ import {
   doPolylinesCrossBox,
   getStrokeRadius,
   isInsidePolygons,
+  isTrackFinite,
   type MarkGeometry,
   measureMark,
 } from './markGeometry';
@@ -104,9 +105,10 @@ export function findSceneWarnings({ draw, animation }: Scene): string[] {
     }
   }
   const messages = Array.from(messagesBySubject.values());
-  const movingCount = animation
-    ? sampleTracks(layers, animation.duration).filter((track) => track.keyframes).length
-    : 0;
+  const tracks = sampleTracks(layers, animation?.duration ?? 0);
+  if (!tracks.every(isTrackFinite))
+    messages.push('a coordinate is NaN or infinite in some keyframe');
+  const movingCount = tracks.filter((track) => track.keyframes).length;
   if (movingCount > MAX_MOVING_MARK_COUNT) {
     messages.push(
       `${movingCount} elements are animated; the limit is ${MAX_MOVING_MARK_COUNT}. Merge them with Dots or Lines`,

@@ -1,4 +1,5 @@
 import type { Mark, PathMark, TextMark } from '@/components/diagrams/scene/mark';
+import type { Track } from '@/components/diagrams/scene/sampleTracks';
 import { getRunAttributes } from '@/components/diagrams/scene/svgAttributes';
 import {
   type Box,
@@ -115,4 +116,14 @@ export function isInsidePolygons([x, y]: Point, polygons: Point[][]): boolean {
     }),
   );
   return crossings.length % 2 === 1;
+}
+
+export function isTrackFinite({ mark, keyframes }: Track): boolean {
+  const numberLists = [
+    [...mark.origin, mark.opacity],
+    mark.kind === 'path' ? mark.outline.coordinates : [],
+    ...(keyframes?.poses ?? []),
+    ...(keyframes?.outlines?.coordinates ?? []),
+  ];
+  return numberLists.every((numbers) => numbers.every(Number.isFinite));
 }

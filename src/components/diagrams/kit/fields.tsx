@@ -1,7 +1,6 @@
 import { type Box, expandBox } from '@/domain/geometry/box';
 import { traceFieldLine, type VectorField } from '@/domain/geometry/fieldLines';
 import { type Point, scaleVector } from '@/domain/geometry/vectors';
-import type { ColorToken } from '@/theme/colors';
 
 import { Group, Label } from '../scene/nodes';
 import { CANVAS_BOX } from '../scene/scene';

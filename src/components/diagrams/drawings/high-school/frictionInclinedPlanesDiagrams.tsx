@@ -32,7 +32,7 @@ import {
 const FOOT: Point = [28, 238];
 const SLOPE = 30;
 const KINETIC_COEFFICIENT = 0.3;
-/** Every force arrow is drawn to the scale of this one. */
+/** Within a scene, all force arrows share one scale. */
 const WEIGHT_LENGTH = 100;
 
 /** The center of a block that rests `distance` up a slope. */

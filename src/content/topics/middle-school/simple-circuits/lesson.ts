@@ -9,7 +9,7 @@ export const lesson = defineLesson('simple-circuits', [
   },
   {
     title: 'Current counts the flow',
-    text: 'Pick one spot on the wire and count the charge that goes by. Charge $Q$ is measured in coulombs. Divide it by the time $t$ and you have the current $I$, in amperes (A). If 6 coulombs pass in 3 seconds, the current is 2 A.',
+    text: 'Pick one spot on the wire and count the charge that goes by. Charge $Q$ is measured in coulombs. Divide it by the time $t$ and you have the current $I$, in amperes (A). If 6 coulombs pass in 3 seconds, the current is 2 A. We draw current as positive charge on the move. In a metal, negative electrons really drift the other way.',
     tex: '\\hl{teal}{I} = \\frac{\\hl{blue}{Q}}{t}',
     formulaId: 'electric-current',
     scene: 'current',
