@@ -1,9 +1,11 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { Screen } from '@/components/ui/Screen';
+import { Screen, type ScreenScrollRef } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { TabStrip } from '@/components/ui/TabStrip';
+import { useTheme } from '@/contexts/ThemeContext';
 import type { LabDefinition } from '@/domain/labs/labDefinition';
 import type { LabParams } from '@/domain/labs/labModel';
 import { useLabSession } from '@/hooks/labs/useLabSession';
@@ -35,10 +37,19 @@ export function LabWorkspace({
   lab: LabDefinition;
   initialParams?: LabParams;
 }) {
+  const { isReduceMotionEnabled } = useTheme();
   const session = useLabSession(lab, initialParams);
   const [panel, setPanel] = useState<(typeof PANELS)[number]['value']>('setup');
   const [visibility, setVisibility] = useState(SCENE_REGISTRY[lab.type].defaultVisibility);
   const [isPresetSheetOpen, setIsPresetSheetOpen] = useState(false);
+  const scrollRef = useRef<ScreenScrollRef>(null);
+  const tabOffset = useRef(0);
+
+  // On a short screen the selected panel would otherwise open below the fold.
+  useEffect(() => {
+    if (panel !== 'setup')
+      scrollRef.current?.scrollTo({ y: tabOffset.current, animated: !isReduceMotionEnabled });
+  }, [panel, isReduceMotionEnabled]);
 
   const header = (
     <>
@@ -58,15 +69,16 @@ export function LabWorkspace({
   );
 
   return (
-    <Screen header={header}>
+    <Screen header={header} scrollRef={scrollRef}>
       <ReadoutCard session={session} />
-      <TabStrip
-        label="Lab panels"
-        options={PANELS}
-        value={panel}
-        onChange={setPanel}
+      <View
         className="-mt-3"
-      />
+        onLayout={(event) => {
+          tabOffset.current = event.nativeEvent.layout.y;
+        }}
+      >
+        <TabStrip label="Lab panels" options={PANELS} value={panel} onChange={setPanel} />
+      </View>
       {panel === 'setup' && <SetupPanel session={session} />}
       {panel === 'vectors' && (
         <VectorPanel session={session} visibility={visibility} onVisibilityChange={setVisibility} />

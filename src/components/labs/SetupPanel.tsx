@@ -31,7 +31,7 @@ export function SetupPanel({ session }: { session: LabSession }) {
 
   return (
     <>
-      <View className="-mt-5">
+      <View className="-mt-3.5 pt-1.5">
         {lab.sliders.map((slider) => (
           <SliderRow
             key={slider.key}

@@ -19,8 +19,9 @@ interface SliderRowProps {
 export function SliderRow({ session, slider, onEdit }: SliderRowProps) {
   const value = session.params[slider.key];
   return (
-    <View>
-      <View className="flex-row items-end justify-between gap-3">
+    // The empty top of the label row overlaps the slider above, and must let its touches through.
+    <View pointerEvents="box-none" className="-mt-3.5">
+      <View pointerEvents="box-none" className="flex-row items-end justify-between gap-3">
         <Text aria-hidden className="shrink">
           {slider.label}
         </Text>

@@ -7,6 +7,7 @@ export function describeGraph(
   duration: number,
   formatValue: (value: number, unit: LabUnit) => string,
 ): string {
+  if (duration === 0) return 'No motion to plot';
   if (min === max) return `Stays at ${formatValue(min, unit)}`;
   return `Between ${formatValue(min, unit)} and ${formatValue(max, unit)} over ${formatValue(duration, 's')}`;
 }

@@ -14,8 +14,10 @@ export function useCanvasFonts(): PaintResources['fonts'] | null {
   const text = useFont(Poppins_400Regular, CANVAS_FONT_SIZES.text * scale);
   const symbol = useFont(STIXTwoText_400Regular_Italic, CANVAS_FONT_SIZES.symbol * scale);
   const subscript = useFont(STIXTwoText_400Regular_Italic, CANVAS_FONT_SIZES.subscript * scale);
-  return useMemo(
-    () => text && symbol && subscript && { text, symbol, subscript },
-    [text, symbol, subscript],
-  );
+  return useMemo(() => {
+    if (!text || !symbol || !subscript) return null;
+    // Hinted advances round to whole points, which spaces small text unevenly.
+    for (const font of [text, symbol, subscript]) font.setLinearMetrics(true);
+    return { text, symbol, subscript };
+  }, [text, symbol, subscript]);
 }

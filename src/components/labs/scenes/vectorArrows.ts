@@ -15,7 +15,7 @@ import type { SceneFrame } from './labScene';
 
 /** The peak magnitude, in SI units, whose arrow is 71 % of `maxLength`. */
 const REFERENCE_MAGNITUDES: Record<VectorQuantity, number> = {
-  velocity: 2,
+  velocity: 1,
   acceleration: 6,
   force: 1,
 };

@@ -6,14 +6,14 @@ import { calculatePeriod, calculatePeriodExcessPercent } from './pendulumPeriod'
 export const pendulumChallenges: LabChallenge<PendulumParams>[] = [
   {
     id: 'one-second-period',
-    prompt: 'Make one full swing take 1.00 s, within 0.02 s.',
+    prompt: 'Make one full swing take 1.00\u00a0s, within 0.02\u00a0s.',
     explanation:
       'The period follows the square root of the length: a quarter of the length gives half the period.',
     isCompletedBy: (run) => Math.abs(calculatePeriod(run) - 1) <= 0.02,
   },
   {
     id: 'moon-clock',
-    prompt: 'Build a clock for the Moon, with a period within 0.1 s of 2 s.',
+    prompt: 'Build a clock for the Moon, with a period within 0.1\u00a0s of 2\u00a0s.',
     explanation:
       'Only length divided by gravity matters. A sixth of the gravity needs a sixth of the length.',
     isCompletedBy: (run) =>

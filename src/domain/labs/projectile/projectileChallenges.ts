@@ -9,7 +9,7 @@ function isOnTarget(run: ProjectileParams): boolean {
 export const projectileChallenges: LabChallenge<ProjectileParams>[] = [
   {
     id: 'two-angles',
-    prompt: 'Land within 1 m of 50 m twice, changing only the angle, by 10° or more.',
+    prompt: 'Land within 1\u00a0m of 50\u00a0m twice, changing only the angle, by 10° or more.',
     explanation:
       'A low, fast arc and a high, slow one can reach the same spot. From the ground, the two angles add up to 90°.',
     isCompletedBy: (run, previousRuns) =>
@@ -25,7 +25,7 @@ export const projectileChallenges: LabChallenge<ProjectileParams>[] = [
   },
   {
     id: 'best-angle',
-    prompt: 'From the ground on Earth, pass 40 m with a speed of 20 m/s or less.',
+    prompt: 'From the ground on Earth, pass 40\u00a0m with a speed of 20\u00a0m/s or less.',
     explanation: 'On level ground, 45° gives the longest range for any speed.',
     isCompletedBy: (run) =>
       run.height === 0 &&

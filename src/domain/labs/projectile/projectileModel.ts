@@ -90,19 +90,23 @@ export const projectileModel: LabModel<ProjectileParams, ProjectileState> = {
     'worklet';
     return getStateAtStep(state.stepCount + 1, params);
   },
-  measureState({ time, x, y, velocityX, velocityY }, { gravity }) {
+  measureState({ time, isFinished, x, y, velocityX, velocityY }, { gravity }) {
     'worklet';
+    const isGrounded = isFinished && time === 0;
+    const accelerationY = isGrounded ? 0 : -gravity;
+    const weight = PROJECTILE_MASS * gravity;
     return {
       time,
-      values: { x, y, velocityX, velocityY, accelerationX: 0, accelerationY: -gravity },
+      values: { x, y, velocityX, velocityY, accelerationX: 0, accelerationY },
       vectors: [
         { id: 'velocity', x: velocityX, y: velocityY },
-        { id: 'acceleration', x: 0, y: -gravity },
-        { id: 'weight', x: 0, y: -PROJECTILE_MASS * gravity },
+        { id: 'acceleration', x: 0, y: accelerationY },
+        { id: 'weight', x: 0, y: -weight },
+        ...(isGrounded ? [{ id: 'normal', x: 0, y: weight } as const] : []),
       ],
       energy: createEnergy(
         0.5 * PROJECTILE_MASS * (velocityX ** 2 + velocityY ** 2),
-        PROJECTILE_MASS * gravity * y,
+        weight * y,
         0,
       ),
     };

@@ -1,0 +1,218 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { buildLabPreset } from '@test/builders/records';
+import { advanceFrames, layOutLab, measureLabCommitRate, openLab } from '@test/labActions';
+import { advanceTime, renderApp, restartApp } from '@test/renderApp';
+import { enterText, openTab, pressButton, pressControl } from '@test/userActions';
+import { AccessibilityInfo, AppState } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/src/jestUtils';
+
+import type { LabPreset } from '@/domain/records/labPreset';
+
+/** Long enough for a command to reach the UI thread and for its report to return. */
+const COMMAND_DELAY_MS = 48;
+
+async function openPausedLab(title: string, labPresets: LabPreset[] = []) {
+  const app = await renderApp({ data: { settings: { reduceMotion: true }, labPresets } });
+  await openLab(title);
+  return app;
+}
+
+async function pressAndWait(name: string) {
+  await pressButton(name);
+  await advanceFrames(COMMAND_DELAY_MS);
+}
+
+async function typeValue(label: string, text: string) {
+  await pressButton(`Type ${label.toLowerCase()}`);
+  await enterText(`${label} value`, text);
+  await pressAndWait('Set value');
+}
+
+function getDisplayedTime(): number {
+  return parseFloat(screen.getByLabelText(/^Time: /).props['aria-label'].replace('Time: ', ''));
+}
+
+const getSlider = (name: string) => screen.getByRole('adjustable', { name });
+
+describe('setup', () => {
+  it('acceptance check 4: shows a period of 2.01 s for 1 m on Earth in small-angle mode', async () => {
+    await openPausedLab('Pendulum');
+    await typeValue('Length', '100 cm');
+    await pressButton('Earth gravity');
+    await pressControl('radio', 'Small-angle');
+    expect(screen.getByLabelText(/^Period: /)).toHaveTextContent(/2\.01 s/);
+  });
+
+  it('warns in small-angle mode until the amplitude is 15° or less', async () => {
+    await openPausedLab('Pendulum');
+    await pressControl('radio', 'Small-angle');
+    expect(screen.getByText(/loses accuracy above 15°/)).toBeOnTheScreen();
+    await typeValue('Amplitude', '15');
+    expect(screen.queryByText(/loses accuracy/)).toBeNull();
+  });
+
+  it('follows a slider drag', async () => {
+    await openPausedLab('Projectile');
+    await layOutLab();
+    act(() =>
+      fireGestureHandler(getByGestureTestId('slider-drag-speed'), [
+        { state: State.BEGAN, x: 88 },
+        { state: State.ACTIVE, x: 80 },
+        { x: 73 },
+        { state: State.END, x: 73 },
+      ]),
+    );
+    expect(screen.getByLabelText('Range: 35.3 meters')).toBeOnTheScreen();
+  });
+
+  it('lets a screen reader adjust a slider', async () => {
+    await openPausedLab('Projectile');
+    fireEvent(getSlider('Angle'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'decrement' },
+    });
+    expect(getSlider('Angle')).toHaveAccessibilityValue({ text: '59 degrees' });
+    expect(screen.getByRole('img', { name: /59 degrees above the horizontal/ })).toBeOnTheScreen();
+  });
+
+  it('rejects a typed value beyond the range and keeps the text', async () => {
+    await openPausedLab('Projectile');
+    await typeValue('Speed', '120');
+    expect(screen.getByText(/at most 100/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Speed value')).toHaveDisplayValue('120');
+  });
+
+  it('holds a static block with friction equal to the downhill pull', async () => {
+    await openPausedLab('Inclined plane');
+    await typeValue('Friction coefficient', '0.9');
+    expect(screen.getByText(/The block stays still/)).toBeOnTheScreen();
+    await pressControl('tab', 'Vectors');
+    expect(screen.getByLabelText(/^Friction vector: 9.81 newtons/)).toBeOnTheScreen();
+  });
+
+  it('opens the solver with the values filled in', async () => {
+    await openPausedLab('Projectile');
+    await pressButton('Solve this setup');
+    expect(screen.getByText('Range from a launch height')).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('25.0')).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('60.0')).toBeOnTheScreen();
+  });
+});
+
+describe('panels', () => {
+  it('summarizes the selected graph', async () => {
+    await openPausedLab('Inclined plane');
+    await pressControl('tab', 'Graphs');
+    await pressControl('tab', 'Velocity');
+    expect(
+      screen.getByRole('img', { name: /velocity against time.*rising.*3.88 meters per second/ }),
+    ).toBeOnTheScreen();
+  });
+
+  it('lists what the model ignores', async () => {
+    await openPausedLab('Projectile');
+    await pressControl('tab', 'Model ignores');
+    expect(screen.getByText('Air resistance and wind')).toBeOnTheScreen();
+  });
+});
+
+describe('playback', () => {
+  it('plays on opening, with at most ten React commits a second', async () => {
+    const commitRate = await measureLabCommitRate('Projectile', 'Energy');
+    expect(getDisplayedTime()).toBeGreaterThan(1.9);
+    expect(commitRate).toBeGreaterThan(5);
+    expect(commitRate).toBeLessThanOrEqual(10);
+  });
+
+  it('waits for Play under reduce motion, also after a change of setup', async () => {
+    await openPausedLab('Pendulum');
+    await pressAndWait('Moon gravity');
+    await advanceTime(500);
+    expect(getDisplayedTime()).toBe(0);
+  });
+
+  it.each([0.5, 2])('runs at %d times real time', async (rate) => {
+    await openPausedLab('Pendulum');
+    await pressControl('radio', `${rate} times speed`);
+    await pressAndWait('Play');
+    await advanceTime(2000);
+    await pressAndWait('Pause');
+    expect(getDisplayedTime() / (2 * rate)).toBeCloseTo(1, 1);
+  });
+
+  it('steps forward and resets', async () => {
+    await openPausedLab('Projectile');
+    await pressAndWait('Step forward');
+    expect(getDisplayedTime()).toBe(0.05);
+    await pressAndWait('Reset');
+    expect(getDisplayedTime()).toBe(0);
+  });
+
+  it('announces the readouts on pause and at the end, and at no other time', async () => {
+    await openPausedLab('Projectile');
+    const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+    for (const name of ['Play', 'Pause', 'Play']) await pressAndWait(name);
+    await advanceTime(5000);
+    expect(announce.mock.calls).toEqual([
+      [expect.stringMatching(/^Paused\. Time: /)],
+      [expect.stringMatching(/^Finished\. Time: 4.41 seconds\. Position: 55.2 meters, 0 meters/)],
+    ]);
+  });
+
+  it.each([
+    [
+      'the app',
+      async () => jest.mocked(AppState.addEventListener).mock.lastCall?.[1]('background'),
+    ],
+    ['the screen', () => openTab('Me').then(() => openTab('Labs'))],
+  ])('pauses on leaving %s', async (_target, leaveLab) => {
+    await openPausedLab('Pendulum');
+    await pressAndWait('Play');
+    await leaveLab();
+    await advanceTime(1000);
+    expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
+    expect(getDisplayedTime()).toBeLessThan(0.2);
+  });
+});
+
+describe('presets', () => {
+  it('saves a setup that opens from the list after a restart', async () => {
+    const { services } = await openPausedLab('Projectile');
+    await typeValue('Speed', '72 km/h');
+    await pressButton('Presets');
+    await enterText('Name this setup', '  Lob $5 ');
+    await pressButton('Save preset');
+    await restartApp(services);
+    await openTab('Labs');
+    await pressButton('Load Lob $5');
+    expect(screen.getByLabelText('Range: 35.3 meters')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [' ', 'Give this setup a name.'],
+    ['moon SHOT', 'This lab already has a preset with that name.'],
+    ['x'.repeat(61), 'Use 60 characters or fewer.'],
+  ])('rejects the name "%s"', async (name, expectedMessage) => {
+    await openPausedLab('Projectile', [buildLabPreset()]);
+    await pressButton('Presets');
+    await enterText('Name this setup', name);
+    await pressButton('Save preset');
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  it('loads a preset into the open lab', async () => {
+    await openPausedLab('Projectile', [buildLabPreset()]);
+    await pressButton('Presets');
+    await pressButton('Load Moon shot');
+    expect(screen.getByLabelText('Range: 247 meters')).toBeOnTheScreen();
+  });
+
+  it('deletes a preset, with Undo', async () => {
+    await openPausedLab('Projectile', [buildLabPreset()]);
+    await pressButton('Presets');
+    await pressButton('Delete Moon shot');
+    expect(screen.getByText(/No presets yet/)).toBeOnTheScreen();
+    await pressButton('Undo');
+    expect(screen.getByRole('button', { name: 'Load Moon shot' })).toBeOnTheScreen();
+  });
+});
