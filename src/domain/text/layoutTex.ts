@@ -11,6 +11,7 @@ export type TexLayout = {
 
 /** A line shrinks to this fraction of its size before it breaks or scrolls. */
 const MIN_SCALE = 0.8;
+const SHORT_SIDE_WIDTH_EM = 2.5;
 const STATEMENT_SEPARATORS = ['\\quad', '\\qquad', '\\Rightarrow', '\\implies'];
 
 const trimLine = (tex: string) => tex.replace(/^(\s|\\\\|\\q?quad\b)+|(\\q?quad\s*)+$/g, '');
@@ -26,7 +27,18 @@ function fillLines(parts: string[], maxWidth: number): string[] {
   return lines.map(trimLine).filter(Boolean);
 }
 
-/** Fits `tex` to `maxWidth` em. Lines break at `\\`, then between statements, then at relations. */
+/** Keeps a short left side with its relation, so that it is never alone on a line. */
+function splitEquation(tex: string): string[] {
+  const parts = splitAtRelations(tex);
+  if (parts.length === 1 || measureTex(parts[0]) > SHORT_SIDE_WIDTH_EM) return parts;
+  return [parts[0] + parts[1], ...parts.slice(2)];
+}
+
+/** The empty group gives a leading sign the spacing of a binary operator. */
+const splitSum = (tex: string) =>
+  splitTex(tex, ['+', '-', '\\pm']).map((term, index) => (index > 0 ? `{}${term}` : term));
+
+/** Fits `tex` to `maxWidth` em. Lines break at `\\`, then at statements, relations and terms. */
 export function layoutTex(tex: string, maxWidth: number): TexLayout {
   const breakWidth = maxWidth / MIN_SCALE;
   const breakLine = (line: string, split: (line: string) => string[]) =>
@@ -35,7 +47,8 @@ export function layoutTex(tex: string, maxWidth: number): TexLayout {
   const lines = splitTex(tex, ['\\\\'])
     .map(trimLine)
     .flatMap((line) => breakLine(line, (text) => splitTex(text, STATEMENT_SEPARATORS)))
-    .flatMap((line) => breakLine(line, splitAtRelations));
+    .flatMap((line) => breakLine(line, splitEquation))
+    .flatMap((line) => breakLine(line, splitSum));
   const width = Math.max(...lines.map(measureTex));
   return {
     lines,

@@ -49,6 +49,17 @@ describe('layoutTex', () => {
     expect(layoutTex('x=12345678=87654321', 6).lines).toEqual(['x=12345678', '=87654321']);
   });
 
+  it('keeps a short left side with its equals sign', () => {
+    expect(layoutTex('t=12345678901234567890', 6)).toMatchObject({
+      lines: ['t=12345678901234567890'],
+      isOverflowing: true,
+    });
+  });
+
+  it('breaks a long side between terms, but not at a unary sign', () => {
+    expect(layoutTex('a=-12345678-87654321', 6).lines).toEqual(['a=-12345678', '{}-87654321']);
+  });
+
   it('prefers a break between statements', () => {
     expect(layoutTex('x=12\\quad y=12345678', 6).lines.map((line) => line.trim())).toEqual([
       'x=12',
