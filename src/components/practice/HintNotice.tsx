@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { MathView } from '@/components/math/MathView';
 import { RichText } from '@/components/math/RichText';
 import { Notice } from '@/components/ui/Notice';
@@ -24,7 +26,9 @@ export function HintNotice({ question, attempt }: { question: Question; attempt:
     <Notice tone="warning" icon="bulb" title={TITLE}>
       <RichText>{hintText}</RichText>
       {[...formulas].map(printFormula).map(({ tex, speech }) => (
-        <MathView key={tex} tex={tex} label={speech} fontSize={FORMULA_FONT_SIZE} align="left" />
+        <View key={tex} className="pt-1.5">
+          <MathView tex={tex} label={speech} fontSize={FORMULA_FONT_SIZE} align="left" />
+        </View>
       ))}
     </Notice>
   );

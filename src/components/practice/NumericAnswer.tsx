@@ -36,7 +36,12 @@ export function NumericAnswer({ question, progress, ...fieldProps }: NumericAnsw
           state={finalAttempt.correct ? 'correct' : 'wrong'}
         />
       ) : (
-        <QuantityField variable={question.variable} label={LABEL} {...fieldProps} />
+        <QuantityField
+          variable={question.variable}
+          label={LABEL}
+          hasWarning={progress.status === 'hinted'}
+          {...fieldProps}
+        />
       )}
     </View>
   );

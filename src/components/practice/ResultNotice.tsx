@@ -1,7 +1,7 @@
 import { RichText } from '@/components/math/RichText';
 import { Notice } from '@/components/ui/Notice';
 import { findMisconception } from '@/content/questionCatalog';
-import { printAnswer } from '@/domain/practice/buildQuestionSolution';
+import { describeAnswer } from '@/domain/practice/describeAnswer';
 import type { Question } from '@/domain/practice/question';
 import {
   isQuestionCorrect,
@@ -19,7 +19,7 @@ export function ResultNotice({ question, progress }: ResultNoticeProps) {
   const paragraphs =
     question.type === 'choice'
       ? [question.explanation]
-      : [`The answer is $${printAnswer(question).tex}$.`, misconception?.hintText ?? []].flat();
+      : [describeAnswer(question).rich, misconception?.hintText ?? []].flat();
   useAnnouncement(`${title}. ${speakRichText(paragraphs.join(' '))}`);
 
   return (

@@ -27,8 +27,8 @@ export function TopicAccuracyRow({ progress }: { progress: TopicProgress }) {
       onPress={() => navigation.navigate('PracticeSession', { mode: 'topic', topicId })}
       className="min-h-touch gap-1 py-2"
     >
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <Text>{topic.title}</Text>
+      <View className="flex-row items-center gap-3">
+        <Text className="flex-1">{topic.title}</Text>
         {accuracyPct === null ? (
           <Badge label={NOT_ENOUGH_DATA} />
         ) : (

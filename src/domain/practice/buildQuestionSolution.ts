@@ -1,18 +1,10 @@
-import type { MathText } from '@/domain/expression/mathText';
 import { substituteSymbols } from '@/domain/expression/substituteSymbols';
 import { createProse } from '@/domain/solver/prose';
 import type { Solution, SolveStep } from '@/domain/solver/solution';
-import { printResultQuantity } from '@/domain/solver/worked/buildWorkedResult';
 import { buildChainSteps } from '@/domain/solver/worked/buildWorkedSteps';
 import type { WorkedStep } from '@/domain/solver/worked/workedSolution';
 
 import type { NumericQuestion } from './question';
-
-/** Prints the answer rounded to the figures of the given values. */
-export function printAnswer({ steps, unitId, sigFigs }: NumericQuestion): MathText {
-  const { siValue, variable } = steps[steps.length - 1];
-  return printResultQuantity(siValue, variable, unitId, sigFigs);
-}
 
 /** Simplifies the rearranged formula where a value is zero, as for a start from rest. */
 function dropZeroTerms(step: SolveStep): SolveStep {

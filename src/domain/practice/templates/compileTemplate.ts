@@ -32,6 +32,9 @@ export type CompiledTemplate = {
   answerVariable: Variable;
 };
 
+// Parse errors name the field by its symbol, and a prompt never shows the symbol of its result.
+const ANSWER_SYMBOL = 'your answer';
+
 const UNRESTRICTED: VariableOptions = {
   min: null,
   max: null,
@@ -111,7 +114,7 @@ export function compileTemplate(
     ...Object.entries(variants[0]).filter(([, source]) => isParameterSource(source)),
   ].map((entry) => createParameterVariable(entry, template.steps, findFormula));
   const steps = compileSteps(template.steps, variables, findFormula);
-  const { symbol, name, kind, tex, defaultUnit } = steps[steps.length - 1].result;
+  const { name, kind, defaultUnit } = steps[steps.length - 1].result;
 
   return {
     template,
@@ -122,9 +125,8 @@ export function compileTemplate(
       misconceptionId: qualifyId(template.topicId, localId),
       node: parseExpression(source),
     })),
-    answerVariable: defineVariable(symbol, name, kind, {
+    answerVariable: defineVariable(ANSWER_SYMBOL, name, kind, {
       ...UNRESTRICTED,
-      tex,
       defaultUnit: getUnit(template.answerUnit ?? defaultUnit).id,
     }),
   };

@@ -72,7 +72,7 @@ export function sampleQuestion(
     diagramId: template.diagramId,
     type: 'numeric',
     prompt: createPrompt(template.prompt, words, givens),
-    answer: convertFromSi(scope[variable.symbol], unitId, variable.kind),
+    answer: convertFromSi(steps[steps.length - 1].siValue, unitId, variable.kind),
     unitId,
     variable,
     sigFigs: resolvePrecision([...givens, ...defaultKnowns]).sigFigs,
