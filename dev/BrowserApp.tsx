@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { App } from '@/App';
+import { createSponsorAdSlot } from '@/components/ads/createSponsorAdSlot';
 
 import { createBrowserServices } from './createBrowserServices';
 import { placeholderAdSlot } from './placeholderAdSlot';
@@ -9,10 +10,17 @@ import { createSampleData } from './sample-data/createSampleData';
 import { seedStorage } from './seedStorage';
 import { unavailableAdSlot } from './unavailableAdSlot';
 
-const { hasAd = true, hasSampleData = false, data } = readPreviewOptions();
+const {
+  hasAd = true,
+  hasSampleData = false,
+  data,
+  adUrl,
+  reminderPermission,
+} = readPreviewOptions();
+const fakeAdSlot = hasAd ? placeholderAdSlot : unavailableAdSlot;
 const services = {
-  ...createBrowserServices(),
-  adSlot: hasAd ? placeholderAdSlot : unavailableAdSlot,
+  ...createBrowserServices(reminderPermission),
+  adSlot: adUrl ? createSponsorAdSlot(adUrl) : fakeAdSlot,
 };
 
 /** Seeds empty storage only, so that reloading the page behaves as a restart of the app. */

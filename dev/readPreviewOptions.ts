@@ -1,8 +1,13 @@
+import type { ReminderPermission } from '@/services/reminders';
 import type { PartialUserData } from '@/store/upsertUserData';
 
 export type PreviewOptions = {
   /** Shows the placeholder banner. Defaults to true. */
   hasAd?: boolean;
+  /** Shows the real sponsor banner from this URL in place of the placeholder. */
+  adUrl?: string;
+  /** Defaults to 'granted'. */
+  reminderPermission?: ReminderPermission;
   /** Starts with the records of a learner who has used the app for some weeks. */
   hasSampleData?: boolean;
   /** Settings and records to start with, applied after the sample data. */

@@ -1,5 +1,4 @@
 import type { Attempt } from '@/domain/records/attempt';
-import { createEmptyUserData } from '@/domain/records/createEmptyUserData';
 import type { DailySet } from '@/domain/records/dailySet';
 import type { UserData } from '@/domain/records/entities';
 import type { ExamPlan } from '@/domain/records/examPlan';
@@ -41,7 +40,7 @@ export const buildLabPreset = createBuilder<LabPreset>({
   id: 'preset-1',
   labType: 'projectile',
   name: 'Moon shot',
-  params: { speed: 20, angle: 45 },
+  params: { speed: 20, angleDegrees: 45, height: 0, gravity: 1.62 },
   createdAt: TIMESTAMP,
 });
 
@@ -96,7 +95,13 @@ export function buildAttempts(count: number): Attempt[] {
 /** Returns the data of an onboarded learner who has only the given records. */
 export function buildUserData(data: PartialUserData = {}): UserData {
   return {
-    ...createEmptyUserData(),
+    lessonProgress: [],
+    solveRecords: [],
+    labPresets: [],
+    attempts: [],
+    dailySets: [],
+    examPlans: [],
+    planTasks: [],
     ...data,
     settings: { ...DEFAULT_SETTINGS, onboarded: true, ...data.settings },
   };

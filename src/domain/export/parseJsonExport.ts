@@ -12,6 +12,7 @@ import { parseJson } from '../records/parseJson';
 import { CSV_HEADER } from './formatCsvExport';
 import { EXPORT_APP_ID } from './formatJsonExport';
 import type { ImportError } from './importError';
+import { normalizeTimestamps } from './normalizeTimestamps';
 
 /** In UTF-16 code units of JSON. A larger record could make its storage key unreadable. */
 const MAX_RECORD_LENGTH = 50_000;
@@ -29,8 +30,7 @@ function classifyInvalidJson(text: string): ImportError {
   return { code: text.includes('formatVersion') ? 'invalidJson' : 'notAnExport' };
 }
 
-function findRecordError(entity: EntityName, values: unknown): ImportError | null {
-  if (!Array.isArray(values)) return { code: 'invalidEntity', entity };
+function findRecordError(entity: EntityName, values: unknown[]): ImportError | null {
   for (let index = 0; index < values.length; index += 1) {
     const { error } = ENTITIES[entity].schema.safeParse(values[index]);
     if (error || JSON.stringify(values[index]).length > MAX_RECORD_LENGTH) {
@@ -54,7 +54,10 @@ export function parseJsonExport(fileText: string): ParseExportResult {
     return { ok: false, error: { code: 'invalidEntity', entity: 'settings' } };
   }
   for (const entity of COLLECTION_NAMES) {
-    const error = findRecordError(entity, envelope[entity]);
+    const records = envelope[entity];
+    if (!Array.isArray(records)) return { ok: false, error: { code: 'invalidEntity', entity } };
+    records.forEach(normalizeTimestamps);
+    const error = findRecordError(entity, records);
     if (error) return { ok: false, error };
   }
 

@@ -1,17 +1,13 @@
-import { useMemo } from 'react';
-
 import { topics } from '@/content/topicCatalog';
 import { useAppStore } from '@/contexts/StoreContext';
-import { calculateStreak } from '@/domain/progress/calculateStreak';
-import { useToday } from '@/hooks/useToday';
+import { useStreak } from '@/hooks/progress/useStreak';
 
 export function useLearnerSummary() {
-  const today = useToday();
   const stage = useAppStore((state) => state.settings.stage);
   const dailySets = useAppStore((state) => state.dailySets);
   const lessonProgress = useAppStore((state) => state.lessonProgress);
   const attemptCount = useAppStore((state) => state.attempts.length);
-  const streak = useMemo(() => calculateStreak(dailySets, today), [dailySets, today]);
+  const streak = useStreak();
 
   const stageLessonIds = topics.flatMap((topic) => (topic.stage === stage ? topic.lessonIds : []));
   const finishedLessons = lessonProgress.filter(({ lessonId }) =>

@@ -1,16 +1,26 @@
 import { View } from 'react-native';
 
 import { LearnerCard } from '@/components/me/LearnerCard';
+import { PlanPromptCard } from '@/components/me/PlanPromptCard';
+import { NextExamCard } from '@/components/plans/NextExamCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import { useAppStore } from '@/contexts/StoreContext';
+import { useToday } from '@/hooks/useToday';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function MeScreen({ navigation }: ScreenProps<'Me'>) {
+  const today = useToday();
+  const hasUpcomingExam = useAppStore((state) =>
+    state.examPlans.some((plan) => plan.testDate >= today),
+  );
+
   return (
     <Screen>
       <ScreenTitle title="Me" />
       <LearnerCard />
+      {hasUpcomingExam ? <NextExamCard /> : <PlanPromptCard />}
       <View>
         <ListRow
           title="Progress"
