@@ -21,6 +21,7 @@ type QuantityFieldProps = Pick<TextInputProps, 'ref' | 'placeholder' | 'autoFocu
   label?: string;
   /** Without this, text that does not parse gets its error once the field loses focus. */
   error?: Pick<QuantityError, 'message' | 'detail' | 'choices'> | null;
+  hasWarning?: boolean;
   /** Drawn beside the frame. */
   trailing?: ReactNode;
   onSubmit?: () => void;
@@ -33,6 +34,7 @@ export function QuantityField({
   onChange,
   label = variable.name,
   error,
+  hasWarning = false,
   trailing,
   onSubmit,
   onBlur,
@@ -43,7 +45,8 @@ export function QuantityField({
   const { isFocused, inputProps } = useQuantityKeyboard(value.text, changeText);
   const quantity = isFocused || value.text.trim() === '' ? null : parseQuantity(value, variable);
   const visibleError = error ?? (quantity && !quantity.ok ? quantity.error : null);
-  const validBorderClass = isFocused ? 'border-link' : 'border-outline';
+  const neutralBorderClass = isFocused ? 'border-link' : 'border-outline';
+  const validBorderClass = hasWarning ? 'border-yellow' : neutralBorderClass;
 
   return (
     <View className="gap-1.5">

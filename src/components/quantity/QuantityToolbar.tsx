@@ -15,6 +15,7 @@ function ToolbarKey({ text, isAction = false, ...props }: ToolbarKeyProps) {
       {...props}
     >
       <Text
+        variant={isAction ? 'body' : 'heading'}
         font="semibold"
         color={isAction ? 'link' : 'foreground'}
         numberOfLines={1}

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -37,6 +37,7 @@ export const HistoryRow = memo(function HistoryRow({
   hasDeleteButton = false,
 }: HistoryRowProps) {
   const { record, model, unknown, timestamp } = entry;
+  const [isSwiping, setIsSwiping] = useState(false);
   const deleteRecord = useDeleteSolveRecord();
   const deleteEntry = () => deleteRecord(record);
   const results = printRecordResults(record, unknown);
@@ -49,14 +50,20 @@ export const HistoryRow = memo(function HistoryRow({
       key={record.id}
       rightThreshold={DELETE_SWIPE_DISTANCE}
       renderRightActions={renderDeleteAction}
-      onSwipeableOpen={deleteEntry}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
+      onSwipeableOpen={() => {
+        setIsSwiping(false);
+        deleteEntry();
+      }}
     >
       <View className="flex-row items-center rounded-panel bg-panel">
         <Touchable
           label={`Reopen ${summary}`}
           accessibilityActions={[{ name: 'delete', label: 'Delete' }]}
           onAccessibilityAction={deleteEntry}
-          onPress={() => onOpen(entry)}
+          // The row follows the pointer, so releasing a swipe would count as a press.
+          onPress={isSwiping ? undefined : () => onOpen(entry)}
           className={`flex-1 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1.5 py-3 pl-4 ${hasDeleteButton ? '' : 'pr-4'}`}
         >
           <View className="grow basis-36">

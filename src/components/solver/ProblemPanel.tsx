@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { isFormula, type SolverModel } from '@/domain/problems/problem';
 import type { SolverForm } from '@/hooks/solver/useSolverForm';
@@ -8,11 +7,13 @@ import type { SolverForm } from '@/hooks/solver/useSolverForm';
 import type { CarryRequest } from './CarrySheet';
 import { ModelCard } from './ModelCard';
 import { ResultCard } from './ResultCard';
+import { SolveButtons } from './SolveButtons';
 import { SolveErrorNotice } from './SolveErrorNotice';
 import { VariableRows } from './VariableRows';
 
 export type ProblemPanelProps<Model extends SolverModel> = {
   form: SolverForm<Model>;
+  hasSolveButtons: boolean;
   onCarry: (request: CarryRequest) => void;
   onOutcomeLayout: (outcomeId: string, offset: number) => void;
 };
@@ -20,6 +21,7 @@ export type ProblemPanelProps<Model extends SolverModel> = {
 /** Returns a fragment, so that the outcome's layout offset is its offset in the scroll content. */
 export function ProblemPanel<Model extends SolverModel>({
   form,
+  hasSolveButtons,
   onCarry,
   onOutcomeLayout,
   onChangeModel,
@@ -35,15 +37,7 @@ export function ProblemPanel<Model extends SolverModel>({
         </Text>
       )}
       <VariableRows key={model.id} model={model} form={form} />
-      <View className="flex-row gap-2">
-        <Button label="Solve" onPress={form.solve} className="flex-1" />
-        <Button
-          variant="secondary"
-          label="Clear"
-          spokenLabel="Clear values"
-          onPress={() => form.loadProblem(model)}
-        />
-      </View>
+      {hasSolveButtons && <SolveButtons form={form} />}
       {outcome && (
         <View
           key={outcome.id}

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/SearchField';
@@ -22,7 +22,7 @@ export function SearchableList<Item extends object>({
   renderItem,
 }: SearchableListProps<Item>) {
   const [text, setText] = useState('');
-  const query = useDeferredValue(text.trim());
+  const query = text.trim();
   const items = useMemo(() => listItems(query), [listItems, query]);
   return (
     <>

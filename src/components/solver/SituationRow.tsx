@@ -1,8 +1,18 @@
 import { RichText } from '@/components/math/RichText';
 import { ListRow } from '@/components/ui/ListRow';
-import { findTopic } from '@/content/topicCatalog';
+import { topics } from '@/content/topicCatalog';
 import type { EquationSet } from '@/domain/solver/equationSet';
 import { BRANCH_COLORS } from '@/theme/branchColors';
+
+/** Takes the icon of the first topic in the set's branch that teaches one of its formulas. */
+function findSituationIcon({ branch, equations }: EquationSet) {
+  for (const equation of equations) {
+    const { id } = equation.getFormula();
+    const match = topics.find((topic) => topic.branch === branch && topic.formulaIds.includes(id));
+    if (match) return match.icon;
+  }
+  return 'git-branch-outline';
+}
 
 export function SituationRow({
   equationSet,
@@ -11,11 +21,10 @@ export function SituationRow({
   equationSet: EquationSet;
   onPress: () => void;
 }) {
-  const [topicId] = equationSet.diagramId.split('/');
   return (
     <ListRow
       variant="outlined"
-      icon={findTopic(topicId)?.icon ?? 'git-branch-outline'}
+      icon={findSituationIcon(equationSet)}
       iconColor={BRANCH_COLORS[equationSet.branch]}
       title={equationSet.name}
       trailing={null}

@@ -4,18 +4,32 @@ import { formatUnitSpeech } from '@/domain/units/formatUnit';
 
 import { formulas } from '../formulaCatalog';
 
-let cachedGroups: QuantityGroup[] | undefined;
-let searchIndex: ((query: string) => QuantityGroup[]) | undefined;
+function buildCatalog() {
+  const groups = listQuantityGroups(formulas);
+  const names = groups.flatMap((group) =>
+    [group.label, formatUnitSpeech(group.siUnit), ...group.otherLabels, ...group.variableNames].map(
+      (text) => ({ group, text }),
+    ),
+  );
+  return {
+    groups,
+    searchNames: createSearchIndex(names, { text: { getText: ({ text }) => text } }),
+  };
+}
 
-/** A blank query lists every group. Variable names are indexed, so "height" finds Length. */
+let cachedCatalog: ReturnType<typeof buildCatalog> | undefined;
+
+/**
+ * Ranks the groups by how many of their labels and variable names match, so "height" finds Length.
+ * A blank query lists every group.
+ */
 export function searchQuantityGroups(query: string): QuantityGroup[] {
-  cachedGroups ??= listQuantityGroups(formulas);
-  if (query.trim() === '') return cachedGroups;
-  searchIndex ??= createSearchIndex(cachedGroups, {
-    label: { getText: (group) => group.label, boost: 20 },
-    otherLabels: { getText: (group) => group.otherLabels.join(' '), boost: 20 },
-    unit: { getText: (group) => formatUnitSpeech(group.siUnit), boost: 3 },
-    variableNames: { getText: (group) => group.variableNames.join(' ') },
-  });
-  return searchIndex(query);
+  const { groups, searchNames } = (cachedCatalog ??= buildCatalog());
+  if (query.trim() === '') return groups;
+  const matchCounts = new Map<QuantityGroup, number>();
+  const getMatchCount = (group: QuantityGroup) => matchCounts.get(group) ?? 0;
+  for (const { group } of searchNames(query)) matchCounts.set(group, getMatchCount(group) + 1);
+  return groups
+    .filter((group) => matchCounts.has(group))
+    .sort((first, second) => getMatchCount(second) - getMatchCount(first));
 }

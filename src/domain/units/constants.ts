@@ -2,6 +2,8 @@ import { createDimension, type Dimension } from './dimension';
 
 export type PhysicalConstant = {
   name: string;
+  /** Words from its other names, for search. */
+  keywords?: string;
   /** Plain-text symbol. */
   symbol: string;
   tex: string;
@@ -47,6 +49,7 @@ export const constants = {
   },
   elementaryCharge: {
     name: 'Elementary charge',
+    keywords: 'electron proton',
     symbol: 'e',
     tex: 'e',
     value: 1.602176634e-19,
@@ -65,6 +68,7 @@ export const constants = {
   },
   avogadroConstant: {
     name: 'Avogadro constant',
+    keywords: 'number',
     symbol: 'N_A',
     tex: 'N_{\\mathrm{A}}',
     value: 6.02214076e23,
@@ -74,6 +78,7 @@ export const constants = {
   },
   gasConstant: {
     name: 'Molar gas constant',
+    keywords: 'ideal universal',
     symbol: 'R',
     tex: 'R',
     value: 8.31446261815324,
@@ -164,6 +169,7 @@ export const constants = {
   },
   gravitationalConstant: {
     name: 'Gravitational constant',
+    keywords: 'universal gravity Newton',
     symbol: 'G',
     tex: 'G',
     value: 6.6743e-11,
@@ -173,6 +179,7 @@ export const constants = {
   },
   vacuumPermittivity: {
     name: 'Vacuum permittivity',
+    keywords: 'free space electric constant',
     symbol: 'ε₀',
     tex: '\\varepsilon_0',
     value: 8.8541878188e-12,
@@ -182,6 +189,7 @@ export const constants = {
   },
   vacuumPermeability: {
     name: 'Vacuum permeability',
+    keywords: 'free space magnetic constant',
     symbol: 'μ₀',
     tex: '\\mu_0',
     value: 1.25663706127e-6,
@@ -263,6 +271,7 @@ export const constants = {
   },
   atomicMassConstant: {
     name: 'Atomic mass constant',
+    keywords: 'unit amu dalton',
     symbol: 'mᵤ',
     tex: 'm_{\\mathrm{u}}',
     value: 1.66053906892e-27,
@@ -362,6 +371,7 @@ export const constants = {
   },
   standardGravity: {
     name: 'Standard gravity',
+    keywords: 'acceleration due free fall',
     symbol: 'g₀',
     tex: 'g_0',
     value: 9.80665,
@@ -371,6 +381,7 @@ export const constants = {
   },
   standardAtmosphere: {
     name: 'Standard atmosphere',
+    keywords: 'atmospheric pressure',
     symbol: 'p₀',
     tex: 'p_0',
     value: 101325,
@@ -434,6 +445,7 @@ export const constants = {
   },
   solarRadius: {
     name: 'Nominal radius of the Sun',
+    keywords: 'solar',
     symbol: 'R☉',
     tex: 'R_{\\odot}',
     value: 6.957e8,
@@ -443,6 +455,7 @@ export const constants = {
   },
   solarLuminosity: {
     name: 'Nominal luminosity of the Sun',
+    keywords: 'solar',
     symbol: 'L☉',
     tex: 'L_{\\odot}',
     value: 3.828e26,
@@ -461,6 +474,7 @@ export const constants = {
   },
   solarMass: {
     name: 'Mass of the Sun',
+    keywords: 'solar',
     symbol: 'M☉',
     tex: 'M_{\\odot}',
     value: 1.98841e30,

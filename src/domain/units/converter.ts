@@ -11,18 +11,32 @@ import { defineVariable, type Variable } from './variable';
 
 // A conversion is exact, so `1 mi` is not rounded to `2 km`.
 const MIN_CONVERTED_SIG_FIGS = 7;
+// Their usual spellings also read as a prefixed unit: `ms^-1`, `ms^-2`, `kgms^-1`, `W/mK`.
+const JOINED_UNIT_KINDS: readonly QuantityKindId[] = [
+  'speed',
+  'acceleration',
+  'momentum',
+  'thermalConductivity',
+];
 
 export type ConvertedQuantity = { value: number; unitId: string };
+
+function findTypedUnit(normalizedText: string, kind: QuantityKindId | null) {
+  const measurement = parseMeasurement(normalizedText, kind);
+  if (measurement.ok) return measurement.unit;
+  return measurement.code === 'ambiguousUnit' ? measurement.units[0] : null;
+}
 
 /** Returns `selectedKind` unless `text` names a unit of another kind. */
 export function inferKind(text: string, selectedKind: QuantityKindId): QuantityKindId {
   if (text.length > MAX_QUANTITY_LENGTH) return selectedKind;
   const normalizedText = normalizeQuantityText(text);
-  const literal = parseMeasurement(normalizedText, null);
-  if (!literal.ok || !literal.unit) return selectedKind;
-  const contextual = parseMeasurement(normalizedText, selectedKind);
-  if (contextual.ok || contextual.code === 'ambiguousUnit') return selectedKind;
-  return findDefaultKind(literal.unit) ?? selectedKind;
+  const unit = findTypedUnit(normalizedText, null);
+  if (!unit || findTypedUnit(normalizedText, selectedKind)) return selectedKind;
+  const joinedKind = JOINED_UNIT_KINDS.find(
+    (kind) => (findTypedUnit(normalizedText, kind)?.terms.length ?? 0) > 1,
+  );
+  return joinedKind ?? findDefaultKind(unit) ?? selectedKind;
 }
 
 function listCompatibleUnits(kind: QuantityKindId): string[] {
@@ -44,7 +58,7 @@ export function createConverterVariable(kind: QuantityKindId): Variable {
   const { label } = quantityKinds[kind];
   const range = kind === 'temperature' ? {} : { min: null, max: null, isInteger: false };
   return {
-    ...defineVariable(label.toLowerCase(), label, kind, range),
+    ...defineVariable(label, label, kind, range),
     allowedUnits: listCompatibleUnits(kind),
   };
 }

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { useToast } from '@/contexts/ToastContext';
+import { useToast, useToastState } from '@/contexts/ToastContext';
 import {
   createExampleProblem,
   createProblem,
@@ -31,6 +31,7 @@ export type SolverForm<Model extends SolverModel = SolverModel> = ReturnType<
 /** The model, values and latest outcome of one solver mode. Any edit discards the outcome. */
 export function useSolverForm<Model extends SolverModel>(getInitialModel: () => Model | null) {
   const { showToast } = useToast();
+  const hideToast = useToastState((state) => state.hideToast);
   const [model, setModel] = useState(getInitialModel);
   const [outcome, setOutcome] = useState<SolveOutcome | null>(null);
   const [isExample, setIsExample] = useState(false);
@@ -54,6 +55,10 @@ export function useSolverForm<Model extends SolverModel>(getInitialModel: () => 
       });
     }
     replaceProblem(nextModel, createProblem(nextModel, values));
+  }
+
+  function clearValues() {
+    if (model) loadProblem(model, { unknown: form.getValues('unknown') });
   }
 
   function loadExample() {
@@ -102,6 +107,8 @@ export function useSolverForm<Model extends SolverModel>(getInitialModel: () => 
     if (result.ok) hasUnsolvedEditsRef.current = false;
     const id = createId();
     setOutcome({ id, recordId: id, problem, result });
+    // A toast would cover the top of the result.
+    hideToast();
     playHaptic();
   }
 
@@ -111,6 +118,7 @@ export function useSolverForm<Model extends SolverModel>(getInitialModel: () => 
     outcome,
     isExample,
     loadProblem,
+    clearValues,
     loadExample,
     reopenRecord,
     handleInputEdit,

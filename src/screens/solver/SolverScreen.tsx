@@ -6,6 +6,7 @@ import { ConvertPanel } from '@/components/solver/ConvertPanel';
 import { FormulaPanel } from '@/components/solver/FormulaPanel';
 import { HistorySection } from '@/components/solver/HistorySection';
 import { MultiStepPanel } from '@/components/solver/MultiStepPanel';
+import { SolveButtons } from '@/components/solver/SolveButtons';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
@@ -31,16 +32,23 @@ export function SolverScreen({ route }: ScreenProps<'Solver'>) {
 
   const { mode, formulaForm, multiStepForm } = solver;
   const activeForm = { formula: formulaForm, multiStep: multiStepForm, convert: null }[mode];
-  const panelProps = { onCarry: setCarryRequest, onOutcomeLayout: revealOutcome };
+  // A situation has too many rows to scroll to a button below them.
+  const isSolvePinned =
+    mode === 'multiStep' && multiStepForm.model !== null && !multiStepForm.outcome;
+  const panelProps = {
+    hasSolveButtons: !isSolvePinned,
+    onCarry: setCarryRequest,
+    onOutcomeLayout: revealOutcome,
+  };
   const submitKey = activeForm ? { label: 'Solve', onPress: activeForm.solve } : undefined;
+  const footer = isFieldFocused ? (
+    <QuantityToolbar hasNextKey={mode !== 'convert'} submitKey={submitKey} />
+  ) : (
+    isSolvePinned && <SolveButtons form={multiStepForm} />
+  );
 
   return (
-    <Screen
-      scrollRef={scrollRef}
-      footer={
-        isFieldFocused && <QuantityToolbar hasNextKey={mode !== 'convert'} submitKey={submitKey} />
-      }
-    >
+    <Screen scrollRef={scrollRef} footer={footer}>
       <ScreenTitle
         title="Solver"
         trailing={

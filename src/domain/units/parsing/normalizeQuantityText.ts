@@ -1,7 +1,15 @@
 import { replaceSuperscripts } from '../superscripts';
 
 // Text that the replacements below would leave unchanged.
-const CLEAN_TEXT = /^[\w.+-]*\w(?: [\w/^()%-]+(?:\*[\w/^()]+)*)?$/;
+const CLEAN_TEXT = /^[\d.e+-]*\d(?: (?!..?illion|.housand)[\w/^()%-]+(?:\*[\w/^()]+)*)?$/;
+const SCALE_WORDS = ['thousand', 'million', 'billion', 'trillion'];
+const SCALE_WORD = new RegExp(`(\\d) ?(${SCALE_WORDS.join('|')})\\b`, 'i');
+// Keypads in Arabic and Persian. The low four bits of each code point are its digit.
+const NON_LATIN_DIGIT = /[\u0660-\u0669\u06f0-\u06f9]/g;
+
+function replaceScaleWord(_: string, lastDigit: string, word: string): string {
+  return `${lastDigit}e${3 * (SCALE_WORDS.indexOf(word.toLowerCase()) + 1)}`;
+}
 
 /**
  * Maps keyboard and pasted variants to one spelling: ASCII digits, signs and operators, `^` for a
@@ -14,6 +22,8 @@ export function normalizeQuantityText(text: string): string {
     .replace(/[º˚∘]/g, '°')
     .replace(/[¼-¾⅐-⅞]/g, ' $&')
     .normalize('NFKC')
+    .replace(NON_LATIN_DIGIT, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/\u066b/g, '.')
     .replace(/[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g, '')
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/\*\*/g, '^')
@@ -24,6 +34,7 @@ export function normalizeQuantityText(text: string): string {
     .replace(/\^\{([^}]*)\}/g, '^($1)')
     .replace(/\s+/g, ' ')
     .trim()
+    .replace(SCALE_WORD, replaceScaleWord)
     .replace(/^(?:[A-Za-zΑ-ω][^\s=≈~]* ?)?[=≈~] ?/, '')
     .replace(/([^ .,;]) ?[.,;]$/, '$1');
 }

@@ -1,0 +1,154 @@
+import type { Page } from '@playwright/test';
+
+import { expect, test } from '../fixtures';
+
+const getButton = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+const getField = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+
+async function openSolver(page: Page, mode = 'Formula') {
+  await page.getByRole('tab', { name: 'Solver' }).click();
+  await page.getByRole('radio', { name: mode, exact: true }).click();
+}
+
+async function chooseFormula(page: Page, name: string) {
+  await getButton(page, 'Change formula').click();
+  await page.getByRole('searchbox', { name: 'Search formulas', exact: true }).fill(name);
+  await getButton(page, name).first().click();
+}
+
+test('solver formula', async ({ page, openApp, saveScreenshot }) => {
+  await openApp();
+  await openSolver(page);
+  await saveScreenshot('solver-start');
+  await getButton(page, 'Change formula').click();
+  await saveScreenshot('solver-picker');
+  await page.getByRole('searchbox', { name: 'Search formulas', exact: true }).fill('zzzz');
+  await saveScreenshot('solver-picker-empty');
+  await getButton(page, 'Close').click();
+
+  await chooseFormula(page, 'Period of a simple pendulum');
+  await getField(page, 'Length').fill('75.0');
+  await saveScreenshot('solver-toolbar');
+  await getButton(page, /^Length unit/).click();
+  await saveScreenshot('solver-units');
+  await page.getByRole('radio', { name: 'centimeters' }).click();
+  await getButton(page, /^Common values/).click();
+  await saveScreenshot('solver-common-values');
+  await page.getByRole('radio', { name: /^Earth/ }).click();
+  await saveScreenshot('solver-form');
+
+  await getButton(page, 'Solve').click();
+  await expect(page.getByText('Before rounding')).toBeInViewport();
+  await saveScreenshot('solver-result');
+  await getButton(page, 'Save to history').click();
+  await getButton(page, /^Reopen/).scrollIntoViewIfNeeded();
+  await saveScreenshot('solver-result-saved');
+  await getButton(page, 'Use in another formula').click();
+  await saveScreenshot('solver-carry-picker');
+  await getButton(page, /\. As /)
+    .first()
+    .click();
+  await saveScreenshot('solver-carried');
+});
+
+test('solver errors and roots', async ({ page, openApp, saveScreenshot }) => {
+  await openApp();
+  await openSolver(page);
+  await chooseFormula(page, 'Displacement with constant acceleration');
+  await getField(page, 'Initial velocity').fill('1,500');
+  await getField(page, 'Time').fill('5 km');
+  await getButton(page, 'Hide keyboard and solve').click();
+  await saveScreenshot('solver-field-errors');
+  await getButton(page, 'Try an example').click();
+  await saveScreenshot('solver-example');
+  await getButton(page, 'Solve').click();
+  await saveScreenshot('solver-two-roots');
+  await getField(page, 'Displacement').fill('500');
+  await getButton(page, 'Hide keyboard and solve').click();
+  await saveScreenshot('solver-no-solution');
+});
+
+test('solver toolbar keeps the focus', async ({ page, openApp, saveScreenshot }) => {
+  await openApp();
+  await openSolver(page, 'Convert');
+  await getField(page, 'Value to convert').fill('5.5');
+  await getButton(page, 'Times ten to the power').click();
+  await getButton(page, 'Change sign').click();
+  await page.keyboard.type('7');
+  await expect(getField(page, 'Value to convert')).toHaveValue('5.5×10^-7');
+  await saveScreenshot('solver-convert-typing');
+});
+
+test('solver finder', async ({ page, openApp, saveScreenshot }) => {
+  await openApp();
+  await openSolver(page);
+  await getButton(page, 'Change formula').click();
+  await page.getByRole('radio', { name: 'By quantities' }).click();
+  await saveScreenshot('solver-finder-empty');
+  for (const name of ['Mass', 'Speed']) {
+    await getButton(page, 'Add a quantity you have').click();
+    await getButton(page, name).click();
+  }
+  await getButton(page, 'Choose the quantity you want').click();
+  await saveScreenshot('solver-finder-quantities');
+  await getButton(page, 'Energy').click();
+  await saveScreenshot('solver-finder');
+});
+
+test('solver history', async ({ page, openApp, saveScreenshot }) => {
+  await openApp({ hasSampleData: true });
+  await openSolver(page);
+  await getButton(page, /^Reopen/)
+    .last()
+    .scrollIntoViewIfNeeded();
+  await saveScreenshot('solver-history');
+
+  const row = getButton(page, /^Reopen/).last();
+  await row.hover();
+  await page.mouse.down();
+  await page.mouse.move(40, ((await row.boundingBox())?.y ?? 0) + 40, { steps: 12 });
+  await saveScreenshot('solver-history-swipe');
+  await page.mouse.up();
+  await expect(getButton(page, 'See all (11)')).toBeVisible();
+  await saveScreenshot('solver-history-deleted');
+  await getButton(page, 'Undo').click();
+  await getButton(page, 'See all (12)').click();
+  await saveScreenshot('solver-history-all');
+});
+
+test('solver convert', async ({ page, openApp, saveScreenshot }) => {
+  await openApp();
+  await openSolver(page, 'Convert');
+  await saveScreenshot('solver-convert-empty');
+  await getButton(page, '60 mph').click();
+  await saveScreenshot('solver-convert');
+  await getButton(page, /^Physical constants/).click();
+  await saveScreenshot('solver-constants');
+});
+
+test('solver multi-step', async ({ page, openApp, saveScreenshot }) => {
+  await openApp();
+  await openSolver(page, 'Multi-step');
+  await saveScreenshot('solver-multi-step-empty');
+  await getButton(page, 'Choose a situation').click();
+  await saveScreenshot('solver-situations');
+  await page.getByRole('searchbox', { name: 'Search situations' }).fill('suvat');
+  await getButton(page, 'Constant acceleration').click();
+  await saveScreenshot('solver-multi-step-form');
+  await getButton(page, 'Try an example').click();
+  await getButton(page, 'Solve').click();
+  await expect(page.getByText('Before rounding')).toBeInViewport();
+  await saveScreenshot('solver-multi-step-result');
+  await page.getByText('Model assumes').scrollIntoViewIfNeeded();
+  await saveScreenshot('solver-multi-step-others');
+  await getField(page, 'Time').fill('20.0');
+  await getButton(page, 'Hide keyboard and solve').click();
+  await expect(page.getByText('These values contradict each other')).toBeInViewport();
+  await saveScreenshot('solver-multi-step-contradiction');
+  await getField(page, 'Time').fill('');
+  await getField(page, 'Mass').fill('');
+  await getButton(page, 'Hide keyboard and solve').click();
+  await expect(page.getByText('Not enough to find')).toBeInViewport();
+  await saveScreenshot('solver-multi-step-insufficient');
+});

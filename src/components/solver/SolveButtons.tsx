@@ -1,0 +1,18 @@
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import type { SolverForm } from '@/hooks/solver/useSolverForm';
+
+export function SolveButtons({ form }: { form: Pick<SolverForm, 'solve' | 'clearValues'> }) {
+  return (
+    <View className="flex-row gap-2">
+      <Button label="Solve" onPress={form.solve} className="flex-1" />
+      <Button
+        variant="secondary"
+        label="Clear"
+        spokenLabel="Clear values"
+        onPress={form.clearValues}
+      />
+    </View>
+  );
+}

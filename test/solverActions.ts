@@ -1,0 +1,19 @@
+import { renderApp } from './renderApp';
+import { enterText, openTab, pressButton } from './userActions';
+
+export async function renderSolver(options?: Parameters<typeof renderApp>[0]) {
+  const app = await renderApp(options);
+  await openTab('Solver');
+  return app;
+}
+
+/** `textsByLabel` is keyed by each field's accessible name. */
+export async function enterValues(textsByLabel: Record<string, string>) {
+  for (const [label, text] of Object.entries(textsByLabel)) await enterText(label, text);
+}
+
+export async function chooseFormula(name: string, query = name) {
+  await pressButton('Change formula');
+  await enterText('Search formulas', query);
+  await pressButton(name);
+}
