@@ -3,7 +3,7 @@ import type { Scope } from '@/domain/expression/evaluateExpression';
 import type { RandomSource } from '@/domain/practice/random/mulberry32';
 import { pickItem } from '@/domain/practice/random/seededRandom';
 import { getDependencyGraph } from '@/domain/solver/chain/dependencyGraph';
-import { deriveStates } from '@/domain/solver/chain/deriveStates';
+import { deriveStates, type State } from '@/domain/solver/chain/deriveStates';
 import { selectValidStates } from '@/domain/solver/chain/selectValidStates';
 import type { EquationSet } from '@/domain/solver/equationSet';
 import { parseQuantity } from '@/domain/units/parseQuantity';
@@ -32,6 +32,11 @@ function listTypicalValues(equationSet: EquationSet, variable: Variable): number
   return values.length > 0 ? values : [1];
 }
 
+/** A zero factor leaves the other factors undetermined, so such a state cannot be recovered. */
+function isGeneric({ scope, failures }: State): boolean {
+  return !Object.values(scope).includes(0) && failures.every(({ edge }) => edge.isOptional);
+}
+
 /** Gives `variable` a random value and derives what follows. Returns `scope` if no value fits. */
 function assignVariable(
   equationSet: EquationSet,
@@ -50,7 +55,8 @@ function assignVariable(
     );
     const states = deriveStates(graph.edges, { scope: nextScope, knownMask }, knownMask);
     const selection = selectValidStates(graph, [], states, knownMask);
-    if (selection.ok) return pickItem(selection.states, random).scope;
+    const genericStates = selection.ok ? selection.states.filter(isGeneric) : [];
+    if (genericStates.length > 0) return pickItem(genericStates, random).scope;
   }
   return scope;
 }

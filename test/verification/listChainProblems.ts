@@ -59,10 +59,7 @@ function satisfiesAllEquations(equations: Equation[], scope: Scope, solution: So
 
 /** Solves one random consistent state for each of its variables, from a random subset of the rest. */
 export function listChainProblems(equationSet: EquationSet, random: RandomSource): string[] {
-  // A conditional equation may apply to only one of several roots.
-  const equations = getDependencyGraph(equationSet).equations.filter(
-    (_, index) => !equationSet.equations[index].isConditional,
-  );
+  const { equations } = getDependencyGraph(equationSet);
   const state = createConsistentState(equationSet, random);
   return equationSet.variables.flatMap((unknown) => {
     const givens = unknown.symbol in state && pickGivens(equationSet, state, unknown, random);

@@ -6,7 +6,7 @@ import { findFormula } from '../formulaCatalog';
 export function bindFormula(
   formulaId: string,
   bindings: BoundFormula['bindings'] = {},
-  options: Pick<BoundFormula, 'name' | 'isConditional'> = {},
+  options: Pick<BoundFormula, 'name' | 'optionalSymbol'> = {},
 ): BoundFormula {
   const getFormula = () => {
     const formula = findFormula(formulaId);

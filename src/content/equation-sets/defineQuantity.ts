@@ -15,7 +15,7 @@ const IDENTITY: Relation = {
 export function defineQuantity(
   name: string,
   equation: string,
-  options: Pick<BoundFormula, 'isConditional'> = {},
+  options: Pick<BoundFormula, 'optionalSymbol'> = {},
 ): BoundFormula {
   const [left, right] = equation.split('=');
   return { getFormula: () => IDENTITY, bindings: { left, right }, name, ...options };

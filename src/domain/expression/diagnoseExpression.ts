@@ -2,7 +2,7 @@ import { evaluateExpression, type Scope } from './evaluateExpression';
 import { hasOperator, listChildren, type ExpressionNode } from './expressionNode';
 
 export type EvaluationFailure =
-  | { code: 'zeroDenominator'; denominator: ExpressionNode }
+  | { code: 'zeroDenominator'; denominator: ExpressionNode; hasNonzeroNumerator?: boolean }
   | { code: 'noRealSolution' }
   | { code: 'overflow' };
 
@@ -30,7 +30,11 @@ export function diagnoseExpression(node: ExpressionNode, scope: Scope): Evaluati
   const failedChild = children.find((child) => !Number.isFinite(evaluateNode(child)));
   if (failedChild) return diagnoseExpression(failedChild, scope);
 
-  if (hasOperator(node, '/')) return diagnoseZero(node.right, scope);
+  if (hasOperator(node, '/')) {
+    const failure = diagnoseZero(node.right, scope);
+    const hasNonzeroNumerator = evaluateNode(node.left) !== 0;
+    return failure.code === 'zeroDenominator' ? { ...failure, hasNonzeroNumerator } : failure;
+  }
   if (node.type === 'call' && node.name === 'tan') {
     return { code: 'zeroDenominator', denominator: { ...node, name: 'cos' } };
   }

@@ -16,12 +16,29 @@ const INVERSE_FUNCTIONS: Partial<Record<FunctionName, FunctionName>> = {
   exp: 'ln',
 };
 
-/** Applies an inverse operation in textbook form: a number first, and no fraction in a numerator. */
-function applyInverse(operator: BinaryOperator, value: ExpressionNode, operand: ExpressionNode) {
-  if (operator === '*' && operand.type === 'number') return createBinary('*', operand, value);
-  return operator === '/' && hasOperator(value, '/')
+/** Applies an inverse operation in textbook form: numbers first, functions last, one fraction. */
+function applyInverse(
+  operator: BinaryOperator,
+  value: ExpressionNode,
+  operand: ExpressionNode,
+): ExpressionNode {
+  if (operator === '*' && hasOperator(value, '/')) {
+    return createBinary('/', applyInverse('*', value.left, operand), value.right);
+  }
+  if (operator === '*' && (operand.type === 'number' || value.type === 'call')) {
+    return createBinary('*', operand, value);
+  }
+  if (operator === '*' && value.type === 'negation') {
+    return createNegation(applyInverse('*', value.operand, operand));
+  }
+  if (operator !== '/') return createBinary(operator, value, operand);
+  if (hasOperator(operand, '*', '/')) {
+    const remainder = applyInverse(INVERSE_OPERATORS[operand.operator], value, operand.right);
+    return applyInverse('/', remainder, operand.left);
+  }
+  return hasOperator(value, '/')
     ? createBinary('/', value.left, createBinary('*', operand, value.right))
-    : createBinary(operator, value, operand);
+    : createBinary('/', value, operand);
 }
 
 /**

@@ -13,10 +13,10 @@ export type BoundFormula = {
   /** Replaces the formula's name in the worked solution. */
   name?: string;
   /**
-   * The equation describes something that need not exist, such as a critical angle. When it has
-   * no root, the other quantities of the set remain valid.
+   * A quantity that need not exist, such as a critical angle. When the equation has no root for
+   * it, the other quantities of the set remain valid.
    */
-  isConditional?: boolean;
+  optionalSymbol?: string;
 };
 
 /** A physical situation. All of its equations hold at once. */

@@ -13,6 +13,9 @@ import { sortDistinctRoots } from './sortDistinctRoots';
 
 export type EquationResult = { ok: true; roots: SolveStep[] } | { ok: false; error: StepError };
 
+// Rounded measurements can give a first harmonic as 0.998, which is not below its limit of 1.
+const COUNT_TOLERANCE = 0.1;
+
 /** A degenerate form whose condition holds replaces the general forms. */
 function selectRootForms(rootForms: RootForm[], scope: Scope): RootForm[] {
   if (rootForms.length === 1) return rootForms;
@@ -56,7 +59,9 @@ function findFailure(step: SolveStep): RootFailure | null {
 
   const rootScope = { ...scope, [variable.symbol]: siValue };
   if (!satisfiesEquation(equation, rootScope)) return diagnoseEquation(equation, rootScope);
-  const bound = findViolatedBound(siValue, variable);
+  const nearestInteger = Math.round(siValue);
+  const isNearCount = variable.isInteger && Math.abs(siValue - nearestInteger) < COUNT_TOLERANCE;
+  const bound = findViolatedBound(isNearCount ? nearestInteger : siValue, variable);
   return bound ? { code: 'outOfRange', bound } : null;
 }
 

@@ -10,7 +10,7 @@ import { selectValidStates } from './chain/selectValidStates';
 import type { EquationSet } from './equationSet';
 import { parseKnowns, resolvePrecision } from './parseKnowns';
 import type { DerivedQuantity, Known, Root, SolveRequest, SolveResult } from './solution';
-import { sortDistinctRoots } from './sortDistinctRoots';
+import { compareRoots, dropRepeatedRoots } from './sortDistinctRoots';
 
 /** Collects the distinct values of `variable` over `states`, and the inputs that they depend on. */
 function collectRoots(
@@ -20,13 +20,11 @@ function collectRoots(
   variable: Variable,
 ) {
   const mask = graph.getMask([variable]);
-  const traces = sortDistinctRoots(
-    states
-      .filter((state) => state.knownMask & mask)
-      .map((state) => ({
-        siValue: state.scope[variable.symbol],
-        ...traceDependencies(state, mask),
-      })),
+  const traces = dropRepeatedRoots(
+    states.map((state) => ({
+      siValue: state.scope[variable.symbol],
+      ...traceDependencies(state, mask),
+    })),
   );
   const usedMask = traces.reduce((union, { dependencyMask }) => union | dependencyMask, 0);
   return {
@@ -76,13 +74,18 @@ export function solveEquationSet(equationSet: EquationSet, request: SolveRequest
   const selection = selectValidStates(graph, parsed.knowns, allStates, targetMask);
   if (!selection.ok) return selection;
 
-  const otherQuantities = blankVariables.flatMap((variable): DerivedQuantity[] => {
-    const { roots, knowns } = collectRoots(graph, parsed.knowns, selection.states, variable);
-    if (roots.length === 0) return [];
-    const siValues = roots.map((root) => root.siValue);
-    return [{ variable, siValues, sigFigs: resolvePrecision(knowns).sigFigs }];
-  });
-  const { roots, knowns } = collectRoots(graph, parsed.knowns, selection.states, unknown);
+  // Sorting the states lists the values of every other quantity in the order of the roots.
+  const states = selection.states.sort((first, second) =>
+    compareRoots(first.scope[unknown.symbol], second.scope[unknown.symbol]),
+  );
+  const otherQuantities = blankVariables
+    .filter(({ symbol }) => states.every((state) => symbol in state.scope))
+    .map((variable): DerivedQuantity => {
+      const { roots, knowns } = collectRoots(graph, parsed.knowns, states, variable);
+      const siValues = roots.map((root) => root.siValue);
+      return { variable, siValues, sigFigs: resolvePrecision(knowns).sigFigs };
+    });
+  const { roots, knowns } = collectRoots(graph, parsed.knowns, states, unknown);
   return {
     ok: true,
     unknown,

@@ -33,7 +33,7 @@ export const gasHeatedInTankSet: EquationSet = {
   ],
   equations: [
     bindFormula('moles-from-mass'),
-    bindFormula('molar-heat-capacity', { f: '3 + f_r' }, { isConditional: true }),
+    bindFormula('molar-heat-capacity', { f: '3 + f_r' }, { optionalSymbol: 'f_r' }),
     bindFormula('molar-heat', { C: 'C_V' }),
     bindFormula('temperature-change'),
     bindFormula('ideal-gas-law', { P: 'P_1', T: 'T_1' }),

@@ -13,6 +13,7 @@ export const blockOnInclineSet: EquationSet = {
   keywords: ['inclined plane', 'ramp', 'slope', 'friction', 'normal force', 'skier'],
   assumptions: [
     'The block slides down the slope, which is the positive direction',
+    'With a negative acceleration, a block at rest stays at rest',
     'Friction does not depend on speed',
     'Air resistance is negligible',
   ],

@@ -36,7 +36,7 @@ export const dampedOscillatorSet: EquationSet = {
   equations: [
     bindFormula('spring-angular-frequency', { omega: 'omega_0' }),
     bindFormula('angular-frequency', { omega: 'omega_0', f: 'f_0' }),
-    bindFormula('damped-angular-frequency', {}, { isConditional: true }),
+    bindFormula('damped-angular-frequency', {}, { optionalSymbol: 'omega_d' }),
     bindFormula(
       'average-angular-velocity',
       { omega: 'omega_d', theta: '2*pi', t: 'T_d' },

@@ -66,7 +66,7 @@ export const projectileSet: EquationSet = {
     bindFormula(
       'free-fall-speed',
       { v: 'v_0y', t: 't_top' },
-      { name: 'Time to the highest point', isConditional: true },
+      { name: 'Time to the highest point', optionalSymbol: 't_top' },
     ),
     bindFormula('free-fall-distance', { h: 'H', t: 't_top' }, { name: 'Greatest height' }),
     defineQuantity('Rise and fall take equal times', 'T = 2*t_top'),
@@ -76,7 +76,7 @@ export const projectileSet: EquationSet = {
       { v: 'v_x', d: 'R', t: 'T' },
       { name: 'Range from the flight time' },
     ),
-    bindFormula('projectile-range', {}, { isConditional: true }),
+    bindFormula('projectile-range', {}, { optionalSymbol: 'R' }),
   ],
   example: {
     situation:

@@ -67,7 +67,7 @@ export const rotatingBodySet: EquationSet = {
     bindFormula('rotational-kinetic-energy', { E_rot: 'K' }),
     bindFormula('rotational-work'),
     bindFormula('rotational-power'),
-    bindFormula('angular-frequency', {}, { isConditional: true }),
+    bindFormula('angular-frequency', {}, { optionalSymbol: 'f' }),
     bindFormula('period-frequency'),
     bindFormula('circle-diameter', { r: 'R' }),
   ],

@@ -32,7 +32,7 @@ export const verticalThrowSet: EquationSet = {
     bindFormula(
       'free-fall-speed',
       { v: 'u', t: 't_top' },
-      { name: 'Time to the highest point', isConditional: true },
+      { name: 'Time to the highest point', optionalSymbol: 't_top' },
     ),
     bindFormula('free-fall-distance', { h: 'H', t: 't_top' }, { name: 'Greatest height' }),
   ],

@@ -51,9 +51,9 @@ export const photoelectricEffectSet: EquationSet = {
     bindFormula('light-wave-speed'),
     bindFormula('photon-energy'),
     bindFormula('photon-energy-wavelength'),
-    defineQuantity('Photoelectric equation', 'K_max = E - phi', { isConditional: true }),
+    defineQuantity('Photoelectric equation', 'K_max = E - phi', { optionalSymbol: 'K_max' }),
     bindFormula('stopping-potential'),
-    bindFormula('kinetic-energy', { E_k: 'K_max', m: 'electronMass' }, { isConditional: true }),
+    bindFormula('kinetic-energy', { E_k: 'K_max', m: 'electronMass' }, { optionalSymbol: 'v' }),
     bindFormula('threshold-frequency'),
     bindFormula(
       'photon-energy-wavelength',

@@ -41,10 +41,10 @@ export const refractionSet: EquationSet = {
     defineVariable('f', 'Frequency', 'frequency'),
   ],
   equations: [
-    bindFormula('snells-law', {}, { isConditional: true }),
+    bindFormula('snells-law', {}, { optionalSymbol: 'theta_2' }),
     bindFormula('refractive-index', { n: 'n_1', v: 'v_1' }),
     bindFormula('refractive-index', { n: 'n_2', v: 'v_2' }),
-    bindFormula('critical-angle', {}, { isConditional: true }),
+    bindFormula('critical-angle', {}, { optionalSymbol: 'theta_c' }),
     bindFormula('brewster-angle'),
     bindFormula('wavelength-in-medium', { lambda_n: 'lambda_1', lambda: 'lambda_0', n: 'n_1' }),
     bindFormula('wavelength-in-medium', { lambda_n: 'lambda_2', lambda: 'lambda_0', n: 'n_2' }),

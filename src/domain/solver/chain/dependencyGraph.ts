@@ -13,7 +13,8 @@ export type Edge = {
   variable: Variable;
   outputMask: VariableMask;
   inputMask: VariableMask;
-  isConditional: boolean;
+  /** The variable need not exist, so a missing root does not invalidate the other values. */
+  isOptional: boolean;
 };
 
 export type DependencyGraph = {
@@ -40,14 +41,15 @@ function buildGraph({ id, variables, equations: boundFormulas }: EquationSet): D
 
   const equations: Equation[] = [];
   const edges: Edge[] = [];
-  for (const { getFormula, bindings, name, isConditional = false } of boundFormulas) {
+  for (const { getFormula, bindings, name, optionalSymbol } of boundFormulas) {
     const compiled = compileEquation(getFormula(), variables, bindings);
     const equation = { ...compiled, name: name ?? compiled.name };
     equations.push(equation);
     for (const variable of equation.variables) {
       const outputMask = getMask([variable]);
       const inputMask = getMask(equation.variables) & ~outputMask;
-      edges.push({ equation, variable, outputMask, inputMask, isConditional });
+      const isOptional = variable.symbol === optionalSymbol;
+      edges.push({ equation, variable, outputMask, inputMask, isOptional });
     }
   }
   edges.sort((first, second) => getEdgeCost(first) - getEdgeCost(second));

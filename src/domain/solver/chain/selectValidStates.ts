@@ -14,6 +14,12 @@ type Violation = { equation: Equation; scope: Scope; stepError?: StepError };
 
 type Selection = { ok: true; states: State[] } | { ok: false; error: SolveError };
 
+/** An equation that evaluates to 0/0, such as a = (v − u)/t at t = 0, constrains nothing. */
+function isIndeterminate(equation: Equation, scope: Scope): boolean {
+  const failure = diagnoseEquation(equation, scope);
+  return failure.code === 'zeroDenominator' && !failure.hasNonzeroNumerator;
+}
+
 /** Lists the equations that no step used, whose variables are all known, and that do not hold. */
 function listUnsatisfiedEquations(graph: DependencyGraph, state: State): Violation[] {
   const { scope, knownMask } = state;
@@ -22,8 +28,13 @@ function listUnsatisfiedEquations(graph: DependencyGraph, state: State): Violati
     !usedEquations.has(equation) &&
     (graph.getMask(equation.variables) & ~knownMask) === 0 &&
     !satisfiesEquation(equation, scope) &&
-    diagnoseEquation(equation, scope).code !== 'zeroDenominator';
-  return graph.equations.filter(isViolated).map((equation) => ({ equation, scope }));
+    !isIndeterminate(equation, scope);
+  // If the equation needed a value beyond a limit, that limit is the cause to report.
+  const findLimitError = (equation: Equation) =>
+    state.failures.find(({ error }) => error.equation === equation && error.code === 'outOfRange');
+  return graph.equations
+    .filter(isViolated)
+    .map((equation) => ({ equation, scope, stepError: findLimitError(equation)?.error }));
 }
 
 /**
@@ -32,7 +43,7 @@ function listUnsatisfiedEquations(graph: DependencyGraph, state: State): Violati
  */
 function listImpossibleSteps(state: State): Violation[] {
   return state.failures.flatMap(({ edge, error }) => {
-    if (edge.isConditional || edge.outputMask & state.knownMask) return [];
+    if (edge.isOptional || edge.outputMask & state.knownMask) return [];
     if (error.code === 'zeroDenominator' || error.code === 'overflow') return [];
     const nearestValue = error.code === 'outOfRange' ? edge.variable[error.bound] : null;
     const scope = { ...state.scope, [edge.variable.symbol]: nearestValue ?? NaN };

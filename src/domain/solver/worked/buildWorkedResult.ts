@@ -7,7 +7,7 @@ import type { Variable } from '@/domain/units/variable';
 
 import { createProse, type Prose } from '../prose';
 import type { Root, Solution } from '../solution';
-import { printQuantity } from './printQuantity';
+import { findExactFigureCount, printQuantity } from './printQuantity';
 import type { WorkedResult } from './workedSolution';
 
 const UNROUNDED_FIGURE_COUNT = 7;
@@ -49,15 +49,14 @@ export function buildWorkedResult(root: Root, solution: Solution, unitId: string
   const { unknown, sigFigs } = solution;
   const { siValue, meaning } = root;
   const quantity = printResultQuantity(siValue, unknown, unitId, sigFigs);
-  const unroundedValue = roundToSigFigs(
-    convertFromSi(siValue, unitId, unknown.kind),
-    Math.max(UNROUNDED_FIGURE_COUNT, sigFigs + 1),
-  );
+  const value = convertFromSi(siValue, unitId, unknown.kind);
+  const maxFigureCount = Math.max(UNROUNDED_FIGURE_COUNT, sigFigs + 1);
+  const figureCount = findExactFigureCount(value, sigFigs, maxFigureCount) ?? maxFigureCount;
   return {
     siValue,
     equation: joinWithEquals(printVariable(unknown), quantity),
     quantity,
-    unrounded: printQuantity(unroundedValue, unitId),
+    unrounded: printQuantity(value, unitId, figureCount),
     notes: [
       ...(meaning ? [createProse(meaning)] : []),
       ...describeFractionalCount(siValue, solution),
