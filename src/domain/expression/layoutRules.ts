@@ -101,3 +101,10 @@ export function isWordSymbol(node: ExpressionNode, labels: Labels): boolean {
   const { form, tex } = getLabel(node, labels);
   return form === 'symbol' && tex.startsWith('\\mathrm');
 }
+
+/** A textbook writes atan2(y, x) as tan⁻¹(y/x) and takes the quadrant from the signs. */
+export function convertToTextbookCall(node: CallNode): CallNode {
+  if (node.name !== 'atan2') return node;
+  const [left, right] = node.args;
+  return { type: 'call', name: 'atan', args: [{ type: 'binary', operator: '/', left, right }] };
+}

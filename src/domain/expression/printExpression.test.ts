@@ -14,6 +14,7 @@ it.each([
   ['v*sin(theta)^2', 'v \\sin^{2} \\theta', 'v sin² θ'],
   ['sin(2*theta)', '\\sin 2 \\theta', 'sin 2θ'],
   ['cos(theta)*t', '\\cos\\left(\\theta\\right) t', 'cos(θ)t'],
+  ['atan2(y, x)', '\\tan^{-1}\\left(\\frac{y}{x}\\right)', 'tan⁻¹(y/x)'],
   ['asin(x)', '\\sin^{-1}\\left(x\\right)', 'sin⁻¹(x)'],
   ['exp(-t/(R*C))', 'e^{-t/\\left(R C\\right)}', 'exp(−t/(RC))'],
   ['(a/b)^(gamma - 1)', '\\left(\\frac{a}{b}\\right)^{\\gamma - 1}', '(a/b)ᵞ⁻¹'],

@@ -9,6 +9,7 @@ import {
   type ExpressionNode,
 } from './expressionNode';
 import {
+  convertToTextbookCall,
   getLabel,
   getValueForm,
   isArgumentAmbiguous,
@@ -50,7 +51,7 @@ function printOperand(node: ExpressionNode, needsBrackets: boolean, labels: Labe
 }
 
 function printCall(node: CallNode, labels: Labels, isFollowed: boolean, power = ''): string {
-  const argument = node.args.map((child) => printNode(child, labels)).join(', ');
+  const argument = printNode(node.args[0], labels);
   if (node.name === 'abs') return `|${argument}|`;
   const name = (FUNCTION_NAMES[node.name] ?? node.name) + power;
   return isBareCall(node, labels) && !isFollowed ? `${name} ${argument}` : `${name}(${argument})`;
@@ -115,7 +116,7 @@ function printNode(node: ExpressionNode, labels: Labels, isFollowed = false): st
     case 'negation':
       return `−${printOperand(node.operand, isSumOrSigned(node.operand, labels), labels)}`;
     case 'call':
-      return printCall(node, labels, isFollowed);
+      return printCall(convertToTextbookCall(node), labels, isFollowed);
     case 'binary': {
       if (node.operator === '*') return printProduct(node, labels);
       if (node.operator === '/') return printFraction(node, labels);

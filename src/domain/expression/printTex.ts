@@ -9,6 +9,7 @@ import {
   type ExpressionNode,
 } from './expressionNode';
 import {
+  convertToTextbookCall,
   getLabel,
   getValueForm,
   isArgumentAmbiguous,
@@ -36,7 +37,6 @@ const FUNCTION_COMMANDS: Partial<Record<CallNode['name'], string>> = {
   asinh: '\\sinh^{-1}',
   acosh: '\\cosh^{-1}',
   atanh: '\\tanh^{-1}',
-  atan2: '\\operatorname{atan2}',
   expm1: '\\operatorname{expm1}',
   log1p: '\\operatorname{log1p}',
 };
@@ -52,7 +52,7 @@ function printExponent(node: ExpressionNode, context: Context): string {
 }
 
 function printCall(node: CallNode, context: Context, isFollowed: boolean, power = ''): string {
-  const argument = node.args.map((child) => printNode(child, context)).join(', ');
+  const argument = printNode(node.args[0], context);
   if (node.name === 'sqrt') return `\\sqrt{${argument}}`;
   if (node.name === 'cbrt') return `\\sqrt[3]{${argument}}`;
   if (node.name === 'abs') return `\\left|${argument}\\right|`;
@@ -125,7 +125,7 @@ function printNode(node: ExpressionNode, context: Context, isFollowed = false): 
     case 'negation':
       return `-${printOperand(node.operand, isSumOrSigned(node.operand, context.labels), context)}`;
     case 'call':
-      return printCall(node, context, isFollowed);
+      return printCall(convertToTextbookCall(node), context, isFollowed);
     case 'binary': {
       if (node.operator === '*') return printProduct(node, context);
       if (node.operator === '/') return printFraction(node, context);

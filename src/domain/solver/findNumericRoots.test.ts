@@ -13,6 +13,11 @@ it.each<[string, (x: number) => number, number[]]>([
   ['a root at an atomic scale', (x) => x - 3e-30, [3e-30]],
   ['two roots between adjacent samples', (x) => (x - 30) * (x - 31), [30, 31]],
   ['a root next to the edge of the domain', (x) => Math.sqrt(x - 30) - 0.5, [30.25]],
+  [
+    'two roots between the last sample and the edge',
+    (x) => (x - 30) * (x - 35) + 0 * Math.sqrt(46 - x),
+    [30, 35],
+  ],
   ['no root at a pole', (x) => 1 / (x - Math.PI), []],
   ['no root of an identity', () => 0, []],
 ])('finds %s', (_, calculateResidual, expectedRoots) => {

@@ -63,33 +63,38 @@ function findMinimum(calculate: Residual, lower: number, upper: number): number 
   return (lower + upper) / 2;
 }
 
-/** Lists the domain edges and extrema between samples, next to which the grid can miss roots. */
-function listCriticalValues(samples: Sample[], calculateResidual: Residual): number[] {
+/** Lists the edges of the domain, each of which lies between a defined and an undefined sample. */
+function listDomainEdges(samples: Sample[], calculateResidual: Residual): number[] {
   const isDefined = (value: number) => !Number.isNaN(calculateResidual(value));
-  const values: number[] = [];
-  for (let index = 1; index < samples.length; index += 1) {
-    const previous = samples[index - 1];
-    const current = samples[index];
-    const next = samples[index + 1] ?? current;
+  return samples.slice(1).flatMap((current, index) => {
+    const previous = samples[index];
+    const isOutside = Number.isNaN(current.residual);
+    if (isOutside === Number.isNaN(previous.residual)) return [];
+    const [inside, outside] = isOutside ? [previous, current] : [current, previous];
+    return [bisectInterval(inside.value, outside.value, isDefined)];
+  });
+}
+
+/** Lists the turning points toward zero, each of which can hide two roots between samples. */
+function listTurningPoints(samples: Sample[], calculateResidual: Residual): number[] {
+  return samples.slice(1, -1).flatMap((current, index) => {
+    const [previous, next] = [samples[index], samples[index + 2]];
     const sign = Math.sign(current.residual);
     const neighborMagnitude = Math.min(sign * previous.residual, sign * next.residual);
-    if (Number.isNaN(previous.residual) !== Number.isNaN(current.residual)) {
-      const [inside, outside] = Number.isNaN(sign) ? [previous, current] : [current, previous];
-      values.push(bisectInterval(inside.value, outside.value, isDefined));
-    } else if (sign * current.residual < neighborMagnitude * (1 - MIN_RELATIVE_DIP)) {
-      const calculateMagnitude = (value: number) => sign * calculateResidual(value);
-      values.push(findMinimum(calculateMagnitude, previous.value, next.value));
-    }
-  }
-  return values;
+    const isDip = sign * current.residual < neighborMagnitude * (1 - MIN_RELATIVE_DIP);
+    const calculateMagnitude = (value: number) => sign * calculateResidual(value);
+    return isDip ? [findMinimum(calculateMagnitude, previous.value, next.value)] : [];
+  });
 }
 
 /** Returns the isolated zeros of `calculateResidual` within `range`, in ascending order. */
 export function findNumericRoots(calculateResidual: Residual, range: ValueRange): number[] {
   const createSample = (value: number) => ({ value, residual: calculateResidual(value) });
   const samples = getGrid(range).map(createSample);
-  samples.push(...listCriticalValues(samples, calculateResidual).map(createSample));
-  samples.sort((first, second) => first.value - second.value);
+  for (const listValues of [listDomainEdges, listTurningPoints]) {
+    samples.push(...listValues(samples, calculateResidual).map(createSample));
+    samples.sort((first, second) => first.value - second.value);
+  }
 
   const roots: number[] = [];
   samples.forEach(({ value, residual }, index) => {

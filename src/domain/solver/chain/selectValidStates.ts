@@ -1,11 +1,12 @@
 import type { Scope } from '@/domain/expression/evaluateExpression';
+import type { Variable } from '@/domain/units/variable';
 
 import type { Equation } from '../compileEquation';
 import { satisfiesEquation } from '../satisfiesEquation';
 import type { Known } from '../solution';
 import { diagnoseEquation } from '../solveEquation';
 import type { SolveError, StepError } from '../solveError';
-import type { DependencyGraph, VariableMask } from './dependencyGraph';
+import { findReachableMask, type DependencyGraph, type VariableMask } from './dependencyGraph';
 import { traceDependencies, type State } from './deriveStates';
 import { holdsWithinPrecision } from './holdsWithinPrecision';
 
@@ -29,12 +30,7 @@ function listUnsatisfiedEquations(graph: DependencyGraph, state: State): Violati
     (graph.getMask(equation.variables) & ~knownMask) === 0 &&
     !satisfiesEquation(equation, scope) &&
     !isIndeterminate(equation, scope);
-  // If the equation needed a value beyond a limit, that limit is the cause to report.
-  const findLimitError = (equation: Equation) =>
-    state.failures.find(({ error }) => error.equation === equation && error.code === 'outOfRange');
-  return graph.equations
-    .filter(isViolated)
-    .map((equation) => ({ equation, scope, stepError: findLimitError(equation)?.error }));
+  return graph.equations.filter(isViolated).map((equation) => ({ equation, scope }));
 }
 
 /**
@@ -51,6 +47,14 @@ function listImpossibleSteps(state: State): Violation[] {
   });
 }
 
+/** True when one of `variables` can be derived from the others. */
+function hasRedundancy(graph: DependencyGraph, variables: Variable[]): boolean {
+  return variables.some((variable) => {
+    const mask = graph.getMask([variable]);
+    return findReachableMask(graph.edges, graph.getMask(variables) & ~mask) & mask;
+  });
+}
+
 /** Returns the error of each violation that the rounding of the inputs does not explain. */
 function listErrors(
   graph: DependencyGraph,
@@ -63,7 +67,10 @@ function listErrors(
     const inputs = knowns.filter(({ variable }) => graph.getMask([variable]) & dependencyMask);
     if (holdsWithinPrecision(equation, scope, inputs, steps)) return [];
     const conflictingVariables = inputs.map(({ variable }) => variable);
-    return [stepError ?? { code: 'contradiction', equation, conflictingVariables }];
+    // Independent inputs cannot contradict each other: an earlier step has rejected the true root.
+    const isRedundant = hasRedundancy(graph, conflictingVariables);
+    const cause = stepError ?? (isRedundant ? undefined : state.failures[0]?.error);
+    return [cause ?? { code: 'contradiction', equation, conflictingVariables }];
   });
 }
 

@@ -36,9 +36,12 @@ function buildPreparationSteps({ knowns, steps, sigFigs }: Solution): WorkedStep
   ].filter((step) => step.lines.length > 0);
 }
 
-/** Returns a remark on a numeric or degenerate root, or nothing for an ordinary one. */
+/** Returns a remark on how the root is chosen, or nothing for an ordinary one. */
 function describeMethod({ equation, rootForm }: SolveStep): Prose {
   if (!rootForm) return createProse('. It cannot be rearranged, so it is solved numerically');
+  if (rootForm.node.type === 'call' && rootForm.node.name === 'atan2') {
+    return createProse(', taking the quadrant from the signs of the components');
+  }
   if (!rootForm.whenZeroNode) return createProse();
   const zeroTerm = printExpression(rootForm.whenZeroNode, createSymbolLabels(equation.variables));
   return createProse(', given that ', zeroTerm, ' is zero');
