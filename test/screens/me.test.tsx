@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
 
-import { buildDailySet, buildLessonProgress } from '@test/builders/records';
+import { buildDailySet, buildExamPlan, buildLessonProgress } from '@test/builders/records';
 import { createTestServices } from '@test/fakes/createTestServices';
 import { openSettings } from '@test/openSettings';
 import { loadUserData } from '@test/openStore';
@@ -33,6 +33,15 @@ describe('Me', () => {
     services.clock.setTime('2027-03-02T00:00:00');
     await advanceTime(1000);
     expect(screen.getByLabelText('Day streak: 0')).toBeVisible();
+  });
+
+  it.each([
+    ['2027-03-11', 'Next exam: Mechanics test, 10 days left'],
+    ['2027-02-28', 'Plan for a test'],
+  ])('with a test on %s offers "%s"', async (testDate, expectedName) => {
+    await renderApp({ data: { examPlans: [buildExamPlan({ testDate })] } });
+    await openTab('Me');
+    expect(screen.getByRole('button', { name: expectedName })).toBeVisible();
   });
 
   it('opens About', async () => {

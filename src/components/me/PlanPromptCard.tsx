@@ -11,12 +11,13 @@ export function PlanPromptCard() {
       <Text role="heading" variant="heading" color="onBrand">
         Test coming up?
       </Text>
-      <Text variant="caption" color="onBrand" className="mb-3">
+      <Text variant="caption" color="onBrand">
         Get a daily schedule that counts down to it.
       </Text>
       <Button
         label="Plan for a test"
         variant="inverse"
+        className="mt-3"
         onPress={() => navigation.navigate('PlanForm')}
       />
     </GradientCard>

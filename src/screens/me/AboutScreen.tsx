@@ -13,7 +13,7 @@ const SECTIONS: AboutSectionProps[] = [
     icon: 'school',
     color: 'yellow',
     paragraphs: [
-      'Fulcrum is a learning aid. Check results before relying on them for engineering or safety decisions.',
+      'Fulcrum is made for study. Check results before relying on them for engineering or safety decisions.',
       'Every formula and lab is a simplified model, and lists what it ignores.',
     ],
   },
