@@ -70,6 +70,16 @@ describe('a numeric question', () => {
     expect(screen.getByText(/^List what you know/)).toBeOnTheScreen();
   });
 
+  it('ignores a double tap, but grades the same answer when it is submitted again later', async () => {
+    const { clock } = await openQuestions(CART_ID);
+    await submitText('0');
+    await pressButton('Check answer');
+    expect(screen.queryByText('Worked solution')).toBeNull();
+    clock.setTime('2027-03-01T10:00:05');
+    await pressButton('Check answer');
+    expect(screen.getByText('Worked solution')).toBeOnTheScreen();
+  });
+
   it('explains text that cannot be graded and records no attempt', async () => {
     const { storage } = await openQuestions(CART_ID);
     await submitText('abc');

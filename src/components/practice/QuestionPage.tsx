@@ -44,11 +44,14 @@ export function QuestionPage({ seed, progress, header, nextAction, onGraded }: Q
     onGraded(question, grade);
   });
 
-  function scrollToNewFeedback({ nativeEvent }: LayoutChangeEvent) {
-    if (!hasNewFeedback.current) return;
-    hasNewFeedback.current = false;
+  function scrollIntoView({ nativeEvent }: LayoutChangeEvent) {
     const y = Math.max(0, nativeEvent.layout.y - FEEDBACK_TOP_MARGIN);
     scrollRef.current?.scrollTo({ y, animated: !isReduceMotionEnabled });
+  }
+
+  function scrollToNewFeedback(event: LayoutChangeEvent) {
+    if (hasNewFeedback.current) scrollIntoView(event);
+    hasNewFeedback.current = false;
   }
 
   const action = isQuestionFinished(progress)
@@ -72,14 +75,16 @@ export function QuestionPage({ seed, progress, header, nextAction, onGraded }: Q
           onChange={form.selectChoice}
         />
       ) : (
-        <NumericAnswer
-          question={question}
-          progress={progress}
-          value={form.input}
-          error={form.error}
-          onChange={form.changeInput}
-          onSubmit={form.submitAnswer}
-        />
+        <View onLayout={(event) => form.error && scrollIntoView(event)}>
+          <NumericAnswer
+            question={question}
+            progress={progress}
+            value={form.input}
+            error={form.error}
+            onChange={form.changeInput}
+            onSubmit={form.submitAnswer}
+          />
+        </View>
       )}
       {attempts.length > 0 && (
         <View key={attempts.length} onLayout={scrollToNewFeedback}>

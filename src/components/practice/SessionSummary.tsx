@@ -27,8 +27,11 @@ type SessionSummaryProps = {
 function describeOutcome(progress: QuestionProgress[]): string {
   const missedCount = progress.filter(({ status }) => status === 'revealed').length;
   const hintedCount = progress.filter(({ status }) => status === 'correctAfterHint').length;
-  if (missedCount > 0) return `${missedCount} to retry in Review mistakes`;
-  return hintedCount > 0 ? `${hintedCount} with a hint` : 'No hints needed';
+  const remarks = [
+    ...(hintedCount > 0 ? [`${hintedCount} with a hint`] : []),
+    ...(missedCount > 0 ? [`${missedCount} missed`] : []),
+  ];
+  return remarks.join(' · ') || 'No hints needed';
 }
 
 export function SessionSummary({

@@ -16,7 +16,7 @@ export function ProgressKpis({ summary }: { summary: ProgressSummary }) {
       : { value: `${accuracyPct}%` };
 
   return (
-    <View className="flex-row items-center gap-1 pr-3">
+    <View className="flex-row items-center gap-2 pr-1">
       <View className="flex-1">
         <KpiRow
           items={[

@@ -5,6 +5,7 @@ import { describeAnswer } from './describeAnswer';
 it.each([
   ['2.0 m/s', 'The answer is 4.0 J.'],
   ['3.5 m/s', 'The answer is 12.3 J, or 12 J to 2 significant figures.'],
+  ['4.3 m/s', 'The answer is 18.49 J, or 18 J to 2 significant figures.'],
   ['20 m/s', 'The answer is 400 J, or 4.0 × 10² J to 2 significant figures.'],
 ])('describes the kinetic energy of 2.0 kg at %s', (v, expectedText) => {
   const question = buildNumericQuestion({ parameters: { m: '2.0 kg', v } });

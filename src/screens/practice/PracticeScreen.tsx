@@ -7,7 +7,8 @@ import { ScreenTitle } from '@/components/ui/ScreenTitle';
 
 export function PracticeScreen() {
   return (
-    <Screen header={<ScreenTitle title="Practice" trailing={<StreakBadge />} />}>
+    <Screen>
+      <ScreenTitle title="Practice" trailing={<StreakBadge />} />
       <DailySetSection />
       <ReviewMistakesRow />
       <TopicPracticeList />
