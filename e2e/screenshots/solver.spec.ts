@@ -15,6 +15,8 @@ async function chooseFormula(page: Page, name: string) {
   await getButton(page, 'Change formula').click();
   await page.getByRole('searchbox', { name: 'Search formulas', exact: true }).fill(name);
   await getButton(page, name).first().click();
+  // The sheet traps the focus until it has faded out.
+  await expect(getButton(page, 'Close')).toBeHidden();
 }
 
 test('solver formula', async ({ page, openApp, saveScreenshot }) => {

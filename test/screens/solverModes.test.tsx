@@ -21,6 +21,16 @@ async function enterBrakingProblem(otherValues: Record<string, string> = {}) {
   return app;
 }
 
+async function carrySpeedToKineticEnergy() {
+  const app = await renderSolver();
+  await enterValues({ 'Initial velocity': '0', Acceleration: '9.8', Time: '2.0' });
+  await pressButton('Solve');
+  await pressButton('Use in another formula');
+  await enterText('Search formulas', 'kinetic energy');
+  await pressButton('Kinetic energy. As v (Speed)');
+  return app;
+}
+
 describe('formula mode', () => {
   it('finds a formula from the known and the requested quantities', async () => {
     await renderSolver();
@@ -36,13 +46,18 @@ describe('formula mode', () => {
     expect(screen.getByRole('radio', { name: 'Find Speed' })).toBeChecked();
   });
 
+  it.each([
+    ['edited', () => enterText('Speed', '19.60')],
+    ['cleared', () => pressButton('Clear values')],
+  ])('drops a carried figure count when the value is %s', async (_, edit) => {
+    await carrySpeedToKineticEnergy();
+    expect(screen.getByText(/^Carried over/)).toBeOnTheScreen();
+    await edit();
+    expect(screen.queryByText(/^Carried over/)).toBeNull();
+  });
+
   it('carries the unrounded result and its figure count, also through the history', async () => {
-    const { services } = await renderSolver();
-    await enterValues({ 'Initial velocity': '0', Acceleration: '9.8', Time: '2.0' });
-    await pressButton('Solve');
-    await pressButton('Use in another formula');
-    await enterText('Search formulas', 'kinetic energy');
-    await pressButton('Kinetic energy. As v (Speed)');
+    const { services } = await carrySpeedToKineticEnergy();
     await enterText('Mass', '2.000');
     await pressButton('Solve');
     await pressButton('Save to history');

@@ -15,8 +15,8 @@ function ToolbarKey({ text, isAction = false, ...props }: ToolbarKeyProps) {
       {...props}
     >
       <Text
-        variant={isAction ? 'body' : 'heading'}
-        font="semibold"
+        variant={text.length === 1 ? 'subtitle' : 'body'}
+        font="medium"
         color={isAction ? 'link' : 'foreground'}
         numberOfLines={1}
         adjustsFontSizeToFit

@@ -67,9 +67,7 @@ export const HistoryRow = memo(function HistoryRow({
           className={`flex-1 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1.5 py-3 pl-4 ${hasDeleteButton ? '' : 'pr-4'}`}
         >
           <View className="grow basis-36">
-            <Text font="semibold" numberOfLines={2}>
-              {model.name}
-            </Text>
+            <Text font="semibold">{model.name}</Text>
             <Text variant="caption" color="muted">
               {time}
             </Text>

@@ -29,7 +29,9 @@ export function MultiStepPanel(props: ProblemPanelProps<EquationSet>) {
 
   function selectSituation(equationSet: EquationSet) {
     setIsPickerOpen(false);
-    if (equationSet !== form.model) form.loadProblem(equationSet);
+    // The first variables of a situation are the ones usually known, so none is the default unknown.
+    if (equationSet !== form.model)
+      form.loadProblem(equationSet, { unknown: equationSet.example.unknown });
   }
 
   return (

@@ -32,14 +32,17 @@ function acceptsResult(variable: Variable, { source, input }: CarriedResult): bo
   );
 }
 
-/** Lists each variable that can take `result`, in the order of `formulas`. */
+/** Lists each variable that can take `result`, those with the name of its source first. */
 export function listCarryTargets(
   formulas: readonly Formula[],
   result: CarriedResult,
 ): CarryTarget[] {
-  return formulas.flatMap((formula) =>
-    formula.variables
-      .filter((variable) => acceptsResult(variable, result))
-      .map((variable) => ({ formula, variable })),
-  );
+  const getRank = ({ variable }: CarryTarget) => (variable.name === result.source.name ? 0 : 1);
+  return formulas
+    .flatMap((formula) =>
+      formula.variables
+        .filter((variable) => acceptsResult(variable, result))
+        .map((variable) => ({ formula, variable })),
+    )
+    .sort((first, second) => getRank(first) - getRank(second));
 }
