@@ -1,0 +1,321 @@
+import {
+  Animate,
+  Arrow,
+  Block,
+  Circle,
+  type ColorToken,
+  Container,
+  createGrid,
+  createRange,
+  Dimension,
+  getLoopOpacity,
+  getPingPong,
+  getProgress,
+  Ground,
+  Group,
+  Label,
+  Line,
+  Lines,
+  movePoint,
+  Particles,
+  Path,
+  Pivot,
+  type Point,
+  Polygon,
+  Rect,
+  type Scenes,
+} from '@/components/diagrams/kit';
+
+/** The canvas offset, right and up, of one unit of depth in the oblique projection. */
+const DEPTH_FACTOR = 0.45;
+
+type CuboidProps = {
+  at: Point;
+  size: readonly [width: number, height: number, depth: number];
+  unit: number;
+  color?: ColorToken;
+};
+
+/** A box ruled into cubes of edge `unit`. `at` is its front bottom left corner. */
+function Cuboid({ at, size: [width, height, depth], unit, color = 'link' }: CuboidProps) {
+  const projectPoint = (x: number, y: number, z: number): Point => [
+    unit * (x + DEPTH_FACTOR * z),
+    -unit * (y + DEPTH_FACTOR * z),
+  ];
+  const lines = [
+    ...createRange(0, width, width + 1).map((x) => [
+      projectPoint(x, 0, 0),
+      projectPoint(x, height, 0),
+      projectPoint(x, height, depth),
+    ]),
+    ...createRange(0, height, height + 1).map((y) => [
+      projectPoint(0, y, 0),
+      projectPoint(width, y, 0),
+      projectPoint(width, y, depth),
+    ]),
+    ...createRange(0, depth, depth + 1).map((z) => [
+      projectPoint(0, height, z),
+      projectPoint(width, height, z),
+      projectPoint(width, 0, z),
+    ]),
+  ];
+  const silhouette = [...lines[lines.length - 1], projectPoint(width, 0, 0), ...lines[0]];
+  return (
+    <Group at={at}>
+      <Polygon points={silhouette} tint={color} />
+      <Rect
+        from={projectPoint(0, height, 0)}
+        to={projectPoint(width, 0, 0)}
+        cornerRadius={0}
+        tint={color}
+      />
+      <Lines lines={lines} color={color} strokeWidth={1.5} />
+    </Group>
+  );
+}
+
+export const densityDiagrams: Scenes = {
+  balance: {
+    description:
+      'A wooden cube and an iron cube of the same size sit on a balance. The side with the iron drops.',
+    animation: { duration: 4, staticPhase: 0.7 },
+    draw: () => (
+      <>
+        <Ground from={[24, 242]} to={[326, 242]} />
+        <Pivot at={[175, 202]} height={39} />
+        <Animate>
+          {(phase) => {
+            const angle = -21 * getProgress(phase, 0.15, 0.4) ** 2;
+            const getEnd = (distance: number) => movePoint([175, 200], distance, angle);
+            return (
+              <Group opacity={getLoopOpacity(phase)}>
+                <Line from={getEnd(-108)} to={getEnd(108)} color="muted" strokeWidth={6} />
+                {(
+                  [
+                    { distance: -108, label: 'Wood: 60 g', color: 'yellow' },
+                    { distance: 108, label: 'Iron: 980 g', color: 'link' },
+                  ] as const
+                ).map(({ distance, label, color }) => (
+                  <Group key={label} at={getEnd(distance)}>
+                    <Path d="M0 0V-30M-44 -30H44" color="muted" strokeWidth={4} />
+                    <Cuboid at={[-32, -33]} size={[1, 1, 1]} unit={44} color={color} />
+                    <Label at={[0, -113]} text={label} color={color} />
+                  </Group>
+                ))}
+              </Group>
+            );
+          }}
+        </Animate>
+      </>
+    ),
+  },
+
+  particles: {
+    description:
+      'Three equal boxes show particles. Air has a few, far apart. Aluminum is packed with light atoms, and gold with the same number of heavy atoms.',
+    animation: { duration: 6, staticPhase: 0.2 },
+    draw: () => (
+      <>
+        {(
+          [
+            { name: 'Air', caption: 'Far apart', mass: '0.001 g', color: 'blue' },
+            { name: 'Aluminum', caption: 'Light atoms', mass: '2.7 g', color: 'link' },
+            { name: 'Gold', caption: 'Heavy atoms', mass: '19.3 g', color: 'yellow' },
+          ] as const
+        ).map(({ name, caption, mass, color }, index) => (
+          <Group key={name} at={[65 + 110 * index, 118]}>
+            <Rect from={[-49, -49]} to={[49, 49]} cornerRadius={10} fill="canvas" color="outline" />
+            <Label at={[0, -70]} text={name} color={color} size={15} />
+            <Label at={[0, 68]} text={caption} color="muted" />
+            <Label at={[0, 96]} text={mass} color="coral" size={17} />
+            <Animate>
+              {(phase) =>
+                name === 'Air' ? (
+                  <Particles
+                    from={[-47, -47]}
+                    to={[47, 47]}
+                    count={2}
+                    seed={52}
+                    radius={9}
+                    phase={phase}
+                    color={color}
+                  />
+                ) : (
+                  <>
+                    {createGrid([-33, -33], [33, 33], 4, 4).map((point, atomIndex) => (
+                      <Circle
+                        key={atomIndex}
+                        at={movePoint(point, 1.2, 1800 * phase + 137 * atomIndex)}
+                        radius={9}
+                        fill={color}
+                        opacity={name === 'Gold' ? 1 : 0.4}
+                      />
+                    ))}
+                  </>
+                )
+              }
+            </Animate>
+          </Group>
+        ))}
+        <Label at={[175, 243]} text="Mass of one cubic centimeter" color="muted" />
+      </>
+    ),
+  },
+
+  'unit-cubes': {
+    description:
+      'A 65 gram block, 4 by 3 by 2 centimeters, is ruled into 24 small cubes. One cube beside it has a mass of 2.7 grams.',
+    draw: () => (
+      <>
+        <Cuboid at={[66, 208]} size={[4, 3, 2]} unit={34} />
+        <Dimension from={[66, 208]} to={[202, 208]} offset={-12} label="4 cm" />
+        <Dimension from={[66, 208]} to={[66, 106]} offset={12} label="3 cm" />
+        <Dimension from={[66, 106]} to={[97, 75]} offset={12} label="2 cm" />
+        <Label at={[166, 52]} text="65 g" color="coral" size={18} />
+        <Arrow from={[242, 140]} to={[270, 140]} color="muted" strokeWidth={2} />
+        <Cuboid at={[280, 162]} size={[1, 1, 1]} unit={34} color="teal" />
+        <Label at={[306, 94]} text="2.7 g" color="teal" size={18} />
+        <Label at={[300, 182]} text="1 cm³" color="muted" />
+      </>
+    ),
+  },
+
+  displacement: {
+    description:
+      'A stone on a thread is lowered into a measuring jar. The water level rises from 50 to 70 milliliters.',
+    animation: { duration: 6, staticPhase: 0.5 },
+    draw: () => {
+      const getY = (volume: number) => 250 - 2 * volume;
+      return (
+        <>
+          <Lines
+            lines={createRange(10, 80, 8).map((volume): Point[] => [
+              [110, getY(volume)],
+              [119, getY(volume)],
+            ])}
+            color="muted"
+            strokeWidth={1.5}
+          />
+          {[50, 70].map((volume) => (
+            <Label
+              key={volume}
+              at={[106, getY(volume)]}
+              text={`${volume} mL`}
+              side="left"
+              color="blue"
+            />
+          ))}
+          <Line
+            from={[110, getY(50)]}
+            to={[220, getY(50)]}
+            dash="dashed"
+            color="blue"
+            strokeWidth={1.2}
+          />
+          <Dimension
+            from={[234, getY(70)]}
+            to={[234, getY(50)]}
+            color="link"
+            label="20 cm³"
+            labelSide="right"
+          />
+          <Animate>
+            {(phase) => {
+              const centerY = 52 + 156 * getPingPong(phase);
+              const immersedFraction = getProgress(centerY, getY(50) - 30, getY(70) + 30);
+              return (
+                <>
+                  <Container
+                    from={[110, getY(86)]}
+                    to={[220, getY(0)]}
+                    level={(50 + 20 * immersedFraction) / 86}
+                  />
+                  <Line from={[167, 12]} to={[167, centerY - 28]} color="muted" strokeWidth={1.5} />
+                  <Group at={[167, centerY]}>
+                    <Polygon
+                      points={[
+                        [-42, 4],
+                        [-26, -26],
+                        [14, -32],
+                        [42, -8],
+                        [32, 28],
+                        [-20, 32],
+                      ]}
+                      cornerRadius={12}
+                      fill="brand"
+                    />
+                    <Label at={[0, 0]} text="52 g" color="onBrand" size={15} />
+                  </Group>
+                </>
+              );
+            }}
+          </Animate>
+        </>
+      );
+    },
+  },
+
+  float: {
+    description:
+      'In a tank of water, cork floats with a quarter of its height under the surface, ice floats almost fully under, and aluminum lies on the bottom.',
+    draw: () => {
+      const surfaceY = 100;
+      return (
+        <>
+          <Container from={[20, 64]} to={[330, 244]} level={0.8} />
+          {(
+            [
+              { x: 74, name: 'Cork', density: 0.25, fill: 'yellow' },
+              { x: 172, name: 'Ice', density: 0.92, fill: 'teal' },
+              { x: 272, name: 'Aluminum', density: 2.7, fill: 'brand' },
+            ] as const
+          ).map(({ x, name, density, fill }) => (
+            <Group key={name} at={[x, density < 1 ? surfaceY + 52 * (density - 0.5) : 216]}>
+              <Block at={[0, 0]} width={68} height={52} fill={fill} label={`${density}`} />
+              <Label at={[0, -27]} text={name} side="above" color="foreground" />
+            </Group>
+          ))}
+          <Label at={[30, 222]} text="Water: 1.0 g/cm³" side="right" color="foreground" />
+        </>
+      );
+    },
+  },
+
+  mistake: {
+    description:
+      'A block of 24 small cubes is cut into two halves of 12. Each half has half the mass and half the volume, and the small cubes are unchanged.',
+    draw: () => (
+      <>
+        <Line from={[175, 24]} to={[175, 196]} dash="dashed" />
+        {[92, 258].map((x) => (
+          <Group key={x} at={[x, 180]}>
+            <Cuboid at={[-52, 0]} size={[2, 3, 2]} unit={36} />
+            <Label at={[0, 26]} text="32.5 g" side="left" color="coral" size={15} />
+            <Label at={[0, 26]} text="12 cm³" side="right" color="link" size={15} />
+            <Label at={[0, 56]} text="Still 2.7 g/cm³" color="teal" size={15} />
+          </Group>
+        ))}
+      </>
+    ),
+  },
+
+  limits: {
+    description:
+      'A solid lump of steel lies at the bottom of the water. A thin steel hull, full of air, floats on the surface.',
+    draw: () => {
+      const hull = 'M128 56L146 132Q150 148 168 148H270Q288 148 292 132L310 56';
+      return (
+        <>
+          <Container from={[20, 64]} to={[330, 244]} level={0.8} />
+          <Path d={hull} fill="panel" />
+          <Path d={hull} color="link" strokeWidth={4} />
+          <Line from={[128, 56]} to={[310, 56]} dash="dashed" color="link" strokeWidth={1.2} />
+          <Label at={[219, 102]} text="Mostly air" color="muted" size={15} />
+          <Label at={[219, 36]} text="The same steel as a hull" color="link" />
+          <Block at={[72, 226]} width={36} height={32} fill="link" />
+          <Label at={[72, 194]} text="Solid steel" color="foreground" />
+        </>
+      );
+    },
+  },
+};
