@@ -13,6 +13,7 @@ import {
 } from '@/domain/practice/templates/questionTemplate';
 import { convertToSi } from '@/domain/units/convertUnit';
 
+import { curriculum } from './curriculum';
 import { findFormula } from './formulaCatalog';
 import { questionSets, questionTemplates } from './questionCatalog';
 
@@ -36,6 +37,13 @@ function needsTwoStepsOrConversion(template: NumericTemplate): boolean {
     )
   );
 }
+
+it('has a question set for every topic of the curriculum', () => {
+  const missingTopicIds = Object.values(curriculum)
+    .flat()
+    .filter((topicId) => !questionSets.some((set) => set.topicId === topicId));
+  expect(missingTopicIds).toEqual([]);
+});
 
 describe.each(questionSets.map((set) => [set.topicId, set] as const))('%s', (topicId, set) => {
   const templates = questionTemplates.filter((template) => template.topicId === topicId);
