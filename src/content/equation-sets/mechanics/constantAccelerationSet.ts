@@ -16,7 +16,7 @@ export const constantAccelerationSet: EquationSet = {
     'The acceleration is constant',
     'The motion is along one line, with one direction taken as positive',
   ],
-  diagramId: 'mechanics-situations/constantAcceleration',
+  diagramId: 'kinematics-situations/constant-acceleration',
   variables: [
     defineVariable('u', 'Initial velocity', 'velocity'),
     defineVariable('v', 'Final velocity', 'velocity'),

@@ -17,7 +17,7 @@ export const projectileSet: EquationSet = {
     'Up is positive, and positions are measured from the launch point',
     'Gravity is the same along the whole path',
   ],
-  diagramId: 'mechanics-situations/projectile',
+  diagramId: 'kinematics-situations/projectile',
   variables: [
     defineVariable('v_0', 'Launch speed', 'speed'),
     defineVariable('theta', 'Launch angle above the horizontal', 'angle', {

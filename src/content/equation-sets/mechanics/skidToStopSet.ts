@@ -16,7 +16,7 @@ export const skidToStopSet: EquationSet = {
     'Friction is constant and is the only horizontal force',
     'The speed does not change during the reaction time',
   ],
-  diagramId: 'mechanics-situations/skidToStop',
+  diagramId: 'kinematics-situations/skid-to-stop',
   variables: [
     defineVariable('v', 'Initial speed', 'speed'),
     defineVariable('mu', 'Coefficient of friction', 'frictionCoefficient'),

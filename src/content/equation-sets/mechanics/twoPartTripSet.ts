@@ -12,7 +12,7 @@ export const twoPartTripSet: EquationSet = {
   summary: 'A trip with two legs at different speeds, and the average speed of the whole trip.',
   keywords: ['average speed', 'distance', 'time', 'journey'],
   assumptions: ['The speed is steady on each leg', 'There is no stop between the legs'],
-  diagramId: 'mechanics-situations/twoPartTrip',
+  diagramId: 'kinematics-situations/two-part-trip',
   variables: [
     defineVariable('d_1', 'First distance', 'length'),
     defineVariable('v_1', 'First speed', 'speed'),

@@ -14,7 +14,7 @@ export const verticalThrowSet: EquationSet = {
     'Up is positive, and heights are measured from the release point',
     'Air resistance is negligible',
   ],
-  diagramId: 'mechanics-situations/verticalThrow',
+  diagramId: 'kinematics-situations/vertical-throw',
   variables: [
     defineVariable('u', 'Initial velocity (up is positive)', 'velocity'),
     defineVariable('y', 'Height above the release point', 'displacement'),

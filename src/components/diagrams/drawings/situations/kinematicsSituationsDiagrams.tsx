@@ -1,0 +1,243 @@
+import {
+  addVectors,
+  AngleArc,
+  Arrow,
+  Ball,
+  Car,
+  cosDegrees,
+  Curve,
+  Dimension,
+  Ground,
+  Group,
+  Label,
+  Line,
+  Lines,
+  Person,
+  type Point,
+  Rect,
+  scaleVector,
+  type Scenes,
+  toRadians,
+} from '@/components/diagrams/kit';
+
+import { PositiveDirection } from './parts/PositiveDirection';
+
+export const kinematicsSituationsDiagrams: Scenes = {
+  'constant-acceleration': {
+    description:
+      'A car on a straight road speeds up from velocity u to velocity v with acceleration a, covering a displacement s in a time t. Forward is positive.',
+    draw: () => (
+      <>
+        <PositiveDirection at={[24, 36]} />
+        <Ground from={[18, 190]} to={[332, 190]} />
+        <Car at={[68, 190]} scale={1.25} opacity={0.45} />
+        <Car at={[266, 190]} scale={1.25} />
+        <Arrow from={[46, 132]} length={44} angle={0} color="teal" label="$u$" labelAt={0.5} />
+        <Arrow from={[218, 132]} length={100} angle={0} color="teal" label="$v$" labelAt={0.5} />
+        <Arrow from={[134, 82]} length={70} angle={0} color="yellow" label="$a$" labelAt={0.5} />
+        <Dimension
+          from={[68, 190]}
+          to={[266, 190]}
+          offset={-28}
+          color="link"
+          label="$s$ in time $t$"
+        />
+      </>
+    ),
+  },
+
+  projectile: {
+    description:
+      'A ball launched at speed v sub 0 and angle theta follows a parabola of height H and range R. Later it is at x and y, moving at speed v. Up is positive, and gravity g points down.',
+    draw: () => {
+      const launch: Point = [30, 204];
+      const launchAngle = 64;
+      const range = 280;
+      const launchSlope = Math.tan(toRadians(launchAngle));
+      const getPoint = (fraction: number): Point => [
+        launch[0] + range * fraction,
+        launch[1] - range * launchSlope * fraction * (1 - fraction),
+      ];
+      const ballFraction = 0.72;
+      const ball = getPoint(ballFraction);
+      const apex = getPoint(0.5);
+      return (
+        <>
+          <PositiveDirection at={[28, 70]} angle={90} />
+          <Ground from={[18, launch[1]]} to={[332, launch[1]]} />
+          <Curve getPoint={getPoint} dash="dashed" strokeWidth={2} />
+          <AngleArc at={launch} angles={[0, launchAngle]} label="$\theta$" />
+          <Arrow
+            from={launch}
+            length={90}
+            angle={launchAngle}
+            color="teal"
+            label="$v_0$"
+            labelSide="above-left"
+            labelGap={3}
+          />
+          <Dimension from={[apex[0], launch[1]]} to={apex} label="$H$" />
+          <Dimension from={[ball[0], launch[1]]} to={ball} color="link" label="$y$" />
+          <Dimension from={launch} to={[ball[0], launch[1]]} offset={-18} color="link" />
+          <Label at={[ball[0], launch[1] + 18]} side="right" text="$x$" color="link" />
+          <Dimension from={launch} to={getPoint(1)} offset={-36} label="$R$" labelGap={5} />
+          <Arrow
+            from={ball}
+            to={addVectors(
+              ball,
+              scaleVector([1, launchSlope * (2 * ballFraction - 1)], 90 * cosDegrees(launchAngle)),
+            )}
+            color="teal"
+            label="$v$"
+            labelSide="right"
+          />
+          <Arrow
+            from={[314, 28]}
+            length={44}
+            angle={-90}
+            color="yellow"
+            label="$g$"
+            labelAt={0.5}
+            labelSide="left"
+          />
+          <Ball at={ball} radius={10} color="brand" />
+        </>
+      );
+    },
+  },
+
+  'vertical-throw': {
+    description:
+      'A ball thrown straight up at velocity u has slowed to velocity v at height y, and stops rising at height H above the hand. Up is positive, and gravity g points down.',
+    draw: () => {
+      const [releaseY, ballY, apexY] = [184, 104, 32];
+      const launchLength = 56;
+      return (
+        <>
+          <PositiveDirection at={[28, 70]} angle={90} />
+          <Ground from={[40, 246]} to={[310, 246]} />
+          <Lines
+            lines={[
+              [
+                [150, releaseY],
+                [270, releaseY],
+              ],
+              [
+                [150, ballY],
+                [215, ballY],
+              ],
+              [
+                [150, apexY],
+                [270, apexY],
+              ],
+            ]}
+            dash="dotted"
+            strokeWidth={1.5}
+          />
+          <Person at={[122, 246]} scale={1.25} armAngle={0} />
+          <Arrow
+            from={[150, releaseY]}
+            length={launchLength}
+            angle={90}
+            color="teal"
+            label="$u$"
+            labelAt={0.6}
+            labelSide="right"
+          />
+          <Arrow
+            from={[150, ballY]}
+            length={launchLength * Math.sqrt((ballY - apexY) / (releaseY - apexY))}
+            angle={90}
+            color="teal"
+            label="$v$"
+            labelAt={0.6}
+            labelSide="right"
+          />
+          <Ball at={[150, releaseY]} radius={9} color="brand" />
+          <Ball at={[150, ballY]} radius={9} color="brand" />
+          <Ball at={[150, apexY]} radius={9} color="brand" opacity={0.5} />
+          <Dimension from={[215, ballY]} to={[215, releaseY]} color="link" label="$y$" />
+          <Dimension from={[270, apexY]} to={[270, releaseY]} label="$H$" />
+          <Arrow from={[82, 84]} length={48} angle={-90} color="yellow" label="$g$" />
+        </>
+      );
+    },
+  },
+
+  'two-part-trip': {
+    description:
+      'A car covers a distance d sub 1 at speed v sub 1, then a distance d sub 2 at a higher speed v sub 2. The whole trip is a distance d in a time t.',
+    draw: () => (
+      <>
+        {[
+          { start: 24, end: 148, color: 'blue' as const },
+          { start: 148, end: 326, color: 'link' as const },
+        ].map(({ start, end, color }, index) => {
+          const middle = (start + end) / 2;
+          const halfLength = 22 * (index + 1);
+          return (
+            <Group key={start}>
+              <Rect from={[start + 1, 140]} to={[end - 1, 148]} fill={color} />
+              <Car at={[middle, 140]} scale={1.2} />
+              <Arrow
+                from={[middle - halfLength, 80]}
+                to={[middle + halfLength, 80]}
+                color="teal"
+                label={`$v_${index + 1}$`}
+                labelAt={0.5}
+              />
+              <Dimension
+                from={[end, 168]}
+                to={[start, 168]}
+                color={color}
+                label={`$d_${index + 1},\\ t_${index + 1}$`}
+              />
+            </Group>
+          );
+        })}
+        <Line from={[148, 60]} to={[148, 140]} dash="dotted" strokeWidth={1.5} />
+        <Dimension from={[326, 216]} to={[24, 216]} color="foreground" label="$d,\ t$" />
+      </>
+    ),
+  },
+
+  'skid-to-stop': {
+    description:
+      'A car keeps its speed v for a distance d sub r while the driver reacts. Friction f then stops it in a braking distance d. Together these make the total stopping distance.',
+    draw: () => (
+      <>
+        <Ground from={[16, 146]} to={[334, 146]} />
+        <Line from={[130, 145]} to={[274, 145]} color="coral" strokeWidth={4} />
+        {[54, 150].map((x) => (
+          <Group key={x}>
+            <Car at={[x, 146]} opacity={0.5} />
+            <Arrow
+              from={[x - 28, 96]}
+              length={58}
+              angle={0}
+              color="teal"
+              label="$v$"
+              labelAt={0.5}
+            />
+          </Group>
+        ))}
+        <Car at={[294, 146]} />
+        <Label at={[54, 48]} text="Sees danger" />
+        <Label at={[150, 48]} text="Brakes" />
+        <Label at={[294, 48]} text="Stops" />
+        <Arrow
+          from={[246, 130]}
+          length={48}
+          angle={180}
+          color="blue"
+          label="$f$"
+          labelAt={0.5}
+          labelSide="above"
+        />
+        <Dimension from={[150, 174]} to={[54, 174]} color="link" label="$d_r$" />
+        <Dimension from={[294, 174]} to={[150, 174]} color="coral" label="$d$" />
+        <Dimension from={[294, 218]} to={[54, 218]} color="foreground" label="$d_\mathrm{total}$" />
+      </>
+    ),
+  },
+};
