@@ -7,6 +7,7 @@ import { expect, test } from '../fixtures';
 type Corner = Pick<LabPreset, 'labType' | 'name' | 'params'> & { stepPressCount: number };
 
 const CORNERS: Corner[] = [
+  { labType: 'incline', name: 'finished', params: { frictionCoefficient: 0 }, stepPressCount: 29 },
   { labType: 'projectile', name: 'at-rest', params: { speed: 0 }, stepPressCount: 0 },
   {
     labType: 'projectile',
@@ -86,6 +87,12 @@ test('each lab mid-run, with every panel', async ({ page, openApp, saveScreensho
     await pressButton(page, `${title} lab`);
     await stepForward(page, stepPressCount);
     await saveScreenshot(`labs-${labType}`);
+    if (labType === 'pendulum') {
+      await page.getByRole('radio', { name: 'Small-angle' }).click();
+      await stepForward(page, stepPressCount);
+      await scrollToTop(page.getByRole('button', { name: 'Moon gravity' }));
+      await saveScreenshot('labs-pendulum-warning');
+    }
     for (const panel of ['Graphs', 'Energy', 'Model ignores', 'Vectors']) {
       await page.getByRole('tab', { name: panel }).click();
       if (panel === 'Vectors' && labType !== 'incline') {
@@ -109,7 +116,9 @@ test('corners of the ranges', async ({ page, openApp, saveScreenshot }) => {
   }));
   await openApp({ data: { labPresets, settings: { reduceMotion: true } } });
   await page.getByRole('tab', { name: 'Labs' }).click();
-  await pressButton(page, 'Show all 4 presets');
+  const expandButtons = page.getByRole('button', { name: /Show all/ });
+  await expandButtons.last().click();
+  await expandButtons.click();
   for (const { labType, name, stepPressCount } of CORNERS) {
     await pressButton(page, `Load ${name}`);
     await stepForward(page, stepPressCount);

@@ -140,6 +140,15 @@ describe('playback', () => {
     expect(getDisplayedTime() / (2 * rate)).toBeCloseTo(1, 1);
   });
 
+  it('completes a challenge once the run ends', async () => {
+    await openPausedLab('Pendulum');
+    await typeValue('Amplitude', '50');
+    await pressAndWait('Play');
+    expect(screen.getByText('0 of 3 done')).toBeOnTheScreen();
+    await advanceTime(2500);
+    expect(screen.getByLabelText(/^Done: Find the amplitude/)).toBeOnTheScreen();
+  });
+
   it('steps forward and resets', async () => {
     await openPausedLab('Projectile');
     await pressAndWait('Step forward');

@@ -1,20 +1,29 @@
-import { View } from 'react-native';
+import { View, type DimensionValue } from 'react-native';
+
+import type { TextVariant } from '@/theme/typography';
 
 import { Text } from './Text';
 
-export type Kpi = { label: string; value: string; spokenValue?: string };
+export type Kpi = { label: string; value: string; spokenValue?: string; minWidth?: DimensionValue };
 
-export function KpiRow({ items, isCompact = false }: { items: Kpi[]; isCompact?: boolean }) {
+type KpiRowProps = { items: Kpi[]; isCompact?: boolean; valueVariant?: TextVariant };
+
+export function KpiRow({
+  items,
+  isCompact = false,
+  valueVariant = isCompact ? 'caption' : 'subtitle',
+}: KpiRowProps) {
   return (
     <View className="flex-row flex-wrap gap-2">
-      {items.map(({ label, value, spokenValue = value }) => (
+      {items.map(({ label, value, spokenValue = value, minWidth }) => (
         <View
           key={label}
           accessible
           aria-label={`${label}: ${spokenValue}`}
           className="grow items-center"
+          style={{ minWidth }}
         >
-          <Text variant={isCompact ? 'caption' : 'subtitle'} font={isCompact ? 'semibold' : 'bold'}>
+          <Text variant={valueVariant} font={isCompact ? 'semibold' : 'bold'}>
             {value}
           </Text>
           <Text variant="caption" color="muted">

@@ -2,6 +2,8 @@ export type LabUnit = '' | '°' | '%' | 'm' | 's' | 'kg' | 'm/s' | 'm/s²' | 'N'
 
 const READOUT_FIGURE_COUNT = 3;
 const MAX_DECIMAL_COUNT = 8;
+/** Rounds a decimal tie away from zero despite floating-point noise, so 312.5 J cannot flicker. */
+const TIE_BIAS = 1 + 1e-12;
 
 /**
  * Formats `value` in plain notation with three significant figures, or all of its integer digits.
@@ -13,7 +15,8 @@ export function formatLabNumber(value: number, peak = 0): string {
   const magnitude = Number(Math.max(Math.abs(value), peak / 10).toPrecision(READOUT_FIGURE_COUNT));
   if (magnitude < 10 ** -MAX_DECIMAL_COUNT) return '0';
   const decimalCount = READOUT_FIGURE_COUNT - 1 - Math.floor(Math.log10(magnitude));
-  const digits = Math.abs(value).toFixed(Math.min(Math.max(decimalCount, 0), MAX_DECIMAL_COUNT));
+  const biasedValue = Math.abs(value) * TIE_BIAS;
+  const digits = biasedValue.toFixed(Math.min(Math.max(decimalCount, 0), MAX_DECIMAL_COUNT));
   if (Number(digits) === 0) return '0';
   return value < 0 ? `−${digits}` : digits;
 }

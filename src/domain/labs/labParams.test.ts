@@ -65,7 +65,7 @@ it('repairs missing, out-of-range and unknown stored parameters', () => {
 
 it('summarizes a setup in one line', () => {
   expect(summarizeParams(pendulum, { isSmallAngle: 1 })).toBe(
-    '1 m · 40° · 9.81 m/s² · Small-angle',
+    '1\u00a0m · 40° · 9.81\u00a0m/s² · Small-angle',
   );
 });
 

@@ -43,7 +43,7 @@ export function areParamsEqual(first: LabParams, second: LabParams): boolean {
 export function summarizeParams(lab: LabDefinition, storedParams: LabParams): string {
   const params = normalizeParams(lab, storedParams);
   const values = lab.sliders.map((slider) => {
-    const text = formatSliderValue(slider, params[slider.key]);
+    const text = formatSliderValue(slider, params[slider.key]).replace(' ', '\u00a0');
     return slider.unit === '' ? `${slider.label} ${text}` : text;
   });
   const selectedOptions = lab.choices.flatMap(({ key, options }) =>

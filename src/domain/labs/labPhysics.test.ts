@@ -40,6 +40,17 @@ describe('pendulum', () => {
   });
 });
 
+it('supports a ball that never leaves the ground with a normal force', () => {
+  const { model, defaultParams } = LAB_REGISTRY.projectile;
+  const params = { ...defaultParams, speed: 0 };
+  expect(model.measureState(model.createInitialState(params), params).vectors).toEqual(
+    expect.arrayContaining([
+      { id: 'acceleration', x: 0, y: 0 },
+      { id: 'normal', x: 0, y: 9.81 },
+    ]),
+  );
+});
+
 it('starts the block sliding just above its slip angle', () => {
   const params = { angleDegrees: 0, mass: 3, frictionCoefficient: 0.75 };
   const { slipAngleDegrees } = calculateSlide(params);

@@ -5,6 +5,7 @@ import { EDGE_INSET, type Box, type Point, type Scene, type TextRun } from './sc
 /** Candidate directions as turns from the preferred one, in radians. */
 const CANDIDATE_TURNS = [0, 1, -1, 2, -2, 3, -3, 4].map((octant) => (octant * Math.PI) / 4);
 const CANDIDATE_GAPS = [6, 16];
+const SIDE_MARGIN = 3;
 
 export interface LabelContent {
   runs: TextRun[];
@@ -60,7 +61,11 @@ function addLabelIfClear(scene: Scene, { runs, color }: LabelContent, box: Box):
   'worklet';
   if (scene.occupiedBoxes.some((occupiedBox) => doBoxesOverlap(occupiedBox, box))) return false;
   scene.labels.push({ runs, color, box });
-  scene.occupiedBoxes.push(box);
+  scene.occupiedBoxes.push({
+    ...box,
+    left: box.left - SIDE_MARGIN,
+    right: box.right + SIDE_MARGIN,
+  });
   return true;
 }
 

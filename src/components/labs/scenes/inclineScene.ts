@@ -56,7 +56,7 @@ function fitRamp(scene: Scene, angle: number, right: number, arrowLength: number
   );
   const foot = {
     x: LEFT_MARGIN + (availableWidth + surfaceLength * Math.cos(angle)) / 2,
-    y: top + availableHeight * 0.75 + surfaceLength * Math.sin(angle) * 0.25,
+    y: top + availableHeight * 0.65 + surfaceLength * Math.sin(angle) * 0.35,
   };
   return { foot, angle, trackLength: surfaceLength - BLOCK_WIDTH };
 }
@@ -130,8 +130,11 @@ export const inclineScene: LabScene<InclineParams> = {
   drawFrame(scene, frame) {
     'worklet';
     const { params, measurement } = frame;
-    const maxLength = scene.height * 0.27;
-    const right = Math.min(addLegendColumn(scene, frame) - 4, scene.width - maxLength);
+    const maxLength = scene.height * 0.26;
+    // Five rows would reach the arrows at the foot; the readouts show velocity and acceleration.
+    const visibility = { ...frame.visibility, velocity: false, acceleration: false };
+    const legendLeft = addLegendColumn(scene, { ...frame, visibility });
+    const right = Math.min(legendLeft - 8, scene.width - maxLength - 24);
     const ramp = fitRamp(scene, params.angleDegrees * RADIANS_PER_DEGREE, right, maxLength);
     addRamp(scene, ramp);
     addGround(scene, ramp.foot.y);

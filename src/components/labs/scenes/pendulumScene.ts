@@ -60,6 +60,20 @@ function addComparisonBob(scene: Scene, center: Point, radius: number): void {
   addCircle(scene, center, radius, { color: 'outline', strokeWidth: 1.5 });
 }
 
+function addAmplitudeWarning(scene: Scene, center: Point): void {
+  'worklet';
+  const getPoint = (x: number, y: number) => offsetPoint(center, 0, x, y);
+  addPolyline(scene, [getPoint(0, 6), getPoint(7, -6), getPoint(-7, -6)], { color: 'yellow' });
+  addPolyline(scene, [getPoint(0, 1.5), getPoint(0, -1.5)], { color: 'panel', strokeWidth: 1.5 });
+  addCircle(scene, getPoint(0, -4), 0.9, { color: 'panel' });
+  addFixedLabel(
+    scene,
+    createText(`Over ${MAX_SMALL_AMPLITUDE_DEGREES}°`, 'yellow'),
+    getPoint(12, 0),
+    0,
+  );
+}
+
 export const pendulumScene: LabScene<PendulumParams> = {
   defaultVisibility: { velocity: true, acceleration: true, force: false, components: false },
   drawFrame(scene, frame) {
@@ -80,8 +94,7 @@ export const pendulumScene: LabScene<PendulumParams> = {
     addComparisonBob(scene, swatch, 5);
     addScaleBar(scene, pointsPerMeter, swatch.y);
     if (exceedsSmallAngleLimit(params)) {
-      const warning = createText(`Inexact above ${MAX_SMALL_AMPLITUDE_DEGREES}°`, 'yellow');
-      addFixedLabel(scene, warning, { x: LEGEND_INSET, y: swatch.y - getLineHeight(scene) - 2 }, 0);
+      addAmplitudeWarning(scene, offsetPoint(swatch, 0, 0, getLineHeight(scene) + 2));
     }
 
     addPolyline(scene, [pivot, offsetPoint(pivot, DOWNWARD, radius)], {
@@ -107,7 +120,12 @@ export const pendulumScene: LabScene<PendulumParams> = {
     addCircle(scene, pivot, 4, { color: 'muted' });
 
     reserveSquare(scene, bob, BOB_RADIUS);
-    addVectorArrows(scene, frame, { origin: bob, axisAngle: angle, maxLength });
+    addVectorArrows(scene, frame, {
+      origin: bob,
+      axisAngle: angle,
+      maxLength,
+      lengthFactors: { velocity: 1.5, acceleration: 1.25 },
+    });
     addCircle(scene, bob, BOB_RADIUS, { color: 'foreground' });
 
     const labelRadius = arcRadius + getLineHeight(scene) * 0.8;

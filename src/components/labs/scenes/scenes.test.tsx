@@ -94,6 +94,24 @@ it.each(['text', 'symbol', 'subscript'] as const)('has a glyph for every %s char
   expect(fonts[role].getGlyphIDs(CANVAS_CHARACTERS[role])).not.toContain(0);
 });
 
+describe('the isolated runtime', () => {
+  it('rejects a captured function without a worklet directive', () => {
+    const getLabelCount = () => {
+      'worklet';
+      return listLabelTexts(createScene(viewport)).length;
+    };
+    expect(() => runWorklet(getLabelCount)).toThrow(/listLabelTexts is not a worklet/);
+  });
+
+  it('rejects a default parameter that reads a constant', () => {
+    const countFractions = (fractions = RUN_FRACTIONS) => {
+      'worklet';
+      return fractions.length;
+    };
+    expect(() => runWorklet(countFractions)).toThrow(/RUN_FRACTIONS is not defined/);
+  });
+});
+
 describe.each(Object.values(LAB_REGISTRY))('$title', (lab) => {
   const { model, defaultParams } = lab;
   const options = {

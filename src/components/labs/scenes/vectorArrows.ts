@@ -19,6 +19,7 @@ const REFERENCE_MAGNITUDES: Record<VectorQuantity, number> = {
   acceleration: 6,
   force: 1,
 };
+const MIN_PEAK_FRACTION = 0.45;
 const MIN_ARROW_LENGTH = 3;
 /** A shorter component would hide under the body, and the other would repeat the vector. */
 const MIN_COMPONENT_LENGTH = 9;
@@ -28,6 +29,8 @@ export interface VectorLayout {
   /** Direction of the lab's x axis, in radians counterclockwise from the right. */
   axisAngle: number;
   maxLength: number;
+  /** Multiplies `maxLength` for a quantity whose arrows have more room. */
+  lengthFactors?: Partial<Record<VectorQuantity, number>>;
   origin: Point;
   /** Origins of the vectors that do not start at `origin`. */
   originOverrides?: Partial<Record<VectorId, Point>>;
@@ -52,7 +55,9 @@ function createArrows(vector: LabVector, frame: SceneFrame, layout: VectorLayout
   const peak = frame.peakMagnitudes[quantity];
   if (peak === 0) return [];
   // One scale holds for a whole run. It saturates with the peak, so every setup fits the canvas.
-  const scale = layout.maxLength / Math.sqrt(peak * (peak + REFERENCE_MAGNITUDES[quantity]));
+  const peakFraction = Math.sqrt(peak / (peak + REFERENCE_MAGNITUDES[quantity]));
+  const maxLength = layout.maxLength * (layout.lengthFactors?.[quantity] ?? 1);
+  const scale = (maxLength * Math.max(peakFraction, MIN_PEAK_FRACTION)) / peak;
   const createArrow = (x: number, y: number, subscript: string): Arrow => {
     const runs: TextRun[] = [{ text: symbol, font: 'symbol' }];
     if (subscript) runs.push({ text: subscript, font: 'subscript' });
