@@ -1,0 +1,467 @@
+import {
+  AngleArc,
+  Animate,
+  Arrow,
+  Circle,
+  type ColorToken,
+  cosDegrees,
+  createGrid,
+  createRange,
+  Dimension,
+  Dots,
+  Ellipse,
+  getLoopOpacity,
+  getOscillation,
+  getPingPong,
+  getProgress,
+  Group,
+  Label,
+  Line,
+  Lines,
+  movePoint,
+  OutOfPage,
+  Photon,
+  type Point,
+  Polygon,
+  Polyline,
+  Ray,
+  Rect,
+  RightAngle,
+  type Scenes,
+  toDegrees,
+  Wave,
+} from '@/components/diagrams/kit';
+
+const WATER_INDEX = 1.33;
+/** In W/m². */
+const SOURCE_INTENSITY = 800;
+
+type FieldWaveProps = { phase: number; angle: number; amplitude: number; color: ColorToken };
+
+/** `angle` is the direction of the field on screen, in oblique projection. */
+function FieldWave({ phase, angle, amplitude, color }: FieldWaveProps) {
+  const vectors = createRange(48, 296, 63).map((x): Point[] => [
+    [x, 135],
+    movePoint([x, 135], amplitude * getOscillation((x - 48) / 165 - phase), angle),
+  ]);
+  const tips = vectors.map(([, tip]) => tip);
+  return (
+    <>
+      <Polygon points={[[48, 135], ...tips, [296, 135]]} tint={color} />
+      <Lines
+        lines={vectors.filter((_, index) => index % 2 === 0)}
+        color={color}
+        strokeWidth={1}
+        opacity={0.6}
+      />
+      <Polyline points={tips} color={color} strokeWidth={3} />
+    </>
+  );
+}
+
+/** A disc at the origin, ruled along its transmission axis, `tilt` degrees clockwise from vertical. */
+function Polarizer({ radius, tilt }: { radius: number; tilt: number }) {
+  const rulings = createRange(-0.8, 0.8, 9).map((offset) =>
+    [-1, 1].map((side): Point => [radius * offset, side * radius * Math.sqrt(1 - offset ** 2)]),
+  );
+  return (
+    <Group angle={-tilt}>
+      <Circle at={[0, 0]} radius={radius} fill="canvas" color="link" />
+      <Lines lines={rulings} color="link" strokeWidth={1.2} opacity={0.4} />
+    </Group>
+  );
+}
+
+function OscillatingField({
+  length,
+  tilt,
+  color,
+}: {
+  length: number;
+  tilt: number;
+  color: ColorToken;
+}) {
+  return [90, 270].map((angle) => (
+    <Arrow
+      key={angle}
+      from={[0, 0]}
+      length={length}
+      angle={angle - tilt}
+      color={color}
+      strokeWidth={2.5}
+    />
+  ));
+}
+
+/** Unpolarized light through ideal polarizers, each drawn face on with the field that leaves it. */
+function PolarizerSequence({ tilts }: { tilts: number[] }) {
+  const spacing = 246 / tilts.length;
+  const radius = Math.min(0.43 * spacing, 48);
+  const fractions = tilts.map((tilt, index) =>
+    index === 0 ? 0.5 : cosDegrees(tilt - tilts[index - 1]) ** 2,
+  );
+  const getTransmission = (count: number) =>
+    fractions.slice(0, count).reduce((product, fraction) => product * fraction, 1);
+  return (
+    <>
+      <Line from={[48, 92]} to={[300, 92]} color="yellow" strokeWidth={10} opacity={0.3} />
+      <Group at={[48, 92]}>
+        {[0, 45, 90, 135].map((tilt) => (
+          <OscillatingField key={tilt} length={30} tilt={tilt} color="coral" />
+        ))}
+      </Group>
+      {tilts.map((tilt, index) => (
+        <Group key={tilt} at={[92 + spacing * (index + 0.5), 92]}>
+          <Polarizer radius={radius} tilt={tilt} />
+          <OscillatingField
+            length={1.3 * radius * Math.sqrt(getTransmission(index + 1))}
+            tilt={tilt}
+            color="teal"
+          />
+          <Label at={[0, -radius]} text={`${tilt}°`} side="above" color="link" size={15} />
+        </Group>
+      ))}
+      {createRange(0, tilts.length, tilts.length + 1).map((count) => (
+        <Group key={count} at={[count === 0 ? 48 : 92 + spacing * (count - 0.5), 250]}>
+          <Rect
+            from={[-22, -84 * getTransmission(count)]}
+            to={[22, 0]}
+            fill="yellow"
+            cornerRadius={3}
+          />
+          <Label
+            at={[0, -84 * getTransmission(count)]}
+            text={`${Math.round(SOURCE_INTENSITY * getTransmission(count))} W/m²`}
+            side="above"
+            color="yellow"
+          />
+        </Group>
+      ))}
+      <Line from={[18, 250]} to={[332, 250]} strokeWidth={1.5} />
+    </>
+  );
+}
+
+export const electromagneticWavesPolarizationDiagrams: Scenes = {
+  fields: {
+    description:
+      'A vertical electric field and a horizontal magnetic field oscillate in step as the wave travels to the right.',
+    animation: { duration: 3, staticPhase: 0 },
+    draw: () => (
+      <>
+        <Arrow
+          from={[48, 135]}
+          length={96}
+          angle={90}
+          color="coral"
+          strokeWidth={1.5}
+          label="$E$"
+        />
+        <Arrow
+          from={[48, 135]}
+          length={54}
+          angle={235}
+          color="blue"
+          strokeWidth={1.5}
+          label="$B$"
+          labelSide={290}
+        />
+        <Animate>
+          {(phase) => (
+            <>
+              <FieldWave phase={phase} angle={235} amplitude={50} color="blue" />
+              <FieldWave phase={phase} angle={90} amplitude={84} color="coral" />
+            </>
+          )}
+        </Animate>
+        <Arrow
+          from={[48, 135]}
+          to={[334, 135]}
+          color="teal"
+          strokeWidth={2}
+          label="$c$"
+          labelAt={0.97}
+          labelSide="below"
+          labelGap={12}
+        />
+      </>
+    ),
+  },
+
+  wavefront: {
+    description:
+      'A region with an upward electric field and a magnetic field out of the page advances at speed c into a fixed rectangular loop of height h.',
+    draw: () => (
+      <>
+        <Rect from={[18, 30]} to={[226, 226]} fill="canvas" />
+        {createGrid([46, 116], [166, 210], 3, 2).map((point, index) => (
+          <Arrow key={index} from={point} length={70} angle={90} color="coral" strokeWidth={2.5} />
+        ))}
+        {createGrid([76, 56], [196, 200], 3, 4).map((point, index) => (
+          <OutOfPage key={index} at={point} />
+        ))}
+        <Label at={[31, 84]} text="$E$" color="coral" />
+        <Label at={[76, 128]} text="$B$" color="blue" />
+        <Rect from={[226, 82]} to={[262, 176]} tint="teal" cornerRadius={0} />
+        <Line from={[226, 30]} to={[226, 226]} color="teal" strokeWidth={3} />
+        <Arrow from={[226, 52]} length={62} angle={0} color="teal" label="$c$" />
+        <Rect from={[180, 82]} to={[300, 176]} color="yellow" dash="dashed" strokeWidth={2.5} />
+        <Label at={[300, 129]} text="$h$" side="right" color="yellow" />
+        <Dimension
+          from={[226, 192]}
+          to={[262, 192]}
+          color="teal"
+          label="$c\,dt$"
+          labelSide="below"
+        />
+        <Label at={[122, 244]} text="Inside the wave" />
+        <Label at={[282, 244]} text="No field yet" />
+      </>
+    ),
+  },
+
+  intensity: {
+    description:
+      'A cylinder of light, c times delta t long, is about to pass through a window of area A. All the field energy inside it will cross in that time.',
+    draw: () => (
+      <>
+        <Rect from={[54, 62]} to={[244, 198]} tint="yellow" cornerRadius={0} />
+        <Lines
+          lines={[62, 198].map((y) => [
+            [54, y],
+            [244, y],
+          ])}
+          color="yellow"
+        />
+        <Ellipse
+          at={[54, 130]}
+          radiusX={24}
+          radiusY={68}
+          fill="panel"
+          color="yellow"
+          dash="dashed"
+        />
+        <Ellipse
+          at={[244, 130]}
+          radiusX={24}
+          radiusY={68}
+          fill="canvas"
+          color="link"
+          strokeWidth={3}
+        />
+        <Wave
+          from={[54, 130]}
+          to={[244, 130]}
+          amplitude={42}
+          wavelength={95}
+          shift={0.5}
+          color="coral"
+          strokeWidth={3}
+        />
+        <Arrow
+          from={[125, 130]}
+          length={40}
+          angle={90}
+          color="coral"
+          strokeWidth={2}
+          label="$E_0$"
+        />
+        <Label at={[244, 44]} text="Area $A$" color="link" />
+        <Arrow
+          from={[244, 130]}
+          to={[330, 130]}
+          color="yellow"
+          strokeWidth={5}
+          label="$I$"
+          labelAt={0.56}
+          labelGap={12}
+        />
+        <Dimension
+          from={[54, 220]}
+          to={[244, 220]}
+          color="teal"
+          label="$c\,\Delta t$"
+          labelSide="below"
+        />
+      </>
+    ),
+  },
+
+  pressure: {
+    description:
+      'Equal pulses of light strike a black plate and a mirror. The plate absorbs its pulse. The mirror sends its pulse back and gains twice the momentum.',
+    animation: { duration: 4, staticPhase: 0.8 },
+    draw: () => (
+      <>
+        {[1, 2].map((momentumRatio) => {
+          const isMirror = momentumRatio === 2;
+          const color = isMirror ? 'blue' : 'link';
+          return (
+            <Group key={momentumRatio} at={[200, 124 * momentumRatio - 46]}>
+              <Label
+                at={[-180, -44]}
+                text={isMirror ? 'Reflected' : 'Absorbed'}
+                side="right"
+                gap={0}
+                color={color}
+                size={14}
+              />
+              <Arrow
+                from={[-70, -28]}
+                to={[-8, -28]}
+                color="yellow"
+                strokeWidth={2}
+                label="$U$"
+                labelAt={0.45}
+              />
+              <Rect from={[-180, -19]} to={[0, 19]} tint="yellow" opacity={0.6} cornerRadius={0} />
+              <Animate>
+                {(phase) => (
+                  <Group opacity={getLoopOpacity(phase)}>
+                    <Group
+                      at={[-110 * (1 - getProgress(phase, 0, 0.5)), 0]}
+                      opacity={1 - getProgress(phase, 0.46, 0.54)}
+                    >
+                      <Photon from={[-70, 0]} to={[0, 0]} amplitude={16} wavelength={14} />
+                    </Group>
+                    {isMirror && (
+                      <Group
+                        at={[-110 * getProgress(phase, 0.5, 1), 0]}
+                        opacity={getProgress(phase, 0.46, 0.54)}
+                      >
+                        <Photon from={[0, 0]} to={[-70, 0]} amplitude={16} wavelength={14} />
+                      </Group>
+                    )}
+                    <Arrow
+                      from={[16, 0]}
+                      length={54 * momentumRatio}
+                      angle={0}
+                      color={color}
+                      strokeWidth={4}
+                      label={isMirror ? '$2U/c$' : '$U/c$'}
+                      labelAt={0.55}
+                      labelGap={12}
+                      opacity={getProgress(phase, 0.46, 0.54)}
+                    />
+                  </Group>
+                )}
+              </Animate>
+              <Rect
+                from={[0, -48]}
+                to={[14, 48]}
+                fill={isMirror ? 'blue' : 'scrim'}
+                color={color}
+              />
+            </Group>
+          );
+        })}
+      </>
+    ),
+  },
+
+  malus: {
+    description:
+      'A polarizer turns in front of a vertical electric field. The component along its axis shrinks as the cosine of the angle, and a bar of intensity as the cosine squared.',
+    animation: { duration: 7, staticPhase: 0.22 },
+    draw: () => (
+      <>
+        <Rect from={[284, 50]} to={[316, 222]} fill="canvas" />
+        <Label at={[300, 32]} text="$I_0$" />
+        <Label at={[300, 240]} text="$I$" color="yellow" />
+        <Animate>
+          {(phase) => {
+            const tilt = 16 + 68 * getPingPong(phase);
+            const component = movePoint([0, 0], 104 * cosDegrees(tilt), 90 - tilt);
+            return (
+              <>
+                <Group at={[134, 148]}>
+                  <Polarizer radius={104} tilt={tilt} />
+                  <Line
+                    from={movePoint([0, 0], -104, 90 - tilt)}
+                    to={movePoint([0, 0], 104, 90 - tilt)}
+                    color="link"
+                  />
+                  <AngleArc at={[0, 0]} angles={[90 - tilt, 90]} radius={30} color="link" />
+                  <Label at={[-14, -24]} text="$\theta$" color="link" backdrop="canvas" />
+                  <Line from={[0, -104]} to={component} dash="dashed" color="muted" />
+                  <Arrow from={[0, 0]} to={[0, -104]} color="coral" strokeWidth={4} label="$E_0$" />
+                  <Arrow from={[0, 0]} to={component} color="teal" strokeWidth={4} />
+                </Group>
+                <Rect
+                  from={[284, 222 - 172 * cosDegrees(tilt) ** 2]}
+                  to={[316, 222]}
+                  fill="yellow"
+                />
+              </>
+            );
+          }}
+        </Animate>
+      </>
+    ),
+  },
+
+  example: {
+    description:
+      'Unpolarized light of 800 watts per square meter drops to 400 at a vertical polarizer, then to 300 at a second one turned by 30 degrees.',
+    draw: () => <PolarizerSequence tilts={[0, 30]} />,
+  },
+
+  mistake: {
+    description:
+      'Polarizers at 0, 30 and 90 degrees pass 400, 300 and then 75 watts per square meter. The field leaves each one along that polarizer’s axis.',
+    draw: () => <PolarizerSequence tilts={[0, 30, 90]} />,
+  },
+
+  brewster: {
+    description:
+      'Unpolarized light meets water at 53 degrees. The reflected and refracted rays are at right angles, and the reflected field only points out of the page, parallel to the surface.',
+    draw: () => {
+      const center: Point = [175, 140];
+      const incidence = toDegrees(Math.atan(WATER_INDEX));
+      const [incoming, reflected, refracted] = [90 + incidence, 90 - incidence, -incidence];
+      const getMarkers = (angle: number) =>
+        [64, 86, 108].map((distance) => movePoint(center, distance, angle));
+      return (
+        <>
+          <Rect from={[18, 140]} to={[332, 254]} tint="blue" />
+          <Line from={[18, 140]} to={[332, 140]} color="blue" />
+          <Line from={[175, 34]} to={[175, 244]} dash="dashed" color="muted" strokeWidth={1.5} />
+          <AngleArc
+            at={center}
+            angles={[90, incoming]}
+            radius={44}
+            color="teal"
+            label="$\theta_B$"
+          />
+          <RightAngle at={center} angle={refracted} color="foreground" />
+          <Ray
+            points={[movePoint(center, 176, incoming), center, movePoint(center, 176, reflected)]}
+            arrowsAt={[0.09, 0.92]}
+            strokeWidth={2.5}
+          />
+          <Ray
+            points={[center, movePoint(center, 136, refracted)]}
+            arrowsAt={[0.96]}
+            strokeWidth={2.5}
+          />
+          {[incoming, refracted].map((angle) => (
+            <Lines
+              key={angle}
+              lines={getMarkers(angle).map((point) =>
+                [-12, 12].map((length) => movePoint(point, length, angle + 90)),
+              )}
+              color="coral"
+            />
+          ))}
+          <Dots
+            points={[incoming, reflected, refracted].flatMap(getMarkers)}
+            radius={4.5}
+            color="coral"
+          />
+          <Label at={[288, 112]} text="Polarized" color="coral" />
+          <Label at={[22, 236]} text="Water, $n$ = 1.33" side="right" color="blue" />
+        </>
+      );
+    },
+  },
+};
