@@ -29,7 +29,7 @@ function LiveReadoutRow({
   const { measurement, params } = useLiveMeasurement(session);
   const items = getLiveReadouts(session.lab, measurement, params).map((readout): Kpi => {
     const cellWidth = readout.values.length > 1 ? POINT_CELL_WIDTH : CELL_WIDTH;
-    return { ...createKpi(readout), minWidth: isTextEnlarged ? '45%' : cellWidth };
+    return { ...createKpi(readout), minWidth: isTextEnlarged ? '48%' : cellWidth };
   });
   return <KpiRow isCompact items={items} />;
 }

@@ -5,6 +5,8 @@ import { speakLabQuantity } from './speakLabQuantity';
 
 /** Gives the clock two decimals from the start of a run. */
 const TIME_READOUT_PEAK = 10;
+/** Limits the velocity to three decimals, so that its cell does not outgrow the row. */
+const MIN_VELOCITY_PEAK = 1;
 
 export function getLiveReadouts(
   lab: LabDefinition,
@@ -21,7 +23,7 @@ export function getLiveReadouts(
       label: 'Velocity',
       values: speeds,
       unit: 'm/s',
-      peak: lab.model.getPeakMagnitudes(params).velocity,
+      peak: Math.max(lab.model.getPeakMagnitudes(params).velocity, MIN_VELOCITY_PEAK),
     },
     { label: 'Energy', values: [measurement.energy.total], unit: 'J' },
   ];

@@ -24,10 +24,7 @@ export function useRunLog(
         setRunLog(nextRunLog);
         if (completedCount === runLog.completedChallengeIds.length) return;
         playHaptic();
-        showToast({
-          message: `Challenge complete: ${completedCount} of ${challenges.length}`,
-          tone: 'success',
-        });
+        showToast({ message: 'Challenge complete', tone: 'success' });
       }),
     [challenges, reportStore, runLog, showToast],
   );

@@ -1,7 +1,7 @@
 import { createEnergy } from '../createEnergy';
 import { RADIANS_PER_DEGREE } from '../degrees';
 import type { LabModel, LabState } from '../labModel';
-import { getClockAtStep, TIME_STEP } from '../timeStep';
+import { TIME_STEP } from '../timeStep';
 import { calculatePeriod } from './pendulumPeriod';
 
 /** In kilograms. */
@@ -60,7 +60,9 @@ export const pendulumModel: LabModel<PendulumParams, PendulumState> = {
     'worklet';
     const isLinear = params.isSmallAngle === 1;
     return {
-      ...getClockAtStep(0, Infinity),
+      stepCount: 0,
+      time: 0,
+      isFinished: false,
       bob: createOscillator(params, isLinear),
       comparisonBob: createOscillator(params, !isLinear),
     };
@@ -69,7 +71,9 @@ export const pendulumModel: LabModel<PendulumParams, PendulumState> = {
     'worklet';
     const isLinear = params.isSmallAngle === 1;
     return {
-      ...getClockAtStep(state.stepCount + 1, Infinity),
+      stepCount: state.stepCount + 1,
+      time: (state.stepCount + 1) * TIME_STEP,
+      isFinished: false,
       bob: advanceOscillator(state.bob, params, isLinear),
       comparisonBob: advanceOscillator(state.comparisonBob, params, !isLinear),
     };
