@@ -11,7 +11,7 @@ export const applianceSet: EquationSet = {
   summary: 'A device on a supply draws a current, uses power and adds up energy over time.',
   keywords: ["Ohm's law", 'power', 'energy', 'charge', 'electrons', 'kilowatt-hour'],
   assumptions: ['The voltage and the current are steady', 'The device acts as a plain resistor'],
-  diagramId: 'electromagnetism-situations/appliance',
+  diagramId: 'circuit-situations/appliance',
   variables: [
     defineVariable('V', 'Voltage', 'voltageMagnitude'),
     defineVariable('I', 'Current', 'currentMagnitude'),

@@ -13,7 +13,7 @@ export const batteryAndLoadSet: EquationSet = {
     'A real battery loses some voltage across its own internal resistance when it drives a load.',
   keywords: ['emf', 'internal resistance', 'terminal voltage', 'power', 'efficiency'],
   assumptions: ['The emf and the internal resistance are constant', 'The wires have no resistance'],
-  diagramId: 'electromagnetism-situations/batteryAndLoad',
+  diagramId: 'circuit-situations/battery-and-load',
   variables: [
     defineVariable('emf', 'Emf', 'voltageMagnitude'),
     defineVariable('r', 'Internal resistance', 'resistance'),

@@ -21,7 +21,7 @@ export const chargeInElectricFieldSet: EquationSet = {
     'Gravity is negligible',
     'The speed stays far below the speed of light',
   ],
-  diagramId: 'electromagnetism-situations/chargeInElectricField',
+  diagramId: 'electrostatics-situations/charge-in-electric-field',
   variables: [
     defineVariable('q', 'Size of the charge', 'chargeMagnitude'),
     defineVariable('m', 'Mass', 'particleMass'),

@@ -21,7 +21,7 @@ export const chargeInMagneticFieldSet: EquationSet = {
     'The field is uniform and at right angles to the velocity',
     'The speed stays far below the speed of light',
   ],
-  diagramId: 'electromagnetism-situations/chargeInMagneticField',
+  diagramId: 'magnetism-situations/charge-in-magnetic-field',
   variables: [
     defineVariable('q', 'Size of the charge', 'chargeMagnitude'),
     defineVariable('m', 'Mass', 'particleMass'),

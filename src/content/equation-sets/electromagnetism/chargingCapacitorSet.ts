@@ -13,7 +13,7 @@ export const chargingCapacitorSet: EquationSet = {
     'A battery charges a capacitor through a resistor, quickly at first and then ever more slowly.',
   keywords: ['RC circuit', 'time constant', 'exponential', 'flash', 'timer'],
   assumptions: ['The capacitor starts empty', 'The battery has no internal resistance'],
-  diagramId: 'electromagnetism-situations/chargingCapacitor',
+  diagramId: 'reactive-circuit-situations/charging-capacitor',
   variables: [
     defineVariable('emf', 'Battery emf', 'voltageMagnitude'),
     defineVariable('R', 'Resistance', 'resistance'),

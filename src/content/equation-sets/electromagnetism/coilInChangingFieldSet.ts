@@ -16,7 +16,7 @@ export const coilInChangingFieldSet: EquationSet = {
     'A positive emf or current opposes a rising field',
     "The coil's own field is negligible",
   ],
-  diagramId: 'electromagnetism-situations/coilInChangingField',
+  diagramId: 'magnetism-situations/coil-in-changing-field',
   variables: [
     defineVariable('N', 'Number of turns', 'count', { min: 1 }),
     defineVariable('r', 'Radius, if the coil is round', 'length', { defaultUnit: 'cm' }),

@@ -14,7 +14,7 @@ export const currentInWireSet: EquationSet = {
     'The wire is uniform, round and at one temperature',
     'Each carrier has one elementary charge',
   ],
-  diagramId: 'electromagnetism-situations/currentInWire',
+  diagramId: 'circuit-situations/current-in-wire',
   variables: [
     defineVariable('L', 'Length', 'length'),
     defineVariable('d', 'Diameter', 'length', { defaultUnit: 'mm' }),

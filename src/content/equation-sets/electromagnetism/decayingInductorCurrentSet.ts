@@ -13,7 +13,7 @@ export const decayingInductorCurrentSet: EquationSet = {
     'When its supply is removed, a coil keeps its current flowing through a resistor for a short time.',
   keywords: ['RL circuit', 'inductor', 'time constant', 'exponential decay', 'stored energy'],
   assumptions: ['The inductance and the resistance are constant', 'The circuit has no capacitance'],
-  diagramId: 'electromagnetism-situations/decayingInductorCurrent',
+  diagramId: 'reactive-circuit-situations/decaying-inductor-current',
   variables: [
     defineVariable('L', 'Inductance', 'inductance'),
     defineVariable('R', 'Resistance', 'resistance'),

@@ -22,7 +22,7 @@ export const dielectricCapacitorSet: EquationSet = {
     'The dielectric is linear, uniform and fills the gap',
     'Edge effects are negligible',
   ],
-  diagramId: 'electromagnetism-situations/dielectricCapacitor',
+  diagramId: 'electrostatics-situations/dielectric-capacitor',
   variables: [
     defineVariable('A', 'Area of one plate', 'area'),
     defineVariable('d', 'Gap', 'length', { defaultUnit: 'mm' }),

@@ -13,7 +13,7 @@ export const dischargingCapacitorSet: EquationSet = {
     'A charged capacitor empties through a resistor, losing the same fraction in each equal time.',
   keywords: ['RC circuit', 'time constant', 'exponential decay', 'half-life', 'defibrillator'],
   assumptions: ['The resistance and the capacitance are constant', 'The circuit has no inductance'],
-  diagramId: 'electromagnetism-situations/dischargingCapacitor',
+  diagramId: 'reactive-circuit-situations/discharging-capacitor',
   variables: [
     defineVariable('V_0', 'Initial voltage', 'voltageMagnitude'),
     defineVariable('R', 'Resistance', 'resistance'),

@@ -14,7 +14,7 @@ export const generatorSet: EquationSet = {
     'The field is uniform and the coil turns at a steady rate',
     'The load is a plain resistor',
   ],
-  diagramId: 'electromagnetism-situations/generator',
+  diagramId: 'magnetism-situations/generator',
   variables: [
     defineVariable('N', 'Number of turns', 'count', { min: 1 }),
     defineVariable('A', 'Area of the coil', 'area'),

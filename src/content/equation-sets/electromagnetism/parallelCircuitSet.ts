@@ -15,7 +15,7 @@ export const parallelCircuitSet: EquationSet = {
     'The battery and the wires have no resistance',
     'The resistances do not change as they warm up',
   ],
-  diagramId: 'electromagnetism-situations/parallelCircuit',
+  diagramId: 'circuit-situations/parallel-circuit',
   variables: [
     defineVariable('V', 'Battery voltage', 'voltageMagnitude'),
     defineVariable('R_1', 'First resistance', 'resistance'),

@@ -14,7 +14,7 @@ export const parallelPlatesSet: EquationSet = {
     'The gap holds air or a vacuum',
     'The gap is small beside the plates, so edge effects are negligible',
   ],
-  diagramId: 'electromagnetism-situations/parallelPlates',
+  diagramId: 'electrostatics-situations/parallel-plates',
   variables: [
     defineVariable('A', 'Area of one plate', 'area'),
     defineVariable('d', 'Gap', 'length', { defaultUnit: 'mm' }),

@@ -16,7 +16,7 @@ export const pointChargesSet: EquationSet = {
     'The charges are points in a vacuum, and the source is held still',
     'A positive field, force or acceleration points away from the source',
   ],
-  diagramId: 'electromagnetism-situations/pointCharges',
+  diagramId: 'electrostatics-situations/point-charges',
   variables: [
     defineVariable('Q', 'Source charge', 'charge'),
     defineVariable('q', 'Second charge', 'charge'),

@@ -16,7 +16,7 @@ export const rodOnRailsSet: EquationSet = {
     'The rod, its velocity and the field are at right angles to each other',
     'The rod moves at a steady speed without friction',
   ],
-  diagramId: 'electromagnetism-situations/rodOnRails',
+  diagramId: 'magnetism-situations/rod-on-rails',
   variables: [
     defineVariable('B', 'Magnetic field', 'magneticFieldMagnitude'),
     defineVariable('L', 'Length of the rod', 'length'),

@@ -16,7 +16,7 @@ export const seriesCircuitSet: EquationSet = {
     'The battery and the wires have no resistance',
     'With only two resistors, the third resistance is zero',
   ],
-  diagramId: 'electromagnetism-situations/seriesCircuit',
+  diagramId: 'circuit-situations/series-circuit',
   variables: [
     defineVariable('V', 'Battery voltage', 'voltageMagnitude'),
     defineVariable('R_1', 'First resistance', 'resistance'),

@@ -11,7 +11,7 @@ export const seriesParallelCircuitSet: EquationSet = {
   summary: 'One resistor carries the whole current, which then divides between two branches.',
   keywords: ['combination circuit', 'equivalent resistance', 'branch current', 'network'],
   assumptions: ['The battery and the wires have no resistance', "The resistors obey Ohm's law"],
-  diagramId: 'electromagnetism-situations/seriesParallelCircuit',
+  diagramId: 'circuit-situations/series-parallel-circuit',
   variables: [
     defineVariable('V', 'Battery voltage', 'voltageMagnitude'),
     defineVariable('R_1', 'Series resistance', 'resistance'),

@@ -14,7 +14,7 @@ export const seriesRlcSet: EquationSet = {
     'The source is sinusoidal and the circuit has settled',
     'The inductor and the capacitor are ideal',
   ],
-  diagramId: 'electromagnetism-situations/seriesRlc',
+  diagramId: 'reactive-circuit-situations/series-rlc',
   variables: [
     defineVariable('R', 'Resistance', 'resistance'),
     defineVariable('L', 'Inductance', 'inductance'),

@@ -13,7 +13,7 @@ export const solenoidSet: EquationSet = {
     'A long coil makes a uniform field inside itself, stores energy in it and resists changes in its current.',
   keywords: ['inductance', 'magnetic field', 'stored energy', 'self-induction', 'electromagnet'],
   assumptions: ['The coil is much longer than it is wide', 'Its core is air or a vacuum'],
-  diagramId: 'electromagnetism-situations/solenoid',
+  diagramId: 'magnetism-situations/solenoid',
   variables: [
     defineVariable('N', 'Number of turns', 'count', { min: 1 }),
     defineVariable('ell', 'Length', 'length'),

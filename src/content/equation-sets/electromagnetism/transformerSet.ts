@@ -14,7 +14,7 @@ export const transformerSet: EquationSet = {
     'The transformer loses no power',
     'Voltages and currents are rms values, and the load is a plain resistor',
   ],
-  diagramId: 'electromagnetism-situations/transformer',
+  diagramId: 'magnetism-situations/transformer',
   variables: [
     defineVariable('V_p', 'Primary voltage', 'voltageMagnitude'),
     defineVariable('N_p', 'Primary turns', 'count', { min: 1 }),

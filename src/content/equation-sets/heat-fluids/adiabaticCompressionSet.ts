@@ -17,7 +17,7 @@ export const adiabaticCompressionSet: EquationSet = {
     'The gas is ideal and stays near equilibrium',
     'The heat capacity ratio is constant',
   ],
-  diagramId: 'heat-fluids-situations/adiabaticCompression',
+  diagramId: 'thermodynamics-situations/adiabatic-compression',
   variables: [
     defineVariable('P_1', 'Initial pressure', 'pressure'),
     defineVariable('V_1', 'Initial volume', 'volume'),

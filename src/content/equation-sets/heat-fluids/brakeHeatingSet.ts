@@ -15,7 +15,7 @@ export const brakeHeatingSet: EquationSet = {
     'The brakes absorb all the energy and lose none to the air',
     'A vehicle at a steady speed loses no kinetic energy',
   ],
-  diagramId: 'heat-fluids-situations/brakeHeating',
+  diagramId: 'heat-situations/brake-heating',
   variables: [
     defineVariable('M', 'Mass of the vehicle', 'mass'),
     defineVariable('h', 'Height lost', 'length'),

@@ -11,7 +11,7 @@ export const calorimetrySet: EquationSet = {
   summary: 'A hot object and a cool one exchange heat until they reach the same temperature.',
   keywords: ['calorimetry', 'mixing', 'thermal equilibrium', 'specific heat', 'final temperature'],
   assumptions: ['No heat goes to the container or the room', 'Nothing melts or boils'],
-  diagramId: 'heat-fluids-situations/calorimetry',
+  diagramId: 'heat-situations/calorimetry',
   variables: [
     defineVariable('m_1', 'Hot mass', 'mass'),
     defineVariable('c_1', 'Specific heat of the hot object', 'specificHeatCapacity'),

@@ -16,7 +16,7 @@ export const conductionAndMeltingSet: EquationSet = {
     'Heat flows straight through one uniform layer',
     'All the heat that arrives goes into the phase change',
   ],
-  diagramId: 'heat-fluids-situations/conductionAndMelting',
+  diagramId: 'heat-situations/conduction-and-melting',
   variables: [
     defineVariable('k', 'Thermal conductivity', 'thermalConductivity'),
     defineVariable('A', 'Area of the wall', 'area'),

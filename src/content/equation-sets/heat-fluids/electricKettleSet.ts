@@ -12,7 +12,7 @@ export const electricKettleSet: EquationSet = {
     'An electric heater warms something up. Its power and the time set how much the temperature rises.',
   keywords: ['specific heat', 'heater', 'power', 'temperature rise', 'immersion heater'],
   assumptions: ["All the heater's energy goes into the contents", 'Nothing melts or boils'],
-  diagramId: 'heat-fluids-situations/electricKettle',
+  diagramId: 'heat-situations/electric-kettle',
   variables: [
     defineVariable('m', 'Mass', 'mass'),
     defineVariable('c', 'Specific heat', 'specificHeatCapacity'),

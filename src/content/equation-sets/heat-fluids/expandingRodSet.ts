@@ -15,7 +15,7 @@ export const expandingRodSet: EquationSet = {
     'The expansion coefficient is constant',
     'The stress and the force apply when both ends are held rigidly',
   ],
-  diagramId: 'heat-fluids-situations/expandingRod',
+  diagramId: 'heat-situations/expanding-rod',
   variables: [
     defineVariable('L_0', 'Original length', 'length'),
     defineVariable('alpha', 'Coefficient of linear expansion', 'expansionCoefficient', {

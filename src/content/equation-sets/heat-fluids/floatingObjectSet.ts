@@ -12,7 +12,7 @@ export const floatingObjectSet: EquationSet = {
   summary: 'A floating object sinks until it has displaced its own weight of fluid.',
   keywords: ['buoyancy', 'raft', 'iceberg', 'draft', 'fraction submerged', 'Archimedes'],
   assumptions: ['The object floats at rest', 'The draft applies to an object with vertical sides'],
-  diagramId: 'heat-fluids-situations/floatingObject',
+  diagramId: 'fluid-situations/floating-object',
   variables: [
     defineVariable('m', 'Mass', 'mass'),
     defineVariable('rho', 'Average density of the object', 'density'),

@@ -16,7 +16,7 @@ export const gasHeatedInTankSet: EquationSet = {
     'The tank neither expands nor absorbs heat',
     'An atom has no rotational degrees of freedom, a linear molecule has 2 and any other has 3',
   ],
-  diagramId: 'heat-fluids-situations/gasHeatedInTank',
+  diagramId: 'thermodynamics-situations/gas-heated-in-tank',
   variables: [
     defineVariable('Q', 'Heat added', 'energy'),
     defineVariable('n', 'Amount of gas', 'amount'),

@@ -16,7 +16,7 @@ export const gasUnderPistonSet: EquationSet = {
     'The gas is ideal and its heat capacity is constant',
     'The piston moves slowly and without friction',
   ],
-  diagramId: 'heat-fluids-situations/gasUnderPiston',
+  diagramId: 'thermodynamics-situations/gas-under-piston',
   variables: [
     defineVariable('P', 'Pressure', 'pressure'),
     defineVariable('n', 'Amount of gas', 'amount'),

@@ -13,7 +13,7 @@ export const heatEngineSet: EquationSet = {
     'An engine takes in heat from a hot source, turns part of it into work and rejects the rest.',
   keywords: ['efficiency', 'Carnot', 'power plant', 'waste heat', 'entropy', 'second law'],
   assumptions: ['The engine runs in complete cycles', 'Each reservoir stays at one temperature'],
-  diagramId: 'heat-fluids-situations/heatEngine',
+  diagramId: 'thermodynamics-situations/heat-engine',
   variables: [
     defineVariable('Q_h', 'Heat taken in', 'energyMagnitude'),
     defineVariable('Q_c', 'Heat rejected', 'energyMagnitude'),

@@ -12,7 +12,7 @@ export const heatPumpSet: EquationSet = {
   summary: 'Work moves heat from a cold place to a warm one.',
   keywords: ['coefficient of performance', 'air conditioner', 'freezer', 'Carnot', 'COP'],
   assumptions: ['The machine runs in complete cycles', 'Each side stays at one temperature'],
-  diagramId: 'heat-fluids-situations/heatPump',
+  diagramId: 'thermodynamics-situations/heat-pump',
   variables: [
     defineVariable('Q_c', 'Heat removed from the cold side', 'energyMagnitude'),
     defineVariable('Q_h', 'Heat delivered to the warm side', 'energyMagnitude'),

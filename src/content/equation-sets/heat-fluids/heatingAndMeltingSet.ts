@@ -16,7 +16,7 @@ export const heatingAndMeltingSet: EquationSet = {
     'The specific heat is constant',
     'The whole mass changes phase at one temperature',
   ],
-  diagramId: 'heat-fluids-situations/heatingAndMelting',
+  diagramId: 'heat-situations/heating-and-melting',
   variables: [
     defineVariable('m', 'Mass', 'mass'),
     defineVariable('c', 'Specific heat before the change', 'specificHeatCapacity'),

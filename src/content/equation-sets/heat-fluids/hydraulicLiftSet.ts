@@ -17,7 +17,7 @@ export const hydraulicLiftSet: EquationSet = {
     'Both pistons are round, light and at the same height',
     'There is no friction',
   ],
-  diagramId: 'heat-fluids-situations/hydraulicLift',
+  diagramId: 'fluid-situations/hydraulic-lift',
   variables: [
     defineVariable('F_1', 'Force on the small piston', 'forceMagnitude'),
     defineVariable('F_2', 'Force from the large piston', 'forceMagnitude'),

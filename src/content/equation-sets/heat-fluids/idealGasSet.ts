@@ -13,7 +13,7 @@ export const idealGasSet: EquationSet = {
     'Pressure, volume and temperature fix how much gas there is and how fast its molecules move.',
   keywords: ['ideal gas law', 'moles', 'molecules', 'rms speed', 'kinetic theory', 'density'],
   assumptions: ['The gas is ideal and in equilibrium', 'The pressure is absolute, not gauge'],
-  diagramId: 'heat-fluids-situations/idealGas',
+  diagramId: 'thermodynamics-situations/ideal-gas',
   variables: [
     defineVariable('P', 'Pressure', 'pressure'),
     defineVariable('V', 'Volume', 'volume'),

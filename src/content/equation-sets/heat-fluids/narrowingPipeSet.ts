@@ -17,7 +17,7 @@ export const narrowingPipeSet: EquationSet = {
     'Viscosity is negligible',
     'The pipe is round and full',
   ],
-  diagramId: 'heat-fluids-situations/narrowingPipe',
+  diagramId: 'fluid-situations/narrowing-pipe',
   variables: [
     defineVariable('Q', 'Flow rate', 'volumeFlowRate'),
     defineVariable('d_1', 'Inlet diameter', 'length', { defaultUnit: 'cm' }),

@@ -15,7 +15,7 @@ export const pressureAtDepthSet: EquationSet = {
     'The far side of the surface is at air pressure',
     'The depth is measured to the middle of the surface',
   ],
-  diagramId: 'heat-fluids-situations/pressureAtDepth',
+  diagramId: 'fluid-situations/pressure-at-depth',
   variables: [
     defineVariable('h', 'Depth', 'length'),
     defineVariable('rho', 'Density of the liquid', 'density'),

@@ -16,7 +16,7 @@ export const submergedObjectSet: EquationSet = {
     'The object is completely submerged and does not touch the bottom',
     'The fluid is at rest and has one density',
   ],
-  diagramId: 'heat-fluids-situations/submergedObject',
+  diagramId: 'fluid-situations/submerged-object',
   variables: [
     defineVariable('m', 'Mass of the object', 'mass'),
     defineVariable('rho', 'Density of the object', 'density'),

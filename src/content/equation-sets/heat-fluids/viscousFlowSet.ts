@@ -15,7 +15,7 @@ export const viscousFlowSet: EquationSet = {
     'The flow is laminar, which needs a Reynolds number below about 2000',
     'The tube is straight, level and round',
   ],
-  diagramId: 'heat-fluids-situations/viscousFlow',
+  diagramId: 'fluid-situations/viscous-flow',
   variables: [
     defineVariable('r', 'Radius', 'length', { defaultUnit: 'mm' }),
     defineVariable('L', 'Length', 'length'),

@@ -15,7 +15,7 @@ export const ballisticPendulumSet: EquationSet = {
     'The impact is over before the block has moved far',
     'The strings are light, and the block does not rotate',
   ],
-  diagramId: 'mechanics-situations/ballisticPendulum',
+  diagramId: 'momentum-situations/ballistic-pendulum',
   variables: [
     defineVariable('m', 'Mass of the projectile', 'mass', { defaultUnit: 'g' }),
     defineVariable('M', 'Mass of the block', 'mass'),

@@ -14,7 +14,7 @@ export const blockOnFloorSet: EquationSet = {
     'The block is solid and made of one material',
     'Its whole base touches a level floor',
   ],
-  diagramId: 'mechanics-situations/blockOnFloor',
+  diagramId: 'force-situations/block-on-floor',
   variables: [
     defineVariable('l', 'Length', 'length'),
     defineVariable('w', 'Width', 'length'),

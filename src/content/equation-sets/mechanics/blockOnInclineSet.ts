@@ -17,7 +17,7 @@ export const blockOnInclineSet: EquationSet = {
     'Friction does not depend on speed',
     'Air resistance is negligible',
   ],
-  diagramId: 'mechanics-situations/blockOnIncline',
+  diagramId: 'force-situations/block-on-incline',
   variables: [
     defineVariable('theta', 'Slope angle', 'angle', { min: 0, max: Math.PI / 2 }),
     defineVariable('mu', 'Coefficient of kinetic friction', 'frictionCoefficient'),

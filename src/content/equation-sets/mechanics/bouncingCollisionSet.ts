@@ -16,7 +16,7 @@ export const bouncingCollisionSet: EquationSet = {
     'The motion is along one line, with one direction taken as positive',
     'No outside force acts during the collision',
   ],
-  diagramId: 'mechanics-situations/bouncingCollision',
+  diagramId: 'momentum-situations/bouncing-collision',
   variables: [
     defineVariable('m_1', 'First mass', 'mass'),
     defineVariable('u_1', 'First velocity before', 'velocity'),

@@ -16,7 +16,7 @@ export const circularMotionSet: EquationSet = {
     'The speed is constant',
     'The friction coefficient is for a flat road, and the bank angle for a road without friction',
   ],
-  diagramId: 'mechanics-situations/circularMotion',
+  diagramId: 'rotation-situations/circular-motion',
   variables: [
     defineVariable('r', 'Radius', 'length'),
     defineVariable('v', 'Speed', 'speed'),

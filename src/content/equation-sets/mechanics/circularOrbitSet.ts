@@ -15,7 +15,7 @@ export const circularOrbitSet: EquationSet = {
     'The central body is a sphere and far heavier than the satellite',
     'No other body pulls on the satellite',
   ],
-  diagramId: 'mechanics-situations/circularOrbit',
+  diagramId: 'rotation-situations/circular-orbit',
   variables: [
     defineVariable('M', 'Mass of the central body', 'astronomicalMass'),
     defineVariable('R', 'Radius of the central body', 'length', {

@@ -16,7 +16,7 @@ export const dampedOscillatorSet: EquationSet = {
     'The drag force is proportional to velocity',
     'The damped frequency and the amplitude apply only below critical damping',
   ],
-  diagramId: 'mechanics-situations/dampedOscillator',
+  diagramId: 'oscillation-situations/damped-oscillator',
   variables: [
     defineVariable('m', 'Mass', 'mass'),
     defineVariable('k', 'Spring constant', 'springConstant'),

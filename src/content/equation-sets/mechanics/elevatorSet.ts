@@ -16,7 +16,7 @@ export const elevatorSet: EquationSet = {
     'The acceleration is constant',
     'Only the support and gravity act on the mass',
   ],
-  diagramId: 'mechanics-situations/elevator',
+  diagramId: 'force-situations/elevator',
   variables: [
     defineVariable('m', 'Mass', 'mass'),
     defineVariable('a', 'Acceleration (up is positive)', 'acceleration'),

@@ -24,7 +24,7 @@ export const ellipticalOrbitSet: EquationSet = {
     'The force is exactly inverse-square',
     'Distances are measured from the center of the central body',
   ],
-  diagramId: 'mechanics-situations/ellipticalOrbit',
+  diagramId: 'rotation-situations/elliptical-orbit',
   variables: [
     defineVariable('M', 'Mass of the central body', 'astronomicalMass'),
     defineVariable('r_p', 'Periapsis distance', 'astronomicalDistance'),

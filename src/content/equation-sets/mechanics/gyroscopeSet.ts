@@ -16,7 +16,7 @@ export const gyroscopeSet: EquationSet = {
     'The axle is light, horizontal and pivoted without friction',
     'The radius gives the moment of inertia only for a uniform disk',
   ],
-  diagramId: 'mechanics-situations/gyroscope',
+  diagramId: 'rotation-situations/gyroscope',
   variables: [
     defineVariable('M', 'Mass of the wheel', 'mass'),
     defineVariable('R', 'Radius, if a uniform disk', 'length', { defaultUnit: 'cm' }),

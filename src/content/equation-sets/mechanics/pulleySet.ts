@@ -16,7 +16,7 @@ export const pulleySet: EquationSet = {
     'The pulley is light and turns freely',
     'The masses start from rest',
   ],
-  diagramId: 'mechanics-situations/pulley',
+  diagramId: 'force-situations/pulley',
   variables: [
     defineVariable('m_1', 'Heavier mass', 'mass'),
     defineVariable('m_2', 'Lighter mass', 'mass'),

@@ -15,7 +15,7 @@ export const pushedCrateSet: EquationSet = {
     'The crate slides forward, so with a negative acceleration a crate at rest stays at rest',
     'Friction does not depend on speed',
   ],
-  diagramId: 'mechanics-situations/pushedCrate',
+  diagramId: 'force-situations/pushed-crate',
   variables: [
     defineVariable('m', 'Mass', 'mass'),
     defineVariable('F', 'Push', 'forceMagnitude'),

@@ -12,7 +12,7 @@ export const rampAsMachineSet: EquationSet = {
     'A ramp trades a longer push for a smaller force. Compare the work you put in with the work you get out.',
   keywords: ['simple machine', 'mechanical advantage', 'efficiency', 'work', 'power'],
   assumptions: ['The load moves at a steady speed', 'The push is parallel to the ramp'],
-  diagramId: 'mechanics-situations/rampAsMachine',
+  diagramId: 'energy-situations/ramp-as-machine',
   variables: [
     defineVariable('m', 'Mass of the load', 'mass'),
     defineVariable('h', 'Height of the ramp', 'length'),

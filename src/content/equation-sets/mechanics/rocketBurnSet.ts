@@ -16,7 +16,7 @@ export const rocketBurnSet: EquationSet = {
     'Air resistance is negligible',
     'Gravity is constant during a vertical burn',
   ],
-  diagramId: 'mechanics-situations/rocketBurn',
+  diagramId: 'momentum-situations/rocket-burn',
   variables: [
     defineVariable('m_0', 'Initial mass', 'mass'),
     defineVariable('m_f', 'Final mass', 'mass'),

@@ -12,7 +12,7 @@ export const rollerCoasterSet: EquationSet = {
   summary: 'A car coasts from one height to another, trading potential energy for kinetic energy.',
   keywords: ['roller coaster', 'conservation of energy', 'slide', 'hill', 'mechanical energy'],
   assumptions: ['Friction and air resistance are negligible', 'Nothing drives or brakes the car'],
-  diagramId: 'mechanics-situations/rollerCoaster',
+  diagramId: 'energy-situations/roller-coaster',
   variables: [
     defineVariable('h_1', 'Initial height', 'displacement'),
     defineVariable('u', 'Initial speed', 'speed'),

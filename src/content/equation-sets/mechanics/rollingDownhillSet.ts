@@ -16,7 +16,7 @@ export const rollingDownhillSet: EquationSet = {
     'The shape factor is 0.4 for a solid sphere, 0.5 for a solid cylinder and 1 for a hoop',
     'Rolling resistance is negligible',
   ],
-  diagramId: 'mechanics-situations/rollingDownhill',
+  diagramId: 'rotation-situations/rolling-downhill',
   variables: [
     defineVariable('k', 'Shape factor', 'coefficient'),
     defineVariable('h', 'Height lost', 'length'),

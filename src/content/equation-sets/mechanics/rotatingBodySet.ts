@@ -23,7 +23,7 @@ export const rotatingBodySet: EquationSet = {
     'The net torque is constant, from a force along the rim',
     'The mass gives the moment of inertia only for a uniform disk',
   ],
-  diagramId: 'mechanics-situations/rotatingBody',
+  diagramId: 'rotation-situations/rotating-body',
   variables: [
     defineVariable('omega_0', 'Initial angular velocity', 'angularVelocity'),
     defineVariable('omega', 'Final angular velocity', 'angularVelocity'),

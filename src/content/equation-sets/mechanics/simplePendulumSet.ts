@@ -17,7 +17,7 @@ export const simplePendulumSet: EquationSet = {
     'The period holds for swings of up to about 15°',
     'Air resistance is negligible',
   ],
-  diagramId: 'mechanics-situations/simplePendulum',
+  diagramId: 'oscillation-situations/simple-pendulum',
   variables: [
     defineVariable('L', 'Length', 'length'),
     defineVariable('g', 'Gravity', 'gravity'),

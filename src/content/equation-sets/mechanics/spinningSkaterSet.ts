@@ -15,7 +15,7 @@ export const spinningSkaterSet: EquationSet = {
     'No outside torque acts about the axis',
     'The body turns as one piece before and after',
   ],
-  diagramId: 'mechanics-situations/spinningSkater',
+  diagramId: 'rotation-situations/spinning-skater',
   variables: [
     defineVariable('I_1', 'Initial moment of inertia', 'momentOfInertia'),
     defineVariable('omega_1', 'Initial angular speed', 'angularSpeed'),

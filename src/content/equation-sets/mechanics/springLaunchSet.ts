@@ -17,7 +17,7 @@ export const springLaunchSet: EquationSet = {
     'Friction and air resistance are negligible',
     'The height changes little while the spring pushes',
   ],
-  diagramId: 'mechanics-situations/springLaunch',
+  diagramId: 'energy-situations/spring-launch',
   variables: [
     defineVariable('k', 'Spring constant', 'springConstant'),
     defineVariable('x', 'Compression', 'length', { defaultUnit: 'cm' }),

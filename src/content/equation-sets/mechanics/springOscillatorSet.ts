@@ -23,7 +23,7 @@ export const springOscillatorSet: EquationSet = {
     'There is no damping',
     'Displacement and energy are measured from the rest position',
   ],
-  diagramId: 'mechanics-situations/springOscillator',
+  diagramId: 'oscillation-situations/spring-oscillator',
   variables: [
     defineVariable('m', 'Mass', 'mass'),
     defineVariable('k', 'Spring constant', 'springConstant'),

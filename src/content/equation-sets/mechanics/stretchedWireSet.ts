@@ -15,7 +15,7 @@ export const stretchedWireSet: EquationSet = {
     'It stays within its elastic limit',
     'Its own weight is negligible',
   ],
-  diagramId: 'mechanics-situations/stretchedWire',
+  diagramId: 'force-situations/stretched-wire',
   variables: [
     defineVariable('L_0', 'Original length', 'length'),
     defineVariable('d', 'Diameter', 'length', { defaultUnit: 'mm' }),

@@ -16,7 +16,7 @@ export const tablePulleySet: EquationSet = {
     'The pulley is light and turns freely',
     'The block starts from rest and slides',
   ],
-  diagramId: 'mechanics-situations/tablePulley',
+  diagramId: 'force-situations/table-pulley',
   variables: [
     defineVariable('m_1', 'Mass on the table', 'mass'),
     defineVariable('m_2', 'Hanging mass', 'mass'),

@@ -16,7 +16,7 @@ export const torsionPendulumSet: EquationSet = {
     'There is no damping',
     'The length applies to a thin uniform rod, and the radius to a uniform disk',
   ],
-  diagramId: 'mechanics-situations/torsionPendulum',
+  diagramId: 'oscillation-situations/torsion-pendulum',
   variables: [
     defineVariable('m', 'Mass', 'mass'),
     defineVariable('L', 'Length, if a rod', 'length'),

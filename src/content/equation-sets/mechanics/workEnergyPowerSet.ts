@@ -23,7 +23,7 @@ export const workEnergyPowerSet: EquationSet = {
     'The mass starts from rest',
     'All the useful work becomes potential or kinetic energy',
   ],
-  diagramId: 'mechanics-situations/workEnergyPower',
+  diagramId: 'energy-situations/work-energy-power',
   variables: [
     defineVariable('m', 'Mass', 'mass'),
     defineVariable('h', 'Height gained', 'length'),

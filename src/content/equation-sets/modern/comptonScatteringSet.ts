@@ -13,7 +13,7 @@ export const comptonScatteringSet: EquationSet = {
     'A photon bounces off an electron, hands it some energy and leaves with a longer wavelength.',
   keywords: ['X-ray', 'gamma ray', 'recoil electron', 'wavelength shift', 'photon'],
   assumptions: ['The electron is free and starts at rest', 'The photon scatters once'],
-  diagramId: 'modern-situations/comptonScattering',
+  diagramId: 'quantum-situations/compton-scattering',
   variables: [
     defineVariable('lambda', 'Incoming wavelength', 'wavelength', { defaultUnit: 'pm' }),
     defineVariable('theta', 'Scattering angle', 'angle', { min: 0, max: Math.PI }),

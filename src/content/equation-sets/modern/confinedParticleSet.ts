@@ -15,7 +15,7 @@ export const confinedParticleSet: EquationSet = {
     'The uncertainties are standard deviations with the smallest product allowed',
     'The motion is along one line and far slower than light',
   ],
-  diagramId: 'modern-situations/confinedParticle',
+  diagramId: 'quantum-situations/confined-particle',
   variables: [
     defineVariable('Delta_x', 'Uncertainty in position', 'length', { defaultUnit: 'nm' }),
     defineVariable('m', 'Mass', 'particleMass'),

@@ -12,7 +12,7 @@ export const glowingStarSet: EquationSet = {
     "A star's color gives its temperature, and its brightness and distance then give its size.",
   keywords: ["Wien's law", 'Stefan-Boltzmann', 'luminosity', 'flux', 'parallax', 'blackbody'],
   assumptions: ['The star is a spherical blackbody', 'Nothing absorbs its light on the way'],
-  diagramId: 'modern-situations/glowingStar',
+  diagramId: 'high-energy-situations/glowing-star',
   variables: [
     defineVariable('lambda_max', 'Peak wavelength', 'wavelength', { defaultUnit: 'nm' }),
     defineVariable('T', 'Surface temperature', 'temperature'),

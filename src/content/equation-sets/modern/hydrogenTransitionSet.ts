@@ -16,7 +16,7 @@ export const hydrogenTransitionSet: EquationSet = {
     'The atom is hydrogen, with its nucleus held still',
     'Fine structure is negligible',
   ],
-  diagramId: 'modern-situations/hydrogenTransition',
+  diagramId: 'quantum-situations/hydrogen-transition',
   variables: [
     defineVariable('n_2', 'Upper level', 'quantumNumber'),
     defineVariable('n_1', 'Lower level', 'quantumNumber'),

@@ -11,7 +11,7 @@ export const matterWaveSet: EquationSet = {
   summary: 'A moving particle has a wavelength that shrinks as its momentum grows.',
   keywords: ['de Broglie', 'electron diffraction', 'electron microscope', 'momentum', 'neutron'],
   assumptions: ['The particle moves far slower than light', 'The voltage accelerates it from rest'],
-  diagramId: 'modern-situations/matterWave',
+  diagramId: 'quantum-situations/matter-wave',
   variables: [
     defineVariable('m', 'Mass', 'particleMass'),
     defineVariable('v', 'Speed', 'speed'),

@@ -17,7 +17,7 @@ export const nucleusSet: EquationSet = {
     'Electron binding energies are negligible',
     'The nucleus is a uniform sphere of about 1 u per nucleon',
   ],
-  diagramId: 'modern-situations/nucleus',
+  diagramId: 'high-energy-situations/nucleus',
   variables: [
     defineVariable('Z', 'Number of protons', 'count', { min: 1 }),
     defineVariable('N', 'Number of neutrons', 'count'),

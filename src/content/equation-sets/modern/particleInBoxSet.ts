@@ -16,7 +16,7 @@ export const particleInBoxSet: EquationSet = {
     'The walls are infinitely high and the box is one-dimensional',
     'The particle moves far slower than light',
   ],
-  diagramId: 'modern-situations/particleInBox',
+  diagramId: 'quantum-situations/particle-in-box',
   variables: [
     defineVariable('m', 'Mass', 'particleMass'),
     defineVariable('L', 'Width of the box', 'length', { defaultUnit: 'nm' }),

@@ -22,7 +22,7 @@ export const photoelectricEffectSet: EquationSet = {
     'One photon gives all its energy to one electron',
     'The electrons move far slower than light',
   ],
-  diagramId: 'modern-situations/photoelectricEffect',
+  diagramId: 'quantum-situations/photoelectric-effect',
   variables: [
     defineVariable('lambda', 'Wavelength', 'wavelength', {
       defaultUnit: 'nm',

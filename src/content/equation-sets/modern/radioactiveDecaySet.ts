@@ -16,7 +16,7 @@ export const radioactiveDecaySet: EquationSet = {
     'The sample holds one radioactive isotope, and its products are stable',
     'There are enough nuclei for averages to hold',
   ],
-  diagramId: 'modern-situations/radioactiveDecay',
+  diagramId: 'high-energy-situations/radioactive-decay',
   variables: [
     defineVariable('t_half', 'Half-life', 'time', { commonValues: 'halfLife' }),
     defineVariable('t', 'Time', 'time'),

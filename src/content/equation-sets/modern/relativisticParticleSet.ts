@@ -20,7 +20,7 @@ export const relativisticParticleSet: EquationSet = {
     'rest energy',
   ],
   assumptions: ['The particle moves at a constant velocity', 'Gravity is negligible'],
-  diagramId: 'modern-situations/relativisticParticle',
+  diagramId: 'high-energy-situations/relativistic-particle',
   variables: [
     defineVariable('v', 'Speed', 'relativisticSpeed'),
     defineVariable('m', 'Mass', 'particleMass'),

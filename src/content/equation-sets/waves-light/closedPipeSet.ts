@@ -23,7 +23,7 @@ export const closedPipeSet: EquationSet = {
     'The pipe is narrow, so the end correction is negligible',
     'The harmonic number is odd, since this pipe has no even harmonics',
   ],
-  diagramId: 'waves-light-situations/closedPipe',
+  diagramId: 'wave-situations/closed-pipe',
   variables: [
     defineVariable('L', 'Length of the pipe', 'length'),
     defineVariable('T', 'Air temperature', 'temperature', { defaultUnit: 'degC' }),

@@ -16,7 +16,7 @@ export const curvedMirrorSet: EquationSet = {
     'A convex mirror has a negative radius and focal length',
     'An image behind the mirror has a negative distance, and an inverted image a negative height',
   ],
-  diagramId: 'waves-light-situations/curvedMirror',
+  diagramId: 'optics-situations/curved-mirror',
   variables: [
     defineVariable('R', 'Radius of curvature', 'displacement', { defaultUnit: 'cm' }),
     defineVariable('f', 'Focal length', 'displacement', { defaultUnit: 'cm' }),

@@ -17,7 +17,7 @@ export const lightBeamSet: EquationSet = {
     'The surface absorbs all of it and faces it squarely',
     'The source power applies to a source that radiates equally in all directions',
   ],
-  diagramId: 'waves-light-situations/lightBeam',
+  diagramId: 'optics-situations/light-beam',
   variables: [
     defineVariable('P', 'Power reaching the surface', 'power'),
     defineVariable('A', 'Area lit', 'area'),

@@ -17,7 +17,7 @@ export const lightSailSet: EquationSet = {
     'No other force acts',
     'The source radiates equally in all directions',
   ],
-  diagramId: 'waves-light-situations/lightSail',
+  diagramId: 'optics-situations/light-sail',
   variables: [
     defineVariable('I', 'Intensity', 'intensity'),
     defineVariable('A', 'Area of the mirror', 'area'),

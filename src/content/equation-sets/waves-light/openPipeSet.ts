@@ -16,7 +16,7 @@ export const openPipeSet: EquationSet = {
     'The air is dry and at one temperature',
     'The pipe is narrow, so the end correction is negligible',
   ],
-  diagramId: 'waves-light-situations/openPipe',
+  diagramId: 'wave-situations/open-pipe',
   variables: [
     defineVariable('L', 'Length of the pipe', 'length'),
     defineVariable('T', 'Air temperature', 'temperature', { defaultUnit: 'degC' }),

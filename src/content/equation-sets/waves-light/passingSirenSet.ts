@@ -15,7 +15,7 @@ export const passingSirenSet: EquationSet = {
     'The listener and the air are at rest',
     'The source moves straight toward or away from the listener, slower than sound',
   ],
-  diagramId: 'waves-light-situations/passingSiren',
+  diagramId: 'wave-situations/passing-siren',
   variables: [
     defineVariable('f_s', 'Frequency of the source', 'frequency'),
     defineVariable('v_s', 'Speed of the source', 'speed'),

@@ -21,7 +21,7 @@ export const refractionSet: EquationSet = {
     'Both materials are transparent and uniform',
     'Angles are measured from the normal',
   ],
-  diagramId: 'waves-light-situations/refraction',
+  diagramId: 'optics-situations/refraction',
   variables: [
     defineVariable('n_1', 'First refractive index', 'refractiveIndex'),
     defineVariable('n_2', 'Second refractive index', 'refractiveIndex'),

@@ -15,7 +15,7 @@ export const resolvingPowerSet: EquationSet = {
     'Only diffraction blurs the image',
     'The opening is circular and the angle is small',
   ],
-  diagramId: 'waves-light-situations/resolvingPower',
+  diagramId: 'optics-situations/resolving-power',
   variables: [
     defineVariable('lambda', 'Wavelength', 'wavelength', {
       defaultUnit: 'nm',

@@ -14,7 +14,7 @@ export const sineWaveOnStringSet: EquationSet = {
     'The string is uniform and long enough that nothing reflects',
     'The amplitude is small beside the wavelength',
   ],
-  diagramId: 'waves-light-situations/sineWaveOnString',
+  diagramId: 'wave-situations/sine-wave-on-string',
   variables: [
     defineVariable('F_T', 'Tension', 'forceMagnitude'),
     defineVariable('mu', 'Mass per unit length', 'linearDensity'),

@@ -16,7 +16,7 @@ export const singleSlitSet: EquationSet = {
     'The light has one wavelength and meets the slit head-on',
     'The screen is far away compared with the slit width',
   ],
-  diagramId: 'waves-light-situations/singleSlit',
+  diagramId: 'optics-situations/single-slit',
   variables: [
     defineVariable('lambda', 'Wavelength', 'wavelength', {
       defaultUnit: 'nm',

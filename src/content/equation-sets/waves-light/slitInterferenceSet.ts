@@ -22,7 +22,7 @@ export const slitInterferenceSet: EquationSet = {
     'The light has one wavelength and meets the slits head-on',
     'The screen is far away compared with the slit spacing',
   ],
-  diagramId: 'waves-light-situations/slitInterference',
+  diagramId: 'optics-situations/slit-interference',
   variables: [
     defineVariable('lambda', 'Wavelength', 'wavelength', {
       defaultUnit: 'nm',

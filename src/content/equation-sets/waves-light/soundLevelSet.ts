@@ -16,7 +16,7 @@ export const soundLevelSet: EquationSet = {
     'The source radiates equally in all directions',
     'Nothing reflects or absorbs the sound',
   ],
-  diagramId: 'waves-light-situations/soundLevel',
+  diagramId: 'wave-situations/sound-level',
   variables: [
     defineVariable('P', 'Sound power of the source', 'power'),
     defineVariable('r', 'Distance', 'length'),

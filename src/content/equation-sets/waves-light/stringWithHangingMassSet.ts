@@ -17,7 +17,7 @@ export const stringWithHangingMassSet: EquationSet = {
     'The pulley turns freely',
     'The amplitude is small',
   ],
-  diagramId: 'waves-light-situations/stringWithHangingMass',
+  diagramId: 'wave-situations/string-with-hanging-mass',
   variables: [
     defineVariable('L', 'Vibrating length', 'length'),
     defineVariable('m', 'Hanging mass', 'mass'),

@@ -16,7 +16,7 @@ export const thinLensSet: EquationSet = {
     'A diverging lens has a negative focal length',
     'A virtual image has a negative distance, and an inverted image a negative height',
   ],
-  diagramId: 'waves-light-situations/thinLens',
+  diagramId: 'optics-situations/thin-lens',
   variables: [
     defineVariable('f', 'Focal length', 'displacement', { defaultUnit: 'cm' }),
     defineVariable('d_o', 'Object distance', 'length', { defaultUnit: 'cm' }),

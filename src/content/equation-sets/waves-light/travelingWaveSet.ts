@@ -15,7 +15,7 @@ export const travelingWaveSet: EquationSet = {
     'The wave keeps one speed the whole way',
     'The source and the reflector do not move',
   ],
-  diagramId: 'waves-light-situations/travelingWave',
+  diagramId: 'wave-situations/traveling-wave',
   variables: [
     defineVariable('v', 'Wave speed', 'waveSpeed'),
     defineVariable('f', 'Frequency', 'frequency'),

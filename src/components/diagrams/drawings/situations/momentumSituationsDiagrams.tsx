@@ -1,0 +1,190 @@
+import {
+  addVectors,
+  Arrow,
+  Block,
+  Dimension,
+  Dots,
+  Ground,
+  Group,
+  Label,
+  Line,
+  Lines,
+  movePoint,
+  Path,
+  type Point,
+  Rocket,
+  type Scenes,
+} from '@/components/diagrams/kit';
+
+import { PositiveDirection } from './parts/PositiveDirection';
+
+const BEFORE_Y = 112;
+const AFTER_Y = 240;
+
+/** `at` is on the track, midway between the wheels. */
+function Cart({ at, index }: { at: Point; index: 1 | 2 }) {
+  return (
+    <Group at={at}>
+      <Block
+        at={[0, -25]}
+        width={60}
+        height={34}
+        fill={index === 1 ? 'brand' : 'blue'}
+        label={`$m_${index}$`}
+      />
+      <Dots
+        points={[
+          [-18, -6],
+          [18, -6],
+        ]}
+        radius={5.5}
+        color="foreground"
+      />
+    </Group>
+  );
+}
+
+function CartVelocity({ at: [x, y], length, label }: { at: Point; length: number; label: string }) {
+  return (
+    <Arrow
+      from={[x - length / 2, y - 56]}
+      length={length}
+      angle={0}
+      color="teal"
+      label={label}
+      labelAt={0.5}
+    />
+  );
+}
+
+/** Both tracks, and the carts before the impact. Their equal masses have velocities 84 and 24. */
+function CollisionSetup() {
+  return (
+    <>
+      <PositiveDirection at={[284, 26]} />
+      <Label at={[14, 26]} side="right" text="Before" />
+      <Label at={[14, 154]} side="right" text="After" />
+      {[BEFORE_Y, AFTER_Y].map((y) => (
+        <Ground key={y} from={[20, y]} to={[330, y]} />
+      ))}
+      <Cart at={[104, BEFORE_Y]} index={1} />
+      <Cart at={[224, BEFORE_Y]} index={2} />
+      <CartVelocity at={[104, BEFORE_Y]} length={84} label="$u_1$" />
+      <CartVelocity at={[224, BEFORE_Y]} length={24} label="$u_2$" />
+    </>
+  );
+}
+
+export const momentumSituationsDiagrams: Scenes = {
+  'bouncing-collision': {
+    description:
+      'Cart m sub 1, at velocity u sub 1, catches up with cart m sub 2, at velocity u sub 2. They bounce apart with velocities v sub 1 and v sub 2. To the right is positive.',
+    draw: () => (
+      <>
+        <CollisionSetup />
+        <Cart at={[156, AFTER_Y]} index={1} />
+        <Cart at={[272, AFTER_Y]} index={2} />
+        <CartVelocity at={[156, AFTER_Y]} length={30} label="$v_1$" />
+        <CartVelocity at={[272, AFTER_Y]} length={78} label="$v_2$" />
+      </>
+    ),
+  },
+
+  'sticking-collision': {
+    description:
+      'Cart m sub 1, at velocity u sub 1, catches up with cart m sub 2, at velocity u sub 2. They lock together and move on at one velocity v. To the right is positive.',
+    draw: () => (
+      <>
+        <CollisionSetup />
+        <Line from={[220, AFTER_Y - 24]} to={[236, AFTER_Y - 24]} color="yellow" strokeWidth={10} />
+        <Cart at={[195, AFTER_Y]} index={1} />
+        <Cart at={[261, AFTER_Y]} index={2} />
+        <CartVelocity at={[228, AFTER_Y]} length={54} label="$v$" />
+      </>
+    ),
+  },
+
+  'ballistic-pendulum': {
+    description:
+      'A projectile of mass m and speed u lodges in a hanging block of mass M. They move off together at speed v and swing up through a height h.',
+    draw: () => {
+      const pivot: Point = [150, 28];
+      const [lowest, highest] = [-90, -46].map((angle) => movePoint(pivot, 150, angle));
+      const createStrings = (end: Point) =>
+        [-22, 22].map((offset) => [pivot, end].map((point) => addVectors(point, [offset, 0])));
+      return (
+        <>
+          <Ground from={[230, 28]} to={[80, 28]} />
+          <Lines lines={createStrings(lowest)} color="muted" />
+          <Lines lines={createStrings(highest)} dash="dashed" strokeWidth={1.5} />
+          <Block at={addVectors(lowest, [0, 22])} width={72} height={44} label="$M$" />
+          <Block at={addVectors(highest, [0, 22])} width={72} height={44} opacity={0.5} />
+          <Path at={[34, 200]} d="M-10 -5H2Q12 -3 13 0Q12 3 2 5H-10Z" fill="yellow" />
+          <Path
+            at={addVectors(highest, [-18, 22])}
+            d="M-10 -5H2Q12 -3 13 0Q12 3 2 5H-10Z"
+            fill="yellow"
+          />
+          <Label at={[34, 208]} side="below" text="$m$" color="yellow" />
+          <Arrow from={[24, 180]} length={78} angle={0} color="teal" label="$u$" labelAt={0.5} />
+          <Arrow from={[134, 240]} length={32} angle={0} color="teal" label="$v$" />
+          <Line from={[186, 222]} to={[308, 222]} dash="dotted" strokeWidth={1.5} />
+          <Dimension from={[304, highest[1] + 44]} to={[304, 222]} color="blue" label="$h$" />
+        </>
+      );
+    },
+  },
+
+  'rocket-burn': {
+    description:
+      'A rocket of initial mass m sub 0 throws exhaust down at speed v sub e and feels a thrust F upward. After the burn its mass is m sub f, and it has gained speed delta v.',
+    draw: () => (
+      <>
+        <Dots
+          points={[
+            [28, 40],
+            [58, 84],
+            [30, 170],
+            [170, 34],
+            [196, 222],
+            [318, 44],
+            [300, 214],
+            [250, 246],
+            [326, 160],
+          ]}
+          radius={1.5}
+          color="muted"
+        />
+        <Rocket at={[108, 128]} scale={1.4} />
+        <Arrow from={[108, 76]} length={50} angle={90} color="blue" label="$F$" labelAt={0.5} />
+        <Arrow
+          from={[108, 212]}
+          length={42}
+          angle={-90}
+          color="coral"
+          label="$v_e$"
+          labelAt={0.5}
+        />
+        <Label at={[84, 122]} side="left" text="$m_0$" color="foreground" />
+        <Arrow
+          from={[152, 140]}
+          to={[210, 140]}
+          color="muted"
+          dash="dashed"
+          label="$t$"
+          labelAt={0.5}
+        />
+        <Rocket at={[254, 136]} scale={1.4} thrust={0} />
+        <Arrow
+          from={[254, 84]}
+          length={62}
+          angle={90}
+          color="teal"
+          label="$\Delta v$"
+          labelAt={0.5}
+        />
+        <Label at={[278, 126]} side="right" text="$m_f$" color="foreground" />
+      </>
+    ),
+  },
+};

@@ -1,0 +1,522 @@
+import {
+  addVectors,
+  AngleArc,
+  Arc,
+  Arrow,
+  Block,
+  Callout,
+  cosDegrees,
+  createRange,
+  Curve,
+  Dimension,
+  Dot,
+  Dots,
+  Ellipse,
+  getAngle,
+  Group,
+  Label,
+  Lens,
+  Line,
+  Lines,
+  Mirror,
+  movePoint,
+  Path,
+  type Point,
+  Polygon,
+  Ray,
+  Rect,
+  samplePoints,
+  scaleVector,
+  type Scenes,
+  sinDegrees,
+  Star,
+  Sun,
+  toDegrees,
+} from '@/components/diagrams/kit';
+
+const AXIS_Y = 126;
+const SLIT: Point = [84, AXIS_Y];
+const SCREEN_X = 258;
+
+type ImagingProps = { x: number; objectX: number; imageX: number; imageHeight: number };
+
+const OBJECT_HEIGHT = 54;
+
+/** The axis, object and inverted real image of a lens or mirror at `x`. */
+function ObjectAndImage({ x, objectX, imageX, imageHeight }: ImagingProps) {
+  return (
+    <>
+      <Line from={[16, AXIS_Y]} to={[334, AXIS_Y]} strokeWidth={1} />
+      <Arrow
+        from={[objectX, AXIS_Y]}
+        length={OBJECT_HEIGHT}
+        angle={90}
+        color="link"
+        strokeWidth={4}
+        label="$h_o$"
+        labelAt={0.4}
+      />
+      <Arrow
+        from={[imageX, AXIS_Y]}
+        length={imageHeight}
+        angle={-90}
+        color="coral"
+        strokeWidth={4}
+      />
+      <Dimension from={[x, 228]} to={[objectX, 228]} color="link" label="$d_o$" />
+    </>
+  );
+}
+
+/** `getIntensity` maps a distance from the screen's center to a value from 0 to 1. */
+function SlitBench({ getIntensity }: { getIntensity: (offset: number) => number }) {
+  const profile = samplePoints(
+    (offset) => [SCREEN_X + 48 * getIntensity(offset), AXIS_Y + offset],
+    [-102, 102],
+    160,
+  );
+  return (
+    <>
+      <Lines
+        lines={[22, 40].map((x) => [
+          [x, 86],
+          [x, 166],
+        ])}
+        color="yellow"
+      />
+      <Dimension from={[22, 74]} to={[40, 74]} color="yellow" label="$\lambda$" />
+      <Line from={SLIT} to={[SCREEN_X, AXIS_Y]} dash="dashed" strokeWidth={1.5} />
+      <Polygon
+        points={[[SCREEN_X, 24], ...profile, [SCREEN_X, 228]]}
+        tint="yellow"
+        color="yellow"
+      />
+      <Line from={[SCREEN_X, 22]} to={[SCREEN_X, 230]} color="muted" strokeWidth={3} />
+      <Dimension from={[SLIT[0], 246]} to={[SCREEN_X, 246]} label="$L$" />
+    </>
+  );
+}
+
+const getSlitIntensity = (phase: number) => (phase === 0 ? 1 : (Math.sin(phase) / phase) ** 2);
+
+export const opticsSituationsDiagrams: Scenes = {
+  'thin-lens': {
+    description:
+      'An object of height h sub o stands a distance d sub o before a converging lens of focal length f. Its rays meet behind the lens in a real, inverted image, so d sub i is positive and h sub i is negative.',
+    draw: () => {
+      const [lensX, objectDistance, focalLength] = [186, 140, 60];
+      const imageDistance = 1 / (1 / focalLength - 1 / objectDistance);
+      const imageHeight = (OBJECT_HEIGHT * imageDistance) / objectDistance;
+      const objectTip: Point = [lensX - objectDistance, AXIS_Y - OBJECT_HEIGHT];
+      const imageTip: Point = [lensX + imageDistance, AXIS_Y + imageHeight];
+      return (
+        <>
+          <Lens at={[lensX, AXIS_Y]} kind="converging" height={150} />
+          {[objectTip[1], AXIS_Y, imageTip[1]].map((y) => (
+            <Ray
+              key={y}
+              points={[objectTip, [lensX, y], imageTip]}
+              arrowsAt={[0.25]}
+              strokeWidth={1.5}
+            />
+          ))}
+          <ObjectAndImage
+            x={lensX}
+            objectX={objectTip[0]}
+            imageX={imageTip[0]}
+            imageHeight={imageHeight}
+          />
+          <Dots
+            points={[
+              [lensX - focalLength, AXIS_Y],
+              [lensX + focalLength, AXIS_Y],
+            ]}
+            radius={4}
+            color="blue"
+          />
+          <Line
+            from={[lensX + focalLength, 42]}
+            to={[lensX + focalLength, AXIS_Y]}
+            dash="dotted"
+            strokeWidth={1.5}
+          />
+          <Dimension
+            from={[lensX, 42]}
+            to={[lensX + focalLength, 42]}
+            color="blue"
+            label="$f > 0$"
+          />
+          <Dimension from={[imageTip[0], 228]} to={[lensX, 228]} color="coral" label="$d_i > 0$" />
+          <Label at={imageTip} side="below" text="$h_i < 0$" color="coral" />
+        </>
+      );
+    },
+  },
+
+  'curved-mirror': {
+    description:
+      'An object of height h sub o stands a distance d sub o before a concave mirror of focal length f. Its rays meet in front of the mirror in a real, inverted image, so d sub i is positive and h sub i is negative.',
+    draw: () => {
+      const [mirrorX, objectDistance, focalLength] = [316, 270, 100];
+      const imageDistance = 1 / (1 / focalLength - 1 / objectDistance);
+      const imageHeight = (OBJECT_HEIGHT * imageDistance) / objectDistance;
+      const objectTip: Point = [mirrorX - objectDistance, AXIS_Y - OBJECT_HEIGHT];
+      const imageTip: Point = [mirrorX - imageDistance, AXIS_Y + imageHeight];
+      const getSurfacePoint = (y: number): Point => [
+        mirrorX - (y - AXIS_Y) ** 2 / (4 * focalLength),
+        y,
+      ];
+      return (
+        <>
+          {[objectTip[1], imageTip[1]].map((y) => (
+            <Ray
+              key={y}
+              points={[objectTip, getSurfacePoint(y), imageTip]}
+              arrowsAt={[0.25, 0.75]}
+              strokeWidth={1.5}
+            />
+          ))}
+          <Mirror at={[mirrorX, AXIS_Y]} kind="concave" />
+          <ObjectAndImage
+            x={mirrorX}
+            objectX={objectTip[0]}
+            imageX={imageTip[0]}
+            imageHeight={imageHeight}
+          />
+          <Dot at={[mirrorX - focalLength, AXIS_Y]} color="blue" />
+          <Line
+            from={[mirrorX - focalLength, 42]}
+            to={[mirrorX - focalLength, AXIS_Y]}
+            dash="dotted"
+            strokeWidth={1.5}
+          />
+          <Dimension
+            from={[mirrorX - focalLength, 42]}
+            to={[mirrorX, 42]}
+            color="blue"
+            label="$f > 0$"
+          />
+          <Dimension
+            from={[imageTip[0], 210]}
+            to={[mirrorX, 210]}
+            color="coral"
+            label="$d_i > 0$"
+          />
+          <Label at={[imageTip[0] - 4, 148]} side="left" text="$h_i < 0$" color="coral" />
+        </>
+      );
+    },
+  },
+
+  refraction: {
+    description:
+      'A ray in a material of index n sub 1 meets a boundary at angle theta sub 1 from the normal. In the second material, of higher index n sub 2, it is slower and bends to a smaller angle theta sub 2.',
+    draw: () => {
+      const incidence: Point = [175, 130];
+      const incidentAngle = 54;
+      const refractedAngle = toDegrees(Math.asin(sinDegrees(incidentAngle) / 1.5));
+      return (
+        <>
+          <Rect from={[18, 130]} to={[332, 252]} tint="blue" />
+          <Line from={[18, 130]} to={[332, 130]} color="blue" />
+          <Line from={[175, 22]} to={[175, 246]} color="muted" dash="dashed" strokeWidth={1.5} />
+          <AngleArc
+            at={incidence}
+            angles={[90, 90 + incidentAngle]}
+            radius={50}
+            color="link"
+            label="$\theta_1$"
+          />
+          <AngleArc
+            at={incidence}
+            angles={[-90, refractedAngle - 90]}
+            radius={60}
+            color="link"
+            label="$\theta_2$"
+          />
+          <Ray
+            points={[
+              movePoint(incidence, 164, 90 + incidentAngle),
+              incidence,
+              movePoint(incidence, 136, refractedAngle - 90),
+            ]}
+            arrowsAt={[0.25, 0.88]}
+            strokeWidth={3}
+          />
+          <Block
+            at={movePoint(incidence, 152, 90 + incidentAngle)}
+            width={38}
+            height={18}
+            angle={90 + incidentAngle}
+          />
+          <Label at={[322, 108]} side="left" text="$n_1,\ v_1$" color="foreground" />
+          <Label at={[322, 152]} side="left" text="$n_2,\ v_2$" color="foreground" />
+        </>
+      );
+    },
+  },
+
+  'single-slit': {
+    description:
+      'Light of wavelength lambda passes a slit of width a and spreads onto a screen a distance L away. The central bright band has width w and ends at the first dark fringe, at angle theta sub 1.',
+    draw: () => {
+      const halfWidth = 50;
+      const [upper, lower] = [-halfWidth, halfWidth].map((offset): Point => [
+        SCREEN_X,
+        AXIS_Y + offset,
+      ]);
+      return (
+        <>
+          <Polygon points={[SLIT, upper, lower]} tint="yellow" opacity={0.7} />
+          <SlitBench getIntensity={(offset) => getSlitIntensity((Math.PI * offset) / halfWidth)} />
+          <Path at={SLIT} d="M0 -90V-15M0 15V90" color="link" strokeWidth={6} />
+          <Dimension
+            from={[72, AXIS_Y + 12]}
+            to={[72, AXIS_Y - 12]}
+            color="foreground"
+            label="$a$"
+          />
+          <Line from={SLIT} to={upper} color="teal" strokeWidth={1.5} />
+          <AngleArc
+            at={SLIT}
+            angles={[0, getAngle(SLIT, upper)]}
+            radius={104}
+            color="teal"
+            label="$\theta_1$"
+          />
+          <Lines
+            lines={[upper, lower].map((point) => [point, [314, point[1]]])}
+            dash="dotted"
+            strokeWidth={1.5}
+          />
+          <Dimension from={upper} to={lower} offset={56} color="foreground" label="$w$" />
+        </>
+      );
+    },
+  },
+
+  'slit-interference': {
+    description:
+      'Light of wavelength lambda passes slits a distance d apart and makes bright fringes on a screen a distance L away. The fringe of order m lies at angle theta, a distance y from the center.',
+    draw: () => {
+      const fringeSpacing = 41;
+      const fringe: Point = [SCREEN_X, AXIS_Y - 2 * fringeSpacing];
+      return (
+        <>
+          <SlitBench
+            getIntensity={(offset) =>
+              cosDegrees((180 * offset) / fringeSpacing) ** 2 * getSlitIntensity(offset / 70)
+            }
+          />
+          {[-18, 18].map((offset) => (
+            <Group key={offset} at={addVectors(SLIT, [0, offset])}>
+              {[18, 36, 54].map((radius) => (
+                <Arc
+                  key={radius}
+                  at={[0, 0]}
+                  radius={radius}
+                  angles={[-75, 75]}
+                  color="yellow"
+                  strokeWidth={1.5}
+                  opacity={1 - radius / 75}
+                />
+              ))}
+            </Group>
+          ))}
+          <Path at={SLIT} d="M0 -90V-24M0 -12V12M0 24V90" color="link" strokeWidth={6} />
+          <Dimension
+            from={[72, AXIS_Y + 18]}
+            to={[72, AXIS_Y - 18]}
+            color="foreground"
+            label="$d$"
+          />
+          <Line from={SLIT} to={fringe} color="teal" strokeWidth={1.5} />
+          <AngleArc
+            at={SLIT}
+            angles={[0, getAngle(SLIT, fringe)]}
+            radius={96}
+            color="teal"
+            label="$\theta$"
+          />
+          <Label at={fringe} side="above-left" gap={10} text="Order $m$" color="teal" />
+          <Dimension
+            from={fringe}
+            to={[SCREEN_X, AXIS_Y]}
+            offset={56}
+            color="foreground"
+            label="$y$"
+          />
+        </>
+      );
+    },
+  },
+
+  'resolving-power': {
+    description:
+      'Two points a distance s apart are a distance L from a lens of diameter D, where they span an angle theta. A focal length f behind the lens, their blurred images are x apart and just separate.',
+    draw: () => {
+      const lens: Point = [196, AXIS_Y];
+      const [sourceX, imageX, sourceOffset] = [52, 270, 36];
+      const imageOffset = (sourceOffset * (imageX - lens[0])) / (lens[0] - sourceX);
+      const halfAngle = toDegrees(Math.atan(sourceOffset / (lens[0] - sourceX)));
+      return (
+        <>
+          <Lens at={lens} kind="converging" height={108} />
+          <Path at={lens} d="M0 -96V-56M0 56V90" color="link" strokeWidth={6} />
+          <AngleArc
+            at={lens}
+            angles={[180 - halfAngle, 180 + halfAngle]}
+            radius={76}
+            color="link"
+            label="$\theta$"
+          />
+          {(['yellow', 'teal'] as const).map((color, index) => {
+            const sign = 2 * index - 1;
+            const source: Point = [sourceX, AXIS_Y + sign * sourceOffset];
+            const imageY = AXIS_Y - sign * imageOffset;
+            return (
+              <Group key={color}>
+                <Ray
+                  points={[source, [imageX, imageY]]}
+                  color={color}
+                  arrowsAt={[0.2]}
+                  strokeWidth={1.5}
+                />
+                <Star at={source} radius={7} color={color} />
+                <Curve
+                  getPoint={(y) => [
+                    imageX + 36 * getSlitIntensity((Math.PI * (y - imageY)) / (2 * imageOffset)),
+                    y,
+                  ]}
+                  range={[46, 206]}
+                  color={color}
+                  strokeWidth={2}
+                />
+              </Group>
+            );
+          })}
+          <Line from={[imageX, 40]} to={[imageX, 212]} color="muted" strokeWidth={3} />
+          <Dimension
+            from={[34, AXIS_Y + sourceOffset]}
+            to={[34, AXIS_Y - sourceOffset]}
+            color="foreground"
+            label="$s$"
+          />
+          <Dimension
+            from={[315, AXIS_Y - imageOffset]}
+            to={[315, AXIS_Y + imageOffset]}
+            color="foreground"
+            label="$x$"
+          />
+          <Dimension from={[216, AXIS_Y - 54]} to={[216, AXIS_Y + 54]} color="blue" />
+          <Label at={[216, 86]} side="right" text="$D$" color="blue" />
+          <Dimension from={[lens[0], 230]} to={[sourceX, 230]} label="$L$" />
+          <Dimension from={[imageX, 230]} to={[lens[0], 230]} label="$f$" />
+        </>
+      );
+    },
+  },
+
+  'light-beam': {
+    description:
+      'A light wave of intensity I, with peak electric field E sub 0 at right angles to its peak magnetic field B sub 0, is absorbed by a surface of area A and pushes it with force F.',
+    draw: () => {
+      const fields = [
+        { peak: [-20, 28] as const, color: 'blue' as const },
+        { peak: [0, -56] as const, color: 'coral' as const },
+      ];
+      return (
+        <>
+          <Rect from={[20, 66]} to={[268, 210]} cornerRadius={0} tint="yellow" opacity={0.5} />
+          <Arrow from={[286, 138]} length={46} angle={0} color="teal" label="$F$" labelAt={0.6} />
+          <Ellipse at={[268, 138]} radiusX={22} radiusY={72} fill="brand" />
+          <Label at={[268, 96]} text="$A$" color="onBrand" />
+          {fields.map(({ peak, color }) => {
+            const getPoint = (x: number) =>
+              addVectors([x, 138], scaleVector(peak, sinDegrees((360 * (x - 32)) / 104)));
+            return (
+              <Group key={color}>
+                <Lines
+                  lines={createRange(32, 240, 25).map((x) => [[x, 138], getPoint(x)])}
+                  color={color}
+                  strokeWidth={1}
+                  opacity={0.6}
+                />
+                <Curve getPoint={getPoint} range={[32, 240]} color={color} />
+              </Group>
+            );
+          })}
+          <Line from={[20, 138]} to={[268, 138]} color="muted" strokeWidth={1.5} />
+          <Callout from={[58, 56]} to={[58, 80]} label="$E_0$" color="coral" />
+          <Callout from={[38, 220]} to={[38, 168]} label="$B_0$" color="blue" />
+          <Arrow from={[132, 46]} length={76} angle={0} color="yellow" label="$I$" labelAt={0.5} />
+        </>
+      );
+    },
+  },
+
+  'light-sail': {
+    description:
+      'Light from a source of power P sub s has intensity I at a distance r. It bounces off a sail of area A and pushes the craft, of mass m, away with force F.',
+    draw: () => (
+      <>
+        <Dots
+          points={[
+            [30, 36],
+            [110, 28],
+            [186, 44],
+            [320, 36],
+            [326, 206],
+            [120, 200],
+            [24, 204],
+          ]}
+          radius={1.5}
+          color="muted"
+        />
+        <Sun at={[56, 126]} radius={24} />
+        <Label at={[56, 126]} text="$P_s$" color="scrim" />
+        <Lines
+          lines={[
+            [
+              [226, 38],
+              [284, 126],
+              [226, 214],
+            ],
+            [
+              [250, 126],
+              [284, 126],
+            ],
+          ]}
+          strokeWidth={1.2}
+        />
+        <Polygon
+          points={[
+            [226, 38],
+            [252, 116],
+            [226, 214],
+            [200, 136],
+          ]}
+          fill="panel"
+          tint="blue"
+          color="blue"
+        />
+        {[94, 150].map((y) => (
+          <Ray
+            key={y}
+            points={[
+              [104, y],
+              [226, y + 6],
+              [124, y + 16],
+            ]}
+            arrowsAt={[0.2, 0.96]}
+          />
+        ))}
+        <Label at={[150, 76]} text="$I$" color="yellow" />
+        <Label at={[254, 50]} text="$A$" color="blue" />
+        <Arrow from={[292, 126]} length={42} angle={0} color="teal" label="$F$" labelAt={0.6} />
+        <Block at={[282, 126]} width={28} height={28} label="$m$" />
+        <Dimension from={[226, 232]} to={[56, 232]} label="$r$" />
+      </>
+    ),
+  },
+};

@@ -1,0 +1,354 @@
+import {
+  AngleArc,
+  Arrow,
+  Ball,
+  Block,
+  Circle,
+  CurvedArrow,
+  Dimension,
+  Dot,
+  Dots,
+  Ellipse,
+  Ground,
+  Group,
+  Label,
+  Line,
+  Lines,
+  movePoint,
+  Path,
+  Planet,
+  type Point,
+  Polygon,
+  type Scenes,
+  Star,
+} from '@/components/diagrams/kit';
+
+import { Incline } from './parts/Incline';
+import { SpinArrow } from './parts/SpinArrow';
+
+export const rotationSituationsDiagrams: Scenes = {
+  'circular-motion': {
+    description:
+      'A mass m moves around a circle of radius r at angular speed omega. Its velocity v is along the tangent, and the force F sub c points to the center.',
+    draw: () => {
+      const center: Point = [168, 142];
+      const radius = 106;
+      const body = movePoint(center, radius, 22);
+      return (
+        <>
+          <Circle at={center} radius={radius} color="link" strokeWidth={22} opacity={0.15} />
+          <Circle at={center} radius={radius} color="link" dash="dashed" />
+          <Dimension from={movePoint(center, radius, 160)} to={center} label="$r$" />
+          <Dot at={center} />
+          <CurvedArrow
+            at={center}
+            radius={40}
+            angles={[215, 325]}
+            color="yellow"
+            label="$\omega$"
+          />
+          <Arrow
+            from={body}
+            length={76}
+            angle={202}
+            color="blue"
+            label="$F_c$"
+            labelAt={0.75}
+            labelSide="above-left"
+          />
+          <Arrow
+            from={body}
+            length={80}
+            angle={112}
+            color="teal"
+            label="$v$"
+            labelAt={0.8}
+            labelSide="right"
+            labelGap={12}
+          />
+          <Ball at={body} radius={17} color="brand" label="$m$" />
+        </>
+      );
+    },
+  },
+
+  'circular-orbit': {
+    description:
+      'A satellite of mass m circles a planet of mass M and radius R at speed v, pulled inward by a force F. The orbit radius r is the planet radius plus the altitude h.',
+    draw: () => {
+      const center: Point = [170, 138];
+      const satellite = movePoint(center, 114, 30);
+      return (
+        <>
+          <Circle at={center} radius={114} color="link" dash="dashed" />
+          <Planet at={center} radius={46} />
+          <Label at={[170, 84]} side="above" text="$M$" color="blue" />
+          <Lines
+            lines={[
+              [center, [240, 138]],
+              [
+                [170, 184],
+                [240, 184],
+              ],
+            ]}
+            color="muted"
+            dash="dotted"
+            strokeWidth={1.5}
+          />
+          <Dimension from={[236, 138]} to={[236, 184]} label="$R$" />
+          <Dimension from={[170, 184]} to={[170, 252]} label="$h$" />
+          <Arrow
+            from={center}
+            length={114}
+            angle={180}
+            strokeWidth={1.5}
+            label="$r$"
+            labelAt={0.7}
+            labelSide="above"
+          />
+          <Dot at={center} radius={3} />
+          <Arrow
+            from={satellite}
+            length={54}
+            angle={210}
+            color="coral"
+            label="$F$"
+            labelAt={0.6}
+            labelSide="below-right"
+          />
+          <Arrow
+            from={satellite}
+            length={68}
+            angle={120}
+            color="teal"
+            label="$v$"
+            labelAt={0.8}
+            labelSide="right"
+            labelGap={14}
+          />
+          <Block at={satellite} width={40} height={9} angle={120} fill="blue" />
+          <Block at={satellite} width={15} height={19} angle={120} />
+          <Label at={satellite} side="right" gap={20} text="$m$" color="link" />
+        </>
+      );
+    },
+  },
+
+  'elliptical-orbit': {
+    description:
+      'A body follows an ellipse of semi-major axis a with a mass M at one focus. It is fastest, v sub p, at the nearest distance r sub p, and slowest, v sub a, at the farthest distance r sub a.',
+    draw: () => {
+      const semiMajorAxis = 140;
+      const eccentricity = 0.6;
+      const focus: Point = [-semiMajorAxis * eccentricity, 0];
+      const periapsis: Point = [-semiMajorAxis, 0];
+      const apoapsis: Point = [semiMajorAxis, 0];
+      return (
+        <Group at={[178, 135]}>
+          <Ellipse
+            at={[0, 0]}
+            radiusX={semiMajorAxis}
+            radiusY={semiMajorAxis * Math.sqrt(1 - eccentricity ** 2)}
+            color="link"
+            dash="dashed"
+          />
+          <Dimension
+            from={periapsis}
+            to={focus}
+            offset={-28}
+            color="coral"
+            label="$r_p$"
+            labelSide="below-right"
+          />
+          <Dimension from={focus} to={apoapsis} offset={-28} color="blue" label="$r_a$" />
+          <Line from={periapsis} to={[0, 0]} dash="dotted" strokeWidth={1.5} />
+          <Dimension from={[0, 0]} to={apoapsis} label="$a$" />
+          <Star at={focus} radius={15} />
+          <Label at={focus} text="$M$" color="scrim" />
+          <Arrow
+            from={periapsis}
+            length={116}
+            angle={-90}
+            color="teal"
+            label="$v_p$"
+            labelAt={0.9}
+          />
+          <Arrow
+            from={apoapsis}
+            length={(116 * (1 - eccentricity)) / (1 + eccentricity)}
+            angle={90}
+            color="teal"
+            label="$v_a$"
+            labelSide={65}
+          />
+          <Dots points={[periapsis, apoapsis]} radius={7} color="blue" />
+        </Group>
+      );
+    },
+  },
+
+  'rotating-body': {
+    description:
+      'A force F along the rim of a wheel of radius R and moment of inertia I turns it through an angle theta, at angular velocity omega. Counterclockwise is positive.',
+    draw: () => {
+      const center: Point = [165, 144];
+      const radius = 88;
+      return (
+        <>
+          <Circle at={center} radius={radius} tint="link" color="brand" strokeWidth={8} />
+          <AngleArc at={center} angles={[0, 60]} radius={40} label="$\theta$" />
+          <Line from={center} to={movePoint(center, radius, 0)} dash="dashed" strokeWidth={1.5} />
+          <Line from={center} to={movePoint(center, radius, 60)} color="yellow" />
+          <Dot at={movePoint(center, radius, 60)} radius={6} color="yellow" />
+          <Dimension
+            from={movePoint(center, radius, -90)}
+            to={center}
+            color="foreground"
+            label="$R$"
+          />
+          <Dot at={center} radius={7} />
+          <Label at={[122, 116]} text="$I$" color="link" />
+          <Arrow
+            from={movePoint(center, radius, -90)}
+            length={112}
+            angle={0}
+            color="blue"
+            label="$F$"
+          />
+          <CurvedArrow
+            at={center}
+            radius={radius + 20}
+            angles={[5, 60]}
+            color="teal"
+            label="$\omega,\ \alpha$"
+          />
+          <CurvedArrow
+            at={[42, 44]}
+            radius={19}
+            angles={[-50, 210]}
+            color="muted"
+            strokeWidth={1.5}
+          />
+          <Label at={[42, 44]} text="$+$" />
+        </>
+      );
+    },
+  },
+
+  'rolling-downhill': {
+    description:
+      'A round body of mass M and radius R rolls from rest a distance s down a slope of angle theta, losing height h. It ends with speed v and angular speed omega.',
+    draw: () => {
+      const foot: Point = [330, 244];
+      const slope = 26;
+      const uphillAngle = 180 - slope;
+      const radius = 28;
+      const [start, end] = [296, 104].map((distance) => movePoint(foot, distance, uphillAngle));
+      const [startCenter, endCenter] = [start, end].map((point) =>
+        movePoint(point, radius + 2, 90 - slope),
+      );
+      return (
+        <>
+          <Incline foot={foot} top={movePoint(foot, 340, uphillAngle)} />
+          <AngleArc at={foot} angles={[uphillAngle, 180]} radius={52} label="$\theta$" />
+          <Line from={[start[0], end[1]]} to={end} dash="dotted" strokeWidth={1.5} />
+          <Dimension from={[start[0], end[1]]} to={start} color="blue" label="$h$" />
+          <Dimension from={start} to={end} offset={70} color="link" label="$s$" />
+          <Circle at={startCenter} radius={radius} tint="link" color="link" />
+          <Dimension from={startCenter} to={movePoint(startCenter, radius, 0)} color="foreground" />
+          <Label
+            at={movePoint(startCenter, radius, 0)}
+            side="right"
+            text="$R$"
+            color="foreground"
+          />
+          <Arrow
+            from={endCenter}
+            length={80}
+            angle={-slope}
+            color="teal"
+            label="$v$"
+            labelSide="above-right"
+            labelGap={4}
+          />
+          <Ball at={endCenter} radius={radius + 1} color="brand" label="$M$" />
+          <CurvedArrow
+            at={endCenter}
+            radius={39}
+            angles={[52, -6]}
+            color="yellow"
+            label="$\omega$"
+          />
+        </>
+      );
+    },
+  },
+
+  'spinning-skater': {
+    description:
+      'A skater with arms out has a large moment of inertia I sub 1 and spins slowly at omega sub 1. With arms in, the moment of inertia I sub 2 is smaller and the spin omega sub 2 is faster.',
+    draw: () => (
+      <>
+        <Ellipse at={[175, 216]} radiusX={156} radiusY={17} tint="blue" />
+        {[
+          { x: 98, arms: 'M-62 -102L-30 -96L0 -100L30 -96L62 -102' },
+          { x: 258, arms: 'M-5 -78L-19 -82L-12 -100H12L19 -82L5 -78' },
+        ].map(({ x, arms }, index) => (
+          <Group key={x} at={[x, 214]}>
+            <Line from={[0, -190]} to={[0, 0]} dash="dotted" strokeWidth={1.5} />
+            <Path
+              d={
+                index === 0 ? 'M-4 -58L0 -4M4 -58L22 -36L36 -16' : 'M-4 -58L0 -4M4 -58L10 -34L2 -16'
+              }
+              color="muted"
+              strokeWidth={9}
+            />
+            <Path d="M0 -96V-64" color="brand" strokeWidth={22} />
+            <Path d={arms} color="link" strokeWidth={8} />
+            <Dot at={[0, -122]} radius={12} color="link" />
+            <SpinArrow at={[0, -160]} radius={34} angles={index === 0 ? [215, 325] : [105, 345]} />
+            <Label at={[-38, -166]} side="left" text={`$\\omega_${index + 1}$`} color="teal" />
+            <Label at={[0, 34]} text={`$I_${index + 1}$`} color="link" />
+          </Group>
+        ))}
+        <Arrow from={[172, 160]} to={[212, 160]} color="muted" dash="dashed" />
+      </>
+    ),
+  },
+
+  gyroscope: {
+    description:
+      'A wheel of mass M spins at omega on a level axle, a distance r from a pivot. Its angular momentum L points along the axle, and its weight makes the axle sweep around at the rate capital omega.',
+    draw: () => (
+      <>
+        <Ground from={[34, 240]} to={[134, 240]} />
+        <Line from={[84, 24]} to={[84, 132]} dash="dotted" strokeWidth={1.5} />
+        <Polygon
+          points={[
+            [84, 132],
+            [100, 239],
+            [68, 239],
+          ]}
+          fill="canvas"
+          color="outline"
+        />
+        <SpinArrow at={[84, 86]} radius={40} angles={[110, 345]} color="yellow" />
+        <Label at={[42, 84]} side="left" text="$\Omega$" color="yellow" />
+        <Line from={[84, 132]} to={[210, 132]} color="muted" strokeWidth={5} />
+        <Dot at={[84, 132]} radius={6} />
+        <Ellipse at={[204, 132]} radiusX={22} radiusY={62} fill="panel" tint="link" color="link" />
+        <Ellipse at={[214, 132]} radiusX={22} radiusY={62} fill="brand" />
+        <Arrow from={[214, 132]} length={92} angle={0} color="blue" label="$L$" />
+        <Dot at={[214, 132]} color="onBrand" />
+        <Label at={[214, 102]} text="$M$" color="onBrand" />
+        <Group at={[262, 132]} angle={-90}>
+          <SpinArrow at={[0, 0]} radius={36} angles={[110, 345]} />
+        </Group>
+        <Label at={[262, 94]} side="above" text="$\omega$" color="teal" />
+        <Arrow from={[209, 194]} length={52} angle={-90} color="coral" label="$Mg$" labelAt={0.6} />
+        <Dimension from={[84, 42]} to={[209, 42]} color="foreground" label="$r$" />
+        <Line from={[209, 42]} to={[209, 70]} dash="dotted" strokeWidth={1.5} />
+      </>
+    ),
+  },
+};

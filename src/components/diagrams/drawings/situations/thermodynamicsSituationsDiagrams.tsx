@@ -1,0 +1,230 @@
+import {
+  addVectors,
+  Arrow,
+  Block,
+  Callout,
+  type ColorToken,
+  Container,
+  createGrid,
+  CurvedArrow,
+  Dot,
+  Dots,
+  Flame,
+  Group,
+  Label,
+  Line,
+  Lines,
+  movePoint,
+  Particles,
+  Path,
+  type Point,
+  Rect,
+  scatterPoints,
+  type Scenes,
+  Thermometer,
+  Wave,
+} from '@/components/diagrams/kit';
+
+import { PressureGauge } from './parts/PressureGauge';
+
+type GasCylinderProps = { x: number; pistonY: number; color: ColorToken; label: string };
+
+function GasCylinder({ x, pistonY, color, label }: GasCylinderProps) {
+  return (
+    <Group at={[x, 0]}>
+      <Rect from={[-48, pistonY]} to={[48, 198]} tint={color} />
+      <Particles from={[-42, pistonY + 6]} to={[42, 192]} count={16} seed={5} color={color} />
+      <Container from={[-48, 56]} to={[48, 198]} level={0} />
+      <Line from={[0, pistonY - 10]} to={[0, pistonY - 40]} color="brand" strokeWidth={8} />
+      <Rect from={[-46, pistonY - 13]} to={[46, pistonY]} fill="brand" />
+      <Label at={[0, 246]} text={label} color={color} />
+    </Group>
+  );
+}
+
+/** Arrow widths are proportional to energy: the hot-side heat is the sum of the other two. */
+function EnergyFlow({ name, isReversed = false }: { name: string; isReversed?: boolean }) {
+  const flows: { from: Point; to: Point; width: number; color: ColorToken; label: string }[] = [
+    { from: [160, 60], to: [160, 100], width: 10, color: 'coral', label: '$Q_h$' },
+    { from: [160, 172], to: [160, 212], width: 6, color: 'blue', label: '$Q_c$' },
+    { from: [198, 136], to: [290, 136], width: 4, color: 'yellow', label: '$W$' },
+  ];
+  return (
+    <>
+      <Block at={[160, 36]} width={210} height={38} fill="coral" label="$T_h$" />
+      <Block at={[160, 235]} width={210} height={38} fill="blue" label="$T_c$" />
+      {[84, 236].map((x) => (
+        <Group key={x} at={[x, 0]}>
+          <Flame at={[0, 49]} scale={0.85} color="yellow" />
+          {[230, 240].map((y) => (
+            <Wave
+              key={y}
+              from={[-16, y]}
+              to={[16, y]}
+              amplitude={2}
+              wavelength={16}
+              color="canvas"
+              strokeWidth={2}
+            />
+          ))}
+        </Group>
+      ))}
+      {flows.map(({ from, to, width, color, label }) => (
+        <Arrow
+          key={label}
+          from={isReversed ? to : from}
+          to={isReversed ? from : to}
+          strokeWidth={width}
+          color={color}
+          label={label}
+          labelAt={0.5}
+          labelSide={from[0] === to[0] ? 'left' : 'above'}
+          labelGap={8 + 1.5 * width}
+        />
+      ))}
+      <Dot at={[160, 136]} radius={33} color="brand" />
+      <Label at={[160, 136]} text={name} color="onBrand" />
+      <CurvedArrow
+        at={[160, 136]}
+        radius={46}
+        angles={isReversed ? [145, 215] : [215, 145]}
+        color="link"
+      />
+    </>
+  );
+}
+
+export const thermodynamicsSituationsDiagrams: Scenes = {
+  'ideal-gas': {
+    description:
+      'Molecules fly in all directions in a box of volume V that holds an amount n of gas. A gauge reads the pressure P and a thermometer the temperature T. One molecule, of mass m sub 0, moves at the root-mean-square speed.',
+    draw: () => {
+      const jitter = scatterPoints([-8, -8], [8, 8], 20, 3);
+      const molecules = createGrid([62, 114], [226, 202], 5, 3)
+        .map((point, index) => addVectors(point, jitter[index]))
+        .filter(([x, y]) => Math.abs(x - 144) > 60 || Math.abs(y - 158) > 20);
+      return (
+        <>
+          <PressureGauge at={[144, 84]} label="$P$" />
+          <Rect
+            from={[30, 84]}
+            to={[258, 230]}
+            cornerRadius={10}
+            fill="canvas"
+            color="muted"
+            strokeWidth={2.5}
+          />
+          <Lines
+            lines={molecules.map((point, index) => [point, movePoint(point, 16, 137.5 * index)])}
+            color="link"
+            opacity={0.4}
+            strokeWidth={3}
+          />
+          <Dots points={molecules} radius={4.5} />
+          <Arrow
+            from={[124, 162]}
+            length={38}
+            angle={8}
+            color="teal"
+            label="$v_\mathrm{rms}$"
+            labelGap={4}
+          />
+          <Dot at={[124, 162]} radius={6} color="teal" />
+          <Label at={[120, 162]} side="left" text="$m_0$" color="teal" />
+          <Label at={[144, 248]} text="$V,\ n$" color="foreground" />
+          <Thermometer at={[298, 216]} height={132} level={0.6} />
+          <Label at={[298, 66]} text="$T$" color="coral" />
+        </>
+      );
+    },
+  },
+
+  'gas-heated-in-tank': {
+    description:
+      'A sealed tank of fixed volume V holds gas at pressure P sub 1 and temperature T sub 1. A flame adds heat Q, and the gauge climbs to P sub 2 as the gas warms to T sub 2.',
+    draw: () => (
+      <>
+        {(['blue', 'coral'] as const).map((color, index) => (
+          <Group key={color} at={[84 + 182 * index, 0]}>
+            <PressureGauge
+              at={[0, 78]}
+              needleAngle={150 - 115 * index}
+              label={`$P_${index + 1}$`}
+            />
+            <Rect
+              from={[-52, 78]}
+              to={[52, 198]}
+              cornerRadius={26}
+              tint={color}
+              color="muted"
+              strokeWidth={4}
+            />
+            <Particles from={[-40, 90]} to={[40, 186]} count={18} seed={5} color={color} />
+            <Label at={[0, 246]} text={`$V,\\ T_${index + 1}$`} color={color} />
+          </Group>
+        ))}
+        <Arrow from={[152, 138]} to={[198, 138]} color="muted" strokeWidth={2} />
+        <Flame at={[266, 231]} />
+        <Label at={[280, 218]} side="right" text="$Q$" color="coral" />
+      </>
+    ),
+  },
+
+  'gas-under-piston': {
+    description:
+      'Gas under a free piston stays at pressure P. Heat Q goes in, and the gas expands from V sub 1 at T sub 1 to V sub 2 at T sub 2, doing work W. Heat in and work out are positive.',
+    draw: () => (
+      <>
+        <GasCylinder x={80} pistonY={138} color="blue" label="$P,\ V_1,\ T_1$" />
+        <GasCylinder x={252} pistonY={84} color="coral" label="$P,\ V_2,\ T_2$" />
+        <Arrow from={[144, 138]} to={[188, 138]} color="muted" strokeWidth={2} />
+        <Arrow from={[320, 138]} to={[320, 84]} color="yellow" label="$W$" />
+        <Flame at={[252, 231]} />
+        <Label at={[266, 218]} side="right" text="$Q$" color="coral" />
+      </>
+    ),
+  },
+
+  'adiabatic-compression': {
+    description:
+      'A piston squeezes gas in an insulated cylinder from pressure P sub 1, volume V sub 1 and temperature T sub 1 to a smaller volume V sub 2, with higher pressure P sub 2 and temperature T sub 2. The work W done by the gas is negative.',
+    draw: () => (
+      <>
+        {[84, 266].map((x) => (
+          <Path
+            key={x}
+            at={[x, 0]}
+            d="M-56 62V194Q-56 206 -44 206H44Q56 206 56 194V62"
+            color="yellow"
+            strokeWidth={12}
+            opacity={0.3}
+          />
+        ))}
+        <GasCylinder x={84} pistonY={84} color="blue" label="$P_1,\ V_1,\ T_1$" />
+        <GasCylinder x={266} pistonY={152} color="coral" label="$P_2,\ V_2,\ T_2$" />
+        <Arrow from={[156, 138]} to={[194, 138]} color="muted" strokeWidth={2} />
+        <Arrow
+          from={[266, 46]}
+          to={[266, 102]}
+          color="yellow"
+          label="$W < 0$"
+          labelAt={0}
+          labelSide="above"
+        />
+        <Callout from={[144, 36]} to={[140, 62]} label="Insulation" />
+      </>
+    ),
+  },
+
+  'heat-engine': {
+    description:
+      'An engine takes heat Q sub h from a hot reservoir at T sub h, puts out work W and rejects heat Q sub c to a cold reservoir at T sub c.',
+    draw: () => <EnergyFlow name="Engine" />,
+  },
+
+  'heat-pump': {
+    description:
+      'Work W drives a pump that takes heat Q sub c from the cold side at T sub c and delivers a larger heat Q sub h to the warm side at T sub h.',
+    draw: () => <EnergyFlow name="Pump" isReversed />,
+  },
+};
