@@ -137,6 +137,7 @@ test('solver multi-step', async ({ page, openApp, saveScreenshot }) => {
   await saveScreenshot('solver-situations');
   await page.getByRole('searchbox', { name: 'Search situations' }).fill('suvat');
   await getButton(page, 'Constant acceleration').click();
+  await expect(getButton(page, 'Close')).toBeHidden();
   await saveScreenshot('solver-multi-step-form');
   await getButton(page, 'Try an example').click();
   await getButton(page, 'Solve').click();

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { MathView } from '@/components/math/MathView';
@@ -9,6 +10,8 @@ import type { WorkedSolution } from '@/domain/solver/worked/workedSolution';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 const ANSWER_FONT_SIZE = 32;
+// In characters. A longer answer needs the full width, so the unit picker moves to the line below.
+const MAX_SHORT_ANSWER_LENGTH = 12;
 
 type AnswerCardProps = { workedSolution: WorkedSolution; onUnitChange: (unitId: string) => void };
 
@@ -16,6 +19,18 @@ export function AnswerCard({ workedSolution, onUnitChange }: AnswerCardProps) {
   const { unknown, unitId, results, sigFigsLabel, sigFigsReason } = workedSolution;
   useAnnouncement(
     `${unknown.name}: ${results.map((result) => result.quantity.speech).join(' or ')}`,
+  );
+
+  // Fixed for the card's lifetime: moving the picker would unmount its closing sheet.
+  const [isShort] = useState(results[0].equation.plain.length <= MAX_SHORT_ANSWER_LENGTH);
+  const unitPicker = (
+    <UnitPicker
+      label="Result unit"
+      unitIds={unknown.allowedUnits}
+      value={unitId}
+      onChange={onUnitChange}
+      color="onBrand"
+    />
   );
 
   return (
@@ -38,28 +53,24 @@ export function AnswerCard({ workedSolution, onUnitChange }: AnswerCardProps) {
               color="onBrand"
               align="left"
             />
-            {index === 0 && (
-              <UnitPicker
-                label="Result unit"
-                unitIds={unknown.allowedUnits}
-                value={unitId}
-                onChange={onUnitChange}
-                color="onBrand"
-              />
-            )}
+            {index === 0 && isShort && unitPicker}
           </View>
           {notes.map((note) => (
             <RichText key={note.plain} variant="caption" font="medium" color="onBrand">
               {note.rich}
             </RichText>
           ))}
-          <RichText
-            variant="caption"
-            color="onBrand"
-            aria-label={`Before rounding: ${unrounded.speech}`}
-          >
-            {`Before rounding: ${unrounded.plain}`}
-          </RichText>
+          <View className="flex-row items-center gap-2">
+            <RichText
+              variant="caption"
+              color="onBrand"
+              className="flex-1"
+              aria-label={`Before rounding: ${unrounded.speech}`}
+            >
+              {`Before rounding: ${unrounded.plain}`}
+            </RichText>
+            {index === 0 && !isShort && unitPicker}
+          </View>
         </View>
       ))}
       <RichText variant="caption" color="onBrand">

@@ -40,6 +40,8 @@ export function SolverScreen({ route }: ScreenProps<'Solver'>) {
     onCarry: setCarryRequest,
     onOutcomeLayout: revealOutcome,
   };
+  const hasHistory =
+    activeForm !== null && (activeForm.model !== null || solver.historyEntries.length > 0);
   const submitKey = activeForm ? { label: 'Solve', onPress: activeForm.solve } : undefined;
   const footer = isFieldFocused ? (
     <QuantityToolbar hasNextKey={mode !== 'convert'} submitKey={submitKey} />
@@ -77,11 +79,8 @@ export function SolverScreen({ route }: ScreenProps<'Solver'>) {
         />
       )}
       {mode === 'multiStep' && <MultiStepPanel {...panelProps} form={multiStepForm} />}
-      {mode === 'convert' ? (
-        <ConvertPanel converter={converter} />
-      ) : (
-        <HistorySection entries={solver.historyEntries} onOpen={solver.reopenEntry} />
-      )}
+      {mode === 'convert' && <ConvertPanel converter={converter} />}
+      {hasHistory && <HistorySection entries={solver.historyEntries} onOpen={solver.reopenEntry} />}
       <CarrySheet
         request={carryRequest}
         onSelect={solver.openFormula}
