@@ -26,6 +26,7 @@ export const batteryAndLoadSet: EquationSet = {
     defineVariable('eta', 'Efficiency', 'efficiency'),
     defineVariable('t', 'Time', 'time'),
     defineVariable('E', 'Energy delivered to the load', 'energyMagnitude'),
+    defineVariable('V_r', 'Voltage lost inside the battery', 'voltageMagnitude'),
   ],
   equations: [
     bindFormula('battery-load-current'),
@@ -40,6 +41,8 @@ export const batteryAndLoadSet: EquationSet = {
     defineQuantity('Conservation of energy', 'P_total = P + P_r'),
     bindFormula('power-efficiency', { P_out: 'P', P_in: 'P_total' }),
     bindFormula('power', { W: 'E' }),
+    bindFormula('ohms-law', { V: 'V_r', R: 'r' }),
+    defineQuantity('The voltages add up to the emf', 'emf = V + V_r'),
   ],
   example: {
     situation: 'A 4.50 V battery reads 4.10 V while it lights an 8.20 Ω bulb.',

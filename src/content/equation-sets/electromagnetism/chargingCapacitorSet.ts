@@ -43,6 +43,7 @@ export const chargingCapacitorSet: EquationSet = {
     bindFormula('ohms-law', { V: 'emf', I: 'I_0' }, { name: 'Initial current' }),
     defineQuantity('The current falls as the charge builds', 'I = I_0*(1 - f)'),
     bindFormula('capacitor-energy'),
+    defineQuantity('Fraction of the full charge', 'f = Q/Q_max'),
   ],
   example: {
     situation: 'A 6.00 V battery charges a 470 µF capacitor through 2.20 kΩ for 1.50 s.',

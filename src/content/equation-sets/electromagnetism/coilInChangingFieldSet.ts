@@ -32,6 +32,7 @@ export const coilInChangingFieldSet: EquationSet = {
     defineVariable('Delta_Phi', 'Change in flux through one turn', 'magneticFlux'),
     defineVariable('P', 'Power dissipated', 'power'),
     defineVariable('Q', 'Charge that flows', 'charge'),
+    defineVariable('B_dot', 'Rate of change of the field', 'magneticFieldRate'),
   ],
   equations: [
     bindFormula('circle-area'),
@@ -43,6 +44,8 @@ export const coilInChangingFieldSet: EquationSet = {
     bindFormula('electric-power', { V: 'emf' }),
     bindFormula('electric-current', { t: 'Delta_t' }),
     defineQuantity('Charge from the change in flux', 'Q = N*Delta_Phi/R'),
+    defineQuantity('Rate of change of the field', 'B_dot = Delta_B/Delta_t'),
+    defineQuantity("Faraday's law with the rate of change", 'emf = N*A*B_dot'),
   ],
   example: {
     situation:

@@ -13,6 +13,7 @@ export const generatorSet: EquationSet = {
   assumptions: [
     'The field is uniform and the coil turns at a steady rate',
     'The load is a plain resistor',
+    'The axis of rotation is at right angles to the field',
   ],
   diagramId: 'magnetism-situations/generator',
   variables: [
@@ -28,6 +29,7 @@ export const generatorSet: EquationSet = {
     defineVariable('R', 'Resistance of the circuit', 'resistance'),
     defineVariable('I_rms', 'Rms current', 'currentMagnitude'),
     defineVariable('P', 'Average power', 'power'),
+    defineVariable('I_0', 'Peak current', 'currentMagnitude'),
   ],
   equations: [
     bindFormula('generator-peak-emf'),
@@ -38,6 +40,7 @@ export const generatorSet: EquationSet = {
     bindFormula('ohms-law', { V: 'V_rms', I: 'I_rms' }),
     bindFormula('electric-power', { V: 'V_rms', I: 'I_rms' }),
     bindFormula('power-voltage-resistance', { V: 'V_rms' }),
+    bindFormula('rms-current'),
   ],
   example: {
     situation: 'An 80-turn coil of area 25.0 cm² spins at 50.0 Hz in a 0.300 T field.',

@@ -44,6 +44,10 @@ export const seriesCircuitSet: EquationSet = {
     bindFormula('joule-heating-power', { P: 'P_1', R: 'R_1' }),
     bindFormula('joule-heating-power', { P: 'P_2', R: 'R_2' }),
     bindFormula('joule-heating-power', { P: 'P_3', R: 'R_3' }),
+    defineQuantity('Voltage across the other resistors', 'V - V_1 = I*(R_2 + R_3)'),
+    defineQuantity('Voltage across the other resistors', 'V - V_2 = I*(R_1 + R_3)'),
+    defineQuantity('Voltage across the other resistors', 'V - V_3 = I*(R_1 + R_2)'),
+    bindFormula('power-voltage-resistance'),
   ],
   example: {
     situation: 'A 9.00 V battery is connected to a 220 Ω and a 470 Ω resistor in series.',

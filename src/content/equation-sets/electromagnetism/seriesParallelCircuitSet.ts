@@ -27,6 +27,7 @@ export const seriesParallelCircuitSet: EquationSet = {
     defineVariable('P', 'Total power', 'power'),
     defineVariable('P_2', 'Power in the first branch', 'power'),
     defineVariable('P_3', 'Power in the second branch', 'power'),
+    defineVariable('P_1', 'Power in the series resistor', 'power'),
   ],
   equations: [
     bindFormula('parallel-resistance', { R: 'R_p', R_1: 'R_2', R_2: 'R_3' }),
@@ -41,6 +42,7 @@ export const seriesParallelCircuitSet: EquationSet = {
     bindFormula('electric-power'),
     bindFormula('electric-power', { P: 'P_2', V: 'V_p', I: 'I_2' }),
     bindFormula('electric-power', { P: 'P_3', V: 'V_p', I: 'I_3' }),
+    bindFormula('electric-power', { P: 'P_1', V: 'V_1' }),
   ],
   example: {
     situation:

@@ -13,6 +13,7 @@ export const seriesRlcSet: EquationSet = {
   assumptions: [
     'The source is sinusoidal and the circuit has settled',
     'The inductor and the capacitor are ideal',
+    'A positive phase angle means that the voltage leads the current',
   ],
   diagramId: 'reactive-circuit-situations/series-rlc',
   variables: [
@@ -59,6 +60,11 @@ export const seriesRlcSet: EquationSet = {
       'ac-ohms-law',
       { V_rms: 'V_C', Z: 'X_C' },
       { name: 'Voltage across the capacitor' },
+    ),
+    bindFormula(
+      'rlc-impedance',
+      { Z: 'V_rms', R: 'V_R', X_L: 'V_L', X_C: 'V_C' },
+      { name: 'The voltages add as phasors' },
     ),
   ],
   example: {

@@ -16,6 +16,8 @@ export const adiabaticCompressionSet: EquationSet = {
     'No heat enters or leaves',
     'The gas is ideal and stays near equilibrium',
     'The heat capacity ratio is constant',
+    'Pressures are absolute, not gauge',
+    'The work done by the gas is negative in a compression',
   ],
   diagramId: 'thermodynamics-situations/adiabatic-compression',
   variables: [
@@ -29,6 +31,7 @@ export const adiabaticCompressionSet: EquationSet = {
     defineVariable('r', 'Compression ratio', 'ratio'),
     defineVariable('n', 'Amount of gas', 'amount'),
     defineVariable('W', 'Work done by the gas', 'energy'),
+    defineVariable('Delta_U', 'Change in internal energy', 'energy'),
   ],
   equations: [
     bindFormula('adiabatic-pressure-volume'),
@@ -38,6 +41,18 @@ export const adiabaticCompressionSet: EquationSet = {
     bindFormula('ideal-gas-law', { P: 'P_1', V: 'V_1', T: 'T_1' }),
     bindFormula('ideal-gas-law', { P: 'P_2', V: 'V_2', T: 'T_2' }),
     bindFormula('adiabatic-work'),
+    bindFormula(
+      'adiabatic-temperature-volume',
+      { V_1: 'r', V_2: '1' },
+      { name: 'Temperature and compression ratio' },
+    ),
+    bindFormula(
+      'adiabatic-pressure-volume',
+      { V_1: 'r', V_2: '1' },
+      { name: 'Pressure and compression ratio' },
+    ),
+    defineQuantity('Work from the temperature change', 'W = n*gasConstant*(T_1 - T_2)/(gamma - 1)'),
+    defineQuantity('First law with no heat', 'Delta_U = -W'),
   ],
   example: {
     situation: 'A blocked bicycle pump squeezes 180 mL of air at 101 kPa down to 60.0 mL.',

@@ -24,12 +24,16 @@ export const electricKettleSet: EquationSet = {
     defineVariable('Q', 'Heat supplied', 'energyMagnitude'),
     defineVariable('V', 'Voltage', 'voltageMagnitude'),
     defineVariable('I', 'Current', 'currentMagnitude'),
+    defineVariable('R', 'Resistance of the heater', 'resistance'),
   ],
   equations: [
     bindFormula('temperature-change'),
     bindFormula('specific-heat'),
     bindFormula('power', { W: 'Q' }),
     bindFormula('electric-power'),
+    bindFormula('ohms-law'),
+    bindFormula('power-voltage-resistance'),
+    bindFormula('joule-heating-power'),
   ],
   example: {
     situation: 'A 1500 W kettle heats 0.800 kg of water from 18.0 °C to 95.0 °C.',

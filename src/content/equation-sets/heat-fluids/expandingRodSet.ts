@@ -14,6 +14,7 @@ export const expandingRodSet: EquationSet = {
   assumptions: [
     'The expansion coefficient is constant',
     'The stress and the force apply when both ends are held rigidly',
+    'A positive stress or force is a compression, and a negative one a tension',
   ],
   diagramId: 'heat-situations/expanding-rod',
   variables: [

@@ -2,6 +2,7 @@ import type { EquationSet } from '@/domain/solver/equationSet';
 import { defineVariable } from '@/domain/units/variable';
 
 import { bindFormula } from '../bindFormula';
+import { defineQuantity } from '../defineQuantity';
 
 export const gasHeatedInTankSet: EquationSet = {
   id: 'gas-heated-in-tank',
@@ -15,6 +16,8 @@ export const gasHeatedInTankSet: EquationSet = {
     'The gas is ideal and the tank is sealed',
     'The tank neither expands nor absorbs heat',
     'An atom has no rotational degrees of freedom, a linear molecule has 2 and any other has 3',
+    'The molecules do not vibrate',
+    'Pressures are absolute, not gauge',
   ],
   diagramId: 'thermodynamics-situations/gas-heated-in-tank',
   variables: [
@@ -39,6 +42,7 @@ export const gasHeatedInTankSet: EquationSet = {
     bindFormula('ideal-gas-law', { P: 'P_1', T: 'T_1' }),
     bindFormula('ideal-gas-law', { P: 'P_2', T: 'T_2' }),
     bindFormula('pressure-temperature-law'),
+    defineQuantity('Heat from the pressure change', 'Q = C_V*V*(P_2 - P_1)/gasConstant'),
   ],
   example: {
     situation: 'A sealed flask holds 14.0 g of nitrogen, and a heater adds 250 J to it.',

@@ -15,6 +15,8 @@ export const gasUnderPistonSet: EquationSet = {
   assumptions: [
     'The gas is ideal and its heat capacity is constant',
     'The piston moves slowly and without friction',
+    'The pressure is absolute, not gauge',
+    'Heat that enters the gas and work done by the gas are positive',
   ],
   diagramId: 'thermodynamics-situations/gas-under-piston',
   variables: [
@@ -49,6 +51,8 @@ export const gasUnderPistonSet: EquationSet = {
     bindFormula('molar-heat', { Q: 'Delta_U', C: 'C_V' }, { name: 'Change in internal energy' }),
     bindFormula('first-law-thermodynamics'),
     bindFormula('moles-from-mass'),
+    defineQuantity('Internal energy and work at constant pressure', 'Delta_U = C_V*W/gasConstant'),
+    defineQuantity('Heat and work at constant pressure', 'Q = C_P*W/gasConstant'),
   ],
   example: {
     situation:

@@ -12,7 +12,11 @@ export const heatEngineSet: EquationSet = {
   summary:
     'An engine takes in heat from a hot source, turns part of it into work and rejects the rest.',
   keywords: ['efficiency', 'Carnot', 'power plant', 'waste heat', 'entropy', 'second law'],
-  assumptions: ['The engine runs in complete cycles', 'Each reservoir stays at one temperature'],
+  assumptions: [
+    'The engine runs in complete cycles',
+    'Each reservoir stays at one temperature',
+    'For a Carnot engine, enter 100% as the share of the Carnot efficiency reached',
+  ],
   diagramId: 'thermodynamics-situations/heat-engine',
   variables: [
     defineVariable('Q_h', 'Heat taken in', 'energyMagnitude'),

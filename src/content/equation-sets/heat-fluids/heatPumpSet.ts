@@ -11,7 +11,11 @@ export const heatPumpSet: EquationSet = {
   stage: 'intro-university',
   summary: 'Work moves heat from a cold place to a warm one.',
   keywords: ['coefficient of performance', 'air conditioner', 'freezer', 'Carnot', 'COP'],
-  assumptions: ['The machine runs in complete cycles', 'Each side stays at one temperature'],
+  assumptions: [
+    'The machine runs in complete cycles',
+    'Each side stays at one temperature',
+    'For an ideal machine, enter 100% as the share of the ideal cooling performance',
+  ],
   diagramId: 'thermodynamics-situations/heat-pump',
   variables: [
     defineVariable('Q_c', 'Heat removed from the cold side', 'energyMagnitude'),
@@ -29,6 +33,8 @@ export const heatPumpSet: EquationSet = {
     defineVariable('W_min', 'Least work that removes this heat', 'energyMagnitude'),
     defineVariable('P', 'Input power', 'power'),
     defineVariable('t', 'Time', 'time'),
+    defineVariable('P_c', 'Rate of heat removal', 'power'),
+    defineVariable('P_h', 'Rate of heat delivery', 'power'),
   ],
   equations: [
     bindFormula('engine-work', {}, { name: 'Conservation of energy' }),
@@ -44,6 +50,11 @@ export const heatPumpSet: EquationSet = {
       { name: 'Work of an ideal refrigerator' },
     ),
     bindFormula('power'),
+    bindFormula('power', { P: 'P_c', W: 'Q_c' }, { name: 'Rate of heat removal' }),
+    bindFormula('power', { P: 'P_h', W: 'Q_h' }, { name: 'Rate of heat delivery' }),
+    defineQuantity('Cooling performance from the rates', 'K_c = P_c/P'),
+    defineQuantity('Heating performance from the rates', 'K_h = P_h/P'),
+    defineQuantity('Balance of the rates', 'P_h = P_c + P'),
   ],
   example: {
     situation:

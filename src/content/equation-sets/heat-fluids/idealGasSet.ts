@@ -41,6 +41,7 @@ export const idealGasSet: EquationSet = {
     bindFormula('kinetic-pressure'),
     bindFormula('mean-molecular-kinetic-energy'),
     defineQuantity('Energy of all the molecules', 'K = N*E_k'),
+    defineQuantity('Kinetic energy from pressure and volume', 'K = 3*P*V/2'),
   ],
   example: {
     situation: 'A 12.0 L diving cylinder holds air at 20.0 MPa and 17.0 °C.',

@@ -16,6 +16,7 @@ export const narrowingPipeSet: EquationSet = {
     'The flow is steady and incompressible',
     'Viscosity is negligible',
     'The pipe is round and full',
+    'The two pressures are both gauge or both absolute',
   ],
   diagramId: 'fluid-situations/narrowing-pipe',
   variables: [
@@ -53,6 +54,10 @@ export const narrowingPipeSet: EquationSet = {
     bindFormula('volume-flow-rate'),
     bindFormula('bernoulli-equation', { P_1: 'Delta_P', P_2: '0', h_1: '0', h_2: 'h' }),
     defineQuantity('Pressure drop', 'Delta_P = P_1 - P_2'),
+    defineQuantity(
+      "Bernoulli's equation with continuity",
+      'Delta_P = rho*(Q^2/2*(1/A_2^2 - 1/A_1^2) + g*h)',
+    ),
   ],
   example: {
     situation:

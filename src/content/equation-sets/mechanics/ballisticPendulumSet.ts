@@ -2,6 +2,7 @@ import type { EquationSet } from '@/domain/solver/equationSet';
 import { defineVariable } from '@/domain/units/variable';
 
 import { bindFormula } from '../bindFormula';
+import { defineQuantity } from '../defineQuantity';
 
 export const ballisticPendulumSet: EquationSet = {
   id: 'ballistic-pendulum',
@@ -14,6 +15,7 @@ export const ballisticPendulumSet: EquationSet = {
   assumptions: [
     'The impact is over before the block has moved far',
     'The strings are light, and the block does not rotate',
+    'The block starts at rest, and the projectile arrives horizontally',
   ],
   diagramId: 'momentum-situations/ballistic-pendulum',
   variables: [
@@ -27,6 +29,11 @@ export const ballisticPendulumSet: EquationSet = {
     defineVariable('K_i', 'Kinetic energy before', 'energyMagnitude'),
     defineVariable('K_f', 'Kinetic energy after', 'energyMagnitude'),
     defineVariable('E_lost', 'Energy lost in the impact', 'energyMagnitude'),
+    defineVariable('L', 'Length of the strings', 'length'),
+    defineVariable('theta', 'Greatest angle from the vertical', 'angle', {
+      min: 0,
+      max: Math.PI / 2,
+    }),
   ],
   equations: [
     bindFormula('perfectly-inelastic-collision', { m_1: 'm', u_1: 'u', m_2: 'M', u_2: '0' }),
@@ -40,6 +47,7 @@ export const ballisticPendulumSet: EquationSet = {
       { E_wasted: 'E_lost', E_in: 'K_i', E_out: 'K_f' },
       { name: 'Energy lost' },
     ),
+    defineQuantity('Height of the swing', 'h = L*(1 - cos(theta))'),
   ],
   example: {
     situation: 'A 22.0 g arrow sticks in a 1.50 kg hanging target, which swings up by 4.10 cm.',

@@ -35,6 +35,10 @@ export const bouncingCollisionSet: EquationSet = {
     defineVariable('Delta_K', 'Change in total kinetic energy', 'energy'),
     defineVariable('t', 'Duration of the impact', 'time'),
     defineVariable('F', 'Average force on the second object', 'force'),
+    defineVariable('K_i', 'Total kinetic energy before', 'energyMagnitude'),
+    defineVariable('K_f', 'Total kinetic energy after', 'energyMagnitude'),
+    defineVariable('K_1', 'First kinetic energy before', 'energyMagnitude'),
+    defineVariable('K_2', 'Second kinetic energy before', 'energyMagnitude'),
   ],
   equations: [
     bindFormula('momentum-conservation'),
@@ -69,6 +73,10 @@ export const bouncingCollisionSet: EquationSet = {
     ),
     defineQuantity('Change in total kinetic energy', 'Delta_K = Delta_K_1 + Delta_K_2'),
     bindFormula('impulse'),
+    bindFormula('kinetic-energy', { E_k: 'K_1', m: 'm_1', v: 'u_1' }),
+    bindFormula('kinetic-energy', { E_k: 'K_2', m: 'm_2', v: 'u_2' }),
+    defineQuantity('Total kinetic energy before', 'K_i = K_1 + K_2'),
+    defineQuantity('Total kinetic energy after', 'K_f = K_i + Delta_K'),
   ],
   example: {
     situation:

@@ -30,6 +30,8 @@ export const circularMotionSet: EquationSet = {
     defineVariable('g', 'Gravity', 'gravity'),
     defineVariable('mu', 'Least friction coefficient on a flat curve', 'frictionCoefficient'),
     defineVariable('theta', 'Ideal bank angle', 'angle', { min: 0, max: Math.PI / 2 }),
+    defineVariable('N', 'Number of full revolutions', 'count'),
+    defineVariable('t', 'Time for those revolutions', 'time'),
   ],
   equations: [
     bindFormula('circle-diameter'),
@@ -49,6 +51,7 @@ export const circularMotionSet: EquationSet = {
     defineQuantity('Friction supplies the acceleration', 'a_c = mu*g'),
     bindFormula('flat-curve-speed'),
     bindFormula('banked-curve'),
+    bindFormula('frequency-from-count'),
   ],
   example: {
     situation: 'A washing machine drum 48.0 cm across spins a 0.150 kg sock at 1200 rpm.',

@@ -14,6 +14,7 @@ export const circularOrbitSet: EquationSet = {
     'The orbit is a circle',
     'The central body is a sphere and far heavier than the satellite',
     'No other body pulls on the satellite',
+    'Potential energy is zero infinitely far away',
   ],
   diagramId: 'rotation-situations/circular-orbit',
   variables: [
@@ -39,6 +40,7 @@ export const circularOrbitSet: EquationSet = {
     defineVariable('U', 'Potential energy', 'energy'),
     defineVariable('E', 'Total energy', 'energy'),
     defineVariable('Delta_U', 'Potential energy gained from the surface', 'energy'),
+    defineVariable('v_esc_s', 'Escape speed from the surface', 'speed'),
   ],
   equations: [
     bindFormula('orbit-radius'),
@@ -60,6 +62,11 @@ export const circularOrbitSet: EquationSet = {
     bindFormula('gravitational-energy'),
     bindFormula('orbital-energy', { a: 'r' }),
     bindFormula('work-to-change-radius', { r_1: 'R', r_2: 'r' }),
+    bindFormula(
+      'escape-speed',
+      { v: 'v_esc_s', r: 'R' },
+      { name: 'Escape speed from the surface' },
+    ),
   ],
   example: {
     situation: 'A weather satellite circles 830 km above Earth, whose radius is 6371 km.',

@@ -32,6 +32,7 @@ export const dampedOscillatorSet: EquationSet = {
     defineVariable('A_0', 'Initial amplitude', 'length'),
     defineVariable('A', 'Later amplitude', 'length'),
     defineVariable('t', 'Time between the amplitudes', 'time'),
+    defineVariable('N', 'Number of oscillations in that time', 'ratio'),
   ],
   equations: [
     bindFormula('spring-angular-frequency', { omega: 'omega_0' }),
@@ -49,6 +50,12 @@ export const dampedOscillatorSet: EquationSet = {
     defineQuantity('Fraction of critical damping', 'zeta = b/b_c'),
     bindFormula('resonance-bandwidth'),
     bindFormula('damped-amplitude'),
+    // N is not optional, so a request that involves t is rejected above critical damping.
+    bindFormula(
+      'damped-angular-frequency',
+      { omega_d: '2*pi*N/t' },
+      { name: 'Oscillations in that time' },
+    ),
   ],
   example: {
     situation:

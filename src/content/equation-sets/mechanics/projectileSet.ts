@@ -16,6 +16,7 @@ export const projectileSet: EquationSet = {
     'Air resistance is negligible',
     'Up is positive, and positions are measured from the launch point',
     'Gravity is the same along the whole path',
+    'A landing point below the launch point has a negative height',
   ],
   diagramId: 'kinematics-situations/projectile',
   variables: [
@@ -36,7 +37,7 @@ export const projectileSet: EquationSet = {
       min: -Math.PI / 2,
       max: Math.PI / 2,
     }),
-    defineVariable('H', 'Greatest height', 'length'),
+    defineVariable('H', 'Greatest height above the launch point', 'length'),
     defineVariable('t_top', 'Time to the highest point', 'time'),
     defineVariable('x_top', 'Distance to the highest point', 'length'),
     defineVariable('T', 'Flight time on level ground', 'time'),

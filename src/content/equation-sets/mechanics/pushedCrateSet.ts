@@ -2,6 +2,7 @@ import type { EquationSet } from '@/domain/solver/equationSet';
 import { defineVariable } from '@/domain/units/variable';
 
 import { bindFormula } from '../bindFormula';
+import { defineQuantity } from '../defineQuantity';
 
 export const pushedCrateSet: EquationSet = {
   id: 'pushed-crate',
@@ -31,6 +32,7 @@ export const pushedCrateSet: EquationSet = {
     defineVariable('t', 'Time', 'time'),
     defineVariable('W', 'Work done by the push', 'energyMagnitude'),
     defineVariable('W_net', 'Net work', 'energy'),
+    defineVariable('W_f', 'Work done by friction', 'energy'),
   ],
   equations: [
     bindFormula('weight', { W: 'N' }, { name: 'The floor supports the weight' }),
@@ -45,6 +47,8 @@ export const pushedCrateSet: EquationSet = {
     bindFormula('work', { d: 's' }),
     bindFormula('work', { W: 'W_net', F: 'F_net', d: 's' }, { name: 'Net work' }),
     bindFormula('work-energy-theorem', { W: 'W_net' }),
+    bindFormula('work', { W: 'W_f', F: '-f', d: 's' }, { name: 'Work done by friction' }),
+    defineQuantity('Net work from its parts', 'W_net = W + W_f'),
   ],
   example: {
     situation:

@@ -15,6 +15,7 @@ export const rocketBurnSet: EquationSet = {
     'The exhaust speed and the burn rate are constant',
     'Air resistance is negligible',
     'Gravity is constant during a vertical burn',
+    'The exhaust speed is measured relative to the rocket',
   ],
   diagramId: 'momentum-situations/rocket-burn',
   variables: [

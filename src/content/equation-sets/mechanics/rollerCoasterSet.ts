@@ -11,7 +11,11 @@ export const rollerCoasterSet: EquationSet = {
   stage: 'high-school',
   summary: 'A car coasts from one height to another, trading potential energy for kinetic energy.',
   keywords: ['roller coaster', 'conservation of energy', 'slide', 'hill', 'mechanical energy'],
-  assumptions: ['Friction and air resistance are negligible', 'Nothing drives or brakes the car'],
+  assumptions: [
+    'Friction and air resistance are negligible',
+    'Nothing drives or brakes the car',
+    'Both heights are measured upward from the same level',
+  ],
   diagramId: 'energy-situations/roller-coaster',
   variables: [
     defineVariable('h_1', 'Initial height', 'displacement'),

@@ -33,6 +33,9 @@ export const rollingDownhillSet: EquationSet = {
     defineVariable('K_t', 'Translational kinetic energy', 'energyMagnitude'),
     defineVariable('K_r', 'Rotational kinetic energy', 'energyMagnitude'),
     defineVariable('K', 'Total kinetic energy', 'energyMagnitude'),
+    defineVariable('alpha', 'Angular acceleration', 'angularAcceleration', { min: 0 }),
+    defineVariable('f', 'Static friction force', 'forceMagnitude'),
+    defineVariable('mu_min', 'Least friction coefficient for rolling', 'coefficient'),
   ],
   equations: [
     bindFormula('rolling-speed'),
@@ -52,6 +55,11 @@ export const rollingDownhillSet: EquationSet = {
       { name: 'Conservation of energy' },
     ),
     bindFormula('rolling-kinetic-energy', { E_k: 'K' }),
+    bindFormula('tangential-acceleration', { a_t: 'a', r: 'R' }),
+    defineQuantity('Friction supplies the torque', 'f = k*M*a'),
+    defineQuantity('Friction needed to avoid slipping', 'mu_min = tan(theta)/(1 + 1/k)', {
+      optionalSymbol: 'mu_min',
+    }),
   ],
   example: {
     situation: 'A solid ball rolls from rest along 2.50 m of a board tilted at 12.0°.',

@@ -22,6 +22,7 @@ export const rotatingBodySet: EquationSet = {
     'The body is rigid and its axis is fixed',
     'The net torque is constant, from a force along the rim',
     'The mass gives the moment of inertia only for a uniform disk',
+    'One direction of turning is positive, so a braking torque is negative',
   ],
   diagramId: 'rotation-situations/rotating-body',
   variables: [
@@ -46,6 +47,8 @@ export const rotatingBodySet: EquationSet = {
     defineVariable('f', 'Final rotation frequency', 'frequency'),
     defineVariable('T', 'Final period', 'time'),
     defineVariable('d', 'Diameter', 'length'),
+    defineVariable('K_0', 'Initial kinetic energy', 'energyMagnitude'),
+    defineVariable('a_c', 'Final centripetal acceleration of the rim', 'accelerationMagnitude'),
   ],
   equations: [
     bindFormula('angular-acceleration'),
@@ -70,6 +73,14 @@ export const rotatingBodySet: EquationSet = {
     bindFormula('angular-frequency', {}, { optionalSymbol: 'f' }),
     bindFormula('period-frequency'),
     bindFormula('circle-diameter', { r: 'R' }),
+    bindFormula(
+      'rotational-kinetic-energy',
+      { E_rot: 'K_0', omega: 'omega_0' },
+      { name: 'Initial kinetic energy' },
+    ),
+    defineQuantity('Work changes the kinetic energy', 'W = K - K_0'),
+    defineQuantity('Change in angular momentum', 'Delta_L = I*(omega - omega_0)'),
+    bindFormula('centripetal-acceleration-angular', { r: 'R' }),
   ],
   example: {
     situation:

@@ -16,6 +16,7 @@ export const springLaunchSet: EquationSet = {
     "The spring is light and obeys Hooke's law",
     'Friction and air resistance are negligible',
     'The height changes little while the spring pushes',
+    'The object does not spin, and heights are measured from the launch point',
   ],
   diagramId: 'energy-situations/spring-launch',
   variables: [

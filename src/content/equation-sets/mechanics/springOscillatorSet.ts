@@ -41,6 +41,9 @@ export const springOscillatorSet: EquationSet = {
     defineVariable('U', 'Potential energy at that moment', 'energyMagnitude'),
     defineVariable('x_0', 'Stretch when the mass hangs at rest', 'length'),
     defineVariable('g', 'Gravity', 'gravity'),
+    defineVariable('a', 'Acceleration at that moment', 'acceleration'),
+    defineVariable('N', 'Number of full oscillations', 'count'),
+    defineVariable('t', 'Time for those oscillations', 'time'),
   ],
   equations: [
     bindFormula('spring-period'),
@@ -71,6 +74,8 @@ export const springOscillatorSet: EquationSet = {
     bindFormula('elastic-potential-energy', { E_s: 'U' }),
     defineQuantity('Conservation of energy', 'E = K + U'),
     bindFormula('hanging-spring-extension', { x: 'x_0' }),
+    bindFormula('harmonic-acceleration'),
+    bindFormula('frequency-from-count'),
   ],
   example: {
     situation:

@@ -13,6 +13,7 @@ export const verticalThrowSet: EquationSet = {
   assumptions: [
     'Up is positive, and heights are measured from the release point',
     'Air resistance is negligible',
+    'An object that falls below the release point has a negative height',
   ],
   diagramId: 'kinematics-situations/vertical-throw',
   variables: [
@@ -22,7 +23,7 @@ export const verticalThrowSet: EquationSet = {
     defineVariable('v', 'Velocity at that time', 'velocity'),
     defineVariable('g', 'Gravity', 'gravity'),
     defineVariable('t_top', 'Time to the highest point', 'time'),
-    defineVariable('H', 'Greatest height', 'length'),
+    defineVariable('H', 'Greatest height above the release point', 'length'),
   ],
   equations: [
     bindFormula('vertical-throw-velocity'),

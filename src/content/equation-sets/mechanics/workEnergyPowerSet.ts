@@ -22,6 +22,7 @@ export const workEnergyPowerSet: EquationSet = {
   assumptions: [
     'The mass starts from rest',
     'All the useful work becomes potential or kinetic energy',
+    'A lift at a steady speed gains no kinetic energy, so enter zero as its final speed',
   ],
   diagramId: 'energy-situations/work-energy-power',
   variables: [

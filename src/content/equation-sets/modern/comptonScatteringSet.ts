@@ -26,6 +26,7 @@ export const comptonScatteringSet: EquationSet = {
     }),
     defineVariable('p', 'Momentum of the electron', 'momentumMagnitude'),
     defineVariable('v', 'Speed of the electron', 'relativisticSpeed'),
+    defineVariable('phi', 'Recoil angle of the electron', 'angle', { min: 0, max: Math.PI / 2 }),
   ],
   equations: [
     bindFormula('compton-shift'),
@@ -36,6 +37,11 @@ export const comptonScatteringSet: EquationSet = {
     defineQuantity('Conservation of energy', 'K = E - E_prime'),
     bindFormula('momentum-from-kinetic-energy', { m: 'electronMass' }),
     bindFormula('relativistic-kinetic-energy', { E_k: 'K', m: 'electronMass' }),
+    defineQuantity(
+      'Direction of the recoil',
+      'cos(phi) = K/(p*speedOfLight)*(1 + electronMass*speedOfLight^2/E)',
+      { optionalSymbol: 'phi' },
+    ),
   ],
   example: {
     situation: 'A 662 keV gamma ray scatters through 75.0° in a detector.',

@@ -15,6 +15,7 @@ export const hydrogenTransitionSet: EquationSet = {
   assumptions: [
     'The atom is hydrogen, with its nucleus held still',
     'Fine structure is negligible',
+    'Absorbing the same photon lifts the electron from the lower level to the upper one',
   ],
   diagramId: 'quantum-situations/hydrogen-transition',
   variables: [

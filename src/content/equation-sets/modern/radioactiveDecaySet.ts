@@ -30,6 +30,8 @@ export const radioactiveDecaySet: EquationSet = {
     defineVariable('M', 'Molar mass', 'molarMass'),
     defineVariable('lambda', 'Decay constant', 'decayConstant'),
     defineVariable('tau', 'Mean lifetime', 'time'),
+    defineVariable('n', 'Number of half-lives', 'ratio'),
+    defineVariable('N_d', 'Number of nuclei that have decayed', 'ratio'),
   ],
   equations: [
     bindFormula('decay-constant'),
@@ -46,6 +48,13 @@ export const radioactiveDecaySet: EquationSet = {
       { N: 'N_0', n: 'm_0/M' },
       { name: 'Nuclei in the fresh sample' },
     ),
+    defineQuantity('Number of half-lives', 'n = t/t_half'),
+    bindFormula(
+      'remaining-fraction',
+      { t: 'n', t_half: '1' },
+      { name: 'Each half-life halves the sample' },
+    ),
+    defineQuantity('Nuclei that have decayed', 'N_d = N_0 - N'),
   ],
   example: {
     situation: 'A 600 MBq dose of a tracer with a half-life of 6.01 h has decayed to 45.0 MBq.',

@@ -33,6 +33,7 @@ export const closedPipeSet: EquationSet = {
     defineVariable('n', 'Harmonic number (1, 3, 5, …)', 'quantumNumber'),
     defineVariable('f_n', 'Frequency of that harmonic', 'frequency'),
     defineVariable('lambda_n', 'Wavelength of that harmonic', 'wavelength'),
+    defineVariable('k', 'Overtone number (0 for the fundamental)', 'count'),
   ],
   equations: [
     bindFormula('speed-of-sound-air'),
@@ -43,6 +44,7 @@ export const closedPipeSet: EquationSet = {
     defineQuantity('Wavelength of a harmonic', 'lambda_n = lambda_1/n'),
     bindFormula('wave-speed', { f: 'f_1', lambda: 'lambda_1' }),
     bindFormula('wave-speed', { f: 'f_n', lambda: 'lambda_n' }),
+    defineQuantity('Only odd harmonics sound', 'n = 2*k + 1'),
   ],
   example: {
     situation: 'One tube of a pan flute is cut to sound 440 Hz in air at 25.0 °C.',

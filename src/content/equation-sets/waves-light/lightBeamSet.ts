@@ -31,6 +31,9 @@ export const lightBeamSet: EquationSet = {
     defineVariable('F', 'Force', 'forceMagnitude'),
     defineVariable('t', 'Time', 'time'),
     defineVariable('U', 'Energy absorbed', 'energyMagnitude'),
+    defineVariable('E_rms', 'Rms electric field', 'electricFieldMagnitude'),
+    defineVariable('B_rms', 'Rms magnetic field', 'magneticFieldMagnitude'),
+    defineVariable('u', 'Average energy density', 'energyDensity'),
   ],
   equations: [
     bindFormula('intensity-power-area'),
@@ -43,6 +46,9 @@ export const lightBeamSet: EquationSet = {
     bindFormula('pressure', { P: 'p' }),
     defineQuantity('Force of an absorbed beam', 'F = P/speedOfLight'),
     bindFormula('power', { W: 'U' }),
+    bindFormula('rms-voltage', { V_rms: 'E_rms', V_0: 'E_0' }, { name: 'Rms electric field' }),
+    bindFormula('rms-voltage', { V_rms: 'B_rms', V_0: 'B_0' }, { name: 'Rms magnetic field' }),
+    defineQuantity('Average energy density', 'u = I/speedOfLight'),
   ],
   example: {
     situation: 'A 4.00 mW laser pointer makes a spot 2.50 mm across.',

@@ -26,6 +26,7 @@ export const openPipeSet: EquationSet = {
     defineVariable('n', 'Harmonic number', 'quantumNumber'),
     defineVariable('f_n', 'Frequency of that harmonic', 'frequency'),
     defineVariable('lambda_n', 'Wavelength of that harmonic', 'wavelength'),
+    defineVariable('k', 'Overtone number (0 for the fundamental)', 'count'),
   ],
   equations: [
     bindFormula('speed-of-sound-air'),
@@ -36,6 +37,7 @@ export const openPipeSet: EquationSet = {
     defineQuantity('Wavelength of a harmonic', 'lambda_n = lambda_1/n'),
     bindFormula('wave-speed', { f: 'f_1', lambda: 'lambda_1' }),
     bindFormula('wave-speed', { f: 'f_n', lambda: 'lambda_n' }),
+    defineQuantity('Every harmonic sounds', 'n = k + 1'),
   ],
   example: {
     situation: 'An open organ pipe 1.30 m long sounds in a church at 12.0 °C.',

@@ -27,6 +27,8 @@ export const sineWaveOnStringSet: EquationSet = {
     defineVariable('omega', 'Angular frequency', 'angularFrequency'),
     defineVariable('k', 'Wave number', 'wavenumber'),
     defineVariable('u_max', 'Greatest speed of a point on the string', 'speed'),
+    defineVariable('m', 'Mass of the string', 'mass', { defaultUnit: 'g' }),
+    defineVariable('L', 'Length of the string', 'length'),
   ],
   equations: [
     bindFormula('string-wave-speed'),
@@ -37,6 +39,7 @@ export const sineWaveOnStringSet: EquationSet = {
     bindFormula('wave-phase-speed'),
     bindFormula('string-wave-power'),
     bindFormula('harmonic-max-speed', { v_max: 'u_max' }),
+    bindFormula('linear-mass-density'),
   ],
   example: {
     situation:

@@ -38,7 +38,7 @@ export const slitInterferenceSet: EquationSet = {
       min: 0,
       max: Math.PI / 2,
     }),
-    defineVariable('y_1', 'Distance of the first fringe from the center', 'length', {
+    defineVariable('y_1', 'Fringe spacing, from the center to the first fringe', 'length', {
       defaultUnit: 'cm',
     }),
     defineVariable('Delta_x', 'Path difference', 'length', { defaultUnit: 'nm' }),

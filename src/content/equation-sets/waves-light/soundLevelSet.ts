@@ -44,6 +44,11 @@ export const soundLevelSet: EquationSet = {
     bindFormula('sound-intensity-pressure'),
     bindFormula('intensity-power-area', { P: 'P_r' }),
     bindFormula('power', { P: 'P_r', W: 'E' }, { name: 'Energy received' }),
+    bindFormula(
+      'sound-level-difference',
+      { I_2: 'r^2', I_1: 'r_2^2' },
+      { name: 'Change in level with distance' },
+    ),
   ],
   example: {
     situation:
