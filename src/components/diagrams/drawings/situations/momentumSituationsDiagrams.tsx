@@ -1,5 +1,6 @@
 import {
   addVectors,
+  AngleArc,
   Arrow,
   Block,
   Dimension,
@@ -106,7 +107,7 @@ export const momentumSituationsDiagrams: Scenes = {
 
   'ballistic-pendulum': {
     description:
-      'A projectile of mass m and speed u lodges in a hanging block of mass M. They move off together at speed v and swing up through a height h.',
+      'A projectile of mass m and speed u lodges in a hanging block of mass M. They move off together at speed v and swing up through a height h, on strings of length L that reach an angle theta.',
     draw: () => {
       const pivot: Point = [150, 28];
       const [lowest, highest] = [-90, -46].map((angle) => movePoint(pivot, 150, angle));
@@ -115,6 +116,9 @@ export const momentumSituationsDiagrams: Scenes = {
       return (
         <>
           <Ground from={[230, 28]} to={[80, 28]} />
+          <AngleArc at={addVectors(pivot, [22, 0])} angles={[-90, -46]} radius={30} />
+          <Label at={[212, 46]} text="$\theta$" color="yellow" />
+          <Label at={[128, 102]} side="left" text="$L$" color="foreground" />
           <Lines lines={createStrings(lowest)} color="muted" />
           <Lines lines={createStrings(highest)} dash="dashed" strokeWidth={1.5} />
           <Block at={addVectors(lowest, [0, 22])} width={72} height={44} label="$M$" />

@@ -55,7 +55,11 @@ function EnergyFlow({ name, isReversed = false }: { name: string; isReversed?: b
       <Block at={[160, 235]} width={210} height={38} fill="blue" label="$T_c$" />
       {[84, 236].map((x) => (
         <Group key={x} at={[x, 0]}>
-          <Flame at={[0, 49]} scale={0.85} color="yellow" />
+          {isReversed ? (
+            <Path d="M0 24L14 36H10V48H3V39H-3V48H-10V36H-14Z" fill="canvas" />
+          ) : (
+            <Flame at={[0, 49]} scale={0.85} color="yellow" />
+          )}
           {[230, 240].map((y) => (
             <Wave
               key={y}
