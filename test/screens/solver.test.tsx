@@ -137,7 +137,9 @@ describe('entering values', () => {
     await openTab('Labs');
     await pressButton(/^Pendulum/);
     await pressButton('Solve this setup');
-    expect(screen.getByRole('heading', { name: /pendulum/ })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('heading', { name: 'Speed at the bottom of a swing' }),
+    ).toBeOnTheScreen();
     expect(screen.getByLabelText('Length')).toHaveDisplayValue(/\d/);
   });
 });

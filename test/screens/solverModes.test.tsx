@@ -79,9 +79,7 @@ describe('multi-step mode', () => {
     await restartApp(services);
     await openTab('Solver');
     await pressButton(/^Reopen Constant acceleration/);
-    expect(
-      screen.getByLabelText('F equals minus 6.00 times 10 to the power of 3 newtons'),
-    ).toBeOnTheScreen();
+    expect(screen.getByText('Before rounding: −6.00 × 10³ N')).toBeOnTheScreen();
     expect(screen.getByLabelText('t equals 4.00 seconds')).toBeOnTheScreen();
   });
 
