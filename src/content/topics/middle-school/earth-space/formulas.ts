@@ -84,7 +84,12 @@ export const formulas = [
     name: 'Apparent size in the sky',
     expression: 'theta = D/d',
     variables: [
-      defineVariable('theta', 'Angular size', 'angle', { min: 0, max: Math.PI }),
+      defineVariable('theta', 'Angular size', 'angle', {
+        min: 0,
+        max: Math.PI / 6,
+        limitReason:
+          'This shortcut works only when the object is much farther away than it is wide.',
+      }),
       defineVariable('D', 'Diameter of the object', 'length', { defaultUnit: 'km' }),
       defineVariable('d', 'Distance to the object', 'length', { defaultUnit: 'km' }),
     ],

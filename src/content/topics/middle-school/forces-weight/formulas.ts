@@ -148,10 +148,7 @@ export const formulas = [
       defineVariable('W_2', 'Weight on the other world', 'forceMagnitude'),
       defineVariable('W_1', 'Weight at home', 'forceMagnitude'),
       defineVariable('g_1', 'Gravity at home', 'gravity'),
-      defineVariable('g_2', 'Gravity on the other world', 'gravitationalField', {
-        defaultUnit: 'm/s^2',
-        commonValues: 'gravity',
-      }),
+      defineVariable('g_2', 'Gravity on the other world', 'gravity', { defaultText: undefined }),
     ],
     solvable: { W_1: 'g_1*W_2/g_2', g_1: 'g_2*W_1/W_2', g_2: 'g_1*W_2/W_1' },
     ignores: ['The spin of each world', "The lift from each world's atmosphere"],

@@ -114,7 +114,7 @@ export const formulas = [
       defineVariable('F', 'Effort along the ramp', 'forceMagnitude'),
       defineVariable('W', 'Weight of the load', 'forceMagnitude'),
       defineVariable('h', 'Height of the ramp', 'length'),
-      defineVariable('L', 'Length of the ramp', 'length'),
+      defineVariable('L', 'Length along the slope', 'length'),
     ],
     solvable: { W: 'F*L/h', h: 'F*L/W', L: 'W*h/F' },
     ignores: ['Friction on the ramp', 'Any speeding up of the load'],
@@ -131,11 +131,11 @@ export const formulas = [
     name: 'Speeds of two gears',
     expression: 'N_1*f_1 = N_2*f_2',
     variables: [
-      defineVariable('N_1', 'Teeth on the driving gear', 'count'),
+      defineVariable('N_1', 'Teeth on the driving gear', 'count', { min: 1 }),
       defineVariable('f_1', 'Turning rate of the driving gear', 'frequency', {
         defaultUnit: 'rpm',
       }),
-      defineVariable('N_2', 'Teeth on the driven gear', 'count'),
+      defineVariable('N_2', 'Teeth on the driven gear', 'count', { min: 1 }),
       defineVariable('f_2', 'Turning rate of the driven gear', 'frequency', { defaultUnit: 'rpm' }),
     ],
     solvable: { N_1: 'N_2*f_2/f_1', f_1: 'N_2*f_2/N_1', N_2: 'N_1*f_1/f_2', f_2: 'N_1*f_1/N_2' },

@@ -110,7 +110,9 @@ export const formulas = [
     name: 'Time to catch up',
     expression: 't = d/(v_1 - v_2)',
     variables: [
-      defineVariable('t', 'Time to catch up', 'time'),
+      defineVariable('t', 'Time to catch up', 'time', {
+        limitReason: 'The gap closes only if the chaser is faster than the leader.',
+      }),
       defineVariable('d', 'Head start', 'length'),
       defineVariable('v_1', 'Speed of the chaser', 'speed'),
       defineVariable('v_2', 'Speed of the leader', 'speed'),

@@ -171,7 +171,11 @@ export const formulas = [
       m_2: 'm_1*(T_1 - T)/(T - T_2)',
       T_2: 'T - m_1*(T_1 - T)/m_2',
     },
-    ignores: ['Heat taken by the container and the air', 'Any difference between the two liquids'],
+    ignores: [
+      'Heat taken by the container and the air',
+      'Any difference between the two liquids',
+      'Ice that melts or steam that condenses',
+    ],
     keywords: ['final temperature', 'thermal equilibrium', 'same substance'],
     example: {
       situation: 'A bath mixes 45.0 kg of water at 60.0 °C with 40.0 kg at 15.0 °C.',
@@ -185,7 +189,10 @@ export const formulas = [
     name: 'Relative humidity',
     expression: 'RH = rho/rho_sat',
     variables: [
-      defineVariable('RH', 'Relative humidity', 'ratio', { defaultUnit: '%' }),
+      defineVariable('RH', 'Relative humidity', 'fraction', {
+        defaultUnit: '%',
+        limitReason: 'Beyond that, the extra vapor turns into dew or fog.',
+      }),
       defineVariable('rho', 'Water vapor in the air', 'density', {
         defaultUnit: 'g/m^3',
         commonValues: 'saturatedVaporDensity',
