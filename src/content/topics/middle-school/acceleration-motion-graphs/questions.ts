@@ -41,7 +41,7 @@ export const questions: QuestionSet = {
     },
     'swapped-graphs': {
       title: 'Mixing up position and velocity graphs',
-      hint: 'Check what the upright axis measures. The line shows whether that quantity grows, shrinks or stays the same.',
+      hint: 'Check what the vertical axis measures. The line shows whether that quantity grows, shrinks or stays the same.',
     },
     'graph-as-picture': {
       title: 'Reading a graph as a picture of the road',
@@ -174,12 +174,12 @@ export const questions: QuestionSet = {
           unknown: 't',
         },
       ],
-      hintRules: { 'missing-square-root': 't^2' },
+      hintRules: { 'missing-square-root': 't^2', 'top-speed-throughout': 'sqrt(h/g)' },
     },
     {
       id: 'coaster-launch',
       prompt:
-        'A roller coaster launches from rest to {v} in {t}. How many times $g$ is its average acceleration?',
+        'A roller coaster launches from rest to {v} in {t}. What is its average acceleration, as a multiple of $g$?',
       parameters: { v: '28 to 40 step 2 m/s', t: '2.0 to 3.0 step 0.2 s' },
       steps: [
         {

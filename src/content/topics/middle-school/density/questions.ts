@@ -115,7 +115,7 @@ export const questions: QuestionSet = {
     {
       id: 'fools-gold',
       prompt:
-        'You find a shiny {m} nugget in a stream. When you sink it in a measuring cylinder, the water rises from {V_1} to {V_2}. What is its density?',
+        'You find a shiny {m} nugget in a stream. When you sink it in a graduated cylinder, the water rises from {V_1} to {V_2}. What is its density?',
       parameters: { m: '44 to 76 step 2 g', V_1: '30.0, 35.0 mL', V_2: '44.0 to 46.0 step 0.5 mL' },
       constraints: ['rho > 4000', 'rho < 5400'],
       steps: [

@@ -243,7 +243,7 @@ export const questions: QuestionSet = {
     {
       id: 'why-summer',
       prompt: 'Why is July warmer than January in the United States?',
-      answer: 'The north leans toward the Sun in July',
+      answer: 'The North Pole leans toward the Sun in July',
       wrongChoices: {
         'seasons-from-distance': 'Earth is much closer to the Sun in July',
         'seasons-from-sun': 'The Sun gives out more energy in July',

@@ -29,7 +29,7 @@ export const questions: QuestionSet = {
     },
     'wasted-for-useful': {
       title: 'Mixing up useful and wasted energy',
-      hint: 'The input splits in two, and efficiency describes the useful part. Which part does the question ask about?',
+      hint: 'The input splits in two, and efficiency describes the useful part. Did you work with the useful part or the wasted part, and which one do you need?',
     },
     'added-stores': {
       title: 'Adding a part to the total',
@@ -41,7 +41,7 @@ export const questions: QuestionSet = {
     },
     'energy-used-up': {
       title: 'Thinking energy gets used up',
-      hint: 'Energy can move and spread out, but it cannot vanish. Has anything become warmer?',
+      hint: 'Energy can move and spread out, but it cannot vanish. What happens when you rub your hands together?',
     },
     'friction-stores-energy': {
       title: 'Thinking friction stores energy for later',
@@ -194,7 +194,7 @@ export const questions: QuestionSet = {
     {
       id: 'village-turbine',
       prompt:
-        'A mountain stream sends {Q} of water down a {h} drop to a generator that is {eta} efficient. Water has a density of {rho}. How much electric power does it make?',
+        'A mountain stream sends {Q} of water down a {h} drop to a generator that is {eta} efficient. Water has a density of {rho}. How much electric power does the generator make?',
       parameters: {
         Q: '0.20 to 0.60 step 0.10 m^3/s',
         h: '15 to 40 step 5 m',

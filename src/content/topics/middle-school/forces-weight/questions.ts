@@ -17,7 +17,7 @@ export const questions: QuestionSet = {
     },
     'one-force-only': {
       title: 'Using one force as the net force',
-      hint: 'More than one force acts here. What is left over once you have combined them?',
+      hint: 'List everything that pushes or pulls on the object. It is the force left over that changes its motion.',
     },
     'length-for-extension': {
       title: 'Using length instead of stretch',
@@ -227,7 +227,7 @@ export const questions: QuestionSet = {
     {
       id: 'second-load',
       prompt:
-        'A spring is 10 cm long with no load and 13 cm long with one weight on it. How long is it with two of those weights?',
+        'A spring is 10 cm long with no load and 13 cm long with one weight on it. If it is not overstretched, how long is it with two of those weights?',
       answer: '16 cm',
       wrongChoices: { 'length-for-extension': '26 cm', 'extension-for-length': '6 cm' },
       explanation:

@@ -88,7 +88,7 @@ export const questions: QuestionSet = {
     {
       id: 'garden-boulder',
       prompt:
-        'A {F_2} rock rests on one end of a light bar that is {L} long. The pivot is {d_2} from that end. How hard must you push down on the other end to lift the rock?',
+        'A {F_2} rock rests on one end of a bar that is {L} long. The pivot is {d_2} from that end. Ignoring the weight of the bar, how hard must you push down on the other end to lift the rock?',
       diagramId: 'levers-simple-machines/boulder',
       parameters: {
         F_2: '650 to 950 step 50 N',

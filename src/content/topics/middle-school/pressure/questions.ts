@@ -96,7 +96,7 @@ export const questions: QuestionSet = {
     {
       id: 'snowshoe-size',
       prompt:
-        'Fresh snow gives way when the pressure on it is more than {P}. A hiker weighs {F}. What is the smallest area that can hold her up?',
+        'Fresh snow gives way when the pressure on it is more than {P}. A hiker weighs {F}. What is the smallest total snowshoe area that can hold her up while she stands still?',
       diagramId: 'pressure/snow',
       parameters: { P: '3200 to 4400 step 400 Pa', F: '520 to 760 step 40 N' },
       steps: [
@@ -141,7 +141,7 @@ export const questions: QuestionSet = {
     {
       id: 'barber-chair',
       prompt:
-        'A barber’s chair and its customer weigh {F_2} and rest on a hydraulic piston with an area of {A_2}. What force on the small {A_1} piston will raise them?',
+        'A barber’s chair and its customer weigh {F_2} and rest on a hydraulic piston with an area of {A_2}. Ignoring friction, what force on the small {A_1} piston is just enough to raise them?',
       parameters: {
         F_2: '900 to 1300 step 100 N',
         A_2: '24 to 40 step 4 cm^2',
@@ -173,11 +173,11 @@ export const questions: QuestionSet = {
     {
       id: 'pencil-between-fingers',
       prompt:
-        'You hold a pencil still by pressing gently on its ends with two fingers. Why does the sharp end hurt more?',
-      answer: 'The same force acts on less area',
+        'You hold a pencil still by pressing gently on its ends with two fingers. Compared with the blunt end, how does the sharp end push on your skin?',
+      answer: 'Same force, more pressure',
       wrongChoices: {
-        'force-for-pressure': 'A much larger force acts at that end',
-        'area-raises-pressure': 'A smaller area makes less pressure',
+        'force-for-pressure': 'Larger force, more pressure',
+        'area-raises-pressure': 'Same force, less pressure',
       },
       explanation:
         'The pencil is at rest, so the forces at its two ends are equal. At the point, that force is crowded onto a tiny area, which makes a high pressure.',

@@ -41,7 +41,7 @@ export const questions: QuestionSet = {
     },
     'voltage-shared-evenly': {
       title: 'Always splitting voltage evenly',
-      hint: 'Only identical parts take equal shares of the voltage. Use the reading that you were given.',
+      hint: 'Only parts with equal resistance take equal shares of the voltage. Use the reading that you were given.',
     },
     'voltage-is-energy': {
       title: 'Mixing up voltage and energy',
@@ -129,7 +129,7 @@ export const questions: QuestionSet = {
     {
       id: 'dimmed-lamp',
       prompt:
-        'To dim a {R_1} lamp in a model house, you put a {R_2} resistor in series with it. The battery gives {V}. What current flows through the lamp?',
+        'To dim a {R_1} lamp in a model house, you put a {R_2} resistor in series with it. The battery gives {V}. If the lamp’s resistance stays the same, what current flows through it?',
       parameters: { R_1: '20 to 40 step 5 ohm', R_2: '10, 15, 22, 33 ohm', V: '4.5, 6.0, 9.0 V' },
       steps: [
         { text: 'Resistances in series add up.', formulaId: 'series-resistance', unknown: 'R' },

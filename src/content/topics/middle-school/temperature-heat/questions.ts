@@ -53,7 +53,7 @@ export const questions: QuestionSet = {
     },
     'touch-as-thermometer': {
       title: 'Trusting touch as a thermometer',
-      hint: 'Both objects have had all night to match the room. Your skin senses how quickly it loses energy.',
+      hint: 'Both objects have had all night to match the room. What would a thermometer read on each of them?',
     },
     'insulators-make-heat': {
       title: 'Thinking some materials make warmth',
@@ -84,7 +84,7 @@ export const questions: QuestionSet = {
       parameters: { T_1: '-8.0 to -2.0 step 1.0 degC', T_2: '10 to 15 step 1 degC' },
       steps: [
         {
-          text: 'Subtract the first reading from the second, keeping its minus sign.',
+          text: 'Subtract the first reading from the second. The change is the same in kelvins as in degrees Celsius.',
           formulaId: 'temperature-change',
           unknown: 'Delta_T',
         },

@@ -129,7 +129,7 @@ export const questions: QuestionSet = {
       id: 'smoothie-blender',
       prompt:
         'The blades of a blender do work at a rate of {P}. How much work do they do on a smoothie in {t}?',
-      parameters: { P: '250 to 450 step 50 W', t: '1.5, 2.0, 2.5 min' },
+      parameters: { P: '120 to 240 step 20 W', t: '1.5, 2.0, 2.5 min' },
       steps: [
         {
           text: 'Multiply the joules in each second by the number of seconds.',
