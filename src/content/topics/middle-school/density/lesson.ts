@@ -22,7 +22,7 @@ export const lesson = defineLesson('density', [
   },
   {
     title: 'Measuring a lumpy stone',
-    text: 'A ruler is no help with this 52 g stone, but water is. Lower the stone in, and it pushes aside exactly its own volume. The level climbs from 50 mL to 70 mL. One milliliter is one cubic centimeter, so the stone takes up 20 cm³.',
+    text: 'A ruler is no help with this 52 g stone, but water is. Lower the stone in, and it pushes aside exactly its own volume. The reading climbs from $V_1$ = 50 mL to $V_2$ = 70 mL. One milliliter is one cubic centimeter, so the stone takes up 20 cm³.',
     tex: '\\rho = \\frac{m}{\\hl{blue}{V_2 - V_1}} \\\\ = \\frac{52\\ \\mathrm{g}}{\\hl{link}{20\\ \\mathrm{cm^3}}} = 2.6\\ \\mathrm{g/cm^3}',
     formulaId: 'density-by-displacement',
     scene: 'displacement',

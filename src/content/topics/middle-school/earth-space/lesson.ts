@@ -10,7 +10,7 @@ export const lesson = defineLesson('earth-space', [
   },
   {
     title: 'An orbit is a lap',
-    text: 'Gravity keeps the Moon circling Earth. How fast does it go? Speed is still distance divided by time. The distance around a circle of radius $r$ is $2\\pi r$, a little over six times the radius. The time for one lap is called the period, $T$.',
+    text: 'Gravity keeps the Moon circling Earth. How fast does it go? Speed is still distance divided by time. The distance around a circle of radius $r$ is $2\\pi r$, a little over six times the radius. The time for one lap is called the period, $T$. For the Moon it is 27.3 days.',
     tex: 'v = \\frac{\\hl{link}{2\\pi r}}{\\hl{yellow}{T}}',
     formulaId: 'circular-speed',
     scene: 'orbit',
@@ -31,7 +31,7 @@ export const lesson = defineLesson('earth-space', [
   },
   {
     title: 'Even light takes time',
-    text: 'Nothing is faster than light. Its speed $c$ is 300 000 km/s, enough to circle Earth seven times in a second. Yet the Sun is so far away that its light needs 500 seconds to get here. The sunshine on your face set out more than eight minutes ago.',
+    text: 'Nothing is faster than light. Its speed $c$ is 300 000 km/s, enough to circle Earth seven times in a second. Yet the distance $d$ to the Sun is so great that its light needs 500 seconds to get here. The sunshine on your face set out more than eight minutes ago.',
     tex: 't = \\frac{d}{c} = \\frac{\\hl{coral}{150\\,000\\,000\\ \\mathrm{km}}}{\\hl{yellow}{300\\,000\\ \\mathrm{km/s}}} \\\\ = \\hl{link}{500\\ \\mathrm{s}}',
     formulaId: 'light-travel-time',
     scene: 'light-delay',
@@ -45,7 +45,7 @@ export const lesson = defineLesson('earth-space', [
   },
   {
     title: 'Seasons come from a tilt',
-    text: 'Our orbit is so nearly a circle that summer cannot come from being closer to the Sun. It comes from the tilt of Earth’s axis, which points the same way all year. When your half of the planet leans toward the Sun, the days are longer and the sunlight strikes the ground more directly.',
+    text: 'Our orbit looks oval from the side, but it is nearly a circle, so summer does not come from being closer to the Sun. It comes from the tilt of Earth’s axis, which points the same way all year. When your half of the planet leans toward the Sun, the days are longer and the sunlight strikes the ground more directly.',
     tex: '\\text{tilt of the axis} \\approx \\hl{coral}{23^\\circ}',
     scene: 'seasons',
   },

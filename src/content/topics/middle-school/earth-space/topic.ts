@@ -52,5 +52,13 @@ export const topic = defineTopic({
       kind: 'check',
       text: 'Light takes about 1.3 seconds to reach us from the Moon and about 8.3 minutes from the Sun.',
     },
+    {
+      kind: 'setup',
+      text: 'Width divided by distance gives an angle in a unit called the radian. Multiply by 57.3 to get degrees.',
+    },
+    {
+      kind: 'setup',
+      text: 'For the length of a shadow, divide the height by the tangent of the Sun’s angle. Use the tan key, with your calculator set to degrees.',
+    },
   ],
 });

@@ -3,7 +3,7 @@ import { defineLesson } from '@/domain/catalog/lesson';
 export const lesson = defineLesson('energy-efficiency', [
   {
     title: 'Trading height for speed',
-    text: 'A skater drops into a ramp. She loses height and gains speed, then trades the speed back for height on the other side. Being high up stores potential energy $E_p$. Moving stores kinetic energy $E_k$. Watch the bar: the energy shifts from one store to the other, but the total stays the same.',
+    text: 'A skater drops into a ramp. She loses height and gains speed, then trades the speed back for height on the other side. Being high up stores potential energy $E_p$. Moving stores kinetic energy $E_k$. Watch the bar: with no friction, the energy shifts from one store to the other, but the total $E$ stays the same.',
     tex: 'E = \\hl{teal}{E_k} + \\hl{blue}{E_p}',
     formulaId: 'mechanical-energy',
     scene: 'skate-ramp',
@@ -17,14 +17,14 @@ export const lesson = defineLesson('energy-efficiency', [
   },
   {
     title: 'The energy of motion',
-    text: 'Kinetic energy grows with mass too, but speed matters much more, because it is squared. A 2 kg ball has 1 J at 1 m/s. At twice the speed it has 4 J, and at three times the speed, 9 J. That is why a slightly faster car needs much more room to stop.',
+    text: 'Kinetic energy grows with the mass $m$ too, but the speed $v$ matters much more, because it is squared. A 2 kg ball has 1 J at 1 m/s. At twice the speed it has 4 J, and at three times the speed, 9 J. That is why a car going twice as fast needs about four times the distance to brake.',
     tex: '\\hl{teal}{E_k} = \\tfrac{1}{2}\\,m\\,\\hl{link}{v^2}',
     formulaId: 'kinetic-energy',
     scene: 'kinetic',
   },
   {
     title: 'How fast does it land?',
-    text: 'Drop the 2 kg ball from 5 m. It starts with 2 × 9.8 × 5 = 98 J of potential energy. Just before it lands, all 98 J is kinetic. Half of 2 is 1, so the speed squared must be 98. Take the square root, and you have the speed without ever timing the fall.',
+    text: 'Drop the 2 kg ball from 5 m. It starts with 2 × 9.8 × 5 = 98 J of potential energy. If we ignore the air, all 98 J is kinetic just before it lands. Half of its mass is 1 kg, so $1 \\times v^2$ must be 98. Take the square root, and you have the speed without ever timing the fall.',
     tex: '\\hl{teal}{\\tfrac{1}{2}mv^2} = \\hl{blue}{mgh} \\\\ v = \\sqrt{2gh} \\approx 9.9\\ \\mathrm{m/s}',
     formulaId: 'speed-after-drop',
     scene: 'drop',
@@ -44,7 +44,7 @@ export const lesson = defineLesson('energy-efficiency', [
   },
   {
     title: 'Where do you start counting?',
-    text: 'That 75% describes the motor alone. Suppose a power station burned 500 J of fuel to deliver those 200 J of electricity. Counting from the fuel, only 30% ends up lifting the load. An efficiency tells you nothing about what was lost earlier, so always ask which steps it includes.',
+    text: 'That 75% describes the motor alone. Suppose a power plant burned fuel holding 500 J to deliver those 200 J of electricity. Counting from the fuel, only 30% ends up lifting the load. An efficiency tells you nothing about what was lost earlier, so always ask which steps it includes.',
     tex: '\\eta = \\frac{\\hl{teal}{150\\ \\mathrm{J}}}{\\hl{link}{500\\ \\mathrm{J}}} = 30\\%',
     formulaId: 'energy-efficiency',
     scene: 'limits',

@@ -3,7 +3,7 @@ import { defineLesson } from '@/domain/catalog/lesson';
 export const lesson = defineLesson('forces-weight', [
   {
     title: 'Who wins the tug?',
-    text: 'A force is a push or a pull, measured in newtons (N). Holding up a small apple takes about 1 N. Here two people pull a cart opposite ways, with 300 N and 200 N. Most of their effort cancels. The 100 N left over is the net force, and it decides what the cart does.',
+    text: 'A force is a push or a pull, measured in newtons (N). Holding up a small apple takes about 1 N. Here two people pull a cart opposite ways, with a force $F_1$ of 300 N and a force $F_2$ of 200 N. The pulls partly cancel. The 100 N left over is the net force, and it decides what the cart does.',
     tex: '\\hl{yellow}{F_\\text{net}} = \\hl{teal}{F_1} - \\hl{blue}{F_2}',
     formulaId: 'net-force-opposing',
     scene: 'tug-of-war',
@@ -17,14 +17,14 @@ export const lesson = defineLesson('forces-weight', [
   },
   {
     title: 'Earth pulls on every kilogram',
-    text: 'One force never lets go of you: gravity. Earth pulls each kilogram downward with about 9.8 N, a number we call $g$. Two kilograms get twice the pull, and three get three times as much. The whole pull on an object is its weight $W$.',
+    text: 'One force never lets go of you: gravity. Earth pulls each kilogram downward with about 9.8 N, a number we call $g$. Two kilograms get twice the pull, and three get three times as much. The whole pull on an object is its weight $W$. This same $g$ is the acceleration of a dropped stone, so 9.8 N/kg is also written 9.8 m/s².',
     tex: '\\hl{coral}{W} = m\\,g',
     formulaId: 'weight',
     scene: 'weight',
   },
   {
     title: 'A spring measures force',
-    text: 'Hang 2 N on this spring and it gets 4 cm longer. Double the force and the stretch $x$ doubles too. Put a ruler beside it and you have built a scale. The stiffness $k$ is the force per meter of stretch: here, 2 N divided by 0.04 m, or 50 N/m.',
+    text: 'Hang 2 N on this spring and it gets 4 cm longer. Double the force $F$ and the stretch $x$ doubles too. Put a ruler beside it and you have built a scale. The stiffness $k$ is the force per meter of stretch: here, 2 N divided by 0.04 m, or 50 N/m.',
     tex: '\\hl{coral}{F} = k\\,\\hl{link}{x}',
     formulaId: 'hookes-law',
     scene: 'spring',
@@ -45,7 +45,7 @@ export const lesson = defineLesson('forces-weight', [
   },
   {
     title: 'Gravity fades with height',
-    text: 'The value 9.8 works on a beach, on a mountain and even in an airliner. Thousands of kilometers up, it fails: the pull on one kilogram gets weaker and weaker, though it never quite ends. At the space station, just 400 km up, gravity still has almost 90% of its strength.',
+    text: 'The value 9.8 works on a beach, on a mountain and even in an airliner. Out in space it fails: the pull on one kilogram gets weaker and weaker, though it never quite ends. The fading is slow. At the space station, 400 km up, gravity still has almost 90% of its strength.',
     tex: '\\hl{coral}{g} \\approx 9.8\\ \\mathrm{N/kg} \\\\ \\text{only near the ground}',
     formulaId: 'weight',
     scene: 'limits',

@@ -53,5 +53,9 @@ export const topic = defineTopic({
       kind: 'check',
       text: 'On Earth, the weight in newtons is close to ten times the mass in kilograms.',
     },
+    {
+      kind: 'setup',
+      text: 'On level ground, sliding friction is the weight times a number called the coefficient of friction. A coefficient of 0.3 makes it 30% of the weight.',
+    },
   ],
 });

@@ -10,7 +10,7 @@ export const lesson = defineLesson('levers-simple-machines', [
   },
   {
     title: 'Distance helps a force turn things',
-    text: 'A stuck nut gives in when you fetch a longer wrench. The same force $F$, at twice the distance $d$ from the pivot, has twice the turning effect. That turning effect is called the moment $M$. Multiply newtons by meters and you get its unit, the newton meter.',
+    text: 'A stiff nut turns when you fetch a longer wrench. Push at right angles to the handle. The same force $F$, at twice the distance $d$ from the pivot, has twice the turning effect. That turning effect is called the moment $M$. Multiply newtons by meters and you get its unit, the newton meter.',
     tex: '\\hl{yellow}{M} = \\hl{blue}{F}\\,\\hl{teal}{d}',
     formulaId: 'moment-of-force',
     scene: 'moment',
@@ -38,14 +38,14 @@ export const lesson = defineLesson('levers-simple-machines', [
   },
   {
     title: 'You pay with distance',
-    text: 'This load hangs from two sections of rope, so each holds half of its weight $W$. With $n$ sections, your effort is $W/n$. The catch? To raise the load 1 m, both sections must get 1 m shorter, so you pull 2 m of rope. Every simple machine makes this trade.',
+    text: 'This load hangs from two sections of rope, so each holds half of its weight $W$. The end that you pull down does not count. With $n$ sections, your effort $F$ is $W/n$. The catch? To raise the load 1 m, both sections must get 1 m shorter, so you pull 2 m of rope. Every machine that lowers your effort makes this trade.',
     tex: '\\hl{blue}{F} = \\frac{\\hl{coral}{W}}{\\hl{yellow}{n}}',
     formulaId: 'pulley-effort',
     scene: 'pulley',
   },
   {
     title: 'Friction takes a share',
-    text: 'A ramp three times as long as it is high should cut a 600 N lift to a 200 N push. Try it with a real crate and you might need 300 N, because the crate rubs on the ramp. Our formulas describe ideal machines. A real one always asks for extra effort.',
+    text: 'A ramp three times as long as it is high should cut a 600 N lift to a 200 N push. Try it with a real crate and you might need 300 N, because the crate rubs on the ramp. Our formulas describe ideal machines, and a real one always asks for extra effort. Its efficiency is the ideal effort divided by the real effort.',
     tex: '\\text{efficiency} = \\frac{\\hl{blue}{200}}{\\hl{blue}{200} + \\hl{yellow}{100}} \\approx 67\\%',
     formulaId: 'machine-efficiency',
     scene: 'limits',

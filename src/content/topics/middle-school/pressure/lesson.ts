@@ -23,14 +23,14 @@ export const lesson = defineLesson('pressure', [
   },
   {
     title: 'The square centimeter trap',
-    text: 'Pascals need square meters. A meter is 100 cm, so is a square meter 100 cm²? Not even close: that is about the size of your palm. A square meter has 100 rows with 100 little squares in each. To be safe, change each length into meters before you multiply.',
+    text: 'Pascals need square meters. A meter is 100 cm, so is a square meter 100 cm²? Not even close: that is just the one magnified tile, about the size of your palm. It takes 100 such tiles to fill a square meter. To be safe, change each length into meters before you multiply.',
     tex: '1\\ \\mathrm{m^2} = 100\\ \\mathrm{cm} \\times 100\\ \\mathrm{cm} \\\\ = \\hl{teal}{10\\,000\\ \\mathrm{cm^2}}',
     formulaId: 'rectangle-area',
     scene: 'mistake',
   },
   {
     title: 'Why your ears hurt underwater',
-    text: 'Dive down, and the weight of all the water above squeezes you from every side. The pressure grows with the depth $h$ and with the density $\\rho$ of the liquid. In water, each meter adds about 9800 Pa. That is on top of the pressure of the air above the surface.',
+    text: 'Dive down, and the weight of all the water above squeezes you from every side. The pressure grows with the depth $h$, the density $\\rho$ of the liquid and the strength of gravity $g$. In water, each meter adds about 9800 Pa. That is on top of the pressure of the air above the surface.',
     tex: '\\hl{coral}{P} = \\hl{blue}{\\rho}\\,g\\,\\hl{yellow}{h}',
     formulaId: 'hydrostatic-pressure',
     scene: 'depth',

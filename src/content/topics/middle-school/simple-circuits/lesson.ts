@@ -37,7 +37,7 @@ export const lesson = defineLesson('simple-circuits', [
   },
   {
     title: 'Current is not used up',
-    text: 'It is easy to think that a bulb eats some of the current. Put a meter on each side and they read exactly the same. Every charge that goes in comes out again. What the bulb takes is energy, which it turns into light and heat.',
+    text: 'It is easy to think that a bulb eats some of the current. Put a meter on each side and they read exactly the same. Every charge that goes in comes out again. What the bulb takes is energy, which it turns into light and heat. Parts on one path, in series, all carry the same current. Where the path forks into parallel branches, their currents add up to the total.',
     tex: '\\hl{teal}{I_\\text{in}} = \\hl{teal}{I_\\text{out}}',
     scene: 'mistake',
   },

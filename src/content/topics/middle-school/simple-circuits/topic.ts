@@ -53,5 +53,9 @@ export const topic = defineTopic({
       kind: 'check',
       text: 'Resistors in parallel always come to less than the smallest one alone.',
     },
+    {
+      kind: 'setup',
+      text: 'In series, resistances add and the parts share the battery’s voltage. In parallel, every branch gets the full voltage.',
+    },
   ],
 });

@@ -30,7 +30,7 @@ export const lesson = defineLesson('speed-distance-time', [
   },
   {
     title: 'Catching up',
-    text: 'Your friend is 30 m ahead, walking at 1 m/s. You run after him at 4 m/s. Each second you cover 4 m, but he moves 1 m farther on, so the gap shrinks by only 3 m. Closing the whole 30 m takes 10 seconds.',
+    text: 'Your friend has a head start $d$ of 30 m. You run after him at a speed $v_1$ of 4 m/s, while he walks at a speed $v_2$ of 1 m/s. Each second you cover 4 m, but he moves 1 m farther on, so the gap shrinks by only 3 m. Closing the whole 30 m takes 10 seconds.',
     tex: 't = \\frac{\\hl{link}{d}}{\\hl{teal}{v_1} - \\hl{blue}{v_2}}',
     formulaId: 'catch-up-time',
     scene: 'catch-up',

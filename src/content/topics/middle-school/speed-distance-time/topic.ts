@@ -51,5 +51,9 @@ export const topic = defineTopic({
       kind: 'check',
       text: 'Compare with speeds you know: walking is about 1.4 m/s, a top sprinter 10 m/s and a car on the highway 30 m/s.',
     },
+    {
+      kind: 'mistake',
+      text: 'Distance counts every step. Displacement compares only the finish with the start, and has a direction. Average velocity is displacement over time.',
+    },
   ],
 });

@@ -15,7 +15,7 @@ export const lesson = defineLesson('temperature-heat', [
   },
   {
     title: 'More water needs more heat',
-    text: 'Put two pots on equal flames for the same time. The pot with twice the mass $m$ has twice as many particles to share the energy, so it warms half as much. We write a change in temperature as $\\Delta T$, said “delta T.” For the same heat, mass times change comes out the same.',
+    text: 'Put two pots on equal flames for the same time. The pot with twice the mass $m$ has twice as many particles to share the energy, so it warms half as much. We write a change in temperature as $\\Delta T$, said “delta T.” Both pots took in the same heat, and $m \\times \\Delta T$ is the same for both.',
     tex: '\\hl{blue}{1\\ \\mathrm{kg}} \\times \\hl{coral}{20\\ {}^\\circ\\mathrm{C}} \\\\ = \\hl{blue}{2\\ \\mathrm{kg}} \\times \\hl{coral}{10\\ {}^\\circ\\mathrm{C}}',
     scene: 'two-pots',
   },
@@ -35,14 +35,14 @@ export const lesson = defineLesson('temperature-heat', [
   },
   {
     title: 'Hotter does not mean more energy',
-    text: 'Which gives more heat to a 20 °C room: a scalding cup of tea, or a warm bath? The tea has the higher temperature, but the bath has 400 times the mass. As they cool, the bath gives out over a hundred times as much heat. Temperature alone never tells you an amount of energy.',
+    text: 'Which gives more heat to a 20 °C room: a cup of tea at 90 °C, or a bath at 40 °C? The tea cools by 70 degrees and the bath by only 20. But the bath has 400 times the mass, so it gives out over a hundred times as much heat. Temperature alone never tells you an amount of energy.',
     tex: '\\hl{yellow}{Q_\\text{tea}} = \\hl{blue}{0.25} \\times 4200 \\times \\hl{coral}{70} \\\\ \\hl{yellow}{Q_\\text{bath}} = \\hl{blue}{100} \\times 4200 \\times \\hl{coral}{20}',
     formulaId: 'specific-heat',
     scene: 'mistake',
   },
   {
     title: 'Boiling breaks the pattern',
-    text: 'Keep heating, and the formula predicts water at 120 °C, then 140 °C. Instead, the thermometer sticks at 100 °C. The energy now goes into pulling the particles apart to make steam. Melting ice pauses at 0 °C in the same way. Use this formula only while nothing melts, freezes or boils.',
+    text: 'Keep heating, and the formula predicts water at 120 °C, then 140 °C. Instead, the thermometer sticks at 100 °C. The energy now goes into pulling the particles apart to make steam. Melting ice pauses at 0 °C in the same way. Use $Q = mc\\Delta T$ only while nothing melts, freezes or boils.',
     tex: '\\text{boiling: } \\hl{yellow}{Q} > 0 \\quad \\hl{coral}{\\Delta T} = 0',
     formulaId: 'phase-change-time',
     scene: 'limits',

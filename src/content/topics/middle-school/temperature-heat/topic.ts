@@ -40,11 +40,11 @@ export const topic = defineTopic({
     },
     {
       kind: 'mistake',
-      text: 'Do not add 273 to a temperature change. A rise of 10 °C is exactly a rise of 10 K.',
+      text: 'Adding 273 turns a Celsius reading into kelvins (K), but never add it to a temperature change. A rise of 10 °C is exactly a rise of 10 K.',
     },
     {
       kind: 'check',
-      text: 'A mixture always ends up between its two starting temperatures, closer to that of the larger amount of water.',
+      text: 'Hot and cold water always mix to a temperature between the two, closer to that of the larger amount.',
     },
   ],
 });

@@ -23,7 +23,7 @@ export const lesson = defineLesson('work-power', [
   },
   {
     title: 'Same job, less time',
-    text: 'Both hoists do the same 588 J of work. One needs 6 seconds, and the other only 2. The quick one has three times the power $P$, which is the work done in each second. One joule per second is called a watt (W).',
+    text: 'Both hoists do the same 588 J of work. One needs 6 seconds, and the other only 2. The quick one has three times the power $P$, which is the work done in each second. One joule per second is called a watt. Take care: a W after a number means watts, while the slanted $W$ in the formula means work.',
     tex: '\\hl{coral}{P} = \\frac{\\hl{yellow}{W}}{\\hl{link}{t}}',
     formulaId: 'power',
     scene: 'two-hoists',

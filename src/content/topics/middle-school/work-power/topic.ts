@@ -46,7 +46,7 @@ export const topic = defineTopic({
     },
     {
       kind: 'check',
-      text: 'A person can keep up about 100 W, and manage several hundred for a short burst. A car engine gives about 100 000 W.',
+      text: 'A person can keep up about 100 W, and manage several hundred for a short burst. A car engine can give about 100 000 W.',
     },
   ],
 });
