@@ -148,7 +148,7 @@ export const densityDiagrams: Scenes = {
                         at={movePoint(point, 1.2, 1800 * phase + 137 * atomIndex)}
                         radius={9}
                         fill={color}
-                        opacity={name === 'Gold' ? 1 : 0.4}
+                        opacity={name === 'Gold' ? 1 : 0.6}
                       />
                     ))}
                   </>

@@ -165,7 +165,7 @@ export const energyEfficiencyDiagrams: Scenes = {
 
   potential: {
     description:
-      'Equal 2 kilogram boxes sit on shelves 1, 2 and 3 meters high. Their energy bars grow in step with height: about 20, 39 and 59 joules.',
+      'Equal 2 kilogram boxes sit on shelves 1, 2 and 3 meters high. Their energy bars grow in step with height: 19.6, 39.2 and 58.8 joules.',
     draw: () => (
       <>
         <Ground from={[16, 244]} to={[334, 244]} />
@@ -178,7 +178,7 @@ export const energyEfficiencyDiagrams: Scenes = {
             <Rect from={[156, -28]} to={[156 + 44 * height, -6]} fill="blue" />
             <Label
               at={[156 + 44 * height, -17]}
-              text={`${Math.round(2 * 9.8 * height)} J`}
+              text={`${(2 * 9.8 * height).toFixed(1)} J`}
               side="right"
               color="blue"
             />
@@ -291,7 +291,7 @@ export const energyEfficiencyDiagrams: Scenes = {
 
   limits: {
     description:
-      'Of 500 joules in fuel, 300 are lost in the power station and wires, and 50 more in the motor. Only 150 joules lift the load.',
+      'Of 500 joules in fuel, 300 are lost in the power plant and wires, and 50 more in the motor. Only 150 joules lift the load.',
     draw: () => (
       <>
         <EnergySplit
@@ -299,7 +299,7 @@ export const energyEfficiencyDiagrams: Scenes = {
           inputWidth={130}
           usefulWidth={52}
           length={134}
-          wasteLabel="Station and wires: 300 J"
+          wasteLabel="Plant and wires: 300 J"
         />
         <EnergySplit
           at={[218, 46]}

@@ -86,18 +86,17 @@ export const leversSimpleMachinesDiagrams: Scenes = {
   boulder: {
     description:
       'A long bar rests on a pivot close to a boulder. A small push moves the long end far down, and the boulder rises a little.',
-    animation: { duration: 4, staticPhase: 0.15 },
+    animation: { duration: 4, staticPhase: 0.1 },
     draw: () => {
-      const pivot: Point = [116, 134];
+      const pivot: Point = [122, 172];
       return (
         <>
-          <Ground from={[16, 222]} to={[334, 222]} />
-          <Rect from={[86, 182]} to={[146, 222]} fill="canvas" color="outline" />
-          <Pivot at={pivot} height={47} fill="yellow" />
-          <Label at={[pivot[0], 245]} text="Pivot" color="yellow" />
+          <Ground from={[16, 200]} to={[334, 200]} />
+          <Pivot at={pivot} height={27} fill="yellow" />
+          <Label at={[pivot[0], 222]} text="Pivot" color="yellow" />
           <Animate>
             {(phase) => {
-              const angle = 16 - 26 * getPingPong(phase);
+              const angle = 20 - 24 * getPingPong(phase);
               const loadPoint = movePoint(movePoint(pivot, -50, angle), 38, angle + 90);
               const effortPoint = movePoint(movePoint(pivot, 200, angle), 38, 90);
               return (
@@ -124,7 +123,7 @@ export const leversSimpleMachinesDiagrams: Scenes = {
                     angle={-90}
                     color="coral"
                     label="Load"
-                    labelAt={0.8}
+                    labelAt={0.88}
                     labelSide="left"
                   />
                   <Arrow

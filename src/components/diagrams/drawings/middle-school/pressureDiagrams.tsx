@@ -68,7 +68,7 @@ export const pressureDiagrams: Scenes = {
         />
         {[
           { x: 88, width: 28, label: 'Boots' },
-          { x: 244, width: 130, label: 'Snowshoes' },
+          { x: 244, width: 90, label: 'Snowshoes' },
         ].map(({ x, width, label }) => (
           <Group key={label} at={[x, 166]}>
             <Label at={[0, 76]} text={label} color="teal" size={15} />

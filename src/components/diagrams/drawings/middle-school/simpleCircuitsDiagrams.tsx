@@ -202,8 +202,8 @@ export const simpleCircuitsDiagrams: Scenes = {
             color="link"
           />
           <Arrow
-            from={[18, 60 + 16 * cellCount]}
-            length={32 * cellCount}
+            from={[18, 70 + 10 * cellCount]}
+            length={20 + 20 * cellCount}
             angle={90}
             color="teal"
             label="$I$"

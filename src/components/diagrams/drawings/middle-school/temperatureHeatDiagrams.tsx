@@ -178,8 +178,8 @@ export const temperatureHeatDiagrams: Scenes = {
         <Path d="M200 228Q232 176 257 176Q290 176 322 228Z" tint="yellow" color="yellow" />
         <Dots points={scatterPoints([230, 196], [294, 224], 36)} radius={1.2} color="yellow" />
         {[
-          { side: -1, label: '1 kg of water', rise: 1 },
-          { side: 1, label: '1 kg of sand', rise: 5 },
+          { side: -1, label: 'Water: high $c$', rise: 1 },
+          { side: 1, label: 'Sand: low $c$', rise: 5 },
         ].map(({ side, label, rise }) => (
           <Group key={label} at={[175, 0]}>
             <Photon from={[18 * side, 84]} to={[62 * side, 164]} color="yellow" />
@@ -189,7 +189,7 @@ export const temperatureHeatDiagrams: Scenes = {
           </Group>
         ))}
         <Label at={[175, 140]} text="4200 J" color="yellow" />
-        <Label at={[175, 157]} text="each" color="yellow" />
+        <Label at={[175, 157]} text="to each kg" color="yellow" />
       </>
     ),
   },
