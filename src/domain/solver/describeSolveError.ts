@@ -67,6 +67,11 @@ export function describeSolveError(error: SolveError): SolveErrorText {
         message: createProse('No physical solution for ', describeVariable(error.variable)),
         detail: describeRange(error.variable, error.bound),
       };
+    case 'conditionViolated':
+      return {
+        message: createProse('The formula does not apply to these values'),
+        detail: createProse(error.reason),
+      };
     case 'insufficientInputs':
       return {
         message: createProse('Not enough to find ', printVariable(error.variable), ' yet'),

@@ -39,6 +39,8 @@ export type Relation = {
 
 export type Formula = Relation & {
   variables: Variable[];
+  /** Limits that relate several variables, each with the reason shown when it is violated. */
+  conditions?: { constraint: string; reason: string }[];
   ignores: string[];
   keywords: string[];
   example: SolveExample;

@@ -13,6 +13,7 @@ export type StepError = RootFailure & { equation: Equation; variable: Variable }
 export type SolveError =
   | StepError
   | { code: 'noUnknown' }
+  | { code: 'conditionViolated'; reason: string }
   /** One entry for every field that cannot be read. */
   | { code: 'invalidInputs'; inputErrors: QuantityError[] }
   /** Any one of `sufficientVariables` would complete a chain; if it is empty, several are needed. */

@@ -43,6 +43,13 @@ describe('answers', () => {
     ],
     ['tangential-speed', 'v', { omega: '90.0 rpm', r: '0.500' }, 'm/s', ['4.71 m/s']],
     ['period-frequency', 'T', { f: '120.0 rpm' }, 's', ['0.5000 s']],
+    [
+      'mass-chain-mode-frequency',
+      'omega_n',
+      { k: '20.0', m: '0.200', n: '2', N: '2' },
+      'rad/s',
+      ['17.3 rad/s'],
+    ],
     [displacement.id, 't', { s: '15.0', u: '20.0', a: '-9.80' }, 's', ['0.990 s', '3.09 s']],
     [displacement.id, 't', { s: '15.0', u: '20.0', a: '0' }, 's', ['0.750 s']],
     [displacement.id, 't', { s: '-30', u: '10', a: '-9.8' }, 's', ['3.7 s']],
@@ -144,6 +151,10 @@ describe('errors', () => {
       'total internal reflection',
     ],
     ['kinetic-energy', 'E_k', { m: '1e300', v: '1e8' }, 'powers of ten'],
+    ['mass-chain-mode-frequency', 'omega_n', { k: '20', m: '0.2', n: '4', N: '3' }, 'only N modes'],
+    ['lande-g-factor', 'g_J', { S: '1/2', L: '1', J: '5/2' }, 'at most L + S'],
+    ['lande-g-factor', 'g_J', { S: '1/2', L: '2', J: '1/2' }, 'at least the difference'],
+    ['lande-g-factor', 'J', { S: '1/2', L: '1', g_J: '1.43' }, 'at most L + S'],
   ])('explains why %s has no %s for %j', (formulaId, unknown, inputs, expected) => {
     expect(getErrorText(getFormula(formulaId), unknown, inputs).detail).toContain(expected);
   });

@@ -1,3 +1,4 @@
+import { parseConstraint, type Constraint } from '@/domain/expression/constraint';
 import type { ExpressionNode } from '@/domain/expression/expressionNode';
 import { parseExpression } from '@/domain/expression/parseExpression';
 import { findDefaultKind } from '@/domain/units/findDefaultKind';
@@ -19,9 +20,6 @@ type Variant = {
   words: Record<string, string>;
   parameters: (Parameter & { variable: Variable })[];
 };
-
-/** Holds when `greater` exceeds `lesser`. */
-type Constraint = { source: string; greater: ExpressionNode; lesser: ExpressionNode };
 
 export type CompiledTemplate = {
   template: NumericTemplate;
@@ -94,15 +92,6 @@ function compileSteps(steps: TemplateStep[], parameters: Variable[], findFormula
   return compiledSteps;
 }
 
-function compileConstraint(source: string): Constraint {
-  const sides = source.split(/[<>]/);
-  if (sides.length !== 2 || source.includes('=')) {
-    throw new Error(`Constraint "${source}" must have exactly one "<" or ">", and no "="`);
-  }
-  const [greater, lesser] = (source.includes('>') ? sides : sides.reverse()).map(parseExpression);
-  return { source, greater, lesser };
-}
-
 /** Parses and checks everything that does not depend on the seed. Throws on an invalid template. */
 export function compileTemplate(
   template: NumericTemplate,
@@ -120,7 +109,7 @@ export function compileTemplate(
     template,
     variants: variants.map((variant) => compileVariant({ ...parameters, ...variant }, variables)),
     steps,
-    constraints: constraints.map(compileConstraint),
+    constraints: constraints.map(parseConstraint),
     hintRules: Object.entries(template.hintRules).map(([localId, source]) => ({
       misconceptionId: qualifyId(template.topicId, localId),
       node: parseExpression(source),

@@ -1,3 +1,4 @@
+import { satisfiesConstraint } from '@/domain/expression/constraint';
 import { evaluateExpression } from '@/domain/expression/evaluateExpression';
 import { resolvePrecision } from '@/domain/solver/parseKnowns';
 import type { Known } from '@/domain/solver/solution';
@@ -56,10 +57,10 @@ export function sampleQuestion(
   const solved = solveSteps(compiled.steps, [...givens, ...defaultKnowns]);
   if (!solved.ok) return solved;
   const { steps, scope } = solved;
-  for (const { source, greater, lesser } of compiled.constraints) {
-    const isSatisfied = evaluateExpression(greater, scope) > evaluateExpression(lesser, scope);
-    if (!isSatisfied) return { ok: false, reason: `Constraint "${source}" does not hold` };
-  }
+  const violated = compiled.constraints.find(
+    (constraint) => !satisfiesConstraint(constraint, scope),
+  );
+  if (violated) return { ok: false, reason: `Constraint "${violated.source}" does not hold` };
 
   const unitId = variable.defaultUnit;
   const usedGivens = givens.filter((given) =>

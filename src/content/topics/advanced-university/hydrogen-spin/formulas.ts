@@ -211,6 +211,14 @@ export const formulas = [
       defineVariable('L', 'Orbital quantum number', 'count'),
       defineVariable('J', 'Total angular momentum quantum number', 'coefficient'),
     ],
+    // The margins admit a quantum number that is calculated from a rounded g-factor.
+    conditions: [
+      { constraint: 'J < L + S + 1/4', reason: 'J is at most L + S.' },
+      {
+        constraint: 'J > abs(L - S) - 1/4',
+        reason: 'J is at least the difference between L and S.',
+      },
+    ],
     solvable: {
       S: 'sqrt(1/4 + L*(L + 1) + (2*g_J - 3)*J*(J + 1)) - 1/2',
       L: 'sqrt(1/4 + S*(S + 1) - (2*g_J - 3)*J*(J + 1)) - 1/2',

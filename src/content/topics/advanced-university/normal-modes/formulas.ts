@@ -104,6 +104,8 @@ export const formulas = [
       defineVariable('n', 'Mode number (at most N)', 'quantumNumber'),
       defineVariable('N', 'Number of bodies', 'quantumNumber'),
     ],
+    // The margin admits an n or N that is calculated from a rounded frequency.
+    conditions: [{ constraint: 'n < N + 1/2', reason: 'A chain of N bodies has only N modes.' }],
     solvable: {
       k: 'm*omega_n^2/(4*sin(pi*n/(2*(N + 1)))^2)',
       m: '4*k*sin(pi*n/(2*(N + 1)))^2/omega_n^2',
@@ -114,11 +116,7 @@ export const formulas = [
       n: 'That frequency is above the highest that this chain can carry.',
       N: 'That frequency is above the highest that this chain can carry.',
     },
-    ignores: [
-      'Unequal masses or springs',
-      'Damping',
-      'Mode numbers above $N$, which add no new pattern',
-    ],
+    ignores: ['Unequal masses or springs', 'Damping', 'The mass of the springs'],
     keywords: ['N coupled oscillators', 'loaded string', 'mode number'],
     example: {
       situation:
