@@ -17,12 +17,12 @@ export const formulas = [
       m: [
         {
           expression: '(k + sqrt(k^2 - b^2*omega_d^2))/(2*omega_d^2)',
-          meaning: 'The heavier mass, which is lightly damped.',
+          meaning: 'The heavier mass, which is farther from critical damping.',
         },
         {
           expression: '(k - sqrt(k^2 - b^2*omega_d^2))/(2*omega_d^2)',
           stableExpression: 'b^2/(2*(k + sqrt(k^2 - b^2*omega_d^2)))',
-          meaning: 'The lighter mass, which is close to critical damping.',
+          meaning: 'The lighter mass, which is closer to critical damping.',
         },
       ],
       b: '2*m*sqrt(k/m - omega_d^2)',
@@ -223,12 +223,12 @@ export const formulas = [
       L: [
         {
           expression: '(1 + sqrt(1 - (omega*R*C)^2))/(2*C*omega^2)',
-          meaning: 'The larger inductance, which is lightly damped.',
+          meaning: 'The larger inductance, which is farther from critical damping.',
         },
         {
           expression: '(1 - sqrt(1 - (omega*R*C)^2))/(2*C*omega^2)',
           stableExpression: 'R^2*C/(2*(1 + sqrt(1 - (omega*R*C)^2)))',
-          meaning: 'The smaller inductance, which is close to critical damping.',
+          meaning: 'The smaller inductance, which is closer to critical damping.',
         },
       ],
       C: '4*L/(4*L^2*omega^2 + R^2)',
@@ -259,7 +259,11 @@ export const formulas = [
       defineVariable('Q', 'Quality factor', 'coefficient'),
     ],
     solvable: { f_0: 'Q*Delta_f', Q: 'f_0/Delta_f' },
-    ignores: ['Other resonances nearby', 'Extra damping from whatever measures it'],
+    ignores: [
+      'Heavy damping, where the amplitude has no sharp peak',
+      'Other resonances nearby',
+      'Extra damping from whatever measures it',
+    ],
     keywords: ['half-power width', 'FWHM', 'selectivity', 'Q factor'],
     example: {
       situation: 'A wine glass rings at 660 Hz with a quality factor of 800.',

@@ -47,7 +47,7 @@ export const topic = defineTopic({
     },
     {
       kind: 'check',
-      text: 'Bound surface charge is opposite in sign to the free charge beside it, and always smaller.',
+      text: 'In a linear dielectric, bound surface charge is opposite in sign to the free charge beside it, and always smaller.',
     },
   ],
 });

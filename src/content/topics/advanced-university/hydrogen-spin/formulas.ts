@@ -154,7 +154,7 @@ export const formulas = [
     },
     ignores: [
       'Chemical shielding',
-      "Nuclear g-factors being quoted with the proton's charge and mass",
+      "A nucleus's own charge and mass: tabulated nuclear g-factors go with the proton's",
     ],
     keywords: ['spin precession', 'magnetic resonance', 'NMR', 'MRI', 'gyromagnetic ratio'],
     example: {
@@ -189,7 +189,10 @@ export const formulas = [
     expression: 'E = 3/4*rydbergEnergy*(Z - 1)^2',
     variables: [
       defineVariable('E', 'Photon energy', 'energyMagnitude', { defaultUnit: 'keV' }),
-      defineVariable('Z', 'Atomic number', 'quantumNumber'),
+      defineVariable('Z', 'Atomic number', 'quantumNumber', {
+        min: 3,
+        limitReason: 'Lighter atoms have no electron in the second shell to fall.',
+      }),
     ],
     solvable: { Z: 'sqrt(4*E/(3*rydbergEnergy)) + 1' },
     ignores: ['Relativity in heavy atoms', 'Screening that differs from exactly one electron'],

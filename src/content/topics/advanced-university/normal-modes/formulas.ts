@@ -129,7 +129,7 @@ export const formulas = [
   defineFormula({
     id: 'monatomic-chain-dispersion',
     name: 'Dispersion of a chain of atoms',
-    expression: 'omega = 2*sqrt(C/m)*sin(k*a/2)',
+    expression: 'omega = 2*sqrt(C/m)*abs(sin(k*a/2))',
     variables: [
       defineVariable('omega', 'Angular frequency', 'angularFrequency'),
       defineVariable('C', 'Stiffness of each bond', 'springConstant'),

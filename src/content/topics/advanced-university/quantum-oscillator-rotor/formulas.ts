@@ -59,7 +59,7 @@ export const formulas = [
       m: 'reducedPlanckConstant/(omega*x_0^2)',
       omega: 'reducedPlanckConstant/(m*x_0^2)',
     },
-    ignores: ['Thermal excitation', 'The rms spread, which is smaller by $\\sqrt{2}$'],
+    ignores: ['Thermal excitation', 'The rms spread, which is smaller by a factor of $\\sqrt{2}$'],
     keywords: ['oscillator length', 'classical turning point', 'zero-point motion'],
     example: {
       situation:

@@ -92,6 +92,7 @@ export const formulas = [
       m: 'planckConstant^2*(n_x^2 + n_y^2 + n_z^2)/(8*E*L^2)',
       L: 'sqrt(planckConstant^2*(n_x^2 + n_y^2 + n_z^2)/(8*m*E))',
     },
+    noRealSolutionReason: 'Confinement along the other two axes already needs more energy.',
     ignores: ['Walls of finite height', 'The effective mass inside a crystal, unless you enter it'],
     keywords: ['three-dimensional box', 'quantum dot', 'degeneracy'],
     example: {

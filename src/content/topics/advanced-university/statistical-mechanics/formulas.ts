@@ -109,6 +109,7 @@ export const formulas = [
     solvable: { epsilon: NUMERIC, T: 'epsilon/(boltzmannConstant*ln(epsilon/U - 1))' },
     noRealSolutionReason: {
       epsilon: 'No two-level system holds that much energy at this temperature.',
+      T: 'However hot it gets, the mean energy stays below half the gap.',
     },
     ignores: ['Degenerate or higher levels', 'Interactions between the systems'],
     keywords: ['Schottky anomaly', 'average energy', 'paramagnet'],
