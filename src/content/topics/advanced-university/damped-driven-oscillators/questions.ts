@@ -95,7 +95,6 @@ export const questions: QuestionSet = {
       id: 'produce-scale',
       prompt:
         'A hanging scale has a {k} spring and a moving mass of {m}, load included. What damping coefficient makes it settle fastest without overshooting?',
-      diagramId: 'damped-driven-oscillators/ring-down',
       parameters: { k: '400 to 900 step 50 N/m', m: '1.2 to 3.6 step 0.2 kg' },
       steps: [
         {

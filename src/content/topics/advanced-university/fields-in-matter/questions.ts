@@ -219,7 +219,7 @@ export const questions: QuestionSet = {
     {
       id: 'cooled-salt',
       prompt:
-        'A paramagnetic salt has a susceptibility of {chi_1} at {T_1}. What is its susceptibility in a cryostat at {T_2}?',
+        'A paramagnetic salt that obeys Curie’s law has a susceptibility of {chi_1} at {T_1}. What is its susceptibility in a cryostat at {T_2}?',
       parameters: {
         chi_1: '0.0012 to 0.0028 step 0.0002',
         T_1: '18 to 26 step 2 degC',
@@ -286,7 +286,7 @@ export const questions: QuestionSet = {
     {
       id: 'stacked-layers',
       prompt:
-        'A sheet of glass and a sheet of plastic are stacked between charged plates, parallel to them. There is no free charge where they touch. Which quantity is the same in both sheets?',
+        'A sheet of glass and a sheet of plastic, with different dielectric constants, are stacked between charged plates, parallel to them. There is no free charge where they touch. Which quantity is the same in both sheets?',
       answer: 'The displacement $D$',
       wrongChoices: {
         'field-is-continuous': 'The electric field $E$',

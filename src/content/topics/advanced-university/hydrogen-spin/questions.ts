@@ -21,11 +21,11 @@ export const questions: QuestionSet = {
     },
     'free-spin-factor': {
       title: 'Using the spin g-factor for a whole level',
-      hint: 'This level mixes orbital and spin angular momentum, so it has a g-factor of its own.',
+      hint: 'A g-factor of 2 belongs to pure spin. How much of the angular momentum here is orbital?',
     },
     'angular-for-hertz': {
       title: 'Mixing up frequency and angular frequency',
-      hint: 'Dividing an energy by $\\hbar$ gives radians per second. Check for a stray $2\\pi$.',
+      hint: 'Hertz count whole cycles, while $\\omega$ counts radians. Check for a stray $2\\pi$.',
     },
     'shift-for-spread': {
       title: 'Mixing up one shift and the whole splitting',
@@ -49,7 +49,7 @@ export const questions: QuestionSet = {
     },
     'classical-moment': {
       title: 'Letting a moment point in any direction',
-      hint: 'A measured component of angular momentum takes only certain values. How many are there here?',
+      hint: 'Angular momentum cannot tilt by just any angle. Which values can its component along the axis have here?',
     },
     'spin-as-one': {
       title: 'Giving spin a zero component',
@@ -265,7 +265,7 @@ export const questions: QuestionSet = {
     {
       id: 'three-magnets',
       prompt:
-        'One magnet selects atoms with spin up along $z$. From those, a second selects spin up along $x$. A third measures along $z$ again. What does it find?',
+        'A beam of spin-$\\tfrac12$ atoms passes three magnets. The first selects atoms with spin up along $z$. From those, the second selects spin up along $x$. The third measures along $z$ again. What does it find?',
       answer: 'Half up and half down',
       wrongChoices: {
         'components-coexist': 'Every atom is still up',

@@ -37,11 +37,11 @@ export const questions: QuestionSet = {
     },
     'one-mass-moves': {
       title: 'Counting the inertia of only one mass',
-      hint: 'The string makes both masses move at the same speed. Both belong in the kinetic energy.',
+      hint: 'The rope makes both masses move at the same speed. Both belong in the kinetic energy.',
     },
     'missing-half': {
       title: 'Dropping the half in an energy',
-      hint: 'Kinetic energy and spring energy each carry a numerical factor. Check that you kept it.',
+      hint: 'With $V = 0$, the Lagrangian is just the kinetic energy. Did you keep its numerical factor?',
     },
     'radial-only': {
       title: 'Leaving out the sideways motion',
@@ -270,7 +270,7 @@ export const questions: QuestionSet = {
         'sum-of-energies': '$L$',
       },
       explanation:
-        'The angle does not appear in $L$, so the Euler–Lagrange equation says that $\\partial L/\\partial\\dot\\theta = mr^2\\dot\\theta$ has no time derivative. It is the angular momentum.',
+        'The angle does not appear in $L$, so the Euler–Lagrange equation says that $\\partial L/\\partial\\dot\\theta = mr^2\\dot\\theta$ does not change with time. It is the angular momentum.',
     },
     {
       id: 'doubled-variation',

@@ -5,7 +5,7 @@ export const questions: QuestionSet = {
   misconceptions: {
     'single-coupling': {
       title: 'Counting the coupling only once',
-      hint: 'The bodies at both ends of the coupling move. How much does its length change when each moves by $x$?',
+      hint: 'Both ends of the coupling move. How much does its length change when they move opposite ways, each by $x$?',
     },
     'ignored-coupling': {
       title: 'Leaving out the coupling',
@@ -244,7 +244,7 @@ export const questions: QuestionSet = {
     {
       id: 'stiffer-coupling',
       prompt:
-        'Two identical pendulums are joined by a light spring. You replace it with a stiffer one of the same length. What happens to the two mode frequencies?',
+        'Two identical pendulums are joined by a light spring. It is relaxed when both hang straight. You replace it with a stiffer one of the same length. What happens to the two mode frequencies?',
       answer: 'Only the higher one rises',
       wrongChoices: {
         'coupling-always-acts': 'Both of them rise together',

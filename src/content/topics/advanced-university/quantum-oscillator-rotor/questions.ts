@@ -226,7 +226,7 @@ export const questions: QuestionSet = {
         'In a molecule of {salt} vapor, the ions are {r} apart and their cores repel with an energy of {U_rep}. Making the two ions from distant neutral atoms costs {E_t}. How much energy splits the molecule into neutral atoms?',
       parameters: {},
       variants: [
-        { salt: 'sodium chloride', r: '0.236 nm', U_rep: '0.32 eV', E_t: '1.53 eV' },
+        { salt: 'lithium chloride', r: '0.202 nm', U_rep: '0.51 eV', E_t: '1.78 eV' },
         { salt: 'potassium fluoride', r: '0.217 nm', U_rep: '0.60 eV', E_t: '0.94 eV' },
         { salt: 'sodium bromide', r: '0.250 nm', U_rep: '0.24 eV', E_t: '1.78 eV' },
       ],
@@ -247,7 +247,7 @@ export const questions: QuestionSet = {
       answer: '0.71',
       wrongChoices: { 'missing-root': '0.50', 'mass-independent': '1.00' },
       explanation:
-        'Iodine barely moves, so the reduced mass nearly doubles while the stiffness stays the same. The spacing $\\hbar\\sqrt{k/\\mu}$ falls by $\\sqrt2$.',
+        'Iodine barely moves, so the reduced mass nearly doubles while the stiffness stays the same. The spacing $\\hbar\\sqrt{k/\\mu}$ falls by a factor of $\\sqrt2$.',
     },
     {
       id: 'coldest-molecule',

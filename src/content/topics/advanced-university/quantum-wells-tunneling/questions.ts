@@ -21,7 +21,7 @@ export const questions: QuestionSet = {
     },
     'uniform-probability': {
       title: 'Spreading the probability evenly',
-      hint: 'A bouncing ball is equally likely to be anywhere, but a standing wave is not. Sketch $|\\psi|^2$.',
+      hint: 'A puck sliding between two walls is equally likely to be anywhere, but a standing wave is not. Sketch $|\\psi|^2$.',
     },
     'unsquared-amplitude': {
       title: 'Using the amplitude as a probability',
@@ -72,7 +72,7 @@ export const questions: QuestionSet = {
     {
       id: 'atomic-chain-level',
       prompt:
-        'A chain of metal atoms on an insulating surface confines an electron to a length of {L}. Treating it as an infinite well, what is the energy of the level $n$ = {n}?',
+        'A chain of metal atoms on an insulating surface confines an electron to a length of {L}. Treating the chain as an infinite well, what is the energy of the level $n$ = {n}?',
       parameters: { L: '1.2 to 3.0 step 0.2 nm', n: '2 to 4 step 1' },
       steps: [
         {
@@ -274,7 +274,7 @@ export const questions: QuestionSet = {
     {
       id: 'doubled-barrier',
       prompt:
-        'About one electron in a thousand tunnels through a certain barrier. Roughly how many get through if its width is doubled?',
+        'About one electron in a thousand tunnels through a certain barrier. Roughly what share gets through if its width is doubled?',
       answer: 'One in a million',
       wrongChoices: {
         'linear-attenuation': 'One in two thousand',

@@ -180,7 +180,7 @@ export const questions: QuestionSet = {
         'In a crystal of {salt}, neighboring ions are {r_0} apart. The Madelung constant is {alpha} and the Born exponent is {n}. What is the potential energy per ion pair, taking zero for separated ions?',
       parameters: { alpha: '1.748' },
       variants: [
-        { salt: 'sodium chloride', r_0: '0.282 nm', n: '8.00' },
+        { salt: 'potassium bromide', r_0: '0.330 nm', n: '9.50' },
         { salt: 'potassium chloride', r_0: '0.315 nm', n: '9.00' },
         { salt: 'sodium fluoride', r_0: '0.231 nm', n: '7.00' },
         { salt: 'lithium chloride', r_0: '0.257 nm', n: '7.00' },

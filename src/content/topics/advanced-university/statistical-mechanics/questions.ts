@@ -17,7 +17,7 @@ export const questions: QuestionSet = {
     },
     unnormalized: {
       title: 'Using a Boltzmann factor as a probability',
-      hint: 'That compares the upper state with the lower one. What must you divide by so that the chances add to one?',
+      hint: 'A Boltzmann factor only compares the upper state with the lower one. What must you divide by so that the chances add to one?',
     },
     'equal-occupation': {
       title: 'Treating states as equally likely in a bath',
@@ -72,7 +72,7 @@ export const questions: QuestionSet = {
     {
       id: 'polymer-entropy',
       prompt:
-        'Each of the {N} links in a short polymer can bend in {q} ways, all with the same energy. What is the entropy of the chain’s shape?',
+        'Each of the {N} links in a short polymer can bend independently in {q} ways, all with the same energy. What is the entropy of the chain’s shape?',
       parameters: { N: '10 to 20 step 2', q: '3 to 5 step 1' },
       steps: [
         {
@@ -97,7 +97,7 @@ export const questions: QuestionSet = {
     {
       id: 'flame-thermometer',
       prompt:
-        'The first excited level of {element} lies {Delta_E} up and has three times as many states as the ground level. In a flame, the ratio of excited to ground-level atoms is {r}. How hot is the flame?',
+        'The first excited level of {element} lies {Delta_E} above the ground level and has three times as many states. In a flame, the ratio of excited to ground-level atoms is {r}. How hot is the flame?',
       parameters: {},
       variants: [
         { element: 'potassium', Delta_E: '1.61 eV', r: '4.00e-4 to 9.00e-4 step 0.50e-4' },
@@ -211,7 +211,7 @@ export const questions: QuestionSet = {
     {
       id: 'condensate-onset',
       prompt:
-        'A box trap holds a uniform gas of {element} atoms, bosons of mass {m}, at a number density of {n}. Below what temperature does a condensate form?',
+        'A box trap holds a uniform gas of {element} atoms, bosons of mass {m}, at a number density of {n}. They share one spin state and barely interact. Below what temperature does a condensate form?',
       parameters: { n: '2.0e19 to 9.0e19 step 1.0e19 1/m^3' },
       variants: [
         { element: 'sodium', m: '23.0 u' },
