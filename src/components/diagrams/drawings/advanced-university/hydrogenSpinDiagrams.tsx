@@ -391,7 +391,7 @@ export const hydrogenSpinDiagrams: Scenes = {
 
   resonance: {
     description:
-      'An electron’s spin precesses on a cone around a vertical magnetic field. Beside it, a 9.8 gigahertz photon lifts the spin across a gap of 41 microelectronvolts.',
+      'An electron’s spin precesses on a cone around a vertical magnetic field. Beside it, a 9.8 gigahertz photon lifts the spin across a gap of 40.5 microelectronvolts.',
     animation: { duration: 2.5, staticPhase: 0.95 },
     draw: () => (
       <>
@@ -430,7 +430,7 @@ export const hydrogenSpinDiagrams: Scenes = {
           from={[268, 206]}
           to={[268, 75]}
           color="link"
-          label="41 µeV"
+          label="40.5 µeV"
           labelAt={0.5}
           labelSide="right"
         />

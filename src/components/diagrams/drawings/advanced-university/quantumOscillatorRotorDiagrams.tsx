@@ -381,7 +381,7 @@ export const quantumOscillatorRotorDiagrams: Scenes = {
     animation: { duration: 5, staticPhase: 0 },
     draw: () => (
       <>
-        <Line from={[220, 38]} to={[220, 140]} dash="dashed" strokeWidth={1.5} />
+        <Line from={[220, 38]} to={[220, 250]} dash="dashed" strokeWidth={1.5} />
         <Label at={[220, 24]} text="Center of mass" color="muted" />
         <Label
           at={[22, 116]}

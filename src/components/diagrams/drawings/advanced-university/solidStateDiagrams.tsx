@@ -359,7 +359,7 @@ export const solidStateDiagrams: Scenes = {
       'Resistivity against temperature. An ordinary metal levels off at a value set by its impurities. A superconductor drops abruptly to zero at its critical temperature.',
     draw: () => {
       const plot = createPlot({ x: [0, 1], y: [0, 1.01], left: 36, bottom: 216 });
-      const criticalTemperature = 0.42;
+      const criticalTemperature = 0.48;
       const getResistivity = (temperature: number) => 0.3 + 0.7 * temperature ** 5;
       return (
         <>
@@ -389,8 +389,8 @@ export const solidStateDiagrams: Scenes = {
             color="teal"
             strokeWidth={3.5}
           />
-          <Label at={plot.toCanvas(0.22, 0.41)} text="Ordinary metal" color="muted" />
-          <Label at={plot.toCanvas(0.44, 0.14)} text="Superconductor" side="right" color="teal" />
+          <Label at={plot.toCanvas(0.24, 0.41)} text="Ordinary metal" color="muted" />
+          <Label at={plot.toCanvas(0.24, 0.09)} text="Superconductor" color="teal" />
         </>
       );
     },

@@ -166,7 +166,7 @@ export const statisticalMechanicsDiagrams: Scenes = {
       const corner: Point = [start[0], end[1]];
       return (
         <>
-          <Axes plot={plot} xLabel="Energy of the reservoir" yLabel="Its entropy" />
+          <Axes plot={plot} xLabel="Reservoir energy" yLabel="Reservoir entropy" />
           <Polygon points={[start, corner, end]} tint="coral" />
           <PlotCurve plot={plot} getY={Math.sqrt} sampleCount={201} />
           <Line

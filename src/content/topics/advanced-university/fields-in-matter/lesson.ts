@@ -3,13 +3,13 @@ import { defineLesson } from '@/domain/catalog/lesson';
 export const lesson = defineLesson('fields-in-matter', [
   {
     title: 'Neutral, but not indifferent',
-    text: 'A charged comb picks up scraps of paper, although paper is neutral and conducts poorly. Its charges cannot travel, but they can shift. The field pushes each nucleus one way and its electrons the other, turning the atom into a small dipole $p$. In ordinary fields the shift is tiny and proportional to the field.',
+    text: 'A charged comb picks up scraps of paper, although paper is neutral and conducts poorly. Its charges cannot travel, but they can shift. The field pushes each nucleus one way and its electrons the other, turning the atom into a small dipole $p$. The shift is tiny and proportional to the field $E$, and the constant $\\alpha$ is the atom’s polarizability.',
     tex: '\\hl{teal}{\\mathbf{p}} = \\alpha\\,\\hl{yellow}{\\mathbf{E}}',
     scene: 'atom',
   },
   {
     title: 'Charge appears on the faces',
-    text: 'The polarization $P$ is the dipole moment per volume. Where it is uniform, each positive end is canceled by its neighbor’s negative end, except at the surface. A slab of area $A$ and thickness $d$ has a total moment $PAd$, the same as charges $\\pm PA$ on its faces. Where $P$ varies, bound charge collects inside too.',
+    text: 'The polarization $P$ is the dipole moment per volume. Where it is uniform, each positive end is canceled by its neighbor’s negative end, except at the surface. A slab of area $A$ and thickness $d$ has a total moment $PAd$, the same as charges $\\pm PA$ on its faces. So the bound charge per area, $\\sigma_b$, is $\\pm P$. Where $\\mathbf{P}$ has a divergence, a bound density $\\rho_b$ appears inside too.',
     tex: '\\hl{link}{\\sigma_b} = \\hl{teal}{\\mathbf{P}}\\cdot\\hat{\\mathbf{n}} \\qquad \\rho_b = -\\nabla\\cdot\\mathbf{P}',
     scene: 'polarization',
   },
@@ -22,7 +22,7 @@ export const lesson = defineLesson('fields-in-matter', [
   },
   {
     title: 'Count only the free charge',
-    text: 'Gauss’s law counts all charge: $\\varepsilon_0\\nabla\\cdot\\mathbf{E} = \\rho_f - \\nabla\\cdot\\mathbf{P}$. But you control only the free part. Move the polarization to the left side and name the combination $\\mathbf{D}$. With enough symmetry, you find $D$ as if the material were absent, then divide by $\\kappa\\varepsilon_0$ in each region to get $E$.',
+    text: 'Gauss’s law counts all charge: $\\varepsilon_0\\nabla\\cdot\\mathbf{E} = \\rho_f - \\nabla\\cdot\\mathbf{P}$. But you control only the free part, $\\rho_f$. Move the polarization to the left side and call the combination the displacement $\\mathbf{D}$. With enough symmetry, you find $D$ as if the material were absent, then divide by $\\kappa\\varepsilon_0$ in each region to get $E$.',
     tex: '\\hl{teal}{\\mathbf{D}} = \\hl{yellow}{\\varepsilon_0\\mathbf{E}} + \\hl{link}{\\mathbf{P}} \\qquad \\nabla\\cdot\\mathbf{D} = \\rho_f',
     formulaId: 'electric-displacement',
     scene: 'displacement',
@@ -43,7 +43,7 @@ export const lesson = defineLesson('fields-in-matter', [
   },
   {
     title: 'The magnetic counterpart',
-    text: 'A magnetic field lines up atomic current loops, giving a moment per volume $M$. Neighboring loops cancel, leaving a bound current on the surface. The field $H$ does the job of $D$: its circulation counts only free current, and in a linear material $M = \\chi_m H$. One thing is reversed. Aligned loops strengthen the field inside.',
+    text: 'In a paramagnet, a field lines up atomic current loops, giving a moment per volume $M$. Neighboring loops cancel, leaving a bound current on the surface. The field $H$ does the job of $D$: its circulation counts only free current, and in a linear material $M = \\chi_m H$. Unlike electric dipoles, aligned loops strengthen the field inside. In a diamagnet, $\\chi_m$ is negative and the field weakens.',
     tex: 'B = \\mu_0(H + \\hl{blue}{M}) \\\\ = \\mu_0(1 + \\chi_m)H',
     formulaId: 'field-in-magnetic-material',
     scene: 'magnetization',

@@ -3,7 +3,7 @@ import { defineLesson } from '@/domain/catalog/lesson';
 export const lesson = defineLesson('hydrogen-spin', [
   {
     title: 'Clouds instead of orbits',
-    text: 'Light from a sunspot shows single spectral lines split into several. Energy alone cannot be the whole description of an atom. Because the Coulomb force depends only on distance, hydrogen’s wave function separates into a radial part and an angular part. The number $n$ sets the energy. Two more, $\\ell$ and $m_\\ell$, set the cloud’s shape and its angular momentum.',
+    text: 'Light from a sunspot shows single spectral lines split into several, so one energy level must hide several states. Because the Coulomb force depends only on distance, hydrogen’s wave function separates into a radial part and an angular part. The number $n$ sets the energy. Two more, $\\ell$ and $m_\\ell$, set the cloud’s shape and its angular momentum. Each cloud is drawn at its own scale.',
     tex: '\\psi = R_{n\\ell}(r)\\,\\hl{link}{Y_{\\ell m_\\ell}(\\theta, \\phi)}',
     scene: 'orbitals',
   },
@@ -37,21 +37,21 @@ export const lesson = defineLesson('hydrogen-spin', [
   },
   {
     title: 'Two spots, not one',
-    text: 'An uneven field pushes on a magnetic moment. Ground-state hydrogen has $\\ell = 0$, so a beam of it should pass straight through. Instead it splits in two. No whole $\\ell$ makes $2\\ell + 1$ even. The electron has its own angular momentum, spin $\\tfrac12$, with a g-factor $g_s \\approx 2$. Every orbital doubles, giving $2n^2$ states in a shell.',
+    text: 'An uneven field pushes on a magnetic moment. Ground-state hydrogen has $\\ell = 0$, so a beam of it should pass straight through. Instead it splits in two. No whole $\\ell$ makes $2\\ell + 1$ even. The electron has its own angular momentum, spin $\\tfrac12$. Its g-factor, $g_s \\approx 2$, makes it twice as magnetic as the orbital kind. Every orbital doubles, giving $2n^2$ states in a shell.',
     tex: 'S_z = m_s\\hbar \\qquad m_s = \\hl{teal}{+\\tfrac12},\\ \\hl{yellow}{-\\tfrac12}',
     formulaId: 'shell-capacity',
     scene: 'stern-gerlach',
   },
   {
     title: 'Flip a spin with microwaves',
-    text: 'Put an unpaired electron in a 0.35 T field. Its two spin states shift by $\\pm\\tfrac12 g_s\\mu_B B$, so the gap is 2.00 × 57.9 × 0.35 = 41 µeV. A photon of that energy has a frequency of 9.8 GHz, exactly the rate at which a tilted spin precesses. Chemists use this resonance to detect free radicals.',
+    text: 'Put an unpaired electron in a 0.35 T field. Its two spin states shift by $\\pm\\tfrac12 g_s\\mu_B B$, so the gap is 2.00 × 57.9 µeV/T × 0.35 T = 40.5 µeV. A photon of that energy has a frequency of 9.8 GHz, exactly the rate at which a tilted spin precesses. Chemists use this resonance to detect free radicals.',
     tex: '\\Delta E = g_s\\mu_B\\hl{blue}{B} \\\\ f = \\Delta E/h = \\hl{yellow}{9.8\\ \\mathrm{GHz}}',
     formulaId: 'electron-spin-splitting',
     scene: 'resonance',
   },
   {
     title: 'Spin and orbit interact',
-    text: 'An orbiting electron feels a magnetic field from the nucleus moving past it. That couples spin and orbit into a total $J$, and splits the 2p level by 45 µeV with no magnet at all. A weak field then shifts each state by a Landé factor $g_J$. Approaching a tesla, the applied field rivals the coupling, and this formula fails too.',
+    text: 'An orbiting electron feels a magnetic field from the nucleus moving past it. That couples spin and orbit into a total $J$, and splits the 2p level by 45 µeV with no magnet at all. A weak field then shifts each state in proportion to its component $m_J$ and the level’s Landé factor $g_J$. Approaching a tesla, the applied field rivals the coupling, and this formula fails too.',
     tex: '\\Delta E = \\hl{link}{g_J m_J}\\,\\mu_B B',
     formulaId: 'lande-g-factor',
     scene: 'limits',

@@ -22,7 +22,7 @@ export const lesson = defineLesson('normal-modes', [
   },
   {
     title: 'Modes are eigenvectors',
-    text: 'Without symmetry to guide you, collect the masses and stiffnesses into matrices, $M\\ddot{\\mathbf{x}} = -K\\mathbf{x}$, and try $\\mathbf{x} = \\mathbf{a}\\cos\\omega t$. A nonzero pattern $\\mathbf{a}$ exists only where the determinant vanishes. The eigenvectors are new axes. Plot $x_2$ against $x_1$ and the path looks tangled, but along each diagonal it is a pure cosine.',
+    text: 'Without symmetry to guide you, collect the masses and stiffnesses into matrices, $M\\ddot{\\mathbf{x}} = -K\\mathbf{x}$, and try $\\mathbf{x} = \\mathbf{a}\\cos\\omega t$. A nonzero pattern $\\mathbf{a}$ exists only where the determinant vanishes. Each root $\\omega$ has its own pattern, an eigenvector. Plot $x_2$ against $x_1$ and the path looks tangled, but along each eigenvector the motion is a pure cosine.',
     tex: '\\det(K - \\omega^2 M) = 0 \\\\ \\mathbf{a}_1 = \\hl{teal}{(1, 1)} \\quad \\mathbf{a}_2 = \\hl{coral}{(1, -1)}',
     scene: 'eigenvectors',
   },
@@ -42,14 +42,14 @@ export const lesson = defineLesson('normal-modes', [
   },
   {
     title: 'From two masses to a wave',
-    text: 'A chain of $N$ masses on equal springs has $N$ modes. Mass $j$ feels a force $k(x_{j+1} - 2x_j + x_{j-1})$, and a sine that vanishes at both walls solves every equation at once. Mode $n$ fits $n$ half waves. As $N$ grows, the low modes become the harmonics of a string, or sound in a crystal.',
+    text: 'A chain of $N$ masses on equal springs has $N$ modes. Mass $j$ feels a force $k(x_{j+1} - 2x_j + x_{j-1})$, and a sine that vanishes at both walls solves every equation at once. Mode $n$ fits $n$ half waves, drawn here with the displacements turned sideways. As $N$ grows, the low modes become the harmonics of a string, or sound in a crystal.',
     tex: '\\omega_n = 2\\sqrt{\\frac{\\hl{blue}{k}}{m}}\\,\\sin\\frac{\\hl{link}{n}\\pi}{2(N + 1)}',
     formulaId: 'mass-chain-mode-frequency',
     scene: 'chain',
   },
   {
     title: 'Only for small motions',
-    text: 'Modes are independent because the forces are linear, which is true of almost any system close to stable equilibrium. Farther out, the next term in the force matters. It multiplies one mode by another, so energy leaks between them. In a crystal, that term makes vibrations scatter off each other and makes the solid expand when heated.',
+    text: 'Modes are independent because the forces are linear, which is true of almost any system close to stable equilibrium. Farther out, the next term in the force, $\\alpha x^2$, matters. It multiplies one mode by another, so energy leaks between them. In a crystal, that term makes vibrations scatter off each other and makes the solid expand when heated.',
     tex: '-F = \\hl{blue}{kx} - \\hl{coral}{\\alpha x^2} + \\cdots',
     scene: 'limits',
   },

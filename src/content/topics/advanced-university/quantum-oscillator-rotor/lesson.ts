@@ -16,14 +16,14 @@ export const lesson = defineLesson('quantum-oscillator-rotor', [
   },
   {
     title: 'A ladder with even rungs',
-    text: 'Define the operator $a = (x/x_0 + x_0\\,d/dx)/\\sqrt2$. The Hamiltonian factors as shown, and $[a, a^\\dagger] = 1$. It follows that $a^\\dagger$ turns any solution into another with exactly $\\hbar\\omega$ more energy. Starting from the Gaussian, it builds every level. Light moves the molecule one rung at a time: 0.266 eV for carbon monoxide.',
+    text: 'Define the operator $a = (x/x_0 + x_0\\,d/dx)/\\sqrt2$, and $a^\\dagger$ with a minus sign between the terms. The Hamiltonian $H$ factors as shown, and $[a, a^\\dagger] = 1$. It follows that $a^\\dagger$ turns any solution into another with exactly $\\hbar\\omega$ more energy. Starting from the Gaussian, it builds every level. Light moves the molecule one rung at a time: 0.266 eV for carbon monoxide.',
     tex: 'H = \\hbar\\omega\\left(a^\\dagger a + \\tfrac12\\right) \\\\ E_n = \\left(\\hl{link}{n} + \\tfrac12\\right)\\hl{yellow}{\\hbar\\omega}',
     formulaId: 'quantum-oscillator-energy',
     scene: 'ladder',
   },
   {
     title: 'The molecule also tumbles',
-    text: 'Treat the bond as a rigid rod of length $r$, turning about the center of mass with $I = \\mu r^2$. Its energy is all kinetic, $L^2/2I$. The wave function must join up smoothly over the sphere of directions, which allows only $L^2 = J(J + 1)\\hbar^2$ for whole numbers $J$. Nothing confines the direction, so the lowest energy is zero.',
+    text: 'Treat the bond as a rigid rod of length $r$, turning about the center of mass with $I = \\mu r^2$. With angular momentum $L$, its energy is $L^2/2I$. The wave function must join up smoothly over the sphere of directions, which allows only $L^2 = J(J + 1)\\hbar^2$ for whole numbers $J$. Nothing confines the direction, so the lowest energy is zero.',
     tex: 'E_J = \\frac{\\hl{teal}{L^2}}{2I} = \\frac{J(J + 1)\\hbar^2}{2I}',
     formulaId: 'rigid-rotor-energy',
     scene: 'rotor',
@@ -44,7 +44,7 @@ export const lesson = defineLesson('quantum-oscillator-rotor', [
   },
   {
     title: 'Which mass is moving?',
-    text: 'The total mass describes the molecule flying across the room, not its vibration or rotation. In hydrogen chloride, the chlorine hardly moves while the hydrogen does nearly everything. The reduced mass captures that, and is always below the lighter atom’s mass. Use 36 u instead of 0.97 u, and your frequency comes out six times too low.',
+    text: 'The total mass describes the molecule flying across the room, not its vibration or rotation. In hydrogen chloride, the chlorine hardly moves while the hydrogen does nearly everything. The reduced mass captures that, and is always below the lighter atom’s mass. Use 36 u instead of 0.97 u, and your vibration frequency comes out six times too low.',
     tex: '\\mu = \\frac{m_1m_2}{m_1 + m_2} = \\hl{yellow}{0.97\\ \\mathrm{u}}',
     formulaId: 'reduced-mass',
     scene: 'mistake',

@@ -3,7 +3,7 @@ import { defineLesson } from '@/domain/catalog/lesson';
 export const lesson = defineLesson('solid-state', [
   {
     title: 'Atoms in rows',
-    text: 'Copper and diamond are both crystals packed with electrons, yet only one conducts. The reason lies in how waves move through a regular lattice. X-rays show the effect first. Each plane of atoms reflects a little, and the echoes add up only when the extra path to the next plane is a whole number of wavelengths.',
+    text: 'Copper and diamond are both crystals packed with electrons, yet only one conducts. The reason lies in how waves move through a regular lattice. X-rays show the effect first. Each plane of atoms reflects a little, and the echoes add up only when the extra path to the next plane, a distance $d$ below, is a whole number $m$ of wavelengths.',
     tex: '\\hl{coral}{2d\\sin\\theta} = m\\hl{yellow}{\\lambda}',
     formulaId: 'braggs-law',
     scene: 'bragg',
@@ -24,14 +24,14 @@ export const lesson = defineLesson('solid-state', [
   },
   {
     title: 'A current is a shifted sphere',
-    text: 'With no field, every electron has a partner moving the opposite way. A field $E$ accelerates them all, until collisions undo the gain after a mean time $\\tau$. The sphere settles slightly off center, with a drift speed $v_d$. The current density is $J = nev_d$, proportional to the field. That is Ohm’s law.',
+    text: 'With no field, every electron has a partner moving the opposite way. A field $E$ accelerates them all, until collisions undo the gain after a mean time $\\tau$. The sphere settles slightly off center, with a drift speed $v_d$. The current density is $J = nev_d$, proportional to the field. That is Ohm’s law, with a resistivity $\\rho$.',
     tex: '\\hl{teal}{v_d} = \\frac{e\\hl{yellow}{E}\\tau}{m_e} \\qquad \\rho = \\frac{m_e}{ne^2\\tau}',
     formulaId: 'drude-resistivity',
     scene: 'drift',
   },
   {
     title: 'Not a pinball machine',
-    text: 'It is natural to picture electrons bouncing off every ion. But copper’s resistivity gives $\\tau$ = 25 fs, and at the Fermi speed an electron passes about 150 atoms in that time. A wave travels freely through a perfect lattice. Only flaws scatter it, such as impurities and thermal vibrations, which is why cold, pure metals conduct so well.',
+    text: 'It is natural to picture electrons bouncing off every ion. But copper’s resistivity gives $\\tau$ = 25 fs, and in that time an electron at the Fermi speed $v_F$ covers a free path $\\ell$ of about 150 atoms. A wave travels freely through a perfect lattice. Only flaws scatter it, such as impurities and thermal vibrations, which is why cold, pure metals conduct so well.',
     tex: '\\hl{teal}{\\ell} = v_F\\tau \\approx 40\\ \\mathrm{nm}',
     formulaId: 'drude-resistivity',
     scene: 'scattering',
@@ -44,13 +44,13 @@ export const lesson = defineLesson('solid-state', [
   },
   {
     title: 'Metal or insulator',
-    text: 'Gaps cut the energies into bands, each with room for two electrons per unit cell. Copper’s top band is half full, so a field can shift its electrons. Diamond’s is completely full, with 5.5 eV to the next empty state, so nothing shifts. Silicon’s gap is only 1.1 eV. Heat lifts a small density $n$ of electrons across, making it a semiconductor.',
+    text: 'Gaps cut the energies into bands, each with room for two electrons per unit cell. Copper’s top band is half full, so a field can shift its electrons. Diamond’s is completely full, with 5.5 eV to the next empty state, so nothing shifts. Silicon’s gap $E_g$ is only 1.1 eV. Heat lifts a small density $n$ of electrons across, making it a semiconductor.',
     tex: 'n \\propto \\exp\\left(-\\frac{\\hl{coral}{E_g}}{2k_BT}\\right)',
     scene: 'bands',
   },
   {
     title: 'When electrons team up',
-    text: 'Band theory treats each electron as independent, and predicts that impurities leave some resistance however cold the metal gets. Yet lead loses all of it below 7.2 K. Lattice vibrations bind its electrons into pairs that move as one quantum state. Breaking a pair costs a new kind of gap, only a few meV, which no independent-electron model can produce.',
+    text: 'Band theory treats each electron as independent, and predicts that impurities leave some resistance however cold the metal gets. Yet tin loses all of it below $T_c$ = 3.7 K. Lattice vibrations bind its electrons into pairs that move as one quantum state. Breaking a pair costs 1.1 meV, a new kind of gap that no independent-electron model can produce.',
     tex: 'E_g = 3.53\\,k_B\\hl{teal}{T_c}',
     formulaId: 'bcs-energy-gap',
     scene: 'limits',

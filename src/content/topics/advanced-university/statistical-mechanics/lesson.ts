@@ -3,7 +3,7 @@ import { defineLesson } from '@/domain/catalog/lesson';
 export const lesson = defineLesson('statistical-mechanics', [
   {
     title: 'Energy shuffled at random',
-    text: 'A warm spoon looks unchanging, but its atoms trade energy constantly. Shrink it to six atoms sharing six equal quanta. Each way of dealing them out is a microstate, and there are $\\Omega = 462$. Statistical mechanics makes one assumption: an isolated system in equilibrium is equally likely to be in any of them. Entropy measures their number.',
+    text: 'A warm spoon looks unchanging, but its atoms trade energy constantly. Shrink it to six atoms sharing six equal quanta. Each way of dealing them out is a microstate, and there are $\\Omega = 462$. Statistical mechanics makes one assumption: an isolated system in equilibrium is equally likely to be in any of them. The entropy $S$ measures their number.',
     tex: 'S = k_B\\ln\\hl{link}{\\Omega}',
     formulaId: 'boltzmann-entropy',
     scene: 'microstates',
@@ -11,12 +11,12 @@ export const lesson = defineLesson('statistical-mechanics', [
   {
     title: 'Watch a single atom',
     text: 'Equal chances for the whole do not mean equal chances for a part. If one atom holds nothing, the other five can share the quanta in 210 ways. If it takes one, they have 126. If it takes all six, they have just one. High energy is rare because it leaves the surroundings with fewer options.',
-    tex: 'P(\\hl{yellow}{E}) \\propto \\hl{link}{\\Omega_\\text{rest}}(E_\\text{total} - E)',
+    tex: 'P(\\hl{yellow}{E}) \\propto \\hl{link}{\\Omega_\\text{rest}(E_\\text{total} - E)}',
     scene: 'counting',
   },
   {
     title: 'The Boltzmann factor',
-    text: 'Now let the surroundings be a huge reservoir. Temperature is defined by how its entropy grows with energy: $\\partial S/\\partial U = 1/T$. Handing a small energy $E$ to our atom therefore costs it an entropy $E/T$. Since $\\Omega = e^{S/k_B}$, its number of microstates shrinks exponentially. Nothing about the reservoir matters except $T$.',
+    text: 'Now let the surroundings be a huge reservoir. Temperature is defined by how its entropy $S$ grows with its energy $U$: $\\partial S/\\partial U = 1/T$. Handing a small energy $E$ to our atom therefore costs the reservoir an entropy $E/T$. Since $\\Omega = e^{S/k_B}$, its number of microstates shrinks exponentially, and the chance $P(E)$ shrinks with it. Nothing about the reservoir matters except $T$.',
     tex: 'S_\\text{rest} \\approx S_0 - \\hl{coral}{E/T} \\\\ P(\\hl{yellow}{E}) \\propto e^{-E/k_BT}',
     formulaId: 'boltzmann-population-ratio',
     scene: 'reservoir',
@@ -44,14 +44,14 @@ export const lesson = defineLesson('statistical-mechanics', [
   },
   {
     title: 'When particles overlap',
-    text: 'We treated each atom as a system of its own. In a gas, that works while its thermal wavelength $\\lambda$ is far smaller than the distance to its neighbors. In air it is over a hundred times smaller. Cool the gas, compress it or use lighter particles, and the waves overlap. Identical particles then compete for the same states.',
+    text: 'We treated each atom as a system of its own. In a gas, that works while its thermal wavelength $\\lambda$ is far smaller than the distance to its neighbors. In air it is over a hundred times smaller. Cool the gas, compress it or use lighter particles, and the waves overlap. Identical particles can then no longer be treated as separate systems.',
     tex: '\\hl{link}{\\lambda} = \\frac{h}{\\sqrt{2\\pi mk_B\\hl{coral}{T}}}',
     formulaId: 'thermal-de-broglie-wavelength',
     scene: 'overlap',
   },
   {
     title: 'Fermions and bosons',
-    text: 'The cure is to treat one state as the system. Holding $N$ particles has the weight $e^{-N(E - \\mu)/k_BT}$, where $\\mu$ is the chemical potential. Fermions allow only $N$ = 0 or 1, and averaging gives the plus sign. Bosons allow any $N$, and the geometric series gives the minus. Where states are mostly empty, both reduce to Boltzmann’s exponential.',
+    text: 'The cure is to treat one state as the system. Holding $N$ particles has the weight $e^{-N(E - \\mu)/k_BT}$, where $\\mu$ is the chemical potential. Fermions allow only $N$ = 0 or 1, and the mean is $f$. Bosons allow any $N$, and a geometric series gives the mean $n$. Where states are mostly empty, both reduce to Boltzmann’s exponential.',
     tex: '\\hl{teal}{f} = \\frac{1}{e^{(E - \\mu)/k_BT} + 1} \\\\ \\hl{yellow}{n} = \\frac{1}{e^{(E - \\mu)/k_BT} - 1}',
     formulaId: 'fermi-dirac-occupancy',
     scene: 'quantum-statistics',
