@@ -15,7 +15,7 @@ export const formulas = [
     ignores: ['Components across the axis, which an unbalanced body has'],
     keywords: ['L = Iω', 'spin'],
     example: {
-      situation: 'A bicycle wheel with 0.140 kg·m² spins at 25.0 rad/s.',
+      situation: 'A bicycle wheel with a moment of inertia of 0.140 kg·m² spins at 25.0 rad/s.',
       unknown: 'L',
       inputs: { I: '0.140 kg*m^2', omega: '25.0 rad/s' },
       expectedSiValues: [3.5],
@@ -76,7 +76,8 @@ export const formulas = [
     ignores: ['Outside torques such as friction and air resistance'],
     keywords: ['figure skater', 'diver', 'collapsing star'],
     example: {
-      situation: 'A diver turning at 4.20 rad/s with 13.0 kg·m² tucks to 3.90 kg·m².',
+      situation:
+        'A diver turning at 4.20 rad/s tucks, cutting her moment of inertia from 13.0 kg·m² to 3.90 kg·m².',
       unknown: 'omega_2',
       inputs: { I_1: '13.0 kg*m^2', omega_1: '4.20 rad/s', I_2: '3.90 kg*m^2' },
       expectedSiValues: [14],
@@ -225,6 +226,12 @@ export const formulas = [
       I: 'M*g*r/(Omega*omega)',
       omega: 'M*g*r/(I*Omega)',
     },
+    conditions: [
+      {
+        constraint: 'Omega < omega',
+        reason: 'This formula holds only when the spin is much faster than the precession.',
+      },
+    ],
     ignores: [
       'Nodding of the axis, which matters unless the spin is much faster than the precession',
       'Friction at the pivot',
@@ -232,7 +239,7 @@ export const formulas = [
     keywords: ['spinning top', 'precession rate', 'bicycle wheel'],
     example: {
       situation:
-        'A 2.00 kg wheel with 0.150 kg·m² spins at 40.0 rad/s, held up 12.0 cm from its center.',
+        'A 2.00 kg wheel with a moment of inertia of 0.150 kg·m² spins at 40.0 rad/s, held up 12.0 cm from its center.',
       unknown: 'Omega',
       inputs: {
         M: '2.00 kg',

@@ -169,6 +169,12 @@ export const formulas = [
       g: '(v_e*ln(m_0/m_f) - Delta_v)/t',
       t: '(v_e*ln(m_0/m_f) - Delta_v)/g',
     },
+    conditions: [
+      {
+        constraint: 'm_f < m_0',
+        reason: 'Burning propellant leaves the rocket with less than its initial mass.',
+      },
+    ],
     ignores: ['Air resistance', 'The weakening of gravity with height'],
     keywords: ['gravity loss', 'burnout speed', 'rocket equation with gravity'],
     example: {

@@ -104,6 +104,13 @@ export const formulas = [
       rho_f: 'rho_s - 9*eta*v_t/(2*g*r^2)',
       eta: '2*g*r^2*(rho_s - rho_f)/(9*v_t)',
     },
+    conditions: [
+      {
+        constraint: '2*r*rho_f*abs(v_t) < 10*eta',
+        reason:
+          'The Reynolds number would be 10 or more, far too high for Stokes’ law. Use the terminal speed formula with a drag coefficient.',
+      },
+    ],
     noRealSolutionReason: {
       r: 'A sphere denser than the fluid sinks, and a less dense one rises.',
     },

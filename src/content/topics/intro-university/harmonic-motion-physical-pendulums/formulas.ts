@@ -193,11 +193,18 @@ export const formulas = [
       g: '4*pi^2*I/(m*d*T^2)',
       d: '4*pi^2*I/(m*g*T^2)',
     },
+    conditions: [
+      {
+        constraint: 'I > 0.95*m*d^2',
+        reason:
+          'The moment of inertia about the pivot is at least md². Shift a value about the center of mass with the parallel-axis theorem.',
+      },
+    ],
     ignores: ['The longer period of wide swings', 'Friction at the pivot'],
     keywords: ['compound pendulum', 'swinging rod', 'rigid body'],
     example: {
       situation:
-        'A 0.900 kg bat swings from a pivot 0.550 m from its center of mass, with 0.320 kg·m² about that pivot.',
+        'A 0.900 kg bat swings from a pivot 0.550 m from its center of mass, with a moment of inertia of 0.320 kg·m² about that pivot.',
       unknown: 'T',
       inputs: { I: '0.320 kg*m^2', m: '0.900 kg', g: '9.81 m/s^2', d: '0.550 m' },
       expectedSiValues: [1.61294],
@@ -217,7 +224,7 @@ export const formulas = [
     keywords: ['torsional oscillator', 'torsion constant', 'balance wheel'],
     example: {
       situation:
-        'A disk with 0.00450 kg·m² hangs from a wire with a torsion constant of 0.0200 N·m/rad.',
+        'A disk with a moment of inertia of 0.00450 kg·m² hangs from a wire with a torsion constant of 0.0200 N·m/rad.',
       unknown: 'T',
       inputs: { I: '0.00450 kg*m^2', kappa: '0.0200 N*m/rad' },
       expectedSiValues: [2.98038],
@@ -240,7 +247,8 @@ export const formulas = [
     ignores: ['Axes that are not parallel', 'Flexing of the body'],
     keywords: ["Steiner's theorem", 'moment of inertia', 'shifted axis'],
     example: {
-      situation: 'A 0.400 kg hoop with 0.0810 kg·m² hangs on a nail 0.450 m from its center.',
+      situation:
+        'A 0.400 kg hoop, with a moment of inertia of 0.0810 kg·m² about its center, hangs on a nail 0.450 m from that center.',
       unknown: 'I',
       inputs: { I_cm: '0.0810 kg*m^2', m: '0.400 kg', d: '0.450 m' },
       expectedSiValues: [0.162],

@@ -26,7 +26,7 @@ export const formulas = [
     name: 'Percent error',
     expression: 'epsilon = (x - x_0)/x_0',
     variables: [
-      defineVariable('epsilon', 'Relative error', 'signedRatio', { defaultUnit: '%' }),
+      defineVariable('epsilon', 'Signed relative error', 'signedRatio', { defaultUnit: '%' }),
       defineVariable('x', 'Measured value, in any unit', 'number'),
       defineVariable('x_0', 'Accepted value, in the same unit', 'number'),
     ],
@@ -121,7 +121,7 @@ export const formulas = [
     variables: [
       defineVariable('s_mean', 'Standard error, in the unit of the readings', 'coefficient'),
       defineVariable('s', 'Standard deviation of the readings', 'coefficient'),
-      defineVariable('N', 'Number of readings', 'coefficient', { min: 1 }),
+      defineVariable('N', 'Number of readings', 'count', { min: 1 }),
     ],
     solvable: { s: 's_mean*sqrt(N)', N: '(s/s_mean)^2' },
     ignores: [

@@ -49,7 +49,11 @@ export const formulas = [
       T_2: 'T_1*(a_2/a_1)^(3/2)',
       a_2: 'a_1*(T_2/T_1)^(2/3)',
     },
-    ignores: ['The masses of the orbiting bodies', 'Their pull on each other'],
+    ignores: [
+      'The masses of the orbiting bodies',
+      'Their pull on each other',
+      'Any difference in central mass: both must orbit the same body',
+    ],
     keywords: ['ratio of periods', 'compare orbits'],
     example: {
       situation:
@@ -194,6 +198,12 @@ export const formulas = [
       }),
     ],
     solvable: { r_p: '2*a - r_a', r_a: '2*a - r_p' },
+    conditions: [
+      {
+        constraint: 'r_p < 1.001*r_a',
+        reason: 'The closest distance cannot be larger than the farthest.',
+      },
+    ],
     ignores: ['The radius of the central body, which must be added to altitudes first'],
     keywords: ['ellipse', 'transfer orbit', 'perigee and apogee'],
     example: {
@@ -214,6 +224,12 @@ export const formulas = [
       defineVariable('v_a', 'Speed at the farthest point', 'speed', { defaultUnit: 'km/s' }),
     ],
     solvable: { r_p: 'r_a*v_a/v_p', v_p: 'r_a*v_a/r_p', r_a: 'r_p*v_p/v_a', v_a: 'r_p*v_p/r_a' },
+    conditions: [
+      {
+        constraint: 'r_p < 1.001*r_a',
+        reason: 'The closest point of an orbit has the smaller distance and the higher speed.',
+      },
+    ],
     ignores: ['Other points of the orbit, where the velocity is not at right angles to the radius'],
     keywords: ["Kepler's second law", 'perihelion speed', 'aphelion speed'],
     example: {

@@ -192,7 +192,8 @@ export const formulas = [
     ignores: ['Any change in the moment of inertia', 'Wobbling of the axis'],
     keywords: ['net torque', 'moment of inertia', 'τ = Iα'],
     example: {
-      situation: 'A motor applies a net torque of 1.80 N·m to a grinding wheel with 0.0240 kg·m².',
+      situation:
+        'A motor applies a net torque of 1.80 N·m to a grinding wheel with a moment of inertia of 0.0240 kg·m².',
       unknown: 'alpha',
       inputs: { tau: '1.80 N*m', I: '0.0240 kg*m^2' },
       expectedSiValues: [75],
@@ -249,7 +250,7 @@ export const formulas = [
     ignores: ['The energy of any motion of the axis', 'Flexing of the body'],
     keywords: ['flywheel', 'spinning energy'],
     example: {
-      situation: 'A flywheel with 1.60 kg·m² spins at 6000 rpm.',
+      situation: 'A flywheel with a moment of inertia of 1.60 kg·m² spins at 6000 rpm.',
       unknown: 'E_rot',
       inputs: { I: '1.60 kg*m^2', omega: '6000 rpm' },
       expectedSiValues: [315827],

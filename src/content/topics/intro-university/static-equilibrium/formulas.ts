@@ -62,11 +62,15 @@ export const formulas = [
       M: '2*(F_B/g - m*x/L)',
       g: 'F_B/(m*x/L + M/2)',
     },
-    ignores: ['A beam whose center is not midway between the supports', 'Sagging'],
+    ignores: [
+      'A beam whose center is not midway between the supports',
+      'Sagging',
+      'Tipping, if the load is so far out that a support would have to pull down',
+    ],
     keywords: ['reaction force', 'bridge', 'plank', 'scaffold'],
     example: {
       situation:
-        'A 75.0 kg painter stands 1.00 m from one end of a 20.0 kg plank that spans 4.00 m.',
+        'A 75.0 kg painter stands 1.00 m from support A on a 20.0 kg plank that spans 4.00 m.',
       unknown: 'F_B',
       inputs: { m: '75.0 kg', x: '1.00 m', L: '4.00 m', M: '20.0 kg', g: '9.81 m/s^2' },
       expectedSiValues: [282.038],
@@ -142,7 +146,7 @@ export const formulas = [
   }),
   defineFormula({
     id: 'boom-cable-tension',
-    name: 'Tension in the cable of a boom',
+    name: 'Tension in the cable of a level boom',
     expression: 'T = (m + M/2)*g/sin(theta)',
     variables: [
       defineVariable('T', 'Tension', 'forceMagnitude'),
@@ -212,7 +216,11 @@ export const formulas = [
       defineVariable('h', 'Height of the center of mass', 'length'),
     ],
     solvable: { theta: 'atan(w/(2*h))', w: '2*h*tan(theta)', h: 'w/(2*tan(theta))' },
-    ignores: ['Sliding before it tips', 'Loads that shift as it tilts'],
+    ignores: [
+      'Sliding before it tips',
+      'A center of mass that is off to one side',
+      'Loads that shift as it tilts',
+    ],
     keywords: ['stability', 'toppling', 'center of gravity', 'rollover'],
     example: {
       situation:
