@@ -122,7 +122,13 @@ export const circularMotionDiagrams: Scenes = {
               />
               {[32, 64, 96].map((radius) => (
                 <Group key={radius} at={[radius, 0]}>
-                  <Arrow from={[0, 0]} length={0.8 * radius} angle={90} color="teal" />
+                  <Arrow
+                    from={[0, 0]}
+                    length={0.8 * radius}
+                    angle={90}
+                    color="teal"
+                    label={radius === 64 ? '$v$' : ''}
+                  />
                   <Ball at={[0, 0]} radius={8} color="link" />
                 </Group>
               ))}

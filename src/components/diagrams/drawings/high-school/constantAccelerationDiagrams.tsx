@@ -233,7 +233,7 @@ export const constantAccelerationDiagrams: Scenes = {
 
   average: {
     description:
-      'The corner of the area that lies above the average velocity flips over to fill the gap below it, which turns the area into a rectangle.',
+      'The corner of the area that lies above the average velocity swings around to fill the gap below it, which turns the area into a rectangle.',
     animation: { duration: 5, staticPhase: 0.85 },
     draw: () => {
       const plot = createVelocityPlot();
@@ -257,7 +257,7 @@ export const constantAccelerationDiagrams: Scenes = {
             {(phase) => (
               <Group
                 pivot={midpoint}
-                scale={1 - 2 * getPingPong(getProgress(phase, 0.15, 0.65) / 2)}
+                angle={-180 * getPingPong(getProgress(phase, 0.15, 0.65) / 2)}
                 opacity={getLoopOpacity(phase)}
               >
                 <Polygon points={triangle} tint="link" color="link" />
@@ -266,7 +266,7 @@ export const constantAccelerationDiagrams: Scenes = {
           </Animate>
           <VelocityGraph plot={plot} />
           <Label at={plot.toCanvas(1, average)} text="Average" side="above" color="link" />
-          <Label at={plot.toCanvas(3.3, 1)} text="Area = $s$" color="foreground" />
+          <Label at={plot.toCanvas(1.3, 5.8)} text="Shaded area = $s$" color="foreground" />
           <Dot at={midpoint} color="link" radius={5} />
         </>
       );

@@ -147,8 +147,8 @@ export const frictionInclinedPlanesDiagrams: Scenes = {
     draw: () => (
       <Animate>
         {(phase) => {
-          const slope = 27 + 14 * getPingPong(phase);
-          const center = getBlockCenter(192, slope);
+          const slope = 18 + 15 * getPingPong(phase);
+          const center = getBlockCenter(224, slope);
           const weightLength = 0.84 * WEIGHT_LENGTH;
           const normalLength = weightLength * cosDegrees(slope);
           return (
@@ -161,7 +161,8 @@ export const frictionInclinedPlanesDiagrams: Scenes = {
                 angle={-90}
                 color="coral"
                 label="$mg$"
-                labelGap={5}
+                labelAt={0.85}
+                labelSide="left"
               />
               <Arrow
                 from={center}

@@ -28,7 +28,6 @@ import {
   Polygon,
   Polyline,
   Rect,
-  Rocket,
   sampleArc,
   samplePoints,
   scaleVector,
@@ -267,6 +266,8 @@ export const gravitationDiagrams: Scenes = {
       return (
         <>
           <Planet at={center} radius={earthRadius} />
+          {/* Masks the planet glow above 100 km, so that the orbit lies outside the atmosphere. */}
+          <Circle at={center} radius={earthRadius + 8} color="panel" strokeWidth={13} />
           <Circle at={center} radius={orbitRadius} color="link" strokeWidth={1.5} />
           <Lines
             lines={[center, surface, station].map((point) => [point, movePoint(point, 126, 0)])}
@@ -383,7 +384,6 @@ export const gravitationDiagrams: Scenes = {
           <Label at={plot.toCanvas(2.3, 1.22)} text="$mgh$" side="right" color="coral" />
           <Label at={plot.toCanvas(5.6, 1)} text="Enough to escape" side="above" color="teal" />
           <Label at={plot.toCanvas(5.8, 0.68)} text="$\Delta U$" color="blue" />
-          <Rocket at={plot.toCanvas(4.4, 0.26)} angle={0} scale={0.8} thrust={0} />
         </>
       );
     },

@@ -225,6 +225,7 @@ export const momentumCollisionsDiagrams: Scenes = {
         </Animate>
         <Arrow from={[24, 196]} to={[330, 196]} color="outline" strokeWidth={1.5} />
         <Label at={[312, 196]} text="Time" side="below" gap={11} />
+        <Label at={[122, 156]} text="Force" />
         {[
           { sign: 1, color: LIGHT_CART.color, label: '$\\Delta p_2$' },
           { sign: -1, color: HEAVY_CART.color, label: '$\\Delta p_1$' },

@@ -185,7 +185,7 @@ export const newtonsLawsDiagrams: Scenes = {
                   scale={1.65}
                   color="coral"
                   facing="left"
-                  armAngle={armAngle / 2 + 8}
+                  armAngle={14 - 0.75 * armAngle}
                 />
                 <Label at={[adultX, 244]} text="80 kg" color="blue" />
                 <Label at={[childX, 244]} text="40 kg" color="coral" />

@@ -182,7 +182,7 @@ export const pendulumsSpringsDiagrams: Scenes = {
         x: [0, 1],
         y: [-2, 2],
         left: 118,
-        right: 326,
+        right: 300,
         top: 88,
         bottom: 224,
       });
@@ -197,6 +197,13 @@ export const pendulumsSpringsDiagrams: Scenes = {
             offset={18}
             color="teal"
             label="Period $T$"
+          />
+          <Dimension
+            from={plot.toCanvas(1, 0)}
+            to={plot.toCanvas(1, 2)}
+            offset={-10}
+            color="yellow"
+            label="$A$"
           />
           {(
             [
@@ -322,7 +329,7 @@ export const pendulumsSpringsDiagrams: Scenes = {
 
   clock: {
     description:
-      'A tall clock with a pendulum 0.99 meters long swings once every 2 seconds. Beside it, a small clock with a quarter of that length swings once every second.',
+      'A tall clock with a pendulum 0.99 meters long has a period of 2 seconds. Beside it, a small clock with a quarter of that length has a period of 1 second.',
     animation: { duration: 2, staticPhase: 0 },
     draw: () => (
       <>
@@ -382,7 +389,7 @@ export const pendulumsSpringsDiagrams: Scenes = {
 
   'two-masses': {
     description:
-      'A 1 kilogram bob and an 8 kilogram bob swing on strings of the same length. They stay exactly in step.',
+      'A bob and one with eight times its mass swing on strings of the same length. They stay exactly in step.',
     animation: { duration: 2.8, staticPhase: 0.5 },
     draw: () => (
       <>

@@ -329,6 +329,7 @@ export const vectorsDiagrams: Scenes = {
             opacity={0.3}
           />
           <Arrow from={start} to={joint} color="blue" label="4 N" labelAt={0.5} labelSide="below" />
+          <Label at={movePoint(joint, 18, 0)} text="$\theta$" side="below" color="yellow" />
           <Rect from={[start[0], 210]} to={[getScaleX(7), 224]} tint="teal" />
           {[1, 3, 5, 7].map((force) => (
             <Label key={force} at={[getScaleX(force), 224]} text={`${force} N`} side="below" />
@@ -339,12 +340,13 @@ export const vectorsDiagrams: Scenes = {
               const tip = movePoint(joint, 3 * lengthPerNewton, angle);
               return (
                 <>
+                  <AngleArc at={joint} angles={[0, angle]} radius={26} />
                   <Arrow
                     from={joint}
                     to={tip}
                     color="coral"
                     label="3 N"
-                    labelAt={0.5}
+                    labelAt={0.6}
                     labelSide={angle - 90}
                   />
                   <Arrow from={start} to={tip} color="teal" label="$F$" labelAt={0.2} />

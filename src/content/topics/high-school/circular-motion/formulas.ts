@@ -196,7 +196,11 @@ export const formulas = [
       defineVariable('g', 'Gravitational acceleration', 'gravity'),
     ],
     solvable: { m: 'N/(v^2/r - g)', v: 'sqrt(r*(g + N/m))', r: 'v^2/(g + N/m)', g: 'v^2/r - N/m' },
-    ignores: ['The size of the object compared with the loop', 'Air resistance'],
+    ignores: [
+      'Riding on the outside of the circle, as over a hilltop',
+      'The size of the object compared with the loop',
+      'Air resistance',
+    ],
     keywords: ['loop-the-loop', 'minimum speed', 'bucket of water', 'roller coaster'],
     example: {
       situation: 'A 60.0 kg rider passes the top of a loop of radius 7.00 m at 11.0 m/s.',

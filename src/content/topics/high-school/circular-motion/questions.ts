@@ -63,6 +63,10 @@ export const questions: QuestionSet = {
       title: 'Squaring the speed but ignoring the radius',
       hint: 'The speed is larger, but so is the circle. Put both changes into $v^2/r$.',
     },
+    'missing-square-root': {
+      title: 'Forgetting the square root',
+      hint: 'The force equation gives the square of the speed. Check the units of your result.',
+    },
   },
   templates: [
     {
@@ -121,7 +125,7 @@ export const questions: QuestionSet = {
     {
       id: 'railway-curve',
       prompt:
-        'A new railway will carry trains at {v}. For comfort, their centripetal acceleration must not exceed {a_c}. What is the smallest radius that a curve may have?',
+        'A new rail line will carry trains at {v}. For comfort, their centripetal acceleration must not exceed {a_c}. What is the smallest radius that a curve may have?',
       parameters: { v: '160 to 300 step 20 km/h', a_c: '1.0 to 1.5 step 0.1 m/s^2' },
       steps: [
         {
@@ -154,7 +158,7 @@ export const questions: QuestionSet = {
       hintRules: {
         'diameter-as-radius': 'sqrt(2)*v',
         'missing-gravity': 'sqrt(mu*d/2)',
-        'speed-not-squared': 'v^2',
+        'missing-square-root': 'v^2',
       },
     },
     {

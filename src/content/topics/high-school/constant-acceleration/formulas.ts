@@ -171,7 +171,10 @@ export const formulas = [
       defineVariable('d', 'Stopping distance', 'length'),
       defineVariable('v', 'Initial speed', 'speed'),
       defineVariable('t_r', 'Reaction time', 'time'),
-      defineVariable('a', 'Braking deceleration', 'accelerationMagnitude'),
+      defineVariable('a', 'Braking deceleration', 'accelerationMagnitude', {
+        limitReason:
+          'Deceleration is a positive size here, and the stop must be longer than the reaction distance.',
+      }),
     ],
     solvable: {
       v: 'sqrt(a^2*t_r^2 + 2*a*d) - a*t_r',
@@ -256,7 +259,7 @@ export const formulas = [
       v: [
         {
           expression: 'sqrt(u^2 - 2*g*y)',
-          meaning: 'On the way up, which applies only at or above the starting height.',
+          meaning: 'On the way up, which needs an upward throw and a point at or above the start.',
         },
         { expression: '-sqrt(u^2 - 2*g*y)', meaning: 'On the way down.' },
       ],
@@ -274,7 +277,11 @@ export const formulas = [
       v: 'The throw is too slow to reach that height.',
       u: 'Even a dropped object would be moving faster than that after such a fall.',
     },
-    ignores: ['Air resistance', 'The weakening of gravity with height'],
+    ignores: [
+      'Air resistance',
+      'The weakening of gravity with height',
+      'The direction of the throw: a downward one never gets above the start',
+    ],
     keywords: ['free fall', 'maximum height', 'impact velocity'],
     example: {
       situation: 'A ball hit straight up at 14.0 m/s passes a ledge 6.00 m higher.',

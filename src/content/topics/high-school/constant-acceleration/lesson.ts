@@ -10,7 +10,7 @@ export const lesson = defineLesson('constant-acceleration', [
   },
   {
     title: 'Velocity climbs in a straight line',
-    text: 'Suppose the car is already moving at $u$ when you start the clock. Each second adds $a$ to its velocity, so $t$ seconds add $at$. On a graph, equal steps make a straight line, and its slope is the acceleration. Braking would tilt the line downward.',
+    text: 'Suppose the car is already moving with velocity $u$ when you start the clock. Each second adds $a$, so $t$ seconds add $at$ and bring it to the final velocity $v$. On a graph, equal steps make a straight line, and its slope is the acceleration. Braking would tilt the line downward.',
     tex: '\\hl{teal}{v} = u + \\hl{yellow}{at}',
     formulaId: 'average-acceleration',
     scene: 'slope',
@@ -24,7 +24,7 @@ export const lesson = defineLesson('constant-acceleration', [
   },
   {
     title: 'When nobody timed it',
-    text: 'Flip the top corner into the gap and the same area becomes one rectangle, as tall as the average of $u$ and $v$. Its width is the time, which equals $(v - u)/a$. Multiply the two and $t$ is gone, leaving a direct link between velocity and displacement.',
+    text: 'Swing the top corner into the gap and the same area becomes one rectangle, as tall as the average of $u$ and $v$. Its width is the time, which equals $(v - u)/a$. Multiply the two and $t$ is gone, leaving a direct link between velocity and displacement.',
     tex: 's = \\hl{link}{\\frac{u + v}{2}} \\cdot \\frac{v - u}{a} \\\\ v^2 = u^2 + 2as',
     formulaId: 'velocity-displacement',
     scene: 'average',

@@ -180,7 +180,7 @@ export const questions: QuestionSet = {
     {
       id: 'keys-to-balcony',
       prompt:
-        'You toss keys straight up at {u}. A friend on a balcony misses them as they rise but catches them as they fall, {y} above your hand. How long are they in the air?',
+        'You toss keys straight up at {u}. A friend on a balcony misses them as they rise but catches them as they fall, {y} above your hand. Ignoring the air, how long are they in flight?',
       parameters: { u: '9.0 to 11.0 step 0.5 m/s', y: '2.6 to 3.6 step 0.2 m' },
       steps: [
         {
@@ -219,7 +219,8 @@ export const questions: QuestionSet = {
     },
     {
       id: 'coin-at-top',
-      prompt: 'A referee flips a coin straight up. What is its acceleration at the highest point?',
+      prompt:
+        'A referee flips a coin straight up. Ignoring the air, what is its acceleration at the highest point?',
       answer: 'Downward, the same size as on the way up',
       wrongChoices: {
         'zero-velocity-zero-acceleration': 'Zero, because it has stopped for an instant',

@@ -1,6 +1,11 @@
 import { defineFormula } from '@/domain/solver/formula';
 import { defineVariable } from '@/domain/units/variable';
 
+const DOWNHILL_MEANING =
+  'This holds while it slides downhill. If the value is negative, a sliding object slows and a resting one stays put.';
+const FRICTION_MEANING =
+  'This is the friction while it slides, or the most that static friction can supply.';
+
 export const formulas = [
   defineFormula({
     id: 'friction-force',
@@ -11,7 +16,7 @@ export const formulas = [
       defineVariable('mu', 'Coefficient of friction', 'frictionCoefficient'),
       defineVariable('N', 'Normal force', 'forceMagnitude'),
     ],
-    solvable: { mu: 'f/N', N: 'f/mu' },
+    solvable: { f: { expression: 'mu*N', meaning: FRICTION_MEANING }, mu: 'f/N', N: 'f/mu' },
     ignores: [
       'Static friction below its limit',
       'Changes of the coefficient with speed and temperature',
@@ -109,11 +114,7 @@ export const formulas = [
       defineVariable('mu', 'Coefficient of friction', 'frictionCoefficient'),
     ],
     solvable: {
-      a: {
-        expression: 'g*(sin(theta) - mu*cos(theta))',
-        meaning:
-          'This holds while it slides downhill. If the value is negative, a sliding object slows and a resting one stays put.',
-      },
+      a: { expression: 'g*(sin(theta) - mu*cos(theta))', meaning: DOWNHILL_MEANING },
       g: 'a/(sin(theta) - mu*cos(theta))',
       theta: 'atan(mu) + asin(a/(g*sqrt(1 + mu^2)))',
       mu: 'tan(theta) - a/(g*cos(theta))',
@@ -140,6 +141,7 @@ export const formulas = [
       defineVariable('theta', 'Slope angle', 'angle', { min: 0, max: Math.PI / 2 }),
     ],
     solvable: {
+      f: { expression: 'mu*m*g*cos(theta)', meaning: FRICTION_MEANING },
       mu: 'f/(m*g*cos(theta))',
       m: 'f/(mu*g*cos(theta))',
       g: 'f/(mu*m*cos(theta))',
@@ -173,6 +175,7 @@ export const formulas = [
       defineVariable('m', 'Mass', 'mass'),
     ],
     solvable: {
+      a: { expression: 'g*sin(theta) - f/m', meaning: DOWNHILL_MEANING },
       g: '(m*a + f)/(m*sin(theta))',
       theta: 'asin((m*a + f)/(m*g))',
       f: 'm*(g*sin(theta) - a)',

@@ -9,7 +9,7 @@ export const lesson = defineLesson('friction-inclined-planes', [
   },
   {
     title: 'Split the weight in two',
-    text: 'Gravity pulls straight down, but the block can only move along the ramp. One part of its weight $mg$ presses into the ramp. The other part points along it and pulls the block downhill. The steeper the ramp, the bigger that pull.',
+    text: 'Gravity pulls straight down, but the block can only move along the ramp. So split the weight $mg$. One part, $mg\\cos\\theta$, presses into the ramp. The other, $mg\\sin\\theta$, pulls the block downhill. That pull is zero on level ground and grows as the ramp gets steeper.',
     tex: 'F_\\parallel = \\hl{coral}{mg\\sin\\theta}',
     formulaId: 'incline-parallel-force',
     scene: 'components',
@@ -23,7 +23,7 @@ export const lesson = defineLesson('friction-inclined-planes', [
   },
   {
     title: 'Friction has a limit',
-    text: 'Static friction matches the pull on a block, but only up to $\\mu_s N$. Tilting raises the pull and lowers that limit, until they meet at $\\tan\\theta = \\mu_s$. That is the slipping angle. Once the block slides, kinetic friction takes over, and it is usually weaker.',
+    text: 'Static friction matches the pull on a block, but only up to $\\mu_s N$. The coefficient $\\mu_s$ says how well the surfaces grip. Tilting raises the pull $mg\\sin\\theta$ and lowers the limit $\\mu_s mg\\cos\\theta$, until they meet at $\\tan\\theta = \\mu_s$. Once the block slides, kinetic friction takes over, and its coefficient $\\mu_k$ is usually smaller.',
     tex: 'f_s \\le \\hl{link}{\\mu_s N} \\qquad f_k = \\hl{teal}{\\mu_k N}',
     formulaId: 'friction-force',
     scene: 'friction',

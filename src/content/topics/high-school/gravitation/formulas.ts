@@ -239,6 +239,7 @@ export const formulas = [
       defineVariable('r_2', 'Final distance from the center', 'astronomicalDistance', {
         defaultUnit: 'km',
         commonValues: 'orbitalRadius',
+        limitReason: 'With more than enough energy to escape, there is no final distance.',
       }),
     ],
     solvable: {

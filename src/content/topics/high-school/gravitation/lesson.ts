@@ -37,7 +37,7 @@ export const lesson = defineLesson('gravitation', [
   },
   {
     title: 'How fast is the space station?',
-    text: 'The station flies about 400 km up, but $r$ is measured from Earth’s center. Add the radius first and convert to meters: 6.77 × 10⁶ m. For Earth, $GM$ is 3.99 × 10¹⁴ m³/s². The result is fast enough to circle the planet in 92 minutes.',
+    text: 'The station flies about 400 km up, but $r$ is measured from Earth’s center. Add the radius first and convert to meters: 6.77 × 10⁶ m. Multiplying $G$ by Earth’s mass gives 3.98 × 10¹⁴ m³/s². The resulting speed carries the station around the planet in about 92 minutes.',
     tex: 'r = \\hl{blue}{6371} + \\hl{yellow}{400} = 6771\\ \\mathrm{km} \\\\ v = \\sqrt{GM/r} = \\hl{teal}{7.7\\ \\mathrm{km/s}}',
     formulaId: 'orbital-speed',
     scene: 'station',
@@ -51,7 +51,7 @@ export const lesson = defineLesson('gravitation', [
   },
   {
     title: 'Far from the ground',
-    text: 'The familiar $mgh$ assumes that $g$ never weakens. Really, each kilometer of climb costs less than the last, and the total levels off. A launch at 11.2 km/s has enough energy to leave for good. Newton’s law has its own limit, too: near a black hole, or for the fine details of Mercury’s orbit, general relativity takes over.',
+    text: 'The familiar $mgh$ assumes that $g$ never weakens. Really, each kilometer costs less than the last, so the energy $\\Delta U$ to climb from Earth’s radius $R$ to a distance $r$ levels off. Without air, a launch at 11.2 km/s has enough to leave for good. Newton’s law has its own limit, too: near a black hole, general relativity takes over.',
     tex: '\\hl{blue}{\\Delta U} = GMm\\left(\\frac{1}{R} - \\frac{1}{r}\\right)',
     formulaId: 'work-to-change-radius',
     scene: 'well',

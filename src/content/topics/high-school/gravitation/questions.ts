@@ -108,8 +108,8 @@ export const questions: QuestionSet = {
     {
       id: 'gravity-at-satellite',
       prompt:
-        'A research satellite is {h} above Earth, whose radius is {R}. How strong is Earth’s gravitational field there?',
-      parameters: { h: '1200 to 4800 step 400 km', R: '6370 km' },
+        'A research satellite is {h} above Earth, whose radius is {R}. The gravitational field at the surface is {g}. How strong is it at the satellite?',
+      parameters: { h: '1200 to 4800 step 400 km', R: '6370 km', g: '9.81 N/kg' },
       steps: [
         {
           text: 'Scale the surface value by the inverse square of the distance from the center.',
@@ -177,7 +177,7 @@ export const questions: QuestionSet = {
     {
       id: 'sample-return-launch',
       prompt:
-        'A catapult on {world}, of mass {M} and radius {r}, must fling a sample capsule so that it never falls back. Ignoring other bodies, what is the lowest launch speed that works?',
+        'A catapult flings a sample capsule off {world}, which has a mass of {M} and a radius of {r}. Ignoring that world’s spin and all other bodies, what is the lowest launch speed at which the capsule never falls back?',
       parameters: {},
       variants: [
         { world: 'the Moon', M: '7.35e22 kg', r: '1740 km' },

@@ -1,6 +1,8 @@
 import { defineFormula } from '@/domain/solver/formula';
 import { defineVariable } from '@/domain/units/variable';
 
+const RECOIL_SIGN_REASON = 'Masses are positive, so the two velocities need opposite signs.';
+
 export const formulas = [
   defineFormula({
     id: 'momentum',
@@ -46,7 +48,10 @@ export const formulas = [
     expression: 'F*t = m*(v - u)',
     variables: [
       defineVariable('F', 'Average net force', 'force'),
-      defineVariable('t', 'Contact time', 'time'),
+      defineVariable('t', 'Contact time', 'time', {
+        limitReason:
+          'Time is positive, so the force needs the same sign as the change in velocity.',
+      }),
       defineVariable('m', 'Mass', 'mass'),
       defineVariable('u', 'Initial velocity', 'velocity'),
       defineVariable('v', 'Final velocity', 'velocity'),
@@ -187,8 +192,8 @@ export const formulas = [
     expression: 'v_1 = -m_2*v_2/m_1',
     variables: [
       defineVariable('v_1', 'Recoil velocity', 'velocity'),
-      defineVariable('m_1', 'Recoiling mass', 'mass'),
-      defineVariable('m_2', 'Launched mass', 'mass'),
+      defineVariable('m_1', 'Recoiling mass', 'mass', { limitReason: RECOIL_SIGN_REASON }),
+      defineVariable('m_2', 'Launched mass', 'mass', { limitReason: RECOIL_SIGN_REASON }),
       defineVariable('v_2', 'Velocity of the launched mass', 'velocity'),
     ],
     solvable: { m_1: '-m_2*v_2/v_1', m_2: '-m_1*v_1/v_2', v_2: '-m_1*v_1/m_2' },

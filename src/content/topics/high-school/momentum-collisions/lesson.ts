@@ -10,7 +10,7 @@ export const lesson = defineLesson('momentum-collisions', [
   },
   {
     title: 'Force needs time to act',
-    text: 'Multiply $F = ma$ by the time $t$, and the right side becomes the change in momentum. The left side is called impulse, and it is the area under this graph. Stopping a ball takes a fixed impulse. Let your hands give, so that the catch lasts four times as long, and the force drops to a quarter.',
+    text: 'Multiply $F = ma$ by the time $t$. Since $at$ is the change in velocity, $v - u$, the right side becomes the change in momentum. The left side is the impulse, the area under this graph. Stopping a ball takes a fixed impulse. Let your hands give, so that the catch lasts four times as long, and the force drops to a quarter.',
     tex: '\\hl{teal}{Ft} = m(v - u)',
     formulaId: 'impulse-momentum',
     scene: 'impulse',

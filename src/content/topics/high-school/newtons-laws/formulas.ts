@@ -12,7 +12,16 @@ export const formulas = [
       defineVariable('m', 'Mass', 'mass'),
       defineVariable('a', 'Acceleration', 'acceleration'),
     ],
-    solvable: { F: 'f + m*a', f: 'F - m*a', m: '(F - f)/a', a: '(F - f)/m' },
+    solvable: {
+      F: 'f + m*a',
+      f: 'F - m*a',
+      m: '(F - f)/a',
+      a: {
+        expression: '(F - f)/m',
+        meaning:
+          'This holds while it moves forward. If the value is negative, a moving object slows and a resting one stays put.',
+      },
+    },
     ignores: ['Changes of the resistance with speed', 'Any slope'],
     keywords: ['driving force', 'thrust', 'friction', 'net force'],
     example: {
@@ -59,7 +68,9 @@ export const formulas = [
     name: 'Support force during vertical acceleration',
     expression: 'N = m*(g + a)',
     variables: [
-      defineVariable('N', 'Scale reading or rope tension', 'forceMagnitude'),
+      defineVariable('N', 'Scale reading or rope tension', 'forceMagnitude', {
+        limitReason: 'A scale or a rope cannot make a load drop faster than free fall.',
+      }),
       defineVariable('m', 'Mass', 'mass'),
       defineVariable('g', 'Gravitational acceleration', 'gravity'),
       defineVariable('a', 'Upward acceleration', 'acceleration'),

@@ -23,7 +23,7 @@ export const lesson = defineLesson('newtons-laws', [
   },
   {
     title: 'Forces come in pairs',
-    text: 'You cannot push something without being pushed. When an adult shoves a child on ice, the child pushes back exactly as hard, even without trying. That is the third law. Equal forces need not have equal effects: with half the mass, the child gets twice the acceleration.',
+    text: 'You cannot push something without being pushed. When an adult pushes off from a child on ice, the child pushes back exactly as hard, even without trying. That is the third law. Equal forces need not have equal effects: with half the mass, the child gets twice the acceleration.',
     tex: '\\hl{blue}{F_\\text{on adult}} = -\\hl{coral}{F_\\text{on child}}',
     scene: 'skaters',
   },
@@ -50,7 +50,7 @@ export const lesson = defineLesson('newtons-laws', [
   },
   {
     title: 'Watch from steady ground',
-    text: 'When a bus brakes, passengers see a ball roll forward with nothing pushing it. From the sidewalk there is no mystery: the ball kept its velocity while the bus slowed. Newton’s laws hold only for observers who are not accelerating. They also give way near the speed of light, and inside atoms.',
+    text: 'When a bus brakes, passengers see a ball slide forward over the slick floor with nothing pushing it. From the sidewalk there is no mystery: the ball kept its velocity while the bus slowed. Newton’s laws hold only for observers who are not accelerating. They also give way near the speed of light, and inside atoms.',
     tex: '\\hl{teal}{a_\\text{ball} = 0} \\qquad \\hl{link}{a_\\text{bus} < 0}',
     scene: 'bus',
   },

@@ -45,7 +45,7 @@ export const questions: QuestionSet = {
     },
     'motion-needs-force': {
       title: 'Thinking motion needs a net force',
-      hint: 'A net force changes a velocity. It takes none to keep one. Is the velocity changing here?',
+      hint: 'A net force changes a velocity. Does it take any to keep a velocity as it is?',
     },
     'weight-always-wins': {
       title: 'Treating weight as always unbalanced',
@@ -97,8 +97,8 @@ export const questions: QuestionSet = {
         'A {m} sprinter goes from rest to {v} in {t}. Ignoring the air, what average forward force does the track exert on her?',
       parameters: {
         m: '54 to 72 step 2 kg',
-        v: '6.5 to 8.5 step 0.5 m/s',
-        t: '1.5 to 2.1 step 0.1 s',
+        v: '6.0 to 7.5 step 0.5 m/s',
+        t: '1.7 to 2.3 step 0.1 s',
       },
       steps: [
         {

@@ -96,7 +96,9 @@ export const formulas = [
     expression: 'F = -k*x',
     variables: [
       defineVariable('F', 'Force from the spring', 'force'),
-      defineVariable('k', 'Spring constant', 'springConstant'),
+      defineVariable('k', 'Spring constant', 'springConstant', {
+        limitReason: 'A spring pulls back, so the force and the displacement need opposite signs.',
+      }),
       defineVariable('x', 'Displacement from equilibrium', 'displacement'),
     ],
     solvable: { k: '-F/x', x: '-F/k' },
@@ -115,7 +117,9 @@ export const formulas = [
     expression: 'F = -m*g*sin(theta)',
     variables: [
       defineVariable('F', 'Force along the arc', 'force'),
-      defineVariable('m', 'Mass of the bob', 'mass'),
+      defineVariable('m', 'Mass of the bob', 'mass', {
+        limitReason: 'Gravity pulls the bob back, so the force and the angle need opposite signs.',
+      }),
       defineVariable('g', 'Gravitational acceleration', 'gravity'),
       defineVariable('theta', 'Angle from the vertical', 'angle', {
         min: -Math.PI / 2,

@@ -9,7 +9,7 @@ export const lesson = defineLesson('pendulums-springs', [
   },
   {
     title: 'Always pulled back to the middle',
-    text: 'Move a block a distance $x$ from where it rests, and its spring pulls it back with a force $kx$. The minus sign means “back.” At the middle the force is zero, but the block is at top speed, so it overshoots. The spring stops it on the far side, and everything repeats.',
+    text: 'Move a block a distance $x$ from where it rests, and its spring pulls it back with a force $kx$, where $k$ is the spring’s stiffness. The formula’s minus sign means “back.” At the middle the force is zero, but the block is at top speed, so it overshoots. The spring stops it on the far side, and everything repeats.',
     tex: '\\hl{blue}{F} = -k\\hl{yellow}{x}',
     formulaId: 'spring-restoring-force',
     scene: 'restoring-force',
@@ -29,7 +29,7 @@ export const lesson = defineLesson('pendulums-springs', [
   },
   {
     title: 'A pendulum is a spring in disguise',
-    text: 'Pull a bob aside, and part of its weight, $mg\\sin\\theta$, pulls it back. For small angles $\\sin\\theta$ is nearly $x/L$, so the force grows in proportion to $x$. That is a spring with $k = mg/L$. Put this stiffness into the spring’s period and you have the pendulum’s.',
+    text: 'Pull a bob a distance $x$ aside on a string of length $L$. Part of its weight, $mg\\sin\\theta$, pulls it back. For small angles $\\sin\\theta$ is nearly $x/L$, so the force grows in proportion to $x$. That is a spring with $k = mg/L$. Put this stiffness into the spring’s period and you have the pendulum’s.',
     tex: '\\hl{blue}{F} \\approx -\\frac{mg}{L}\\,\\hl{yellow}{x} \\qquad T = 2\\pi\\sqrt{\\frac{L}{g}}',
     formulaId: 'pendulum-period',
     scene: 'pendulum-force',
@@ -44,13 +44,13 @@ export const lesson = defineLesson('pendulums-springs', [
   {
     title: 'A heavier bob is not slower',
     text: 'Extra mass slows a spring, so you might expect it to slow a pendulum. But a spring pulls equally hard whatever you attach, while a pendulum is pulled back by its own weight. Eight times the mass gets eight times the force, and the motion is unchanged.',
-    tex: '\\frac{\\hl{coral}{8m}\\,g\\sin\\theta}{\\hl{coral}{8m}} = \\frac{\\hl{link}{m}\\,g\\sin\\theta}{\\hl{link}{m}}',
+    tex: 'a = \\frac{\\hl{coral}{8m}\\,g\\sin\\theta}{\\hl{coral}{8m}} = \\frac{\\hl{link}{m}\\,g\\sin\\theta}{\\hl{link}{m}}',
     formulaId: 'pendulum-restoring-force',
     scene: 'two-masses',
   },
   {
     title: 'Keep the swings small',
-    text: 'The steady rhythm depends on a force that is proportional to the displacement. At wide angles $\\sin\\theta$ falls short of $\\theta$, so the pull is too weak and the pendulum runs late: by 1% at 23°, and 14% at 80°. A spring breaks the rule too, if its coils touch or it is stretched out of shape.',
+    text: 'The steady rhythm depends on a force that is proportional to the displacement. At wide angles $\\sin\\theta$ falls short of $x/L$, so the pull is too weak and the pendulum runs late: by 1% at 23°, and 14% at 80°. A spring breaks the rule too, if its coils touch or it is stretched out of shape.',
     tex: '\\hl{yellow}{T_{80^\\circ}} \\approx 1.14 \\times \\hl{link}{2\\pi\\sqrt{L/g}}',
     formulaId: 'pendulum-period',
     scene: 'wide-swing',

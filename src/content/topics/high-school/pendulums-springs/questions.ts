@@ -25,7 +25,7 @@ export const questions: QuestionSet = {
     },
     'period-for-frequency': {
       title: 'Confusing period and frequency',
-      hint: 'One is seconds per cycle, and the other is cycles per second. Which one is asked for?',
+      hint: 'One is seconds per cycle, and the other is cycles per second. Which one does the question speak of, and which did you use?',
     },
     'mass-for-weight': {
       title: 'Using mass as a force',
@@ -132,7 +132,7 @@ export const questions: QuestionSet = {
     {
       id: 'weighing-in-orbit',
       prompt:
-        'Scales do not work in orbit, so an astronaut rides a light seat on a {k} spring instead. She oscillates with a period of {T}. Ignoring the seat, what is her mass?',
+        'Scales do not work in orbit, so an astronaut rides a seat on a {k} spring instead. She oscillates with a period of {T}. Ignoring the seat’s own mass, what is her mass?',
       parameters: { k: '640 to 760 step 20 N/m', T: '1.80 to 2.05 step 0.05 s' },
       steps: [
         {

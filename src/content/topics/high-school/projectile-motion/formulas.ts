@@ -153,7 +153,9 @@ export const formulas = [
     noRealSolutionReason: {
       R: 'The projectile never climbs as high as the landing point.',
       theta: 'The target is out of reach at this speed, whatever the angle.',
-      v_0: 'The launch is aimed below the target, so no speed is enough.',
+      v_0: 'The launch is too flat to come down on the target, whatever the speed.',
+      h: 'The projectile is still rising at that distance, so it cannot land there.',
+      g: 'The launch is too flat to come down on the target.',
     },
     ignores: ['Air resistance and spin', 'Bouncing or rolling after the landing'],
     keywords: ['cliff', 'shot put', 'elevated launch', 'uneven ground'],

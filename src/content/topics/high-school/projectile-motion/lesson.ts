@@ -10,14 +10,14 @@ export const lesson = defineLesson('projectile-motion', [
   },
   {
     title: 'Split the launch',
-    text: 'If the sideways and vertical motions ignore each other, you can solve them one at a time. Start by splitting the launch velocity $v_0$ in two. One component carries the ball forward and the other sends it upward. A steeper launch trades some of the first for more of the second.',
+    text: 'If the sideways and vertical motions ignore each other, you can solve them one at a time. Start by splitting the launch velocity $v_0$, which points at an angle $\\theta$ above the horizontal. One component carries the ball forward and the other sends it upward. A steeper launch trades some of the first for more of the second.',
     tex: '\\hl{blue}{v_x} = v_0\\cos\\theta \\qquad \\hl{coral}{v_{0y}} = v_0\\sin\\theta',
     formulaId: 'launch-vertical-velocity',
     scene: 'launch',
   },
   {
     title: 'Two motions share one clock',
-    text: 'Follow the ball’s two shadows. Nothing pushes the ball sideways, so the shadow on the ground glides at a steady speed. Gravity pulls down, so the shadow on the wall rises and falls like a ball tossed straight up. Run both on the same clock and you get a parabola.',
+    text: 'Follow the ball’s two shadows. Nothing pushes the ball sideways, so the shadow on the ground glides at a steady speed. Gravity pulls down, so the shadow on the wall rises and falls like a ball tossed straight up. Measure $x$ and $y$ from the launch point, run both on the same clock, and you get a parabola.',
     tex: '\\hl{blue}{x} = v_x t \\qquad \\hl{coral}{y} = v_{0y}t - \\tfrac12 gt^2',
     formulaId: 'projectile-height-at-time',
     scene: 'shadows',
@@ -52,7 +52,7 @@ export const lesson = defineLesson('projectile-motion', [
   },
   {
     title: 'Then there is the air',
-    text: 'A parabola describes a dense, slow object very well, such as a shot put or a tossed set of keys. For fast or light things, drag eats away the forward speed. A hard-hit baseball peaks lower, drops more steeply than it rose, and loses almost half of its range.',
+    text: 'A parabola describes a dense, slow object very well, such as a shot put or a tossed set of keys. For fast or light things, drag eats away the forward speed. This hard-hit baseball peaks lower, drops more steeply than it rose, and loses almost half of its range. The loss depends on the ball and its speed.',
     tex: '\\hl{teal}{R_\\text{air}} \\approx 0.55\\,\\hl{link}{R}',
     formulaId: 'projectile-range',
     scene: 'drag',

@@ -37,7 +37,7 @@ export const questions: QuestionSet = {
     },
     'forgot-horizontal-velocity': {
       title: 'Forgetting the horizontal velocity',
-      hint: 'That describes the vertical motion only. What has happened to the forward velocity since the launch?',
+      hint: 'That leaves out the horizontal motion. What happens to the forward velocity after the release?',
     },
     'added-components': {
       title: 'Adding perpendicular speeds directly',
@@ -57,11 +57,15 @@ export const questions: QuestionSet = {
     },
     'range-sets-time': {
       title: 'Judging flight time by the range',
-      hint: 'A long flight can be a slow one or a fast one. Which motion, horizontal or vertical, decides when it ends?',
+      hint: 'A ball can land far away just by moving forward quickly. Which motion, horizontal or vertical, decides when it ends?',
     },
     'same-gravity-same-time': {
       title: 'Thinking all flights last equally long',
       hint: 'The acceleration is the same for both, but do they start with the same upward velocity?',
+    },
+    'unconverted-speed': {
+      title: 'Leaving a speed in km/h',
+      hint: 'The time of the fall is in seconds, so the speed has to be in meters per second.',
     },
   },
   templates: [
@@ -165,7 +169,7 @@ export const questions: QuestionSet = {
     {
       id: 'shot-put',
       prompt:
-        'An athlete releases a shot {h} above level ground, at {v_0} and {theta} above the horizontal. How far does it travel horizontally before it lands?',
+        'An athlete releases a shot {h} above level ground, at {v_0} and {theta} above the horizontal. Ignoring the air, how far does it travel horizontally before it lands?',
       parameters: {
         h: '1.8 to 2.2 step 0.1 m',
         v_0: '10.0 to 13.0 step 0.5 m/s',
@@ -219,7 +223,11 @@ export const questions: QuestionSet = {
           unknown: 'R',
         },
       ],
-      hintRules: { 'missing-half': 'v_0*sqrt(h/g)', 'missing-square-root': 'v_0*2*h/g' },
+      hintRules: {
+        'missing-half': 'v_0*sqrt(h/g)',
+        'missing-square-root': 'v_0*2*h/g',
+        'unconverted-speed': '3.6*R',
+      },
     },
     {
       id: 'two-divers',

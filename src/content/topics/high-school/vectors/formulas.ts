@@ -1,6 +1,8 @@
 import { defineFormula } from '@/domain/solver/formula';
 import { defineVariable } from '@/domain/units/variable';
 
+const QUADRANT_REASON = 'At that angle, the given component cannot have that sign.';
+
 export const formulas = [
   defineFormula({
     id: 'vector-x-component',
@@ -106,6 +108,7 @@ export const formulas = [
       defineVariable('F_y', 'Component along y', 'force'),
     ],
     solvable: { F_x: 'F_y*cos(theta)/sin(theta)', F_y: 'F_x*tan(theta)' },
+    noRealSolutionReason: QUADRANT_REASON,
     ignores: ['Any component out of the plane', 'Compass bearings, which run clockwise from north'],
     keywords: ['angle of the resultant', 'inverse tangent', 'quadrant'],
     example: {
@@ -208,6 +211,7 @@ export const formulas = [
       defineVariable('y', 'Displacement along y', 'displacement'),
     ],
     solvable: { x: 'y*cos(theta)/sin(theta)', y: 'x*tan(theta)' },
+    noRealSolutionReason: QUADRANT_REASON,
     ignores: ['Any movement out of the plane', 'Compass bearings, which run clockwise from north'],
     keywords: ['heading', 'angle', 'inverse tangent'],
     example: {
@@ -264,6 +268,7 @@ export const formulas = [
       defineVariable('v_y', 'Velocity along y', 'velocity'),
     ],
     solvable: { v_x: 'v_y*cos(theta)/sin(theta)', v_y: 'v_x*tan(theta)' },
+    noRealSolutionReason: QUADRANT_REASON,
     ignores: ['Any motion out of the plane'],
     keywords: ['heading', 'drift angle', 'impact angle'],
     example: {

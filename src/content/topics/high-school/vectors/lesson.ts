@@ -29,15 +29,15 @@ export const lesson = defineLesson('vectors', [
   },
   {
     title: 'Two ropes on a sled',
-    text: 'Seen from above, one rope pulls with 60 N at 20° to the $x$-axis and another with 40 N at 70°. Components along one axis add like ordinary numbers. Along $x$, 56.4 + 13.7 = 70.1 N. Along $y$, 20.5 + 37.6 = 58.1 N. Together the ropes act like a single pull of 91 N at 40°.',
+    text: 'One rope pulls with 60 N at 20° to the $x$-axis, another with 40 N at 70°. Components along one axis add like ordinary numbers. Along $x$, 60 cos 20° and 40 cos 70° give 56.4 + 13.7 = 70.1 N. Along $y$, the sines give 20.5 + 37.6 = 58.1 N. Together they act like a single pull of 91 N at 40°.',
     tex: 'F = \\sqrt{\\hl{blue}{70.1}^2 + \\hl{coral}{58.1}^2}\\ \\mathrm{N} \\\\ = \\hl{teal}{91\\ \\mathrm{N}}',
     formulaId: 'vector-magnitude',
     scene: 'example',
   },
   {
     title: 'Four plus three is rarely seven',
-    text: 'It is tempting to just add the sizes. Forces of 4 N and 3 N make 7 N only when they point the same way. At right angles they make 5 N, and in opposite directions a mere 1 N. The angle $\\theta$ between them matters as much as their sizes do.',
-    tex: '\\hl{teal}{F} = \\sqrt{F_1^2 + F_2^2 + 2F_1F_2\\cos\\theta}',
+    text: 'It is tempting to just add the sizes. Forces of 4 N and 3 N make 7 N only when they point the same way. At right angles they make 5 N, and in opposite directions a mere 1 N. The angle $\\theta$ between their directions matters as much as their sizes do.',
+    tex: '\\hl{teal}{F} = \\sqrt{F_1^2 + F_2^2 + 2F_1F_2\\cos\\hl{yellow}{\\theta}}',
     formulaId: 'resultant-of-two-forces',
     scene: 'mistake',
   },

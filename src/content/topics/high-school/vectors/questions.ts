@@ -59,6 +59,10 @@ export const questions: QuestionSet = {
       title: 'Thinking components ignore the angle',
       hint: 'The arrow keeps its length, but picture its shadow on the ground as it tilts up toward the vertical.',
     },
+    'ignored-current': {
+      title: 'Ignoring the current when aiming upstream',
+      hint: 'Part of the velocity through the water goes into canceling the current. How much is left for crossing?',
+    },
   },
   templates: [
     {
@@ -185,6 +189,7 @@ export const questions: QuestionSet = {
       hintRules: {
         'component-as-hypotenuse': 'd/sqrt(v^2 + v_x^2)',
         'subtracted-magnitudes': 'd/(v - v_x)',
+        'ignored-current': 'd/v',
       },
     },
     {
@@ -209,7 +214,7 @@ export const questions: QuestionSet = {
     {
       id: 'oncoming-train',
       prompt:
-        'Your train travels at {v_1}. A {d} freight train passes on the next track, going the opposite way at {v_A}. For how long is it beside your window?',
+        'Your train travels at {v_1}. A freight train {d} long passes on the next track, going the opposite way at {v_A}. For how long is it beside your window?',
       parameters: {
         v_1: '110 to 160 step 10 km/h',
         d: '450 to 900 step 50 m',

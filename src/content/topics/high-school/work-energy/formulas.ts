@@ -168,7 +168,17 @@ export const formulas = [
       defineVariable('m', 'Mass', 'mass'),
       defineVariable('g', 'Gravitational acceleration', 'gravity'),
     ],
-    solvable: { k: '2*m*g*h/x^2', x: 'sqrt(2*m*g*h/k)', m: 'k*x^2/(2*g*h)', g: 'k*x^2/(2*m*h)' },
+    solvable: {
+      h: {
+        expression: 'k*x^2/(2*m*g)',
+        meaning:
+          'This holds only if it exceeds the compression, so that the object leaves the spring.',
+      },
+      k: '2*m*g*h/x^2',
+      x: 'sqrt(2*m*g*h/k)',
+      m: 'k*x^2/(2*g*h)',
+      g: 'k*x^2/(2*m*h)',
+    },
     ignores: [
       'The mass of the spring',
       'Friction and air resistance',

@@ -61,7 +61,7 @@ export const questions: QuestionSet = {
     },
     'energy-linear': {
       title: 'Forgetting the square in an energy',
-      hint: 'Twice the compression means twice the distance and twice the average force. Count both.',
+      hint: 'Compressing a spring farther changes more than the distance. What happens to the average force?',
     },
     'misplaced-root': {
       title: 'Taking a square root for a height',
@@ -81,7 +81,6 @@ export const questions: QuestionSet = {
       id: 'kayak-on-beach',
       prompt:
         'You drag a kayak {d} across a level beach, pulling with {F} on a rope {theta} above the horizontal. How much work do you do on it?',
-      diagramId: 'work-energy/work',
       parameters: {
         d: '12 to 36 step 4 m',
         F: '70 to 120 step 10 N',
@@ -259,7 +258,7 @@ export const questions: QuestionSet = {
         'longer-is-faster': 'The long, gentle one',
       },
       explanation:
-        'Both drop through the same height, so gravity does the same work on each. The steep slide gets you to the pool sooner, but no faster.',
+        'Both drop through the same height, so gravity does the same work on each. The steep slide gets you to the pool sooner, but at the same final speed.',
     },
     {
       id: 'double-compression',
