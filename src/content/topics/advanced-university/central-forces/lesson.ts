@@ -3,7 +3,7 @@ import { defineLesson } from '@/domain/catalog/lesson';
 export const lesson = defineLesson('central-forces', [
   {
     title: 'Two stars, one vector',
-    text: 'Two stars orbit each other: six coordinates, all coupled. Their center of mass just coasts, so only the separation $\\mathbf{r} = \\mathbf{r}_2 - \\mathbf{r}_1$ matters. Subtracting the two accelerations gives $\\ddot{\\mathbf{r}} = \\mathbf{F}(1/m_1 + 1/m_2)$. That is the equation of a single particle with the reduced mass $\\mu$, pulled toward a fixed center. Three coordinates remain.',
+    text: 'Two stars orbit each other: six coordinates, all coupled. Their center of mass just coasts, so only the separation $\\mathbf{r} = \\mathbf{r}_2 - \\mathbf{r}_1$ matters. Subtracting the two accelerations gives $\\ddot{\\mathbf{r}} = \\mathbf{F}(1/m_1 + 1/m_2)$, where $\\mathbf{F}$ is the force on the second star. That is the equation of a single particle with the reduced mass $\\mu$, pulled toward a fixed center. Three coordinates remain.',
     tex: '\\mu\\hl{link}{\\ddot{\\mathbf{r}}} = F(r)\\,\\hat{\\mathbf{r}} \\qquad \\mu = \\frac{\\hl{yellow}{m_1}\\hl{coral}{m_2}}{m_1 + m_2}',
     formulaId: 'reduced-mass',
     scene: 'binary',
@@ -31,7 +31,7 @@ export const lesson = defineLesson('central-forces', [
   },
   {
     title: 'The orbit is a hidden oscillator',
-    text: 'For the shape, set $u = 1/r$ and use $\\theta$ in place of time, so that $\\dot r = -(L/\\mu)\\,du/d\\theta$. Put this in the energy and differentiate. Out comes a harmonic oscillator centered on $1/p$, solved by $u = (1 + e\\cos\\theta)/p$. This is a conic section: an ellipse for $e < 1$, a parabola at 1 and a hyperbola beyond.',
+    text: 'For the shape, set $u = 1/r$ and use $\\theta$ in place of time, so that $\\dot r = -(L/\\mu)\\,du/d\\theta$. Put this in the energy and differentiate. Out comes a harmonic oscillator centered on $1/p$, solved by $u = (1 + e\\cos\\theta)/p$. This is a conic section with semi-latus rectum $p$ and eccentricity $e$: an ellipse for $e < 1$, a parabola at 1 and a hyperbola beyond.',
     tex: '\\frac{d^2u}{d\\theta^2} + u = \\frac{\\mu k}{L^2} = \\frac{1}{p} \\\\ r = \\frac{\\hl{link}{p}}{1 + e\\cos\\theta}',
     formulaId: 'orbit-equation',
     scene: 'conics',
@@ -52,7 +52,7 @@ export const lesson = defineLesson('central-forces', [
   },
   {
     title: 'When the ellipse fails to close',
-    text: 'The ellipse closes because $r$ completes exactly one oscillation per turn. Only inverse-square and spring forces close every bound orbit. General relativity adds a small $1/r^3$ term to the potential, so the closest point creeps forward on each lap. For Mercury that is only 0.10 arcseconds per orbit, or 43 per century, on top of a larger drift caused by the other planets.',
+    text: 'The ellipse closes because $r$ completes exactly one oscillation per turn. Only inverse-square and spring forces close every bound orbit. General relativity adds a small $1/r^3$ term to the potential, so the closest point creeps forward on each lap, far less than drawn here. For Mercury that is only 0.10 arcseconds per orbit, or 43 per century, on top of a larger drift caused by the other planets.',
     tex: '\\hl{yellow}{\\Delta\\phi} = \\frac{6\\pi GM}{c^2a(1 - e^2)}',
     formulaId: 'perihelion-precession',
     scene: 'precession',

@@ -10,20 +10,20 @@ export const lesson = defineLesson('angular-momentum-rolling', [
   },
   {
     title: 'Only a torque changes it',
-    text: 'About any fixed point, a particle has $\\mathbf{L} = \\mathbf{r} \\times m\\mathbf{v}$, even on a straight path. Differentiate: the term $\\mathbf{v} \\times m\\mathbf{v}$ vanishes, leaving $\\mathbf{r} \\times \\mathbf{F}$, the torque. In a spinning body each piece has $v = r\\omega$, so the pieces sum to $I\\omega$. Your arms pulled the books straight toward the axis and exerted no torque about it.',
+    text: 'About any fixed point, a particle has $\\mathbf{L} = \\mathbf{r} \\times m\\mathbf{v}$, even on a straight path. Differentiate: the term $\\mathbf{v} \\times m\\mathbf{v}$ vanishes, leaving $\\mathbf{r} \\times \\mathbf{F}$, the torque. In a spinning body each piece has $v = r\\omega$, so the pieces sum to $I\\omega$. The torques between your arms and the books are internal, so they cancel and leave the total unchanged.',
     tex: 'L = \\hl{teal}{mv}\\,\\hl{link}{r\\sin\\theta} \\qquad \\frac{d\\mathbf{L}}{dt} = \\boldsymbol{\\tau}',
     formulaId: 'particle-angular-momentum',
     scene: 'particle',
   },
   {
     title: 'A sideways torque steers it',
-    text: 'Angular momentum points along the spin axis. Support a fast wheel at one end of its axle, and gravity’s torque $Mgr$ is horizontal, at right angles to $\\mathbf{L}$. Each moment it adds a sideways $\\tau\\,dt$, which turns $\\mathbf{L}$ through an angle $\\tau\\,dt/L$. So the wheel circles at a rate $\\Omega$ instead of falling. Only a torque along $\\mathbf{L}$ changes its size.',
+    text: 'A wheel’s angular momentum points along its axle. Support a fast wheel a distance $r$ from its center, and gravity’s torque $Mgr$ is horizontal, at right angles to $\\mathbf{L}$. Each moment it adds a sideways $\\tau\\,dt$, which turns $\\mathbf{L}$ through an angle $\\tau\\,dt/L$. So the wheel circles at a rate $\\Omega$ instead of falling. Only a torque along $\\mathbf{L}$ changes its size.',
     tex: '\\Omega = \\frac{\\hl{yellow}{\\tau}}{\\hl{link}{L}} = \\frac{Mgr}{I\\omega}',
     formulaId: 'gyroscope-precession',
     scene: 'gyroscope',
   },
   {
-    title: 'A rolling wheel has both kinds',
+    title: 'A rolling wheel travels and spins',
     text: 'Now set the wheel on the ground. If it does not slip, its lowest point is at rest, which ties travel to spin: $v = R\\omega$. About a point on the ground, travel contributes $MvR$ and spin adds $I\\omega$. Write $I = kMR^2$, where the shape factor $k$ is 2/5 for a solid ball, 1/2 for a solid cylinder and 1 for a hoop.',
     tex: 'L = \\hl{teal}{MvR} + \\hl{link}{I\\omega} \\\\ = (1 + k)MRv',
     formulaId: 'moment-of-inertia',
@@ -31,7 +31,7 @@ export const lesson = defineLesson('angular-momentum-rolling', [
   },
   {
     title: 'Let it roll downhill',
-    text: 'Take torques about a point $O$ on the slope. Friction acts along a line through $O$, so it drops out. The normal force cancels the part of the weight that presses into the slope. That leaves $Mg\\sin\\theta$, with lever arm $R$. Set its torque equal to $dL/dt$, and both mass and radius cancel. Only the shape matters.',
+    text: 'Take torques about a point $O$ on a slope of angle $\\theta$. Friction acts along a line through $O$, so it drops out. The normal force cancels the part of the weight that presses into the slope. That leaves $Mg\\sin\\theta$, with lever arm $R$. Set its torque equal to $dL/dt$, and both mass and radius cancel. Only the shape matters.',
     tex: '\\hl{link}{R}\\,\\hl{coral}{Mg\\sin\\theta} = (1 + k)MRa \\\\ a = \\frac{g\\sin\\theta}{1 + k}',
     formulaId: 'rolling-acceleration',
     scene: 'slope',
@@ -52,7 +52,7 @@ export const lesson = defineLesson('angular-momentum-rolling', [
   },
   {
     title: 'Too steep to roll',
-    text: 'Newton’s law along the slope, $Mg\\sin\\theta - f = Ma$, tells you how much friction rolling needs. The surface can supply only $\\mu_s N$. With $\\mu_s$ = 0.30, a hoop runs out at 31°. On anything steeper it skids as it turns: $v$ exceeds $R\\omega$, energy does become heat, and the rolling formulas no longer hold.',
+    text: 'Newton’s law along the slope, $Mg\\sin\\theta - f = Ma$, tells you how much friction $f$ rolling needs. The surface can supply only $\\mu_s N$. With $\\mu_s$ = 0.30, a hoop runs out at 31°. On anything steeper it skids as it turns: $v$ exceeds $R\\omega$, energy does become heat, and the rolling formulas no longer hold.',
     tex: '\\hl{coral}{\\frac{k}{1 + k}Mg\\sin\\theta} \\le \\hl{blue}{\\mu_s Mg\\cos\\theta}',
     scene: 'limits',
   },

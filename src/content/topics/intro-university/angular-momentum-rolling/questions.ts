@@ -219,7 +219,7 @@ export const questions: QuestionSet = {
     {
       id: 'hanging-wheel',
       prompt:
-        'A {M} bicycle wheel, a hoop of radius {R}, spins at {omega} with its light axle level. A rope holds the axle {r} from the wheel’s center. At what angular speed does the axle precess?',
+        'A {M} bicycle wheel, a hoop of radius {R}, spins at {omega} with its light axle level. The axle rests on a pivot {r} from the wheel’s center. At what angular speed does the axle precess?',
       parameters: {
         M: '1.6 to 2.6 step 0.2 kg',
         R: '29 to 34 step 1 cm',

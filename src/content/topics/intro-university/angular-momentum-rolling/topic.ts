@@ -47,7 +47,7 @@ export const topic = defineTopic({
     },
     {
       kind: 'mistake',
-      text: 'Rolling without slipping needs static friction, but that friction takes no energy, because the contact point is at rest.',
+      text: 'Rolling down a slope without slipping needs static friction, but that friction takes no energy, because the contact point is at rest.',
     },
     {
       kind: 'check',

@@ -16,14 +16,14 @@ export const lesson = defineLesson('center-of-mass-rockets', [
   },
   {
     title: 'One puff of exhaust',
-    text: 'A rocket carries its own supply of something to send backward. Drift alongside it, so that its momentum is zero. It ejects a little gas at speed $v_e$, and its mass changes by $dm$, a negative amount. The total momentum must stay zero, so the rocket gains $dv$. Ejecting a mass $R$ every second gives a steady thrust.',
+    text: 'A rocket carries its own supply of something to send backward. Drift alongside it, so that its momentum is zero. It ejects a little gas at speed $v_e$, and its mass $m$ changes by $dm$, a negative amount. The total momentum must stay zero, so the rocket gains $dv$. Ejecting a mass $R$ every second gives a steady thrust $F$.',
     tex: 'm\\,\\hl{teal}{dv} = \\hl{coral}{-v_e\\,dm} \\qquad F = v_eR',
     formulaId: 'rocket-thrust',
     scene: 'recoil',
   },
   {
     title: 'Add up the puffs',
-    text: 'Each kilogram of propellant buys a speed of $v_e/m$. The first ones buy little, because they must push all the propellant still on board. The last ones push a nearly empty shell. Integrating from the initial mass $m_0$ to the final mass $m_f$ gives the rocket equation. The burn rate has dropped out: only the mass ratio and $v_e$ matter.',
+    text: 'The speed gained per kilogram of propellant is $v_e/m$. The first kilograms add little, because they must push all the propellant still on board. The last ones push a nearly empty shell. Integrating from the initial mass $m_0$ to the final mass $m_f$ gives the rocket equation. The burn rate has dropped out: only the mass ratio and $v_e$ matter.',
     tex: '\\hl{teal}{\\Delta v} = -\\int_{m_0}^{m_f}\\hl{coral}{\\frac{v_e}{m}}\\,dm = v_e\\ln\\frac{m_0}{m_f}',
     formulaId: 'rocket-equation',
     scene: 'integral',
@@ -37,7 +37,7 @@ export const lesson = defineLesson('center-of-mass-rockets', [
   },
   {
     title: 'Faster than its own exhaust',
-    text: 'A gain of 5.5 km/s from 3.4 km/s exhaust looks impossible if you think of $v_e$ as a speed limit. But $v_e$ is measured from the rocket, and the propellant already travels with it. However fast the rocket goes, each puff is slowed by $v_e$ and gives the same kick. Late in the burn, the exhaust itself moves forward.',
+    text: 'A gain of 5.5 km/s from 3.4 km/s exhaust looks impossible if you think of $v_e$ as a speed limit. But $v_e$ is measured from the rocket, and the propellant already travels with it. However fast the rocket goes, each puff’s velocity changes by $v_e$, so the thrust is the same. Late in the burn, the exhaust itself moves forward.',
     tex: '\\hl{coral}{v_\\text{gas}} = \\hl{teal}{v} - v_e',
     scene: 'mistake',
   },

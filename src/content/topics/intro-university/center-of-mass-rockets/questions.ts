@@ -13,7 +13,7 @@ export const questions: QuestionSet = {
     },
     'swapped-masses': {
       title: 'Swapping the two masses',
-      hint: 'The heavier body stays nearer the center of mass and moves less. Does your answer agree?',
+      hint: 'Mass times distance from the center of mass is the same for both parts. Which distance goes with the larger mass?',
     },
     'propellant-as-final-mass': {
       title: 'Confusing propellant with final mass',
@@ -180,7 +180,7 @@ export const questions: QuestionSet = {
     {
       id: 'liftoff',
       prompt:
-        'A {m} launcher ejects {R} of exhaust at {v_e}. What is its upward acceleration as it leaves the pad?',
+        'A launcher with a total mass of {m} ejects {R} of exhaust at {v_e}. What is its upward acceleration as it leaves the pad?',
       parameters: {
         m: '480 to 560 step 10 t',
         R: '2500 to 2900 step 100 kg/s',
@@ -256,7 +256,7 @@ export const questions: QuestionSet = {
     {
       id: 'two-engines',
       prompt:
-        'Two probes in deep space have the same mass, the same propellant and the same exhaust speed. One burns its propellant in a minute, the other in an hour. Which gains more speed?',
+        'Two probes in deep space have the same mass, the same amount of propellant and the same exhaust speed. One burns its propellant in a minute, the other in an hour. Which gains more speed?',
       answer: 'They gain the same speed',
       wrongChoices: {
         'thrust-sets-gain': 'The one with the quick burn',

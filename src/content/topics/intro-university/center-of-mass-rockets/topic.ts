@@ -42,6 +42,10 @@ export const topic = defineTopic({
       text: 'Put the origin on one of the masses. Its term drops out of the weighted sum, though its mass still counts in the total.',
     },
     {
+      kind: 'setup',
+      text: 'If an engine is rated by its specific impulse in seconds, multiply that by 9.81 m/s² to get $v_e$, wherever the rocket flies.',
+    },
+    {
       kind: 'mistake',
       text: 'The rocket equation uses the mass left at burnout, not the mass of propellant burned, and the logarithm is the natural one.',
     },

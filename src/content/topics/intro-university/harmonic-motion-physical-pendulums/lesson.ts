@@ -3,7 +3,7 @@ import { defineLesson } from '@/domain/catalog/lesson';
 export const lesson = defineLesson('harmonic-motion-physical-pendulums', [
   {
     title: 'The stick beats the string',
-    text: 'Hang a meter stick by one end, next to a ball on a meter of string, and let them go together. They are equally long, yet the stick is back first. The familiar pendulum formula puts all the mass at one point. A stick, a swinging leg or a hanging sign has mass all along it, and needs more.',
+    text: 'Hang a meter stick by one end, next to a ball on a meter of string, and let them go together. They are equally long, yet the stick is back first. The familiar pendulum formula puts all the mass at one point. A stick, a swinging leg or a hanging sign has mass all along it, and needs a more general formula.',
     tex: '\\hl{link}{T_\\text{stick}} < \\hl{teal}{2\\pi\\sqrt{L/g}}',
     scene: 'race',
   },
@@ -15,7 +15,7 @@ export const lesson = defineLesson('harmonic-motion-physical-pendulums', [
   },
   {
     title: 'Small swings act like a spring',
-    text: 'For small angles in radians, $\\sin\\theta \\approx \\theta$. The acceleration is then proportional to the displacement and opposite to it, which is the mark of simple harmonic motion. A mass on a spring obeys the same equation, with $k/m$ as the constant. Nearly every stable system does, because nearly every restoring force looks straight from close up.',
+    text: 'For small angles in radians, $\\sin\\theta \\approx \\theta$. The acceleration is then proportional to the displacement and opposite to it, which is the mark of simple harmonic motion. Call the constant $\\omega^2$; this $\\omega$ is not the stick’s angular velocity. A mass on a spring obeys the same equation, with $\\omega^2 = k/m$. Nearly every stable system does, because nearly every restoring force looks straight from close up.',
     tex: '\\frac{d^2\\theta}{dt^2} = -\\frac{mgd}{I}\\,\\hl{yellow}{\\theta} = -\\omega^2\\theta',
     formulaId: 'harmonic-acceleration',
     scene: 'small-angle',
@@ -43,14 +43,14 @@ export const lesson = defineLesson('harmonic-motion-physical-pendulums', [
   },
   {
     title: 'The mass is not all at the center',
-    text: 'Weight acts at the center of mass, so it is tempting to use a simple pendulum of length $d$. That drops $I_\\text{cm}$ and gives 1.42 s for our stick. Move the pivot toward the center, and it gets worse. The shortcut predicts ever faster swings, but a real stick keeps its inertia while the torque vanishes, and hardly swings at all.',
+    text: 'Weight acts at the center of mass, so it is tempting to use a simple pendulum of length $d$. That drops $I_\\text{cm}$ and gives 1.42 s for our stick. Move the pivot toward the center, and it gets worse. The shortcut predicts ever faster swings, but a real stick keeps its inertia while the torque vanishes, so in the end its period grows without limit.',
     tex: 'T = 2\\pi\\sqrt{\\hl{coral}{\\frac{d}{g}} + \\hl{link}{\\frac{I_\\text{cm}}{mgd}}}',
     formulaId: 'physical-pendulum-period',
     scene: 'mistake',
   },
   {
     title: 'Wide swings run late',
-    text: 'At large angles $\\sin\\theta$ falls short of $\\theta$, so the real torque is weaker than the harmonic model assumes, and the period grows with the amplitude. It is 0.2% longer at 10°, 4% at 45° and 18% at 90°. That is why a precision clock keeps its pendulum’s swing to a few degrees.',
+    text: 'At large angles $\\sin\\theta$ falls short of $\\theta$, so the real torque is weaker than the harmonic model assumes, and the period grows with the amplitude. It exceeds the small-swing period $T_0$ by 0.2% at 10°, 4% at 45° and 18% at 90°. That is why a precision clock keeps its pendulum’s swing to a few degrees.',
     tex: '\\hl{link}{T} = \\hl{yellow}{T_0}\\left(1 + \\frac{\\theta_0^2}{16} + \\cdots\\right)',
     scene: 'limits',
   },

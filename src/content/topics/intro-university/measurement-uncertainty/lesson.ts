@@ -3,7 +3,7 @@ import { defineLesson } from '@/domain/catalog/lesson';
 export const lesson = defineLesson('measurement-uncertainty', [
   {
     title: 'The stopwatch keeps changing its mind',
-    text: 'You want to measure $g$ with a pendulum, so you time its swing 25 times. The readings disagree, because your thumb is sometimes early and sometimes late. Their mean is your best estimate. Their standard deviation $s$ is the typical miss: about two readings in three land within $s$ of the mean. How much of that doubt ends up in $g$?',
+    text: 'You want to measure $g$ with a pendulum, so you time its swing $N$ = 25 times. The readings $x_i$ disagree, because your thumb is sometimes early and sometimes late. Their mean $\\bar{x}$ is your best estimate. Their standard deviation $s$ is the typical miss: in the long run, about two readings in three land within $s$ of the mean. How much of that doubt ends up in $g$?',
     tex: '\\hl{yellow}{s^2} = \\frac{1}{N-1}\\sum_i (\\hl{link}{x_i} - \\bar{x})^2',
     scene: 'scatter',
   },
@@ -16,7 +16,7 @@ export const lesson = defineLesson('measurement-uncertainty', [
   },
   {
     title: 'Independent errors partly cancel',
-    text: 'Add two lengths with errors $\\delta x$ and $\\delta y$. Squaring the total error gives two squares and a cross term. If the errors are independent, that term is as often negative as positive and averages to zero. So uncertainties combine like the sides of a right triangle, “in quadrature.” Logarithms turn a product into a sum, so there the relative uncertainties combine this way.',
+    text: 'Add two lengths with errors $\\delta x$ and $\\delta y$. Squaring the total error gives two squares and a cross term. If the errors are independent, that term is as often negative as positive and averages to zero. So the typical errors $\\Delta x$ and $\\Delta y$ combine like the sides of a right triangle, “in quadrature.” Logarithms turn a product into a sum, so there the relative uncertainties combine this way.',
     tex: '(\\delta z)^2 = (\\delta x)^2 + (\\delta y)^2 + 2\\,\\delta x\\,\\delta y \\\\ \\hl{yellow}{\\Delta z} = \\sqrt{\\hl{teal}{(\\Delta x)^2} + \\hl{blue}{(\\Delta y)^2}}',
     formulaId: 'uncertainty-of-sum',
     scene: 'quadrature',
@@ -30,7 +30,7 @@ export const lesson = defineLesson('measurement-uncertainty', [
   },
   {
     title: 'Your value of g',
-    text: 'The length is 0.800 ± 0.004 m, or 0.5%. The period is 1.790 ± 0.011 s, or 0.6%. Then $g = 4\\pi^2 L/T^2$ is 9.86 m/s². The period is squared, so its share doubles and dominates: improve the timing first. You report 9.86 ± 0.13 m/s², which agrees comfortably with 9.81.',
+    text: 'The length $L$ is 0.800 ± 0.004 m, or 0.5%. The period $T$ is 1.790 ± 0.011 s, or 0.6%. Then $g = 4\\pi^2 L/T^2$ is 9.86 m/s². The period is squared, so its share doubles and dominates: improve the timing first. You report 9.86 ± 0.13 m/s², which agrees comfortably with 9.81.',
     tex: 'r_g = \\sqrt{\\hl{blue}{0.5^2} + \\hl{teal}{(2 \\times 0.6)^2}}\\ \\% \\\\ = \\hl{yellow}{1.3\\%}',
     formulaId: 'uncertainty-of-product',
     scene: 'example',

@@ -39,6 +39,10 @@ export const questions: QuestionSet = {
       title: 'Averaging without weights',
       hint: 'One result is much more precise than the other. Should they have an equal say?',
     },
+    'unsquared-weights': {
+      title: 'Not squaring the uncertainty in a weight',
+      hint: 'Halving an uncertainty takes four times as many readings. How much more say should that result get?',
+    },
     'reversed-weights': {
       title: 'Favoring the less precise result',
       hint: 'The best estimate should lie nearer the result that you trust more. Which way up are your weights?',
@@ -187,7 +191,7 @@ export const questions: QuestionSet = {
     {
       id: 'two-glass-fragments',
       prompt:
-        'Two glass fragments have measured refractive indices of {x_1} ± {sigma_1} and {x_2} ± {sigma_2}. The measurements are independent. How large is their difference, in units of its own standard uncertainty?',
+        'Two glass fragments have measured refractive indices of {x_1} ± {sigma_1} and {x_2} ± {sigma_2}. These are independent standard uncertainties. How large is the difference between the indices, in units of its own standard uncertainty?',
       parameters: {
         x_1: '1.545 to 1.590 step 0.005',
         sigma_1: '0.015 to 0.019 step 0.001',
@@ -223,7 +227,11 @@ export const questions: QuestionSet = {
           unknown: 'x',
         },
       ],
-      hintRules: { 'equal-weights': '(x_1 + x_2)/2', 'reversed-weights': 'x_1 + x_2 - x' },
+      hintRules: {
+        'equal-weights': '(x_1 + x_2)/2',
+        'unsquared-weights': '(x_1*sigma_2 + x_2*sigma_1)/(sigma_1 + sigma_2)',
+        'reversed-weights': 'x_1 + x_2 - x',
+      },
     },
     {
       id: 'drifted-balance',

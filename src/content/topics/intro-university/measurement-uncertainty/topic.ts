@@ -53,7 +53,7 @@ export const topic = defineTopic({
     },
     {
       kind: 'check',
-      text: 'A quadrature sum lies between its largest term and the plain sum of its terms.',
+      text: 'A quadrature sum lies between its largest term and the plain sum. Some courses use that plain sum, as a worst case, so check which yours expects.',
     },
   ],
 });

@@ -9,7 +9,7 @@ export const lesson = defineLesson('orbits-keplers-laws', [
   },
   {
     title: 'The first law gives the shape',
-    text: 'Under inverse-square gravity, a bound orbit is an ellipse with the central body at one focus. We take this result as given. Half the long axis is the semi-major axis $a$. The focus lies $ae$ from the center, where the eccentricity $e$ runs from 0 for a circle to almost 1 for a comet. The closest and farthest distances add up to $2a$.',
+    text: 'Under inverse-square gravity, a bound orbit is an ellipse with the central body at one focus. We take this result as given. Half the long axis is the semi-major axis $a$. The focus lies $ae$ from the center, where the eccentricity $e$ runs from 0 for a circle to 0.97 for Halley’s comet. The closest and farthest distances, $r_p$ and $r_a$, add up to $2a$.',
     tex: '\\hl{coral}{r_p} = a(1 - e) \\qquad \\hl{blue}{r_a} = a(1 + e)',
     formulaId: 'periapsis-distance',
     scene: 'ellipse',
@@ -23,7 +23,7 @@ export const lesson = defineLesson('orbits-keplers-laws', [
   },
   {
     title: 'Energy sets the size',
-    text: 'The total energy $E = \\tfrac12 mv^2 - GMm/r$ is constant too. At either end of the orbit $v = L/(mr)$, which turns this into a quadratic whose roots are $r_p$ and $r_a$. The roots add up to $-GMm/E$, and also to $2a$. So the energy depends on the long axis alone, whatever the shape.',
+    text: 'For a mass $m$ orbiting a mass $M$, the total energy $E = \\tfrac12 mv^2 - GMm/r$ is constant too. At either end of the orbit $v = L/(mr)$, which turns this into a quadratic whose roots are $r_p$ and $r_a$. The roots add up to $-GMm/E$, and also to $2a$. So the energy depends on the long axis alone, whatever the shape.',
     tex: 'Er^2 + GMm\\,r - \\frac{L^2}{2m} = 0 \\\\ \\hl{link}{E} = -\\frac{GMm}{2a}',
     formulaId: 'orbital-energy',
     scene: 'energy',
@@ -31,7 +31,7 @@ export const lesson = defineLesson('orbits-keplers-laws', [
   {
     title: 'The third law gives the period',
     text: 'One period sweeps the whole area $\\pi ab$, where $b = \\sqrt{r_pr_a}$ is half the short axis. The product of the same quadratic’s roots gives $L/m = b\\sqrt{GM/a}$. Divide the area by the sweep rate, and $b$ cancels: a thinner ellipse has less area, but sweeps it more slowly in just the same proportion.',
-    tex: 'T = \\frac{\\pi ab}{L/2m} = 2\\pi\\sqrt{\\frac{\\hl{link}{a^3}}{GM}}',
+    tex: 'T = \\frac{\\pi ab}{L/(2m)} = 2\\pi\\sqrt{\\frac{\\hl{link}{a^3}}{GM}}',
     formulaId: 'keplers-third-law',
     scene: 'period',
   },
@@ -51,7 +51,7 @@ export const lesson = defineLesson('orbits-keplers-laws', [
   },
   {
     title: 'The center moves too',
-    text: 'We held the central body still, which is fair only while $m$ is tiny beside $M$. Really both circle their center of mass, and the period depends on the sum of the masses, with $a$ describing their separation. That wobble is how many planets of other stars were found. Add a third body, and the orbits are no longer exact ellipses.',
+    text: 'We held the central body still, which is fair only while $m$ is tiny beside $M$. Really both circle their center of mass, and the period depends on the sum of the masses, with $a$ describing their separation. That wobble has revealed many planets of other stars. Add a third body, and the orbits are no longer exact ellipses.',
     tex: 'T^2 = \\frac{4\\pi^2a^3}{G(\\hl{yellow}{M} + \\hl{teal}{m})}',
     scene: 'wobble',
   },

@@ -138,7 +138,7 @@ export const questions: QuestionSet = {
           unknown: 'a_1',
         },
         {
-          text: 'The far end lies $ae$ beyond the semi-major axis.',
+          text: 'The far end is $a$ from the center, and the Sun is $ae$ beyond the center.',
           formulaId: 'apoapsis-distance',
           unknown: 'r_a',
           inputs: { a: 'a_1' },
@@ -200,13 +200,13 @@ export const questions: QuestionSet = {
     {
       id: 'transfer-time',
       prompt:
-        'A probe coasts from Earth’s orbit, {r_p} from the Sun, out to {target} at {r_a}. These are the closest and farthest points of its ellipse. How long does the trip take?',
+        'A probe coasts from Earth’s orbit, {r_p} from the Sun, out to {target} at {r_a}. These are the closest and farthest points of its ellipse. How long does the trip take? (1 au = 1.496 × 10¹¹ m)',
       parameters: { r_p: '1.00 au' },
       variants: [
         { target: 'Vesta', r_a: '2.36 au' },
         { target: 'Ceres', r_a: '2.77 au' },
         { target: 'Jupiter', r_a: '5.20 au' },
-        { target: 'Saturn', r_a: '9.58 au' },
+        { target: 'Saturn', r_a: '9.54 au' },
       ],
       steps: [
         {
@@ -296,7 +296,7 @@ export const questions: QuestionSet = {
       id: 'dropped-toolbag',
       prompt:
         'An astronaut gently lets go of a tool bag, in the same circular orbit as a 400 t space station. Ignoring drag, how does the bag’s period compare with the station’s?',
-      answer: 'It is the same, as the orbit is',
+      answer: 'It is the same, as its mass cancels out',
       wrongChoices: {
         'satellite-mass-matters': 'It is longer, as Earth pulls on it less',
         'inertia-only': 'It is shorter, as it has less inertia',

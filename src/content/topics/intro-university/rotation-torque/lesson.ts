@@ -23,14 +23,14 @@ export const lesson = defineLesson('rotation-torque', [
   },
   {
     title: 'Distance counts twice',
-    text: 'A small piece of mass $m_i$ needs a tangential force $m_i r_i\\alpha$ to keep up. Multiply by $r_i$ to make that a torque, and sum over the body. Internal torques cancel in pairs, leaving the net external one. The sum is the moment of inertia $I$. Mass twice as far out needs twice the force at twice the arm: four times the torque.',
+    text: 'A small mass $m_i$ at radius $r_i$ needs a tangential force $m_i r_i\\alpha$ to keep up. Multiply by $r_i$ to make that a torque, and sum over the body. Internal torques cancel in pairs, leaving the net external one. The sum that multiplies $\\alpha$ is the moment of inertia $I$. Mass twice as far out needs twice the force at twice the arm: four times the torque.',
     tex: '\\tau = \\hl{link}{\\sum_i m_i r_i^2}\\;\\hl{yellow}{\\alpha} = I\\alpha',
     formulaId: 'rotational-second-law',
     scene: 'inertia',
   },
   {
     title: 'Pushing a merry-go-round',
-    text: 'You push with 60 N along the rim of a merry-go-round of radius 1.5 m, with $I$ = 180 kg·m². After 4.0 s it spins at $\\alpha t$ = 2.0 rad/s and has turned $\\tfrac12\\alpha t^2$ = 4.0 rad. Check with energy: you walked 6.0 m and did 360 J of work, and $\\tfrac12 I\\omega^2$ is 360 J too.',
+    text: 'You push with 60 N along the rim of a resting merry-go-round of radius 1.5 m, with $I$ = 180 kg·m². After 4.0 s it spins at $\\alpha t$ = 2.0 rad/s and has turned $\\tfrac12\\alpha t^2$ = 4.0 rad. Check with energy: you walked 6.0 m and did 360 J of work, and $\\tfrac12 I\\omega^2$ is 360 J too.',
     tex: '\\alpha = \\frac{\\hl{link}{1.5} \\times \\hl{blue}{60}}{180} = \\hl{yellow}{0.50\\ \\mathrm{rad/s^2}}',
     formulaId: 'rotational-second-law',
     scene: 'example',

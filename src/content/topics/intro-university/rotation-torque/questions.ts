@@ -295,7 +295,8 @@ export const questions: QuestionSet = {
     },
     {
       id: 'stubborn-bolt',
-      prompt: 'Which of these pulls on a wrench gives the largest torque on the bolt?',
+      prompt:
+        'You can pull on a wrench at different distances from the bolt. Which pull gives the largest torque?',
       answer: '50 N at 40 cm, at 90° to the handle',
       wrongChoices: {
         'force-alone': '120 N at 15 cm, at 90° to the handle',

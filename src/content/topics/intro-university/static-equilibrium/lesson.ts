@@ -30,13 +30,13 @@ export const lesson = defineLesson('static-equilibrium', [
   },
   {
     title: 'One step too far',
-    text: 'As she walks past B, the equations call for less and less from A, and finally for a negative force. A support cannot pull, so the plank tips when $F_A$ reaches zero, just 0.43 m beyond B. At that moment the center of mass of painter and plank lies right above B. Anything topples once its center of mass passes the edge of its base.',
+    text: 'As the painter walks past B, the equations call for less and less from A, and finally for a negative force. A support cannot pull, so the plank tips when $F_A$ reaches zero, just 0.43 m beyond B. At that moment the center of mass of painter and plank lies right above B. Anything topples once its center of mass passes the edge of its base.',
     tex: '\\hl{teal}{F_A = 0} \\\\ mg(x - L) = Mg\\tfrac{L}{2}',
     scene: 'tipping',
   },
   {
     title: 'Distance is not lever arm',
-    text: 'This cable is tied a distance $L$ from the hinge, but its torque is not $TL$. The lever arm is the perpendicular distance to the line of the force, $L\\sin\\theta$. At 30° that is half the boom, so the tension is double what the mistake predicts. The shallower the cable, the harder it must pull.',
+    text: 'A cable holds up a hinged boom and a sign. It is tied a distance $L$ from the hinge, but the torque of its tension $T$ is not $TL$. The lever arm is the perpendicular distance to the line of the force, $L\\sin\\theta$. At 30° that is half the boom, so the tension is double what the mistake predicts. The shallower the cable, the harder it must pull.',
     tex: '\\hl{blue}{T}\\,\\hl{teal}{L\\sin\\theta} = mgL + Mg\\tfrac{L}{2}',
     formulaId: 'boom-cable-tension',
     scene: 'mistake',

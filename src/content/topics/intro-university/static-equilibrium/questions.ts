@@ -232,7 +232,7 @@ export const questions: QuestionSet = {
     {
       id: 'two-tugboats',
       prompt:
-        'A barge floats at rest. One tugboat pushes its bow due east, and another pushes its stern equally hard due west. The barge points north. What does it start to do?',
+        'A barge floats at rest, pointing north. One tugboat pushes its bow due east, and another pushes its stern equally hard due west. What does the barge start to do?',
       answer: 'Turn, while its center of mass stays put',
       wrongChoices: {
         'forces-only': 'Nothing, since the two pushes cancel',
@@ -248,7 +248,7 @@ export const questions: QuestionSet = {
       answer: 'Every point, on or off the shelf',
       wrongChoices: {
         'special-pivot': 'Only the hinge, where it could turn',
-        'forces-only': 'None need to, if the forces cancel',
+        'forces-only': 'No point, since only the forces must cancel',
       },
       explanation:
         'When the net force is zero, the net torque is the same about every point. The hinge is merely convenient, because its unknown force drops out.',
@@ -269,7 +269,7 @@ export const questions: QuestionSet = {
       id: 'level-clothesline',
       prompt:
         'A wet coat weighing 40 N hangs from the middle of a clothesline. What tension would pull the line perfectly level?',
-      answer: 'No tension is enough',
+      answer: 'No finite tension can',
       wrongChoices: {
         'ignored-angle': '20 N, half of the weight',
         'enough-tension': 'Anything above 40 N',
