@@ -27,7 +27,7 @@ export const formulas = [
     expression: 'E = r*B_dot/2',
     variables: [
       defineVariable('E', 'Size of the induced field', 'electricFieldMagnitude'),
-      defineVariable('r', 'Distance from the axis', 'length'),
+      defineVariable('r', 'Distance from the axis (inside the field)', 'length'),
       defineVariable('B_dot', "Size of the magnetic field's rate of change", 'magneticFieldRate', {
         min: 0,
       }),

@@ -181,7 +181,7 @@ export const formulas = [
       }),
     ],
     solvable: {
-      f: 'n_0*R_1*R_2/((n - n_0)*(R_2 - R_1))',
+      f: '1/((n/n_0 - 1)*(1/R_1 - 1/R_2))',
       n: 'n_0*(1 + R_1*R_2/(f*(R_2 - R_1)))',
       n_0: 'n/(1 + R_1*R_2/(f*(R_2 - R_1)))',
       R_1: '1/(n_0/(f*(n - n_0)) + 1/R_2)',
@@ -237,7 +237,9 @@ export const formulas = [
     name: 'Magnifying glass',
     expression: 'M = 1 + N/f',
     variables: [
-      defineVariable('M', 'Angular magnification', 'coefficient', { min: 1 }),
+      defineVariable('M', 'Angular magnification (image at the near point)', 'coefficient', {
+        min: 1,
+      }),
       defineVariable('N', 'Near point of the eye', 'length', {
         defaultText: '25.0',
         defaultUnit: 'cm',

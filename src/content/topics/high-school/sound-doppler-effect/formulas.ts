@@ -110,7 +110,11 @@ export const formulas = [
       defineVariable('v_s', 'Source velocity (positive if approaching)', 'velocity'),
     ],
     solvable: { f_s: 'f_o*(v - v_s)/v', v: 'f_o*v_s/(f_o - f_s)', v_s: 'v*(1 - f_s/f_o)' },
-    ignores: ['Wind', 'Motion across the line to the listener', 'Sources faster than sound'],
+    ignores: [
+      'Wind',
+      'Motion across the line to the listener',
+      'A source approaching at or above the speed of sound',
+    ],
     keywords: ['siren', 'approaching', 'receding', 'pitch change'],
     example: {
       situation:

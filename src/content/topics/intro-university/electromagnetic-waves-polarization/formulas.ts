@@ -14,7 +14,7 @@ export const formulas = [
     ignores: ['Waves inside a material', 'The near field of an antenna', 'Standing waves'],
     keywords: ['electric and magnetic amplitude', 'plane wave', 'field strength'],
     example: {
-      situation: 'The electric field near a phone mast peaks at 6.00 V/m.',
+      situation: 'The electric field near a cell tower peaks at 6.00 V/m.',
       unknown: 'B',
       inputs: { E: '6.00 V/m' },
       expectedSiValues: [2.00138e-8],
@@ -126,6 +126,7 @@ export const formulas = [
       defineVariable('theta', 'Angle between polarization and filter axis', 'angle', {
         min: 0,
         max: Math.PI / 2,
+        limitReason: 'Use the smaller of the two angles between these lines.',
       }),
     ],
     solvable: { I_0: 'I/cos(theta)^2', theta: 'acos(sqrt(I/I_0))' },
@@ -152,6 +153,7 @@ export const formulas = [
       defineVariable('theta', 'Angle between polarization and filter axis', 'angle', {
         min: 0,
         max: Math.PI / 2,
+        limitReason: 'Use the smaller of the two angles between these lines.',
       }),
     ],
     solvable: { theta: 'acos(sqrt(T))' },

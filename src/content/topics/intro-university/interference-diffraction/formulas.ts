@@ -160,7 +160,12 @@ export const formulas = [
     name: 'Rayleigh criterion',
     expression: 'theta = 1.22*lambda/D',
     variables: [
-      defineVariable('theta', 'Smallest resolvable angle', 'angle', { min: 0, defaultUnit: 'rad' }),
+      defineVariable('theta', 'Smallest resolvable angle', 'angle', {
+        min: 0,
+        max: 0.5,
+        defaultUnit: 'rad',
+        limitReason: 'This small-angle form needs an aperture several wavelengths wide.',
+      }),
       defineVariable('lambda', 'Wavelength', 'wavelength', {
         commonValues: 'lightWavelength',
         defaultUnit: 'nm',
@@ -200,7 +205,11 @@ export const formulas = [
       }),
     ],
     solvable: { n: 'm*lambda/(2*t)', t: 'm*lambda/(2*n)', m: '2*n*t/lambda', lambda: '2*n*t/m' },
-    ignores: ['Light arriving at a slant', 'Repeated reflections inside the film'],
+    ignores: [
+      'Light arriving at a slant',
+      'Repeated reflections inside the film',
+      'Transmitted light, for which bright and dark swap',
+    ],
     keywords: ['thin-film interference', 'soap bubble dark', 'oil film', 'air wedge'],
     example: {
       situation: 'A soap film of index 1.34 reflects no 590 nm light, in order 1.',
@@ -228,7 +237,11 @@ export const formulas = [
       m: '2*n*t/lambda - 1/2',
       lambda: '2*n*t/(m + 1/2)',
     },
-    ignores: ['Light arriving at a slant', 'Unequal strength of the two reflections'],
+    ignores: [
+      'Light arriving at a slant',
+      'Unequal strength of the two reflections',
+      'Transmitted light, for which bright and dark swap',
+    ],
     keywords: [
       'antireflection coating',
       'quarter-wave',

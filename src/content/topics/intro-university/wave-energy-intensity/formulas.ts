@@ -47,9 +47,15 @@ export const formulas = [
     variables: [
       defineVariable('y', 'Displacement of the medium', 'displacement'),
       defineVariable('A', 'Amplitude', 'length'),
-      defineVariable('k', 'Wave number', 'wavenumber'),
+      // k and omega are signed: the listed roots span one cycle, in which both can be negative.
+      defineVariable('k', 'Wave number', 'wavenumber', { min: null }),
       defineVariable('x', 'Position', 'displacement'),
-      defineVariable('omega', 'Angular frequency', 'angularFrequency'),
+      defineVariable(
+        'omega',
+        'Angular frequency (negative reverses the wave)',
+        'angularFrequency',
+        { min: null },
+      ),
       defineVariable('t', 'Time', 'signedTime'),
     ],
     solvable: {
@@ -57,41 +63,45 @@ export const formulas = [
       k: [
         {
           expression: '(omega*t + asin(y/A))/x',
-          meaning: 'The point is on an upward slope. Whole extra cycles also fit.',
+          meaning: 'On a rising part of the sine. Adding any whole multiple of 2π/x also fits.',
         },
         {
           expression: '(omega*t + pi - asin(y/A))/x',
-          meaning: 'The point is on a downward slope. Whole extra cycles also fit.',
+          meaning: 'On a falling part of the sine. Adding any whole multiple of 2π/x also fits.',
         },
       ],
       x: [
         {
           expression: '(omega*t + asin(y/A))/k',
-          meaning: 'A point on an upward slope. It repeats every wavelength.',
+          meaning:
+            'A point on an upward slope, for a positive wave number. It repeats every wavelength.',
         },
         {
           expression: '(omega*t + pi - asin(y/A))/k',
-          meaning: 'A point on a downward slope. It repeats every wavelength.',
+          meaning:
+            'A point on a downward slope, for a positive wave number. It repeats every wavelength.',
         },
       ],
       omega: [
         {
           expression: '(k*x - asin(y/A))/t',
-          meaning: 'The medium is moving down. Whole extra cycles also fit.',
+          meaning: 'On a rising part of the sine. Adding any whole multiple of 2π/t also fits.',
         },
         {
           expression: '(k*x + pi + asin(y/A))/t',
-          meaning: 'The medium is moving up. Whole extra cycles also fit.',
+          meaning: 'On a falling part of the sine. Adding any whole multiple of 2π/t also fits.',
         },
       ],
       t: [
         {
           expression: '(k*x - asin(y/A))/omega',
-          meaning: 'The medium is moving down. This repeats every period.',
+          meaning:
+            'The medium is moving down, for a positive angular frequency. This repeats every period.',
         },
         {
           expression: '(k*x + pi + asin(y/A))/omega',
-          meaning: 'The medium is moving up. This repeats every period.',
+          meaning:
+            'The medium is moving up, for a positive angular frequency. This repeats every period.',
         },
       ],
     },
