@@ -30,7 +30,7 @@ export const lesson = defineLesson('maxwells-equations-radiation', [
   },
   {
     title: 'Kick a charge',
-    text: 'Accelerate a charge for a short time $\\tau$. Beyond $r = ct$, its field still points from the old position. Field lines cannot break, so each jogs sideways by $a\\tau t\\sin\\theta$ within a shell of thickness $c\\tau$, where $\\theta$ is measured from the acceleration. Multiply the Coulomb field by that slope. The transverse field falls only as $1/r$.',
+    text: 'Give a resting charge $q$ an acceleration $a$ for a short time $\\tau$. Beyond $r = ct$, its field still points from the old position. Field lines cannot break, so each jogs sideways by $a\\tau t\\sin\\theta$ within a shell of thickness $c\\tau$, where $\\theta$ is measured from the acceleration. Multiply the Coulomb field by that slope. The transverse field falls only as $1/r$.',
     tex: '\\hl{yellow}{E_\\theta} = \\frac{ar\\sin\\theta}{c^2}\\,\\hl{coral}{E_r} = \\frac{qa\\sin\\theta}{4\\pi\\varepsilon_0 c^2 r}',
     scene: 'kink',
   },
@@ -43,7 +43,7 @@ export const lesson = defineLesson('maxwells-equations-radiation', [
   },
   {
     title: 'A short antenna',
-    text: 'For a dipole $p_0\\cos\\omega t$, replace $q^2a^2$ by its average, $p_0^2\\omega^4/2$. Drive a uniform current of 1.0 A peak along a 10 cm wire at 100 MHz. Then $\\omega$ = 6.28 × 10⁸ rad/s and $p_0 = I_0 l/\\omega$ = 1.59 × 10⁻¹⁰ C·m. The same fourth power makes air molecules scatter blue sunlight more than red.',
+    text: 'For a dipole $p_0\\cos\\omega t$, replace $q^2a^2$ by its average, $p_0^2\\omega^4/2$. Drive a uniform current of peak $I_0$ = 1.0 A along a wire of length $l$ = 10 cm at 100 MHz. Then $\\omega$ = 6.28 × 10⁸ rad/s and $p_0 = I_0 l/\\omega$ = 1.59 × 10⁻¹⁰ C·m. The same fourth power makes air molecules scatter blue sunlight more than red.',
     tex: 'P = \\frac{\\mu_0\\hl{teal}{p_0^2}\\,\\omega^4}{12\\pi c} = 0.44\\ \\mathrm{W}',
     formulaId: 'dipole-radiation-power',
     scene: 'dipole',

@@ -37,7 +37,7 @@ export const topic = defineTopic({
   tips: [
     {
       kind: 'setup',
-      text: 'For an induced field, take a circle around the symmetry axis and equate the circulation to the rate of change of the flux through it.',
+      text: 'For the size of an induced electric field, take a circle around the symmetry axis and equate $2\\pi rE$ to the rate of change of the magnetic flux through it.',
     },
     {
       kind: 'mistake',

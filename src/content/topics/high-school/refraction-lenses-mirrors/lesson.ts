@@ -3,7 +3,7 @@ import { defineLesson } from '@/domain/catalog/lesson';
 export const lesson = defineLesson('refraction-lenses-mirrors', [
   {
     title: 'Steering light with glass',
-    text: 'A few curved slivers in your phone put a whole landscape onto a tiny chip. They do it by bending rays. Light slows by a factor $n$ in glass, and a slanted ray turns toward the normal as it enters. Snell’s law says how far: $n\\sin\\theta$ is the same on both sides.',
+    text: 'The lenses in your phone put a whole landscape onto a tiny chip by bending rays. Light slows in glass by a factor $n$, the refractive index. As it enters, a slanted ray turns toward the normal, the line at right angles to the surface. Snell’s law says how far: $n\\sin\\theta$ is the same on both sides.',
     tex: 'n_1\\sin\\hl{coral}{\\theta_1} = \\hl{blue}{n_2}\\sin\\hl{teal}{\\theta_2}',
     formulaId: 'snells-law',
     scene: 'snell',
@@ -38,14 +38,14 @@ export const lesson = defineLesson('refraction-lenses-mirrors', [
   },
   {
     title: 'Keep the minus sign',
-    text: 'Move the candle to 6.0 cm and you get $d_i$ = −15 cm. Do not drop the sign as a slip: a screen at 15 cm would show only a blur. These rays leave the lens still spreading, as if from a point behind the candle. That upright, virtual image is what you see in a magnifying glass.',
+    text: 'Move the candle to 6.0 cm and you get $d_i$ = −15 cm. The minus sign is no mistake: a screen 15 cm beyond the lens would show only a blur. These rays leave the lens still spreading, as if from a point behind the candle. That upright, virtual image is what you see in a magnifying glass.',
     tex: '\\frac{1}{d_i} = \\frac{1}{10} - \\frac{1}{\\hl{coral}{6.0}} = \\frac{1}{\\hl{teal}{-15}}',
     formulaId: 'thin-lens-equation',
     scene: 'virtual',
   },
   {
     title: 'A mirror folds the picture',
-    text: 'A concave mirror gathers rays as a converging lens does, but sends them back, so real images form in front of it. The same equation works, with $f$ equal to half the radius of curvature. Convex mirrors and diverging lenses spread rays instead. Give them a negative $f$.',
+    text: 'A concave mirror gathers rays as a converging lens does, but sends them back, so real images form in front of it. The same equation works, with $f$ equal to half the radius of curvature $R$. Convex mirrors and diverging lenses spread rays instead. Give them a negative $f$.',
     tex: '\\frac{1}{\\hl{coral}{d_o}} + \\frac{1}{\\hl{teal}{d_i}} = \\frac{1}{\\hl{link}{f}} = \\frac{2}{R}',
     formulaId: 'thin-lens-equation',
     scene: 'mirror',

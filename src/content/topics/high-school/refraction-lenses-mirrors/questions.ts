@@ -102,7 +102,7 @@ export const questions: QuestionSet = {
       id: 'gem-test',
       prompt:
         'A jeweler aims a laser from air at a flat facet of a gem, {theta_1} from the normal. Inside, the beam runs at {theta_2} from the normal. What is the gem’s refractive index?',
-      parameters: { theta_1: '54 to 62 step 2 deg', theta_2: '22 to 31 step 1 deg' },
+      parameters: { theta_1: '54.0 to 62.0 step 2.0 deg', theta_2: '22.0 to 31.0 step 1.0 deg' },
       steps: [
         {
           text: 'Air has an index of 1, so the ratio of the sines is the gem’s index.',
@@ -189,7 +189,7 @@ export const questions: QuestionSet = {
     {
       id: 'reading-prescription',
       prompt:
-        'A tailor cannot focus on anything closer than {N}. He needs contact lenses that make a needle {d_o} away appear to be at that distance. What power should they have?',
+        'A tailor cannot focus on anything closer than {N}, his near point. He needs contact lenses that make a needle {d_o} away appear to be at his near point. What power should they have?',
       parameters: { N: '60 to 95 step 5 cm', d_o: '25, 28, 30 cm' },
       steps: [
         {

@@ -3,14 +3,14 @@ import { defineLesson } from '@/domain/catalog/lesson';
 export const lesson = defineLesson('sound-doppler-effect', [
   {
     title: 'A parked siren',
-    text: 'With your eyes shut, you can still tell the moment a siren passes you. Two things change: loudness and pitch. To sort them out, park the car first. Its crests of pressure spread in evenly spaced rings, so the frequency $f_o$ that any observer hears equals the frequency $f_s$ of the source.',
+    text: 'With your eyes shut, you can still tell the moment a siren passes you. Two things change: loudness and pitch. To sort them out, park the car first. Its crests of pressure spread at speed $v$ in evenly spaced rings, so the frequency $f_o$ that any observer hears equals the frequency $f_s$ of the source.',
     tex: '\\hl{yellow}{f_o} = \\hl{coral}{f_s} \\qquad \\hl{blue}{\\lambda} = \\frac{v}{f_s}',
     formulaId: 'wave-speed',
     scene: 'at-rest',
   },
   {
     title: 'Distance sets the loudness',
-    text: 'The siren’s power spreads over a growing sphere, so twice the distance leaves a quarter of the intensity. Ears judge by ratios, and so do decibels. Starting from the faintest audible sound, $I_0$ = 10⁻¹² W/m², each factor of 10 adds 10 dB. A quarter of the intensity is 6 dB less. The pitch does not change.',
+    text: 'The siren’s power $P$ spreads over a growing sphere. At twice the distance, the intensity $I$, or power per area, is a quarter as large. Ears judge by ratios, and so does the sound level $\\beta$, in decibels. Starting from the faintest audible sound, $I_0$ = 10⁻¹² W/m², each factor of 10 adds 10 dB. A quarter of the intensity is 6 dB less. The pitch does not change.',
     tex: '\\hl{blue}{I} = \\frac{P}{4\\pi \\hl{teal}{r}^2} \\qquad \\hl{yellow}{\\beta} = 10\\log_{10}\\frac{I}{I_0}',
     formulaId: 'sound-intensity-level',
     scene: 'spreading',
@@ -23,7 +23,7 @@ export const lesson = defineLesson('sound-doppler-effect', [
   },
   {
     title: 'Measure the gap',
-    text: 'The siren makes a crest every $T = 1/f_s$. In that time the last crest has gone $vT$, and the car has followed it for $v_s T$. What remains is the wavelength. These shorter waves reach a listener ahead at speed $v$. For a source moving away, make $v_s$ negative.',
+    text: 'The siren makes a crest every $T = 1/f_s$. In that time the last crest has gone $vT$, and the car, at speed $v_s$, has gone $v_s T$ after it. What remains is the wavelength. These shorter waves reach a listener ahead at speed $v$. For a source moving away, make $v_s$ negative.',
     tex: '\\hl{yellow}{\\lambda} = \\hl{blue}{vT} - \\hl{teal}{v_s T} \\\\ f_o = \\frac{v}{\\lambda} = f_s\\,\\frac{v}{v - v_s}',
     formulaId: 'doppler-moving-source',
     scene: 'wavelength',
@@ -44,14 +44,14 @@ export const lesson = defineLesson('sound-doppler-effect', [
   },
   {
     title: 'When the listener moves',
-    text: 'Run toward a parked siren and the pitch rises for a different reason. The wavelength is unchanged, but the crests now pass you at $v + v_o$. So the listener’s speed goes on top of the fraction and the source’s goes below. Count each as positive when it points toward the other.',
+    text: 'Run toward a parked siren at speed $v_o$, and the pitch rises for a different reason. The wavelength is unchanged, but the crests now pass you at $v + v_o$. So the listener’s speed goes on top of the fraction and the source’s goes below. Count each as positive when it points toward the other.',
     tex: 'f_o = f_s\\,\\frac{\\hl{blue}{v} + \\hl{teal}{v_o}}{v - v_s}',
     formulaId: 'doppler-effect',
     scene: 'moving-listener',
   },
   {
     title: 'Faster than sound',
-    text: 'At $v_s = v$ the formula divides by zero, because the crests ahead land on top of each other. Any faster, and the source outruns them all. You hear nothing as it approaches. The rings pile up along a cone, and when that cone sweeps over you, you hear a sonic boom.',
+    text: 'At $v_s = v$ the formula divides by zero, because the crests ahead land on top of each other. Any faster, and the source outruns them all. You hear nothing as it approaches. The rings pile up along a cone of half-angle $\\theta$, and when that cone sweeps over you, you hear a sonic boom.',
     tex: '\\sin\\hl{yellow}{\\theta} = \\frac{\\hl{blue}{vt}}{\\hl{teal}{v_s t}} = \\frac{v}{v_s}',
     formulaId: 'mach-cone-angle',
     scene: 'shock-cone',

@@ -39,6 +39,10 @@ export const questions: QuestionSet = {
       title: 'Ignoring the motion of the listener',
       hint: 'The source bunches the crests, but the listener also runs into them. Both effects count.',
     },
+    'ignored-source': {
+      title: 'Ignoring the motion of the source',
+      hint: 'The crests do pass you faster. But what has the motion of the source done to their spacing?',
+    },
     'single-shift': {
       title: 'Shifting an echo only once',
       hint: 'The target first receives the wave as a moving listener. What role does it play when it sends the wave back?',
@@ -72,7 +76,7 @@ export const questions: QuestionSet = {
     {
       id: 'desert-air',
       prompt:
-        'An ultrasonic rangefinder must be corrected for the weather. What is the speed of sound on a desert afternoon when the air is at {T}?',
+        'An ultrasonic rangefinder must be corrected for the weather. Sound travels at $v_0$ in air at temperature $T_0$. What is its speed on a desert afternoon when the air is at {T}?',
       parameters: { T: '36.0 to 48.0 step 2.0 degC' },
       steps: [
         {
@@ -114,7 +118,7 @@ export const questions: QuestionSet = {
       parameters: { I_1: '20 to 80 step 10 mW/m^2', D: '22 to 32 step 2 dB' },
       steps: [
         {
-          text: 'A drop in level divides the intensity by a power of ten.',
+          text: 'Each drop of 10 dB divides the intensity by ten.',
           formulaId: 'sound-level-difference',
           unknown: 'I_2',
           inputs: { Delta_beta: '-D' },
@@ -246,7 +250,7 @@ export const questions: QuestionSet = {
       answer: 'The same, since the gap is constant',
       wrongChoices: {
         'wavelength-alone': 'Lower, since the waves are stretched',
-        'shift-direction': 'Higher, since you ride into the waves',
+        'ignored-source': 'Higher, since you ride into the waves',
       },
       explanation:
         'Her motion stretches the waves behind her, and your motion makes them pass you faster by the same factor. The two effects cancel exactly.',

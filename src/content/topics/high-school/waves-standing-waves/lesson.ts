@@ -10,7 +10,7 @@ export const lesson = defineLesson('waves-standing-waves', [
   },
   {
     title: 'Two waves, one string',
-    text: 'A wave and its reflection share the string, and their displacements add. At some points the two always cancel. These nodes never move. Halfway between them are antinodes, where the waves always agree and the string swings twice as far. The sum travels in neither direction: it is a standing wave.',
+    text: 'A wave and its reflection share the string, and their displacements add. At some points the two always cancel. These nodes never move. Halfway between them are antinodes, where the waves always agree and the string swings twice as far as for one wave. The sum travels in neither direction: it is a standing wave.',
     tex: '\\hl{link}{y} = \\hl{teal}{y_\\text{right}} + \\hl{coral}{y_\\text{left}}',
     scene: 'superposition',
   },
@@ -43,7 +43,7 @@ export const lesson = defineLesson('waves-standing-waves', [
   },
   {
     title: 'Pipes have different ends',
-    text: 'In a pipe, air sloshes back and forth along the length. It moves freely at an open end, an antinode, and cannot move at a closed end, a node. Two open ends give the same harmonics as a string. Close one end and only odd numbers of quarter waves fit, so the fundamental halves.',
+    text: 'In a pipe, $v$ is the speed of sound, and the air sloshes back and forth along the length. The air moves freely at an open end, an antinode, and cannot move at a closed end, a node. Two open ends give the same formula as a string. Close one end and only odd numbers of quarter waves fit, so the fundamental halves.',
     tex: '\\hl{teal}{f_n = \\frac{nv}{2L}} \\qquad \\hl{coral}{f_n = \\frac{nv}{4L}},\\ n \\text{ odd}',
     formulaId: 'closed-pipe-frequency',
     scene: 'pipes',

@@ -53,7 +53,7 @@ export const questions: QuestionSet = {
     },
     'node-antinode-swap': {
       title: 'Mixing up nodes and antinodes',
-      hint: 'A light touch stops any pattern that needs to move at that spot. Which patterns are still there anyway?',
+      hint: 'A light touch stops any pattern that needs to move at that spot. Which patterns do not move there anyway?',
     },
     'touch-stops-all': {
       title: 'Thinking every point of a string moves',
@@ -186,7 +186,7 @@ export const questions: QuestionSet = {
       id: 'sharp-string',
       prompt:
         'A string and a {f_1} reference tone beat at {f_beat}. When you tighten the string very slightly, the beats speed up. What was the string’s frequency before you tightened it?',
-      parameters: { f_1: '110.0, 146.8, 196.0 Hz', f_beat: '2.50 to 5.00 step 0.50 Hz' },
+      parameters: { f_1: '110, 147, 196 Hz', f_beat: '2.00 to 5.00 step 1.00 Hz' },
       steps: [
         {
           text: 'Raising the pitch widened the gap, so the string was already above the reference.',

@@ -23,7 +23,7 @@ export const lesson = defineLesson('electromagnetic-waves-polarization', [
   },
   {
     title: 'And they push',
-    text: 'In a surface, $E$ drives a charge sideways at speed $v$, doing work at the rate $qvE$. Meanwhile $B$ pushes it forward with force $qvB$, smaller by the factor $c$. So absorbing energy $U$ delivers momentum $U/c$, and reflecting it delivers twice that. The pressure $p$ of sunlight on a mirror is 9.1 µPa, enough to steer a solar sail.',
+    text: 'In a surface, $E$ drives a charge sideways at speed $v$, doing work at the rate $qvE$. Meanwhile $B$ pushes it forward with force $qvB$, which is that rate divided by $c$. So absorbing energy $U$ delivers momentum $U/c$, and reflecting it delivers twice that. The pressure $p$ of sunlight on a mirror is 9.1 µPa, enough to steer a solar sail.',
     tex: '\\hl{link}{p_\\text{black} = \\frac{I}{c}} \\qquad \\hl{blue}{p_\\text{mirror} = \\frac{2I}{c}}',
     formulaId: 'radiation-pressure-reflected',
     scene: 'pressure',
@@ -51,7 +51,7 @@ export const lesson = defineLesson('electromagnetic-waves-polarization', [
   },
   {
     title: 'Where the vacuum ends',
-    text: 'Our field formulas assume a vacuum. In matter the speed drops to $c/n$, and a surface reflects the two polarizations unequally. The reflection comes from oscillating charges, which cannot radiate along their line of motion. So when the two outgoing rays are perpendicular, one polarization is not reflected at all. Sunglasses block the horizontal glare that remains.',
+    text: 'Our field formulas assume a vacuum. In matter the speed drops to $c/n$, and a surface reflects the two polarizations unequally. The reflection comes from oscillating charges, which cannot radiate along their line of motion. So at Brewster’s angle $\\theta_B$, where the two outgoing rays are perpendicular, one polarization is not reflected at all. Glare from a lake is then polarized horizontally, and polarized sunglasses block it.',
     tex: '\\tan\\hl{teal}{\\theta_B} = \\frac{\\hl{blue}{n_2}}{n_1}',
     formulaId: 'brewster-angle',
     scene: 'brewster',

@@ -65,7 +65,7 @@ export const questions: QuestionSet = {
     },
     'fields-alternate': {
       title: 'Thinking the two fields take turns',
-      hint: 'That describes an LC circuit or a standing wave. In a traveling wave, $E = cB$ at every instant.',
+      hint: 'That describes an LC circuit or a standing wave. In a traveling wave, when does each field reach its peak?',
     },
     'longitudinal-field': {
       title: 'Pointing a field along the beam',
@@ -166,7 +166,7 @@ export const questions: QuestionSet = {
     {
       id: 'three-polarizers',
       prompt:
-        'Unpolarized light of intensity {I_u} passes through three ideal polarizers. The first is vertical. The second is {alpha} from the vertical and the third is {beta} from the vertical, both clockwise. What intensity emerges?',
+        'Unpolarized light of intensity {I_u} passes through three ideal polarizers. The axis of the first is vertical. The second is {alpha} from the vertical and the third is {beta} from the vertical, both clockwise. What intensity emerges?',
       parameters: {
         I_u: '400 to 900 step 100 W/m^2',
         alpha: '20 to 40 step 5 deg',

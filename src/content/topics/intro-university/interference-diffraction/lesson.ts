@@ -9,7 +9,7 @@ export const lesson = defineLesson('interference-diffraction', [
   },
   {
     title: 'One path is longer',
-    text: 'The waves leave the slits in step. Toward a distant point their paths are nearly parallel, and one is longer by $d\\sin\\theta$. A whole number $m$ of wavelengths makes a bright fringe, and half a wavelength more makes a dark one. A grating, with thousands of slits, is bright at the same angles, in far sharper lines.',
+    text: 'The waves start in step from slits a distance $d$ apart. Toward a distant point at angle $\\theta$, their paths are nearly parallel, and one is longer by $d\\sin\\theta$. A whole number $m$ of wavelengths makes a bright fringe, and half a wavelength more makes a dark one. A grating, with thousands of slits, is bright at the same angles, in far sharper lines.',
     tex: '\\hl{coral}{d\\sin\\theta} = m\\lambda',
     formulaId: 'double-slit-maxima',
     scene: 'path-difference',
@@ -23,15 +23,15 @@ export const lesson = defineLesson('interference-diffraction', [
   },
   {
     title: 'Measure light with a ruler',
-    text: 'For small angles $\\sin\\theta \\approx y/L$, so bright fringes lie at $y = m\\lambda L/d$. Slits 0.25 mm apart make fringes 5.1 mm apart on a wall 2.0 m away. The geometry has magnified the wavelength 8000 times. Undo that, and you find that the laser is red.',
+    text: 'Measure $y$ from the center of a screen a distance $L$ away. For small angles $\\sin\\theta \\approx y/L$, so bright fringes lie at $y = m\\lambda L/d$. Slits 0.25 mm apart make fringes 5.1 mm apart on a wall 2.0 m away. The geometry has magnified the wavelength 8000 times. Undo that, and you find that the laser is red.',
     tex: '\\lambda = \\frac{(\\hl{coral}{5.1\\ \\mathrm{mm}})(\\hl{blue}{0.25\\ \\mathrm{mm}})}{\\hl{teal}{2.0\\ \\mathrm{m}}} = 640\\ \\mathrm{nm}',
     formulaId: 'double-slit-fringe-position',
     scene: 'example',
   },
   {
     title: 'One slit interferes with itself',
-    text: 'A slit of width $a$ is a continuous row of sources, so the sum of phasors becomes an integral. With $k = 2\\pi/\\lambda$ and $\\beta = \\tfrac{1}{2}ka\\sin\\theta$, it first vanishes at $a\\sin\\theta = \\lambda$. There, every source in the top half cancels a partner in the bottom half. Narrow the slit and the light spreads wider.',
-    tex: 'E \\propto \\int_{-a/2}^{a/2} e^{iky\\sin\\theta}\\,dy = \\hl{coral}{a}\\,\\frac{\\sin\\beta}{\\beta}',
+    text: 'A slit of width $a$ is a continuous row of sources, so the sum of phasors becomes an integral over their position $u$. With $k = 2\\pi/\\lambda$ and $\\beta = \\tfrac{1}{2}ka\\sin\\theta$, it first vanishes at $a\\sin\\theta = \\lambda$. There, every source in the top half cancels a partner in the bottom half. Narrow the slit and the light spreads wider.',
+    tex: 'E \\propto \\int_{-a/2}^{a/2} e^{iku\\sin\\theta}\\,du = \\hl{coral}{a}\\,\\frac{\\sin\\beta}{\\beta}',
     formulaId: 'single-slit-minima',
     scene: 'single-slit',
   },
@@ -51,7 +51,7 @@ export const lesson = defineLesson('interference-diffraction', [
   },
   {
     title: 'The screen must be far away',
-    text: 'All of this treated the paths as parallel. Close behind a slit they are not, and you see its shadow, with rippled edges. Our pattern takes over beyond about $a^2/\\lambda$, which is 2 cm for a 0.1 mm slit in green light. The light must also be coherent: two separate lamps drift in phase and wash the fringes out.',
+    text: 'All of this treated the paths as parallel. Close behind a slit they are not, and you see a bright strip as wide as the slit, with rippled edges. Our pattern takes over beyond about $a^2/\\lambda$, which is 2 cm for a 0.1 mm slit in green light. The light must also be coherent: two separate lamps drift in phase and wash the fringes out.',
     tex: '\\hl{teal}{L} \\gg \\frac{\\hl{coral}{a}^2}{\\lambda}',
     scene: 'near-field',
   },

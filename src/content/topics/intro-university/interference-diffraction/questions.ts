@@ -40,7 +40,7 @@ export const questions: QuestionSet = {
       hint: 'Follow the beam to the reflecting surface and back. How many times does it cover the extra distance?',
     },
     'ignored-phase-flip': {
-      title: 'Ignoring the phase flip on reflection',
+      title: 'Miscounting phase flips on reflection',
       hint: 'A reflection from a higher index inverts the wave. At how many of the two surfaces does that happen?',
     },
     'shadow-thinking': {
@@ -98,7 +98,7 @@ export const questions: QuestionSet = {
     {
       id: 'radio-null',
       prompt:
-        'Two radio masts {d} apart broadcast in phase at {f}. Far away, the signal has a maximum along the perpendicular bisector of the line joining them. At what smallest angle from that direction does it vanish?',
+        'Two radio towers {d} apart broadcast equally strong signals in phase at {f}. Far away, the signal has a maximum along the perpendicular bisector of the line joining them. At what smallest angle from that direction does it vanish?',
       parameters: { d: '400 to 700 step 50 m', f: '900 to 1500 step 100 kHz' },
       steps: [
         {

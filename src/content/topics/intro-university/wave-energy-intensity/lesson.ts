@@ -10,13 +10,13 @@ export const lesson = defineLesson('wave-energy-intensity', [
   },
   {
     title: 'Each piece works on the next',
-    text: 'Pick a point on the cord. The cord to its left pulls along the tangent with tension $F_T$. For small slopes, the transverse part of that pull is $-F_T$ times the slope. The point moves only transversely, so force times velocity gives the rate at which energy crosses it to the right.',
+    text: 'Pick a point on a taut cord. The cord to its left pulls along the tangent with tension $F_T$. For small slopes, the transverse part of that pull is $-F_T$ times the slope. The point moves only transversely, so force times velocity gives the rate at which energy crosses it to the right.',
     tex: '\\hl{coral}{P(x,t)} = \\hl{blue}{-F_T\\frac{\\partial y}{\\partial x}}\\;\\hl{teal}{\\frac{\\partial y}{\\partial t}}',
     scene: 'work',
   },
   {
     title: 'Average over a cycle',
-    text: 'For our sine wave the two derivatives bring out $kA$ and $-\\omega A$, each with the same cosine. Their product never changes sign, so energy always flows forward, in two surges per cycle. Now use $F_T = \\mu v^2$ and $k = \\omega/v$, and replace the squared cosine by its average of one half.',
+    text: 'For our sine wave the two derivatives bring out $kA$ and $-\\omega A$, each with the same cosine. Their product never changes sign, so energy always flows forward, in two surges per cycle. Now use $k = \\omega/v$ and $F_T = \\mu v^2$, where $\\mu$ is the mass per length, and replace the squared cosine by its average of one half.',
     tex: '\\hl{coral}{P(x,t)} = F_T k\\omega A^2\\cos^2(kx - \\omega t) \\\\ \\hl{yellow}{P} = \\tfrac{1}{2}\\mu v\\omega^2 A^2',
     formulaId: 'string-wave-power',
     scene: 'power',
@@ -50,7 +50,7 @@ export const lesson = defineLesson('wave-energy-intensity', [
   },
   {
     title: 'Real media take a share',
-    text: 'We assumed that no energy is lost or reflected. A real medium turns a fixed fraction into heat in each meter, which adds an exponential decay to any spreading. The coefficient $\\alpha$ usually grows with frequency. That is why distant thunder has lost its crack, and why deep ultrasound scans use lower frequencies.',
+    text: 'We assumed that no energy is lost or reflected. A real medium turns a fixed fraction into heat in each meter, which adds an exponential decay to any spreading. The amplitude, drawn here, decays half as fast as the intensity. The coefficient $\\alpha$ usually grows with frequency. That is why distant thunder has lost its crack, and why deep ultrasound scans use lower frequencies.',
     tex: '\\frac{dI}{dx} = -\\alpha I \\quad\\Rightarrow\\quad I = I_0\\,\\hl{coral}{e^{-\\alpha x}}',
     scene: 'absorption',
   },

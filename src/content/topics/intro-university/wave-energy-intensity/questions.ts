@@ -161,7 +161,7 @@ export const questions: QuestionSet = {
     {
       id: 'shaker-amplitude',
       prompt:
-        'A shaker feeds an average of {P} into a long wire of {mu} under a tension of {F_T}, at an angular frequency of {omega}. A damper absorbs the wave at the far end. What is its amplitude?',
+        'A shaker feeds an average of {P} into a long wire of {mu} under a tension of {F_T}, at an angular frequency of {omega}. A damper absorbs the wave at the far end. What is the wave’s amplitude?',
       parameters: {
         P: '1.5 to 4.5 step 0.5 W',
         mu: '12 to 24 step 4 g/m',

@@ -9,7 +9,7 @@ export const lesson = defineLesson('light', [
   },
   {
     title: 'A picture through a pinhole',
-    text: 'Sunlight bounces off a tree in every direction. Let a few of those rays into a dark box through a tiny hole. Rays from the treetop keep heading down, and rays from the trunk keep heading up, so the picture is upside down. The two triangles have the same shape: at a third of the object’s distance $d_o$, the image has a third of its height $h_o$.',
+    text: 'Let light from a tree into a dark box through a tiny hole. Rays from the treetop keep heading down, and rays from the trunk keep heading up, so the image is upside down. The two triangles have the same shape. Here the image distance $d_i$ is a third of the object distance $d_o$, so the image height $h_i$ is a third of the object height $h_o$.',
     tex: '\\frac{\\hl{teal}{h_i}}{\\hl{teal}{h_o}} = \\frac{\\hl{coral}{d_i}}{\\hl{link}{d_o}}',
     formulaId: 'pinhole-image',
     scene: 'pinhole',
@@ -44,14 +44,14 @@ export const lesson = defineLesson('light', [
   },
   {
     title: 'Deeper than it looks',
-    text: 'Rays from a coin in a pool bend apart as they leave the water. Your brain assumes that they came straight, and traces them back to a spot above the real coin. Seen from above, a pool 2.0 m deep looks only 1.5 m deep.',
+    text: 'Rays from a coin in a pool bend apart as they leave the water. Your brain assumes that they came straight, and traces them back to a spot above the real coin. Seen from above, a real depth $d$ of 2.0 m shrinks to an apparent depth $d_\\text{app}$ of only 1.5 m.',
     tex: 'd_\\text{app} = \\frac{d}{n} = \\frac{\\hl{blue}{2.0\\ \\mathrm{m}}}{1.33} = \\hl{coral}{1.5\\ \\mathrm{m}}',
     formulaId: 'apparent-depth',
     scene: 'apparent-depth',
   },
   {
     title: 'One ray, many colors',
-    text: 'So far we have given each material a single index. That is not quite true. White light is a mix of colors, and glass slows blue a little more than red, so blue bends more. In a window you would never notice. A prism or a raindrop fans the colors out into a rainbow.',
+    text: 'So far we have given each material a single index. That is not quite true. White light is a mix of colors, and glass slows blue and violet a little more than red, so they bend more. In a window you would never notice. A prism or a raindrop fans the colors out into a rainbow.',
     tex: '\\hl{blue}{n_\\text{blue}} > \\hl{coral}{n_\\text{red}}',
     scene: 'prism',
   },

@@ -80,7 +80,7 @@ export const questions: QuestionSet = {
       parameters: {},
       variants: [
         { target: 'the Moon', x: '3.60e5 to 4.00e5 step 0.05e5 km' },
-        { target: 'a navigation satellite', x: '20000 to 24000 step 1000 km' },
+        { target: 'a navigation satellite', x: '2.00e4 to 2.40e4 step 0.10e4 km' },
       ],
       steps: [
         {

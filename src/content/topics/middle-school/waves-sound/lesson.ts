@@ -22,7 +22,7 @@ export const lesson = defineLesson('waves-sound', [
   },
   {
     title: 'One wavelength every cycle',
-    text: 'Follow a single crest. During one period it moves forward by exactly one wavelength. Think of that as a step of length $\\lambda$. The wave takes $f$ of these steps every second, so multiply the two and you have its speed.',
+    text: 'Follow a single crest. During one period it moves forward by exactly one wavelength. Think of that as a step of length $\\lambda$. The wave takes $f$ of these steps every second, so multiply the two and you have its speed, $v$.',
     tex: '\\hl{teal}{v} = \\frac{\\hl{coral}{\\lambda}}{T} = f\\hl{coral}{\\lambda}',
     formulaId: 'wave-speed',
     scene: 'speed',
@@ -36,14 +36,14 @@ export const lesson = defineLesson('waves-sound', [
   },
   {
     title: 'How long is a note?',
-    text: 'A speaker plays a low note of 170 Hz. After one second the front of the sound is 340 m away, with 170 waves lined up behind it. Share that distance among them, and each wave gets 2.0 m. That is longer than you are tall.',
+    text: 'A speaker plays a low note of 170 Hz. After one second the front of the sound is 340 m away, with 170 waves lined up behind it. Share that distance among them, and each wave gets 2.0 m. That is about the height of a door.',
     tex: '\\lambda = \\frac{v}{f} = \\frac{\\hl{teal}{340\\ \\mathrm{m/s}}}{\\hl{yellow}{170\\ \\mathrm{Hz}}} = \\hl{coral}{2.0\\ \\mathrm{m}}',
     formulaId: 'wave-speed',
     scene: 'example',
   },
   {
     title: 'An echo makes two trips',
-    text: 'You clap, and the echo from a cliff comes back 2.0 s later. In that time sound travels 680 m, and it is tempting to call that the answer. But the sound went there and back. The cliff is only half as far away.',
+    text: 'You clap, and the echo from a cliff comes back 2.0 s later. In that time sound travels 680 m, and it is tempting to call that the answer. But the sound went there and back. The distance $d$ to the cliff is only half of that.',
     tex: 'd = \\frac{\\hl{teal}{vt}}{2} = \\frac{680\\ \\mathrm{m}}{2} = \\hl{coral}{340\\ \\mathrm{m}}',
     formulaId: 'echo-distance',
     scene: 'echo',

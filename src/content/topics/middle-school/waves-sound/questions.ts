@@ -185,7 +185,7 @@ export const questions: QuestionSet = {
     {
       id: 'beach-towel',
       prompt:
-        'Light waves from the Sun shine straight onto a {A} beach towel with an intensity of {I}. How much energy do they deliver in {t}?',
+        'Light waves from the Sun shine straight onto a {A} beach towel. Their intensity, the power on each square meter, is {I}. How much energy do they deliver in {t}?',
       parameters: {
         A: '1.2 to 1.8 step 0.2 m^2',
         I: '600 to 950 step 50 W/m^2',
