@@ -95,7 +95,7 @@ export const centralForcesDiagrams: Scenes = {
             color="yellow"
             strokeWidth={1.5}
           />
-          <Label at={[62, -108]} text="Separation $\mathbf{r}$" color="link" size={15} />
+          <Label at={[62, -108]} text="Separation $r$" color="link" />
           <Animate>
             {(phase) => {
               const light = getPositionAtTime(orbit, phase);

@@ -203,7 +203,7 @@ export const dragTerminalSpeedDiagrams: Scenes = {
           <Label at={plot.toCanvas(1, 0)} text="$v_t$" side="below" color="teal" />
           <Label at={plot.toCanvas(0.3, 1)} text="Weight" side="above" color="coral" />
           <Label at={plot.toCanvas(0.78, 0.3)} text="Drag" color="blue" />
-          <Label at={plot.toCanvas(0.33, 0.62)} text="Net force" color="yellow" />
+          <Label at={plot.toCanvas(0.33, 0.62)} text="Gap = net force" color="yellow" />
         </>
       );
     },

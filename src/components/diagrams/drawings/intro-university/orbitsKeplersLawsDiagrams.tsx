@@ -248,7 +248,7 @@ export const orbitsKeplersLawsDiagrams: Scenes = {
   transfer: {
     description:
       'A probe leaves Earth and coasts along half an ellipse. Mars starts 44 degrees ahead, and both reach the far side of the Sun together.',
-    animation: { duration: 6, staticPhase: 0.3 },
+    animation: { duration: 6, staticPhase: 0.42 },
     draw: () => {
       const [earthRadius, marsRadius] = [74, 74 * 1.524];
       const semiMajorAxis = (earthRadius + marsRadius) / 2;
@@ -306,7 +306,7 @@ export const orbitsKeplersLawsDiagrams: Scenes = {
             length={52}
             angle={90}
             color="teal"
-            label="7% faster"
+            label="Burn: +7%"
             labelAt={0.5}
             labelSide="right"
           />

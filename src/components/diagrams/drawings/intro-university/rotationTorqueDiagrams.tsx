@@ -187,7 +187,7 @@ export const rotationTorqueDiagrams: Scenes = {
             />
             <Animate>
               {(phase) => {
-                const angle = (240 * getProgress(phase, 0.1, 0.8) ** 2) / radiusRatio ** 2;
+                const angle = (160 * getProgress(phase, 0.1, 0.8) ** 2) / radiusRatio ** 2;
                 return (
                   <Group opacity={getLoopOpacity(phase)}>
                     <AngleArc at={[0, 0]} radius={68} angles={[0, angle]} />
@@ -318,7 +318,7 @@ export const rotationTorqueDiagrams: Scenes = {
           <PathArrow
             points={samplePoints(
               (angle) => [175 + 32 * cosDegrees(angle), 34 - 9 * sinDegrees(angle)],
-              [120, 400],
+              [110, 320],
               30,
             )}
             color="teal"

@@ -348,7 +348,7 @@ export const staticEquilibriumDiagrams: Scenes = {
     draw: () => (
       <Animate>
         {(phase) => {
-          const middleLoad = 16 + 40 * getPingPong(phase);
+          const middleLoad = 26 + 30 * getPingPong(phase);
           const outerLoad = (PAINTER_MASS + PLANK_MASS - middleLoad) / 2;
           // Each spring shortens by 0.3 per kilogram, and the two outer bases are fixed.
           const plankOffset = 0.3 * outerLoad - 24;
