@@ -365,6 +365,13 @@ export const maxwellsEquationsRadiationDiagrams: Scenes = {
               />
               <Lines lines={lines} color="coral" strokeWidth={1.6} />
               <Lines lines={lines.map((line) => line.slice(1, 3))} color="yellow" strokeWidth={3} />
+              <Label
+                at={movePoint(CENTER, radius + 16, 146)}
+                text="$E_\theta$"
+                color="yellow"
+                backdrop="panel"
+              />
+              <Label at={[318, 106]} text="$E_r$" color="coral" />
               <Charge at={lines[0][0]} sign="+" />
             </Group>
           );

@@ -50,7 +50,7 @@ type WavefrontsProps = {
 /** Each wavefront is centered where the source, which moves right, was at its emission. */
 function Wavefronts({ source, spacing, count, machNumber = 0, phase }: WavefrontsProps) {
   return Array.from({ length: count }, (_, index) => {
-    const age = index + (phase ?? 1);
+    const age = Math.max(0, index + (phase ?? 1));
     return (
       <Circle
         key={index}
@@ -130,15 +130,27 @@ export const soundDopplerEffectDiagrams: Scenes = {
   'moving-source': {
     description:
       'Rings of sound around a car that drives to the right are bunched together ahead of it and spread apart behind it.',
-    animation: { duration: 1.2, staticPhase: 0.4 },
+    animation: { duration: 4, staticPhase: 0.85 },
     draw: () => (
       <>
         <Animate>
-          {(phase) => (
-            <Wavefronts source={[232, 126]} spacing={28} count={4} machNumber={0.5} phase={phase} />
-          )}
+          {(phase) => {
+            // The source advances machNumber * spacing in each of the loop's four periods.
+            const source: Point = [184 + 56 * phase, 126];
+            return (
+              <Group opacity={getLoopOpacity(phase)}>
+                <Wavefronts
+                  source={source}
+                  spacing={28}
+                  count={4}
+                  machNumber={0.5}
+                  phase={4 * phase - 3}
+                />
+                <PatrolCar at={source} />
+              </Group>
+            );
+          }}
         </Animate>
-        <PatrolCar at={[232, 126]} />
         <Arrow from={[240, 244]} length={54} angle={0} color="teal" label="$v_s$" />
         <Person at={[40, 172]} color="link" />
         <Person at={[312, 172]} color="yellow" facing="left" />
@@ -366,8 +378,8 @@ export const soundDopplerEffectDiagrams: Scenes = {
           <Line from={center} to={nose} color="teal" strokeWidth={3} />
           <Line from={center} to={tangent} color="blue" strokeWidth={3} />
           <RightAngle at={tangent} angle={270 - halfAngle} />
-          <Label at={center} text="$v_s t$" side="below" color="teal" />
-          <Label at={tangent} text="$vt$" side="above-right" color="blue" />
+          <Label at={[206, 135]} text="$v_s t$" side="below" color="teal" />
+          <Label at={[141, 108]} text="$vt$" color="blue" />
           <Label at={[262, 208]} text="Shock wave" color="coral" />
           <Path
             at={nose}

@@ -370,7 +370,7 @@ export const electromagneticWavesPolarizationDiagrams: Scenes = {
         <Label at={[300, 240]} text="$I$" color="yellow" />
         <Animate>
           {(phase) => {
-            const tilt = 16 + 68 * getPingPong(phase);
+            const tilt = 26 + 58 * getPingPong(phase);
             const component = movePoint([0, 0], 104 * cosDegrees(tilt), 90 - tilt);
             return (
               <>
@@ -381,9 +381,20 @@ export const electromagneticWavesPolarizationDiagrams: Scenes = {
                     to={movePoint([0, 0], 104, 90 - tilt)}
                     color="link"
                   />
-                  <AngleArc at={[0, 0]} angles={[90 - tilt, 90]} radius={30} color="link" />
-                  <Label at={[-14, -24]} text="$\theta$" color="link" backdrop="canvas" />
                   <Line from={[0, -104]} to={component} dash="dashed" color="muted" />
+                  <AngleArc at={[0, 0]} angles={[90 - tilt, 90]} radius={30} color="link" />
+                  <Label
+                    at={movePoint([0, 0], 44, 90 - tilt / 2)}
+                    text="$\theta$"
+                    color="link"
+                    backdrop="canvas"
+                  />
+                  <Label
+                    at={movePoint(component, 18, -tilt)}
+                    text="$E$"
+                    color="teal"
+                    backdrop="canvas"
+                  />
                   <Arrow from={[0, 0]} to={[0, -104]} color="coral" strokeWidth={4} label="$E_0$" />
                   <Arrow from={[0, 0]} to={component} color="teal" strokeWidth={4} />
                 </Group>

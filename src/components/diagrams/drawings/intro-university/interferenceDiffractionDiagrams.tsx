@@ -213,7 +213,7 @@ export const interferenceDiffractionDiagrams: Scenes = {
           <Label at={[56, 84]} text="Slit 2" color="coral" />
           <Label at={[56, 108]} text="Sum" color="yellow" />
           <Line from={joint} to={[258, 86]} dash="dashed" strokeWidth={1.2} />
-          <Label at={[262, 86]} text="Lag $\phi$" side="right" color="link" />
+          <Label at={[262, 86]} text="Phase $\phi$" side="right" color="link" />
           <Animate>
             {(phase) => (
               <>
@@ -434,7 +434,7 @@ export const interferenceDiffractionDiagrams: Scenes = {
 
   'near-field': {
     description:
-      'The intensity behind a slit at three distances. Close up it is a rippled shadow of the slit, and far away it is a smooth, spreading peak.',
+      'The intensity behind a slit at three distances. Close up it is a rippled strip as wide as the slit, and far away it is a smooth, spreading peak.',
     draw: () => (
       <>
         <Rect from={[16, 105]} to={[334, 165]} tint="coral" opacity={0.4} cornerRadius={0} />
