@@ -1,13 +1,18 @@
 import { defineFormula } from '@/domain/solver/formula';
 import { defineVariable } from '@/domain/units/variable';
 
+const SERIES_LIMIT_REASON = 'Each capacitor added in series lowers the total capacitance.';
+
 export const formulas = [
   defineFormula({
     id: 'capacitance',
     name: 'Capacitance',
     expression: 'C = Q/V',
     variables: [
-      defineVariable('C', 'Capacitance', 'capacitance', { defaultUnit: 'uF' }),
+      defineVariable('C', 'Capacitance', 'capacitance', {
+        defaultUnit: 'uF',
+        limitReason: 'Enter the charge and the voltage with the same sign.',
+      }),
       defineVariable('Q', 'Charge on one plate', 'charge', { defaultUnit: 'uC' }),
       defineVariable('V', 'Voltage', 'voltage'),
     ],
@@ -109,8 +114,14 @@ export const formulas = [
     expression: '1/C = 1/C_1 + 1/C_2',
     variables: [
       defineVariable('C', 'Total capacitance', 'capacitance', { defaultUnit: 'uF' }),
-      defineVariable('C_1', 'First capacitance', 'capacitance', { defaultUnit: 'uF' }),
-      defineVariable('C_2', 'Second capacitance', 'capacitance', { defaultUnit: 'uF' }),
+      defineVariable('C_1', 'First capacitance', 'capacitance', {
+        defaultUnit: 'uF',
+        limitReason: SERIES_LIMIT_REASON,
+      }),
+      defineVariable('C_2', 'Second capacitance', 'capacitance', {
+        defaultUnit: 'uF',
+        limitReason: SERIES_LIMIT_REASON,
+      }),
     ],
     solvable: { C: 'C_1*C_2/(C_1 + C_2)', C_1: 'C*C_2/(C_2 - C)', C_2: 'C*C_1/(C_1 - C)' },
     ignores: ['Leakage, which slowly changes how the voltage is shared'],
@@ -147,9 +158,18 @@ export const formulas = [
     expression: '1/C = 1/C_1 + 1/C_2 + 1/C_3',
     variables: [
       defineVariable('C', 'Total capacitance', 'capacitance', { defaultUnit: 'uF' }),
-      defineVariable('C_1', 'First capacitance', 'capacitance', { defaultUnit: 'uF' }),
-      defineVariable('C_2', 'Second capacitance', 'capacitance', { defaultUnit: 'uF' }),
-      defineVariable('C_3', 'Third capacitance', 'capacitance', { defaultUnit: 'uF' }),
+      defineVariable('C_1', 'First capacitance', 'capacitance', {
+        defaultUnit: 'uF',
+        limitReason: SERIES_LIMIT_REASON,
+      }),
+      defineVariable('C_2', 'Second capacitance', 'capacitance', {
+        defaultUnit: 'uF',
+        limitReason: SERIES_LIMIT_REASON,
+      }),
+      defineVariable('C_3', 'Third capacitance', 'capacitance', {
+        defaultUnit: 'uF',
+        limitReason: SERIES_LIMIT_REASON,
+      }),
     ],
     solvable: {
       C: '1/(1/C_1 + 1/C_2 + 1/C_3)',

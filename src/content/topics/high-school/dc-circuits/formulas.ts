@@ -1,6 +1,13 @@
 import { defineFormula } from '@/domain/solver/formula';
 import { defineVariable } from '@/domain/units/variable';
 
+const DRIFT_SIGN_REASON =
+  'Negative carriers drift against the current, so check the signs of the charge and the velocity.';
+
+const PARALLEL_LIMIT_REASON = 'Each branch added in parallel lowers the total resistance.';
+
+const DIVIDER_LIMIT_REASON = 'The output of a divider lies between zero and the supply voltage.';
+
 export const formulas = [
   defineFormula({
     id: 'wire-resistance',
@@ -60,7 +67,9 @@ export const formulas = [
       defineVariable('V', 'Terminal voltage', 'voltage'),
       defineVariable('emf', 'Emf', 'voltage'),
       defineVariable('I', 'Current (negative if charging)', 'current'),
-      defineVariable('r', 'Internal resistance', 'resistance'),
+      defineVariable('r', 'Internal resistance', 'resistance', {
+        limitReason: 'The terminal voltage is below the emf unless the battery is being charged.',
+      }),
     ],
     solvable: { emf: 'V + I*r', I: '(emf - V)/r', r: '(emf - V)/I' },
     ignores: ['Emf and internal resistance changing with charge level and temperature'],
@@ -108,7 +117,8 @@ export const formulas = [
       R: [
         {
           expression: '(emf + sqrt(emf^2 - 4*P*r))^2/(4*P)',
-          meaning: 'The larger load: less current, and little power wasted in the battery.',
+          meaning:
+            'The larger load: less current, and at most half of the power heats the battery.',
         },
         {
           expression: '(emf - sqrt(emf^2 - 4*P*r))^2/(4*P)',
@@ -137,8 +147,12 @@ export const formulas = [
     variables: [
       defineVariable('V_out', 'Voltage across the second resistor', 'voltage'),
       defineVariable('V_in', 'Supply voltage', 'voltage'),
-      defineVariable('R_1', 'First resistance', 'resistance'),
-      defineVariable('R_2', 'Second resistance', 'resistance'),
+      defineVariable('R_1', 'First resistance', 'resistance', {
+        limitReason: DIVIDER_LIMIT_REASON,
+      }),
+      defineVariable('R_2', 'Second resistance', 'resistance', {
+        limitReason: DIVIDER_LIMIT_REASON,
+      }),
     ],
     solvable: {
       V_in: 'V_out*(R_1 + R_2)/R_2',
@@ -180,9 +194,15 @@ export const formulas = [
     expression: '1/R = 1/R_1 + 1/R_2 + 1/R_3',
     variables: [
       defineVariable('R', 'Total resistance', 'resistance'),
-      defineVariable('R_1', 'First resistance', 'resistance'),
-      defineVariable('R_2', 'Second resistance', 'resistance'),
-      defineVariable('R_3', 'Third resistance', 'resistance'),
+      defineVariable('R_1', 'First resistance', 'resistance', {
+        limitReason: PARALLEL_LIMIT_REASON,
+      }),
+      defineVariable('R_2', 'Second resistance', 'resistance', {
+        limitReason: PARALLEL_LIMIT_REASON,
+      }),
+      defineVariable('R_3', 'Third resistance', 'resistance', {
+        limitReason: PARALLEL_LIMIT_REASON,
+      }),
     ],
     solvable: {
       R: '1/(1/R_1 + 1/R_2 + 1/R_3)',
@@ -205,10 +225,17 @@ export const formulas = [
     expression: 'I = n*q*A*v_d',
     variables: [
       defineVariable('I', 'Current', 'current'),
-      defineVariable('n', 'Carriers per volume', 'numberDensity'),
+      defineVariable('n', 'Carriers per volume', 'numberDensity', {
+        limitReason: DRIFT_SIGN_REASON,
+      }),
       defineVariable('q', 'Charge of a carrier', 'charge'),
-      defineVariable('A', 'Cross-sectional area', 'area', { defaultUnit: 'mm^2' }),
-      defineVariable('v_d', 'Drift velocity', 'velocity', { defaultUnit: 'mm/s' }),
+      defineVariable('A', 'Cross-sectional area', 'area', {
+        defaultUnit: 'mm^2',
+        limitReason: DRIFT_SIGN_REASON,
+      }),
+      defineVariable('v_d', 'Drift velocity (negative if against the current)', 'velocity', {
+        defaultUnit: 'mm/s',
+      }),
     ],
     solvable: { n: 'I/(q*A*v_d)', q: 'I/(n*A*v_d)', A: 'I/(n*q*v_d)', v_d: 'I/(n*q*A)' },
     ignores: ['The much faster random motion of the carriers', 'More than one kind of carrier'],
@@ -227,15 +254,16 @@ export const formulas = [
     expression: 'R_x = R_3*R_2/R_1',
     variables: [
       defineVariable('R_x', 'Unknown resistance', 'resistance'),
-      defineVariable('R_1', 'First ratio arm', 'resistance'),
-      defineVariable('R_2', 'Second ratio arm', 'resistance'),
-      defineVariable('R_3', 'Adjustable resistance', 'resistance'),
+      defineVariable('R_1', 'Arm opposite the unknown', 'resistance'),
+      defineVariable('R_2', 'Fixed arm next to the unknown', 'resistance'),
+      defineVariable('R_3', 'Adjustable arm next to the unknown', 'resistance'),
     ],
     solvable: { R_1: 'R_3*R_2/R_x', R_2: 'R_x*R_1/R_3', R_3: 'R_x*R_1/R_2' },
     ignores: ['Lead and contact resistance', 'A bridge that is not quite balanced'],
     keywords: ['null measurement', 'unknown resistance', 'strain gauge', 'ratio arms'],
     example: {
-      situation: 'A bridge with arms of 1000 Ω and 250 Ω balances with its dial at 482 Ω.',
+      situation:
+        'A bridge has 1000 Ω opposite a strain gauge and 250 Ω next to it, and balances with its dial at 482 Ω.',
       unknown: 'R_x',
       inputs: { R_1: '1000 ohm', R_2: '250 ohm', R_3: '482 ohm' },
       expectedSiValues: [120.5],

@@ -42,10 +42,10 @@ export const formulas = [
     ],
     keywords: ['electrostatic force', 'point charges', 'attraction', 'repulsion'],
     example: {
-      situation: 'Two foam beads with charges of 35.0 nC and −20.0 nC hang 6.00 cm apart.',
+      situation: 'Two foam beads with charges of 3.50 nC and −2.00 nC hang 6.00 cm apart.',
       unknown: 'F',
-      inputs: { q_1: '35.0 nC', q_2: '-20.0 nC', r: '6.00 cm' },
-      expectedSiValues: [0.00174758],
+      inputs: { q_1: '3.50 nC', q_2: '-2.00 nC', r: '6.00 cm' },
+      expectedSiValues: [1.74758e-5],
     },
   }),
   defineFormula({
@@ -97,10 +97,16 @@ export const formulas = [
     variables: [
       defineVariable('V', 'Potential', 'voltage'),
       defineVariable('Q', 'Charge', 'charge', { defaultUnit: 'nC' }),
-      defineVariable('r', 'Distance from the center', 'length'),
+      defineVariable('r', 'Distance from the center', 'length', {
+        limitReason: 'The potential has the same sign as the charge.',
+      }),
     ],
     solvable: { Q: 'V*r/coulombConstant', r: 'coulombConstant*Q/V' },
-    ignores: ['Other charges nearby', 'Any zero of potential other than at infinity'],
+    ignores: [
+      'Other charges nearby',
+      'Points inside a charged sphere',
+      'Any zero of potential other than at infinity',
+    ],
     keywords: ['electric potential', 'voltage', 'charged sphere', 'equipotential'],
     example: {
       situation: 'A metal ball of radius 4.00 cm carries a charge of −12.0 nC.',
@@ -117,7 +123,9 @@ export const formulas = [
       defineVariable('U', 'Potential energy', 'energy'),
       defineVariable('q_1', 'First charge', 'charge'),
       defineVariable('q_2', 'Second charge', 'charge'),
-      defineVariable('r', 'Separation', 'length'),
+      defineVariable('r', 'Separation', 'length', {
+        limitReason: 'The energy is positive for like charges and negative for unlike ones.',
+      }),
     ],
     solvable: {
       q_1: 'U*r/(coulombConstant*q_2)',

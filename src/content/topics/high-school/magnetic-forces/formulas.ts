@@ -32,11 +32,12 @@ export const formulas = [
       theta: [
         {
           expression: 'asin(F/(v*B*abs(q)))',
-          meaning: 'The acute angle: the two directions lean the same way.',
+          meaning: 'The acute angle: the charge moves partly along the field.',
         },
         {
           expression: 'pi - asin(F/(v*B*abs(q)))',
-          meaning: 'The obtuse angle: they lean opposite ways, with the same effect.',
+          meaning:
+            'The obtuse angle: it moves partly against the field, and the force is just as large.',
         },
       ],
     },
@@ -72,11 +73,12 @@ export const formulas = [
       theta: [
         {
           expression: 'asin(F/(I*L*B))',
-          meaning: 'The acute angle: the two directions lean the same way.',
+          meaning: 'The acute angle: the current runs partly along the field.',
         },
         {
           expression: 'pi - asin(F/(I*L*B))',
-          meaning: 'The obtuse angle: they lean opposite ways, with the same effect.',
+          meaning:
+            'The obtuse angle: it runs partly against the field, and the force is just as large.',
         },
       ],
     },
@@ -217,11 +219,12 @@ export const formulas = [
       theta: [
         {
           expression: 'asin(tau/(N*I*A*B))',
-          meaning: 'The acute angle: the two directions lean the same way.',
+          meaning:
+            'The acute angle: the coil is less than a quarter turn from its stable position.',
         },
         {
           expression: 'pi - asin(tau/(N*I*A*B))',
-          meaning: 'The obtuse angle: they lean opposite ways, with the same effect.',
+          meaning: 'The obtuse angle: it is more than a quarter turn away, with the same torque.',
         },
       ],
     },

@@ -227,12 +227,14 @@ export const formulas = [
     name: 'Power factor',
     expression: 'PF = R/Z',
     variables: [
-      defineVariable('PF', 'Power factor', 'fraction'),
+      defineVariable('PF', 'Power factor', 'fraction', {
+        limitReason: 'The resistance of a series circuit cannot exceed its impedance.',
+      }),
       defineVariable('R', 'Resistance', 'resistance'),
       defineVariable('Z', 'Impedance', 'resistance'),
     ],
     solvable: { R: 'PF*Z', Z: 'R/PF' },
-    ignores: ['Whether the current leads or lags', 'Distorted waveforms'],
+    ignores: ['Parallel branches', 'Whether the current leads or lags', 'Distorted waveforms'],
     keywords: ['cos phi', 'real power', 'apparent power'],
     example: {
       situation: 'A motor winding has 18.0 Ω of resistance and 24.0 Ω of impedance.',

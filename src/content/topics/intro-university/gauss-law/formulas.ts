@@ -1,6 +1,8 @@
 import { defineFormula, NUMERIC } from '@/domain/solver/formula';
 import { defineVariable } from '@/domain/units/variable';
 
+const RADIUS_ORDER_REASON = 'The outer radius must be larger than the inner one.';
+
 export const formulas = [
   defineFormula({
     id: 'electric-flux',
@@ -187,9 +189,12 @@ export const formulas = [
     name: 'Cylindrical capacitor',
     expression: 'C = 2*pi*kappa*vacuumPermittivity*L/ln(b/a)',
     variables: [
-      defineVariable('C', 'Capacitance', 'capacitance', { defaultUnit: 'pF' }),
+      defineVariable('C', 'Capacitance', 'capacitance', {
+        defaultUnit: 'pF',
+        limitReason: RADIUS_ORDER_REASON,
+      }),
       defineVariable('kappa', 'Dielectric constant', 'relativePermittivity'),
-      defineVariable('L', 'Length', 'length'),
+      defineVariable('L', 'Length', 'length', { limitReason: RADIUS_ORDER_REASON }),
       defineVariable('a', 'Inner radius', 'length', { defaultUnit: 'mm' }),
       defineVariable('b', 'Outer radius', 'length', { defaultUnit: 'mm' }),
     ],
@@ -214,9 +219,15 @@ export const formulas = [
     name: 'Spherical capacitor',
     expression: 'C = 4*pi*vacuumPermittivity*a*b/(b - a)',
     variables: [
-      defineVariable('C', 'Capacitance', 'capacitance', { defaultUnit: 'pF' }),
+      defineVariable('C', 'Capacitance', 'capacitance', {
+        defaultUnit: 'pF',
+        limitReason: RADIUS_ORDER_REASON,
+      }),
       defineVariable('a', 'Inner radius', 'length', { defaultUnit: 'cm' }),
-      defineVariable('b', 'Outer radius', 'length', { defaultUnit: 'cm' }),
+      defineVariable('b', 'Outer radius', 'length', {
+        defaultUnit: 'cm',
+        limitReason: 'Any outer shell gives more capacitance than the inner sphere has alone.',
+      }),
     ],
     solvable: {
       a: 'C*b/(C + 4*pi*vacuumPermittivity*b)',

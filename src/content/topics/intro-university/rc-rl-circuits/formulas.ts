@@ -1,6 +1,8 @@
 import { defineFormula, NUMERIC } from '@/domain/solver/formula';
 import { defineVariable } from '@/domain/units/variable';
 
+const DECAY_LIMIT_REASON = 'In a decay, the later value must be smaller than the starting one.';
+
 export const formulas = [
   defineFormula({
     id: 'rc-time-constant',
@@ -61,9 +63,15 @@ export const formulas = [
     variables: [
       defineVariable('V', 'Capacitor voltage', 'voltage'),
       defineVariable('V_0', 'Starting voltage', 'voltage'),
-      defineVariable('t', 'Time', 'time'),
-      defineVariable('R', 'Resistance', 'resistance', { defaultUnit: 'kohm' }),
-      defineVariable('C', 'Capacitance', 'capacitance', { defaultUnit: 'uF' }),
+      defineVariable('t', 'Time', 'time', { limitReason: DECAY_LIMIT_REASON }),
+      defineVariable('R', 'Resistance', 'resistance', {
+        defaultUnit: 'kohm',
+        limitReason: DECAY_LIMIT_REASON,
+      }),
+      defineVariable('C', 'Capacitance', 'capacitance', {
+        defaultUnit: 'uF',
+        limitReason: DECAY_LIMIT_REASON,
+      }),
     ],
     solvable: {
       V_0: 'V*exp(t/(R*C))',
@@ -139,9 +147,12 @@ export const formulas = [
     variables: [
       defineVariable('I', 'Current', 'current'),
       defineVariable('I_0', 'Starting current', 'current'),
-      defineVariable('R', 'Resistance', 'resistance'),
-      defineVariable('t', 'Time', 'time', { defaultUnit: 'ms' }),
-      defineVariable('L', 'Inductance', 'inductance', { defaultUnit: 'mH' }),
+      defineVariable('R', 'Resistance', 'resistance', { limitReason: DECAY_LIMIT_REASON }),
+      defineVariable('t', 'Time', 'time', { defaultUnit: 'ms', limitReason: DECAY_LIMIT_REASON }),
+      defineVariable('L', 'Inductance', 'inductance', {
+        defaultUnit: 'mH',
+        limitReason: DECAY_LIMIT_REASON,
+      }),
     ],
     solvable: { I_0: 'I*exp(R*t/L)', R: 'L*ln(I_0/I)/t', t: 'L*ln(I_0/I)/R', L: 'R*t/ln(I_0/I)' },
     noRealSolutionReason: 'The current only approaches zero; it never reaches it or reverses.',

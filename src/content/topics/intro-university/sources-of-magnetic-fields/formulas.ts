@@ -218,11 +218,11 @@ export const formulas = [
       theta: [
         {
           expression: 'asin(4*pi*B*r^2/(vacuumPermeability*I*Delta_l))',
-          meaning: 'The acute angle: the two directions lean the same way.',
+          meaning: 'The acute angle: the point lies ahead of the segment.',
         },
         {
           expression: 'pi - asin(4*pi*B*r^2/(vacuumPermeability*I*Delta_l))',
-          meaning: 'The obtuse angle: they lean opposite ways, with the same effect.',
+          meaning: 'The obtuse angle: the point lies behind it, where the field is just as strong.',
         },
       ],
       r: 'sqrt(vacuumPermeability*I*Delta_l*sin(theta)/(4*pi*B))',

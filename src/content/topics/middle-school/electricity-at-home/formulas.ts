@@ -93,7 +93,7 @@ export const formulas = [
     expression: 'P = V^2/R',
     variables: [
       defineVariable('P', 'Power', 'power'),
-      defineVariable('V', 'Voltage', 'voltageMagnitude'),
+      defineVariable('V', 'Voltage across the resistance', 'voltageMagnitude'),
       defineVariable('R', 'Resistance', 'resistance'),
     ],
     solvable: { V: 'sqrt(P*R)', R: 'V^2/P' },
