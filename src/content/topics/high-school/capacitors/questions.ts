@@ -55,6 +55,14 @@ export const questions: QuestionSet = {
       title: 'Thinking a capacitor gains net charge',
       hint: 'The battery does not make electrons. Where did the extra ones on the negative plate come from?',
     },
+    'ignored-plate-signs': {
+      title: 'Adding plate charges without their signs',
+      hint: 'The two charges have the same size. Do they have the same sign?',
+    },
+    'voltage-follows-capacitance': {
+      title: 'Giving the larger capacitor more voltage',
+      hint: 'That is how resistors share a voltage. Which capacitor needs more volts to hold the same charge?',
+    },
     'equal-series-voltage': {
       title: 'Giving series capacitors equal voltages',
       hint: 'In series the same charge moves onto each capacitor. What does $V = Q/C$ then say?',
@@ -79,7 +87,7 @@ export const questions: QuestionSet = {
     {
       id: 'foil-sandwich',
       prompt:
-        'You press a sheet of {material}, {d} thick, between two pieces of foil that each have an area of {A}. Its dielectric constant is {kappa}. What is the capacitance?',
+        'You press a sheet of {material}, {d} thick, between two pieces of foil that each have an area of {A}. The {material} has a dielectric constant of {kappa}. What is the capacitance?',
       diagramId: 'capacitors/geometry',
       parameters: { A: '250 to 550 step 50 cm^2' },
       variants: [
@@ -221,7 +229,7 @@ export const questions: QuestionSet = {
       prompt:
         'A battery charges a 10 µF capacitor to 5 V. What is the net charge of the whole capacitor?',
       answer: '0 µC',
-      wrongChoices: { 'net-charge-stored': '50 µC', 'both-plates-counted': '100 µC' },
+      wrongChoices: { 'net-charge-stored': '50 µC', 'ignored-plate-signs': '100 µC' },
       explanation:
         'One plate has +50 µC and the other −50 µC. A capacitor stores energy by keeping charges apart, and it stays neutral overall.',
     },
@@ -231,7 +239,7 @@ export const questions: QuestionSet = {
         'Uncharged capacitors of 1 µF and 2 µF are connected in series to a 9 V battery. What is the voltage across the 1 µF capacitor?',
       answer: '6 V',
       wrongChoices: {
-        'resistor-rules': '3 V',
+        'voltage-follows-capacitance': '3 V',
         'equal-series-voltage': '4.5 V',
         'one-capacitor-only': '9 V',
       },

@@ -124,7 +124,7 @@ export const questions: QuestionSet = {
     {
       id: 'night-light-sensor',
       prompt:
-        'In a night light, a {R_1} resistor and a light sensor are in series across {V_in}. At dusk the sensor’s resistance is {R_2}. What is the voltage across the sensor?',
+        'In a night light, a {R_1} resistor and a light sensor are in series across a {V_in} supply. At dusk the sensor’s resistance is {R_2}. What is the voltage across the sensor?',
       parameters: {
         R_1: '4.7, 6.8, 10 kohm',
         R_2: '15 to 40 step 5 kohm',
@@ -142,7 +142,7 @@ export const questions: QuestionSet = {
     {
       id: 'camper-loads',
       prompt:
-        'In a camper, a {R_1} kettle, a {R_2} blanket and a {R_3} lamp are in parallel on a battery with an emf of {emf} and an internal resistance of {r}. What current does the battery supply?',
+        'In a camper, a {R_1} kettle, a {R_2} blanket and a {R_3} lamp are in parallel on a worn battery with an emf of {emf} and an internal resistance of {r}. What current does the battery supply?',
       parameters: {
         R_1: '1.2, 1.5, 1.8 ohm',
         R_2: '3.0, 3.6, 4.0 ohm',

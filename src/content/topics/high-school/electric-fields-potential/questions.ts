@@ -65,7 +65,7 @@ export const questions: QuestionSet = {
     },
     'potential-as-energy': {
       title: 'Confusing potential with potential energy',
-      hint: 'In $\\Delta U = q\\Delta V$ the sign of $q$ matters. Where does the kinetic energy come from?',
+      hint: 'Potential is energy per coulomb. To get an energy, multiply it by the charge that sits there, sign included.',
     },
   },
   templates: [

@@ -31,6 +31,10 @@ export const questions: QuestionSet = {
       title: 'Using turns instead of radians',
       hint: 'The angular speed must be in radians per second. How many radians are in one turn?',
     },
+    'unconverted-rpm': {
+      title: 'Leaving an angular speed in rpm',
+      hint: 'The formula needs radians per second. Convert both the revolutions and the minutes.',
+    },
     'inverted-turns-ratio': {
       title: 'Inverting the turns ratio',
       hint: 'Every turn has the same voltage. Which coil should have more volts, and so more turns?',
@@ -160,6 +164,7 @@ export const questions: QuestionSet = {
       ],
       hintRules: {
         'turns-as-radians': 'emf_0/(2*pi)',
+        'unconverted-rpm': '60*emf_0/(2*pi)',
         'one-turn-only': 'emf_0/N',
         'flux-not-rate': 'N*A*B',
       },
@@ -195,7 +200,7 @@ export const questions: QuestionSet = {
     {
       id: 'village-line-loss',
       prompt:
-        'A transformer steps the {P_in} output of a small dam up to {V} for a line whose total resistance is {R}. How much power is lost as heat in the line?',
+        'A small dam sends {P_in} into a power line, after a transformer has raised the voltage to {V}. The line’s total resistance is {R}. How much power is lost as heat in the line?',
       parameters: {
         P_in: '250 to 650 step 100 kW',
         V: '11, 22, 33 kV',

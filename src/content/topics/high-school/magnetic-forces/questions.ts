@@ -276,7 +276,7 @@ export const questions: QuestionSet = {
       answer: 'Just as long',
       wrongChoices: { 'fixed-orbit-size': 'Half as long', 'wider-orbit-slower': 'Twice as long' },
       explanation:
-        'Twice the speed gives twice the radius, so twice the distance is covered in the same time: $T = 2\\pi m/qB$.',
+        'Twice the speed gives twice the radius, so twice the distance is covered in the same time: $T = 2\\pi m/(qB)$.',
     },
   ],
 };

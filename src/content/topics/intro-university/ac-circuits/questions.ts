@@ -21,7 +21,7 @@ export const questions: QuestionSet = {
     },
     'added-as-numbers': {
       title: 'Adding out-of-phase quantities directly',
-      hint: 'These voltages peak at different moments. Draw their phasors and look at the angles between them.',
+      hint: 'The voltages across these parts peak at different moments. Draw their phasors and look at the angles between them.',
     },
     'reactances-added': {
       title: 'Adding the two reactances',
@@ -38,6 +38,10 @@ export const questions: QuestionSet = {
     'ignored-power-factor': {
       title: 'Leaving out the power factor',
       hint: 'When current and voltage are out of step, some energy returns to the source in every cycle.',
+    },
+    'ignored-returned-energy': {
+      title: 'Averaging as if no energy came back',
+      hint: 'Averaging does more than halve the product here. Where does the energy go when the capacitor discharges?',
     },
     'sine-for-power': {
       title: 'Using sine in the power factor',
@@ -258,7 +262,7 @@ export const questions: QuestionSet = {
       prompt:
         'An ideal capacitor draws 2 A rms from a 120 V rms outlet. What average power does it take?',
       answer: '0 W',
-      wrongChoices: { 'ignored-power-factor': '240 W', 'peak-or-rms': '120 W' },
+      wrongChoices: { 'ignored-power-factor': '240 W', 'ignored-returned-energy': '120 W' },
       explanation:
         'The current is 90° out of step, so $\\cos\\phi = 0$. The capacitor stores energy for a quarter cycle and returns all of it in the next.',
     },

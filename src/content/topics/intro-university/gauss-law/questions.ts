@@ -71,6 +71,10 @@ export const questions: QuestionSet = {
       title: 'Reading zero net charge as no charge',
       hint: 'What would the net flux be if the surface enclosed a dipole?',
     },
+    'induced-charge-sign': {
+      title: 'Giving induced charge the wrong sign',
+      hint: 'Which sign of charge does the bead draw to the cavity wall? The two surfaces must still add up to the shell’s total.',
+    },
     'ignored-induced-charge': {
       title: 'Overlooking induced charge',
       hint: 'The field in the metal is zero. What must the cavity wall carry, and where does that charge come from?',
@@ -142,7 +146,7 @@ export const questions: QuestionSet = {
     {
       id: 'charged-wire',
       prompt:
-        'A long, straight wire in a dust collector carries {lambda}. How strong is its electric field {r} from the axis?',
+        'A long, straight wire in a dust collector has a charge per length of {lambda}. How strong is its electric field {r} from the axis?',
       diagramId: 'gauss-law/cylinder',
       parameters: { lambda: '45 to 95 step 10 nC/m', r: '2.0 to 7.0 step 0.5 cm' },
       steps: [
@@ -160,7 +164,7 @@ export const questions: QuestionSet = {
     {
       id: 'peeled-film',
       prompt:
-        'A flat plastic film of area {A}, just peeled off a new window, carries {Q} spread evenly over it. How strong is the field {d} from the middle of the film?',
+        'A flat plastic film of area {A}, just peeled off a new window, carries {Q} spread evenly over it. How strong is the field {d} in front of the film’s center?',
       parameters: {
         A: '0.60 to 1.40 step 0.20 m^2',
         Q: '0.25 to 0.85 step 0.10 uC',
@@ -268,7 +272,7 @@ export const questions: QuestionSet = {
       prompt:
         'A hollow metal shell has a net charge of +5 nC. A bead with +2 nC hangs in its cavity without touching it. How much charge is on the shell’s outer surface?',
       answer: '+7 nC',
-      wrongChoices: { 'ignored-induced-charge': '+5 nC', 'ignored-charge-sign': '+3 nC' },
+      wrongChoices: { 'ignored-induced-charge': '+5 nC', 'induced-charge-sign': '+3 nC' },
       explanation:
         'A Gaussian surface within the metal has no flux, so the cavity wall carries −2 nC. The shell’s total is still +5 nC, which leaves +7 nC outside.',
     },
@@ -282,7 +286,7 @@ export const questions: QuestionSet = {
         'sheet-as-line': 'It falls to a half',
       },
       explanation:
-        'Close to a wide sheet the field lines are parallel and do not spread out, so $E = \\sigma/2\\varepsilon_0$ at both distances.',
+        'Close to a wide sheet the field lines are parallel and do not spread out, so $E = \\sigma/(2\\varepsilon_0)$ at both distances.',
     },
   ],
 };

@@ -60,7 +60,7 @@ export const questions: QuestionSet = {
     {
       id: 'wiper-timer',
       prompt:
-        'A windshield wiper timer needs a time constant of {tau}. Its capacitor is {C}. What resistance should charge it?',
+        'A windshield wiper timer charges a {C} capacitor through a resistor. What resistance gives a time constant of {tau}?',
       parameters: { tau: '2.0 to 8.0 step 1.5 s', C: '22, 33, 47, 68 uF' },
       steps: [
         {
@@ -138,7 +138,7 @@ export const questions: QuestionSet = {
     {
       id: 'relay-current',
       prompt:
-        'A relay coil has an inductance of {L} and a resistance of {R}. What is its current {t} after it is connected to {emf}?',
+        'A relay coil has an inductance of {L} and a resistance of {R}. What is its current {t} after it is connected to a {emf} battery?',
       parameters: {
         L: '0.30 to 0.50 step 0.05 H',
         R: '120 to 180 step 20 ohm',

@@ -99,7 +99,7 @@ export const questions: QuestionSet = {
     {
       id: 'cancel-earth-field',
       prompt:
-        'To calibrate a sensor, you want to cancel Earth’s {B} field at the center of a flat coil with {N} turns and a diameter of {d}. What current do you need?',
+        'To calibrate a sensor, you want to cancel Earth’s {B} field at the center of a flat coil with {N} turns and a diameter of {d}. Its axis lies along that field. What current do you need?',
       parameters: { B: '44 to 58 step 2 uT', N: '20 to 80 step 10', d: '20 to 40 step 4 cm' },
       steps: [
         {
@@ -184,7 +184,7 @@ export const questions: QuestionSet = {
     {
       id: 'plasma-toroid',
       prompt:
-        'A small plasma experiment is a toroid with {N} turns. It needs a field of {B} inside the windings, {r} from the central axis. What current must the turns carry?',
+        'The ring-shaped chamber of a fusion experiment is wound as a toroid with {N} turns. It needs a field of {B} in the chamber, {r} from the center of the ring. What current must the turns carry?',
       parameters: {
         N: '120 to 240 step 24',
         B: '0.25 to 0.65 step 0.10 T',

@@ -4,7 +4,7 @@ export const questions: QuestionSet = {
   topicId: 'electricity-at-home',
   misconceptions: {
     'inverted-ratio': {
-      title: 'Dividing the wrong way round',
+      title: 'Dividing the wrong way around',
       hint: 'Write the formula first, then undo the multiplication to get the unknown alone. Which quantity ends up on top?',
     },
 
@@ -23,6 +23,10 @@ export const questions: QuestionSet = {
     'ignored-time': {
       title: 'Forgetting how long it runs',
       hint: 'Power says only how fast energy is used. What else decides the total?',
+    },
+    'cents-as-dollars': {
+      title: 'Leaving a cost in cents',
+      hint: 'The price is in cents. Which unit does the question ask for?',
     },
     'ignored-power': {
       title: 'Comparing running times only',
@@ -127,33 +131,32 @@ export const questions: QuestionSet = {
     {
       id: 'monthly-cost',
       prompt:
-        'A {P} {appliance} runs for {t} in one month. Every {E_1} costs {r} dollars. How many dollars does that month of use cost?',
-      parameters: { r: '0.125 to 0.275 step 0.025', E_1: '1.00 kWh' },
+        'A {P} W {appliance} runs for {t} hours in one month, and each kilowatt-hour costs {r} cents. How many dollars does that month of use cost?',
+      // P (W), t (h) and r (cents/kWh) are dimensionless parameters, so the solution stays in kWh.
+      parameters: { r: '12 to 28 step 2' },
       variants: [
-        { appliance: 'gaming computer', P: '150 to 220 step 10 W', t: '100 to 140 step 10 h' },
-        { appliance: 'pool pump', P: '650 to 950 step 100 W', t: '120 to 240 step 30 h' },
+        { appliance: 'gaming computer', P: '150 to 300 step 50', t: '100 to 140 step 20' },
+        { appliance: 'pool pump', P: '650 to 950 step 100', t: '120 to 240 step 40' },
       ],
       steps: [
         {
-          text: 'The energy used is the power times the time.',
+          text: 'Change the watts to kilowatts and multiply by the hours to get kilowatt-hours.',
           result: 'E',
-          expression: 'P*t',
-          kind: 'energyMagnitude',
+          expression: 'P/1000*t',
+          kind: 'coefficient',
         },
         {
-          text: 'Count the kilowatt-hours in it, which is the same as kilowatts times hours.',
-          result: 'N',
-          expression: 'E/E_1',
-          kind: 'ratio',
-        },
-        {
-          text: 'Each kilowatt-hour has the same price.',
+          text: 'Multiply by the price, and change the cents to dollars.',
           result: 'C',
-          expression: 'N*r',
+          expression: 'E*r/100',
           kind: 'coefficient',
         },
       ],
-      hintRules: { 'watts-as-kilowatts': '1000*C', 'ignored-time': '3600*C/t' },
+      hintRules: {
+        'watts-as-kilowatts': '1000*C',
+        'ignored-time': 'C/t',
+        'cents-as-dollars': '100*C',
+      },
     },
     {
       id: 'backup-battery',
