@@ -16,7 +16,7 @@ export const lesson = defineLesson('capacitors', [
   },
   {
     title: 'Wide plates, narrow gap',
-    text: 'A larger area $A$ gives the charge more room to spread out. A smaller gap $d$ brings the opposite charges closer, so it takes fewer volts to hold them apart. Both raise the capacitance. The constant $\\varepsilon_0$ is only 8.85 × 10⁻¹² F/m, so makers roll up long foils with a very thin gap.',
+    text: 'A larger area $A$ gives the charge more room to spread out. A smaller gap $d$ means that the same field adds up to fewer volts. Both raise the capacitance $C_0$ of an empty gap. The constant $\\varepsilon_0$ is only 8.85 × 10⁻¹² F/m, so makers roll up long foils with a very thin gap.',
     tex: 'C_0 = \\frac{\\varepsilon_0\\,\\hl{coral}{A}}{\\hl{yellow}{d}}',
     formulaId: 'parallel-plate-capacitance',
     scene: 'geometry',

@@ -15,7 +15,7 @@ export const lesson = defineLesson('dc-circuits', [
   },
   {
     title: 'Every loop ends where it began',
-    text: 'Picture potential as height. The battery lifts each coulomb by its emf $\\mathcal{E}$, and each resistor lets it down by $IR$. After one lap the charge is back at its starting height, so the drops add up to the lift. This is the loop rule. The larger resistance takes the larger share.',
+    text: 'Picture potential as height. The battery lifts each coulomb by its emf $\\mathcal{E}$, the voltage that its chemistry provides. Each resistor lets it down by $IR$. After one lap the charge is back at its starting height, so the drops add up to the lift. This is the loop rule. The larger resistance takes the larger share.',
     tex: '\\hl{link}{\\mathcal{E}} = \\hl{coral}{IR_1} + \\hl{yellow}{IR_2}',
     formulaId: 'voltage-divider',
     scene: 'loop',
@@ -50,7 +50,7 @@ export const lesson = defineLesson('dc-circuits', [
   },
   {
     title: 'Resistance is not fixed',
-    text: 'We treated each resistance as a constant. But current heats a metal, its ions shake harder, and they scatter the drifting electrons more often. Copper gains about 0.4% in resistance per degree Celsius. A glowing filament has over ten times its cold resistance, and there even this straight-line correction is rough.',
+    text: 'We treated each resistance as a constant. But current heats a metal, its ions shake harder, and they scatter the drifting electrons more often. Each degree Celsius of warming adds a fraction $\\alpha$ of the cold resistance $R_0$: about 0.4% for copper. A glowing filament has over ten times its cold resistance, and there this straight-line rule is only rough.',
     tex: 'R = \\hl{blue}{R_0}\\,(1 + \\alpha\\,\\hl{coral}{\\Delta T})',
     formulaId: 'resistance-temperature',
     scene: 'temperature',

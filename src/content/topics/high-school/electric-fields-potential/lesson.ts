@@ -3,7 +3,7 @@ import { defineLesson } from '@/domain/catalog/lesson';
 export const lesson = defineLesson('electric-fields-potential', [
   {
     title: 'A push across empty space',
-    text: 'Pull off a wool hat and your hairs spread apart. They carry the same kind of charge, and like charges repel without touching. Opposite charges attract. The force grows with each charge and fades quickly with distance: twice as far, a quarter as strong. The constant $k_e$ is 8.99 × 10⁹ N·m²/C².',
+    text: 'Pull off a wool hat and your hairs spread apart. They carry the same kind of charge, and like charges repel without touching. Opposite charges attract. The force grows with each charge, $q_1$ and $q_2$, and fades quickly with distance $r$: twice as far, a quarter as strong. The constant $k_e$ is 8.99 × 10⁹ N·m²/C².',
     tex: '\\hl{yellow}{F} = \\frac{k_e\\,|q_1 q_2|}{\\hl{link}{r^2}}',
     formulaId: 'coulombs-law',
     scene: 'force',
@@ -24,7 +24,7 @@ export const lesson = defineLesson('electric-fields-potential', [
   },
   {
     title: 'Only the two ends matter',
-    text: 'Seen from above, the hill is a contour map. Each ring joins points of equal potential. Move 2 nC from the 100 V ring to the 300 V ring and it gains 400 nJ, whichever route you take. That difference in potential is what a voltmeter calls voltage.',
+    text: 'Seen from above, the hill is a contour map. Each ring joins points of equal potential. Move 2 nC from the 100 V ring to the 300 V ring and its potential energy $U$ rises by 2 nC × 200 V = 400 nJ, whichever route you take. That difference in potential is what a voltmeter calls voltage.',
     tex: '\\Delta U = \\hl{teal}{q}\\,\\hl{blue}{\\Delta V}',
     formulaId: 'charge-potential-energy-change',
     scene: 'paths',
@@ -45,7 +45,7 @@ export const lesson = defineLesson('electric-fields-potential', [
   },
   {
     title: 'No field, yet plenty of volts',
-    text: 'Midway between two equal positive charges, the two fields point opposite ways and cancel. The potential does not. It has no direction, so the two positive amounts simply add. The midpoint is like a mountain pass: level underfoot, but still high above the plain.',
+    text: 'Midway between two equal positive charges, a distance $r$ from each, the two fields point opposite ways and cancel. The potentials do not. Potential has no direction, so the two positive amounts simply add. The midpoint is like a mountain pass: level underfoot, but still high above the plain.',
     tex: '\\hl{link}{E = 0} \\qquad \\hl{blue}{V = \\frac{2k_eQ}{r}}',
     formulaId: 'point-charge-potential',
     scene: 'mistake',

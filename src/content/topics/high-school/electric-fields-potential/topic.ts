@@ -44,7 +44,7 @@ export const topic = defineTopic({
     },
     {
       kind: 'mistake',
-      text: 'Fields add as vectors, but potentials add as signed numbers. Midway between equal charges $E$ is zero and $V$ is not.',
+      text: 'Fields add as vectors, but potentials add as signed numbers. Midway between two equal positive charges, $E$ is zero and $V$ is not.',
     },
     {
       kind: 'mistake',

@@ -3,7 +3,7 @@ import { defineLesson } from '@/domain/catalog/lesson';
 export const lesson = defineLesson('induction-transformers', [
   {
     title: 'Voltage without a battery',
-    text: 'A shake flashlight has a magnet that slides through a coil. Connect such a coil to a meter and watch. Bring the magnet closer and the needle swings one way. Pull it back and the needle swings the other way. Whenever the magnet is still, even very close, the meter reads zero.',
+    text: 'A shake flashlight has a magnet that slides through a coil. Connect such a coil to a meter and watch. Bring the magnet closer and the needle swings one way. Pull it back and the needle swings the other way. The moving magnet makes a voltage in the coil, called an induced emf. Whenever the magnet is still, even very close, the meter reads zero.',
     tex: '\\hl{teal}{\\text{change}} \\;\\Rightarrow\\; \\hl{yellow}{\\text{induced emf}}',
     scene: 'magnet',
   },
@@ -23,7 +23,7 @@ export const lesson = defineLesson('induction-transformers', [
   },
   {
     title: 'The current pushes back',
-    text: 'The minus sign is Lenz’s law: an induced current opposes the change that causes it. Slide a rod of length $L$ along rails, and the loop gains an area $Lv$ each second. A current flows, and the field drags backward on it. Your work against that drag is what lights the bulb.',
+    text: 'The minus sign is Lenz’s law: an induced current opposes the change that causes it. Slide a rod of length $L$ along rails at speed $v$, and the loop gains an area $Lv$ each second. A current flows, and the field drags the rod backward. Your work against that drag is what lights the bulb.',
     tex: '\\mathcal{E} = \\hl{link}{B}\\,L\\,\\hl{teal}{v}',
     formulaId: 'motional-emf',
     scene: 'rails',

@@ -45,7 +45,7 @@ export const topic = defineTopic({
     },
     {
       kind: 'mistake',
-      text: 'A large flux induces nothing. Only a changing flux does, which is why a transformer does not work on steady DC.',
+      text: 'A steady flux induces nothing, however large. Only a changing flux does, which is why a transformer does not work on steady DC.',
     },
     {
       kind: 'check',

@@ -9,7 +9,7 @@ export const lesson = defineLesson('magnetic-forces', [
   },
   {
     title: 'Only crossing counts',
-    text: 'The force grows with the charge $q$, the speed $v$ and the field $B$, measured in teslas (T). But only the part of the velocity that cuts across the field lines counts. Move straight across them and the force is greatest. Move along them and there is none.',
+    text: 'The force grows with the charge $q$, the speed $v$ and the field $B$, measured in teslas (T). But only the part of the velocity that cuts across the field lines counts: $v\\sin\\theta$, where $\\theta$ is its angle to them. Move straight across them and the force is greatest. Move along them and there is none.',
     tex: '\\hl{yellow}{F} = |q|\\,\\hl{teal}{v\\sin\\theta}\\;\\hl{link}{B}',
     formulaId: 'magnetic-force-charge',
     scene: 'angle',
@@ -28,7 +28,7 @@ export const lesson = defineLesson('magnetic-forces', [
     scene: 'orbit',
   },
   {
-    title: 'Weigh a proton with a ruler',
+    title: 'Sort particles by mass',
     text: 'A proton has a mass of 1.67 × 10⁻²⁷ kg and a charge of 1.60 × 10⁻¹⁹ C. Send it across a 0.50 T field at 2.0 × 10⁶ m/s and it curves with a radius of 4.2 cm. A deuteron at that speed, with equal charge and twice the mass, swings twice as wide. A mass spectrometer sorts ions this way.',
     tex: 'r = \\frac{(1.67 \\times 10^{-27})(2.0 \\times 10^6)}{(1.60 \\times 10^{-19})(0.50)} \\\\ = \\hl{coral}{0.042\\ \\mathrm{m}}',
     formulaId: 'charge-orbit-radius',
@@ -43,13 +43,13 @@ export const lesson = defineLesson('magnetic-forces', [
   },
   {
     title: 'Steering is not speeding up',
-    text: 'An electric field can speed a charge up, so it is easy to assume that a magnetic field does too. But a force at right angles to the motion does no work. However strong it is, a steady magnetic field changes only a free particle’s direction. The kinetic energy stays the same.',
+    text: 'An electric field can speed a charge up, so it is easy to assume that a magnetic field does too. But a force at right angles to the motion does no work $W$. However strong it is, a steady magnetic field changes only a free particle’s direction. The kinetic energy stays the same.',
     tex: 'W = 0 \\;\\Rightarrow\\; \\hl{teal}{v} = \\text{constant}',
     scene: 'mistake',
   },
   {
     title: 'When the circle opens up',
-    text: 'A perfect circle needs a uniform field and a velocity straight across it. Any motion along the field stretches the circle into a spiral. Where the field grows stronger, the spiral tightens and may even turn back. Earth’s field traps particles this way, and those that reach the air near the poles light the aurora.',
+    text: 'A perfect circle needs a uniform field and a velocity straight across it. Any motion along the field stretches the circle into a helix, shaped like a spring. Where the field grows stronger, the helix tightens and the particle may even turn back. Earth’s field traps particles this way, and those that reach the air near the poles light the aurora.',
     tex: '\\hl{teal}{r} = \\frac{mv\\sin\\theta}{|q|\\,\\hl{link}{B}}',
     formulaId: 'charge-orbit-radius',
     scene: 'spiral',

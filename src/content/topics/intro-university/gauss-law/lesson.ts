@@ -3,7 +3,7 @@ import { defineLesson } from '@/domain/catalog/lesson';
 export const lesson = defineLesson('gauss-law', [
   {
     title: 'Nothing is lost on the way out',
-    text: 'A lamp looks dimmer from afar, yet every sphere around it catches all of its light. The field of a point charge behaves the same way. It weakens as $1/r^2$ while the area of a sphere grows as $r^2$, so their product is the same at every radius. It depends only on the charge.',
+    text: 'A lamp looks dimmer from afar, yet every sphere around it catches all of its light. The field of a point charge behaves the same way. It weakens as $1/r^2$ while the area of a sphere grows as $r^2$, so their product is the same at every radius. Write Coulomb’s constant as $1/(4\\pi\\varepsilon_0)$, and that product is simply $q/\\varepsilon_0$.',
     tex: '\\hl{link}{E}\\,\\hl{teal}{A} = \\frac{q}{4\\pi\\varepsilon_0 r^2}\\,4\\pi r^2 = \\frac{\\hl{coral}{q}}{\\varepsilon_0}',
     scene: 'spheres',
   },
@@ -30,7 +30,7 @@ export const lesson = defineLesson('gauss-law', [
   },
   {
     title: 'Sheets and conductors',
-    text: 'Push a small box with faces of area $A$ through a wide sheet of charge density $\\sigma$. The flux $\\sigma A/\\varepsilon_0$ leaves equally by two faces, however far apart they are. Inside a conductor at equilibrium the field is zero, or its charges would move. There all the flux leaves by one face, so the field is twice as strong.',
+    text: 'Push a small box with faces of area $A$ through a wide sheet with charge $\\sigma$ per area. The flux $\\sigma A/\\varepsilon_0$ leaves equally by two faces, however far apart they are. Inside a conductor at equilibrium the field is zero, or its charges would move. At its surface all the flux leaves by one face, so the same $\\sigma$ comes with twice the field.',
     tex: '\\hl{link}{E_\\text{sheet}} = \\frac{\\sigma}{2\\varepsilon_0} \\quad \\hl{yellow}{E_\\text{metal}} = \\frac{\\sigma}{\\varepsilon_0}',
     formulaId: 'sheet-charge-field',
     scene: 'pillbox',

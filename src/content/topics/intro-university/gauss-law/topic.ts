@@ -46,7 +46,7 @@ export const topic = defineTopic({
     },
     {
       kind: 'mistake',
-      text: 'A lone sheet gives $\\sigma/2\\varepsilon_0$ on each side. Just outside a conductor it is $\\sigma/\\varepsilon_0$, because all the flux leaves on one side.',
+      text: 'A lone sheet gives $\\sigma/(2\\varepsilon_0)$ on each side. Just outside a conductor it is $\\sigma/\\varepsilon_0$, because all the flux leaves on one side.',
     },
   ],
 });

@@ -4,7 +4,7 @@ export const lesson = defineLesson('rc-rl-circuits', [
   {
     title: 'The light that lingers',
     text: 'Unplug a laptop charger and its light may glow for several seconds. A capacitor inside is draining through a resistance. Its voltage drives the current, and that current lowers the voltage. So the emptier it gets, the more slowly it drains. A rate proportional to what is left is the signature of an exponential.',
-    tex: '\\hl{teal}{I} = \\frac{\\hl{blue}{V}}{R} = -C\\,\\frac{dV}{dt} \\\\ V = V_0\\,e^{-t/RC}',
+    tex: '\\hl{teal}{I} = \\frac{\\hl{blue}{V}}{R} = -C\\,\\frac{dV}{dt} \\\\ V = V_0\\,e^{-t/(RC)}',
     formulaId: 'capacitor-discharging-voltage',
     scene: 'discharge',
   },
@@ -44,14 +44,14 @@ export const lesson = defineLesson('rc-rl-circuits', [
   },
   {
     title: 'The same equation again',
-    text: 'Put a coil in series with a resistance. The loop rule has the same form as before, with current in place of voltage, so it has the same solution. Now $\\tau = L/R$, and more resistance means a shorter wait. The coil is the capacitor’s opposite: a gap at first, and a plain wire in the end.',
+    text: 'Put a coil in series with a lamp of resistance $R$, and it lights gradually. The loop rule has the same form as before, with current in place of voltage, so it has the same solution. Now $\\tau = L/R$, and more resistance means a shorter wait. The coil is the capacitor’s opposite: a gap at first, and a plain wire in the end.',
     tex: '\\mathcal{E} = IR + \\hl{link}{L\\,\\frac{dI}{dt}} \\\\ \\hl{teal}{I} = \\frac{\\mathcal{E}}{R}\\,(1 - e^{-Rt/L})',
     formulaId: 'rl-current-growth',
     scene: 'current-growth',
   },
   {
     title: 'No part is pure',
-    text: 'Open the switch on a coil and the simple model predicts an infinite voltage. In reality the current pours into the winding’s own small capacitance. The voltage shoots up and rings, unless a spark jumps first. A single exponential needs a single store of energy. With both $L$ and $C$, the equation is second order.',
+    text: 'Open the switch on a coil and the simple model predicts an infinite voltage. In reality the current pours into the winding’s own small capacitance. The voltage shoots up and rings, unless a spark jumps first. A single exponential needs a single store of energy. With both $L$ and $C$, the equation for the charge $Q$ is second order.',
     tex: '\\hl{link}{L}\\,\\frac{d^2Q}{dt^2} + R\\,\\frac{dQ}{dt} + \\hl{blue}{\\frac{Q}{C}} = 0',
     scene: 'limits',
   },

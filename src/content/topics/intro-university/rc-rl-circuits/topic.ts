@@ -7,7 +7,7 @@ export const topic = defineTopic({
   branch: 'electromagnetism',
   icon: 'hourglass-outline',
   summary:
-    'Capacitors and inductors cannot change instantly, so their circuits settle exponentially.',
+    'A capacitor’s voltage and an inductor’s current cannot jump, so their circuits settle exponentially.',
   keywords: [
     'RC circuit',
     'RL circuit',
@@ -39,7 +39,7 @@ export const topic = defineTopic({
   tips: [
     {
       kind: 'setup',
-      text: 'Find the state just after switching and the state long after. Capacitor voltage and inductor current carry over unchanged.',
+      text: 'Find the state just after switching and the state long after. Capacitor voltage and inductor current are the same just after the switch moves as just before.',
     },
     {
       kind: 'mistake',

@@ -9,14 +9,14 @@ export const lesson = defineLesson('sources-of-magnetic-fields', [
   },
   {
     title: 'One piece at a time',
-    text: 'The Biot–Savart law gives the field of one short element $d\\vec l$. It is an inverse square, like Coulomb’s law, but the cross product turns the field sideways and brings in $\\sin\\theta$. At the center of a circular loop, every element has $\\theta = 90^\\circ$ and $r = R$, so the length $2\\pi R$ gives $B = \\mu_0 I/2R$.',
+    text: 'The Biot–Savart law gives the field of one short element $d\\vec l$. It is an inverse square, like Coulomb’s law, but the cross product turns the field sideways and brings in $\\sin\\theta$. The constant $\\mu_0$ is $4\\pi \\times 10^{-7}$ T·m/A. At the center of a loop of radius $R$, every element has $\\theta = 90^\\circ$ and $r = R$, so the length $2\\pi R$ gives $B = \\mu_0 I/(2R)$.',
     tex: '\\hl{link}{d\\vec B} = \\frac{\\mu_0}{4\\pi}\\,\\frac{\\hl{teal}{I\\,d\\vec l} \\times \\hat r}{\\hl{blue}{r^2}}',
     formulaId: 'biot-savart-element',
     scene: 'element',
   },
   {
     title: 'Add up a straight wire',
-    text: 'Now stand a distance $r$ from a long, straight wire. The element at $x$ is $\\sqrt{x^2 + r^2}$ away, and $\\sin\\theta$ is $r$ divided by that distance. Every contribution points the same way, so their sizes add. The nearest stretch dominates, and the total falls only as $1/r$.',
+    text: 'Now let $r$ be your shortest distance to a long, straight wire. An element $x$ farther along it is $\\sqrt{x^2 + r^2}$ away, and $\\sin\\theta$ is $r$ divided by that distance. Every contribution points the same way, so their sizes add. The nearest stretch dominates, and the total falls only as $1/r$.',
     tex: 'B = \\frac{\\mu_0 I}{4\\pi}\\int_{-\\infty}^{\\infty} \\hl{link}{\\frac{r\\,dx}{(x^2 + r^2)^{3/2}}} \\\\ = \\frac{\\mu_0 I}{2\\pi \\hl{blue}{r}}',
     formulaId: 'straight-wire-field',
     scene: 'straight-wire',
@@ -49,7 +49,7 @@ export const lesson = defineLesson('sources-of-magnetic-fields', [
   },
   {
     title: 'Real coils have ends',
-    text: 'Near the ends of a solenoid the field lines spread out, and the field at the opening is only about half of $\\mu_0 nI$. A short coil never reaches that value at all. These laws also assume steady currents and no magnetic material. Iron multiplies the field until it saturates, and a changing electric field is a source too.',
+    text: 'Near the ends of a solenoid the field lines spread out, and the field at the opening is only about half of $\\mu_0 nI$. In a short coil, even the middle falls well below $\\mu_0 nI$. These laws also assume steady currents and no magnetic material. Iron multiplies the field until it saturates, and a changing electric field is a source too.',
     tex: '\\hl{yellow}{B_\\text{end}} \\approx \\tfrac12\\,\\hl{link}{\\mu_0 nI}',
     formulaId: 'solenoid-field-turn-density',
     scene: 'limits',
