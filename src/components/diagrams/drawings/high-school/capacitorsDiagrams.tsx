@@ -117,6 +117,7 @@ export const capacitorsDiagrams: Scenes = {
                     ]}
                     gaps={[
                       [44, 119],
+                      [108, 52],
                       [172, 119],
                     ]}
                     shift={5 * charge}

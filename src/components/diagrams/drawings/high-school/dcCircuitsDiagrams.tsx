@@ -166,6 +166,7 @@ export const dcCircuitsDiagrams: Scenes = {
                     ]}
                     gaps={[
                       [50, 142],
+                      [240, 64],
                       [300, 142],
                     ]}
                     shift={14 * phase}

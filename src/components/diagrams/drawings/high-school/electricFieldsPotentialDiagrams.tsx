@@ -134,7 +134,7 @@ export const electricFieldsPotentialDiagrams: Scenes = {
   field: {
     description:
       'Field lines arch from a positive charge to a negative one. A test charge is carried around them, and the force on it always lies along the local line.',
-    animation: { duration: 10, staticPhase: 0.27 },
+    animation: { duration: 10, staticPhase: 0.4 },
     draw: () => {
       const positive: Point = [115, 135];
       const negative: Point = [235, 135];
@@ -162,14 +162,14 @@ export const electricFieldsPotentialDiagrams: Scenes = {
           <Animate>
             {(phase) => {
               const at: Point = [
-                175 + 118 * cosDegrees(360 * phase),
-                135 - 62 * sinDegrees(360 * phase),
+                175 + 122 * cosDegrees(360 * phase),
+                135 - 66 * sinDegrees(360 * phase),
               ];
               return (
                 <>
                   <Arrow
                     from={at}
-                    to={addVectors(at, scaleVector(field(at), 190000))}
+                    to={addVectors(at, scaleVector(field(at), 125000))}
                     color="yellow"
                     strokeWidth={3.5}
                   />

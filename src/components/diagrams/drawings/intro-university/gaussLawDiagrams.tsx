@@ -49,6 +49,7 @@ function PointChargeField({ at, angles = LINE_ANGLES }: { at: Point; angles?: nu
 function Pillbox({ x }: { x: number }) {
   return (
     <>
+      <Line from={[x, 50]} to={[x, 220]} color="coral" strokeWidth={3} />
       <Rect from={[x - 32, 86]} to={[x + 32, 184]} tint="teal" color="teal" />
       {createRange(75, 195, 6).map((y) => (
         <Charge key={y} at={[x, y]} sign="+" radius={7} />
@@ -202,8 +203,7 @@ export const gaussLawDiagrams: Scenes = {
       'A box through a charged sheet has two field lines leaving each side. The same box at the surface of a metal has no field inside, and all four lines leave on the outer side.',
     draw: () => (
       <>
-        <Line from={[92, 50]} to={[92, 220]} color="coral" strokeWidth={3} />
-        <Rect from={[186, 50]} to={[262, 220]} fill="canvas" color="outline" />
+        <Rect from={[186, 50]} to={[262, 220]} fill="canvas" />
         {[111, 159].flatMap((y) =>
           [0, 180].map((angle) => (
             <Arrow

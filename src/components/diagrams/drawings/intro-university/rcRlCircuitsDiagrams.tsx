@@ -11,7 +11,6 @@ import {
   createGrid,
   createPlot,
   createWireField,
-  Curve,
   Dimension,
   Dot,
   Flow,
@@ -231,14 +230,7 @@ export const rcRlCircuitsDiagrams: Scenes = {
     draw: () => (
       <>
         <Label at={[326, 50]} side="left" text="Voltage still left" color="foreground" size={14} />
-        <Curve
-          getPoint={(time) => [50 + 50 * time, 226 - 176 * Math.exp(-time)]}
-          range={[0, 5]}
-          color="muted"
-          dash="dotted"
-          strokeWidth={1.5}
-          opacity={0.3}
-        />
+
         <Bars
           from={[25, 50]}
           to={[325, 226]}
@@ -331,22 +323,32 @@ export const rcRlCircuitsDiagrams: Scenes = {
                 <Switch from={[42, 54]} to={[160, 54]} isClosed={time > 0} />
                 <Bulb from={[160, 54]} to={[160, 232]} brightness={time > 0 ? 1 : 0} />
                 <Bulb from={[296, 54]} to={[296, 232]} brightness={getRise(time) ** 2} />
-                <Flow
-                  points={[
-                    [160, 54],
-                    [160, 232],
-                  ]}
-                  gaps={[[160, 143]]}
-                  shift={2 * time}
-                />
-                <Flow
-                  points={createLoop([160, 54], [296, 232]).slice(0, 4)}
-                  gaps={[
-                    [228, 54],
-                    [296, 143],
-                  ]}
-                  shift={2 * (time - getRise(time))}
-                />
+                <Group opacity={time > 0 ? 1 : 0}>
+                  <Flow
+                    points={createLoop([160, 232], [42, 54]).slice(0, 4)}
+                    gaps={[
+                      [42, 143],
+                      [101, 54],
+                    ]}
+                    shift={2 * (2 * time - getRise(time))}
+                  />
+                  <Flow
+                    points={[
+                      [160, 54],
+                      [160, 232],
+                    ]}
+                    gaps={[[160, 143]]}
+                    shift={2 * time}
+                  />
+                  <Flow
+                    points={createLoop([160, 54], [296, 232]).slice(0, 4)}
+                    gaps={[
+                      [228, 54],
+                      [296, 143],
+                    ]}
+                    shift={2 * (time - getRise(time))}
+                  />
+                </Group>
               </>
             );
           }}
