@@ -4,7 +4,7 @@ import type { SolveResult } from '@/domain/solver/solution';
 import { buildWorkedSolution } from '@/domain/solver/worked/buildWorkedSolution';
 import { formatSolutionText } from '@/domain/solver/worked/formatSolutionText';
 
-const SOURCE_SYNTAX_PATTERN = /sqrt\(|[*_$\\]|NaN|Infinity|undefined|\de[+-]\d/;
+const SOURCE_SYNTAX_PATTERN = /sqrt\(|atan|[*_^$\\]|NaN|Infinity|undefined|\de[+-]\d/;
 
 /** Lists the lines of the copied solution that show source syntax. */
 export function listPrintingProblems(model: Formula | EquationSet, result: SolveResult): string[] {

@@ -52,7 +52,7 @@ export function needsBracketsAsFactor(node: ExpressionNode, labels: Labels): boo
 export function needsBracketsAsBase(node: ExpressionNode, labels: Labels): boolean {
   if (isNamedNode(node)) {
     const { form, plain } = getLabel(node, labels);
-    return form === 'quantity' || form === 'negative' || /^Δ./.test(plain);
+    return form === 'quantity' || form === 'negative' || /^(?:Δ.|\d)/.test(plain);
   }
   return node.type !== 'number' && !(node.type === 'call' && node.name === 'abs');
 }

@@ -59,15 +59,15 @@ function printCall(node: CallNode, labels: Labels, isFollowed: boolean, power = 
 
 function printPower({ left, right }: BinaryNode, labels: Labels, isFollowed: boolean): string {
   const compactExponent = printNode(right, labels).replace(/ /g, '');
-  const isAtomic = right.type === 'number' || isNamedNode(right);
-  // Unicode has no superscript for most letters or for a slash.
-  const exponent =
-    convertToSuperscript(compactExponent) ??
-    `^${printOperand(right, !isAtomic || needsBracketsAsBase(right, labels), labels)}`;
-  if (isTrigonometricCall(left) && right.type === 'number') {
-    return printCall(left, labels, isFollowed, exponent);
+  const superscript = convertToSuperscript(compactExponent);
+  if (superscript && isTrigonometricCall(left) && right.type === 'number') {
+    return printCall(left, labels, isFollowed, superscript);
   }
-  return printOperand(left, needsBracketsAsBase(left, labels), labels) + exponent;
+  const base = printOperand(left, needsBracketsAsBase(left, labels), labels);
+  if (superscript) return base + superscript;
+  // Unicode has no superscript for most letters, a decimal point or a slash.
+  const isAtomic = right.type === 'number' || isNamedNode(right);
+  return `[${base} to the power ${printOperand(right, !isAtomic, labels)}]`;
 }
 
 function printFraction({ left, right }: BinaryNode, labels: Labels): string {
@@ -86,9 +86,8 @@ function getSeparator(previous: ExpressionNode, factor: ExpressionNode, labels: 
   if (startsWithDigit(factor)) return ' × ';
   const base = hasOperator(factor, '^') ? factor.left : factor;
   const startsWithName = base.type === 'call' && !['sqrt', 'cbrt', 'abs'].includes(base.name);
-  const endsWithCaret = hasOperator(previous, '^') && printNode(previous, labels).includes('^');
   const hasWord = isWordSymbol(previous, labels) || isWordSymbol(factor, labels);
-  return startsWithName || endsWithCaret || hasWord ? ' ' : '';
+  return startsWithName || hasWord ? ' ' : '';
 }
 
 function printProduct(node: BinaryNode, labels: Labels): string {

@@ -9,6 +9,7 @@ import {
   type ExpressionNode,
 } from './expressionNode';
 import {
+  convertToTextbookCall,
   getLabel,
   isNumericFraction,
   isSumOrSigned,
@@ -33,7 +34,7 @@ const FUNCTION_NAMES: Record<CallNode['name'], string> = {
   asin: 'inverse sine',
   acos: 'inverse cosine',
   atan: 'inverse tangent',
-  atan2: 'direction angle',
+  atan2: 'inverse tangent',
   sinh: 'hyperbolic sine',
   cosh: 'hyperbolic cosine',
   tanh: 'hyperbolic tangent',
@@ -87,8 +88,9 @@ export function printSpeech(node: ExpressionNode, labels: Labels = {}): string {
       return `negative ${printOperand(node.operand, isSumOrSigned(node.operand, labels), labels)}`;
     case 'call': {
       const name = FUNCTION_NAMES[node.name];
-      const argument = node.args.map((child) => printSpeech(child, labels)).join(' and ');
-      return `the ${name} of ${argument}${node.args.every(isAtomic) ? '' : `, end ${name}`}`;
+      const [argument] = convertToTextbookCall(node).args;
+      const ending = isAtomic(argument) ? '' : `, end ${name}`;
+      return `the ${name} of ${printSpeech(argument, labels)}${ending}`;
     }
     case 'binary': {
       if (node.operator === '/') return printFraction(node, labels);

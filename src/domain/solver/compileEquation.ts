@@ -11,6 +11,7 @@ import { substituteSymbols } from '@/domain/expression/substituteSymbols';
 import { areDimensionsEqual } from '@/domain/units/dimension';
 import type { Variable } from '@/domain/units/variable';
 
+import { compileCondition, type CompiledCondition } from './condition';
 import { NUMERIC, type Formula, type Relation } from './formula';
 
 /** A parsed Rearrangement. */
@@ -31,6 +32,7 @@ export type Equation = {
   variables: Variable[];
   rootForms: Record<string, RootForm[] | typeof NUMERIC>;
   noRealSolutionReasons: Record<string, string | undefined>;
+  conditions: CompiledCondition[];
 };
 
 /** The expression that each of the formula's symbols stands for. */
@@ -117,7 +119,7 @@ export function compileEquation(
     throw new Error(`Symbol "${symbol}" in "${formula.id}" is neither a variable nor a constant`);
   });
 
-  const { name, stableExpression, noRealSolutionReason: reason } = formula;
+  const { name, stableExpression, noRealSolutionReason: reason, conditions = [] } = formula;
   const rootForms: Equation['rootForms'] = {};
   const noRealSolutionReasons: Equation['noRealSolutionReasons'] = {};
   for (const unknown of variables) {
@@ -141,6 +143,7 @@ export function compileEquation(
     variables,
     rootForms,
     noRealSolutionReasons,
+    conditions: conditions.map((condition) => compileCondition(condition, replacements)),
   };
 }
 

@@ -1,5 +1,7 @@
 import type { Variable } from '@/domain/units/variable';
 
+import type { Condition } from './condition';
+
 /** One closed-form root of a formula for one unknown. */
 export type Rearrangement = {
   /** The right-hand side, as a textbook prints it. */
@@ -35,12 +37,11 @@ export type Relation = {
   solvable: Record<string, Rearrangement[] | typeof NUMERIC>;
   /** The physical reason that follows "No real solution", for all unknowns or keyed by unknown. */
   noRealSolutionReason?: string | Record<string, string>;
+  conditions?: Condition[];
 };
 
 export type Formula = Relation & {
   variables: Variable[];
-  /** Limits that relate several variables, each with the reason shown when it is violated. */
-  conditions?: { constraint: string; reason: string }[];
   ignores: string[];
   keywords: string[];
   example: SolveExample;

@@ -4,6 +4,7 @@ import { findViolatedBound } from '@/domain/units/valueRange';
 import type { Variable } from '@/domain/units/variable';
 
 import type { Equation, RootForm } from './compileEquation';
+import { findViolatedCondition } from './condition';
 import { findNumericRoots } from './findNumericRoots';
 import { NUMERIC } from './formula';
 import { calculateResidual, satisfiesEquation } from './satisfiesEquation';
@@ -27,7 +28,8 @@ function selectRootForms(rootForms: RootForm[], scope: Scope): RootForm[] {
     : rootForms.filter(({ whenZeroNode }) => !whenZeroNode);
 }
 
-function listCandidates(equation: Equation, variable: Variable, scope: Scope): SolveStep[] {
+/** Lists the value of every root form, valid or not. */
+export function listCandidates(equation: Equation, variable: Variable, scope: Scope): SolveStep[] {
   const rootForms = equation.rootForms[variable.symbol];
   if (rootForms === NUMERIC) {
     const trialScope = { ...scope };
@@ -52,6 +54,11 @@ export function diagnoseEquation({ sides }: Equation, scope: Scope): RootFailure
   return undefinedSide ? diagnoseExpression(undefinedSide, scope) : { code: 'noRealSolution' };
 }
 
+function findConditionFailure({ conditions }: Equation, scope: Scope): RootFailure | null {
+  const condition = conditions.length > 0 && findViolatedCondition(conditions, scope);
+  return condition ? { code: 'conditionViolated', reason: condition.reason } : null;
+}
+
 function findFailure(step: SolveStep): RootFailure | null {
   const { equation, variable, rootForm, scope, siValue } = step;
   if (rootForm && !rootForm.hasUnknownsDimension) return { code: 'dimensionMismatch' };
@@ -62,10 +69,10 @@ function findFailure(step: SolveStep): RootFailure | null {
   const nearestInteger = Math.round(siValue);
   const isNearCount = variable.isInteger && Math.abs(siValue - nearestInteger) < COUNT_TOLERANCE;
   const bound = findViolatedBound(isNearCount ? nearestInteger : siValue, variable);
-  return bound ? { code: 'outOfRange', bound } : null;
+  return bound ? { code: 'outOfRange', bound } : findConditionFailure(equation, rootScope);
 }
 
-/** Returns every root that is in the range of `variable` and satisfies the original equation. */
+/** Returns every root that is in range and satisfies the original equation and its conditions. */
 export function solveEquation(
   equation: Equation,
   variable: Variable,
@@ -80,6 +87,8 @@ export function solveEquation(
     else if (!reportedFailure || failure.code === 'outOfRange') reportedFailure = failure;
   }
   if (roots.length > 0) return { ok: true, roots: sortDistinctRoots(roots) };
-  const failure = reportedFailure ?? { code: 'noRealSolution' };
+  // Inputs that violate a condition are the cause of any other failure.
+  const failure = findConditionFailure(equation, scope) ??
+    reportedFailure ?? { code: 'noRealSolution' };
   return { ok: false, error: { ...failure, equation, variable } };
 }

@@ -4,8 +4,13 @@ import type { Variable } from '@/domain/units/variable';
 
 import type { Equation } from './compileEquation';
 
+type ConditionFailure = { code: 'conditionViolated'; reason: string };
+
 export type RootFailure =
-  EvaluationFailure | { code: 'outOfRange'; bound: 'min' | 'max' } | { code: 'dimensionMismatch' };
+  | EvaluationFailure
+  | ConditionFailure
+  | { code: 'outOfRange'; bound: 'min' | 'max' }
+  | { code: 'dimensionMismatch' };
 
 /** `equation` has no acceptable root for `variable`. */
 export type StepError = RootFailure & { equation: Equation; variable: Variable };
@@ -13,7 +18,7 @@ export type StepError = RootFailure & { equation: Equation; variable: Variable }
 export type SolveError =
   | StepError
   | { code: 'noUnknown' }
-  | { code: 'conditionViolated'; reason: string }
+  | ConditionFailure
   /** One entry for every field that cannot be read. */
   | { code: 'invalidInputs'; inputErrors: QuantityError[] }
   /** Any one of `sufficientVariables` would complete a chain; if it is empty, several are needed. */

@@ -4,7 +4,7 @@ import { formatSuperscript } from './superscripts';
 const UNROUNDED_SIG_FIGS = 10;
 // Plain notation covers 0.001 to 99999.
 const MIN_PLAIN_EXPONENT = -3;
-const MAX_PLAIN_EXPONENT = 4;
+export const MAX_PLAIN_EXPONENT = 4;
 const NON_FINITE_TEXT = 'out of range';
 
 /** `mantissa` is unsigned; `exponent` is null in plain notation. */

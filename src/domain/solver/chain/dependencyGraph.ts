@@ -1,6 +1,7 @@
 import type { Variable } from '@/domain/units/variable';
 
 import { compileEquation, type Equation } from '../compileEquation';
+import type { CompiledCondition } from '../condition';
 import type { EquationSet } from '../equationSet';
 import { NUMERIC } from '../formula';
 
@@ -19,6 +20,8 @@ export type Edge = {
 
 export type DependencyGraph = {
   equations: Equation[];
+  /** Of every equation that is not optional. */
+  conditions: CompiledCondition[];
   /** Edges with fewer roots come first, so that they win ties. */
   edges: Edge[];
   getMask: (variables: Variable[]) => VariableMask;
@@ -40,11 +43,13 @@ function buildGraph({ id, variables, equations: boundFormulas }: EquationSet): D
     subset.reduce((mask, variable) => mask | (1 << variables.indexOf(variable)), 0);
 
   const equations: Equation[] = [];
+  const conditions: CompiledCondition[] = [];
   const edges: Edge[] = [];
   for (const { getFormula, bindings, name, optionalSymbol } of boundFormulas) {
     const compiled = compileEquation(getFormula(), variables, bindings);
     const equation = { ...compiled, name: name ?? compiled.name };
     equations.push(equation);
+    if (!optionalSymbol) conditions.push(...equation.conditions);
     for (const variable of equation.variables) {
       const outputMask = getMask([variable]);
       const inputMask = getMask(equation.variables) & ~outputMask;
@@ -53,7 +58,7 @@ function buildGraph({ id, variables, equations: boundFormulas }: EquationSet): D
     }
   }
   edges.sort((first, second) => getEdgeCost(first) - getEdgeCost(second));
-  return { equations, edges, getMask };
+  return { equations, conditions, edges, getMask };
 }
 
 const graphsBySet = new WeakMap<EquationSet, DependencyGraph>();

@@ -2,13 +2,14 @@ import type { Scope } from '@/domain/expression/evaluateExpression';
 import type { Variable } from '@/domain/units/variable';
 
 import type { Equation } from '../compileEquation';
+import { findViolatedCondition } from '../condition';
+import { holdsWithinPrecision } from '../holdsWithinPrecision';
 import { satisfiesEquation } from '../satisfiesEquation';
 import type { Known } from '../solution';
 import { diagnoseEquation } from '../solveEquation';
 import type { SolveError, StepError } from '../solveError';
 import { findReachableMask, type DependencyGraph, type VariableMask } from './dependencyGraph';
 import { traceDependencies, type State } from './deriveStates';
-import { holdsWithinPrecision } from './holdsWithinPrecision';
 
 /** `equation` does not hold in `scope`. With `stepError`, its last unknown has no valid root. */
 type Violation = { equation: Equation; scope: Scope; stepError?: StepError };
@@ -45,6 +46,12 @@ function listImpossibleSteps(state: State): Violation[] {
     const scope = { ...state.scope, [edge.variable.symbol]: nearestValue ?? NaN };
     return [{ equation: edge.equation, scope, stepError: error }];
   });
+}
+
+/** A condition limits the whole situation, whichever equation derived its values. */
+function listConditionErrors(graph: DependencyGraph, { scope }: State): SolveError[] {
+  const condition = findViolatedCondition(graph.conditions, scope);
+  return condition ? [{ code: 'conditionViolated', reason: condition.reason }] : [];
 }
 
 /** True when one of `variables` can be derived from the others. */
@@ -96,12 +103,15 @@ export function selectValidStates(
     ...listUnsatisfiedEquations(graph, state),
     ...listImpossibleSteps(state),
   ]);
+  const conditionErrors = states.map((state) => listConditionErrors(graph, state));
   const exactStates = states.filter(
-    (state, index) => hasTarget(state) && violations[index].length === 0,
+    (state, index) =>
+      hasTarget(state) && violations[index].length + conditionErrors[index].length === 0,
   );
   if (exactStates.length > 0) return { ok: true, states: exactStates };
 
   const errors = states.map((state, index) => [
+    ...conditionErrors[index],
     ...listErrors(graph, knowns, state, violations[index]),
     ...(hasTarget(state) ? [] : state.failures.map(({ error }) => error)),
   ]);

@@ -7,10 +7,11 @@ import {
 import { printVariable } from '@/domain/expression/printSymbol';
 
 import type { Solution, SolveStep } from '../solution';
+import { HALF_TURN_SYMBOL, isInverseCircularStep, resolveQuadrant } from './angleNotation';
 import { printResultQuantity } from './buildWorkedResult';
 import { createValueLabels } from './createValueLabels';
 import { printDimensionCheck } from './printDimensionCheck';
-import { printIntermediate } from './printQuantity';
+import { printIntermediate, printQuantity } from './printQuantity';
 import type { WorkedLine } from './workedSolution';
 
 function dropRepetitions(texts: MathText[]): MathText[] {
@@ -27,7 +28,8 @@ function printStepValues(step: SolveStep, solution: Solution, unitId: string): M
   const intermediate = printIntermediate(siValue, variable.siUnit, solution.sigFigs);
   if (variable !== solution.unknown) return [intermediate];
   const result = printResultQuantity(siValue, variable, unitId, solution.sigFigs);
-  return unitId === variable.siUnit ? [result] : [intermediate, result];
+  const isDirect = unitId === variable.siUnit || (unitId === 'deg' && isInverseCircularStep(step));
+  return isDirect ? [result] : [intermediate, result];
 }
 
 function printSubstitution(step: SolveStep, solution: Solution, unitId: string): MathText[] {
@@ -37,7 +39,10 @@ function printSubstitution(step: SolveStep, solution: Solution, unitId: string):
   const symbol = printVariable(variable);
   const values = printStepValues(step, solution, unitId);
   if (!rootForm) return [printEquation(equation.sides, labels), joinWithEquals(symbol, ...values)];
-  const substitution = printExpression(rootForm.node, labels);
+  const substitution = printExpression(resolveQuadrant(rootForm.node, step.scope), {
+    ...labels,
+    [HALF_TURN_SYMBOL]: printQuantity(180, 'deg'),
+  });
   return [joinWithEquals(symbol, ...dropRepetitions([substitution, ...values]))];
 }
 

@@ -7,7 +7,8 @@ import type { Variable } from '@/domain/units/variable';
 
 import { createProse, type Prose } from '../prose';
 import type { Root, Solution } from '../solution';
-import { findExactFigureCount, printQuantity } from './printQuantity';
+import { listResultNotes } from './listResultNotes';
+import { findExactFigureCount, printQuantity, printUnrounded } from './printQuantity';
 import type { WorkedResult } from './workedSolution';
 
 const UNROUNDED_FIGURE_COUNT = 7;
@@ -47,7 +48,7 @@ function describeFractionalCount(value: number, { unknown, sigFigs }: Solution):
 
 export function buildWorkedResult(root: Root, solution: Solution, unitId: string): WorkedResult {
   const { unknown, sigFigs } = solution;
-  const { siValue, meaning } = root;
+  const { siValue } = root;
   const quantity = printResultQuantity(siValue, unknown, unitId, sigFigs);
   const value = convertFromSi(siValue, unitId, unknown.kind);
   const maxFigureCount = Math.max(UNROUNDED_FIGURE_COUNT, sigFigs + 1);
@@ -56,10 +57,7 @@ export function buildWorkedResult(root: Root, solution: Solution, unitId: string
     siValue,
     equation: joinWithEquals(printVariable(unknown), quantity),
     quantity,
-    unrounded: printQuantity(value, unitId, figureCount),
-    notes: [
-      ...(meaning ? [createProse(meaning)] : []),
-      ...describeFractionalCount(siValue, solution),
-    ],
+    unrounded: printUnrounded(value, unitId, figureCount),
+    notes: [...listResultNotes(root), ...describeFractionalCount(siValue, solution)],
   };
 }

@@ -2,27 +2,35 @@ import { listNamedNodes } from '@/domain/expression/expressionNode';
 import { joinWithEquals } from '@/domain/expression/mathText';
 import { createSymbolLabels, printExpression } from '@/domain/expression/printExpression';
 import { printVariable } from '@/domain/expression/printSymbol';
+import { DIMENSIONLESS_UNIT_ID } from '@/domain/units/unit';
 
 import { createProse, type Prose } from '../prose';
-import type { Solution, SolveStep } from '../solution';
+import type { Known, Solution, SolveStep } from '../solution';
+import { listDegreeKnowns } from './angleNotation';
 import { buildStepLines, createLines } from './buildStepLines';
-import { printConstantValue, printKnownInSi } from './createValueLabels';
-import { printIntermediate, printQuantity } from './printQuantity';
+import { printConstantValue, printKnownAsTyped, printKnownInSi } from './createValueLabels';
 import type { WorkedStep } from './workedSolution';
 
+/** A count with a unit word, such as 500 turns, is already a pure number. */
+function needsConversion({ variable, quantity }: Known): boolean {
+  return variable.siUnit === DIMENSIONLESS_UNIT_ID
+    ? quantity.value !== quantity.siValue
+    : quantity.unitId !== variable.siUnit;
+}
+
 /** Builds the SI conversions and the list of constants, leaving out a step that has no lines. */
-function buildPreparationSteps({ knowns, steps, sigFigs }: Solution): WorkedStep[] {
+function buildPreparationSteps(solution: Solution): WorkedStep[] {
+  const { knowns, steps, sigFigs } = solution;
+  const degreeKnowns = listDegreeKnowns(solution);
   const conversions = knowns
-    .filter(({ variable, quantity }) => quantity.unitId !== variable.siUnit)
-    .map((known) => {
-      const { value, unitId, sigFigs: typedSigFigs } = known.quantity;
-      const typedQuantity =
-        typedSigFigs === null
-          ? printQuantity(value, unitId)
-          : printIntermediate(value, unitId, sigFigs, typedSigFigs);
-      const symbol = printVariable(known.variable);
-      return joinWithEquals(symbol, typedQuantity, printKnownInSi(known, sigFigs));
-    });
+    .filter((known) => needsConversion(known) && !degreeKnowns.includes(known))
+    .map((known) =>
+      joinWithEquals(
+        printVariable(known.variable),
+        printKnownAsTyped(known, sigFigs),
+        printKnownInSi(known, sigFigs),
+      ),
+    );
   const constants = steps
     .flatMap(({ equation }) => [equation.sides.left, equation.sides.right])
     .flatMap(listNamedNodes)
@@ -40,7 +48,7 @@ function buildPreparationSteps({ knowns, steps, sigFigs }: Solution): WorkedStep
 function describeMethod({ equation, rootForm }: SolveStep): Prose {
   if (!rootForm) return createProse('. It cannot be rearranged, so it is solved numerically');
   if (rootForm.node.type === 'call' && rootForm.node.name === 'atan2') {
-    return createProse(', taking the quadrant from the signs of the components');
+    return createProse('. Add or subtract 180° if the x component is negative');
   }
   if (!rootForm.whenZeroNode) return createProse();
   const zeroTerm = printExpression(rootForm.whenZeroNode, createSymbolLabels(equation.variables));

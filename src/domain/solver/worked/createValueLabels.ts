@@ -3,6 +3,7 @@ import type { Label, Labels } from '@/domain/expression/layoutRules';
 import type { PhysicalConstant } from '@/domain/units/constants';
 
 import type { Known, Solution, SolveStep } from '../solution';
+import { listDegreeKnowns } from './angleNotation';
 import { findExactFigureCount, printIntermediate, printQuantity } from './printQuantity';
 
 const MAX_UNPADDED_FIGURE_COUNT = 6;
@@ -24,18 +25,31 @@ export function printKnownInSi({ variable, quantity }: Known, resultSigFigs: num
     : printIntermediate(quantity.siValue, variable.siUnit, resultSigFigs, quantity.sigFigs);
 }
 
-/** Returns labels that print the SI value of each known variable and constant of `step`. */
+export function printKnownAsTyped({ quantity }: Known, resultSigFigs: number): Label {
+  const { value, unitId, sigFigs } = quantity;
+  return sigFigs === null
+    ? printQuantity(value, unitId)
+    : printIntermediate(value, unitId, resultSigFigs, sigFigs);
+}
+
+/** Returns labels that print the value of each known variable and constant of `step`. */
 export function createValueLabels(
   nodes: ExpressionNode[],
   step: SolveStep,
-  { knowns, sigFigs }: Solution,
+  solution: Solution,
 ): Labels {
+  const { knowns, sigFigs } = solution;
+  const degreeKnowns = listDegreeKnowns(solution);
+  const printKnown = (known: Known) =>
+    degreeKnowns.includes(known)
+      ? printKnownAsTyped(known, sigFigs)
+      : printKnownInSi(known, sigFigs);
   const labels: Record<string, Label> = {};
   for (const variable of step.equation.variables) {
     if (variable === step.variable) continue;
     const known = knowns.find((candidate) => candidate.variable === variable);
     labels[variable.symbol] = known
-      ? printKnownInSi(known, sigFigs)
+      ? printKnown(known)
       : printIntermediate(step.scope[variable.symbol], variable.siUnit, sigFigs);
   }
   for (const node of nodes.flatMap(listNamedNodes)) {

@@ -43,6 +43,7 @@ function removePureNumbers(node: ExpressionNode, variables: Variable[]): Express
   if (node.type !== 'binary') return node;
   const [left, right] = [reduceChild(node.left), reduceChild(node.right)];
   if (node.operator !== '^') return createBinary(node.operator, left, right);
+  if (left === ONE && right === ONE) return ONE;
   return left === ONE ? { ...node, right } : { ...node, left };
 }
 

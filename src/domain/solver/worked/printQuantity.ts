@@ -1,10 +1,11 @@
 import type { Label } from '@/domain/expression/layoutRules';
+import { MAX_PLAIN_EXPONENT } from '@/domain/units/formatNumber';
 import {
   formatQuantity,
   formatQuantitySpeech,
   formatQuantityTex,
 } from '@/domain/units/formatQuantity';
-import { roundToSigFigs } from '@/domain/units/significantFigures';
+import { roundDecimal, roundToSigFigs } from '@/domain/units/significantFigures';
 
 const GUARD_FIGURE_COUNT = 2;
 // Enough for 293.15 K and 101325 Pa.
@@ -21,6 +22,13 @@ export function printQuantity(value: number, unitId: string, sigFigs?: number): 
     speech: formatQuantitySpeech(value, unitId, sigFigs),
     form: value < 0 ? 'negative' : unsignedForm,
   };
+}
+
+/** Prints at least `minSigFigs`. The notation claims no figure count, so 1200 is not 1.2 × 10³. */
+export function printUnrounded(value: number, unitId: string, minSigFigs: number): Label {
+  const { exponent } = roundDecimal(value, minSigFigs);
+  const integerDigitCount = exponent <= MAX_PLAIN_EXPONENT ? exponent + 1 : 0;
+  return printQuantity(value, unitId, Math.max(minSigFigs, integerDigitCount));
 }
 
 /** Returns the smallest count from `minCount` to `maxCount` that prints `value` without loss. */
@@ -45,5 +53,5 @@ export function printIntermediate(
   const guardedCount = Math.max(minSigFigs, resultSigFigs + GUARD_FIGURE_COUNT);
   const maxCount = Math.max(guardedCount, MAX_EXACT_FIGURE_COUNT);
   const count = findExactFigureCount(value, minSigFigs, maxCount) ?? guardedCount;
-  return printQuantity(value, unitId, count);
+  return printUnrounded(value, unitId, count);
 }

@@ -18,7 +18,7 @@ export type WorkedResult = {
   quantity: MathText;
   /** "1.737305 s" */
   unrounded: MathText;
-  /** What the root means, and a remark when a count is not a whole number. */
+  /** What the root means, and remarks on a limit, an approximation or a fractional count. */
   notes: Prose[];
 };
 

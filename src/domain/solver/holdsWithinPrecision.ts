@@ -1,21 +1,26 @@
 import { evaluateExpression, type Scope } from '@/domain/expression/evaluateExpression';
 import { convertToSi } from '@/domain/units/convertUnit';
 
-import type { Equation } from '../compileEquation';
-import { calculateResidual } from '../satisfiesEquation';
-import type { Known, SolveStep } from '../solution';
-import { solveEquation } from '../solveEquation';
+import type { Equation } from './compileEquation';
+import { calculateResidual } from './satisfiesEquation';
+import type { Known, SolveStep } from './solution';
+import { solveEquation } from './solveEquation';
+
+// In units of the last typed digit. It is below ½, so that the intervals of 100 and 101 do not meet.
+const MAX_ROUNDING_ERROR = 0.4999;
 
 /** Returns the SI ends of the interval that rounds to the typed value; none for an exact input. */
 function listRoundingLimits({ variable, quantity }: Known): number[] {
   const { value, unitId, sigFigs } = quantity;
   if (sigFigs === null || value === 0) return [];
-  const halfUnit = 10 ** (Math.floor(Math.log10(Math.abs(value))) - sigFigs + 1) / 2;
-  return [value - halfUnit, value + halfUnit].map((end) => convertToSi(end, unitId, variable.kind));
+  const error = MAX_ROUNDING_ERROR * 10 ** (Math.floor(Math.log10(Math.abs(value))) - sigFigs + 1);
+  return [value - error, value + error].map((end) => convertToSi(end, unitId, variable.kind));
 }
 
-/** Recalculates the same root of `step` from other values. */
-function replayStep({ equation, variable, rootForm, siValue }: SolveStep, scope: Scope): number {
+/** Recalculates the same root of `step` from other values. A limit stays where it is. */
+function replayStep(step: SolveStep, scope: Scope): number {
+  const { equation, variable, rootForm, siValue } = step;
+  if (step.toleratedError) return siValue;
   if (rootForm) return evaluateExpression(rootForm.stableNode, scope);
   const result = solveEquation(equation, variable, scope);
   if (!result.ok) return NaN;

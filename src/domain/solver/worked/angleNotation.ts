@@ -1,0 +1,49 @@
+import { createBinary } from '@/domain/expression/createNode';
+import { evaluateExpression, type Scope } from '@/domain/expression/evaluateExpression';
+import { listChildren, listSymbols, type ExpressionNode } from '@/domain/expression/expressionNode';
+import { convertToTextbookCall } from '@/domain/expression/layoutRules';
+
+import type { Known, Solution, SolveStep } from '../solution';
+
+const CIRCULAR_FUNCTIONS = ['sin', 'cos', 'tan'];
+const INVERSE_CIRCULAR_FUNCTIONS = ['asin', 'acos', 'atan', 'atan2'];
+
+/** Stands for 180° in the node that `resolveQuadrant` returns. */
+export const HALF_TURN_SYMBOL = 'halfTurn';
+
+/**
+ * Lists the inputs in degrees that need no conversion, because the steps only take their sine,
+ * cosine or tangent. A learner writes cos 30°, not cos(0.5236 rad).
+ */
+export function listDegreeKnowns({ knowns, steps }: Solution): Known[] {
+  const candidates = knowns.filter(({ quantity }) => quantity.unitId === 'deg');
+  const isCandidate = (symbol: string) =>
+    candidates.some(({ variable }) => variable.symbol === symbol);
+
+  function listSiSymbols(node: ExpressionNode): string[] {
+    if (node.type === 'variable') return [node.name];
+    const isCircularCall = node.type === 'call' && CIRCULAR_FUNCTIONS.includes(node.name);
+    if (isCircularCall && listSymbols(node).every(isCandidate)) return [];
+    return listChildren(node).flatMap(listSiSymbols);
+  }
+
+  const needsRadians = steps
+    .flatMap(({ rootForm, equation: { sides } }) => rootForm?.node ?? [sides.left, sides.right])
+    .flatMap(listSiSymbols)
+    .some(isCandidate);
+  return needsRadians ? [] : candidates;
+}
+
+/** True when a calculator gives the step's result directly in degrees. */
+export function isInverseCircularStep({ rootForm }: SolveStep): boolean {
+  return rootForm?.node.type === 'call' && INVERSE_CIRCULAR_FUNCTIONS.includes(rootForm.node.name);
+}
+
+/** A calculator's tan⁻¹ covers only x > 0, so atan2(y, x) with x < 0 shows the half turn it adds. */
+export function resolveQuadrant(node: ExpressionNode, scope: Scope): ExpressionNode {
+  if (node.type !== 'call' || node.name !== 'atan2') return node;
+  const [y, x] = node.args.map((argument) => evaluateExpression(argument, scope));
+  if (x >= 0) return node;
+  const halfTurn: ExpressionNode = { type: 'variable', name: HALF_TURN_SYMBOL };
+  return createBinary(y < 0 ? '-' : '+', convertToTextbookCall(node), halfTurn);
+}
