@@ -114,7 +114,7 @@ export const commonValues = {
     { label: 'Water, melting', text: '334', unitId: 'kJ/kg' },
     { label: 'Water, boiling', text: '2256', unitId: 'kJ/kg' },
     { label: 'Ethanol, melting', text: '1.1e2', unitId: 'kJ/kg' },
-    { label: 'Ethanol, boiling', text: '8.4e2', unitId: 'kJ/kg' },
+    { label: 'Ethanol, boiling', text: '8.5e2', unitId: 'kJ/kg' },
     { label: 'Nitrogen, boiling', text: '199', unitId: 'kJ/kg' },
     { label: 'Oxygen, boiling', text: '213', unitId: 'kJ/kg' },
     { label: 'Aluminum, melting', text: '397', unitId: 'kJ/kg' },
@@ -167,7 +167,7 @@ export const commonValues = {
   resistivity: [
     { label: 'Silver', text: '1.59e-8', unitId: 'ohm*m' },
     { label: 'Copper', text: '1.68e-8', unitId: 'ohm*m' },
-    { label: 'Gold', text: '2.2e-8', unitId: 'ohm*m' },
+    { label: 'Gold', text: '2.44e-8', unitId: 'ohm*m' },
     { label: 'Aluminum', text: '2.65e-8', unitId: 'ohm*m' },
     { label: 'Tungsten', text: '5.6e-8', unitId: 'ohm*m' },
     { label: 'Iron', text: '9.7e-8', unitId: 'ohm*m' },

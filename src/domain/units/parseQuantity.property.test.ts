@@ -53,7 +53,7 @@ it('parses every printed number with its value and figure count', () => {
       const sigFigs = String(Math.abs(significand)).length;
       expect(parseUnbounded(formatQuantity(value, 'e', sigFigs), 'charge')).toMatchObject({
         value,
-        sigFigs,
+        sigFigs: Number.isInteger(value) && Math.abs(value) <= 118 ? null : sigFigs,
         unitId: 'e',
       });
     }),

@@ -32,6 +32,13 @@ export type ParsedQuantity = {
 
 export type QuantityResult = ParsedQuantity | { ok: false; error: QuantityError };
 
+const MAX_CHARGE_NUMBER = 118;
+
+/** The 2 of `2e` counts elementary charges, so it is not a measurement. */
+function isChargeNumber(value: number, unitId: string): boolean {
+  return unitId === 'e' && Number.isInteger(value) && Math.abs(value) <= MAX_CHARGE_NUMBER;
+}
+
 function createFailure(failure: QuantityFailure, text: string, variable: Variable): QuantityResult {
   return { ok: false, error: createQuantityError(failure, text, variable) };
 }
@@ -73,7 +80,8 @@ export function parseQuantity(input: QuantityInput, variable: Variable): Quantit
   const valueFailure = findValueFailure(siValue, unitId, variable);
   if (valueFailure) return createFailure(valueFailure, text, variable);
 
-  const isExact = variable.isInteger || measurement.sigFigs === null;
+  const isExact =
+    variable.isInteger || isChargeNumber(value, unitId) || measurement.sigFigs === null;
   const sigFigs = isExact ? null : (input.sigFigs ?? measurement.sigFigs);
   return { ok: true, siValue, value, unitId, sigFigs };
 }

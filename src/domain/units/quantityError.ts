@@ -84,6 +84,11 @@ function describeFailure(failure: QuantityFailure, text: string, variable: Varia
           text: text.replace(',', separator),
         })),
       );
+    case 'ambiguousDuration': {
+      const [first, second] = text.split(/\D/);
+      const durations = [`${first} min ${second} s`, `${first} h ${second} min`];
+      return createChoiceText(durations.map((duration) => ({ label: duration, text: duration })));
+    }
     case 'ambiguousUnit':
       return createChoiceText(
         failure.units.slice(0, MAX_CHOICE_COUNT).map(({ id }) => ({

@@ -18,7 +18,7 @@ const number = defineKind('Number', {}, '1');
 const length = defineKind(
   'Length',
   { L: 1 },
-  'm km cm mm um nm pm fm angstrom in ft yd mi nmi au ly pc kpc Mpc',
+  'm km cm mm in ft yd mi um nm pm fm angstrom nmi au ly pc kpc Mpc',
   MAGNITUDE,
 );
 const volume = defineKind(
@@ -195,6 +195,7 @@ export const quantityKinds = {
     min: 0,
     defaultText: '9.81',
     commonValues: 'gravity',
+    limitReason: 'It is the strength of gravity, so it takes no minus sign.',
   }),
   gravitationalField: defineKind(
     'Gravitational field strength',
@@ -395,6 +396,7 @@ export const quantityKinds = {
   chargeMagnitude: deriveKind('Charge magnitude', charge, {
     min: 0,
     commonValues: 'chargeMagnitude',
+    limitReason: 'It is the size of the charge, so it takes no minus sign.',
   }),
   linearChargeDensity: defineKind('Linear charge density', { I: 1, T: 1, L: -1 }, 'C/m uC/m nC/m'),
   surfaceChargeDensity: defineKind(

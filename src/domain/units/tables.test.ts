@@ -1,3 +1,5 @@
+import codata from '@test/fixtures/codata-2022.json';
+
 import { commonValues } from './commonValues';
 import { constants, type ConstantId } from './constants';
 import { convertToSi } from './convertUnit';
@@ -26,6 +28,10 @@ describe('constants', () => {
       expect(getUnit(unitId)).toMatchObject({ factor: 1, dimension });
     },
   );
+
+  it.each(Object.entries(codata.values))('matches CODATA 2022 for %s', (constantId, expected) => {
+    expect(constants[constantId as ConstantId].value / expected).toBeCloseTo(1, 13);
+  });
 
   const c = constants.speedOfLight.value;
   const h = constants.planckConstant.value;

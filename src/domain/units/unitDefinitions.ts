@@ -2,6 +2,8 @@ import { constants } from './constants';
 import { defineUnit, type UnitDefinition } from './unitDefinition';
 
 const JULIAN_YEAR = 31557600; // s
+const LIGHT_YEAR = constants.speedOfLight.value * JULIAN_YEAR; // m
+const MILLIMETER_OF_MERCURY = 133.322387415; // Pa
 const POUND = 0.45359237; // kg
 const STANDARD_GRAVITY = constants.standardGravity.value; // m/s²
 const POUND_FORCE = POUND * STANDARD_GRAVITY; // N
@@ -20,6 +22,7 @@ export const unitDefinitions: readonly UnitDefinition[] = [
   }),
   defineUnit('arcmin', 'arcminute', 'angle', Math.PI / 10800, { aliases: ["'"] }),
   defineUnit('arcsec', 'arcsecond', 'angle', Math.PI / 648000, { aliases: ['"'] }),
+  defineUnit('mas', 'milliarcsecond', 'angle', Math.PI / 648e6),
   defineUnit('rev', 'revolution', 'angle', 2 * Math.PI, {
     isRevolution: true,
     aliases: ['revs'],
@@ -42,7 +45,20 @@ export const unitDefinitions: readonly UnitDefinition[] = [
   defineUnit('au', 'astronomical unit', 'length', constants.astronomicalUnit.value, {
     aliases: ['AU'],
   }),
-  defineUnit('ly', 'light-year', 'length', 9460730472580800),
+  defineUnit('ly', 'light-year', 'length', LIGHT_YEAR),
+  defineUnit('Mly', 'million light-years', 'length', 1e6 * LIGHT_YEAR, {
+    pluralName: 'million light-years',
+  }),
+  defineUnit('Rsun', 'solar radius', 'length', constants.solarRadius.value, {
+    pluralName: 'solar radii',
+    symbol: 'R☉',
+    tex: 'R_{\\odot}',
+  }),
+  defineUnit('Rearth', 'Earth radius', 'length', constants.earthRadius.value, {
+    pluralName: 'Earth radii',
+    symbol: 'R⊕',
+    tex: 'R_{\\oplus}',
+  }),
   defineUnit('pc', 'parsec', 'length', constants.parsec.value, { isPrefixable: true }),
   defineUnit('dpt', 'diopter', 'opticalPower', 1, { symbol: 'D', otherNames: ['dioptre'] }),
   defineUnit('ha', 'hectare', 'area', 1e4),
@@ -133,11 +149,15 @@ export const unitDefinitions: readonly UnitDefinition[] = [
   defineUnit('Pa', 'pascal', 'pressure', 1, { isPrefixable: true }),
   defineUnit('bar', 'bar', 'pressure', 1e5, { isPrefixable: true }),
   defineUnit('atm', 'atmosphere', 'pressure', 101325),
-  defineUnit('mmHg', 'millimeter of mercury', 'pressure', 133.322387415, {
+  defineUnit('mmHg', 'millimeter of mercury', 'pressure', MILLIMETER_OF_MERCURY, {
     pluralName: 'millimeters of mercury',
     otherNames: ['mm Hg'],
   }),
-  defineUnit('inHg', 'inch of mercury', 'pressure', 25.4 * 133.322387415, {
+  defineUnit('cmHg', 'centimeter of mercury', 'pressure', 10 * MILLIMETER_OF_MERCURY, {
+    pluralName: 'centimeters of mercury',
+    otherNames: ['cm Hg'],
+  }),
+  defineUnit('inHg', 'inch of mercury', 'pressure', 25.4 * MILLIMETER_OF_MERCURY, {
     pluralName: 'inches of mercury',
     otherNames: ['in Hg'],
   }),

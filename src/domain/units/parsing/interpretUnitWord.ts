@@ -1,5 +1,5 @@
 import { getUnit } from '../getUnit';
-import type { UnitTerm } from '../unit';
+import { DIMENSIONLESS_UNIT_ID, type UnitTerm } from '../unit';
 import { NO_PREFIX } from '../unitPrefixes';
 import { findCaseInsensitiveTerms, findExactTerm } from './unitSpellings';
 
@@ -17,7 +17,8 @@ const ABBREVIATIONS: WordTable = [
   [['mps'], ['m/s']],
   [['fps'], ['ft/s']],
   [['rps'], ['rev/s']],
-  [['bpm', 'cpm'], ['1/min']],
+  [['bpm', 'cpm', 'dpm'], ['1/min']],
+  [['cps'], ['Hz']],
   [['cc'], ['cm^3']],
   [['kgs', 'kilo', 'kilos'], ['kg']],
   [['mcg'], ['ug']],
@@ -25,6 +26,16 @@ const ABBREVIATIONS: WordTable = [
   [['kilohm', 'kilohms'], ['kohm']],
   [['megohm', 'megohms'], ['Mohm']],
 ];
+
+const listPlurals = (nouns: string) => nouns.split(' ').flatMap((noun) => [noun, `${noun}s`]);
+
+const CYCLE_NOUNS = listPlurals('wave oscillation vibration swing orbit lap');
+const COUNTED_NOUNS = [
+  ...listPlurals('electron proton neutron nucleon photon atom molecule particle ion'),
+  ...listPlurals('line slit fringe loop coil winding count decay disintegration beat'),
+  ...['teeth', 'nuclei', 'times'],
+];
+const ORDINAL_SUFFIXES = ['st', 'nd', 'rd', 'th'];
 
 /** What a learner means by a word when its standard meaning does not fit the field. */
 const CONTEXTUAL_WORDS: WordTable = [
@@ -49,6 +60,9 @@ const CONTEXTUAL_WORDS: WordTable = [
   [['b'], ['barn']],
   [['D'], ['debye']],
   [['rad', 'rads'], ['cGy']],
+  [['k'], ['K', 'kohm']],
+  [CYCLE_NOUNS, ['rev']],
+  [[...COUNTED_NOUNS, ...ORDINAL_SUFFIXES], [DIMENSIONLESS_UNIT_ID]],
 ];
 
 const MAX_JOINED_UNIT_COUNT = 3;

@@ -8,7 +8,8 @@ export type LeadingNumber = {
   sigFigs: number | null;
   /** The trimmed text after the number. */
   remainder: string;
-  isPiMultiple?: boolean;
+  /** A mixed number such as `33 1/3` is not a `fraction`. */
+  form?: 'fraction' | 'piMultiple';
 };
 
 export type NumberFailure =
@@ -45,7 +46,8 @@ function parseFraction(text: string): NumberResult | null {
   // `1 000/3` has a digit group, not a whole part.
   if (whole && (fraction >= 1 || !/^[1-9]\d*$/.test(numerator))) return NOT_A_NUMBER;
   const value = Number(whole ?? 0) + fraction;
-  return { ok: true, value, sigFigs: null, remainder: getRemainder(text, match) };
+  const form = whole ? undefined : 'fraction';
+  return { ok: true, value, sigFigs: null, remainder: getRemainder(text, match), form };
 }
 
 function parsePiMultiple(text: string): NumberResult | null {
@@ -58,7 +60,7 @@ function parsePiMultiple(text: string): NumberResult | null {
     value: (Number(coefficient) * Math.PI) / Number(denominator),
     sigFigs: coefficient.includes('.') ? countSignificantFigures(coefficient) : null,
     remainder: getRemainder(text, match),
-    isPiMultiple: true,
+    form: 'piMultiple',
   };
 }
 

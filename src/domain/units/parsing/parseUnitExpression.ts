@@ -13,10 +13,13 @@ const WORD = /^(?:g0|[A-Za-zÅåöΑ-ω°%_'"☉⊕]+)/;
 const POWER = /^(?: ?\^ ?\(([+-]?[1-9])\)| ?\^ ?([+-]?[1-9])|(-[1-9]|[2-9]))(?![.,]?\d)/;
 const SEPARATOR = /^(?: ?[*.-] ?| )(?=[^ /)])/;
 const SLASH = /^\.? *\/ */;
+// The 5 of `30°5` is an unfinished second part, not a power.
+const DIGIT_AFTER_SIGN = /[°%'"]-?\d/;
 const LEADING_ONE = /^1(?= ?\/)/;
 
 /** Flattens products, quotients, powers and brackets. Returns null for a syntax error. */
 export function parseUnitExpression(text: string, slashScope: SlashScope): UnitWord[] | null {
+  if (DIGIT_AFTER_SIGN.test(text)) return null;
   let remainder = text.trim();
 
   function consumeMatch(pattern: RegExp): RegExpExecArray | null {
