@@ -32,6 +32,8 @@ test('solver formula', async ({ page, openApp, saveScreenshot }) => {
   await chooseFormula(page, 'Period of a simple pendulum');
   await getField(page, 'Length').fill('75.0');
   await saveScreenshot('solver-toolbar');
+  await getButton(page, 'Next field').click();
+  await expect(getField(page, 'Gravitational acceleration')).toBeFocused();
   await getButton(page, /^Length unit/).click();
   await saveScreenshot('solver-units');
   await page.getByRole('radio', { name: 'centimeters' }).click();
@@ -69,6 +71,23 @@ test('solver errors and roots', async ({ page, openApp, saveScreenshot }) => {
   await getField(page, 'Displacement').fill('500');
   await getButton(page, 'Hide keyboard and solve').click();
   await saveScreenshot('solver-no-solution');
+});
+
+test('solver limits and conditions', async ({ page, openApp, saveScreenshot }) => {
+  await openApp({ hasAd: true });
+  await openSolver(page);
+  await chooseFormula(page, 'Refractive index');
+  await page.getByRole('textbox').fill('3.00e8');
+  await saveScreenshot('solver-toolbar-ad');
+  await getButton(page, 'Hide keyboard and solve').click();
+  await expect(page.getByText('is at its limit')).toBeInViewport();
+  await saveScreenshot('solver-limit');
+
+  await chooseFormula(page, 'Harmonics of a pipe closed at one end');
+  for (const field of await page.getByRole('textbox').all()) await field.fill('2');
+  await getButton(page, 'Hide keyboard and solve').click();
+  await expect(page.getByText('does not apply')).toBeInViewport();
+  await saveScreenshot('solver-condition');
 });
 
 test('solver toolbar keeps the focus', async ({ page, openApp, saveScreenshot }) => {
@@ -139,6 +158,9 @@ test('solver multi-step', async ({ page, openApp, saveScreenshot }) => {
   await getButton(page, 'Constant acceleration').click();
   await expect(getButton(page, 'Close')).toBeHidden();
   await saveScreenshot('solver-multi-step-form');
+  await getButton(page, /^Find: /).click();
+  await saveScreenshot('solver-multi-step-unknowns');
+  await getButton(page, 'Close').click();
   await getButton(page, 'Try an example').click();
   await getButton(page, 'Solve').click();
   await expect(page.getByText('Before rounding')).toBeInViewport();

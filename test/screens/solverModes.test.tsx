@@ -79,14 +79,16 @@ describe('multi-step mode', () => {
     await restartApp(services);
     await openTab('Solver');
     await pressButton(/^Reopen Constant acceleration/);
-    expect(screen.getByText('Before rounding: −6.00 × 10³ N')).toBeOnTheScreen();
+    expect(screen.getByText('Before rounding: −6000 N')).toBeOnTheScreen();
     expect(screen.getByLabelText('t equals 4.00 seconds')).toBeOnTheScreen();
   });
 
-  it('names a quantity that would be enough', async () => {
+  it('names a quantity that would be enough for the picked unknown', async () => {
     await enterBrakingProblem();
+    await pressButton('Find: Net force');
+    await pressControl('radio', 'Net work');
     await pressButton('Solve');
-    expect(screen.getByRole('alert')).toHaveTextContent(/would be enough.*Mass/);
+    expect(screen.getByRole('alert')).toHaveTextContent(/find W.*would be enough.*Mass/);
   });
 
   it('names contradictory values and gives no answer', async () => {

@@ -42,7 +42,7 @@ export function QuantityField({
 }: QuantityFieldProps) {
   // Edited text sets its own figure count, so a carried one is dropped.
   const changeText = (text: string) => onChange({ text, unitId: value.unitId });
-  const { isFocused, inputProps } = useQuantityKeyboard(value.text, changeText);
+  const { isFocused, inputProps } = useQuantityKeyboard(variable.symbol, value.text, changeText);
   const quantity = isFocused || value.text.trim() === '' ? null : parseQuantity(value, variable);
   const visibleError = error ?? (quantity && !quantity.ok ? quantity.error : null);
   const neutralBorderClass = isFocused ? 'border-link' : 'border-outline';

@@ -1,5 +1,4 @@
 import { Keyboard, View } from 'react-native';
-import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -29,12 +28,14 @@ function ToolbarKey({ text, isAction = false, ...props }: ToolbarKeyProps) {
 
 type QuantityToolbarProps = {
   hasNextKey?: boolean;
+  /** Receives the symbol of the focused field. */
+  onNext?: (symbol: string) => void;
   /** Replaces Done, for a form whose action the keyboard would cover. */
   submitKey?: { label: string; onPress: () => void };
 };
 
 /** The keys that a phone's decimal keypad lacks. Renders nothing until a QuantityField has focus. */
-export function QuantityToolbar({ hasNextKey = true, submitKey }: QuantityToolbarProps) {
+export function QuantityToolbar({ hasNextKey = true, onNext, submitKey }: QuantityToolbarProps) {
   const field = useFocusedQuantityField();
   if (!field) return null;
   return (
@@ -56,13 +57,8 @@ export function QuantityToolbar({ hasNextKey = true, submitKey }: QuantityToolba
         label={field.isShowingLetters ? 'Switch to digits' : 'Switch to letters'}
         onPress={field.toggleLetters}
       />
-      {hasNextKey && (
-        <ToolbarKey
-          isAction
-          text="Next"
-          label="Next field"
-          onPress={() => KeyboardController.setFocusTo('next')}
-        />
+      {hasNextKey && onNext && (
+        <ToolbarKey isAction text="Next" label="Next field" onPress={() => onNext(field.symbol)} />
       )}
       <ToolbarKey
         isAction

@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 
 import { Sheet } from '@/components/ui/Sheet';
+import { buildCatalogIndex } from '@/content/search/searchCatalog';
 import { searchFormulas } from '@/content/search/searchFormulas';
 import { listFormulasByStage } from '@/content/solver/listFormulaSections';
 import { useAppStore } from '@/contexts/StoreContext';
@@ -45,6 +46,7 @@ export function CarrySheet({ request, onSelect, onClose }: CarrySheetProps) {
           noun="formulas"
           hint="Only formulas that can take this value are listed. Try another word."
           listItems={listItems}
+          onSearchFocus={buildCatalogIndex}
           renderItem={(target) => (
             <FormulaRow
               formula={target.formula}

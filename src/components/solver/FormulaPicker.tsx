@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
 
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { buildCatalogIndex } from '@/content/search/searchCatalog';
 import { searchFormulas } from '@/content/search/searchFormulas';
 import { listFormulaSections } from '@/content/solver/listFormulaSections';
 import { useAppStore } from '@/contexts/StoreContext';
@@ -45,6 +46,7 @@ export function FormulaPicker({ recentFormulas, onSelect }: FormulaPickerProps) 
           noun="formulas"
           hint="Try a name, a quantity such as momentum, or symbols such as F = ma."
           listItems={listItems}
+          onSearchFocus={buildCatalogIndex}
           renderItem={(formula) => (
             <FormulaRow formula={formula} onPress={() => onSelect(formula)} />
           )}

@@ -1,31 +1,32 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Sheet } from '@/components/ui/Sheet';
-import { equationSets } from '@/content/equationSetCatalog';
+import { listEquationSetSections } from '@/content/solver/listEquationSetSections';
 import { searchEquationSets } from '@/content/solver/searchEquationSets';
-import { BRANCH_LABELS, BRANCHES } from '@/domain/catalog/branches';
-import { STAGES } from '@/domain/catalog/stages';
+import { useAppStore } from '@/contexts/StoreContext';
 import type { EquationSet } from '@/domain/solver/equationSet';
 
 import { ProblemPanel, type ProblemPanelProps } from './ProblemPanel';
 import { SearchableList } from './SearchableList';
 import { SituationRow } from './SituationRow';
 
-function listSituations(query: string): (EquationSet | string)[] {
-  if (query !== '') return searchEquationSets(query);
-  return BRANCHES.flatMap((branch) => [
-    BRANCH_LABELS[branch],
-    ...STAGES.flatMap((stage) =>
-      equationSets.filter((set) => set.branch === branch && set.stage === stage),
-    ),
-  ]);
-}
-
 export function MultiStepPanel(props: ProblemPanelProps<EquationSet>) {
   const { form } = props;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const openPicker = () => setIsPickerOpen(true);
+
+  const stage = useAppStore((state) => state.settings.stage);
+  const listSituations = useCallback(
+    (query: string) =>
+      query === ''
+        ? listEquationSetSections(stage).flatMap(({ title, equationSets }) => [
+            title,
+            ...equationSets,
+          ])
+        : searchEquationSets(query),
+    [stage],
+  );
 
   function selectSituation(equationSet: EquationSet) {
     setIsPickerOpen(false);

@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
-import { isFormula, type SolverModel } from '@/domain/problems/problem';
+import type { SolverModel } from '@/domain/problems/problem';
 import type { SolverForm } from '@/hooks/solver/useSolverForm';
 
 import type { CarryRequest } from './CarrySheet';
@@ -31,11 +30,6 @@ export function ProblemPanel<Model extends SolverModel>({
   return (
     <>
       <ModelCard model={model} onChange={onChangeModel} />
-      {!isFormula(model) && (
-        <Text color="muted">
-          Fill in what you know, leave the rest blank, and tap Find on what you want.
-        </Text>
-      )}
       <VariableRows key={model.id} model={model} form={form} />
       {hasSolveButtons && <SolveButtons form={form} />}
       {outcome && (

@@ -13,6 +13,8 @@ type SearchableListProps<Item extends object> = {
   /** Receives the trimmed query. A string in the result is a section heading. */
   listItems: (query: string) => readonly (Item | string)[];
   renderItem: (item: Item) => ReactElement;
+  /** A chance to build a large search index while the keyboard opens. */
+  onSearchFocus?: () => void;
 };
 
 export function SearchableList<Item extends object>({
@@ -20,13 +22,19 @@ export function SearchableList<Item extends object>({
   hint,
   listItems,
   renderItem,
+  onSearchFocus,
 }: SearchableListProps<Item>) {
   const [text, setText] = useState('');
   const query = text.trim();
   const items = useMemo(() => listItems(query), [listItems, query]);
   return (
     <>
-      <SearchField label={`Search ${noun}`} value={text} onChangeText={setText} />
+      <SearchField
+        label={`Search ${noun}`}
+        value={text}
+        onChangeText={setText}
+        onFocus={onSearchFocus}
+      />
       <PickerList
         key={query}
         items={items}

@@ -3,9 +3,11 @@ import { View } from 'react-native';
 
 import { RichText } from '@/components/math/RichText';
 import { Notice } from '@/components/ui/Notice';
-import type { SolverModel } from '@/domain/problems/problem';
+import { Text } from '@/components/ui/Text';
+import { isFormula, type SolverModel } from '@/domain/problems/problem';
 import type { SolverForm } from '@/hooks/solver/useSolverForm';
 
+import { UnknownPicker } from './UnknownPicker';
 import { VariableRow } from './VariableRow';
 
 type VariableRowsProps = {
@@ -21,6 +23,12 @@ export function VariableRows({ model, form }: VariableRowsProps) {
         <Notice tone="info" icon="bulb">
           <RichText>{model.example.situation}</RichText>
         </Notice>
+      )}
+      {!isFormula(model) && (
+        <>
+          <UnknownPicker variables={model.variables} value={unknown} onChange={form.markUnknown} />
+          <Text color="muted">Fill in what you know. Leave the rest blank.</Text>
+        </>
       )}
       {model.variables.map((variable) => (
         <VariableRow

@@ -5,6 +5,7 @@ import { create } from 'zustand';
 type TextEdit = (text: string, caretIndex: number) => string;
 
 type FocusedField = {
+  symbol: string;
   isShowingLetters: boolean;
   toggleLetters: () => void;
   editText: (edit: TextEdit) => void;
@@ -18,20 +19,29 @@ export const useFocusedQuantityField = () => useFocusStore((state) => state.fiel
 export const useIsQuantityFieldFocused = () => useFocusStore((state) => state.field !== null);
 
 /** Connects a text input to the keyboard toolbar while it has focus. */
-export function useQuantityKeyboard(text: string, onChangeText: (text: string) => void) {
+export function useQuantityKeyboard(
+  symbol: string,
+  text: string,
+  onChangeText: (text: string) => void,
+) {
   const [isFocused, setIsFocused] = useState(false);
   const [isShowingLetters, setIsShowingLetters] = useState(false);
-  // Counted from the end, so that an edit before the caret leaves it valid.
-  const caretOffsetRef = useRef(0);
+  // An absolute index, since a selection event can arrive before or after its text change.
+  const caretIndexRef = useRef(Infinity);
   const editTextRef = useRef<FocusedField['editText']>(null);
 
   useEffect(() => {
-    editTextRef.current = (edit) => onChangeText(edit(text, text.length - caretOffsetRef.current));
+    editTextRef.current = (edit) => {
+      const editedText = edit(text, caretIndexRef.current);
+      caretIndexRef.current = Math.max(0, caretIndexRef.current + editedText.length - text.length);
+      onChangeText(editedText);
+    };
   });
 
   useEffect(() => {
     if (!isFocused) return;
     const field: FocusedField = {
+      symbol,
       isShowingLetters,
       toggleLetters: () => setIsShowingLetters(!isShowingLetters),
       editText: (edit) => editTextRef.current?.(edit),
@@ -39,7 +49,7 @@ export function useQuantityKeyboard(text: string, onChangeText: (text: string) =
     useFocusStore.setState({ field });
     return () =>
       useFocusStore.setState((state) => (state.field === field ? { field: null } : state));
-  }, [isFocused, isShowingLetters]);
+  }, [symbol, isFocused, isShowingLetters]);
 
   const inputProps = {
     value: text,
@@ -48,7 +58,7 @@ export function useQuantityKeyboard(text: string, onChangeText: (text: string) =
     onFocus: () => setIsFocused(true),
     onBlur: () => setIsFocused(false),
     onSelectionChange: ({ nativeEvent }) => {
-      caretOffsetRef.current = Math.max(0, text.length - nativeEvent.selection.end);
+      caretIndexRef.current = nativeEvent.selection.end;
     },
   } satisfies TextInputProps;
 

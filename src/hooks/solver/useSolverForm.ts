@@ -94,6 +94,15 @@ export function useSolverForm<Model extends SolverModel>(getInitialModel: () => 
     setIsExample(false);
   }
 
+  /** Skips the unknown, and wraps from the last field to the first. */
+  function focusNextInput(symbol: string) {
+    const unknown = form.getValues('unknown');
+    const inputVariables = model?.variables.filter((variable) => variable.symbol !== unknown) ?? [];
+    const index = inputVariables.findIndex((variable) => variable.symbol === symbol);
+    const nextVariable = inputVariables[index + 1] ?? inputVariables[0];
+    if (nextVariable) form.setFocus(`inputs.${nextVariable.symbol}`);
+  }
+
   function solve() {
     if (!model) return;
     const problem = createProblem(model, form.getValues());
@@ -123,6 +132,7 @@ export function useSolverForm<Model extends SolverModel>(getInitialModel: () => 
     reopenRecord,
     handleInputEdit,
     markUnknown,
+    focusNextInput,
     solve,
   };
 }

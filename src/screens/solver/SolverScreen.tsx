@@ -44,7 +44,7 @@ export function SolverScreen({ route }: ScreenProps<'Solver'>) {
     activeForm !== null && (activeForm.model !== null || solver.historyEntries.length > 0);
   const submitKey = activeForm ? { label: 'Solve', onPress: activeForm.solve } : undefined;
   const footer = isFieldFocused ? (
-    <QuantityToolbar hasNextKey={mode !== 'convert'} submitKey={submitKey} />
+    <QuantityToolbar onNext={activeForm?.focusNextInput} submitKey={submitKey} />
   ) : (
     isSolvePinned && <SolveButtons form={multiStepForm} />
   );

@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { Keyboard, View } from 'react-native';
+
+import { OptionRow } from '@/components/quantity/OptionRow';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { printVariable } from '@/domain/expression/printSymbol';
+import { createProse } from '@/domain/solver/prose';
+import type { Variable } from '@/domain/units/variable';
+
+type UnknownPickerProps = {
+  variables: Variable[];
+  value: string;
+  onChange: (symbol: string) => void;
+};
+
+/** Names and changes the unknown of a form that is too long to show the unknown's row. */
+export function UnknownPicker({ variables, value, onChange }: UnknownPickerProps) {
+  const [isOpen, setIsOpen] = useState(false);
+  const unknown = variables.find(({ symbol }) => symbol === value);
+
+  function selectUnknown(symbol: string) {
+    setIsOpen(false);
+    onChange(symbol);
+  }
+
+  return (
+    <>
+      <ListRow
+        variant="panel"
+        title={`Find: ${unknown?.name ?? ''}`}
+        accessibilityHint="Changes the unknown"
+        trailing={<Icon name="chevron-down" color="link" />}
+        onPress={() => {
+          Keyboard.dismiss();
+          setIsOpen(true);
+        }}
+      />
+      <Sheet isOpen={isOpen} title="What do you want to find?" onClose={() => setIsOpen(false)}>
+        <View role="radiogroup" aria-label="Unknown">
+          {variables.map((variable) => (
+            <OptionRow
+              key={variable.symbol}
+              title={variable.name}
+              detail={createProse(printVariable(variable)).rich}
+              label={variable.name}
+              isSelected={variable === unknown}
+              onPress={() => selectUnknown(variable.symbol)}
+            />
+          ))}
+        </View>
+      </Sheet>
+    </>
+  );
+}
