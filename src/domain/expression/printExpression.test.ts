@@ -18,6 +18,7 @@ it.each([
   ['asin(x)', '\\sin^{-1}\\left(x\\right)', 'sin⁻¹(x)'],
   ['exp(-t/(R*C))', 'e^{-t/\\left(R C\\right)}', 'exp(−t/(RC))'],
   ['(a/b)^(gamma - 1)', '\\left(\\frac{a}{b}\\right)^{\\gamma - 1}', '(a/b)ᵞ⁻¹'],
+  ['r*A^(1/3)', 'r A^{1/3}', 'r[A to the power (1/3)]'],
   ['x*10^n', 'x \\times 10^{n}', 'x × 10ⁿ'],
   ['Delta_x^2', '\\left(\\Delta x\\right)^{2}', '(Δx)²'],
   ['x_prime^2', "{x'}^{2}", 'x′²'],

@@ -323,3 +323,51 @@ describe('ranges', () => {
     expect(parseText('1 c', 'relativisticSpeed')).toMatchObject({ error: { code: 'aboveMax' } });
   });
 });
+
+describe('homework notation', () => {
+  it.each<[string, QuantityKindId, number]>([
+    ['5\'6"', 'length', 1.6764],
+    ["30°6'", 'angle', (30.1 * Math.PI) / 180],
+    ['3:45:10', 'time', 13510],
+    ['1:43.5', 'time', 103.5],
+    ['20 teeth', 'count', 20],
+    ['3rd', 'quantumNumber', 3],
+    ['600 lines/mm', 'inverseLength', 6e5],
+    ['8.5e28 electrons per cubic meter', 'numberDensity', 8.5e28],
+    ['120 counts per minute', 'activity', 2],
+    ['30 waves per minute', 'frequency', 0.5],
+    ['2 oscillations/s', 'angularFrequency', 4 * Math.PI],
+    ['4.7k', 'resistance', 4700],
+    ['300 k', 'temperature', 300],
+    ['3c/5', 'relativisticSpeed', 179875474.8],
+    ['c', 'waveSpeed', 299792458],
+    ['-e', 'charge', -1.602176634e-19],
+    ['$0.18/kWh', 'energyPrice', 5e-8],
+    ['10 cmHg', 'pressure', 13332.2387415],
+    ['2 solar radii', 'length', 1.3914e9],
+  ])('reads %s as %s', (text, kind, expected) => {
+    expect(parseText(text, kind)).toMatchObject({ siValue: approximate(expected) });
+  });
+
+  it.each([
+    ['1/8', 0.125],
+    ['1/2 %', 0.005],
+    ['12 1/2', 0.125],
+  ])('reads %s under a percent picker as %d', (text, expected) => {
+    expect(parseText(text, 'fraction', '%')).toMatchObject({ siValue: approximate(expected) });
+  });
+
+  it('asks whether a two-part time is in minutes or in hours', () => {
+    expect(parseText('3:45', 'time')).toMatchObject({
+      error: { choices: [{ text: '3 min 45 s' }, { text: '3 h 45 min' }] },
+    });
+  });
+
+  it('does not read a digit after a degree sign as a power', () => {
+    expect(parseText('30°5', 'angle')).toMatchObject({ error: { code: 'unknownUnit' } });
+  });
+
+  it('does not count the figures of a whole number of elementary charges', () => {
+    expect(parseText('2e', 'charge')).toMatchObject({ sigFigs: null });
+  });
+});

@@ -1,3 +1,4 @@
+import type { Labels } from '@/domain/expression/layoutRules';
 import { joinWithEquals, type MathText } from '@/domain/expression/mathText';
 import {
   createSymbolLabels,
@@ -32,12 +33,16 @@ function printStepValues(step: SolveStep, solution: Solution, unitId: string): M
   return isDirect ? [result] : [intermediate, result];
 }
 
-function printSubstitution(step: SolveStep, solution: Solution, unitId: string): MathText[] {
+/** Lists the expressions that values are substituted into: the rearrangement, or else both sides. */
+export function listSubstitutedNodes({ rootForm, equation: { sides } }: SolveStep) {
+  return rootForm ? [rootForm.node] : [sides.left, sides.right];
+}
+
+/** `valueLabels` print the operands, and `values` the result in each of its units. */
+export function printSubstitution(step: SolveStep, valueLabels: Labels, values: MathText[]) {
   const { equation, variable, rootForm } = step;
-  const nodes = rootForm ? [rootForm.node] : [equation.sides.left, equation.sides.right];
-  const labels = { ...createSymbolLabels([variable]), ...createValueLabels(nodes, step, solution) };
+  const labels = { ...createSymbolLabels([variable]), ...valueLabels };
   const symbol = printVariable(variable);
-  const values = printStepValues(step, solution, unitId);
   if (!rootForm) return [printEquation(equation.sides, labels), joinWithEquals(symbol, ...values)];
   const substitution = printExpression(resolveQuadrant(rootForm.node, step.scope), {
     ...labels,
@@ -46,8 +51,8 @@ function printSubstitution(step: SolveStep, solution: Solution, unitId: string):
   return [joinWithEquals(symbol, ...dropRepetitions([substitution, ...values]))];
 }
 
-/** Prints `steps`, which are the roots of one equation for one variable. */
-export function buildStepLines(steps: SolveStep[], solution: Solution, unitId: string) {
+/** `steps` are the roots of one equation for one variable. */
+export function buildFormulaLines(steps: SolveStep[]): WorkedLine[] {
   const { equation, variable } = steps[0];
   const labels = createSymbolLabels(equation.variables);
   const rearrangements = steps.flatMap(({ rootForm }) =>
@@ -55,12 +60,20 @@ export function buildStepLines(steps: SolveStep[], solution: Solution, unitId: s
       ? [joinWithEquals(printVariable(variable), printExpression(rootForm.node, labels))]
       : [],
   );
-  const substitutions = steps.flatMap((step) => printSubstitution(step, solution, unitId));
+  return createLines('formula', [printEquation(equation.sides, labels), ...rearrangements]);
+}
+
+/** Prints `steps`, which are the roots of one equation for one variable. */
+export function buildStepLines(steps: SolveStep[], solution: Solution, unitId: string) {
+  const substitutions = steps.flatMap((step) =>
+    printSubstitution(
+      step,
+      createValueLabels(listSubstitutedNodes(step), step, solution),
+      printStepValues(step, solution, unitId),
+    ),
+  );
   return {
-    formulaLines: createLines('formula', [
-      printEquation(equation.sides, labels),
-      ...rearrangements,
-    ]),
+    formulaLines: buildFormulaLines(steps),
     substitutionLines: createLines('substitution', substitutions),
     dimensionLines: createLines('dimensionCheck', [printDimensionCheck(steps[0])]),
   };

@@ -55,6 +55,29 @@ it('converts the unrounded SI result to the chosen unit', () => {
   );
 });
 
+it.each<[string, string, Record<string, string>, string]>([
+  ['average-speed', 'v', { d: '3.0 km', t: '20 min' }, 'v = (3000 m)/(1200 s) = 2.5 m/s'],
+  ['vector-x-component', 'F_x', { F: '50', theta: '60°' }, 'Fₓ = (50 N) cos(60°) = 25 N'],
+  ['arc-length', 's', { r: '2.0', theta: '90°' }, 's = (2.0 m)(1.571 rad) = 3.1 m'],
+  [
+    'displacement-direction',
+    'theta',
+    { x: '-3.00', y: '4.00' },
+    'θ = tan⁻¹((4.00 m)/(−3.00 m)) + 180° = 127°',
+  ],
+  [
+    'displacement-direction',
+    'theta',
+    { x: '-3.00', y: '-4.00' },
+    'θ = tan⁻¹((−4.00 m)/(−3.00 m)) − 180° = −127°',
+  ],
+  ['projectile-max-height', 'H', { v_0: '20', theta: '30°', g: '9.81' }, '(m/s)²/(m/s²) = [m]'],
+])('prints a step of %s for %s from %j as a learner writes it', (id, unknown, inputs, expected) => {
+  expect(listStepTexts(getWorkedSolution(getFormula(id), unknown, inputs)).flat()).toContain(
+    expected,
+  );
+});
+
 it('lists each constant with two guard figures', () => {
   const solution = getWorkedSolution(getFormula('photon-energy-wavelength'), 'E', {
     lambda: '500 nm',

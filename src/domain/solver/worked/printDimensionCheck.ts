@@ -1,5 +1,6 @@
 import { createBinary } from '@/domain/expression/createNode';
 import {
+  hasOperator,
   listNamedNodes,
   type ExpressionNode,
   type NamedNode,
@@ -31,9 +32,9 @@ function printUnit(unitId: string): Label {
 
 /** Removes the signs and the factors that have no unit. A power keeps its pure base or exponent. */
 function removePureNumbers(node: ExpressionNode, variables: Variable[]): ExpressionNode {
-  const ignoredUnits = isTrigonometricCall(node)
-    ? [DIMENSIONLESS_UNIT_ID, 'rad']
-    : [DIMENSIONLESS_UNIT_ID];
+  const ignoredUnits = [DIMENSIONLESS_UNIT_ID];
+  if (isTrigonometricCall(node)) ignoredUnits.push('rad');
+  if (hasOperator(node, '^')) ignoredUnits.push('dB');
   const unitIds = listNamedNodes(node).map((leaf) => getUnitId(leaf, variables));
   if (unitIds.every((unitId) => ignoredUnits.includes(unitId))) return ONE;
 
@@ -48,7 +49,7 @@ function removePureNumbers(node: ExpressionNode, variables: Variable[]): Express
 }
 
 /** Prints `node` with the SI unit of each variable and constant in its place. */
-export function printUnits(node: ExpressionNode, variables: Variable[]): MathText {
+function printUnits(node: ExpressionNode, variables: Variable[]): MathText {
   const labels = { ...createSymbolLabels(variables) };
   for (const leaf of listNamedNodes(node)) {
     const unitId = getUnitId(leaf, variables);
