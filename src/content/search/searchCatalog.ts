@@ -1,5 +1,6 @@
 import type { Topic } from '@/domain/catalog/topic';
 import { printSymbol } from '@/domain/expression/printSymbol';
+import { createEquationSearch } from '@/domain/search/createEquationSearch';
 import { createSearchIndex } from '@/domain/search/createSearchIndex';
 import type { Formula } from '@/domain/solver/formula';
 import { printFormula } from '@/domain/solver/printFormula';
@@ -8,23 +9,30 @@ import type { Variable } from '@/domain/units/variable';
 import { formulas } from '../formulaCatalog';
 import { topics } from '../topicCatalog';
 
+const EQUATION_CHARACTERS = /[=^*/+²½]/;
+
 const getVariableText = ({ name, symbol }: Variable) =>
   `${name} ${symbol} ${printSymbol(symbol).plain}`;
 
 export function createCatalogSearch(items: (Topic | Formula)[]) {
   const searchWords = createSearchIndex(items, {
     title: { boost: 6, getText: (item) => ('title' in item ? item.title : item.name) },
-    keywords: { boost: 3, getText: (item) => item.keywords.join(' ').replaceAll('=', ' ') },
+    keywords: { boost: 3, getText: (item) => item.keywords.join(' ') },
     variables: {
       getText: (item) => ('variables' in item ? item.variables.map(getVariableText).join(' ') : ''),
     },
+    // A query of one letter lists first the topics whose title starts with it.
     initial: { boost: 12, getText: (item) => ('title' in item ? item.title[0] : '') },
   });
   // Indexing the equations parses every formula, so it waits for a query that is an equation.
-  const searchEquations = createSearchIndex(items, {
-    equation: { getText: (item) => ('variables' in item ? printFormula(item).plain : '') },
-  });
-  return (query: string) => (query.includes('=') ? searchEquations(query) : searchWords(query));
+  const searchEquations = createEquationSearch(
+    items.filter((item) => 'variables' in item),
+    (formula) => printFormula(formula).plain,
+  );
+  return (query: string): (Topic | Formula)[] => {
+    const equationMatches = EQUATION_CHARACTERS.test(query) ? searchEquations(query) : [];
+    return equationMatches.length > 0 ? equationMatches : searchWords(query);
+  };
 }
 
 /** Searches topics and formulas in the one index that the atlas and the formula picker share. */

@@ -6,6 +6,8 @@ it.each([
   ['newton’s 2nd law', "Newton's second law"],
   ['F = ma', "Newton's second law"],
   ['pv=nrt', 'Ideal gas law'],
+  ['I = V/R', "Ohm's law"],
+  ['1/2mv^2', 'Kinetic energy'],
 ])('ranks the intended formula first for "%s"', (query, expectedName) => {
   expect(searchFormulas(query)[0].name).toBe(expectedName);
 });
@@ -14,6 +16,7 @@ it.each([
   ['a typo', 'pendlum', 'Period of a simple pendulum'],
   ['a keyword', 'suvat', 'Displacement with constant acceleration'],
   ['symbols', 'ρ g h', 'Pressure from a depth of liquid'],
+  ['an equation in words', 'voltage = current * resistance', "Ohm's law"],
   ['quantities', 'voltage current resistance', "Ohm's law"],
 ])('finds a formula by %s', (_, query, expectedName) => {
   expect(searchFormulas(query).map((formula) => formula.name)).toContain(expectedName);

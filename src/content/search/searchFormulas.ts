@@ -1,7 +1,7 @@
 import type { Formula } from '@/domain/solver/formula';
 
-import { searchCatalog } from './searchCatalog';
 import { findFormula } from '../formulaCatalog';
+import { searchCatalog } from './searchCatalog';
 
 /** Lists the matching formulas, best first, and then the other formulas of each matching topic. */
 export function searchFormulas(query: string): Formula[] {

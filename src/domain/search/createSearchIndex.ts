@@ -7,11 +7,14 @@ const EXACT_TITLE_BOOST = 10;
 
 type SearchField<Item> = { getText: (item: Item) => string; boost?: number };
 
-/** Two edits cover a swapped pair of letters. A symbol or an equation must match as typed. */
+/** Two edits cover a swapped pair of letters. A symbol must match as typed. */
 function getMaxEditDistance(term: string): number {
-  if (term.length < 4 || term.includes('=')) return 0;
+  if (term.length < 4) return 0;
   return term.length === 4 ? 1 : 2;
 }
+
+/** Other plurals are within the edit distance of their singular; "batteries" is not. */
+const getSingular = (term: string) => term.replace(/(\w{3})ies$/, '$1y');
 
 function buildIndex<Item>(items: readonly Item[], fields: Record<string, SearchField<Item>>) {
   const index = new MiniSearch<number>({
@@ -45,7 +48,10 @@ export function createSearchIndex<Item>(
     // Each term uses the fewest edits that give a match, so "lens" does not also find "lenz".
     const findMatches = (term: string, editDistance = 0): Map<number, number> => {
       // Nearly every item has a word that starts with a given letter, so one letter is no prefix.
-      const results = index.search(term, { fuzzy: editDistance, prefix: term.length > 1 });
+      const results = index.search(`${term} ${getSingular(term)}`, {
+        fuzzy: editDistance,
+        prefix: term.length > 1,
+      });
       return results.length === 0 && editDistance < getMaxEditDistance(term)
         ? findMatches(term, editDistance + 1)
         : new Map(results.map(({ id, score }) => [id, score]));
@@ -58,13 +64,13 @@ export function createSearchIndex<Item>(
       findMatches(term),
     );
     const [titleField] = Object.values(fields);
-    const typedTitle = query.trim().toLowerCase();
+    const typedTitles = [query.trim().toLowerCase(), terms.join(' ')];
     return [...(scoresByTerm[0]?.keys() ?? [])]
       .filter((itemIndex) => scoresByTerm.every((scores) => scores.has(itemIndex)))
       .map((itemIndex) => {
         const item = items[itemIndex];
         const score = scoresByTerm.reduce((sum, scores) => sum + (scores.get(itemIndex) ?? 0), 0);
-        const isExactTitle = titleField.getText(item).toLowerCase() === typedTitle;
+        const isExactTitle = typedTitles.includes(titleField.getText(item).toLowerCase());
         return { item, score: isExactTitle ? score * EXACT_TITLE_BOOST : score };
       })
       .sort((first, second) => second.score - first.score)

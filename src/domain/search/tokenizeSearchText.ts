@@ -1,23 +1,12 @@
-const STOP_WORDS = new Set([
-  'a',
-  'an',
-  'and',
-  'the',
-  'of',
-  'in',
-  'on',
-  'for',
-  'to',
-  'is',
-  'with',
-  'from',
-  'what',
-  'how',
-  'formula',
-  'formulas',
-  'equation',
-  'equations',
-]);
+import { normalizeSearchText } from './normalizeSearchText';
+
+const STOP_WORDS = new Set(
+  [
+    'a an and the of in on for to is are with from',
+    'what how why does',
+    'formula formulas equation equations calculate calculating find finding solve solving',
+  ].flatMap((words) => words.split(' ')),
+);
 
 const ORDINALS = new Map([
   ['1st', 'first'],
@@ -25,23 +14,14 @@ const ORDINALS = new Map([
   ['3rd', 'third'],
 ]);
 
-const APOSTROPHES_AND_ACCENTS = /['’\u0300-\u036f]/g;
-const SUBSCRIPTS = /[₀-₉ₐ-ₜᵢ-ᵥ]|_[a-z0-9]+/gi;
+/** Matched as a phrase, because "I" alone is the symbol for current and "work" is a quantity. */
+const QUESTION_PHRASES = /\b(?:do|can) (?:i|you)\b|\bwork out\b/g;
 const WORD_SEPARATORS = /[^a-z0-9α-ω]+/;
-const EQUATION_PUNCTUATION = /[^a-z0-9α-ω=]+/g;
 
-const normalizeText = (text: string) =>
-  text.normalize('NFKD').toLowerCase().replace(APOSTROPHES_AND_ACCENTS, '');
-
-/**
- * Splits text into lowercase terms. Text with an equals sign is one term without its operators
- * and subscripts, so "E₀ = mc²" and "e=m*c^2" are the same term.
- */
+/** Splits text into distinct lowercase terms, without stop words. */
 export function tokenizeSearchText(text: string): string[] {
-  if (text.includes('='))
-    return [normalizeText(text.replace(SUBSCRIPTS, '')).replace(EQUATION_PUNCTUATION, '')];
-
-  const words = normalizeText(text)
+  const words = normalizeSearchText(text)
+    .replace(QUESTION_PHRASES, '')
     .split(WORD_SEPARATORS)
     .filter(Boolean)
     .map((word) => ORDINALS.get(word) ?? word);
