@@ -20,6 +20,8 @@ export class Database {
   private readonly tables: Tables;
   /** Applied over the stored settings if those become readable only after a change. */
   private settingsPatch: Partial<Settings> = {};
+  /** Separate from settingsPatch, because Onboarding also shows while stored settings are unreadable. */
+  private onboardingPatch: Partial<Settings> = {};
   private isOpen = false;
 
   constructor(
@@ -29,6 +31,7 @@ export class Database {
     this.tables = {
       settings: new EntityTable(storage, 'settings', (stored) => ({
         ...stored,
+        ...(stored.onboarded ? {} : this.onboardingPatch),
         ...this.settingsPatch,
       })),
       lessonProgress: new EntityTable(storage, 'lessonProgress'),
@@ -60,7 +63,12 @@ export class Database {
 
   updateSettings(patch: Partial<Settings>): void {
     this.settingsPatch = { ...this.settingsPatch, ...patch };
-    this.tables.settings.upsertRecords([{ ...this.getUserData().settings, ...patch }]);
+    this.upsertSettings(patch);
+  }
+
+  completeOnboarding(stage: Settings['stage']): void {
+    this.onboardingPatch = { stage, onboarded: true };
+    this.upsertSettings(this.onboardingPatch);
   }
 
   /**
@@ -84,6 +92,10 @@ export class Database {
   /** Cancels every write that has not started. */
   close(): void {
     ENTITY_NAMES.forEach((name) => this.tables[name].close());
+  }
+
+  private upsertSettings(patch: Partial<Settings>): void {
+    this.tables.settings.upsertRecords([{ ...this.getUserData().settings, ...patch }]);
   }
 
   /** Resolves to false on a storage failure, after which no key may be written. */

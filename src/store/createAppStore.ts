@@ -20,6 +20,8 @@ export type AppStoreState = UserData & {
    */
   synchronize: () => Promise<boolean>;
   updateSettings: (patch: Partial<Settings>) => void;
+  /** Sets the first settings. Stored settings that become readable later take precedence. */
+  completeOnboarding: (stage: Settings['stage']) => void;
   /** Appends each record, or replaces the record that has the same identity. */
   upsertRecords: <Name extends CollectionName>(
     entity: Name,
@@ -37,9 +39,11 @@ export function createAppStore(storage: KeyValueStorage): AppStore {
   let lastRun = Promise.resolve(true);
   let isRunQueued = false;
 
-  return createStore<AppStoreState>((set) => {
+  return createStore<AppStoreState>((set, get) => {
     async function runSynchronization(): Promise<boolean> {
       isRunQueued = false;
+      // The first run makes two passes, so that one failed read does not lead to Onboarding.
+      if (!get().isLoaded) await database.synchronize();
       const isSaved = await database.synchronize();
       set(({ saveFailureCount }) => ({
         ...database.getUserData(),
@@ -70,6 +74,10 @@ export function createAppStore(storage: KeyValueStorage): AppStore {
       synchronize,
       updateSettings(patch) {
         database.updateSettings(patch);
+        commitChange();
+      },
+      completeOnboarding(stage) {
+        database.completeOnboarding(stage);
         commitChange();
       },
       upsertRecords(entity, records) {

@@ -82,6 +82,23 @@ describe.each(['read', 'listKeys'] as const)('a failed %s at start', (operation)
     });
   });
 
+  it('does not let Onboarding overwrite the stored settings', async () => {
+    const settings = { stage: 'intro-university', theme: 'dark', onboarded: true } as const;
+    const { storage, store } = await openFailingStore(operation, { settings });
+    storage.failures[operation] = false;
+    store.getState().completeOnboarding('middle-school');
+    await store.getState().synchronize();
+    expect(store.getState().settings).toMatchObject(settings);
+    expect((await loadUserData(storage)).settings).toMatchObject(settings);
+  });
+
+  it('uses the stage from Onboarding while it persists', async () => {
+    const { store } = await openFailingStore(operation, { settings: { onboarded: true } });
+    store.getState().completeOnboarding('middle-school');
+    await store.getState().synchronize();
+    expect(store.getState().settings).toMatchObject({ stage: 'middle-school', onboarded: true });
+  });
+
   it('does not replace a finished daily set with a regenerated one', async () => {
     const { storage, store } = await openFailingStore(operation, {
       dailySets: [buildDailySet({ state: 'done' })],
@@ -90,6 +107,13 @@ describe.each(['read', 'listKeys'] as const)('a failed %s at start', (operation)
     await upsertUserData(store, { dailySets: [buildDailySet({ state: 'notStarted' })] });
     expect((await loadUserData(storage)).dailySets).toEqual([buildDailySet({ state: 'done' })]);
   });
+});
+
+it('retries a failed read once before it finishes loading', async () => {
+  const storage = createMemoryStorage();
+  await seedStorage(storage, { settings: { onboarded: true } });
+  storage.failures.read = jest.fn(() => false).mockReturnValueOnce(true);
+  expect((await loadUserData(storage)).settings.onboarded).toBe(true);
 });
 
 describe('unusable stored text', () => {

@@ -10,15 +10,15 @@ import { useAppStore } from '@/contexts/StoreContext';
 import type { Stage } from '@/domain/catalog/stages';
 
 export function OnboardingScreen() {
-  const updateSettings = useAppStore((state) => state.updateSettings);
+  const completeOnboarding = useAppStore((state) => state.completeOnboarding);
   const [stage, setStage] = useState<Stage | null>(null);
 
-  const finishOnboarding = () => {
-    if (stage) updateSettings({ stage, onboarded: true });
+  const submitStage = () => {
+    if (stage) completeOnboarding(stage);
   };
 
   return (
-    <Screen footer={<Button label="Start learning" disabled={!stage} onPress={finishOnboarding} />}>
+    <Screen footer={<Button label="Start learning" disabled={!stage} onPress={submitStage} />}>
       <View className="grow justify-center gap-2 py-2">
         <Logo height={124} />
         <Text role="heading" variant="title" className="pt-3 text-center">
