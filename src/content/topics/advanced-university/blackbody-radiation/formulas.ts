@@ -67,7 +67,7 @@ export const formulas = [
     stableExpression:
       'B = 2*planckConstant*speedOfLight^2/(lambda^5*expm1(planckConstant*speedOfLight/(lambda*boltzmannConstant*T)))',
     variables: [
-      defineVariable('B', 'Spectral radiance', 'spectralRadiance'),
+      defineVariable('B', 'Spectral radiance (per steradian)', 'spectralRadiance'),
       defineVariable('lambda', 'Wavelength', 'wavelength', { defaultUnit: 'nm' }),
       defineVariable('T', 'Temperature', 'temperature'),
     ],

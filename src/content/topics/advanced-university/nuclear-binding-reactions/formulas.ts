@@ -87,10 +87,11 @@ export const formulas = [
     ignores: ['The energy to remove one particular nucleon, which can differ widely'],
     keywords: ['binding energy curve', 'nuclear stability', 'iron peak'],
     example: {
-      situation: 'The 62 nucleons of a nickel nucleus are bound by 545.3 MeV.',
+      situation:
+        'The 90 nucleons of a zirconium nucleus in a fuel rod’s casing are bound by 783.9 MeV.',
       unknown: 'B',
-      inputs: { E_B: '545.3 MeV', A: '62' },
-      expectedSiValues: [1.40914e-12],
+      inputs: { E_B: '783.9 MeV', A: '90' },
+      expectedSiValues: [1.3955e-12],
     },
   }),
   defineFormula({
@@ -110,6 +111,14 @@ export const formulas = [
       m_3: 'm_1 + m_2 - Q/speedOfLight^2 - m_4',
       m_4: 'm_1 + m_2 - Q/speedOfLight^2 - m_3',
     },
+    conditions: [
+      {
+        constraint: 'Q >= 0',
+        reason:
+          'A negative value means that the reaction absorbs energy, which the collision has to supply.',
+        isWarning: true,
+      },
+    ],
     ignores: [
       'The energy needed to overcome electric repulsion',
       'Products left in excited states',
@@ -117,10 +126,10 @@ export const formulas = [
     keywords: ['Q-value', 'fusion', 'exothermic', 'endothermic'],
     example: {
       situation:
-        'Deuterium (2.014102 u) and tritium (3.016049 u) fuse into helium (4.002603 u) and a neutron (1.008665 u).',
+        'High in the air, nitrogen-14 (14.003074 u) and a neutron (1.008665 u) become carbon-14 (14.003242 u) and hydrogen (1.007825 u).',
       unknown: 'Q',
-      inputs: { m_1: '2.014102 u', m_2: '3.016049 u', m_3: '4.002603 u', m_4: '1.008665 u' },
-      expectedSiValues: [2.81813e-12],
+      inputs: { m_1: '14.003074 u', m_2: '1.008665 u', m_3: '14.003242 u', m_4: '1.007825 u' },
+      expectedSiValues: [1.0029e-13],
     },
   }),
   defineFormula({
@@ -138,6 +147,14 @@ export const formulas = [
       m_D: 'm_P - Q/speedOfLight^2 - m_x',
       m_x: 'm_P - Q/speedOfLight^2 - m_D',
     },
+    conditions: [
+      {
+        constraint: 'Q > 0',
+        reason:
+          'The products are at least as heavy as the parent, so this decay cannot happen by itself.',
+        isWarning: true,
+      },
+    ],
     ignores: [
       'A daughter left in an excited state',
       'Positron emission, unless you enter two electron masses as the mass emitted',
@@ -145,10 +162,10 @@ export const formulas = [
     keywords: ['Q-value', 'alpha decay', 'beta decay', 'disintegration energy'],
     example: {
       situation:
-        'Polonium-210 (209.982874 u) decays to lead-206 (205.974465 u) and helium (4.002603 u).',
+        'In a Mars rover’s generator, plutonium-238 (238.049558 u) decays to uranium-234 (234.040950 u) and helium (4.002603 u).',
       unknown: 'Q',
-      inputs: { m_P: '209.982874 u', m_D: '205.974465 u', m_x: '4.002603 u' },
-      expectedSiValues: [8.66498e-13],
+      inputs: { m_P: '238.049558 u', m_D: '234.040950 u', m_x: '4.002603 u' },
+      expectedSiValues: [8.96197e-13],
     },
   }),
   defineFormula({
@@ -163,13 +180,19 @@ export const formulas = [
       defineVariable('A', 'Mass number of the parent', 'quantumNumber', { min: 5 }),
     ],
     solvable: { Q: 'K*A/(A - 4)', A: '4*Q/(Q - K)' },
+    conditions: [
+      {
+        constraint: 'K < Q',
+        reason: 'The daughter recoils, so the alpha particle gets less than the energy released.',
+      },
+    ],
     ignores: ['Masses that are not exact multiples of one nucleon', 'Gamma rays from the daughter'],
     keywords: ['alpha decay', 'recoil', 'energy sharing'],
     example: {
-      situation: 'Polonium with a mass number of 210 releases 5.41 MeV as it decays.',
+      situation: 'A plutonium nucleus with a mass number of 238 releases 5.59 MeV as it decays.',
       unknown: 'K',
-      inputs: { Q: '5.41 MeV', A: '210' },
-      expectedSiValues: [8.50268e-13],
+      inputs: { Q: '5.59 MeV', A: '238' },
+      expectedSiValues: [8.80564e-13],
     },
   }),
   defineFormula({
@@ -179,7 +202,9 @@ export const formulas = [
     variables: [
       defineVariable('E', 'Total energy', 'energyMagnitude'),
       defineVariable('m', 'Mass of fuel that reacts', 'mass'),
-      defineVariable('M', 'Molar mass of the fuel', 'molarMass', { commonValues: undefined }),
+      defineVariable('M', 'Molar mass of the fuel in one reaction', 'molarMass', {
+        commonValues: undefined,
+      }),
       defineVariable('Q', 'Energy per reaction', 'energyMagnitude', { defaultUnit: 'MeV' }),
     ],
     solvable: {
@@ -208,6 +233,13 @@ export const formulas = [
       defineVariable('x', 'Thickness', 'length', { defaultUnit: 'cm' }),
     ],
     solvable: { I_0: 'I*exp(mu*x)', mu: 'ln(I_0/I)/x', x: 'ln(I_0/I)/mu' },
+    conditions: [
+      {
+        constraint: 'I <= I_0',
+        reason:
+          'A shield cannot strengthen the beam. Check whether the two intensities are swapped.',
+      },
+    ],
     ignores: ['Scattered photons that still get through', 'A mix of photon energies'],
     keywords: ['gamma ray', 'X-ray', 'half-value layer', 'absorption coefficient', 'Beer-Lambert'],
     example: {

@@ -63,6 +63,12 @@ export const formulas = [
       defineVariable('m', 'Mass', 'particleMass', { defaultUnit: 'MeV/c^2' }),
     ],
     solvable: { K: 'E - m*speedOfLight^2', m: '(E - K)/speedOfLight^2' },
+    conditions: [
+      {
+        constraint: 'E >= m*speedOfLight^2',
+        reason: 'The total energy cannot be less than the rest energy.',
+      },
+    ],
     ignores: ['Potential energy in an outside field'],
     keywords: ['total energy', 'beam energy', 'rest energy'],
     example: {
@@ -253,6 +259,13 @@ export const formulas = [
         stableExpression: '(E_cm^2 - E_1^2)/(sqrt(E^2 + E_cm^2 - E_1^2) + E)',
       },
     },
+    conditions: [
+      {
+        constraint: 'E >= E_1',
+        reason:
+          'The beam particle’s total energy includes its rest energy, so it cannot be smaller. Add the rest energy to a kinetic energy.',
+      },
+    ],
     ignores: [
       'Motion of the target inside a nucleus',
       'The share of the energy that each quark carries',

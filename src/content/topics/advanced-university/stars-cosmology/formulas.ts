@@ -77,11 +77,23 @@ export const formulas = [
     name: "Hubble's law",
     expression: 'v = H_0*d',
     variables: [
-      defineVariable('v', 'Recession speed', 'speed', { defaultUnit: 'km/s' }),
+      defineVariable('v', 'Recession speed', 'speed', {
+        defaultUnit: 'km/s',
+        max: undefined,
+        limitReason: 'An approaching galaxy is not following the expansion.',
+      }),
       defineVariable('H_0', 'Hubble constant', 'hubbleRate'),
       defineVariable('d', 'Distance', 'astronomicalDistance', { defaultUnit: 'Mpc' }),
     ],
     solvable: { H_0: 'v/d', d: 'v/H_0' },
+    conditions: [
+      {
+        constraint: 'v <= 0.1*speedOfLight',
+        reason:
+          'This far out, the speed is no longer c times the redshift. It is the rate at which today’s distance grows, and it can exceed c.',
+        isWarning: true,
+      },
+    ],
     ignores: [
       "A galaxy's own motion within its cluster",
       'Changes in the expansion rate over time',
@@ -179,7 +191,9 @@ export const formulas = [
         limitReason:
           'A converging eyepiece inverts the image, so enter the magnification as negative.',
       }),
-      defineVariable('f_e', 'Focal length of the eyepiece', 'displacement', { defaultUnit: 'mm' }),
+      defineVariable('f_e', 'Eyepiece focal length (negative if diverging)', 'displacement', {
+        defaultUnit: 'mm',
+      }),
     ],
     solvable: { f_o: '-M*f_e', f_e: '-f_o/M' },
     ignores: ['A final image nearer than infinity', 'The limit on detail set by the aperture'],
@@ -205,6 +219,13 @@ export const formulas = [
       defineVariable('D', 'Diameter of the aperture', 'length'),
     ],
     solvable: { lambda: 's*D/(1.22*d)', d: 's*D/(1.22*lambda)', D: '1.22*lambda*d/s' },
+    conditions: [
+      {
+        constraint: '1.22*lambda < D',
+        reason:
+          'The aperture must be wider than the wavelength to resolve anything. Check the units of both.',
+      },
+    ],
     ignores: ['Blur from the atmosphere', 'Imperfect optics and the size of the pixels'],
     keywords: ['Rayleigh criterion', 'diffraction limit', 'resolving power', 'telescope'],
     example: {

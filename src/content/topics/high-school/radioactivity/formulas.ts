@@ -16,6 +16,13 @@ export const formulas = [
       }),
     ],
     solvable: { N_0: 'N*2^(t/t_half)', t: 't_half*log2(N_0/N)', t_half: 't/log2(N_0/N)' },
+    conditions: [
+      {
+        constraint: 'N <= N_0',
+        reason:
+          'Decay cannot leave more nuclei than there were at the start. Check whether the two numbers are swapped.',
+      },
+    ],
     ignores: ['Random scatter when few nuclei are left', 'New nuclei made by a parent isotope'],
     keywords: ['half-life', 'radioactive decay', 'undecayed nuclei'],
     example: {
@@ -60,6 +67,13 @@ export const formulas = [
       defineVariable('t', 'Time elapsed', 'time'),
     ],
     solvable: { N_0: 'N*exp(lambda*t)', lambda: 'ln(N_0/N)/t', t: 'ln(N_0/N)/lambda' },
+    conditions: [
+      {
+        constraint: 'N <= N_0',
+        reason:
+          'Decay cannot leave more nuclei than there were at the start. Check whether the two numbers are swapped.',
+      },
+    ],
     ignores: ['Random scatter when few nuclei are left', 'New nuclei made by a parent isotope'],
     keywords: ['decay constant', 'radioactive decay', 'exponential'],
     example: {
@@ -148,6 +162,12 @@ export const formulas = [
       }),
     ],
     solvable: { A_0: 'A*2^(t/t_half)', t: 't_half*log2(A_0/A)', t_half: 't/log2(A_0/A)' },
+    conditions: [
+      {
+        constraint: 'A <= A_0',
+        reason: 'A source only gets weaker. Check whether the two activities are swapped.',
+      },
+    ],
     ignores: ['Background radiation', 'Radioactive daughter nuclei'],
     keywords: ['half-life', 'count rate', 'source strength', 'dating'],
     example: {

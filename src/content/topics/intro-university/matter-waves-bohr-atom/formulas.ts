@@ -12,6 +12,14 @@ export const formulas = [
       defineVariable('v', 'Speed', 'speed'),
     ],
     solvable: { m: 'planckConstant/(v*lambda)', v: 'planckConstant/(m*lambda)' },
+    conditions: [
+      {
+        constraint: 'v <= 0.1*speedOfLight',
+        reason:
+          'Above a tenth of the speed of light, mv understates the momentum. Use the relativistic momentum in λ = h/p.',
+        isWarning: true,
+      },
+    ],
     ignores: ['Relativity, which matters above about a tenth of the speed of light'],
     keywords: ['matter wave', 'wave-particle duality', 'electron wavelength'],
     example: {
@@ -31,6 +39,14 @@ export const formulas = [
       defineVariable('K', 'Kinetic energy', 'energyMagnitude', { defaultUnit: 'eV' }),
     ],
     solvable: { m: 'planckConstant^2/(2*K*lambda^2)', K: 'planckConstant^2/(2*m*lambda^2)' },
+    conditions: [
+      {
+        constraint: 'K <= 0.02*m*speedOfLight^2',
+        reason:
+          'This kinetic energy is not small beside the rest energy. Find the relativistic momentum, and use it in λ = h/p.',
+        isWarning: true,
+      },
+    ],
     ignores: ['Kinetic energies that are not small beside the rest energy'],
     keywords: ['matter wave', 'electron diffraction', 'electron microscope'],
     example: {
@@ -101,6 +117,13 @@ export const formulas = [
     noRealSolutionReason: {
       n_2: 'That wavelength is beyond the series limit: such a photon would ionize the atom.',
     },
+    conditions: [
+      {
+        constraint: 'n_1 < n_2',
+        reason:
+          'The upper level must have the larger number, whether the photon is emitted or absorbed.',
+      },
+    ],
     ignores: [
       "The motion of the nucleus, which lengthens hydrogen's lines by 0.05%",
       'Fine structure',
@@ -108,10 +131,11 @@ export const formulas = [
     ],
     keywords: ['hydrogen spectrum', 'Balmer', 'Lyman', 'Paschen', 'spectral line'],
     example: {
-      situation: 'An electron in hydrogen drops from level 3 to level 2.',
+      situation:
+        'An infrared telescope watches hydrogen near a young star drop from level 7 to level 4.',
       unknown: 'lambda',
-      inputs: { Z: '1', n_1: '2', n_2: '3' },
-      expectedSiValues: [6.56112e-7],
+      inputs: { Z: '1', n_1: '4', n_2: '7' },
+      expectedSiValues: [2.16495e-6],
     },
   }),
   defineFormula({
@@ -132,6 +156,13 @@ export const formulas = [
     noRealSolutionReason: {
       n_2: 'That is more than enough energy to ionize the atom from the lower level.',
     },
+    conditions: [
+      {
+        constraint: 'n_1 < n_2',
+        reason:
+          'The upper level must have the larger number, whether the photon is emitted or absorbed.',
+      },
+    ],
     ignores: ['Fine structure', 'Recoil of the atom', 'Atoms with more than one electron'],
     keywords: ['transition', 'emission', 'absorption', 'excitation energy'],
     example: {
@@ -201,6 +232,14 @@ export const formulas = [
       Delta_x: 'reducedPlanckConstant/(2*m*Delta_v)',
       Delta_v: 'reducedPlanckConstant/(2*m*Delta_x)',
     },
+    conditions: [
+      {
+        constraint: 'Delta_v <= 0.1*speedOfLight',
+        reason:
+          'A spread this large reaches relativistic speeds. Work with the uncertainty in momentum instead.',
+        isWarning: true,
+      },
+    ],
     ignores: ['States other than a Gaussian packet', 'Relativity'],
     keywords: ['Heisenberg', 'uncertainty principle', 'confinement'],
     example: {

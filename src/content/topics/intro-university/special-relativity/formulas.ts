@@ -75,7 +75,7 @@ export const formulas = [
     name: 'Relativistic velocity addition',
     expression: 'u = (v + u_prime)/(1 + v*u_prime/speedOfLight^2)',
     variables: [
-      defineVariable('u', 'Velocity in the rest frame', 'velocity', { defaultUnit: 'c' }),
+      defineVariable('u', 'Velocity in the lab frame', 'velocity', { defaultUnit: 'c' }),
       defineVariable('v', 'Velocity of the moving frame', 'relativisticVelocity'),
       defineVariable('u_prime', 'Velocity in the moving frame', 'velocity', { defaultUnit: 'c' }),
     ],
@@ -98,8 +98,8 @@ export const formulas = [
     expression: 'x_prime = (x - v*t)/sqrt(1 - v^2/speedOfLight^2)',
     variables: [
       defineVariable('x_prime', 'Position in the moving frame', 'displacement'),
-      defineVariable('x', 'Position in the rest frame', 'displacement'),
-      defineVariable('t', 'Time in the rest frame', 'signedTime'),
+      defineVariable('x', 'Position in the lab frame', 'displacement'),
+      defineVariable('t', 'Time in the lab frame', 'signedTime'),
       defineVariable('v', 'Velocity of the moving frame', 'relativisticVelocity'),
     ],
     solvable: {
@@ -140,8 +140,8 @@ export const formulas = [
     expression: 't_prime = (t - v*x/speedOfLight^2)/sqrt(1 - v^2/speedOfLight^2)',
     variables: [
       defineVariable('t_prime', 'Time in the moving frame', 'signedTime'),
-      defineVariable('t', 'Time in the rest frame', 'signedTime'),
-      defineVariable('x', 'Position in the rest frame', 'displacement'),
+      defineVariable('t', 'Time in the lab frame', 'signedTime'),
+      defineVariable('x', 'Position in the lab frame', 'displacement'),
       defineVariable('v', 'Velocity of the moving frame', 'relativisticVelocity'),
     ],
     solvable: {
@@ -208,10 +208,11 @@ export const formulas = [
     ignores: ['Massless particles, whose momentum is $E/c$'],
     keywords: ['gamma m v', 'fast particle', 'momentum'],
     example: {
-      situation: 'A proton of mass 1.673 × 10⁻²⁷ kg leaves an accelerator at 0.750c.',
+      situation:
+        'A proton of mass 1.673 × 10⁻²⁷ kg from a solar flare passes a satellite at 0.430c.',
       unknown: 'p',
-      inputs: { m: '1.673e-27 kg', v: '0.750 c' },
-      expectedSiValues: [5.68707e-19],
+      inputs: { m: '1.673e-27 kg', v: '0.430 c' },
+      expectedSiValues: [2.3888e-19],
     },
   }),
   defineFormula({
