@@ -49,7 +49,7 @@ export const questions: QuestionSet = {
     },
     'tail-ignores-temperature': {
       title: 'Thinking long waves ignore temperature',
-      hint: 'Far on the long side of the peak, each mode holds about $k_B T$. Is that the same for both?',
+      hint: 'Both bodies have the same modes at this wavelength. Does each mode hold the same mean energy at both temperatures?',
     },
     'photons-conserved': {
       title: 'Thinking photon number is conserved',
@@ -234,9 +234,9 @@ export const questions: QuestionSet = {
       id: 'photon-count',
       prompt:
         'You double the absolute temperature of a sealed, rigid, empty oven. What happens to the number of photons inside?',
-      answer: 'It grows 8 times',
+      answer: 'It grows 8-fold',
       wrongChoices: {
-        'wrong-power-law': 'It grows 16 times',
+        'wrong-power-law': 'It grows 16-fold',
         'photons-conserved': 'It stays the same',
       },
       explanation:

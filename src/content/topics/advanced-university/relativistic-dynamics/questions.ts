@@ -49,7 +49,7 @@ export const questions: QuestionSet = {
     },
     'lost-energy-lowers-mass': {
       title: 'Thinking a collision uses up mass',
-      hint: 'Nothing leaves the system, so its energy is unchanged. What is all that energy called once the lump is at rest?',
+      hint: 'The original particles are gone, but their total energy and momentum are not. What mass do those totals give?',
     },
     'proportional-shift': {
       title: 'Thinking the shift depends on wavelength',
@@ -214,8 +214,8 @@ export const questions: QuestionSet = {
         {
           beam: 'proton',
           E_1: '938.3 MeV',
-          products: 'two protons and a neutral pion',
-          E_cm: '2011.6 MeV',
+          products: 'two protons and a phi meson',
+          E_cm: '2896.1 MeV',
         },
         {
           beam: 'proton',
@@ -232,8 +232,8 @@ export const questions: QuestionSet = {
         {
           beam: 'negative pion',
           E_1: '139.6 MeV',
-          products: 'a lambda and a neutral kaon',
-          E_cm: '1613.3 MeV',
+          products: 'a neutron and an eta meson',
+          E_cm: '1487.4 MeV',
         },
       ],
       steps: [
@@ -287,15 +287,15 @@ export const questions: QuestionSet = {
     {
       id: 'sticky-collision',
       prompt:
-        'Two lumps, each of mass $m$ and moving at $0.6c$, collide head-on and stick. Nothing is radiated. What is the mass of the combined lump?',
-      answer: '$2.5m$',
+        'In a collider, a 7.0 GeV electron meets a 4.0 GeV positron head-on, and they merge into one new particle. Each had a mass of 0.511 MeV/c². What is the new particle’s mass?',
+      answer: '10.6 GeV/c²',
       wrongChoices: {
-        'masses-add': '$2.0m$',
-        'lost-energy-lowers-mass': '$1.6m$',
-        'newtonian-formula': '$2.36m$',
+        'masses-add': '1.022 MeV/c²',
+        'lost-energy-lowers-mass': 'Zero',
+        'energy-as-mass': '11.0 GeV/c²',
       },
       explanation:
-        'Each lump brings $\\gamma mc^2 = 1.25\\,mc^2$. The result is at rest, so all $2.5\\,mc^2$ is rest energy, including what became heat.',
+        'The energies add to 11.0 GeV. Each beam has $pc \\approx E$, so the opposed momenta leave 3.0 GeV/c. Then $Mc^2 = \\sqrt{11.0^2 - 3.0^2}$ GeV.',
     },
     {
       id: 'pair-in-vacuum',

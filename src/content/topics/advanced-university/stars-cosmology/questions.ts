@@ -57,7 +57,7 @@ export const questions: QuestionSet = {
     },
     'rigid-drift': {
       title: 'Thinking distant galaxies drift together',
-      hint: 'Every distance on the grid grows by the same factor. Does that spare the gaps between its neighbors?',
+      hint: 'Every distance on the grid grows by the same factor. Does that spare the distances measured from her galaxy?',
     },
     'area-for-radius': {
       title: 'Stopping at the ratio of areas',
@@ -109,7 +109,7 @@ export const questions: QuestionSet = {
       parameters: {},
       variants: [
         { candle: 'A Cepheid variable', M: '-5.80 to -4.20 step 0.40', m: '22.0 to 26.0 step 0.5' },
-        { candle: 'At its peak, a supernova', M: '-19.3', m: '12.0 to 16.5 step 0.5' },
+        { candle: 'At its peak, a type Ia supernova', M: '-19.3', m: '12.0 to 16.5 step 0.5' },
       ],
       steps: [
         {
@@ -295,14 +295,14 @@ export const questions: QuestionSet = {
     {
       id: 'collapsed-sun',
       prompt:
-        'Imagine that the Sun were replaced by a black hole of exactly the same mass. What would happen to Earth’s orbit?',
+        'A planet circles a neutron star at a distance of 0.4 au. Suppose that the star collapses into a black hole without losing any mass. What would happen to the planet’s orbit?',
       answer: 'It would stay as it is now',
       wrongChoices: {
         'black-holes-pull-harder': 'It would quickly spiral inward',
         'horizon-traps-gravity': 'It would open into a straight line',
       },
       explanation:
-        'The field outside a spherical mass does not depend on how compact it is. Gravity would be extreme only near the horizon, 3 km from the center.',
+        'The field outside a spherical mass does not depend on how compact it is. Gravity would be extreme only near the horizon, a few kilometers from the center.',
     },
   ],
 };

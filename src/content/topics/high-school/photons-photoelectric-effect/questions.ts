@@ -107,7 +107,7 @@ export const questions: QuestionSet = {
         'Ultraviolet sunlight of wavelength {lambda} strikes a bare {metal} panel on a satellite. The work function is {phi}. What is the greatest kinetic energy of the electrons that leave?',
       parameters: { lambda: '120 to 200 step 5 nm' },
       variants: [
-        { metal: 'aluminum', phi: '4.20 eV' },
+        { metal: 'aluminum', phi: '4.10 eV' },
         { metal: 'titanium', phi: '4.33 eV' },
         { metal: 'gold', phi: '5.10 eV' },
       ],

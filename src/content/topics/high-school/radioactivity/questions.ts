@@ -126,7 +126,7 @@ export const questions: QuestionSet = {
     {
       id: 'counter-half-life',
       prompt:
-        'A counter beside a fresh sample reads {R_1}, and {t} later it reads {R_2}. With no sample it reads {R_b}. What is the sample’s half-life?',
+        'A Geiger counter beside a fresh sample shows a count rate of {R_1}, and {t} later it reads {R_2}. With no sample it reads {R_b}. What is the sample’s half-life?',
       parameters: {
         R_1: '420 to 680 step 20 1/min',
         R_2: '72 to 96 step 4 1/min',
@@ -273,11 +273,11 @@ export const questions: QuestionSet = {
     {
       id: 'weigh-the-pellet',
       prompt:
-        'A sealed 8 g pellet of cobalt-60 decays to stable nickel by emitting beta particles and gamma rays. What is the pellet’s mass after two half-lives?',
-      answer: 'Almost 8 g',
-      wrongChoices: { 'decayed-atoms-vanish': 'Close to 2 g', 'linear-decay': 'Almost zero' },
+        'A sealed 8 mg pellet of cobalt-60 decays to stable nickel by emitting beta particles and gamma rays. What is the pellet’s mass after two half-lives?',
+      answer: 'Almost 8 mg',
+      wrongChoices: { 'decayed-atoms-vanish': 'Close to 2 mg', 'linear-decay': 'Almost zero' },
       explanation:
-        'Only 2 g is still cobalt, but the other 6 g has become nickel and is still in the pellet. The radiation carries away a tiny fraction of the mass.',
+        'Only 2 mg is still cobalt, but the other 6 mg has become nickel and is still in the pellet. The radiation carries away a tiny fraction of the mass.',
     },
     {
       id: 'same-absorbed-dose',

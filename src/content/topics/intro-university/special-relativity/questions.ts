@@ -21,7 +21,7 @@ export const questions: QuestionSet = {
     },
     'approach-for-recession': {
       title: 'Reversing the relative motion',
-      hint: 'Check which way each thing moves. Are the two closing in or drawing apart?',
+      hint: 'That would be the result if the motion were the other way. Pick a positive direction, and check the sign of each velocity.',
     },
     'newtonian-formula': {
       title: 'Using a low-speed formula near light speed',
@@ -126,7 +126,7 @@ export const questions: QuestionSet = {
       id: 'forward-fragment',
       prompt:
         'An unstable nucleus moves through a lab at {v}. It emits an electron straight ahead at {u_prime} in its own frame. How fast does the electron move in the lab?',
-      parameters: { v: '0.300 to 0.700 step 0.050 c', u_prime: '0.450 to 0.850 step 0.050 c' },
+      parameters: { v: '0.320 to 0.680 step 0.040 c', u_prime: '0.450 to 0.850 step 0.050 c' },
       steps: [
         {
           text: 'Transform the electron’s velocity from the frame of the nucleus to the lab.',
@@ -224,14 +224,14 @@ export const questions: QuestionSet = {
     {
       id: 'oncoming-laser',
       prompt:
-        'A ship flies toward you at $0.5c$ and fires a laser at you. What speed do you measure for the light?',
-      answer: 'Exactly $c$',
+        'Two probes cross at a distant buoy, one heading toward you at $0.7c$ and the other away. As they cross, each sends you a laser pulse. Which pulse reaches you first?',
+      answer: 'They arrive together',
       wrongChoices: {
-        'galilean-addition': 'Exactly $1.5c$',
+        'galilean-addition': 'The pulse from the oncoming probe',
         'absolute-motion': 'It depends on who is really moving',
       },
       explanation:
-        'Light moves at $c$ in every inertial frame. The ship’s motion raises the frequency that you receive, but not the speed.',
+        'Both pulses leave the same place at the same moment, and light moves at $c$ whatever its source does. The probes’ motion changes only the frequencies that you receive.',
     },
     {
       id: 'mutual-dilation',
