@@ -9,7 +9,7 @@ export const lesson = defineLesson('blackbody-radiation', [
   },
   {
     title: 'Count the standing waves',
-    text: 'In a cube of side $L$, a mode fits whole numbers of half-waves along each edge, so $f = c|\\mathbf{n}|/2L$. Each is a lattice point $\\mathbf{n}$. Those near one frequency fill an eighth of a spherical shell, with two polarizations apiece. The shell grows as $f^2$, so high frequencies have far more modes.',
+    text: 'In a cube of side $L$, a mode fits whole numbers of half-waves along each edge, so $f = c|\\mathbf{n}|/2L$. Each is a lattice point $\\mathbf{n}$. The $dN$ modes near one frequency fill an eighth of a spherical shell, with two polarizations apiece. The shell grows as $f^2$, so high frequencies have far more modes.',
     tex: 'dN = 2\\cdot\\tfrac{1}{8}\\cdot\\hl{teal}{4\\pi n^2\\,dn} \\\\ \\frac{1}{L^3}\\frac{dN}{df} = \\frac{8\\pi f^2}{c^3}',
     scene: 'modes',
   },
@@ -49,7 +49,7 @@ export const lesson = defineLesson('blackbody-radiation', [
   },
   {
     title: 'Real surfaces fall short',
-    text: 'Planck’s curve is the ceiling for thermal emission. A real surface emits a fraction $\\epsilon$ of it, equal to the fraction that it absorbs at that wavelength. A hot metal manages less than half, and a thin gas glows only in its bands. An LED or a laser is not in thermal equilibrium, so its color is no thermometer.',
+    text: 'Planck’s curve is the ceiling for thermal emission. A real surface emits a fraction $\\epsilon$ of it, equal to the fraction that it absorbs at that wavelength. A bare, shiny metal manages less than half, and a thin gas glows only in its bands. An LED or a laser is not in thermal equilibrium, so its color is no thermometer.',
     tex: '\\hl{blue}{B_\\text{real}} = \\epsilon(\\lambda)\\,\\hl{coral}{B} \\qquad \\epsilon \\le 1',
     formulaId: 'stefan-boltzmann-law',
     scene: 'emissivity',

@@ -7,7 +7,7 @@ export const topic = defineTopic({
   branch: 'modern',
   icon: 'bonfire-outline',
   summary:
-    'The glow of a hot object depends only on its temperature, and explaining its spectrum needs quantized energy.',
+    'The glow of a perfect absorber depends only on its temperature, and explaining its spectrum needs quantized energy.',
   keywords: [
     'blackbody',
     'black body',

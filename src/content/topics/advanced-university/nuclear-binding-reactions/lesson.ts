@@ -3,7 +3,7 @@ import { defineLesson } from '@/domain/catalog/lesson';
 export const lesson = defineLesson('nuclear-binding-reactions', [
   {
     title: 'Lighter than its parts',
-    text: 'Put a helium atom on one pan of a balance. On the other put two hydrogen atoms and two neutrons: the same protons, neutrons and electrons. The loose parts are heavier, by 0.76%. Every bound nucleus of $Z$ protons and $N$ neutrons has such a mass defect, and that small difference keeps the Sun shining.',
+    text: 'Put a helium atom on one pan of a balance. On the other put two hydrogen atoms and two neutrons: the same protons, neutrons and electrons. The loose parts are heavier, by 0.76%. Every atom of mass $M$ that binds $Z$ protons to $N$ neutrons has such a mass defect, and that small difference keeps the Sun shining.',
     tex: '\\hl{yellow}{\\Delta m} = \\hl{coral}{Zm_\\text{H}} + \\hl{blue}{Nm_n} - M',
     formulaId: 'mass-defect',
     scene: 'balance',
@@ -17,14 +17,14 @@ export const lesson = defineLesson('nuclear-binding-reactions', [
   },
   {
     title: 'A charged drop of liquid',
-    text: 'The strong force reaches only a nucleon’s neighbors, so binding grows with the nucleon count $A$, and the radius as $A^{1/3}$. Nucleons on the surface lack neighbors: subtract a term in the area. Every proton repels every other: subtract $Z^2$ over the radius. Last, the exclusion principle penalizes unequal numbers of protons and neutrons.',
+    text: 'The strong force reaches only a nucleon’s neighbors, so binding grows with the nucleon count $A$, and the radius as $A^{1/3}$. Nucleons on the surface lack neighbors: subtract a term in the area. Every proton repels every other: subtract $Z^2$ over the radius. Last, the exclusion principle penalizes unequal numbers of protons and neutrons. The four coefficients are fitted to measured masses.',
     tex: 'E_B \\approx \\hl{teal}{a_V A} - \\hl{yellow}{a_S A^{2/3}} \\\\ {}- \\hl{coral}{a_C\\frac{Z^2}{A^{1/3}}} - a_A\\frac{(N - Z)^2}{A}',
     formulaId: 'nuclear-radius',
     scene: 'liquid-drop',
   },
   {
     title: 'Both roads lead to iron',
-    text: 'Divide by $A$. The surface penalty per nucleon fades as nuclei grow, while the electric penalty mounts. The best compromise is near iron and nickel, at 8.8 MeV per nucleon. Any reaction that moves nucleons up this curve releases energy: fusion from the light end, or fission from the heavy end.',
+    text: 'Divide by $A$. The surface penalty per nucleon fades as nuclei grow, while the electric penalty mounts. The best compromise is near iron and nickel, at 8.8 MeV per nucleon. Any reaction that moves nucleons up this curve releases energy: fusion from the light end, or fission from the heavy end. The smooth curve misses a few unusually tight nuclei, such as helium at 7.1 MeV.',
     tex: '\\hl{link}{B} = \\frac{E_B}{A}',
     formulaId: 'binding-energy-per-nucleon',
     scene: 'binding-curve',
@@ -38,8 +38,8 @@ export const lesson = defineLesson('nuclear-binding-reactions', [
   },
   {
     title: 'Estimate a fission',
-    text: 'A captured neutron sets uranium-235 wobbling until repulsion beats surface tension and the drop splits. Its nucleons go from 7.6 MeV of binding each to about 8.5 MeV, once the fragments have finished decaying. A kilogram holds 2.6 × 10²⁴ nuclei, so it yields 8 × 10¹³ J, as much as some 3000 tons of coal.',
-    tex: 'Q \\approx 235 \\times (8.5 - 7.6)\\ \\mathrm{MeV} \\\\ \\approx \\hl{teal}{200\\ \\mathrm{MeV}}',
+    text: 'A captured neutron sets uranium-235 wobbling until repulsion beats surface tension and the drop splits. Its nucleons go from 7.6 MeV of binding each to about 8.5 MeV, once the fragments have finished decaying. The measured yield is nearer 200 MeV, since the freed neutrons are not bound at all. Splitting one gram a day supplies almost a megawatt of heat.',
+    tex: 'Q \\approx 235 \\times (8.5 - 7.6)\\ \\mathrm{MeV} \\\\ \\approx \\hl{teal}{210\\ \\mathrm{MeV}}',
     formulaId: 'fuel-energy-release',
     scene: 'fission',
   },
@@ -52,7 +52,7 @@ export const lesson = defineLesson('nuclear-binding-reactions', [
   },
   {
     title: 'Allowed does not mean fast',
-    text: 'Masses say whether a reaction can release energy, never how soon. Before deuterium and tritium touch, they face an electric barrier of about 400 keV. Even at 100 million kelvins, $k_B T$ is only 9 keV, so they must tunnel through. That probability changes exponentially with energy, which is also why alpha half-lives run from microseconds to billions of years.',
+    text: 'Masses say whether a reaction can release energy, never how soon. Deuterium and tritium face an electric barrier $U$ that reaches about 400 keV. Even at 100 million kelvins, $k_B T$ is only 9 keV, so the pair, of reduced mass $m$, must tunnel through. The probability $P$ depends exponentially on their energy $E$, which is also why alpha half-lives run from microseconds to billions of years.',
     tex: 'P \\approx e^{-2\\int \\kappa\\,dr} \\\\ \\hbar\\kappa = \\sqrt{2m(\\hl{coral}{U} - \\hl{teal}{E})}',
     scene: 'barrier',
   },

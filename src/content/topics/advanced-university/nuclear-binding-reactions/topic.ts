@@ -47,7 +47,7 @@ export const topic = defineTopic({
     },
     {
       kind: 'check',
-      text: 'One atomic mass unit is 931.5 MeV, and most nuclei are bound by 7 to 9 MeV per nucleon.',
+      text: 'One atomic mass unit is 931.5 MeV/c², and most nuclei are bound by 7 to 9 MeV per nucleon.',
     },
   ],
 });

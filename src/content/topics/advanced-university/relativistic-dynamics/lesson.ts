@@ -16,7 +16,7 @@ export const lesson = defineLesson('relativistic-dynamics', [
   },
   {
     title: 'What every frame agrees on',
-    text: 'Square the time part and subtract the square of the space part. Since $\\gamma^2(1 - v^2/c^2) = 1$, the speed drops out and only the mass is left. Changing frames slides a particle along this hyperbola, at speed $v = pc^2/E$. Near the bottom it is Newton’s parabola. Far out it approaches $E = pc$, the line for light.',
+    text: 'Square the time part and subtract the square of the space part. Since $\\gamma^2(1 - v^2/c^2) = 1$, the speed drops out and only the mass is left. Changing frames slides a particle along this hyperbola, and its speed in each frame is $v = pc^2/E$. Near the bottom the curve is Newton’s parabola. Far out it approaches $E = pc$, the line for light.',
     tex: '\\hl{link}{E}^2 - (\\hl{teal}{pc})^2 = (\\hl{yellow}{mc^2})^2',
     formulaId: 'energy-momentum-relation',
     scene: 'mass-shell',
@@ -30,7 +30,7 @@ export const lesson = defineLesson('relativistic-dynamics', [
   },
   {
     title: 'Square away the unknown',
-    text: "A photon with four-momentum $Q$ strikes a resting electron, $P$. Nobody measures the recoil, so isolate it: $P' = P + Q - Q'$. Now square. Both $P^2$ and $P'^2$ equal $m_e^2c^2$ and cancel, and a photon’s square is zero. Put $h/\\lambda$ for each photon’s momentum, and Compton’s shift falls out.",
+    text: "A photon with four-momentum $Q$ strikes a resting electron, $P$. Primes mark the values afterward. The recoil is not measured, so isolate it: $P' = P + Q - Q'$. Now square. Both $P^2$ and $P'^2$ equal $m_e^2c^2$ and cancel, and a photon’s square is zero. Put $h/\\lambda$ for each photon’s momentum, and Compton’s shift falls out.",
     tex: "P\\cdot(\\hl{yellow}{Q} - \\hl{coral}{Q'}) = \\hl{yellow}{Q}\\cdot\\hl{coral}{Q'} \\\\ \\hl{coral}{\\lambda'} - \\hl{yellow}{\\lambda} = \\frac{h}{m_e c}(1 - \\cos\\theta)",
     formulaId: 'compton-shift',
     scene: 'compton',

@@ -9,14 +9,14 @@ export const lesson = defineLesson('photons-photoelectric-effect', [
   },
   {
     title: 'Light arrives in packets',
-    text: 'Light gives up its energy in packets called photons. The frequency $f$ sets the size of each packet, through Planck’s constant $h$. Shorter waves have higher frequencies, so they come in bigger packets. A handy unit is the electronvolt, 1.60 × 10⁻¹⁹ J: divide 1240 by the wavelength in nanometers to get the energy in eV.',
+    text: 'Light gives up its energy in packets called photons. The frequency $f$ sets the size of each packet, through Planck’s constant $h$. All light travels at speed $c$, so a shorter wavelength $\\lambda$ means a higher frequency and a bigger packet. A handy unit is the electronvolt, 1.60 × 10⁻¹⁹ J: divide 1240 by the wavelength in nanometers to get the energy in eV.',
     tex: '\\hl{link}{E} = hf = \\frac{hc}{\\lambda}',
     formulaId: 'photon-energy-wavelength',
     scene: 'packets',
   },
   {
     title: 'One photon, one electron',
-    text: 'A metal holds its electrons like marbles in a pit. The least energy that lifts one out is the work function $\\phi$. An electron absorbs one whole photon, spends $\\phi$ on escaping, and keeps the rest as kinetic energy. It cannot save up small photons, because it loses their energy as heat long before the next arrives.',
+    text: 'A metal holds its electrons like marbles in a pit. The least energy that lifts one out is the work function $\\phi$. An electron absorbs one whole photon, spends $\\phi$ on escaping, and keeps the rest as kinetic energy, at most $K_\\text{max}$. It cannot save up small photons, because it loses their energy as heat long before the next arrives.',
     tex: '\\hl{teal}{K_\\text{max}} = \\hl{link}{hf} - \\hl{blue}{\\phi}',
     formulaId: 'photoelectric-equation',
     scene: 'escape',
@@ -30,7 +30,7 @@ export const lesson = defineLesson('photons-photoelectric-effect', [
   },
   {
     title: 'Measure it with a voltage',
-    text: 'To find an electron’s energy, make it run uphill. Face the metal with a negative plate that repels the electrons, and raise the voltage until even the fastest turns back just short of it. The current stops. At this stopping potential $V_0$, the work done against the field equals the greatest kinetic energy.',
+    text: 'To find an electron’s energy, make it run uphill. Face the metal with a negative plate that repels the electrons, and raise the voltage until even the fastest turns back just short of it. The current stops. At this stopping potential $V_0$, the climb costs an electron of charge $e$ the energy $eV_0$, which is all that the fastest one had.',
     tex: '\\hl{teal}{K_\\text{max}} = e\\,\\hl{yellow}{V_0}',
     formulaId: 'stopping-potential',
     scene: 'stopping',

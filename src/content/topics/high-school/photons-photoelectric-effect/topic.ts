@@ -43,7 +43,7 @@ export const topic = defineTopic({
     },
     {
       kind: 'mistake',
-      text: 'Brighter light frees more electrons, not faster ones. Only a higher frequency raises their top energy.',
+      text: 'Brighter light frees more electrons, not faster ones. For a given metal, only a higher frequency raises their top energy.',
     },
     {
       kind: 'check',

@@ -3,7 +3,7 @@ import { defineLesson } from '@/domain/catalog/lesson';
 export const lesson = defineLesson('radioactivity', [
   {
     title: 'Inside a smoke alarm',
-    text: 'Many smoke alarms hold a speck of americium. One of its nuclei can sit unchanged for centuries and then, with no warning, throw out an alpha particle: two protons and two neutrons. What remains is a different element. Nobody can say when a given nucleus will decay, yet the alarm relies on a perfectly dependable stream.',
+    text: 'Many smoke alarms hold a speck of americium. One of its nuclei can sit unchanged for centuries and then, with no warning, throw out an alpha particle: two protons and two neutrons. The proton count (the lower number) drops by two, making a different element. Nobody can say when a given nucleus will decay, yet the alarm relies on a perfectly dependable stream.',
     tex: '{}^{241}_{\\ 95}\\text{Am} \\to {}^{237}_{\\ 93}\\text{Np} + \\hl{yellow}{{}^{4}_{2}\\text{He}}',
     scene: 'alpha-decay',
   },
@@ -16,14 +16,14 @@ export const lesson = defineLesson('radioactivity', [
   },
   {
     title: 'Half, then half again',
-    text: 'Because the losses are proportional to what is left, equal times remove equal fractions. The time that removes half is the half-life, $t_{1/2}$. Start with 64 million nuclei and you have 32 million, then 16, then 8. The exponent $t/t_{1/2}$ simply counts the halvings, and it need not be a whole number.',
+    text: 'Because the losses are proportional to what is left, equal times remove equal fractions. The time that removes half is the half-life, $t_{1/2}$. Start with $N_0$ = 64 million nuclei and you have 32 million, then 16, then 8. The exponent $t/t_{1/2}$ simply counts the halvings, and it need not be a whole number.',
     tex: '\\hl{teal}{N} = N_0\\left(\\frac{1}{2}\\right)^{\\hl{link}{t/t_{1/2}}}',
     formulaId: 'half-life-decay',
     scene: 'halving',
   },
   {
     title: 'Fierce or long-lived, not both',
-    text: 'The same curve can be written $N = N_0 e^{-\\lambda t}$, which reaches one half when $\\lambda t = \\ln 2$. So a short half-life means a large decay constant. Take equal numbers of two isotopes: the one with a third of the half-life starts out three times as active, and uses itself up three times as fast.',
+    text: 'The same curve can be written $N = N_0 e^{-\\lambda t}$, which reaches one half when $\\lambda t = \\ln 2$. So a short half-life means a large decay constant. Take two samples with equally many nuclei: the one with a third of the half-life starts out three times as active, and uses itself up three times as fast.',
     tex: '\\lambda = \\frac{\\ln 2}{t_{1/2}} \\qquad \\hl{yellow}{A} = \\frac{N\\ln 2}{t_{1/2}}',
     formulaId: 'decay-constant',
     scene: 'two-isotopes',
@@ -44,7 +44,7 @@ export const lesson = defineLesson('radioactivity', [
   },
   {
     title: 'Activity is not harm',
-    text: 'Becquerels count decays, but damage depends on the energy that each kilogram of tissue absorbs: the dose $D$, in grays. It also matters how that energy is spread. An alpha particle packs it into a few cells, so its weighting factor $w_R$ is 20, against 1 for beta electrons and gamma photons. The weighted dose $H$ is in sieverts.',
+    text: 'Becquerels count decays, but damage depends on the energy $E$ absorbed by a mass $m$ of tissue: the dose $D$, in grays. It also matters how that energy is spread. An alpha particle packs it into a few cells, so its weighting factor $w_R$ is 20, against 1 for beta electrons and gamma photons. The weighted dose $H$ is in sieverts.',
     tex: 'D = \\frac{E}{m} \\qquad H = \\hl{yellow}{w_R}\\,D',
     formulaId: 'equivalent-dose',
     scene: 'dose',

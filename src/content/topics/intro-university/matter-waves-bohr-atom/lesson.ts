@@ -3,7 +3,7 @@ import { defineLesson } from '@/domain/catalog/lesson';
 export const lesson = defineLesson('matter-waves-bohr-atom', [
   {
     title: 'Four lines and darkness',
-    text: 'Pass the pink glow of a hydrogen lamp through a grating and you get no rainbow, only four sharp visible lines. Their wavelengths follow a pattern of whole numbers. Classical orbits can have any size, so they offer no reason for that. But one familiar thing does come in whole numbers: a standing wave.',
+    text: 'Pass the pink glow of a hydrogen lamp through a grating and you get no rainbow, only four sharp visible lines. Their wavelengths follow from one constant, $R_\\infty$, and whole numbers $n$. Classical orbits can have any size, so they offer no reason for that. But one familiar thing does come in whole numbers: a standing wave.',
     tex: '\\frac{1}{\\hl{coral}{\\lambda}} = R_\\infty\\left(\\frac{1}{2^2} - \\frac{1}{n^2}\\right) \\\\ n = 3, 4, 5, 6',
     formulaId: 'rydberg-formula',
     scene: 'spectrum',
@@ -24,7 +24,7 @@ export const lesson = defineLesson('matter-waves-bohr-atom', [
   },
   {
     title: 'Only certain orbits fit',
-    text: 'The Coulomb attraction supplies the centripetal force. Eliminate the speed with $v = n\\hbar/mr$, and one radius is left for each $n$. The smallest, $a_0$ = 0.0529 nm, gives the size of an atom from constants alone. Around a nucleus of charge $Ze$, every orbit is $Z$ times smaller.',
+    text: 'The proton’s attraction, with Coulomb constant $k$, supplies the centripetal force. Eliminate the speed with $v = n\\hbar/mr$, and one radius is left for each $n$. The smallest, $a_0$ = 0.0529 nm, gives the size of an atom from constants alone. Around a nucleus of charge $Ze$, every orbit is $Z$ times smaller.',
     tex: '\\hl{coral}{\\frac{ke^2}{r^2}} = \\frac{mv^2}{r} \\\\ \\hl{link}{r_n} = \\frac{n^2\\hbar^2}{mke^2} = n^2 a_0',
     formulaId: 'bohr-orbit-radius',
     scene: 'orbits',

@@ -3,13 +3,13 @@ import { defineLesson } from '@/domain/catalog/lesson';
 export const lesson = defineLesson('special-relativity', [
   {
     title: 'One flash, two centers',
-    text: 'A ship passes a beacon at $0.6c$ just as it flashes. The beacon’s keeper finds the light spreading at $c$ in a sphere centered on the beacon. The pilot finds it spreading at $c$ too, centered on the ship. Experiment says that both are right. If they agree on that speed, they must disagree about distance and time.',
+    text: 'A ship passes a beacon at $0.6c$ just as the beacon flashes. The beacon’s keeper finds the light spreading at $c$ in a sphere centered on the beacon. The pilot finds it spreading at $c$ too, centered on the ship. Experiment says that both are right. If they agree on that speed, they must disagree about distance $r$ and time $t$. Primes mark the pilot’s values.',
     tex: "\\frac{r}{t} = \\frac{r'}{t'} = \\hl{yellow}{c}",
     scene: 'flash',
   },
   {
     title: 'A clock made of light',
-    text: 'Let a pulse bounce between mirrors a distance $D$ apart, and call each crossing one tick. Beside the clock, a tick takes $\\Delta t_0$. Now watch an identical clock fly past. Its pulse must follow a longer, slanted path, and it cannot go any faster to make up for it. The moving clock ticks late.',
+    text: 'Let a pulse bounce between mirrors a distance $D$ apart, and call each crossing one tick. Beside the clock, a tick takes $\\Delta t_0$. Now watch an identical clock fly past. Its pulse must follow a longer, slanted path, and it cannot go any faster to make up for it. Its tick takes a longer time, $\\Delta t$: the moving clock runs slow.',
     tex: '\\hl{blue}{\\Delta t_0} = \\frac{D}{c} \\qquad \\hl{yellow}{\\Delta t} > \\Delta t_0',
     scene: 'light-clocks',
   },
@@ -36,14 +36,14 @@ export const lesson = defineLesson('special-relativity', [
   },
   {
     title: 'Moving lengths shrink',
-    text: 'In its own frame the muon lasts just 2.2 µs, yet it still meets the ground. So the air rushing past it must be only 660 m deep. Anything with length $L_0$ at rest measures $L_0/\\gamma$ along its direction of motion. Sizes across the motion do not change.',
+    text: 'In its own frame the muon lasts just 2.2 µs, yet it still meets the ground. So the air rushing past it must be only 660 m deep. The same goes for a passing ship: anything with length $L_0$ at rest measures $L_0/\\gamma$ along its direction of motion. Sizes across the motion do not change.',
     tex: '\\hl{yellow}{L} = v\\,\\Delta t_0 = \\frac{v\\,\\Delta t}{\\gamma} = \\frac{\\hl{blue}{L_0}}{\\gamma}',
     formulaId: 'length-contraction',
     scene: 'contraction',
   },
   {
     title: 'Not every interval just dilates',
-    text: 'A flash from the middle of a train reaches both ends at once, for its passengers. From the platform, the rear runs into the light first. No factor of $\\gamma$ turns zero into that delay. A proper time $\\Delta t_0$ is read from one clock. For events at different places, use the full Lorentz transformation.',
+    text: 'A flash from the middle of a train reaches both ends at once in the train’s frame, the primed one. From the platform, the rear runs into the light first. No factor of $\\gamma$ turns zero into that delay. A proper time $\\Delta t_0$ is read from one clock. For events at different places, use the full Lorentz transformation.',
     tex: "\\Delta t' = \\gamma\\left(\\Delta t - \\frac{v\\,\\hl{coral}{\\Delta x}}{c^2}\\right)",
     formulaId: 'lorentz-transformation-time',
     scene: 'simultaneity',

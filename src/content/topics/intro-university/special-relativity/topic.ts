@@ -40,7 +40,7 @@ export const topic = defineTopic({
   tips: [
     {
       kind: 'setup',
-      text: 'Find the frame in which both events happen at the same place. Its clock reads the proper time, the shortest of all.',
+      text: 'Look for a frame in which both events happen at the same place. If there is one, its clock reads the proper time, the shortest of all.',
     },
     {
       kind: 'mistake',
