@@ -306,7 +306,7 @@ export const relativisticDynamicsDiagrams: Scenes = {
   compton: {
     description:
       'A photon scatters from an electron. As the scattering angle grows, the outgoing wave lengthens and the electron recoils harder.',
-    animation: { duration: 7, staticPhase: 0.2 },
+    animation: { duration: 7, staticPhase: 0.4 },
     draw: () => {
       const target: Point = [160, 158];
       const [wavelength, incomingMomentum] = [13, 108];

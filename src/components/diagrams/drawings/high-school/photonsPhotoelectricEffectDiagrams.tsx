@@ -435,16 +435,24 @@ export const photonsPhotoelectricEffectDiagrams: Scenes = {
           <PlotCurve plot={plot} getY={getCurrent} range={[-1, 3]} dash="dashed" />
           <Animate>
             {(phase) => (
-              <PlotCurve
-                plot={plot}
-                getY={(voltage) => (1 + getPingPong(phase)) * getCurrent(voltage)}
-                range={[-1, 3]}
-              />
+              <>
+                <PlotCurve
+                  plot={plot}
+                  getY={(voltage) => (1 + getPingPong(phase)) * getCurrent(voltage)}
+                  range={[-1, 3]}
+                />
+                <Label
+                  at={plot.toCanvas(2.1, 2)}
+                  text="Twice as bright"
+                  side="above"
+                  color="link"
+                  opacity={getProgress(getPingPong(phase), 0.7, 0.9)}
+                />
+              </>
             )}
           </Animate>
           <PlotPoint plot={plot} x={-1} y={0} label="$-V_0$" labelSide="below" />
           <Label at={plot.toCanvas(2.1, 1)} text="Dim" side="below" color="foreground" />
-          <Label at={plot.toCanvas(2.1, 2)} text="Twice as bright" side="above" color="link" />
         </>
       );
     },

@@ -256,6 +256,7 @@ export const matterWavesBohrAtomDiagrams: Scenes = {
                       length={42}
                       angle={getAngle(3) + 90}
                       color="teal"
+                      label="$v$"
                     />
                     <Electron at={getPosition(3)} />
                   </Group>
