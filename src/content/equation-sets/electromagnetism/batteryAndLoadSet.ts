@@ -43,6 +43,8 @@ export const batteryAndLoadSet: EquationSet = {
     bindFormula('power', { W: 'E' }),
     bindFormula('ohms-law', { V: 'V_r', R: 'r' }),
     defineQuantity('The voltages add up to the emf', 'emf = V + V_r'),
+    defineQuantity('Efficiency from the voltages', 'eta = V/emf'),
+    defineQuantity('Efficiency from the resistances', 'eta = 1/(1 + r/R)'),
   ],
   example: {
     situation: 'A 4.50 V battery reads 4.10 V while it lights an 8.20 Ω bulb.',

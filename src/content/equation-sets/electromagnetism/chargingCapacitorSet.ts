@@ -44,6 +44,9 @@ export const chargingCapacitorSet: EquationSet = {
     defineQuantity('The current falls as the charge builds', 'I = I_0*(1 - f)'),
     bindFormula('capacitor-energy'),
     defineQuantity('Fraction of the full charge', 'f = Q/Q_max'),
+    defineQuantity('Energy from charge and voltage', 'U = Q*V/2'),
+    defineQuantity('Energy from charge and capacitance', 'U = Q^2/(2*C)'),
+    defineQuantity('Decay of the current', 'I = I_0*exp(-t/tau)'),
   ],
   example: {
     situation: 'A 6.00 V battery charges a 470 µF capacitor through 2.20 kΩ for 1.50 s.',

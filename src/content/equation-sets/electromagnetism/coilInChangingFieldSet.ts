@@ -46,6 +46,7 @@ export const coilInChangingFieldSet: EquationSet = {
     defineQuantity('Charge from the change in flux', 'Q = N*Delta_Phi/R'),
     defineQuantity('Rate of change of the field', 'B_dot = Delta_B/Delta_t'),
     defineQuantity("Faraday's law with the rate of change", 'emf = N*A*B_dot'),
+    defineQuantity('Power in the resistance', 'P = I^2*R'),
   ],
   example: {
     situation:

@@ -43,6 +43,9 @@ export const dischargingCapacitorSet: EquationSet = {
     bindFormula('capacitance', { Q: 'Q_0', V: 'V_0' }),
     bindFormula('capacitor-energy'),
     bindFormula('capacitor-energy', { U: 'U_0', V: 'V_0' }),
+    defineQuantity('Energy from charge and voltage', 'U = Q*V/2'),
+    defineQuantity('Energy from charge and capacitance', 'U = Q^2/(2*C)'),
+    defineQuantity('The current falls with the charge', 'I = f*I_0'),
   ],
   example: {
     situation: 'A 220 µF capacitor at 12.0 V discharges through 15.0 kΩ for 5.00 s.',

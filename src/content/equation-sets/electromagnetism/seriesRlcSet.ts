@@ -2,6 +2,7 @@ import type { EquationSet } from '@/domain/solver/equationSet';
 import { defineVariable } from '@/domain/units/variable';
 
 import { bindFormula } from '../bindFormula';
+import { defineQuantity } from '../defineQuantity';
 
 export const seriesRlcSet: EquationSet = {
   id: 'series-rlc',
@@ -66,6 +67,7 @@ export const seriesRlcSet: EquationSet = {
       { Z: 'V_rms', R: 'V_R', X_L: 'V_L', X_C: 'V_C' },
       { name: 'The voltages add as phasors' },
     ),
+    defineQuantity('Power factor from the phase angle', 'PF = cos(phi)'),
   ],
   example: {
     situation: 'A 12.0 V, 400 Hz source drives 33.0 Ω, 25.0 mH and 10.0 µF in series.',

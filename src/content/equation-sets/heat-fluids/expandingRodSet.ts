@@ -42,6 +42,7 @@ export const expandingRodSet: EquationSet = {
     bindFormula('youngs-modulus'),
     bindFormula('thermal-stress'),
     bindFormula('tensile-stress'),
+    defineQuantity('Final length from the strain', 'L = L_0*(1 + epsilon)'),
   ],
   example: {
     situation: 'An 18.0 m steel rail is laid at 8.00 °C and reaches 46.0 °C in summer.',

@@ -53,6 +53,7 @@ export const heatEngineSet: EquationSet = {
     bindFormula('power-efficiency', { P_out: 'P', P_in: 'P_h' }),
     defineQuantity('Conservation of energy', 'P = P_h - P_c'),
     defineQuantity('Entropy change of the reservoirs', 'Delta_S = Q_c/T_c - Q_h/T_h'),
+    defineQuantity('Efficiency from the rates of heat flow', 'eta = 1 - P_c/P_h'),
   ],
   example: {
     situation: "A generator's engine delivers 5.00 kW for 10.0 min at an efficiency of 28.0%.",

@@ -44,6 +44,7 @@ export const submergedObjectSet: EquationSet = {
     bindFormula('weight', { W: 'W_app', m: 'm_app' }, { name: 'Apparent mass' }),
     defineQuantity('Mass reading under water', 'm_app = m - m_f'),
     bindFormula('sphere-volume'),
+    defineQuantity('Weight minus buoyant force', 'W_app = (rho - rho_f)*V*g'),
   ],
   example: {
     situation: 'A 15.0 kg concrete anchor of density 2300 kg/m³ hangs in seawater.',

@@ -38,6 +38,7 @@ export const viscousFlowSet: EquationSet = {
     bindFormula('pipe-flow-rate'),
     bindFormula('reynolds-number', { L: 'd' }),
     bindFormula('volume-flow-rate'),
+    defineQuantity('Average speed of viscous flow', 'v = Delta_P*r^2/(8*eta*L)'),
   ],
   example: {
     situation:

@@ -52,6 +52,7 @@ export const circularMotionSet: EquationSet = {
     bindFormula('flat-curve-speed'),
     bindFormula('banked-curve'),
     bindFormula('frequency-from-count'),
+    defineQuantity('Bank angle from the acceleration', 'tan(theta) = a_c/g'),
   ],
   example: {
     situation: 'A washing machine drum 48.0 cm across spins a 0.150 kg sock at 1200 rpm.',

@@ -2,6 +2,7 @@ import type { EquationSet } from '@/domain/solver/equationSet';
 import { defineVariable } from '@/domain/units/variable';
 
 import { bindFormula } from '../bindFormula';
+import { defineQuantity } from '../defineQuantity';
 
 export const circularOrbitSet: EquationSet = {
   id: 'circular-orbit',
@@ -67,6 +68,8 @@ export const circularOrbitSet: EquationSet = {
       { v: 'v_esc_s', r: 'R' },
       { name: 'Escape speed from the surface' },
     ),
+    defineQuantity('Escape speed from the orbital speed', 'v_esc = sqrt(2)*v'),
+    defineQuantity('Energy of a circular orbit', 'E = -K'),
   ],
   example: {
     situation: 'A weather satellite circles 830 km above Earth, whose radius is 6371 km.',

@@ -48,6 +48,8 @@ export const ellipticalOrbitSet: EquationSet = {
     bindFormula('apsis-speeds'),
     bindFormula('orbital-energy'),
     defineQuantity('Angular momentum at periapsis', 'L = m*v_p*r_p'),
+    defineQuantity('Speed at periapsis', 'v_p^2 = gravitationalConstant*M*(1 + e)/r_p'),
+    defineQuantity('Speed at apoapsis', 'v_a^2 = gravitationalConstant*M*(1 - e)/r_a'),
   ],
   example: {
     situation: 'A probe travels around the Sun on an ellipse that reaches from 1.00 au to 1.52 au.',

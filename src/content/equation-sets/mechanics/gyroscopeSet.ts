@@ -46,6 +46,7 @@ export const gyroscopeSet: EquationSet = {
       { name: 'Torque of the weight' },
     ),
     defineQuantity('Torque turns the angular momentum', 'Omega = tau/L'),
+    defineQuantity('Precession of a disk, with the mass canceled', 'Omega = 2*g*r/(R^2*omega)'),
   ],
   example: {
     situation:

@@ -39,6 +39,7 @@ export const rocketBurnSet: EquationSet = {
     bindFormula('rocket-equation'),
     bindFormula('apparent-weight', { N: 'F', m: 'm_0' }, { name: 'Forces at liftoff' }),
     defineQuantity('Speed lost to gravity', 'Delta_v_up = Delta_v - g*t'),
+    defineQuantity('Propellant for a change in speed', 'm_p = m_f*(exp(Delta_v/v_e) - 1)'),
   ],
   example: {
     situation:

@@ -60,6 +60,7 @@ export const rollingDownhillSet: EquationSet = {
     defineQuantity('Friction needed to avoid slipping', 'mu_min = tan(theta)/(1 + 1/k)', {
       optionalSymbol: 'mu_min',
     }),
+    defineQuantity('Share of the rotational energy', 'K_r = k*K_t'),
   ],
   example: {
     situation: 'A solid ball rolls from rest along 2.50 m of a board tilted at 12.0°.',

@@ -44,6 +44,10 @@ export const simplePendulumSet: EquationSet = {
     bindFormula('kinetic-energy', { E_k: 'E' }),
     bindFormula('centripetal-acceleration', { r: 'L' }),
     bindFormula('apparent-weight', { N: 'F_T', a: 'a_c' }, { name: 'Forces at the lowest point' }),
+    defineQuantity(
+      'Acceleration at the lowest point, with the length canceled',
+      'a_c = 2*g*(1 - cos(theta_0))',
+    ),
   ],
   example: {
     situation: 'A playground swing makes 10 full swings in 31.5 s.',

@@ -56,6 +56,7 @@ export const springLaunchSet: EquationSet = {
     bindFormula('gravitational-potential-energy'),
     defineQuantity('Conservation of energy', 'E_s = E_k + E_p'),
     bindFormula('mechanical-energy-conservation', { u: 'v_0', h_1: '0', h_2: 'h' }),
+    defineQuantity('Work to compress the spring', 'E_s = F*x/2'),
   ],
   example: {
     situation:

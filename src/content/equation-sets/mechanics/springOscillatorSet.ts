@@ -76,6 +76,8 @@ export const springOscillatorSet: EquationSet = {
     bindFormula('hanging-spring-extension', { x: 'x_0' }),
     bindFormula('harmonic-acceleration'),
     bindFormula('frequency-from-count'),
+    defineQuantity('Greatest acceleration and speed', 'a_max = omega*v_max'),
+    defineQuantity('Stretch at rest, with the mass canceled', 'x_0 = g/omega^2'),
   ],
   example: {
     situation:

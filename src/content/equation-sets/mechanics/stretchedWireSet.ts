@@ -2,6 +2,7 @@ import type { EquationSet } from '@/domain/solver/equationSet';
 import { defineVariable } from '@/domain/units/variable';
 
 import { bindFormula } from '../bindFormula';
+import { defineQuantity } from '../defineQuantity';
 
 export const stretchedWireSet: EquationSet = {
   id: 'stretched-wire',
@@ -42,6 +43,7 @@ export const stretchedWireSet: EquationSet = {
     bindFormula('rod-stiffness'),
     bindFormula('hookes-law', { x: 'Delta_L' }),
     bindFormula('elastic-potential-energy', { E_s: 'U', x: 'Delta_L' }),
+    defineQuantity('Work to stretch the wire', 'U = F*Delta_L/2'),
   ],
   example: {
     situation: 'A 12.0 kg lamp hangs from a steel wire 2.50 m long and 1.20 mm in diameter.',

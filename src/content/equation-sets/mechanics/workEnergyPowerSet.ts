@@ -50,6 +50,7 @@ export const workEnergyPowerSet: EquationSet = {
     bindFormula('energy-efficiency', { E_out: 'W' }),
     bindFormula('power-efficiency', { P_out: 'P' }),
     bindFormula('power', { P: 'P_in', W: 'E_in' }, { name: 'Power supplied' }),
+    defineQuantity('Work to lift and to speed up', 'W = m*(g*h + v^2/2)'),
   ],
   example: {
     situation:

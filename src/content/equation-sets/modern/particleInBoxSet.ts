@@ -38,6 +38,8 @@ export const particleInBoxSet: EquationSet = {
     bindFormula('photon-energy', { E: 'Delta_E' }),
     bindFormula('photon-energy-wavelength', { E: 'Delta_E' }),
     bindFormula('light-wave-speed'),
+    defineQuantity('Upper level from the ground state', 'E_u = n_u^2*E_1'),
+    defineQuantity('Lower level from the ground state', 'E_l = n_l^2*E_1'),
   ],
   example: {
     situation:

@@ -62,6 +62,7 @@ export const relativisticParticleSet: EquationSet = {
       { E: 'K', Q: 'q' },
       { name: 'Energy gained across a voltage' },
     ),
+    defineQuantity('Spacetime interval', 'Delta_t^2 = Delta_t_0^2 + (L_0/speedOfLight)^2'),
   ],
   example: {
     situation:

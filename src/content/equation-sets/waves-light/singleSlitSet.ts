@@ -42,6 +42,7 @@ export const singleSlitSet: EquationSet = {
     defineQuantity('Width of the central band', 'w = 2*y_1'),
     bindFormula('single-slit-minima'),
     defineQuantity('Position on the screen', 'y = L*tan(theta)'),
+    defineQuantity('Angle of a higher order', 'sin(theta) = m*sin(theta_1)'),
   ],
   example: {
     situation:

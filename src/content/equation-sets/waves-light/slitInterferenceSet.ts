@@ -56,6 +56,7 @@ export const slitInterferenceSet: EquationSet = {
     defineQuantity('Spacing of the lines', 'd = 1/N'),
     defineQuantity('Path difference at a bright fringe', 'Delta_x = m*lambda'),
     bindFormula('light-wave-speed'),
+    defineQuantity('Angle of a higher order', 'sin(theta) = m*sin(theta_1)'),
   ],
   example: {
     situation:
