@@ -183,14 +183,14 @@ export const enginesEntropyDiagrams: Scenes = {
 
   'heat-flow': {
     description:
-      '1200 joules flow from a block at 600 kelvins to one at 300 kelvins. Bars show entropy changes of minus 2 and plus 4 joules per kelvin, for a total of plus 2.',
+      '1000 joules flow from a block at 500 kelvins to one at 250 kelvins. Bars show entropy changes of minus 2 and plus 4 joules per kelvin, for a total of plus 2.',
     animation: { duration: 3, staticPhase: 0.1 },
     draw: () => (
       <>
         <EnergyFlow from={[112, 58]} to={[237, 58]} width={18} color="yellow" />
-        <LabeledRect from={[28, 24]} to={[112, 88]} label="600 K" color="coral" />
-        <LabeledRect from={[238, 24]} to={[322, 88]} label="300 K" color="blue" />
-        <Label at={[168, 34]} text="1200 J" color="yellow" />
+        <LabeledRect from={[28, 24]} to={[112, 88]} label="500 K" color="coral" />
+        <LabeledRect from={[238, 24]} to={[322, 88]} label="250 K" color="blue" />
+        <Label at={[168, 34]} text="1000 J" color="yellow" />
         <Bars
           from={[18, 124]}
           to={[332, 196]}

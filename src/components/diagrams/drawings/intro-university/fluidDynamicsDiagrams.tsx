@@ -337,7 +337,8 @@ export const fluidDynamicsDiagrams: Scenes = {
               );
             }}
           </Animate>
-          <Label at={[190, 24]} text="Acceleration" color="yellow" />
+          <Label at={[126, 16]} text="Speeds up" color="yellow" />
+          <Label at={[254, 16]} text="Slows down" color="yellow" />
         </>
       );
     },

@@ -264,21 +264,21 @@ export const heatTransferDiagrams: Scenes = {
 
   window: {
     description:
-      'From a room at 20 degrees Celsius, the temperature falls steeply through a film of air to 5 degrees at the glass, barely changes inside the glass, and falls to zero through the outer film.',
+      'From a room at 22 degrees Celsius, the temperature falls steeply through a film of air to 4 degrees at the glass, barely changes inside the glass, and falls to minus 2 through the outer film.',
     draw: () => {
       const plot = createPlot({
         x: [24, 326],
-        y: [0, 20],
+        y: [-2, 22],
         left: 24,
         right: 326,
         top: 66,
         bottom: 214,
       });
       const getTemperature = (x: number) =>
-        20 -
-        14.8 * Math.exp(Math.min(0, x - 162) / 17) -
-        0.47 * getProgress(x, 162, 202) +
-        4.73 * Math.expm1(Math.min(0, 202 - x) / 6);
+        22 -
+        17.76 * Math.exp(Math.min(0, x - 162) / 17) -
+        0.56 * getProgress(x, 162, 202) +
+        5.68 * Math.expm1(Math.min(0, 202 - x) / 6);
       return (
         <>
           <Rect from={[108, 44]} to={[162, 226]} tint="teal" cornerRadius={0} />
@@ -292,9 +292,9 @@ export const heatTransferDiagrams: Scenes = {
             color="yellow"
             strokeWidth={3}
           />
-          <Label at={[62, 50]} text="Room, 20 °C" color="foreground" />
-          <Label at={[280, 196]} text="Outside, 0 °C" color="foreground" />
-          <Label at={[183, 158]} text="5 °C" color="foreground" />
+          <Label at={[62, 50]} text="Room, 22 °C" color="foreground" />
+          <Label at={[280, 196]} text="Outside, −2 °C" color="foreground" />
+          <Label at={[183, 158]} text="4 °C" color="foreground" />
           <Label at={[182, 28]} text="Glass" color="blue" />
           <Label at={[132, 242]} text="Air film" color="teal" />
           <Label at={[220, 242]} text="Air film" color="teal" />

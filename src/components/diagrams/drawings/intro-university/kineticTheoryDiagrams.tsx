@@ -33,9 +33,9 @@ import {
 } from '@/components/diagrams/kit';
 import { getTriangleWave } from '@/components/diagrams/drawings/getTriangleWave';
 
-/** Nitrogen at 300 K, in m/s. */
-const MOST_PROBABLE_SPEED = 422;
-const RMS_SPEED = 517;
+/** Nitrogen at 220 K, in m/s. */
+const MOST_PROBABLE_SPEED = 361;
+const RMS_SPEED = 443;
 /** Hydrogen's characteristic temperatures, in K. */
 const ROTATION_TEMPERATURE = 85.4;
 const VIBRATION_TEMPERATURE = 6000;
@@ -282,7 +282,7 @@ export const kineticTheoryDiagrams: Scenes = {
 
   example: {
     description:
-      'The distribution of speeds in nitrogen at 300 kelvins peaks at 422 meters per second and has a long tail. The rms speed, 517 meters per second, lies to the right of the peak.',
+      'The distribution of speeds in nitrogen at 220 kelvins peaks at 361 meters per second and has a long tail. The rms speed, 443 meters per second, lies to the right of the peak.',
     draw: () => {
       const plot = createPlot({ x: [0, 1250], y: [0, 1.2], left: 36 });
       return (
@@ -407,7 +407,7 @@ export const kineticTheoryDiagrams: Scenes = {
             labelSide="below"
             labelGap={11}
           />
-          <Label at={[232, 240]} text="$\lambda$" color="teal" />
+          <Label at={[232, 240]} text="$\lambda$" color="teal" backdrop="panel" />
           <Animate>
             {(phase) => (
               <Dot

@@ -256,16 +256,16 @@ export const thermodynamicProcessesDiagrams: Scenes = {
 
   example: {
     description:
-      'Two tubes show a fire piston before and after the stroke. Air at 300 kelvins is squeezed to a fifteenth of its volume and reaches 886 kelvins, hot enough for a flame.',
+      'Two tubes show a fire piston before and after the stroke. Air at 285 kelvins is squeezed to a twentieth of its volume and reaches 945 kelvins, hot enough for a flame.',
     draw: () => (
       <>
         <GasCylinder at={[28, 84]} length={262} radius={26} gasLength={240} color="blue" />
         <Path d="M280 84H326" color="brand" strokeWidth={10} />
-        <Label at={[21, 38]} text="Before: 300 K" side="right" color="blue" size={14} />
-        <GasCylinder at={[28, 192]} length={262} radius={26} gasLength={240 / 15} color="coral" />
-        <Path d="M58 192H310M310 168V216" color="brand" strokeWidth={10} />
+        <Label at={[21, 38]} text="Before: 285 K" side="right" color="blue" size={14} />
+        <GasCylinder at={[28, 192]} length={262} radius={26} gasLength={240 / 20} color="coral" />
+        <Path d="M50 192H310M310 168V216" color="brand" strokeWidth={10} />
         <Flame at={[38, 160]} />
-        <Label at={[52, 146]} text="After: 886 K" side="right" color="coral" size={14} />
+        <Label at={[52, 146]} text="After: 945 K" side="right" color="coral" size={14} />
         <Arrow from={[268, 240]} to={[150, 240]} color="teal" label="One fast stroke" />
       </>
     ),

@@ -106,10 +106,10 @@ export const formulas = [
     ignores: ['Surface tension', 'The buoyancy of the air above'],
     keywords: ['iceberg', 'flotation', 'hydrometer'],
     example: {
-      situation: 'Ice of density 917 kg/m³ floats in seawater of density 1025 kg/m³.',
+      situation: 'A block of wax of density 900 kg/m³ floats in glycerin of density 1260 kg/m³.',
       unknown: 'f',
-      inputs: { rho_obj: '917 kg/m^3', rho_fluid: '1025 kg/m^3' },
-      expectedSiValues: [0.894634],
+      inputs: { rho_obj: '900 kg/m^3', rho_fluid: '1260 kg/m^3' },
+      expectedSiValues: [0.714286],
     },
   }),
   defineFormula({
@@ -129,6 +129,14 @@ export const formulas = [
       V: '(m - W_app/g)/rho',
       g: 'W_app/(m - rho*V)',
     },
+    conditions: [
+      {
+        constraint: 'W_app >= 0',
+        reason:
+          'A negative apparent weight means that the object floats up unless a force of that size holds it under.',
+        isWarning: true,
+      },
+    ],
     ignores: ['Drag, if the object moves', 'Any part that is above the surface'],
     keywords: ['underwater weight', 'scale reading', 'submerged object'],
     example: {
@@ -154,6 +162,13 @@ export const formulas = [
       m: 'rho*m_app/(rho - rho_fluid)',
       m_app: 'm*(1 - rho_fluid/rho)',
     },
+    conditions: [
+      {
+        constraint: 'm_app < m',
+        reason:
+          'The fluid pushes up on the object, so the submerged reading must be lower than the reading in air.',
+      },
+    ],
     ignores: ['Air bubbles on the object', 'The thread that holds it', 'The buoyancy of the air'],
     keywords: ['hydrostatic weighing', 'apparent mass', 'crown'],
     example: {
@@ -183,6 +198,14 @@ export const formulas = [
       r: '2*gamma*cos(theta)/(rho*g*h)',
     },
     noRealSolutionReason: { theta: 'Surface tension cannot hold a column that tall in this tube.' },
+    conditions: [
+      {
+        constraint: 'rho*g*r^2 < gamma',
+        reason:
+          'This tube is too wide to count as a capillary, so the formula gives only a rough estimate.',
+        isWarning: true,
+      },
+    ],
     ignores: ['The liquid in the curved meniscus', 'Dirt on the walls of the tube'],
     keywords: ['surface tension', 'capillary action', 'contact angle', "Jurin's law"],
     example: {

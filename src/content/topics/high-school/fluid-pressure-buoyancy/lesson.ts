@@ -9,7 +9,7 @@ export const lesson = defineLesson('fluid-pressure-buoyancy', [
   },
   {
     title: 'Deeper water presses harder',
-    text: 'Picture a level patch of area $A$ at depth $h$. It holds up a column of water of mass $\\rho Ah$. Divide that column’s weight by $A$ and you get $\\rho gh$, on top of the air pressure $P_0$ at the surface. At any one depth, the pressure acts equally in every direction, even upward.',
+    text: 'Picture a level patch of area $A$ at depth $h$. It holds up a column of water of density $\\rho$ and mass $\\rho Ah$. Divide that column’s weight by $A$ and you get $\\rho gh$, on top of the air pressure $P_0$ at the surface. At any one depth, the pressure acts equally in every direction, even upward.',
     tex: '\\hl{blue}{P} = \\hl{link}{P_0} + \\rho g\\hl{yellow}{h}',
     formulaId: 'absolute-pressure-at-depth',
     scene: 'column',
@@ -29,14 +29,14 @@ export const lesson = defineLesson('fluid-pressure-buoyancy', [
   },
   {
     title: 'Lift a rock under water',
-    text: 'A 5.0 kg rock weighs 49 N. Its volume is 2.0 L, so in a lake it pushes aside 2.0 kg of water, which weighs about 20 N. The water supplies that much lift, and your rope supplies the rest. The full weight comes back as the rock breaks the surface.',
+    text: 'A 5.0 kg rock weighs 49 N. Its volume is 2.0 L, so in a lake it pushes aside 2.0 kg of water, which weighs about 20 N. The water supplies that much lift, and your rope supplies the rest, the rock’s apparent weight. The full weight comes back as the rock breaks the surface.',
     tex: 'W_\\text{app} = \\hl{coral}{mg} - \\hl{blue}{\\rho Vg} = \\hl{teal}{29\\ \\mathrm{N}}',
     formulaId: 'submerged-apparent-weight',
     scene: 'example',
   },
   {
     title: 'How low does it float?',
-    text: 'A floating object settles until the water it displaces weighs as much as it does. Pine is about half as dense as water, so half of it goes under. Ice needs 92%. A steel ship floats because its hull is mostly air, which brings its average density below the water’s.',
+    text: 'A floating object settles until the water it displaces weighs as much as it does. Pine is about half as dense as water, so the fraction $f$ that goes under is 50%. For ice it is 92%. A steel ship floats because its hull is mostly air, which brings its average density below the water’s.',
     tex: '\\hl{teal}{f} = \\frac{V_\\text{under}}{V} = \\frac{\\rho_\\text{obj}}{\\hl{blue}{\\rho_\\text{fluid}}}',
     formulaId: 'fraction-submerged',
     scene: 'floating',

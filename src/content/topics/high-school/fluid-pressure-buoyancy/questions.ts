@@ -105,15 +105,15 @@ export const questions: QuestionSet = {
     {
       id: 'garage-lift',
       prompt:
-        'A {m} car rests on a hydraulic piston {d_2} in diameter. The pump’s piston, at the same height, is {d_1} in diameter. What force on the pump’s piston holds the car up?',
+        'You are designing a workshop jack to hold {m} on a piston {d_2} in diameter. The pedal can push the pump’s piston, at the same height, with {F_1}. What is the largest diameter that the pump’s piston can have?',
       parameters: {
         m: '1100 to 1900 step 100 kg',
-        d_2: '18 to 28 step 2 cm',
-        d_1: '2.5 to 4.0 step 0.5 cm',
+        d_2: '6.0 to 9.0 step 0.5 cm',
+        F_1: '350 to 550 step 50 N',
       },
       steps: [
         {
-          text: 'The large piston carries the weight of the car.',
+          text: 'The large piston carries the weight of the load.',
           formulaId: 'weight',
           unknown: 'W',
           result: 'F_2',
@@ -121,18 +121,19 @@ export const questions: QuestionSet = {
         {
           text: 'The pressure is the same under both pistons.',
           formulaId: 'hydraulic-press-diameters',
-          unknown: 'F_1',
+          unknown: 'd_1',
         },
       ],
-      hintRules: { 'diameter-not-squared': 'F_2*d_1/d_2', 'inverted-ratio': 'F_2*(d_2/d_1)^2' },
+      answerUnit: 'cm',
+      hintRules: { 'diameter-not-squared': 'd_2*F_1/F_2', 'inverted-ratio': 'd_2*sqrt(F_2/F_1)' },
     },
     {
       id: 'salvage-cable',
       prompt:
-        'A salvage crew holds a {m} {object} at rest on a cable, fully under water of density {rho}. The {material} has a density of {rho_obj}. What is the tension in the cable?',
+        'A harbor crew holds a {m} {object} at rest on a cable, fully under water of density {rho}. The {material} has a density of {rho_obj}. What is the tension in the cable?',
       parameters: { m: '120 to 380 step 20 kg', rho: '1025 kg/m^3' },
       variants: [
-        { object: 'statue', material: 'marble', rho_obj: '2700 kg/m^3' },
+        { object: 'paving slab', material: 'granite', rho_obj: '2700 kg/m^3' },
         { object: 'mooring block', material: 'concrete', rho_obj: '2400 kg/m^3' },
       ],
       steps: [

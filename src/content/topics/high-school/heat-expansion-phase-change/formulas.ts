@@ -21,6 +21,14 @@ export const formulas = [
       L_0: 'Delta_L/(alpha*Delta_T)',
       Delta_T: 'Delta_L/(alpha*L_0)',
     },
+    conditions: [
+      {
+        constraint: 'abs(alpha*Delta_T) < 0.1',
+        reason:
+          'That is a change of 10% or more, far beyond what solids do. Check the power of ten in the coefficient.',
+        isWarning: true,
+      },
+    ],
     ignores: [
       'Changes of the coefficient with temperature',
       'Anything that holds the ends in place',
@@ -28,10 +36,10 @@ export const formulas = [
     keywords: ['change in length', 'expansion joint', 'bridge', 'rail'],
     example: {
       situation:
-        'A 25.0 m steel rail, with an expansion coefficient of 1.20 × 10⁻⁵ per kelvin, warms by 40.0 °C.',
+        'A 12.0 m aluminum gutter, with an expansion coefficient of 2.30 × 10⁻⁵ per kelvin, warms by 45.0 °C.',
       unknown: 'Delta_L',
-      inputs: { alpha: '1.20e-5 1/K', L_0: '25.0 m', Delta_T: '40.0 degC' },
-      expectedSiValues: [0.012],
+      inputs: { alpha: '2.30e-5 1/K', L_0: '12.0 m', Delta_T: '45.0 degC' },
+      expectedSiValues: [0.01242],
     },
   }),
   defineFormula({
@@ -85,6 +93,14 @@ export const formulas = [
       V_0: 'Delta_V/(beta*Delta_T)',
       Delta_T: 'Delta_V/(beta*V_0)',
     },
+    conditions: [
+      {
+        constraint: 'abs(beta*Delta_T) < 0.2',
+        reason:
+          'The volume changes by 20% or more, too much for a constant coefficient. For a gas, use Charles’s law.',
+        isWarning: true,
+      },
+    ],
     ignores: [
       'Changes of the coefficient with temperature, which are large for water',
       'Expansion of the container',
@@ -121,6 +137,14 @@ export const formulas = [
       V_0: 'V_spill/(Delta_T*(beta_l - beta_c))',
       Delta_T: 'V_spill/(V_0*(beta_l - beta_c))',
     },
+    conditions: [
+      {
+        constraint: 'V_spill >= 0',
+        reason:
+          'A negative volume means that nothing spills: that much empty space opens up instead.',
+        isWarning: true,
+      },
+    ],
     ignores: ['Evaporation', 'Any temperature difference between liquid and container'],
     keywords: ['apparent expansion', 'spill', 'fuel tank'],
     example: {
@@ -256,12 +280,7 @@ export const formulas = [
     name: 'Cooling a drink with ice',
     expression: 'm_w*c*(T_w - T) = m_ice*L + m_ice*c*(T - T_m)',
     variables: [
-      defineVariable('T', 'Final temperature', 'temperature', {
-        defaultUnit: 'degC',
-        min: 273.15,
-        limitReason:
-          'With this much ice, some stays frozen and the drink stops at the melting point.',
-      }),
+      defineVariable('T', 'Final temperature', 'temperature', { defaultUnit: 'degC' }),
       defineVariable('m_w', 'Mass of the drink', 'mass'),
       defineVariable('T_w', 'Initial temperature of the drink', 'temperature', {
         defaultUnit: 'degC',
@@ -288,6 +307,13 @@ export const formulas = [
       L: '(m_w*c*(T_w - T) - m_ice*c*(T - T_m))/m_ice',
       T_m: 'T - (m_w*c*(T_w - T) - m_ice*L)/(m_ice*c)',
     },
+    conditions: [
+      {
+        constraint: 'T >= T_m',
+        reason:
+          'The drink cannot cool below the melting point. It stops there, with some of the ice still frozen.',
+      },
+    ],
     ignores: ['Ice that starts below its melting point', 'Heat from the glass and the air'],
     keywords: ['calorimetry with melting', 'ice cubes', 'final temperature'],
     example: {

@@ -45,7 +45,7 @@ export const lesson = defineLesson('heat-expansion-phase-change', [
   },
   {
     title: 'Water breaks the rule',
-    text: 'These formulas treat their coefficients as constants, which works only over a modest range of temperature. Cold water is the famous exception. From 0 °C to 4 °C it shrinks as it warms, because open, ice-like clusters are still collapsing. So in winter the 4 °C water sinks, and lakes freeze from the top.',
+    text: 'These formulas treat their coefficients as constants, which works only over a modest range of temperature. Cold water is the famous exception. From 0 °C to 4 °C it shrinks as it warms, because open, ice-like clusters are still collapsing: its volume coefficient $\\beta$ is negative. So in winter the 4 °C water sinks, and lakes freeze from the top.',
     tex: '\\Delta V = \\beta V_0\\,\\Delta T \\\\ \\hl{blue}{\\beta < 0} \\text{ in the coldest water}',
     formulaId: 'volume-expansion',
     scene: 'cold-water',

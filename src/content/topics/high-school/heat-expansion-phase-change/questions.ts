@@ -21,7 +21,7 @@ export const questions: QuestionSet = {
     },
     'skipped-phase-change': {
       title: 'Leaving out the latent heat',
-      hint: 'Melting takes energy even though the temperature does not move. Is that stage in your total?',
+      hint: 'Melting takes energy even though the temperature does not move. Have you counted that energy?',
     },
     'skipped-warming': {
       title: 'Leaving out a warming stage',

@@ -46,10 +46,10 @@ export const formulas = [
     ignores: ['The size of the molecules and the forces between them', 'Condensation'],
     keywords: ['PV = NkT', 'Boltzmann constant'],
     example: {
-      situation: 'One breath takes in 0.500 L of air at 101 kPa and 293 K.',
+      situation: 'A light bulb is filled with 0.120 L of argon at 70.0 kPa and 293 K.',
       unknown: 'N',
-      inputs: { P: '101 kPa', V: '0.500 L', T: '293 K' },
-      expectedSiValues: [1.24836e22],
+      inputs: { P: '70.0 kPa', V: '0.120 L', T: '293 K' },
+      expectedSiValues: [2.07648e21],
     },
   }),
   defineFormula({
@@ -112,10 +112,10 @@ export const formulas = [
     ignores: ['Expansion of the container', 'Leaks and condensation'],
     keywords: ["Gay-Lussac's law", 'constant volume', 'isochoric', 'tire'],
     example: {
-      situation: 'The air in a tire is at 320 kPa and 10.0 °C, then warms to 45.0 °C on the road.',
+      situation: 'A jar of dry air is sealed at 101 kPa and 80.0 °C, then cools to 5.00 °C.',
       unknown: 'P_2',
-      inputs: { P_1: '320 kPa', T_1: '10.0 degC', T_2: '45.0 degC' },
-      expectedSiValues: [359555],
+      inputs: { P_1: '101 kPa', T_1: '80.0 degC', T_2: '5.00 degC' },
+      expectedSiValues: [79550.2],
     },
   }),
   defineFormula({

@@ -49,7 +49,7 @@ export const questions: QuestionSet = {
     },
     'molecules-change-size': {
       title: 'Thinking molecules swell or squash',
-      hint: 'The molecules are far apart and keep their size. Only the space between them changes.',
+      hint: 'A gas is almost all empty space. When it is squeezed, which gives way: the molecules or the gaps?',
     },
     'compression-means-faster': {
       title: 'Thinking crowded molecules move faster',
@@ -88,12 +88,12 @@ export const questions: QuestionSet = {
     {
       id: 'highway-tire',
       prompt:
-        'A tire gauge reads {P_gauge} on a {T_1} morning, when the atmosphere is at {P_atm}. Driving warms the air inside to {T_2} without changing its volume. What does the gauge read then?',
+        'After a highway run, a driver sets a tire to a gauge pressure of {P_gauge} while the air inside is at {T_1}. Overnight it cools to {T_2} at the same volume. The atmosphere stays at {P_atm}. What does the gauge read in the morning?',
       parameters: {
         P_gauge: '200 to 250 step 10 kPa',
-        T_1: '10.0 to 14.0 step 1.0 degC',
+        T_1: '42.0 to 54.0 step 2.0 degC',
         P_atm: '101 kPa',
-        T_2: '42.0 to 54.0 step 2.0 degC',
+        T_2: '10.0 to 14.0 step 1.0 degC',
       },
       steps: [
         {
@@ -244,7 +244,7 @@ export const questions: QuestionSet = {
     {
       id: 'blimp-in-sun',
       prompt:
-        'The morning sun warms the {n} of helium in an advertising blimp from {T_1} to {T_2}. By how much does the internal energy of this monatomic gas rise?',
+        'The morning sun warms the {n} of helium in a small tethered blimp from {T_1} to {T_2}. By how much does the internal energy of this monatomic gas rise?',
       parameters: {
         n: '450 to 950 step 50 mol',
         T_1: '10 to 16 step 2 degC',

@@ -22,8 +22,6 @@ export const topic = defineTopic({
     'absolute zero',
     'kelvin',
     'STP',
-    'partial pressure',
-    "Dalton's law",
     'tire pressure',
   ],
   formulaIds: [

@@ -31,6 +31,12 @@ export const formulas = [
       defineVariable('L_0', 'Original length', 'length'),
     ],
     solvable: { Delta_L: 'epsilon*L_0', L_0: 'Delta_L/epsilon' },
+    conditions: [
+      {
+        constraint: 'Delta_L > -L_0',
+        reason: 'An object cannot shorten by its whole length or more.',
+      },
+    ],
     ignores: ['Uneven stretching along the sample'],
     keywords: ['fractional change in length', 'elongation'],
     example: {
@@ -76,6 +82,18 @@ export const formulas = [
       E: 'F*L_0/(A*Delta_L)',
       A: 'F*L_0/(E*Delta_L)',
     },
+    conditions: [
+      {
+        constraint: 'Delta_L > -L_0',
+        reason: 'A rod cannot shorten by its whole length or more.',
+      },
+      {
+        constraint: 'abs(Delta_L) < 0.1*L_0',
+        reason:
+          'The length changes by 10% or more. Few materials keep a constant modulus that far, and metals yield below about 1%.',
+        isWarning: true,
+      },
+    ],
     ignores: [
       'Loading past the elastic limit',
       "The rod's own weight",
@@ -107,6 +125,14 @@ export const formulas = [
       d: 'sqrt(4*F*L_0/(pi*E*Delta_L))',
       E: '4*F*L_0/(pi*d^2*Delta_L)',
     },
+    conditions: [
+      {
+        constraint: 'Delta_L < 0.1*L_0',
+        reason:
+          'The wire stretches by 10% or more. Few materials keep a constant modulus that far, and metals yield below about 1%.',
+        isWarning: true,
+      },
+    ],
     ignores: ['Loading past the elastic limit', 'Kinks that straighten under the load'],
     keywords: ['stretched wire', 'diameter', "Young's modulus experiment"],
     example: {
@@ -155,6 +181,19 @@ export const formulas = [
       defineVariable('B', 'Bulk modulus', 'elasticModulus', { commonValues: 'bulkModulus' }),
     ],
     solvable: { V_0: '-B*Delta_V/Delta_P', Delta_P: '-B*Delta_V/V_0', B: '-V_0*Delta_P/Delta_V' },
+    conditions: [
+      {
+        constraint: 'Delta_P < B',
+        reason:
+          'This would remove the whole volume. The formula needs a pressure increase far below the bulk modulus.',
+      },
+      {
+        constraint: 'abs(Delta_P) < 0.1*B',
+        reason:
+          'The volume changes by 10% or more, too much for the bulk modulus to stay constant.',
+        isWarning: true,
+      },
+    ],
     ignores: ['Stiffening at very high pressure', 'Any change in temperature'],
     keywords: ['bulk modulus', 'volume change', 'compressibility'],
     example: {
@@ -175,6 +214,14 @@ export const formulas = [
       defineVariable('B', 'Bulk modulus', 'elasticModulus', { commonValues: 'bulkModulus' }),
     ],
     solvable: { Delta_P: 'epsilon_V*B', B: 'Delta_P/epsilon_V' },
+    conditions: [
+      {
+        constraint: 'abs(Delta_P) < 0.1*B',
+        reason:
+          'The volume changes by 10% or more, too much for the bulk modulus to stay constant.',
+        isWarning: true,
+      },
+    ],
     ignores: ['Stiffening at very high pressure', 'Any change in temperature'],
     keywords: ['volume strain', 'bulk stress', 'deep ocean'],
     example: {

@@ -44,7 +44,7 @@ export const lesson = defineLesson('materials-elasticity', [
   },
   {
     title: 'Past the elastic limit',
-    text: 'The straight line does not go on forever. At strains of a few tenths of a percent, layers of atoms in a metal start to slip past one another. Remove the load now and only the elastic part of the stretch comes back, which is why a bent paper clip stays bent. Young’s modulus cannot tell you when that happens.',
+    text: 'The straight line does not go on forever. At strains of a few tenths of a percent, layers of atoms in a metal start to slip past one another. Remove the load now and only the elastic part of the stretch comes back, which is why a bent paper clip stays bent. Young’s modulus cannot tell you where this elastic limit lies.',
     tex: '\\sigma = E\\varepsilon \\quad \\text{while } \\sigma < \\hl{coral}{\\sigma_\\text{limit}}',
     formulaId: 'youngs-modulus',
     scene: 'yield',

@@ -9,7 +9,7 @@ export const questions: QuestionSet = {
     },
     'diameter-as-radius': {
       title: 'Mixing up diameter and radius',
-      hint: 'The thickness of a wire runs all the way across it. Which length goes into $\\pi r^2$?',
+      hint: 'A diameter runs all the way across a circle. Is that the length that appears in $\\pi r^2$?',
     },
     'length-for-extension': {
       title: 'Using the new length as the extension',
@@ -130,7 +130,7 @@ export const questions: QuestionSet = {
     {
       id: 'water-tank-legs',
       prompt:
-        'A tank stands on {n} upright steel legs, each {L_0} tall with a cross section of {A}. Young’s modulus is {E}. By how much does each leg shorten when {m} of water is pumped in?',
+        'A tank rests evenly on {n} upright steel legs, each {L_0} tall with a cross section of {A}. Young’s modulus is {E}. By how much does each leg shorten when {m} of water is pumped in?',
       parameters: {
         n: '3, 4, 6',
         L_0: '4.0 to 8.0 step 0.5 m',
@@ -225,7 +225,7 @@ export const questions: QuestionSet = {
     {
       id: 'running-tendon',
       prompt:
-        'As a runner lands, the stress in a tendon reaches {sigma}. The tendon has a volume of {V} and a Young’s modulus of {E}. How much elastic energy does it store?',
+        'As a runner lands, the stress in a tendon reaches {sigma}. The tendon has a volume of {V} and a Young’s modulus of {E}. If stress is proportional to strain, how much elastic energy does it store?',
       parameters: {
         sigma: '45 to 75 step 5 MPa',
         V: '12 to 18 step 1 cm^3',

@@ -23,7 +23,6 @@ export const topic = defineTopic({
     'bone',
     'stiffness',
     'elastic limit',
-    "Poisson's ratio",
     'deformation',
   ],
   formulaIds: [

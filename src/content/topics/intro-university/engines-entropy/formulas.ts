@@ -12,6 +12,13 @@ export const formulas = [
       defineVariable('Q_c', 'Heat exchanged with the cold reservoir', 'energyMagnitude'),
     ],
     solvable: { Q_h: 'Q_c + W', Q_c: 'Q_h - W' },
+    conditions: [
+      {
+        constraint: 'Q_c <= Q_h',
+        reason:
+          'The heat at the hot reservoir equals the work plus the heat at the cold one, so it cannot be the smaller of the two.',
+      },
+    ],
     ignores: ['Energy stored in the engine while it warms up'],
     keywords: ['energy balance', 'waste heat', 'cycle'],
     example: {
@@ -31,6 +38,17 @@ export const formulas = [
       defineVariable('Q_c', 'Heat exhausted', 'energyMagnitude'),
     ],
     solvable: { Q_h: 'Q_c/(1 - eta)', Q_c: 'Q_h*(1 - eta)' },
+    conditions: [
+      {
+        constraint: 'Q_c <= Q_h',
+        reason: 'An engine cannot exhaust more heat than it takes in.',
+      },
+      {
+        constraint: 'Q_c > 0',
+        reason: 'No engine can run in a cycle without exhausting some heat.',
+        isWarning: true,
+      },
+    ],
     ignores: ['Losses after the work leaves the engine'],
     keywords: ['thermal efficiency', 'waste heat', 'power plant'],
     example: {
@@ -50,6 +68,12 @@ export const formulas = [
       defineVariable('T_c', 'Cold reservoir temperature', 'temperature'),
     ],
     solvable: { T_h: 'T_c/(1 - eta)', T_c: 'T_h*(1 - eta)' },
+    conditions: [
+      {
+        constraint: 'T_c <= T_h',
+        reason: 'The hot reservoir must be warmer than the cold one.',
+      },
+    ],
     ignores: [
       'Friction and heat leaks',
       'The temperature gaps needed to move heat at a useful rate',
@@ -91,6 +115,12 @@ export const formulas = [
       defineVariable('T_c', 'Cold reservoir temperature', 'temperature'),
     ],
     solvable: { T_h: 'T_c + T_c/COP', T_c: 'COP*T_h/(COP + 1)' },
+    conditions: [
+      {
+        constraint: 'T_c < T_h',
+        reason: 'The hot reservoir must be warmer than the cold one.',
+      },
+    ],
     ignores: ['Compressor losses', 'The temperature gaps across the coils'],
     keywords: ['Carnot COP', 'cooling', 'air conditioner'],
     example: {
@@ -110,6 +140,12 @@ export const formulas = [
       defineVariable('T_c', 'Cold reservoir temperature', 'temperature'),
     ],
     solvable: { T_h: 'COP*T_c/(COP - 1)', T_c: 'T_h - T_h/COP' },
+    conditions: [
+      {
+        constraint: 'T_c < T_h',
+        reason: 'The hot reservoir must be warmer than the cold one.',
+      },
+    ],
     ignores: ['Compressor losses and defrosting', 'The temperature gaps across the coils'],
     keywords: ['Carnot COP', 'heating'],
     example: {
@@ -132,10 +168,10 @@ export const formulas = [
     ignores: ['Any change in temperature', 'Entropy made by friction or mixing'],
     keywords: ['Q/T', 'melting', 'reservoir', 'reversible heat'],
     example: {
-      situation: 'An ice cube absorbs 8.35 kJ as it melts at 273 K.',
+      situation: 'The wax in a warmer absorbs 8.35 kJ as it melts at 331 K.',
       unknown: 'Delta_S',
-      inputs: { Q: '8.35 kJ', T: '273 K' },
-      expectedSiValues: [30.5861],
+      inputs: { Q: '8.35 kJ', T: '331 K' },
+      expectedSiValues: [25.2266],
     },
   }),
   defineFormula({
@@ -180,6 +216,13 @@ export const formulas = [
       T_h: 'Q/(Q/T_c - Delta_S)',
       T_c: 'Q/(Delta_S + Q/T_h)',
     },
+    conditions: [
+      {
+        constraint: 'T_c <= T_h',
+        reason:
+          'Heat does not flow by itself from a colder reservoir to a warmer one. Check whether the two temperatures are swapped.',
+      },
+    ],
     ignores: ['Any change in the two temperatures'],
     keywords: ['irreversible process', 'second law', 'two reservoirs'],
     example: {

@@ -3,14 +3,14 @@ import { defineLesson } from '@/domain/catalog/lesson';
 export const lesson = defineLesson('engines-entropy', [
   {
     title: 'Why throw heat away?',
-    text: 'A car sends about two thirds of its fuel’s energy out through the radiator and the exhaust. Every heat engine does something like it: it takes in $Q_h$ from a hot source, delivers work $W$, and dumps $Q_c$ somewhere cold. Energy conservation would happily allow $Q_c = 0$. Something else forbids it.',
+    text: 'A car sends about two thirds of its fuel’s energy out through the radiator and the exhaust. Every heat engine does something like it: it takes in $Q_h$ from a hot source, delivers work $W$, and dumps $Q_c$ somewhere cold. Energy conservation would happily allow $Q_c = 0$, an efficiency $\\eta$ of 100%. Something else forbids it.',
     tex: '\\eta = \\frac{\\hl{teal}{W}}{\\hl{coral}{Q_h}} = 1 - \\frac{\\hl{blue}{Q_c}}{\\hl{coral}{Q_h}}',
     formulaId: 'engine-efficiency',
     scene: 'engine',
   },
   {
     title: 'Heat carries entropy',
-    text: 'A body that takes in heat $Q$ at a steady temperature $T$ gains entropy $Q/T$. Let 1200 J leak from 600 K to 300 K. The hot side loses 2 J/K and the cold side gains 4 J/K. Flowing backward would conserve energy but lower the total entropy. The second law says that this total never falls.',
+    text: 'A body that takes in heat $Q$ at a steady temperature $T$ gains entropy $Q/T$. Let 1000 J leak from a 500 K stovepipe into 250 K winter air. The hot side loses 2 J/K and the cold side gains 4 J/K. Flowing backward would conserve energy but lower the total entropy. The second law says that this total never falls.',
     tex: 'dS = dQ_\\text{rev}/T \\\\ \\Delta S = \\hl{blue}{\\frac{Q}{T_c}} - \\hl{coral}{\\frac{Q}{T_h}} \\ge 0',
     formulaId: 'entropy-of-heat-flow',
     scene: 'heat-flow',
@@ -23,7 +23,7 @@ export const lesson = defineLesson('engines-entropy', [
   },
   {
     title: 'The least you must throw away',
-    text: 'An engine ends each cycle as it began, so it must get rid of all the entropy $Q_h/T_h$ that came in. Work carries none. The only way out is with heat, and at $T_c$ that costs at least $T_c$ joules for each unit of entropy. Only the remainder can become work, whatever the design or the fuel.',
+    text: 'An engine ends each cycle as it began, so it must get rid of all the entropy $Q_h/T_h$ that came in. Work carries none. The only way out is with heat, and at $T_c$ that costs at least $T_c$ joules for each unit of entropy. Only the remainder can become work, whatever the design or the fuel. On this graph, areas are energies.',
     tex: '\\frac{\\hl{blue}{Q_c}}{T_c} \\ge \\frac{Q_h}{T_h} \\\\ \\eta = \\frac{\\hl{teal}{W}}{Q_h} \\le 1 - \\frac{T_c}{T_h}',
     formulaId: 'carnot-efficiency',
     scene: 'temperature-entropy',
@@ -37,14 +37,14 @@ export const lesson = defineLesson('engines-entropy', [
   },
   {
     title: 'Grade a power station',
-    text: 'A power station makes steam at 800 K and condenses it at 300 K. Even a flawless plant would have to discard 300/800 of its heat. From 1000 MW, it could deliver 625 MW at most. A real one delivers about 400 MW. That sounds poor, but it is nearly two thirds of what nature allows.',
+    text: 'A power station makes steam at 800 K and condenses it at 300 K. Even a flawless plant would have to discard 300/800 of its heat. From 1000 MW of heat, it could deliver 625 MW at most. A real one delivers about 400 MW. That sounds poor, but it is nearly two thirds of what nature allows.',
     tex: '\\eta_\\text{max} = 1 - \\frac{\\hl{blue}{300\\ \\mathrm{K}}}{\\hl{coral}{800\\ \\mathrm{K}}} = \\hl{teal}{62.5\\%}',
     formulaId: 'carnot-efficiency',
     scene: 'example',
   },
   {
     title: 'Entropy can fall, locally',
-    text: '“Entropy always increases” is true only of the total. A refrigerator is an engine run backward, and it lowers the entropy of your food every day. It just has to give the kitchen at least as much. At the kitchen’s higher temperature, that takes more heat than the food gave up. The work makes up the difference.',
+    text: '“Entropy always increases” is true only of the total. A refrigerator is an engine run backward, and it lowers the entropy of your food every day. It just has to give the kitchen at least as much. At the kitchen’s higher temperature, that takes more heat than the food gave up. Work makes up the difference, which limits the coefficient of performance, COP.',
     tex: '\\mathrm{COP} = \\frac{\\hl{blue}{Q_c}}{\\hl{teal}{W}} \\le \\frac{T_c}{T_h - T_c}',
     formulaId: 'carnot-refrigerator-performance',
     scene: 'refrigerator',

@@ -142,7 +142,7 @@ export const formulas = [
     keywords: ['pressure', 'speed and height', 'streamline', 'energy in a fluid'],
     example: {
       situation:
-        'Water of density 1000 kg/m³ enters a house at 350 kPa, 1.20 m/s and a height of 0.500 m, then flows at 3.00 m/s at a height of 6.50 m.',
+        'A ship’s pump sends seawater of density 1025 kg/m³ off at 350 kPa, 1.20 m/s and a height of 0.500 m. On deck it flows at 3.00 m/s at a height of 6.50 m.',
       unknown: 'P_2',
       inputs: {
         P_1: '350 kPa',
@@ -150,10 +150,10 @@ export const formulas = [
         h_1: '0.500 m',
         v_2: '3.00 m/s',
         h_2: '6.50 m',
-        rho: '1000 kg/m^3',
+        rho: '1025 kg/m^3',
         g: '9.81 m/s^2',
       },
-      expectedSiValues: [287360],
+      expectedSiValues: [285794],
     },
   }),
   defineFormula({
@@ -204,6 +204,13 @@ export const formulas = [
       eta: 'pi*r^4*(P_1 - P_2)/(8*Q*L)',
       L: 'pi*r^4*(P_1 - P_2)/(8*eta*Q)',
     },
+    conditions: [
+      {
+        constraint: 'P_1 >= P_2',
+        reason:
+          'A viscous fluid in a level tube flows toward lower pressure, so the inlet pressure must be the higher one.',
+      },
+    ],
     ignores: [
       'Turbulence, which sets in above a Reynolds number of about 2000',
       'Losses at the inlet',

@@ -10,7 +10,7 @@ export const lesson = defineLesson('fluid-dynamics', [
   },
   {
     title: 'What goes in comes out',
-    text: 'In steady flow, mass cannot pile up anywhere, so $\\rho Av$ is the same at every cross section. A liquid barely compresses, and $\\rho$ cancels. Follow the marked water: to keep its volume in a narrower pipe it must stretch out and move faster. Half the radius means a quarter of the area and four times the speed.',
+    text: 'In steady flow, mass cannot pile up anywhere, so $\\rho Av$ is the same at every cross section. A liquid barely compresses, so its density $\\rho$ cancels. Follow the marked water: to keep its volume in a narrower pipe it must stretch out and move faster. Half the radius means a quarter of the area and four times the speed.',
     tex: '\\hl{link}{A_1}\\hl{teal}{v_1} = \\hl{link}{A_2}\\hl{teal}{v_2}',
     formulaId: 'continuity-equation',
     scene: 'continuity',
@@ -45,14 +45,14 @@ export const lesson = defineLesson('fluid-dynamics', [
   },
   {
     title: 'Real fluids drag',
-    text: 'Viscosity $\\eta$ makes fluid stick to the wall, so pressure falls even along a uniform pipe. Balance the push on a core of radius $s$ against the shear on its surface: $\\pi s^2\\Delta P = -2\\pi sL\\eta\\,dv/ds$. Integrating gives a parabolic profile. Add up its rings, and the flow rate grows as the fourth power of the pipe’s radius.',
+    text: 'Viscosity $\\eta$ makes fluid stick to the wall, so pressure falls even along a uniform pipe. Balance the push on a core of radius $s$ against the shear on its surface: $\\pi s^2\\Delta P = -2\\pi sL\\eta\\,dv/ds$. Integrating gives a parabolic profile. Add up its rings, and you have Poiseuille’s law: the flow rate grows as the fourth power of the pipe’s radius.',
     tex: '\\hl{teal}{v(s)} = \\frac{\\Delta P}{4\\eta L}(r^2 - s^2) \\\\ Q = \\int_0^r 2\\pi s\\,v\\,ds = \\frac{\\pi \\hl{yellow}{r^4}\\Delta P}{8\\eta L}',
     formulaId: 'poiseuille-law',
     scene: 'viscosity',
   },
   {
     title: 'When streamlines break up',
-    text: 'Both results assume smooth, steady flow. The Reynolds number compares inertia with viscosity in a pipe of diameter $d$. Below about 2000, a thread of dye stays a thread. Well above that, eddies tear it apart, and the pipe needs far more pressure than Poiseuille’s law predicts. A garden hose, at around 20,000, is turbulent.',
+    text: 'Bernoulli and Poiseuille both assume smooth, steady flow. The Reynolds number compares inertia with viscosity in a pipe of diameter $d$. Below about 2000, a thread of dye stays a thread. Well above that, eddies tear it apart, and the pipe needs far more pressure than Poiseuille’s law predicts. A garden hose, at around 20,000, is turbulent.',
     tex: '\\mathrm{Re} = \\frac{\\rho\\,\\hl{teal}{v}\\,d}{\\eta}',
     scene: 'turbulence',
   },

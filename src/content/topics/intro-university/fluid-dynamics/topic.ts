@@ -44,7 +44,7 @@ export const topic = defineTopic({
     },
     {
       kind: 'setup',
-      text: 'A free jet and an open surface are both at atmospheric pressure, and the surface of a wide tank barely moves.',
+      text: 'A free jet and an open surface are both at atmospheric pressure, and the surface of a wide tank barely moves. Use gauge pressure at both points, or absolute at both.',
     },
     {
       kind: 'mistake',

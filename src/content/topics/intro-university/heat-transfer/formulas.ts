@@ -292,6 +292,13 @@ export const formulas = [
       defineVariable('W', 'Work put in', 'energyMagnitude'),
     ],
     solvable: { Q_h: 'COP*W', W: 'Q_h/COP' },
+    conditions: [
+      {
+        constraint: 'Q_h >= W',
+        reason:
+          'A heat pump delivers the work put in plus the heat that it collects, so its coefficient is at least 1.',
+      },
+    ],
     ignores: ['Energy used for fans and defrosting', 'Changes in the outdoor temperature'],
     keywords: ['coefficient of performance', 'COP', 'heating'],
     example: {

@@ -30,14 +30,14 @@ export const lesson = defineLesson('heat-transfer', [
   },
   {
     title: 'The glass is not the barrier',
-    text: 'Put 20 °C indoors and 0 °C outdoors into Fourier’s law for a 4 mm pane, and you predict 5000 W through each square meter. The real figure is near 120 W. The mistake is to give the glass the temperatures of the air. Each surface adds a resistance $1/h$, and those two take nearly all of the drop.',
+    text: 'Glass conducts about 1 W/(m·K). With 22 °C indoors and −2 °C outdoors, Fourier’s law seems to send 6000 W through each square meter of a 4 mm pane. The real figure is near 140 W. The mistake is to give the glass the temperatures of the air. Each surface adds a resistance $1/h$, and those two take nearly all of the drop.',
     tex: '\\frac{P}{A} = \\frac{\\Delta T}{\\hl{teal}{1/h_\\text{in}} + \\hl{blue}{d/k} + \\hl{teal}{1/h_\\text{out}}}',
     formulaId: 'thermal-resistance',
     scene: 'window',
   },
   {
     title: 'Everything glows',
-    text: 'Radiation needs no material at all. Raise a surface’s absolute temperature and its spectrum spreads over frequencies in proportion to $T$, while its height grows as $T^3$. The area under it, the total power, therefore grows as $T^4$. The emissivity $\\varepsilon$ compares the surface with a perfect emitter. The surroundings glow back, so subtract their share.',
+    text: 'Radiation needs no material at all. Raise a surface’s absolute temperature and its spectrum spreads over frequencies in proportion to $T$, while its height grows as $T^3$. The area under it, the total power, therefore grows as $T^4$, with the Stefan-Boltzmann constant $\\sigma$ setting the scale. The emissivity $\\varepsilon$ compares the surface with a perfect emitter. The surroundings glow back, so subtract their share.',
     tex: 'P_\\text{lost} = \\varepsilon\\sigma A(\\hl{yellow}{T^4} - \\hl{blue}{T_\\text{env}^4})',
     formulaId: 'stefan-boltzmann-law',
     scene: 'spectrum',

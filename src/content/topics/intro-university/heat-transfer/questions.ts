@@ -9,7 +9,7 @@ export const questions: QuestionSet = {
     },
     'thickness-in-centimeters': {
       title: 'Leaving a thickness in centimeters',
-      hint: 'The conductivity is quoted per meter. Is your thickness in the same unit?',
+      hint: 'A conductivity in SI units is per meter. Is your thickness in the same unit?',
     },
     'hours-as-seconds': {
       title: 'Multiplying watts by hours',
@@ -104,25 +104,30 @@ export const questions: QuestionSet = {
     {
       id: 'fish-crate',
       prompt:
-        'A foam box has {A} of wall, {d} thick, with a conductivity of {k}. Melting ice holds the inner face at 0 °C, and the outer face is at {T_h}. Ice takes {L} to melt. What mass melts in {t}?',
+        'To test a fish crate lined with wool, a shipper fills it with ice at 0 °C and finds that {m} melts in {t}. The lining covers {A} and is {d} thick, with its outer face at {T_h}. Ice takes {L} to melt. What is the conductivity of the wool?',
       parameters: {
-        A: '0.70 to 1.10 step 0.10 m^2',
-        d: '2.0 to 3.5 step 0.5 cm',
-        k: '0.033 W/(m*K)',
-        T_h: '16 to 26 step 2 degC',
+        m: '1.4 to 1.9 step 0.1 kg',
+        t: '5.0, 6.0 h',
+        A: '1.3 to 1.6 step 0.1 m^2',
+        d: '3.5 to 4.5 step 0.5 cm',
+        T_h: '16 to 20 step 2 degC',
         L: '334 kJ/kg',
-        t: '4.0 to 9.0 step 1.0 h',
       },
+      constraints: ['k > 0.033', 'k < 0.055'],
       steps: [
         {
-          text: 'Find the heat conducted through the walls in that time.',
-          formulaId: 'heat-conduction-between-temperatures',
+          text: 'The melted ice shows how much heat got in.',
+          formulaId: 'latent-heat',
           unknown: 'Q',
+        },
+        {
+          text: 'All of that heat was conducted through the lining.',
+          formulaId: 'heat-conduction-between-temperatures',
+          unknown: 'k',
           inputs: { T_c: '0 degC' },
         },
-        { text: 'All of it goes into melting ice.', formulaId: 'latent-heat', unknown: 'm' },
       ],
-      hintRules: { 'hours-as-seconds': 'm/3600', 'thickness-in-centimeters': 'm/100' },
+      hintRules: { 'hours-as-seconds': '3600*k', 'thickness-in-centimeters': '100*k' },
     },
     {
       id: 'cabin-wall',

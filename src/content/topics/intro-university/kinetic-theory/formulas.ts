@@ -104,7 +104,7 @@ export const formulas = [
     name: 'Pressure from molecular motion',
     expression: 'P = 1/3*rho*v_rms^2',
     variables: [
-      defineVariable('P', 'Pressure', 'pressure', { commonValues: 'pressure' }),
+      defineVariable('P', 'Absolute pressure', 'pressure', { commonValues: 'pressure' }),
       defineVariable('rho', 'Density of the gas', 'density'),
       defineVariable('v_rms', 'Root-mean-square speed', 'speed'),
     ],
@@ -126,7 +126,7 @@ export const formulas = [
       defineVariable('lambda', 'Mean free path', 'length', { defaultUnit: 'nm' }),
       defineVariable('T', 'Temperature', 'temperature'),
       defineVariable('r', 'Radius of a molecule', 'length', { defaultUnit: 'nm' }),
-      defineVariable('P', 'Pressure', 'pressure', { commonValues: 'pressure' }),
+      defineVariable('P', 'Absolute pressure', 'pressure', { commonValues: 'pressure' }),
     ],
     solvable: {
       T: '4*sqrt(2)*pi*r^2*P*lambda/boltzmannConstant',

@@ -3,7 +3,7 @@ import { defineLesson } from '@/domain/catalog/lesson';
 export const lesson = defineLesson('kinetic-theory', [
   {
     title: 'A steady push from tiny blows',
-    text: 'A few raindrops on an umbrella are separate taps, but a downpour feels like a steady weight. Air does the same to every surface, with about $3 \\times 10^{23}$ hits on each square centimeter every second. If pressure is just the average of those blows, Newton’s laws should be able to predict it.',
+    text: 'A few raindrops on an umbrella are separate taps, but a downpour feels like a steady weight. Air does the same to every surface, with about $3 \\times 10^{23}$ hits on each square centimeter every second. Each delivers a little momentum $\\Delta p$. If pressure is just the average of those blows, Newton’s laws should be able to predict it.',
     tex: 'P = \\frac{\\hl{yellow}{\\langle F\\rangle}}{A} = \\frac{1}{A}\\,\\frac{\\sum \\hl{blue}{\\Delta p}}{\\Delta t}',
     scene: 'impacts',
   },
@@ -22,28 +22,28 @@ export const lesson = defineLesson('kinetic-theory', [
   },
   {
     title: 'What temperature measures',
-    text: 'Mechanics has given us $PV = \\tfrac13Nm\\langle v^2\\rangle$. Experiments on gases give $PV = Nk_BT$. Both can be true only if temperature measures the average translational kinetic energy of a molecule. Energy goes as speed squared, so doubling the molecules’ speed takes four times the absolute temperature.',
+    text: 'Mechanics has given us $PV = \\tfrac13Nm\\langle v^2\\rangle$. Experiments on gases give $PV = Nk_BT$, where $k_B$ is the Boltzmann constant. Both can be true only if temperature measures the average translational kinetic energy of a molecule. Energy goes as speed squared, so doubling the molecules’ speed takes four times the absolute temperature.',
     tex: '\\tfrac12 m\\hl{teal}{\\langle v^2\\rangle} = \\tfrac32 k_B\\hl{coral}{T}',
     formulaId: 'mean-molecular-kinetic-energy',
     scene: 'temperature',
   },
   {
     title: 'How fast is the air?',
-    text: 'Per mole, $k_B/m$ becomes $R/M$. Nitrogen has $M = 0.028$ kg/mol, so at 300 K its molecules typically move twice as fast as an airliner. Collisions spread the individual speeds into the Maxwell distribution. Its peak lies lower, at 422 m/s, because squaring gives extra weight to the long tail of fast molecules.',
-    tex: 'v_\\text{rms} = \\sqrt{3RT/M} \\\\ = \\sqrt{\\frac{3(8.314)(300)}{0.028}} = \\hl{yellow}{517\\ \\mathrm{m/s}}',
+    text: 'Per mole, $k_B/m$ becomes $R/M$. Nitrogen has $M = 0.028$ kg/mol, so in the 220 K air around a cruising airliner, its molecules move nearly twice as fast as the plane. Collisions spread the individual speeds into the Maxwell distribution. Its peak lies lower, at 361 m/s, because squaring gives extra weight to the long tail of fast molecules.',
+    tex: 'v_\\text{rms} = \\sqrt{3RT/M} \\\\ = \\sqrt{\\frac{3(8.314)(220)}{0.028}} = \\hl{yellow}{443\\ \\mathrm{m/s}}',
     formulaId: 'rms-speed-molar',
     scene: 'example',
   },
   {
     title: 'Equal energy, unequal speed',
-    text: 'Mix helium with argon and let them reach one temperature. It is easy to assume that the atoms now move equally fast. What collisions even out is their average kinetic energy. An argon atom has ten times the mass, so helium makes up for it by moving $\\sqrt{10}$ times as fast.',
+    text: 'Mix helium with argon and let them reach one temperature, 300 K. It is easy to assume that the atoms now move equally fast. What collisions even out is their average kinetic energy. An argon atom has ten times the mass, so helium makes up for it by moving $\\sqrt{10}$ times as fast.',
     tex: '\\frac{\\hl{teal}{v_\\text{He}}}{\\hl{link}{v_\\text{Ar}}} = \\sqrt{\\frac{m_\\text{Ar}}{m_\\text{He}}} \\approx 3.2',
     formulaId: 'rms-speed',
     scene: 'mixture',
   },
   {
     title: 'Fast, but going nowhere',
-    text: 'At such speeds, why does a scent not cross a room at once? A molecule of radius $r$ hits any other whose center comes within $2r$ of its path. In air, that happens about every 70 nm, the mean free path $\\lambda$. Its route is a random walk, which covers only a few centimeters in a minute. Drafts do the rest.',
+    text: 'At such speeds, why does a scent not cross a room at once? A molecule of radius $r$ hits any other whose center comes within $2r$ of its path; the targets’ motion adds the $\\sqrt2$. In air, that happens about every 70 nm, the mean free path $\\lambda$. Its route is a random walk, which gains only a few centimeters in a minute. Drafts do the rest.',
     tex: '\\hl{teal}{\\lambda} = \\frac{k_BT}{4\\sqrt2\\,\\pi r^2P} \\\\ \\hl{yellow}{x_\\text{rms}} \\propto \\sqrt{t}',
     formulaId: 'mean-free-path',
     scene: 'random-walk',

@@ -29,11 +29,11 @@ export const questions: QuestionSet = {
     },
     'ignored-rotation': {
       title: 'Treating a diatomic gas as monatomic',
-      hint: 'A molecule with two atoms can store energy by tumbling as well as by traveling. How many degrees of freedom is that?',
+      hint: 'A molecule with two atoms can store energy by tumbling as well as by traveling. How many degrees of freedom is that, and does the gas also do work?',
     },
     'ignored-expansion': {
       title: 'Ignoring expansion in a heat capacity',
-      hint: 'At constant pressure the gas expands as it warms. Where does the energy for that work come from?',
+      hint: 'At constant pressure the gas expands as it warms. Have you counted that work, as well as every degree of freedom?',
     },
     'speed-follows-temperature': {
       title: 'Scaling speed in step with temperature',
@@ -57,7 +57,7 @@ export const questions: QuestionSet = {
     },
     'diffusion-root-reversed': {
       title: 'Reversing the square root in diffusion',
-      hint: 'It is the distance that grows as the square root of the time. Turn that around.',
+      hint: 'A random walk keeps doubling back. Could it cover a longer distance at a higher average speed?',
     },
     'speed-shortens-path': {
       title: 'Confusing free path with time between hits',
@@ -144,7 +144,7 @@ export const questions: QuestionSet = {
     {
       id: 'coating-chamber',
       prompt:
-        'A coating chamber holds argon at {T}, whose atoms are {d} in diameter. To what pressure must it be pumped for their mean free path to reach {lambda}?',
+        'A coating chamber holds argon at {T}. The atoms are {d} in diameter. To what pressure must the chamber be pumped for their mean free path to reach {lambda}?',
       parameters: { T: '295 to 325 step 10 K', d: '0.36 nm', lambda: '15 to 45 step 5 cm' },
       steps: [
         {
@@ -160,7 +160,7 @@ export const questions: QuestionSet = {
     {
       id: 'collision-interval',
       prompt:
-        'High in the stratosphere, nitrogen of molar mass {M} is at {T} and has a mean free path of {lambda}. What is the average time between one molecule’s collisions?',
+        'High in the stratosphere, nitrogen of molar mass {M} is at {T} and has a mean free path of {lambda}. How long does a molecule moving at the mean speed take to cover that path?',
       diagramId: 'kinetic-theory/random-walk',
       parameters: {
         M: '28.0 g/mol',

@@ -77,7 +77,7 @@ export const formulas = [
     expression: 'W = P*Delta_V',
     variables: [
       defineVariable('W', 'Work done by the gas', 'energy'),
-      defineVariable('P', 'Pressure', 'pressure', { commonValues: 'pressure' }),
+      defineVariable('P', 'Absolute pressure', 'pressure', { commonValues: 'pressure' }),
       defineVariable('Delta_V', 'Change in volume', 'volumeChange'),
     ],
     solvable: { P: 'W/Delta_V', Delta_V: 'W/P' },
@@ -121,12 +121,12 @@ export const formulas = [
     name: 'Adiabatic pressure and volume',
     expression: 'P_1*V_1^gamma = P_2*V_2^gamma',
     variables: [
-      defineVariable('P_1', 'Initial pressure', 'pressure', {
+      defineVariable('P_1', 'Initial absolute pressure', 'pressure', {
         defaultUnit: 'kPa',
         commonValues: 'pressure',
       }),
       defineVariable('V_1', 'Initial volume', 'volume', { defaultUnit: 'L' }),
-      defineVariable('P_2', 'Final pressure', 'pressure', { defaultUnit: 'kPa' }),
+      defineVariable('P_2', 'Final absolute pressure', 'pressure', { defaultUnit: 'kPa' }),
       defineVariable('V_2', 'Final volume', 'volume', { defaultUnit: 'L' }),
       defineVariable('gamma', 'Heat capacity ratio', 'heatCapacityRatio'),
     ],
@@ -172,10 +172,10 @@ export const formulas = [
     keywords: ['compression heating', 'diesel engine', 'expansion cooling'],
     example: {
       situation:
-        'A diesel engine compresses air, with a heat capacity ratio of 1.40, from 0.540 L at 310 K to 0.0300 L.',
+        'In a nail gun, air with a heat capacity ratio of 1.40 expands from 0.120 L at 295 K to 0.300 L.',
       unknown: 'T_2',
-      inputs: { T_1: '310 K', V_1: '0.540 L', V_2: '0.0300 L', gamma: '1.40' },
-      expectedSiValues: [985.078],
+      inputs: { T_1: '295 K', V_1: '0.120 L', V_2: '0.300 L', gamma: '1.40' },
+      expectedSiValues: [204.478],
     },
   }),
   defineFormula({
@@ -184,9 +184,9 @@ export const formulas = [
     expression: 'W = (P_1*V_1 - P_2*V_2)/(gamma - 1)',
     variables: [
       defineVariable('W', 'Work done by the gas', 'energy'),
-      defineVariable('P_1', 'Initial pressure', 'pressure', { defaultUnit: 'kPa' }),
+      defineVariable('P_1', 'Initial absolute pressure', 'pressure', { defaultUnit: 'kPa' }),
       defineVariable('V_1', 'Initial volume', 'volume', { defaultUnit: 'L' }),
-      defineVariable('P_2', 'Final pressure', 'pressure', { defaultUnit: 'kPa' }),
+      defineVariable('P_2', 'Final absolute pressure', 'pressure', { defaultUnit: 'kPa' }),
       defineVariable('V_2', 'Final volume', 'volume', { defaultUnit: 'L' }),
       defineVariable('gamma', 'Heat capacity ratio', 'heatCapacityRatio'),
     ],
@@ -197,6 +197,14 @@ export const formulas = [
       V_2: '(P_1*V_1 - W*(gamma - 1))/P_2',
       gamma: '1 + (P_1*V_1 - P_2*V_2)/W',
     },
+    conditions: [
+      {
+        constraint: 'abs(ln(P_2/P_1) + gamma*ln(V_2/V_1)) < 0.05',
+        reason:
+          'These two states do not lie on one adiabatic curve. If heat flowed, this formula gives the drop in internal energy, not the work.',
+        isWarning: true,
+      },
+    ],
     ignores: [
       'Heat exchanged with the walls',
       'Changes of the heat capacity ratio with temperature',

@@ -38,14 +38,14 @@ export const lesson = defineLesson('thermodynamic-processes', [
   },
   {
     title: 'Start a fire with air',
-    text: 'A fire piston is a narrow tube with a scrap of tinder at the bottom. Slam the plunger down, and heat has no time to escape. Air has $\\gamma = 1.4$, so squeezing it to a fifteenth of its volume takes it from 300 K to over 600 °C. The tinder lights. A diesel engine ignites its fuel this way.',
-    tex: 'T_2 = T_1(V_1/V_2)^{\\gamma-1} \\\\ = \\hl{blue}{300\\ \\mathrm{K}} \\times 15^{0.4} = \\hl{coral}{886\\ \\mathrm{K}}',
+    text: 'A fire piston is a narrow tube with a scrap of tinder at the bottom. Slam the plunger down, and heat has no time to escape. Air has $\\gamma = 1.4$, so squeezing it to a twentieth of its volume takes it from 285 K to 945 K, about 670 °C. The tinder lights. A diesel engine ignites its fuel this way.',
+    tex: 'T_2 = T_1(V_1/V_2)^{\\gamma-1} \\\\ = \\hl{blue}{285\\ \\mathrm{K}} \\times 20^{0.4} = \\hl{coral}{945\\ \\mathrm{K}}',
     formulaId: 'adiabatic-temperature-volume',
     scene: 'example',
   },
   {
     title: 'Heat is not temperature',
-    text: 'It is tempting to read “no heat” as “no change in temperature.” Compare two compressions that each take 100 J of work. In the isothermal one, the temperature holds only because 100 J of heat leaves. In the adiabatic one, no heat leaves, and that is exactly why the gas gets hotter.',
+    text: 'It is tempting to read “no heat” as “no change in temperature.” Compare two compressions that each take 100 J of work, so $W = -100$ J. In the isothermal one, the temperature holds only because 100 J of heat leaves. In the adiabatic one, no heat leaves, and that is exactly why the gas gets hotter.',
     tex: '\\Delta T = 0\\colon\\ \\hl{coral}{Q} = \\hl{teal}{W} \\\\ Q = 0\\colon\\ \\Delta U = -\\hl{teal}{W}',
     formulaId: 'first-law-thermodynamics',
     scene: 'comparison',

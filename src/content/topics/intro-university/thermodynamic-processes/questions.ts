@@ -116,13 +116,13 @@ export const questions: QuestionSet = {
     {
       id: 'boiling-under-piston',
       prompt:
-        'At a steady {P}, {m} of water at its boiling point turns into steam of density {rho}. The latent heat is {L}. Neglecting the volume of the liquid, how much does the internal energy rise?',
-      parameters: {
-        P: '101 kPa',
-        m: '12.0 to 36.0 step 2.0 g',
-        rho: '0.598 kg/m^3',
-        L: '2257 kJ/kg',
-      },
+        'At a steady {P}, {m} of liquid {substance} at its boiling point turns into vapor of density {rho}. The latent heat is {L}. Neglecting the volume of the liquid, how much does the internal energy rise?',
+      parameters: { P: '101 kPa', m: '12.0 to 36.0 step 2.0 g' },
+      variants: [
+        { substance: 'nitrogen', rho: '4.61 kg/m^3', L: '199 kJ/kg' },
+        { substance: 'propane', rho: '2.42 kg/m^3', L: '426 kJ/kg' },
+        { substance: 'ammonia', rho: '0.890 kg/m^3', L: '1370 kJ/kg' },
+      ],
       steps: [
         {
           text: 'The latent heat gives the heat that goes in.',
@@ -130,13 +130,13 @@ export const questions: QuestionSet = {
           unknown: 'Q',
         },
         {
-          text: 'The steam pushes back its surroundings to make room for itself.',
+          text: 'The vapor pushes back its surroundings to make room for itself.',
           formulaId: 'isobaric-work',
           unknown: 'W',
           inputs: { Delta_V: 'm/rho' },
         },
         {
-          text: 'What is not spent on that work stays in the steam.',
+          text: 'What is not spent on that work stays in the vapor.',
           formulaId: 'first-law-thermodynamics',
           unknown: 'Delta_U',
         },
@@ -196,25 +196,24 @@ export const questions: QuestionSet = {
     {
       id: 'diesel-stroke',
       prompt:
-        'A diesel cylinder draws in {V_1} of air at {T_1} and compresses it adiabatically to {V_2}. With $\\gamma$ = {gamma}, what temperature does the air reach?',
+        'To start on a cool morning, a diesel engine must bring {V_1} of air from {T_1} to {T_2} by adiabatic compression alone. With $\\gamma$ = {gamma}, to what volume must it squeeze the air?',
       parameters: {
         V_1: '500 to 600 step 20 cm^3',
-        T_1: '25 to 55 step 5 degC',
-        V_2: '30 to 36 step 2 cm^3',
+        T_1: '10 to 16 step 2 degC',
+        T_2: '560 to 640 step 20 degC',
         gamma: '1.40',
       },
       steps: [
         {
           text: 'With no heat flow, $TV^{\\gamma-1}$ is constant.',
           formulaId: 'adiabatic-temperature-volume',
-          unknown: 'T_2',
+          unknown: 'V_2',
         },
       ],
-      answerUnit: 'K',
+      answerUnit: 'cm^3',
       hintRules: {
-        'wrong-exponent': 'T_1*(V_1/V_2)^gamma',
-        'used-celsius': '(T_1 - 273.15)*(V_1/V_2)^(gamma - 1) + 273.15',
-        'adiabatic-as-isothermal': 'T_1',
+        'wrong-exponent': 'V_1*(T_1/T_2)^(1/gamma)',
+        'used-celsius': 'V_1*((T_1 - 273.15)/(T_2 - 273.15))^(1/(gamma - 1))',
       },
     },
     {
