@@ -2,10 +2,10 @@
 import { chromium } from '@playwright/test';
 
 import { PALETTES } from '../src/theme/colors';
-import { createLogoSvg } from '../src/theme/createLogoSvg';
+import { createLogoSvg, LOGO_COLORS } from '../src/theme/createLogoSvg';
 import { findChromium } from './findChromium';
 
-const { dark, light } = PALETTES;
+const { dark, light } = LOGO_COLORS;
 const white = { brand: 'white', foreground: 'white', teal: 'white', yellow: 'white' };
 
 // widthPercent keeps the mark inside Android's circular safe zone where the image is masked.
@@ -15,7 +15,7 @@ const IMAGES = [
     size: 1024,
     widthPercent: 80,
     colors: dark,
-    background: `linear-gradient(160deg, ${dark.divider}, ${dark.canvas} 70%)`,
+    background: `linear-gradient(160deg, ${PALETTES.dark.divider}, ${PALETTES.dark.canvas} 70%)`,
   },
   { name: 'adaptive-icon', size: 1024, widthPercent: 55, colors: dark },
   { name: 'monochrome-icon', size: 1024, widthPercent: 55, colors: white },

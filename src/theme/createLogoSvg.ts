@@ -1,6 +1,12 @@
-import type { Palette } from './colors';
+import { PALETTES, type ColorScheme, type Palette } from './colors';
 
 type LogoColors = Pick<Palette, 'brand' | 'foreground' | 'teal' | 'yellow'>;
+
+/** The light palette's teal and yellow are text colors, too dark for the mark. */
+export const LOGO_COLORS: Record<ColorScheme, LogoColors> = {
+  dark: PALETTES.dark,
+  light: { ...PALETTES.dark, foreground: PALETTES.light.foreground },
+};
 
 /** Returns the mark, a lever on a triangle, for the screens and for the generated app icons. */
 export function createLogoSvg({ brand, foreground, teal, yellow }: LogoColors): string {
