@@ -9,4 +9,5 @@ export const browserFilePicker: FilePicker = {
     const file = assets?.[0].file;
     return file ? { name: file.name, sizeInBytes: file.size, readText: () => file.text() } : null;
   },
+  removeCachedFiles: () => Promise.resolve(),
 };

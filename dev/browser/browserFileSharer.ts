@@ -9,4 +9,5 @@ export const browserFileSharer: FileSharer = {
     link.click();
     URL.revokeObjectURL(link.href);
   },
+  removeCachedFiles: () => Promise.resolve(),
 };

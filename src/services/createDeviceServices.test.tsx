@@ -89,7 +89,7 @@ describe('files', () => {
       text: 'earlier export',
     });
     await fileSharer.shareFile({ name: 'export.csv', mimeType: 'text/csv', text: 'later' });
-    const file = new File(Paths.cache, 'export.csv');
+    const file = new File(Paths.cache, 'exports', 'export.csv');
     expect(await file.text()).toBe('later');
     expect(shareAsync).toHaveBeenLastCalledWith(file.uri, {
       mimeType: 'text/csv',
@@ -100,15 +100,29 @@ describe('files', () => {
   it('reads a picked file whose provider reports no size', async () => {
     const file = new File(Paths.cache, 'picked');
     file.write('{"µ":1}');
-    jest
-      .mocked(getDocumentAsync)
-      .mockResolvedValue({
-        canceled: false,
-        assets: [{ name: 'backup.json', uri: file.uri, lastModified: 0 }],
-      });
+    jest.mocked(getDocumentAsync).mockResolvedValue({
+      canceled: false,
+      assets: [{ name: 'backup.json', uri: file.uri, lastModified: 0 }],
+    });
     const pickedFile = await filePicker.pickFile();
     expect(pickedFile).toMatchObject({ name: 'backup.json', sizeInBytes: 8 });
     expect(await pickedFile?.readText()).toBe('{"µ":1}');
+  });
+
+  it('removes exported and picked files, and no other cached file', async () => {
+    await fileSharer.shareFile({ name: 'export.csv', mimeType: 'text/csv', text: '' });
+    const files = ['exports/export.csv', 'DocumentPicker/backup.json', 'font.ttf'].map(
+      (path) => new File(Paths.cache, path),
+    );
+    files.slice(1).forEach((file) => file.create({ intermediates: true }));
+    await fileSharer.removeCachedFiles();
+    await filePicker.removeCachedFiles();
+    expect(files.map((file) => file.exists)).toEqual([false, false, true]);
+  });
+
+  it('succeeds in removing cached files when there are none', async () => {
+    await fileSharer.removeCachedFiles();
+    await expect(fileSharer.removeCachedFiles()).resolves.toBeUndefined();
   });
 
   it('returns null when the picker is canceled', async () => {

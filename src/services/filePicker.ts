@@ -8,4 +8,6 @@ export type PickedFile = {
 export type FilePicker = {
   /** Resolves to null when the picker is canceled. */
   pickFile(): Promise<PickedFile | null>;
+  /** Removes the copies that `pickFile` made, after which a PickedFile cannot be read. */
+  removeCachedFiles(): Promise<void>;
 };

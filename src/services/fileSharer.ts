@@ -7,4 +7,6 @@ export type SharedFile = {
 export type FileSharer = {
   /** Opens the system share sheet with `file`. */
   shareFile(file: SharedFile): Promise<void>;
+  /** Removes the copies that `shareFile` wrote to the cache. */
+  removeCachedFiles(): Promise<void>;
 };

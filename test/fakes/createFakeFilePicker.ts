@@ -1,14 +1,21 @@
 import type { FilePicker, PickedFile } from '@/services/filePicker';
 
 export type FakeFilePicker = FilePicker & {
+  cachedFileNames: Set<string>;
   /** Sets the file that `pickFile` returns. Until then the picker is canceled. */
   setFile(text: string, overrides?: Partial<PickedFile>): void;
 };
 
 export function createFakeFilePicker(): FakeFilePicker {
   let file: PickedFile | null = null;
+  const cachedFileNames = new Set<string>();
   return {
-    pickFile: async () => file,
+    cachedFileNames,
+    async pickFile() {
+      if (file) cachedFileNames.add(file.name);
+      return file;
+    },
+    removeCachedFiles: async () => cachedFileNames.clear(),
     setFile(text, overrides) {
       file = {
         name: 'fulcrum-export.json',

@@ -57,6 +57,7 @@ describe('import', () => {
     expect(screen.getByLabelText('Practice answers: 3 new')).toBeVisible();
     await pressButton('Close');
     expect(storage.items).toEqual(expectedItems);
+    expect(filePicker.cachedFileNames.size).toBe(0);
   });
 
   it('schedules the imported reminder on a new phone', async () => {
@@ -117,6 +118,7 @@ describe('reset', () => {
     await pressButton(/^Reset all data/);
     await pressButton('Delete everything');
     expect(storage.items.size).toBe(0);
+    expect(fileSharer.cachedFileNames.size).toBe(0);
 
     await pressControl('radio', /^Middle school/);
     await pressButton('Start learning');

@@ -2,10 +2,10 @@ import { useState } from 'react';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { ListRow } from '@/components/ui/ListRow';
-import { useAppStore } from '@/contexts/StoreContext';
+import { useDataReset } from '@/hooks/settings/useDataReset';
 
 export function ResetRow() {
-  const resetData = useAppStore((state) => state.resetData);
+  const resetData = useDataReset();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (

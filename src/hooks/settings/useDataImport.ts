@@ -29,6 +29,8 @@ export function useDataImport() {
     const file = await filePicker.pickFile();
     if (!file) return null;
     const result = await readExportFile(file);
+    // A copy that cannot be removed does not affect the import, and Reset tries again.
+    await filePicker.removeCachedFiles().catch(() => undefined);
     return result.ok
       ? { ok: true, fileName: file.name, plan: planImport(store.getState(), result.data) }
       : { ...result, fileName: file.name };

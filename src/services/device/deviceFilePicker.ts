@@ -2,6 +2,10 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 
 import type { FilePicker } from '../filePicker';
+import { removeCacheDirectory } from './removeCacheDirectory';
+
+/** The cache subdirectory that copyToCacheDirectory writes to, on both platforms. */
+const PICKER_DIRECTORY_NAME = 'DocumentPicker';
 
 export const deviceFilePicker: FilePicker = {
   async pickFile() {
@@ -13,4 +17,5 @@ export const deviceFilePicker: FilePicker = {
     const file = new File(asset.uri);
     return { name: asset.name, sizeInBytes: asset.size ?? file.size, readText: () => file.text() };
   },
+  removeCachedFiles: () => removeCacheDirectory(PICKER_DIRECTORY_NAME),
 };
