@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import type { WorkedSolution } from '@/domain/solver/worked/workedSolution';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
+const NO_BREAK_SPACE = '\u00a0';
 const ANSWER_FONT_SIZE = 32;
 // In characters. A longer answer needs the full width, so the unit picker moves to the line below.
 const MAX_SHORT_ANSWER_LENGTH = 12;
@@ -67,7 +68,7 @@ export function AnswerCard({ workedSolution, onUnitChange }: AnswerCardProps) {
               className="flex-1"
               aria-label={`Before rounding: ${unrounded.speech}`}
             >
-              {`Before rounding: ${unrounded.plain}`}
+              {`Before rounding: ${unrounded.plain.replace(/ /g, NO_BREAK_SPACE)}`}
             </RichText>
             {index === 0 && !isShort && unitPicker}
           </View>
