@@ -1,32 +1,45 @@
 import { useWindowDimensions, View } from 'react-native';
 
-import { splitAtRelations } from '@/domain/text/splitTex';
-import { typesetTex, UNITS_PER_EM } from '@/domain/text/typesetTex';
+import { typesetInlineTex } from '@/domain/text/typesetInlineTex';
+import { UNITS_PER_EM } from '@/domain/text/typesetTex';
 import type { ColorToken } from '@/theme/colors';
+import { type TextVariant, TYPE_SCALE } from '@/theme/typography';
 
-import { GLYPH_PADDING } from './mathStyle';
+import { getBaselineOffset, getMinInlineViewScale } from './inlineViewMetrics';
+import { GLYPH_PADDING, TEX_SIZE_RATIO } from './mathStyle';
 import { MathSvg } from './MathSvg';
 import { useScaledFontSize } from './useScaledFontSize';
 
 /** An inline view cannot wrap, so one that exceeds this fraction of the window is scaled down. */
 const MAX_WINDOW_FRACTION = 0.68;
 
-type InlineMathProps = { tex: string; fontSize: number; color: ColorToken };
+type InlineMathProps = { tex: string; variant: TextVariant; color: ColorToken };
 
-/** Typeset math inside a Text. The line can wrap before each relation. */
-export function InlineMath({ tex, fontSize, color }: InlineMathProps) {
-  const scaledFontSize = useScaledFontSize(fontSize);
-  const maxWidth = useWindowDimensions().width * MAX_WINDOW_FRACTION;
+/** Typeset math inside a Text of `variant`. The line can wrap before each relation. */
+export function InlineMath({ tex, variant, color }: InlineMathProps) {
+  const fontSize = useScaledFontSize(TYPE_SCALE[variant].fontSize);
+  const lineHeight = useScaledFontSize(TYPE_SCALE[variant].lineHeight);
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const baselineOffset = getBaselineOffset(fontSize, lineHeight);
 
-  return splitAtRelations(tex).map((part, index) => {
-    // The empty group keeps the space before a leading relation.
-    const math = typesetTex(`\\textstyle ${index > 0 ? '{}' : ''}${part}`);
-    const scale = Math.min(scaledFontSize / UNITS_PER_EM, maxWidth / math.width);
-    const inset = -GLYPH_PADDING * scale;
-    // An inline view rests on the baseline. It is as tall as the ascent, and the depth overflows.
+  return typesetInlineTex(tex).map((math, index) => {
+    const scale = Math.min(
+      (fontSize * TEX_SIZE_RATIO) / UNITS_PER_EM,
+      (windowWidth * MAX_WINDOW_FRACTION) / math.width,
+    );
+    const viewScale = scale / getMinInlineViewScale(fontScale);
+    const bottom = baselineOffset - (math.depth + GLYPH_PADDING) * scale;
+    // The inline view is as tall as the ascent, and the depth overflows it.
     return (
-      <View key={index} style={{ width: math.width * scale, height: math.ascent * scale }}>
-        <View style={{ position: 'absolute', left: inset, top: inset }}>
+      <View
+        key={index}
+        style={{
+          width: math.width * viewScale,
+          height: math.ascent * viewScale,
+          alignItems: 'center',
+        }}
+      >
+        <View style={{ position: 'absolute', bottom }}>
           <MathSvg math={math} fontSize={scale * UNITS_PER_EM} color={color} />
         </View>
       </View>

@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo, useLayoutEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { layoutTex } from '@/domain/text/layoutTex';
@@ -32,12 +32,18 @@ export const MathView = memo(function MathView({
   align = 'center',
 }: MathViewProps) {
   const scaledFontSize = useScaledFontSize(fontSize);
-  const [availableWidth, setAvailableWidth] = useState(Infinity);
+  const [availableWidth, setAvailableWidth] = useState(0);
+  const containerRef = useRef<View>(null);
+  // onLayout fires after the first paint, which would show a long line unbroken for one frame.
+  useLayoutEffect(() => {
+    containerRef.current?.measure((_x, _y, width) => setAvailableWidth(width));
+  }, []);
 
   const naturalWidthEm = Math.max(...layoutTex(tex, Infinity).lines.map(measureTex)) + PADDING_EM;
   const { lines, scale, isOverflowing } = layoutTex(
     tex,
-    availableWidth / scaledFontSize - PADDING_EM,
+    // The width is 0 before layout and on a hidden screen.
+    (availableWidth || Infinity) / scaledFontSize - PADDING_EM,
   );
 
   const content = (
@@ -60,12 +66,12 @@ export const MathView = memo(function MathView({
 
   return (
     <View
+      ref={containerRef}
       accessible
       role="img"
       aria-label={label ?? speakTex(tex)}
       className="min-w-0 max-w-full shrink"
-      // A hidden screen reports a width of 0.
-      onLayout={({ nativeEvent }) => setAvailableWidth(nativeEvent.layout.width || Infinity)}
+      onLayout={({ nativeEvent }) => setAvailableWidth(nativeEvent.layout.width)}
     >
       {/* Requests the unbroken width, so that the measured width does not depend on the breaks. */}
       <View style={{ width: Math.ceil(naturalWidthEm * scaledFontSize) }} />

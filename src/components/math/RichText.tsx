@@ -7,7 +7,10 @@ import { speakRichText } from '@/domain/text/speakTex';
 import { TYPE_SCALE } from '@/theme/typography';
 
 import { InlineMath } from './InlineMath';
-import { STIX_SIZE_RATIO, TEX_SIZE_RATIO } from './mathStyle';
+import { STIX_SIZE_RATIO } from './mathStyle';
+
+/** A leading inline view has no font or line height, and iOS would style the paragraph after it. */
+const ZERO_WIDTH_NON_JOINER = '\u200c';
 
 type RichTextProps = Omit<TextProps, 'children'> & { children: string };
 
@@ -30,16 +33,10 @@ export function RichText({
       aria-label={hasSvg ? speakRichText(children) : undefined}
       {...props}
     >
+      {runs[0]?.kind === 'tex' && ZERO_WIDTH_NON_JOINER}
       {runs.map((run, index) => {
         if (run.kind === 'tex') {
-          return (
-            <InlineMath
-              key={index}
-              tex={run.tex}
-              fontSize={fontSize * TEX_SIZE_RATIO}
-              color={color}
-            />
-          );
+          return <InlineMath key={index} tex={run.tex} variant={variant} color={color} />;
         }
         if (run.font === 'body') return run.text;
         return (

@@ -15,14 +15,14 @@ export function getMathAttributes(
   color: ColorToken,
   colors: Palette,
 ) {
-  const width = math.width + 2 * GLYPH_PADDING;
-  const height = math.ascent + math.depth + 2 * GLYPH_PADDING;
+  const scale = fontSize / UNITS_PER_EM;
+  // The native Svg truncates its size to whole points, which would shrink the glyphs to fit.
+  const width = Math.ceil((math.width + 2 * GLYPH_PADDING) * scale);
+  const height = Math.ceil((math.ascent + math.depth + 2 * GLYPH_PADDING) * scale);
+  const left = (math.width - width / scale) / 2;
+  const top = math.depth + GLYPH_PADDING - height / scale;
   return {
-    svg: {
-      width: (width * fontSize) / UNITS_PER_EM,
-      height: (height * fontSize) / UNITS_PER_EM,
-      viewBox: `${-GLYPH_PADDING} ${-math.ascent - GLYPH_PADDING} ${width} ${height}`,
-    },
+    svg: { width, height, viewBox: `${left} ${top} ${width / scale} ${height / scale}` },
     rects: math.highlights.map(({ box, color: highlightColor }) => ({
       x: box.left,
       y: box.top,

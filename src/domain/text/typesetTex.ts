@@ -6,6 +6,9 @@ import { memoizeRecent } from './memoizeRecent';
 
 export const UNITS_PER_EM = 1000;
 const CACHE_CAPACITY = 300;
+const WIDTH_CACHE_CAPACITY = 1000;
+/** Holds a formula's candidate lines from their measurement until the chosen ones are drawn. */
+const SVG_CACHE_CAPACITY = 40;
 
 /** Lengths are in UNITS_PER_EM. The origin is the left end of the baseline, and y grows downward. */
 export type TypesetMath = Omit<FlattenedMath, 'layers'> & {
@@ -15,21 +18,27 @@ export type TypesetMath = Omit<FlattenedMath, 'layers'> & {
   depth: number;
 };
 
-/** Typesets `tex` in display style. Invalid TeX or a missing glyph sets `error`. */
-export const typesetTex = memoizeRecent(CACHE_CAPACITY, (tex): TypesetMath => {
+const convertTex = memoizeRecent(SVG_CACHE_CAPACITY, (tex) => {
   const svg = convertTexToSvg(tex);
   const viewBox: string = svg.attributes.viewBox ?? '0 0 0 0';
   const [, top, width, height] = viewBox.split(' ').map(Number);
+  return { svg, width, ascent: -top, depth: height + top };
+});
+
+/** Typesets `tex` in display style. Invalid TeX or a missing glyph sets `error`. */
+export const typesetTex = memoizeRecent(CACHE_CAPACITY, (tex): TypesetMath => {
+  const { svg, ...metrics } = convertTex(tex);
   const { layers, highlights, error } = flattenMathSvg(svg);
   return {
     layers: layers.map((layer) => ({ ...layer, pathData: formatOutline(layer.outline) })),
     highlights,
     error,
-    width,
-    ascent: -top,
-    depth: height + top,
+    ...metrics,
   };
 });
 
-/** Returns the width of `tex` in em. */
-export const measureTex = (tex: string) => typesetTex(tex).width / UNITS_PER_EM;
+/** Returns the width of `tex` in em, without building its paths. */
+export const measureTex = memoizeRecent(
+  WIDTH_CACHE_CAPACITY,
+  (tex) => convertTex(tex).width / UNITS_PER_EM,
+);
