@@ -6,7 +6,9 @@ import { flattenDrawing } from '@/components/diagrams/scene/flattenDrawing';
 import { type Mark, resolveMarks } from '@/components/diagrams/scene/mark';
 import { CANVAS_HEIGHT, CANVAS_WIDTH } from '@/components/diagrams/scene/scene';
 import {
+  getOpacityAttributes,
   getPathAttributes,
+  getRelativeFillOpacity,
   getRunAttributes,
   getTextAttributes,
 } from '@/components/diagrams/scene/svgAttributes';
@@ -30,7 +32,10 @@ export const SHEET_WIDTH = COLUMN_COUNT * (CANVAS_WIDTH + 2 * CELL_PADDING);
 export const FORMULA_WIDTH_EM = 280 / DEFAULT_MATH_FONT_SIZE;
 
 function MarkElement({ mark, colors }: { mark: Mark; colors: Palette }) {
-  const placement = { transform: `translate(${mark.origin.join(' ')})`, opacity: mark.opacity };
+  const placement = {
+    transform: `translate(${mark.origin.join(' ')})`,
+    ...getOpacityAttributes(mark.opacity, getRelativeFillOpacity(mark)),
+  };
   return mark.kind === 'path' ? (
     <path
       d={formatOutline(mark.outline)}

@@ -1,14 +1,14 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import type { Palette } from '@/theme/colors';
 
 import { AnimatedMark } from './AnimatedMark';
-import type { Layer } from './scene/mark';
-import { sampleTracks } from './scene/sampleTracks';
+import { type Layer, resolveMarks } from './scene/mark';
+import type { Track } from './scene/sampleTracks';
 import type { SceneAnimation } from './scene/scene';
-import { StaticLayers } from './StaticLayers';
 import { StaticMark } from './StaticMark';
-import { getInitialPhase, useDiagramClock } from './useDiagramClock';
+import { useDiagramClock } from './useDiagramClock';
+import { useSampledTracks } from './useSampledTracks';
 
 type AnimatedLayersProps = {
   layers: Layer[];
@@ -17,25 +17,27 @@ type AnimatedLayersProps = {
   colors: Palette;
 };
 
-function SampledLayers({ layers, animation, isPaused, colors }: AnimatedLayersProps) {
-  const clock = useDiagramClock(animation, isPaused);
-  const tracks = useMemo(() => sampleTracks(layers, animation.duration), [layers, animation]);
-
-  return tracks.map(({ mark, keyframes }, index) =>
-    keyframes ? (
-      <AnimatedMark key={index} mark={mark} keyframes={keyframes} clock={clock} colors={colors} />
-    ) : (
-      <StaticMark key={index} mark={mark} colors={colors} />
-    ),
+/** Shows the first frame until sampling ends. Marks that never change keep their native views. */
+export function AnimatedLayers({ layers, animation, isPaused, colors }: AnimatedLayersProps) {
+  const [initialPhase] = useState(isPaused ? animation.staticPhase : 0);
+  const initialTracks = useMemo(
+    () => resolveMarks(layers, initialPhase).map((mark): Track => ({ mark, keyframes: null })),
+    [layers, initialPhase],
   );
-}
+  const tracks = useSampledTracks(layers, animation.duration);
+  const clock = useDiagramClock(animation.duration, initialPhase, isPaused || !tracks);
 
-/** Paints the first frame before sampling, so that sampling does not delay the screen. */
-export function AnimatedLayers(props: AnimatedLayersProps) {
-  const { layers, animation, isPaused, colors } = props;
-  const hasPainted = useDeferredValue(true, false);
-  if (hasPainted) return <SampledLayers {...props} />;
-  return (
-    <StaticLayers layers={layers} phase={getInitialPhase(animation, isPaused)} colors={colors} />
+  return (tracks ?? initialTracks).map(({ mark, keyframes }, index) =>
+    keyframes ? (
+      <AnimatedMark
+        key={`track ${index}`}
+        mark={mark}
+        keyframes={keyframes}
+        clock={clock}
+        colors={colors}
+      />
+    ) : (
+      <StaticMark key={mark.key} mark={mark} colors={colors} />
+    ),
   );
 }

@@ -7,7 +7,12 @@ import type { Palette } from '@/theme/colors';
 import { interpolateKeyframes } from './scene/interpolateKeyframes';
 import type { Mark } from './scene/mark';
 import type { Keyframes } from './scene/sampleTracks';
-import { getPathAttributes, getTextAttributes } from './scene/svgAttributes';
+import {
+  getOpacityAttributes,
+  getPathAttributes,
+  getRelativeFillOpacity,
+  getTextAttributes,
+} from './scene/svgAttributes';
 import { TextRuns } from './TextRuns';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
@@ -21,7 +26,11 @@ type AnimatedMarkProps = {
 };
 
 export function AnimatedMark({ mark, keyframes, clock, colors }: AnimatedMarkProps) {
-  const animatedProps = useAnimatedProps(() => interpolateKeyframes(keyframes, clock.get() % 1));
+  const relativeFillOpacity = getRelativeFillOpacity(mark);
+  const animatedProps = useAnimatedProps(() => {
+    const { opacity, ...geometry } = interpolateKeyframes(keyframes, clock.get() % 1);
+    return { ...geometry, ...getOpacityAttributes(opacity, relativeFillOpacity) };
+  });
   return mark.kind === 'path' ? (
     <AnimatedPath
       d={formatOutline(mark.outline)}

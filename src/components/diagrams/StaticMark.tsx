@@ -5,7 +5,12 @@ import { formatOutline } from '@/domain/geometry/outline';
 import type { Palette } from '@/theme/colors';
 
 import type { Mark } from './scene/mark';
-import { getPathAttributes, getTextAttributes } from './scene/svgAttributes';
+import {
+  getOpacityAttributes,
+  getPathAttributes,
+  getRelativeFillOpacity,
+  getTextAttributes,
+} from './scene/svgAttributes';
 import { TextRuns } from './TextRuns';
 
 type StaticMarkProps = { mark: Mark; colors: Palette };
@@ -13,7 +18,10 @@ type StaticMarkProps = { mark: Mark; colors: Palette };
 export const StaticMark = memo(function StaticMark({ mark, colors }: StaticMarkProps) {
   const [x, y] = mark.origin;
   const transform: [number, number, number, number, number, number] = [1, 0, 0, 1, x, y];
-  const placement = { transform, opacity: mark.opacity };
+  const placement = {
+    transform,
+    ...getOpacityAttributes(mark.opacity, getRelativeFillOpacity(mark)),
+  };
   return mark.kind === 'path' ? (
     <Path
       d={formatOutline(mark.outline)}

@@ -2,25 +2,26 @@ import { useEffect } from 'react';
 import {
   cancelAnimation,
   Easing,
+  ReduceMotion,
   useSharedValue,
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
 
-import type { SceneAnimation } from './scene/scene';
-
-export const getInitialPhase = ({ staticPhase }: SceneAnimation, isPaused: boolean) =>
-  isPaused ? staticPhase : 0;
-
-/** The fractional part of the returned value is the phase. Pausing holds it. */
-export function useDiagramClock(animation: SceneAnimation, isPaused: boolean) {
-  const { duration } = animation;
-  const clock = useSharedValue(getInitialPhase(animation, isPaused));
+/** The fractional part of the returned value is the phase. `duration` is in seconds. */
+export function useDiagramClock(duration: number, initialPhase: number, isPaused: boolean) {
+  const clock = useSharedValue(initialPhase);
 
   useEffect(() => {
     if (isPaused) return;
-    const cycle = withTiming(clock.get() + 1, { duration: duration * 1000, easing: Easing.linear });
-    clock.set(withRepeat(cycle, -1));
+    // Diagram applies reduce motion. Reanimated's own check reads the system setting only at launch.
+    const reduceMotion = ReduceMotion.Never;
+    const cycle = withTiming(clock.get() + 1, {
+      duration: duration * 1000,
+      easing: Easing.linear,
+      reduceMotion,
+    });
+    clock.set(withRepeat(cycle, -1, false, undefined, reduceMotion));
     return () => cancelAnimation(clock);
   }, [clock, duration, isPaused]);
 

@@ -50,7 +50,13 @@ export function transformOutline(outline: Outline, [a, b, c, d, e, f]: Matrix): 
 }
 
 /** Returns SVG path data, rounded to two decimals. */
-export function formatOutline({ commands, coordinates }: Outline): string {
+export function formatOutline({
+  commands,
+  coordinates,
+}: {
+  commands: string;
+  coordinates: ArrayLike<number>;
+}): string {
   'worklet';
   let pathData = '';
   let coordinateIndex = 0;

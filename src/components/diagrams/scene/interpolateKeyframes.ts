@@ -6,7 +6,7 @@ import type { Keyframes } from './sampleTracks';
 const JUMP_RATIO = 3;
 const JUMP_MARGIN = 2;
 
-export type FrameProps = {
+export type Frame = {
   /** Animated props skip react-native-svg's JavaScript, and its native views read only `matrix`. */
   matrix: number[];
   /** The same offset in the form that react-native-svg's JavaScript and its browser elements read. */
@@ -15,7 +15,12 @@ export type FrameProps = {
   d?: string;
 };
 
-function interpolateValues(frames: number[][], index: number, fraction: number): number[] {
+/** Reanimated compares arrays by identity, so a hidden mark sends no updates to its native view. */
+const HIDDEN_FRAME: Frame = { matrix: [1, 0, 0, 1, 0, 0], translate: [0, 0], opacity: 0 };
+
+type Values = number[] | Float32Array;
+
+function interpolateValues(frames: Values[], index: number, fraction: number): Values {
   'worklet';
   const from = frames[index];
   const to = frames[index + 1];
@@ -35,16 +40,17 @@ function interpolateValues(frames: number[][], index: number, fraction: number):
   });
 }
 
-export function interpolateKeyframes({ poses, outlines }: Keyframes, phase: number): FrameProps {
+export function interpolateKeyframes({ poses, outlines }: Keyframes, phase: number): Frame {
   'worklet';
   const position = phase * (poses.length - 1);
   const index = Math.min(Math.floor(position), poses.length - 2);
   const pose = interpolateValues(poses, index, position - index);
-  const [x, y, opacity] = pose.length > 0 ? pose : [0, 0, 0];
-  const props: FrameProps = { matrix: [1, 0, 0, 1, x, y], translate: [x, y], opacity };
+  if (pose.length === 0) return HIDDEN_FRAME;
+  const [x, y, opacity] = pose;
+  const frame: Frame = { matrix: [1, 0, 0, 1, x, y], translate: [x, y], opacity };
   if (outlines) {
     const coordinates = interpolateValues(outlines.coordinates, index, position - index);
-    props.d = formatOutline({ commands: outlines.commands[index], coordinates }) || 'M0 0';
+    frame.d = formatOutline({ commands: outlines.commands[index], coordinates });
   }
-  return props;
+  return frame;
 }

@@ -5,13 +5,18 @@ import type { AnimatedLayer, Layer, Mark } from './mark';
 
 const KEYFRAMES_PER_SECOND = 20;
 const MAX_INTERVAL_COUNT = 100;
+/** The time for which the app samples before it yields the JavaScript thread. */
+export const SAMPLING_SLICE_MS = 12;
 
 /** Evenly spaced from phase 0 to phase 1. An entry is empty where the mark is not drawn. */
 export type Keyframes = {
   /** x, y and opacity. */
   poses: number[][];
-  /** Null if the outline never changes. */
-  outlines: { commands: string[]; coordinates: number[][] } | null;
+  /**
+   * Null if the outline never changes. A typed array is copied to the UI thread in one native call,
+   * and a plain array in one call per number.
+   */
+  outlines: { commands: string[]; coordinates: Float32Array[] } | null;
 };
 
 /** `keyframes` is null if the mark never changes. */
@@ -43,19 +48,20 @@ function createKeyframes(mark: Mark, samples: (Mark | undefined)[]): Keyframes |
   if (isRigid)
     return poses.every((pose) => areArraysEqual(pose, poses[0])) ? null : { poses, outlines: null };
   const commands = samples.map((sample) => getOutline(sample).commands);
-  const coordinates = samples.map((sample) => getOutline(sample).coordinates);
+  const coordinates = samples.map((sample) => new Float32Array(getOutline(sample).coordinates));
   return { poses, outlines: { commands, coordinates } };
 }
 
 /**
  * Samples `layer` over `duration` seconds. Styles are not interpolated: a mark whose color or text
- * changes becomes one track per style, each visible in its own phases.
+ * changes becomes one track per style, each visible in its own phases. Yields after each
+ * keyframe and each track.
  */
-function sampleLayer(layer: AnimatedLayer, duration: number): Track[] {
+function* sampleLayer(layer: AnimatedLayer, duration: number): Generator<void, Track[]> {
   const intervalCount = Math.min(Math.ceil(duration * KEYFRAMES_PER_SECOND), MAX_INTERVAL_COUNT);
   const phases = createRange(0, 1, intervalCount + 1);
   const seriesByKey = new Map<string, { mark: Mark; samples: (Mark | undefined)[] }[]>();
-  phases.forEach((phase, index) => {
+  for (const [index, phase] of phases.entries()) {
     for (const mark of layer.getMarks(phase)) {
       const candidates = seriesByKey.get(mark.key) ?? [];
       let series = candidates.find((candidate) => areStylesEqual(candidate.mark, mark));
@@ -65,15 +71,39 @@ function sampleLayer(layer: AnimatedLayer, duration: number): Track[] {
       }
       series.samples[index] = mark;
     }
-  });
-  return Array.from(seriesByKey)
+    yield;
+  }
+  const orderedSeries = Array.from(seriesByKey)
     .sort(([firstKey], [secondKey]) => (firstKey < secondKey ? -1 : 1))
-    .flatMap(([, series]) => series)
-    .map(({ mark, samples }) => ({ mark, keyframes: createKeyframes(mark, samples) }));
+    .flatMap(([, series]) => series);
+  const tracks: Track[] = [];
+  for (const { mark, samples } of orderedSeries) {
+    tracks.push({ mark, keyframes: createKeyframes(mark, samples) });
+    yield;
+  }
+  return tracks;
+}
+
+function* sampleLayers(layers: Layer[], duration: number): Generator<void, Track[]> {
+  const tracks: Track[] = [];
+  for (const layer of layers) {
+    if (layer.kind === 'animated') tracks.push(...(yield* sampleLayer(layer, duration)));
+    else tracks.push({ mark: layer, keyframes: null });
+  }
+  return tracks;
+}
+
+/** Returns a function that samples for about `sliceMs`, and returns null while work remains. */
+export function createTrackSampler(layers: Layer[], duration: number) {
+  const sampling = sampleLayers(layers, duration);
+  return (sliceMs: number): Track[] | null => {
+    const deadline = performance.now() + sliceMs;
+    let result = sampling.next();
+    while (!result.done && performance.now() < deadline) result = sampling.next();
+    return result.done ? result.value : null;
+  };
 }
 
 export function sampleTracks(layers: Layer[], duration: number): Track[] {
-  return layers.flatMap((layer) =>
-    layer.kind === 'animated' ? sampleLayer(layer, duration) : { mark: layer, keyframes: null },
-  );
+  return createTrackSampler(layers, duration)(Infinity) ?? [];
 }

@@ -4,7 +4,7 @@ import { kitScenes } from '@test/fixtures/kitScenes';
 
 import { flattenDrawing } from './flattenDrawing';
 import { interpolateKeyframes } from './interpolateKeyframes';
-import { sampleTracks } from './sampleTracks';
+import { createTrackSampler, sampleTracks } from './sampleTracks';
 import type { Scene } from './scene';
 
 const getFrame = (scene: Scene, phase: number) =>
@@ -59,6 +59,20 @@ describe('animation', () => {
     expect(getFrame(kitScenes.changingText, phase).map((props) => props.opacity)).toEqual(
       expectedOpacities,
     );
+  });
+
+  it('returns the same frame object for as long as a mark is hidden', () => {
+    expect(getFrame(kitScenes.changingText, 0.1)[1]).toBe(getFrame(kitScenes.changingText, 0.3)[1]);
+  });
+
+  it('samples the same tracks in slices as in one call', () => {
+    const layers = flattenDrawing(kitScenes.growingLine.draw());
+    const continueSampling = createTrackSampler(layers, 1);
+    expect([continueSampling(0), continueSampling(0), continueSampling(Infinity)]).toEqual([
+      null,
+      null,
+      sampleTracks(layers, 1),
+    ]);
   });
 
   it('reports a non-finite number outside the static frame', () => {

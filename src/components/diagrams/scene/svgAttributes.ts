@@ -3,11 +3,24 @@ import type { TextRun } from '@/domain/text/splitByFont';
 import { type Palette, PALETTES } from '@/theme/colors';
 import { FONT_FAMILIES } from '@/theme/typography';
 
-import type { PathStyle, TextStyle } from './mark';
+import type { Mark, PathStyle, TextStyle } from './mark';
 
 const TINT_OPACITY = 0.2;
 
 const LUMINOUS_EDGE_WIDTH = 1;
+
+/** The opacity of the fill of `mark`, relative to that of its stroke. */
+export const getRelativeFillOpacity = (mark: Mark) =>
+  mark.kind === 'path' && mark.style.isTinted ? TINT_OPACITY : 1;
+
+/**
+ * The `opacity` attribute would cost a canvas-sized offscreen layer on each frame: for every element
+ * on iOS, and for every text on Android.
+ */
+export function getOpacityAttributes(opacity: number, relativeFillOpacity: number) {
+  'worklet';
+  return { fillOpacity: opacity * relativeFillOpacity, strokeOpacity: opacity };
+}
 
 export function getPathAttributes(
   { stroke, strokeWidth = 0, dash, fill, isTinted }: PathStyle,
@@ -20,7 +33,6 @@ export function getPathAttributes(
   const edge = stroke ?? (isLuminous && !isTinted ? fill : undefined);
   return {
     fill: fill ? (isLuminous ? PALETTES.dark : colors)[fill] : 'none',
-    fillOpacity: isTinted ? TINT_OPACITY : 1,
     stroke: edge ? colors[edge] : 'none',
     strokeWidth: stroke ? strokeWidth : LUMINOUS_EDGE_WIDTH,
     strokeDasharray: dash && dashArrays[dash].join(' '),
