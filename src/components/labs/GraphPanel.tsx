@@ -7,7 +7,7 @@ import { TabStrip } from '@/components/ui/TabStrip';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/contexts/ThemeContext';
 import { describeGraph } from '@/domain/labs/describeGraph';
-import { formatLabQuantity } from '@/domain/labs/formatLabQuantity';
+import { formatLabQuantity, type LabUnit } from '@/domain/labs/formatLabQuantity';
 import type { LabGraph } from '@/domain/labs/labDefinition';
 import type { Simulation } from '@/domain/labs/simulation';
 import { speakLabQuantity } from '@/domain/labs/speakLabQuantity';
@@ -18,6 +18,9 @@ import { SceneCanvas } from './canvas/SceneCanvas';
 import { drawGraph } from './scenes/drawGraph';
 
 const GRAPH_HEIGHT = 150;
+
+const formatUnbrokenQuantity = (value: number, unit: LabUnit) =>
+  formatLabQuantity(value, unit).replace(' ', '\u00a0');
 
 function GraphLegend({ series }: Pick<LabGraph, 'series'>) {
   const { colors } = useTheme();
@@ -63,7 +66,7 @@ export function GraphPanel({ session: { lab, params, playback } }: { session: La
     <View className="rounded-card border border-divider px-4 pb-1 pt-4">
       <ChartHeader
         title={`${graph.label} (${graph.unit})`}
-        summary={describeGraph(graph, duration, formatLabQuantity)}
+        summary={describeGraph(graph, duration, formatUnbrokenQuantity)}
       />
       <SceneCanvas
         description={`Graph of ${graph.label.toLowerCase()} against time. ${graph.trend} ${describeGraph(graph, duration, speakLabQuantity)}.`}

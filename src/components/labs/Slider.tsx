@@ -6,6 +6,8 @@ import type { LabSliderDefinition } from '@/domain/labs/labDefinition';
 import { snapSliderValue, speakSliderValue } from '@/domain/labs/labParams';
 
 const THUMB_SIZE = 26;
+/** With the screen's padding, keeps the thumb out of the 30-point edges that start a back gesture. */
+const TRACK_INSET = 10;
 /** Points of travel that decide between this slider and the scroll view around it. */
 const DRAG_THRESHOLD = 5;
 const SCROLL_THRESHOLD = 10;
@@ -62,7 +64,7 @@ export function Slider({ definition, value, onChange, onChangeEnd }: SliderProps
         onAccessibilityAction={adjustValue}
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
         className="h-touch justify-center"
-        style={{ paddingRight: THUMB_SIZE }}
+        style={{ marginHorizontal: TRACK_INSET, paddingRight: THUMB_SIZE }}
       >
         <View className="absolute left-0 right-0 h-1.5 rounded-full bg-divider" />
         <View className="flex-row items-center">

@@ -41,10 +41,11 @@ export function SliderValueSheet({ slider, value, onSubmit, onClose }: SliderVal
     onClose();
   };
 
+  // The button comes last, so that it stays in position when a blur removes the toolbar.
   const footer = (
     <>
+      <QuantityToolbar />
       <Button label="Set value" onPress={submitInput} />
-      <QuantityToolbar hasNextKey={false} />
     </>
   );
 

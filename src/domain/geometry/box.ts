@@ -5,8 +5,10 @@ export type Box = { left: number; top: number; right: number; bottom: number };
 export const isInsideBox = ([x, y]: Point, box: Box) =>
   x >= box.left && x <= box.right && y >= box.top && y <= box.bottom;
 
-export const doBoxesOverlap = (a: Box, b: Box) =>
-  a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
+export function doBoxesOverlap(a: Box, b: Box): boolean {
+  'worklet';
+  return a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
+}
 
 /** A negative `margin` shrinks the box. */
 export const expandBox = (box: Box, margin: number): Box => ({

@@ -1,7 +1,8 @@
+import type { Box } from '@/domain/geometry/box';
 import { appendUnit, formatExactNumber, type LabUnit } from '@/domain/labs/formatLabQuantity';
 
 import { addFixedLabel, createText, getLineHeight, measureRuns } from './labels';
-import { addPolyline, EDGE_INSET, type Box, type Scene } from './scene';
+import { addPolyline, EDGE_INSET, type Scene } from './scene';
 
 const TICK_MANTISSAS = [1, 2, 5, 10];
 const EXTENT_MANTISSAS = [1, 1.3, 1.7, 2.2, 2.8, 3.6, 4.6, 6, 7.7, 10];

@@ -1,6 +1,7 @@
+import { type Box, doBoxesOverlap } from '@/domain/geometry/box';
 import type { ColorToken } from '@/theme/colors';
 
-import { EDGE_INSET, type Box, type Point, type Scene, type TextRun } from './scene';
+import { EDGE_INSET, type Point, type Scene, type TextRun } from './scene';
 
 /** Candidate directions as turns from the preferred one, in radians. */
 const CANDIDATE_TURNS = [0, 1, -1, 2, -2, 3, -3, 4].map((octant) => (octant * Math.PI) / 4);
@@ -45,16 +46,6 @@ function fitBox(scene: Scene, center: Point, width: number): Box {
     scene.height - EDGE_INSET - height,
   );
   return { left, top, right: left + width, bottom: top + height };
-}
-
-export function doBoxesOverlap(first: Box, second: Box): boolean {
-  'worklet';
-  return (
-    first.left < second.right &&
-    second.left < first.right &&
-    first.top < second.bottom &&
-    second.top < first.bottom
-  );
 }
 
 function addLabelIfClear(scene: Scene, { runs, color }: LabelContent, box: Box): boolean {

@@ -1,16 +1,10 @@
+import type { Box } from '@/domain/geometry/box';
 import type { ColorToken } from '@/theme/colors';
 
 /** Canvas coordinates in points, with y downward. */
 export interface Point {
   x: number;
   y: number;
-}
-
-export interface Box {
-  left: number;
-  top: number;
-  right: number;
-  bottom: number;
 }
 
 export type FontRole = 'text' | 'symbol' | 'subscript';

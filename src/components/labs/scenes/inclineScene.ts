@@ -18,7 +18,7 @@ import {
   type Point,
   type Scene,
 } from '../canvas/scene';
-import { addCaption, SWATCH_HALF_WIDTH } from './addCaption';
+import { addCaption, getCaptionSwatch, SWATCH_HALF_WIDTH } from './addCaption';
 import { addGround } from './addGround';
 import type { LabScene } from './labScene';
 import { addVectorArrows } from './vectorArrows';
@@ -91,7 +91,8 @@ function addSlipAngle(scene: Scene, ramp: Ramp, { isStatic, slipAngleDegrees }: 
     [ramp.foot, offsetPoint(ramp.foot, Math.PI - slipAngle, length)],
     SLIP_LINE_STYLE,
   );
-  const swatch = addCaption(
+  const swatch = getCaptionSwatch(scene);
+  addCaption(
     scene,
     `${isStatic ? 'Stays still up to' : 'Slides above'} ${formatLabQuantity(slipAngleDegrees, '°')}`,
   );

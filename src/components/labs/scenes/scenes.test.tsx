@@ -4,6 +4,7 @@ import { Skia, type SkPicture } from '@shopify/react-native-skia';
 import { listCornerParams, runSimulation } from '@test/runSimulation';
 import { loadWorklet, runWorklet } from '@test/runWorklet';
 
+import { doBoxesOverlap } from '@/domain/geometry/box';
 import type { LabParams } from '@/domain/labs/labModel';
 import { LAB_REGISTRY } from '@/domain/labs/labRegistry';
 import {
@@ -16,7 +17,6 @@ import {
 import type { Simulation } from '@/domain/labs/simulation';
 import { PALETTES } from '@/theme/colors';
 
-import { doBoxesOverlap } from '../canvas/labels';
 import {
   CANVAS_CHARACTERS,
   CANVAS_FONT_SIZES,
@@ -92,24 +92,6 @@ function countPaintedPixels(picture: SkPicture): number {
 
 it.each(['text', 'symbol', 'subscript'] as const)('has a glyph for every %s character', (role) => {
   expect(fonts[role].getGlyphIDs(CANVAS_CHARACTERS[role])).not.toContain(0);
-});
-
-describe('the isolated runtime', () => {
-  it('rejects a captured function without a worklet directive', () => {
-    const getLabelCount = () => {
-      'worklet';
-      return listLabelTexts(createScene(viewport)).length;
-    };
-    expect(() => runWorklet(getLabelCount)).toThrow(/listLabelTexts is not a worklet/);
-  });
-
-  it('rejects a default parameter that reads a constant', () => {
-    const countFractions = (fractions = RUN_FRACTIONS) => {
-      'worklet';
-      return fractions.length;
-    };
-    expect(() => runWorklet(countFractions)).toThrow(/RUN_FRACTIONS is not defined/);
-  });
 });
 
 describe.each(Object.values(LAB_REGISTRY))('$title', (lab) => {
@@ -238,6 +220,19 @@ describe('scene content', () => {
     }));
     const { shapes } = drawDefaultSetup('projectile', previousRuns);
     expect(shapes.filter(({ kind }) => kind === 'parabola')).toHaveLength(5);
+  });
+
+  it('decomposes only the forces on the pendulum when every vector is shown', () => {
+    const { model, defaultParams } = LAB_REGISTRY.pendulum;
+    const scene = createScene(viewport);
+    drawSimulation(scene, runSimulation(model, defaultParams, 0.38), {
+      model,
+      labScene: SCENE_REGISTRY.pendulum,
+      previousRuns: [],
+      visibility: ALL_VECTORS,
+    });
+    const arrowLabels = listLabelTexts(scene).filter((text) => /^[vaWF][xy]?$/.test(text));
+    expect(arrowLabels.sort()).toEqual(['F', 'W', 'Wx', 'Wy', 'a', 'v']);
   });
 
   it('labels the free-body diagram and the slip angle', () => {

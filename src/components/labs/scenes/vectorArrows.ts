@@ -31,6 +31,8 @@ export interface VectorLayout {
   maxLength: number;
   /** Multiplies `maxLength` for a quantity whose arrows have more room. */
   lengthFactors?: Partial<Record<VectorQuantity, number>>;
+  /** Limits the components that are drawn to those of one quantity. */
+  decomposedQuantity?: VectorQuantity;
   origin: Point;
   /** Origins of the vectors that do not start at `origin`. */
   originOverrides?: Partial<Record<VectorId, Point>>;
@@ -71,7 +73,9 @@ function createArrows(vector: LabVector, frame: SceneFrame, layout: VectorLayout
   };
   const arrows = [createArrow(vector.x, vector.y, '')];
   const shorterComponentLength = Math.min(Math.abs(vector.x), Math.abs(vector.y)) * scale;
-  if (frame.visibility.components && shorterComponentLength >= MIN_COMPONENT_LENGTH) {
+  const isDecomposed =
+    frame.visibility.components && quantity === (layout.decomposedQuantity ?? quantity);
+  if (isDecomposed && shorterComponentLength >= MIN_COMPONENT_LENGTH) {
     arrows.push(createArrow(vector.x, 0, 'x'), createArrow(0, vector.y, 'y'));
   }
   return arrows.filter(({ length }) => length >= MIN_ARROW_LENGTH);

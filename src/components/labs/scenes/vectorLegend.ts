@@ -49,6 +49,20 @@ export function addLegendRows(scene: Scene, frame: SceneFrame): number {
   return bottom;
 }
 
+/** Lists the magnitudes in the two top corners, and returns the y coordinate below them. */
+export function addLegendCorners(scene: Scene, frame: SceneFrame): number {
+  'worklet';
+  const entries = createEntries(scene, frame);
+  const rowCount = Math.ceil(entries.length / 2);
+  const rowHeight = getLineHeight(scene) + ROW_GAP;
+  const rightWidth = Math.max(0, ...entries.slice(rowCount).map(({ slotWidth }) => slotWidth));
+  entries.forEach(({ content }, index) => {
+    const x = index < rowCount ? LEGEND_INSET : scene.width - LEGEND_INSET - rightWidth;
+    addFixedLabel(scene, content, { x, y: LEGEND_TOP + ((index % rowCount) + 0.5) * rowHeight }, 0);
+  });
+  return LEGEND_TOP + rowCount * rowHeight;
+}
+
 /** Lists the magnitudes down the right edge, and returns the x coordinate left of them. */
 export function addLegendColumn(scene: Scene, frame: SceneFrame): number {
   'worklet';
