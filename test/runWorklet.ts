@@ -23,6 +23,11 @@ function isPassedByReference(value: object): boolean {
   return !isPlainObject || Reflect.get(value, '_isReanimatedSharedValue') === true;
 }
 
+/** A worklet may capture an ordinary function in order to schedule it on the React Native thread. */
+function isOnlyScheduled(name: string, code: string): boolean {
+  return new RegExp(`scheduleOnRN\\(${name}[,)]`).test(code) && !code.includes(`${name}(`);
+}
+
 function transferFunction(value: object, path: string, runtime: IsolatedRuntime): unknown {
   if (!isCompiledWorklet(value)) {
     throw new Error(`${path} is not a worklet: it has no compiled 'worklet' directive`);
@@ -31,7 +36,9 @@ function transferFunction(value: object, path: string, runtime: IsolatedRuntime)
   const copy: unknown = runInContext(`(${value.__initData.code})`, runtime.context).bind(receiver);
   runtime.copies.set(value, copy);
   for (const [name, capturedValue] of Object.entries(value.__closure)) {
-    receiver.__closure[name] = transferValue(capturedValue, `${path} > ${name}`, runtime);
+    receiver.__closure[name] = isOnlyScheduled(name, value.__initData.code)
+      ? capturedValue
+      : transferValue(capturedValue, `${path} > ${name}`, runtime);
   }
   return copy;
 }
@@ -53,8 +60,8 @@ function transferValue(value: unknown, path: string, runtime: IsolatedRuntime): 
 /**
  * Rebuilds `worklet` as a phone's UI runtime does: from its compiled source and its closure alone,
  * in a context without this module graph. Throws if the closure or an argument holds a function
- * that is not a worklet. `hostObjects` are native objects on a phone (such as `Skia`) and are
- * passed by reference. Needs the worklets Babel plugin, so call it from a *.test.tsx file.
+ * that is not a worklet. `hostObjects` are native objects on a phone (such as `Skia`) or library
+ * functions, and are passed by reference. Needs the worklets Babel plugin, so call it from a *.test.tsx file.
  */
 export function loadWorklet<Arguments extends unknown[], Result>(
   worklet: (...args: Arguments) => Result,
