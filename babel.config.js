@@ -1,3 +1,11 @@
-module.exports = {
-  presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
+module.exports = (api) => {
+  // Under Jest, lazy imports stand in for Metro's inline requires.
+  const isJest = api.caller((caller) => caller?.bundler === 'jest');
+  const lazyImports = isJest ? () => true : undefined;
+  return {
+    presets: [
+      ['babel-preset-expo', { jsxImportSource: 'nativewind', lazyImports }],
+      'nativewind/babel',
+    ],
+  };
 };

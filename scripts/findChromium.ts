@@ -5,7 +5,8 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Returns CHROMIUM_PATH, or else the first Chromium executable on PATH. */
 export function findChromium(): string {
-  const candidates = (process.env.PATH ?? '')
+  const searchPath: string = process.env.PATH ?? '';
+  const candidates = searchPath
     .split(path.delimiter)
     .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)));
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
