@@ -35,8 +35,14 @@ export function createCatalogSearch(items: (Topic | Formula)[]) {
   };
 }
 
+let catalogSearch: ReturnType<typeof createCatalogSearch> | undefined;
+
 /** Searches topics and formulas in the one index that the atlas and the formula picker share. */
-export const searchCatalog = createCatalogSearch([...topics, ...formulas]);
+export function searchCatalog(query: string) {
+  // Reading `formulas` evaluates every formula file, which start-up does not need.
+  catalogSearch ??= createCatalogSearch([...topics, ...formulas]);
+  return catalogSearch(query);
+}
 
 export function buildCatalogIndex() {
   searchCatalog('');
