@@ -13,6 +13,7 @@ type CalendarCardProps = {
   minDate: string;
   maxDate: string;
   renderDay: (date: string) => ReactNode;
+  hasFixedHeight?: boolean;
   children?: ReactNode;
 };
 
@@ -21,6 +22,7 @@ export function CalendarCard({
   minDate,
   maxDate,
   renderDay,
+  hasFixedHeight,
   children,
 }: CalendarCardProps) {
   const [month, setMonth] = useState(() => parseISO(initialDate));
@@ -34,7 +36,11 @@ export function CalendarCard({
       />
       {/* The negative margin keeps a day 44 points wide on a 360-point screen. */}
       <View className="-mx-[15px]">
-        <MonthGrid month={month} renderDay={(day) => renderDay(formatDateKey(day))} />
+        <MonthGrid
+          month={month}
+          hasFixedHeight={hasFixedHeight}
+          renderDay={(day) => renderDay(formatDateKey(day))}
+        />
       </View>
       {children}
     </Card>

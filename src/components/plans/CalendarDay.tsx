@@ -7,8 +7,11 @@ import type { DayStatus } from '@/domain/plans/getDayStatus';
 import { formatDay } from '@/domain/text/formatDay';
 import type { ColorToken } from '@/theme/colors';
 
+/** 'selectable' is a day of the date picker. */
+type CalendarDayStatus = DayStatus | 'selectable';
+
 export const DAY_STYLES: Record<
-  DayStatus,
+  CalendarDayStatus,
   { label: string; className: string; color: ColorToken }
 > = {
   done: { label: 'Done', className: 'bg-brand', color: 'onBrand' },
@@ -17,12 +20,13 @@ export const DAY_STYLES: Record<
   missed: { label: 'Missed', className: 'border border-outline', color: 'muted' },
   test: { label: 'Test', className: 'bg-coral', color: 'canvas' },
   free: { label: '', className: '', color: 'muted' },
+  selectable: { label: '', className: 'bg-panel', color: 'foreground' },
 };
 
 type CalendarDayProps = {
   date: string;
   today: string;
-  status: DayStatus;
+  status: CalendarDayStatus;
   isSelected: boolean;
   disabled?: boolean;
   onPress: (date: string) => void;

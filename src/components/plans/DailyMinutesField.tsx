@@ -15,7 +15,6 @@ export function DailyMinutesField({ control }: { control: PlanFormControl }) {
       render={({ field, fieldState }) => (
         <View className="gap-2">
           <TextField
-            ref={field.ref}
             label="Minutes a day"
             inputMode="numeric"
             returnKeyType="done"

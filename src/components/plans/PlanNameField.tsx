@@ -10,9 +10,8 @@ export function PlanNameField({ control }: { control: PlanFormControl }) {
       name="name"
       render={({ field, fieldState }) => (
         <TextField
-          ref={field.ref}
           label="Plan name"
-          placeholder="Mechanics test"
+          placeholder="e.g. Mechanics test"
           returnKeyType="done"
           value={field.value}
           onChangeText={field.onChange}

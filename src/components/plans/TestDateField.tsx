@@ -21,16 +21,20 @@ export function TestDateField({ control }: { control: PlanFormControl }) {
     field.onChange(date);
     setIsOpen(false);
   };
-  const renderDay = (date: string) => (
-    <CalendarDay
-      date={date}
-      today={today}
-      status={date === field.value ? 'test' : 'free'}
-      isSelected={date === field.value}
-      disabled={date < minDate || date > maxDate}
-      onPress={selectDate}
-    />
-  );
+  const renderDay = (date: string) => {
+    const isInRange = date >= minDate && date <= maxDate;
+    const unselectedStatus = isInRange ? 'selectable' : 'free';
+    return (
+      <CalendarDay
+        date={date}
+        today={today}
+        status={date === field.value ? 'test' : unselectedStatus}
+        isSelected={date === field.value}
+        disabled={!isInRange}
+        onPress={selectDate}
+      />
+    );
+  };
 
   return (
     <>
@@ -48,6 +52,7 @@ export function TestDateField({ control }: { control: PlanFormControl }) {
           minDate={minDate}
           maxDate={maxDate}
           renderDay={renderDay}
+          hasFixedHeight
         />
       </Sheet>
     </>

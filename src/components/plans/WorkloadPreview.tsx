@@ -33,7 +33,7 @@ export function WorkloadPreview({
 }
 
 function ScheduleSummary({ schedule }: { schedule: Schedule }) {
-  const { addedTasks, tasksPerDay, isOverBudget } = schedule;
+  const { addedTasks, tasksPerDay, isOverBudget, skippedLessonCount } = schedule;
   const dayCount = new Set(addedTasks.map((task) => task.date)).size;
   const formatTaskCount = (kind: PlanTaskKind) =>
     String(addedTasks.filter((task) => task.kind === kind).length);
@@ -52,6 +52,12 @@ function ScheduleSummary({ schedule }: { schedule: Schedule }) {
           ? `${formatCount(addedTasks.length, 'task')} of ${MINUTES_PER_TASK} minutes over ${formatCount(dayCount, 'day')}.`
           : 'No days are left to plan after today.'}
       </Text>
+      {dayCount > 0 && skippedLessonCount > 0 && (
+        <Text color="muted">
+          For {formatCount(skippedLessonCount, 'topic')} there is time for review, but not for the
+          lesson.
+        </Text>
+      )}
       <KpiRow
         items={[
           { label: 'Lessons', value: formatTaskCount('lesson') },

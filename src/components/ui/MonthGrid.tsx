@@ -9,11 +9,17 @@ import { View } from 'react-native';
 import { Text } from './Text';
 
 const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
+const MAX_WEEK_COUNT = 6;
 
-type MonthGridProps = { month: Date; renderDay: (day: Date) => ReactNode };
+type MonthGridProps = {
+  month: Date;
+  renderDay: (day: Date) => ReactNode;
+  /** Pads every month to six weeks, so that the controls above it in a sheet stay still. */
+  hasFixedHeight?: boolean;
+};
 
 /** Lays out the days of the month that contains `month`, in weeks that start on Monday. */
-export function MonthGrid({ month, renderDay }: MonthGridProps) {
+export function MonthGrid({ month, renderDay, hasFixedHeight = false }: MonthGridProps) {
   const mondays = eachWeekOfInterval(
     { start: startOfMonth(month), end: endOfMonth(month) },
     { weekStartsOn: 1 },
@@ -39,6 +45,10 @@ export function MonthGrid({ month, renderDay }: MonthGridProps) {
           })}
         </View>
       ))}
+      {hasFixedHeight &&
+        Array.from({ length: MAX_WEEK_COUNT - mondays.length }, (_, index) => (
+          <View key={index} className="h-touch" />
+        ))}
     </View>
   );
 }

@@ -61,6 +61,14 @@ describe('a new plan', () => {
     expect(createSchedule({ topicIds: createTopicIds(11) }).addedTasks).toHaveLength(11);
   });
 
+  it.each([
+    [8, 0],
+    [10, 2],
+  ])('with %i topics over 8 study days skips %i lessons', (topicCount, expectedCount) => {
+    const { skippedLessonCount } = createSchedule({ topicIds: createTopicIds(topicCount) });
+    expect(skippedLessonCount).toBe(expectedCount);
+  });
+
   it('starts a topic with practice when its lesson is finished', () => {
     const { addedTasks } = createSchedule({}, { finishedLessonIds: new Set(['a']) });
     expect(formatTasks(addedTasks.slice(0, 2))).toEqual(['01 practice a', '02 lesson b']);

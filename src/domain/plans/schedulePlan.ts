@@ -25,6 +25,8 @@ export type Schedule = {
   tasksPerDay: number;
   /** True when covering every topic takes more tasks a day than `dailyMinutes` allows. */
   isOverBudget: boolean;
+  /** The number of topics with an unfinished lesson that first come up on a review day. */
+  skippedLessonCount: number;
 };
 
 type OpenDay = { date: string; isReview: boolean; keptTaskCount: number };
@@ -95,10 +97,15 @@ export function schedulePlan(request: ScheduleRequest): Schedule {
   const budgetTasksPerDay = Math.max(1, Math.floor(plan.dailyMinutes / MINUTES_PER_TASK));
   const { slots, tasksPerDay } = allocateSlots(days, budgetTasksPerDay, uncoveredTopicCount);
 
+  const addedTasks = assignRoundRobin(slots, topics);
+  const neededLessonCount = topics.filter((topic) => topic.needsLesson).length;
+
   return {
-    addedTasks: assignRoundRobin(slots, topics),
+    addedTasks,
     removedTaskIds: existingTasks.filter((task) => !isKept(task)).map((task) => task.id),
     tasksPerDay,
     isOverBudget: tasksPerDay > budgetTasksPerDay,
+    skippedLessonCount:
+      neededLessonCount - addedTasks.filter(({ kind }) => kind === 'lesson').length,
   };
 }

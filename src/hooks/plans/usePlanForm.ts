@@ -35,6 +35,8 @@ export function usePlanForm(planId: string | undefined) {
 
   const form = useForm({
     resolver: zodResolver(schema),
+    // Focus would open the keyboard over the other fields' errors.
+    shouldFocusError: false,
     defaultValues: {
       name: existingPlan?.name ?? '',
       testDate: existingPlan?.testDate ?? '',
