@@ -21,13 +21,14 @@ test('topic and lesson', async ({ page, openApp, saveScreenshot }) => {
   await page.getByRole('button', { name: 'Verified' }).first().click();
   await saveScreenshot('learn-verified');
   await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Show tips' }).click();
+  await saveScreenshot('learn-tips');
+  await page.getByRole('button', { name: 'Close' }).click();
   await page
     .getByRole('button', { name: 'Solve with this formula' })
-    .first()
+    .nth(1)
     .scrollIntoViewIfNeeded();
   await saveScreenshot('learn-formula');
-  await page.getByText('Common mistake').first().scrollIntoViewIfNeeded();
-  await saveScreenshot('learn-tips');
 
   await page.getByRole('button', { name: 'Start lesson' }).click();
   const nextButton = page.getByRole('button', { name: 'Next' });

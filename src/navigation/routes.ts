@@ -25,7 +25,11 @@ export type StudyRoutes = {
   PracticeSession: PracticeSessionParams;
 };
 
-export type LearnRoutes = StudyRoutes & { Atlas: undefined; Topic: { topicId: string } };
+export type LearnRoutes = StudyRoutes & {
+  Atlas: undefined;
+  /** `firstFormulaId` is listed before the topic's other formulas. */
+  Topic: { topicId: string; firstFormulaId?: string };
+};
 
 export type SolverRoutes = { Solver: SolverParams | undefined };
 

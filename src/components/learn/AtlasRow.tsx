@@ -36,7 +36,9 @@ export function AtlasRow({ item }: { item: AtlasItem }) {
       label={`${topic.title}, ${stageLabel}, ${detail}, lesson ${isFinished ? 'done' : 'not done'}`}
       icon={topic.icon}
       iconColor={BRANCH_COLORS[topic.branch]}
-      onPress={() => navigation.navigate('Topic', { topicId: topic.id })}
+      onPress={() =>
+        navigation.navigate('Topic', { topicId: topic.id, firstFormulaId: formula?.id })
+      }
       trailing={
         <View className="w-8 items-center">
           {isFinished ? (

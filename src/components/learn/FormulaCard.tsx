@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { ModelIgnores } from '@/components/formula/ModelIgnores';
@@ -12,7 +13,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { VariableTable } from './VariableTable';
 import { VerifiedBadge } from './VerifiedBadge';
 
-export function FormulaCard({ formula }: { formula: Formula }) {
+export const FormulaCard = memo(function FormulaCard({ formula }: { formula: Formula }) {
   const navigation = useAppNavigation();
   const { tex, speech } = printFormula(formula);
   const openSolver = () =>
@@ -42,4 +43,4 @@ export function FormulaCard({ formula }: { formula: Formula }) {
       </View>
     </Card>
   );
-}
+});

@@ -1,6 +1,5 @@
 import { RichText } from '@/components/math/RichText';
 import { Notice } from '@/components/ui/Notice';
-import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { Tip } from '@/domain/catalog/topic';
 
 const TIP_NOTICES = {
@@ -10,14 +9,9 @@ const TIP_NOTICES = {
 } as const;
 
 export function TipList({ tips }: { tips: Tip[] }) {
-  return (
-    <>
-      <SectionHeader title="Tips" />
-      {tips.map((tip) => (
-        <Notice key={tip.id} {...TIP_NOTICES[tip.kind]}>
-          <RichText>{tip.text}</RichText>
-        </Notice>
-      ))}
-    </>
-  );
+  return tips.map((tip) => (
+    <Notice key={tip.id} {...TIP_NOTICES[tip.kind]}>
+      <RichText>{tip.text}</RichText>
+    </Notice>
+  ));
 }

@@ -1,10 +1,12 @@
 import { SearchField } from '@/components/ui/SearchField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { buildCatalogIndex } from '@/content/search/searchCatalog';
+import { useTheme } from '@/contexts/ThemeContext';
 import { STAGE_LABELS } from '@/domain/catalog/stages';
 import type { TopicFilter } from '@/hooks/learn/useTopicFilter';
 
 export function TopicFilterControls({ filter }: { filter: TopicFilter }) {
+  const isLargeText = useTheme().textScale > 1;
   const options = [
     { value: false, label: STAGE_LABELS[filter.stage] },
     { value: true, label: 'All stages' },
@@ -13,6 +15,7 @@ export function TopicFilterControls({ filter }: { filter: TopicFilter }) {
     <>
       <SearchField
         label="Search topics and formulas"
+        placeholder={isLargeText ? 'Topic or formula' : undefined}
         value={filter.query}
         onChangeText={filter.setQuery}
         onFocus={buildCatalogIndex}

@@ -13,6 +13,8 @@ import { formatUnit, formatUnitSpeech } from '@/domain/units/formatUnit';
 
 const SYMBOL_COLUMN_WIDTH = 40;
 const CONSTANT_SIG_FIGS = 4;
+/** In characters. A longer unit or value moves under the name instead of narrowing it. */
+const MAX_INLINE_DETAIL_LENGTH = 5;
 
 export function VariableTable({ formula }: { formula: Formula }) {
   return (
@@ -48,6 +50,7 @@ type VariableRowProps = {
 
 function VariableRow({ symbol, name, detail, spokenDetail }: VariableRowProps) {
   const { textScale } = useTheme();
+  const canWrapDetail = detail.length > MAX_INLINE_DETAIL_LENGTH;
   return (
     <View
       accessible
@@ -57,9 +60,9 @@ function VariableRow({ symbol, name, detail, spokenDetail }: VariableRowProps) {
       <View style={{ minWidth: SYMBOL_COLUMN_WIDTH * textScale }}>
         <MathView tex={symbol.tex} label={symbol.speech} fontSize={17} align="left" />
       </View>
-      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+      <View className={`flex-1 flex-row items-center gap-x-3 ${canWrapDetail ? 'flex-wrap' : ''}`}>
         <RichText className="shrink">{name}</RichText>
-        <RichText color="muted" className="ml-auto shrink">
+        <RichText color="muted" className="ml-auto max-w-full">
           {detail}
         </RichText>
       </View>

@@ -1,17 +1,22 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { Ref } from 'react';
+import { FlatList, type FlatListProps } from 'react-native';
 
 const CONTENT_PADDING = { paddingHorizontal: 20, paddingTop: 8, paddingBottom: 20 };
 
-/** A virtualized list with a screen's padding, for a Screen whose `isScrollable` is false. */
-export function ScreenList<Item>(props: FlashListProps<Item>) {
+type ScreenListProps<Item> = FlatListProps<Item> & { ref?: Ref<FlatList<Item>> };
+
+/**
+ * A virtualized list with a screen's padding, for a Screen whose `isScrollable` is false.
+ * It is a FlatList because FlashList 2.0 can throw when `data` shrinks during a pending layout.
+ */
+export function ScreenList<Item>(props: ScreenListProps<Item>) {
   return (
-    <FlashList
+    <FlatList
       contentContainerStyle={CONTENT_PADDING}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      showsVerticalScrollIndicator={false}
-      // The default keeps a visible row still when data changes, which scrolls filtered results.
-      maintainVisibleContentPosition={{ disabled: true }}
+      // On Android, clipping detaches the header and takes the focus from its search field.
+      removeClippedSubviews={false}
       {...props}
     />
   );

@@ -1,4 +1,6 @@
-import { View } from 'react-native';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
+import { View, type FlatList } from 'react-native';
 
 import { AtlasRow } from '@/components/learn/AtlasRow';
 import { TopicFilterControls } from '@/components/learn/TopicFilterControls';
@@ -7,16 +9,19 @@ import { UpNextCard } from '@/components/learn/UpNextCard';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenList } from '@/components/ui/ScreenList';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
-import { useAtlas } from '@/hooks/learn/useAtlas';
+import { useAtlas, type AtlasItem } from '@/hooks/learn/useAtlas';
 
 export function AtlasScreen() {
   const { filter, items, nextTopic } = useAtlas();
+  const listRef = useRef<FlatList<AtlasItem>>(null);
+  useScrollToTop(listRef);
+
   return (
     <Screen isScrollable={false}>
       <ScreenList
+        ref={listRef}
         data={items}
         keyExtractor={(item) => (item.type === 'topic' ? item.topic.id : item.branch)}
-        getItemType={(item) => item.type}
         renderItem={({ item }) => <AtlasRow item={item} />}
         ListHeaderComponent={
           <View className="gap-block pb-1">

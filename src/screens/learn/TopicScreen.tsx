@@ -1,47 +1,57 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { FormulaCard } from '@/components/learn/FormulaCard';
 import { TipList } from '@/components/learn/TipList';
-import { TopicActions } from '@/components/learn/TopicActions';
-import { RichText } from '@/components/math/RichText';
-import { Badge } from '@/components/ui/Badge';
+import { TipsButton } from '@/components/learn/TipsButton';
+import { TopicOverview } from '@/components/learn/TopicOverview';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenList } from '@/components/ui/ScreenList';
-import { Text } from '@/components/ui/Text';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 import { findFormula } from '@/content/formulaCatalog';
 import { findTopic } from '@/content/topicCatalog';
-import { STAGE_LABELS } from '@/domain/catalog/stages';
 import type { ScreenProps } from '@/navigation/routes';
 
+/** The scroll offset, in points, past which the header repeats the title. */
+const HEADER_TITLE_OFFSET = 72;
+/** Typesetting few cards at a time keeps the opening transition responsive. */
+const CARDS_PER_BATCH = 2;
+
 export function TopicScreen({ route }: ScreenProps<'Topic'>) {
-  const topic = findTopic(route.params.topicId);
-  if (!topic) throw new Error(`Unknown topicId "${route.params.topicId}"`);
+  const { topicId, firstFormulaId } = route.params;
+  const topic = findTopic(topicId);
+  if (!topic) throw new Error(`Unknown topicId "${topicId}"`);
+
+  const [hasHeaderTitle, setHasHeaderTitle] = useState(false);
+  const formulaIds = new Set([firstFormulaId ?? topic.formulaIds[0], ...topic.formulaIds]);
+  const header = (
+    <ScreenHeader
+      title={hasHeaderTitle ? topic.title : undefined}
+      maxTitleLines={1}
+      trailing={<TipsButton tips={topic.tips} />}
+    />
+  );
 
   return (
-    <Screen header={<ScreenHeader />} isScrollable={false}>
+    <Screen header={header} isScrollable={false}>
       <ScreenList
-        data={topic.formulaIds.flatMap((formulaId) => findFormula(formulaId) ?? [])}
+        data={[...formulaIds].flatMap((formulaId) => findFormula(formulaId) ?? [])}
         keyExtractor={(formula) => formula.id}
+        initialNumToRender={CARDS_PER_BATCH}
+        maxToRenderPerBatch={CARDS_PER_BATCH}
+        onScroll={({ nativeEvent }) =>
+          setHasHeaderTitle(nativeEvent.contentOffset.y > HEADER_TITLE_OFFSET)
+        }
         renderItem={({ item }) => (
           <View className="pt-block">
             <FormulaCard formula={item} />
           </View>
         )}
-        ListHeaderComponent={
-          <View className="gap-1.5">
-            <Badge label={STAGE_LABELS[topic.stage]} />
-            <Text role="heading" variant="title">
-              {topic.title}
-            </Text>
-            <RichText color="muted" className="pb-2">
-              {topic.summary}
-            </RichText>
-            <TopicActions topic={topic} />
-          </View>
-        }
+        ListHeaderComponent={<TopicOverview topic={topic} />}
         ListFooterComponent={
           <View className="gap-3 pt-5">
+            <SectionHeader title="Tips" />
             <TipList tips={topic.tips} />
           </View>
         }
