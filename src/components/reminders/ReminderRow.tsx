@@ -1,4 +1,4 @@
-import { useState, type ComponentProps } from 'react';
+import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
@@ -17,7 +17,7 @@ import { TimePicker } from './TimePicker';
 const DEFAULT_TIME: TimeOfDay = { hour: 18, minute: 0 };
 
 /** Shows the daily reminder's time and opens the sheet that sets or clears it. */
-export function ReminderRow({ variant }: Pick<ComponentProps<typeof ListRow>, 'variant'>) {
+export function ReminderRow() {
   const reminderTime = useAppStore((state) => state.settings.reminderTime);
   const updateSettings = useAppStore((state) => state.updateSettings);
   const { requestPermission } = useReminderPermission();
@@ -56,7 +56,6 @@ export function ReminderRow({ variant }: Pick<ComponentProps<typeof ListRow>, 'v
         subtitle={savedTime ? `Every day at ${formatTimeOfDay(savedTime)}` : 'Off'}
         icon="notifications"
         iconColor="yellow"
-        variant={variant}
         onPress={openSheet}
       />
       <Sheet isOpen={isSheetOpen} title="Remind me daily at" onClose={closeSheet} footer={footer}>

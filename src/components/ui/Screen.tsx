@@ -39,7 +39,6 @@ export function Screen({ children, header, footer, isScrollable = true, scrollRe
           ref={scrollRef}
           bottomOffset={FOCUSED_FIELD_MARGIN + (footer ? footerHeight : 0)}
           keyboardShouldPersistTaps="handled"
-          showsVerticalScrollIndicator={false}
           style={{ flex: 1 }}
           contentContainerStyle={{ flexGrow: 1 }}
         >

@@ -35,6 +35,8 @@ export function Sheet({ isOpen, ...panelProps }: SheetPanelProps & { isOpen: boo
           />
           <KeyboardAvoidingView
             behavior="padding"
+            // The keyboard covers the home bar, and so also the padding that SheetPanel adds for it.
+            keyboardVerticalOffset={-insets.bottom}
             pointerEvents="box-none"
             style={{ flex: 1, justifyContent: 'flex-end', paddingTop: insets.top + TOP_MARGIN }}
           >

@@ -1,5 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
+import { colorScheme } from 'nativewind';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 
@@ -22,6 +23,11 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
     () => ({ scheme, colors: PALETTES[scheme], textScale, isReduceMotionEnabled }),
     [scheme, textScale, isReduceMotionEnabled],
   );
+
+  // System views, such as the share sheet and the text selection menu, follow the app's theme.
+  useEffect(() => {
+    colorScheme.set(settings.theme);
+  }, [settings.theme]);
 
   // The native root view shows through during screen transitions.
   useEffect(() => {

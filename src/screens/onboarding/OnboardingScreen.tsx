@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { StageOptions } from '@/components/onboarding/StageOptions';
 import { Button } from '@/components/ui/Button';
@@ -9,9 +9,13 @@ import { Text } from '@/components/ui/Text';
 import { useAppStore } from '@/contexts/StoreContext';
 import type { Stage } from '@/domain/catalog/stages';
 
+/** In points. A shorter window needs a smaller logo to show all four stages. */
+const MIN_HEIGHT_FOR_LARGE_LOGO = 760;
+
 export function OnboardingScreen() {
   const completeOnboarding = useAppStore((state) => state.completeOnboarding);
   const [stage, setStage] = useState<Stage | null>(null);
+  const hasLargeLogo = useWindowDimensions().height >= MIN_HEIGHT_FOR_LARGE_LOGO;
 
   const submitStage = () => {
     if (stage) completeOnboarding(stage);
@@ -20,7 +24,7 @@ export function OnboardingScreen() {
   return (
     <Screen footer={<Button label="Start learning" disabled={!stage} onPress={submitStage} />}>
       <View className="grow justify-center gap-2 py-2">
-        <Logo height={124} />
+        <Logo height={hasLargeLogo ? 124 : 64} />
         <Text role="heading" variant="title" className="pt-3 text-center">
           Welcome to Fulcrum
         </Text>
