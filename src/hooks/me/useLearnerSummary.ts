@@ -1,18 +1,17 @@
 import { topics } from '@/content/topicCatalog';
 import { useAppStore } from '@/contexts/StoreContext';
+import { useFinishedLessonIds } from '@/hooks/learn/useFinishedLessonIds';
+import { useKnownAttempts } from '@/hooks/progress/useKnownAttempts';
 import { useStreak } from '@/hooks/progress/useStreak';
 
 export function useLearnerSummary() {
   const stage = useAppStore((state) => state.settings.stage);
   const dailySets = useAppStore((state) => state.dailySets);
-  const lessonProgress = useAppStore((state) => state.lessonProgress);
-  const attemptCount = useAppStore((state) => state.attempts.length);
+  const finishedLessonIds = useFinishedLessonIds();
+  const attemptCount = useKnownAttempts().length;
   const streak = useStreak();
 
   const stageLessonIds = topics.flatMap((topic) => (topic.stage === stage ? topic.lessonIds : []));
-  const finishedLessons = lessonProgress.filter(({ lessonId }) =>
-    stageLessonIds.includes(lessonId),
-  );
 
   return {
     stage,
@@ -20,6 +19,6 @@ export function useLearnerSummary() {
     attemptCount,
     finishedSetCount: dailySets.filter((dailySet) => dailySet.state === 'done').length,
     lessonCount: stageLessonIds.length,
-    finishedLessonCount: finishedLessons.length,
+    finishedLessonCount: stageLessonIds.filter((id) => finishedLessonIds.has(id)).length,
   };
 }
