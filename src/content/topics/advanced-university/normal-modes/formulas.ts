@@ -260,4 +260,87 @@ export const formulas = [
       expectedSiValues: [0.371119],
     },
   }),
+  defineFormula({
+    id: 'standing-wave-displacement',
+    name: 'Displacement in a standing wave',
+    expression: 'y = 2*A*sin(k*x)*cos(omega*t)',
+    variables: [
+      defineVariable('y', 'Displacement of the string', 'displacement'),
+      defineVariable('A', 'Amplitude of each traveling wave', 'length'),
+      defineVariable('k', 'Wave number', 'wavenumber'),
+      defineVariable('x', 'Distance from a node', 'length'),
+      defineVariable('omega', 'Angular frequency', 'angularFrequency'),
+      defineVariable('t', 'Time', 'time'),
+    ],
+    solvable: {
+      A: 'y/(2*sin(k*x)*cos(omega*t))',
+      k: [
+        {
+          expression: 'asin(y/(2*A*cos(omega*t)))/x',
+          meaning: 'The point lies before the first antinode.',
+        },
+        {
+          expression: '(pi - asin(y/(2*A*cos(omega*t))))/x',
+          meaning: 'The point lies between the first and second antinodes.',
+        },
+        {
+          expression: '(2*pi + asin(y/(2*A*cos(omega*t))))/x',
+          meaning:
+            'The point lies between the second and third antinodes. Adding any whole multiple of 2π/x also fits.',
+        },
+      ],
+      x: [
+        {
+          expression: 'asin(y/(2*A*cos(omega*t)))/k',
+          meaning: 'Before the first antinode. It repeats every wavelength.',
+        },
+        {
+          expression: '(pi - asin(y/(2*A*cos(omega*t))))/k',
+          meaning: 'Between the first and second antinodes. It repeats every wavelength.',
+        },
+        {
+          expression: '(2*pi + asin(y/(2*A*cos(omega*t))))/k',
+          meaning: 'Between the second and third antinodes. It repeats every wavelength.',
+        },
+      ],
+      omega: [
+        {
+          expression: 'acos(y/(2*A*sin(k*x)))/t',
+          meaning: 'In the first half of a cycle. Adding any whole multiple of 2π/t also fits.',
+        },
+        {
+          expression: '(2*pi - acos(y/(2*A*sin(k*x))))/t',
+          meaning: 'In the second half of a cycle. Adding any whole multiple of 2π/t also fits.',
+        },
+      ],
+      t: [
+        {
+          expression: 'acos(y/(2*A*sin(k*x)))/omega',
+          meaning: 'In the first half of a cycle. It repeats every period.',
+        },
+        {
+          expression: '(2*pi - acos(y/(2*A*sin(k*x))))/omega',
+          meaning: 'In the second half of a cycle. It repeats every period.',
+        },
+      ],
+    },
+    noRealSolutionReason: {
+      k: 'No point of the string is that far out at this time.',
+      x: 'No point of the string is that far out at this time.',
+      omega: 'This point never swings that far.',
+      t: 'This point never swings that far.',
+    },
+    ignores: [
+      'Loss at the reflection, which keeps the nodes from being still',
+      'Any other mode that sounds at the same time',
+    ],
+    keywords: ['standing wave equation', 'node', 'antinode', 'normal mode of a string'],
+    example: {
+      situation:
+        'Waves of amplitude 6.00 mm, with 3.50 rad/m and 140 rad/s, run both ways along a cord. A point 0.320 m from a node is seen at 5.00 ms.',
+      unknown: 'y',
+      inputs: { A: '6.00 mm', k: '3.50 rad/m', x: '0.320 m', omega: '140 rad/s', t: '5.00 ms' },
+      expectedSiValues: [0.00826122],
+    },
+  }),
 ];

@@ -25,7 +25,6 @@ export const topic = defineTopic({
     'impedance',
   ],
   formulaIds: [
-    'spring-angular-frequency',
     'coupled-masses-antisymmetric-mode',
     'coupled-pendulums-antisymmetric-mode',
     'mode-energy-transfer-time',
@@ -33,6 +32,7 @@ export const topic = defineTopic({
     'mass-chain-mode-frequency',
     'monatomic-chain-dispersion',
     'triatomic-asymmetric-stretch',
+    'standing-wave-displacement',
     'membrane-mode-frequency',
     'impedance-reflection-coefficient',
   ],

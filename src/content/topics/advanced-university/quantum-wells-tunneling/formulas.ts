@@ -250,4 +250,32 @@ export const formulas = [
       expectedSiValues: [0.111111],
     },
   }),
+  defineFormula({
+    id: 'box-density-of-states',
+    name: 'Density of states of electrons in a box',
+    expression: 'g = pi/2*(8*electronMass/planckConstant^2)^(3/2)*sqrt(E)',
+    variables: [
+      defineVariable(
+        'g',
+        'States per unit energy and volume, counting both spins',
+        'densityOfStates',
+        { defaultUnit: '1/(eV*m^3)' },
+      ),
+      defineVariable('E', 'Energy above the bottom of the well', 'energyMagnitude', {
+        defaultUnit: 'eV',
+      }),
+    ],
+    solvable: { E: '(2*g/pi)^2*(planckConstant^2/(8*electronMass))^3' },
+    ignores: [
+      'The gaps between levels, which matter in a box a few nanometers wide',
+      'The crystal lattice, which changes the effective mass and opens band gaps',
+    ],
+    keywords: ['free electron model', 'Fermi gas', 'metal', 'density of states'],
+    example: {
+      situation: 'The free electrons in a lithium bead fill its states up to 4.70 eV.',
+      unknown: 'g',
+      inputs: { E: '4.70 eV' },
+      expectedSiValues: [9.21774e46],
+    },
+  }),
 ];

@@ -3,24 +3,6 @@ import { defineVariable } from '@/domain/units/variable';
 
 export const formulas = [
   defineFormula({
-    id: 'period-frequency',
-    name: 'Period and frequency',
-    expression: 'T = 1/f',
-    variables: [
-      defineVariable('T', 'Period', 'time'),
-      defineVariable('f', 'Frequency', 'frequency'),
-    ],
-    solvable: { f: '1/T' },
-    ignores: ['Any variation from one cycle to the next'],
-    keywords: ['T = 1/f', 'cycles per second', 'hertz', 'rpm'],
-    example: {
-      situation: 'A ceiling fan turns at 2.50 Hz.',
-      unknown: 'T',
-      inputs: { f: '2.50 Hz' },
-      expectedSiValues: [0.4],
-    },
-  }),
-  defineFormula({
     id: 'angular-frequency',
     name: 'Angular frequency',
     expression: 'omega = 2*pi*f',
@@ -207,6 +189,36 @@ export const formulas = [
       unknown: 'N',
       inputs: { m: '60.0 kg', v: '11.0 m/s', r: '7.00 m', g: '9.81 m/s^2' },
       expectedSiValues: [448.543],
+    },
+  }),
+  defineFormula({
+    id: 'total-acceleration',
+    name: 'Total acceleration on a curve',
+    expression: 'a = sqrt(a_c^2 + a_t^2)',
+    variables: [
+      defineVariable('a', 'Total acceleration', 'accelerationMagnitude'),
+      defineVariable('a_c', 'Centripetal acceleration', 'accelerationMagnitude'),
+      defineVariable('a_t', 'Tangential acceleration', 'acceleration'),
+    ],
+    solvable: {
+      a_c: 'sqrt(a^2 - a_t^2)',
+      a_t: [
+        { expression: 'sqrt(a^2 - a_c^2)', meaning: 'The object is speeding up.' },
+        { expression: '-sqrt(a^2 - a_c^2)', meaning: 'The object is slowing down.' },
+      ],
+    },
+    noRealSolutionReason: 'Neither part of the acceleration can be larger than the total.',
+    ignores: [
+      'How the centripetal part changes with the speed: this is one instant',
+      'The direction of the total acceleration',
+    ],
+    keywords: ['nonuniform circular motion', 'tangential', 'radial', 'net acceleration'],
+    example: {
+      situation:
+        'A go-kart in a bend has a centripetal acceleration of 7.20 m/s² while it speeds up at 2.60 m/s².',
+      unknown: 'a',
+      inputs: { a_c: '7.20 m/s^2', a_t: '2.60 m/s^2' },
+      expectedSiValues: [7.65506],
     },
   }),
 ];

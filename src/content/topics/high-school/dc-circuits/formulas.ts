@@ -169,26 +169,6 @@ export const formulas = [
     },
   }),
   defineFormula({
-    id: 'series-resistance-three',
-    name: 'Three resistors in series',
-    expression: 'R = R_1 + R_2 + R_3',
-    variables: [
-      defineVariable('R', 'Total resistance', 'resistance'),
-      defineVariable('R_1', 'First resistance', 'resistance'),
-      defineVariable('R_2', 'Second resistance', 'resistance'),
-      defineVariable('R_3', 'Third resistance', 'resistance'),
-    ],
-    solvable: { R_1: 'R - R_2 - R_3', R_2: 'R - R_1 - R_3', R_3: 'R - R_1 - R_2' },
-    ignores: ['The resistance of the wires and joints'],
-    keywords: ['equivalent resistance', 'total resistance', 'series network'],
-    example: {
-      situation: 'Resistors of 150 Ω, 330 Ω and 470 Ω form one chain.',
-      unknown: 'R',
-      inputs: { R_1: '150 ohm', R_2: '330 ohm', R_3: '470 ohm' },
-      expectedSiValues: [950],
-    },
-  }),
-  defineFormula({
     id: 'parallel-resistance-three',
     name: 'Three resistors in parallel',
     expression: '1/R = 1/R_1 + 1/R_2 + 1/R_3',
@@ -267,6 +247,31 @@ export const formulas = [
       unknown: 'R_x',
       inputs: { R_1: '1000 ohm', R_2: '250 ohm', R_3: '482 ohm' },
       expectedSiValues: [120.5],
+    },
+  }),
+  defineFormula({
+    id: 'series-cells-current',
+    name: 'Current from identical cells in series',
+    expression: 'I = N*emf/(R + N*r)',
+    variables: [
+      defineVariable('I', 'Current', 'currentMagnitude'),
+      defineVariable('N', 'Number of cells', 'count', { min: 1 }),
+      defineVariable('emf', 'Emf of each cell', 'voltageMagnitude'),
+      defineVariable('R', 'Load resistance', 'resistance'),
+      defineVariable('r', 'Internal resistance of each cell', 'resistance'),
+    ],
+    solvable: { N: 'I*R/(emf - I*r)', emf: 'I*(R + N*r)/N', R: 'N*(emf/I - r)', r: 'emf/I - R/N' },
+    ignores: [
+      'Differences between the cells, such as one that is run down or reversed',
+      'The resistance of the contacts between cells',
+    ],
+    keywords: ['batteries in series', 'battery pack', 'internal resistance'],
+    example: {
+      situation:
+        'A camping lantern of 11.0 Ω runs on 4 cells in a row, each with an emf of 1.30 V and 0.150 Ω inside.',
+      unknown: 'I',
+      inputs: { N: '4', emf: '1.30 V', R: '11.0 ohm', r: '0.150 ohm' },
+      expectedSiValues: [0.448276],
     },
   }),
 ];

@@ -244,4 +244,29 @@ export const formulas = [
       expectedSiValues: [5],
     },
   }),
+  defineFormula({
+    id: 'surface-tension',
+    name: 'Surface tension',
+    expression: 'gamma = F/L',
+    variables: [
+      defineVariable('gamma', 'Surface tension', 'surfaceTension'),
+      defineVariable('F', 'Pull of the surface', 'forceMagnitude', { defaultUnit: 'mN' }),
+      defineVariable('L', 'Length of contact (count both faces of a film)', 'length', {
+        defaultUnit: 'cm',
+      }),
+    ],
+    solvable: { F: 'gamma*L', L: 'F/gamma' },
+    ignores: [
+      'Any angle between the surface and the measured force',
+      'The weight of the liquid that is lifted',
+    ],
+    keywords: ['liquid film', 'cohesion', 'force per length'],
+    example: {
+      situation:
+        'Lifting a thin plate out of dishwater takes an extra 1.54 mN, with 4.80 cm of wetted edge around it.',
+      unknown: 'gamma',
+      inputs: { F: '1.54 mN', L: '4.80 cm' },
+      expectedSiValues: [0.0320833],
+    },
+  }),
 ];

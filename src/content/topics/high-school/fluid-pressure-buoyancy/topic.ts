@@ -26,7 +26,6 @@ export const topic = defineTopic({
     'capillary',
   ],
   formulaIds: [
-    'hydrostatic-pressure',
     'absolute-pressure-at-depth',
     'gauge-pressure',
     'hydraulic-press-diameters',
@@ -34,6 +33,7 @@ export const topic = defineTopic({
     'fraction-submerged',
     'submerged-apparent-weight',
     'density-by-submersion',
+    'surface-tension',
     'capillary-rise',
     'bubble-pressure',
   ],

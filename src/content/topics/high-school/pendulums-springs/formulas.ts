@@ -199,41 +199,91 @@ export const formulas = [
     },
   }),
   defineFormula({
-    id: 'springs-in-series',
-    name: 'Springs in series',
-    expression: 'k = k_1*k_2/(k_1 + k_2)',
+    id: 'harmonic-velocity',
+    name: 'Velocity of an oscillator at a given time',
+    expression: 'v = -v_max*sin(2*pi*t/T)',
     variables: [
-      defineVariable('k', 'Combined spring constant', 'springConstant'),
-      defineVariable('k_1', 'First spring constant', 'springConstant'),
-      defineVariable('k_2', 'Second spring constant', 'springConstant'),
+      defineVariable('v', 'Velocity', 'velocity'),
+      defineVariable('v_max', 'Greatest speed', 'speed'),
+      defineVariable('t', 'Time since release from the positive side', 'time'),
+      defineVariable('T', 'Period', 'time'),
     ],
-    solvable: { k_1: 'k*k_2/(k_2 - k)', k_2: 'k*k_1/(k_1 - k)' },
-    ignores: ['The mass of the springs and of the link between them'],
-    keywords: ['end to end', 'effective spring constant'],
+    solvable: {
+      v_max: '-v/sin(2*pi*t/T)',
+      t: [
+        {
+          expression: '-T*asin(v/v_max)/(2*pi)',
+          meaning: 'Before it first reaches the middle. This repeats every period.',
+        },
+        {
+          expression: 'T*(pi + asin(v/v_max))/(2*pi)',
+          meaning: 'On the negative side of the middle. This repeats every period.',
+        },
+        {
+          expression: 'T*(2*pi - asin(v/v_max))/(2*pi)',
+          meaning: 'Back on the positive side. This repeats every period.',
+        },
+      ],
+      T: [
+        { expression: '-2*pi*t/asin(v/v_max)', meaning: 'It has not yet reached the middle.' },
+        {
+          expression: '2*pi*t/(pi + asin(v/v_max))',
+          meaning: 'It is on the negative side for the first time.',
+        },
+        {
+          expression: '2*pi*t/(2*pi - asin(v/v_max))',
+          meaning:
+            'It is back on the positive side. Adding whole cycles gives shorter periods that also fit.',
+        },
+      ],
+    },
+    noRealSolutionReason: 'The oscillator never moves faster than its greatest speed.',
+    ignores: [
+      'Friction, which lowers the greatest speed with every cycle',
+      'Any push at release: it starts from rest',
+    ],
+    keywords: ['simple harmonic motion', 'SHM', 'velocity as a function of time'],
     example: {
-      situation: 'A 120 N/m spring hangs from the end of a 180 N/m spring.',
-      unknown: 'k',
-      inputs: { k_1: '120 N/m', k_2: '180 N/m' },
-      expectedSiValues: [72],
+      situation:
+        'A toy on a spring bounces with a period of 1.40 s and a greatest speed of 0.540 m/s. It was released 0.250 s ago.',
+      unknown: 'v',
+      inputs: { v_max: '0.540 m/s', t: '0.250 s', T: '1.40 s' },
+      expectedSiValues: [-0.486523],
     },
   }),
   defineFormula({
-    id: 'springs-in-parallel',
-    name: 'Springs in parallel',
-    expression: 'k = k_1 + k_2',
+    id: 'spring-work',
+    name: 'Work done by a spring between two positions',
+    expression: 'W = 1/2*k*(x_1^2 - x_2^2)',
     variables: [
-      defineVariable('k', 'Combined spring constant', 'springConstant'),
-      defineVariable('k_1', 'First spring constant', 'springConstant'),
-      defineVariable('k_2', 'Second spring constant', 'springConstant'),
+      defineVariable('W', 'Work done by the spring', 'energy'),
+      defineVariable('k', 'Spring constant', 'springConstant'),
+      defineVariable('x_1', 'Initial stretch (negative if compressed)', 'displacement'),
+      defineVariable('x_2', 'Final stretch (negative if compressed)', 'displacement'),
     ],
-    solvable: { k_1: 'k - k_2', k_2: 'k - k_1' },
-    ignores: ['Tilting of the load, which stretches the springs unequally'],
-    keywords: ['side by side', 'effective spring constant'],
+    solvable: {
+      k: '2*W/(x_1^2 - x_2^2)',
+      x_1: [
+        { expression: 'sqrt(x_2^2 + 2*W/k)', meaning: 'The spring starts out stretched.' },
+        { expression: '-sqrt(x_2^2 + 2*W/k)', meaning: 'The spring starts out compressed.' },
+      ],
+      x_2: [
+        { expression: 'sqrt(x_1^2 - 2*W/k)', meaning: 'The spring ends up stretched.' },
+        { expression: '-sqrt(x_1^2 - 2*W/k)', meaning: 'The spring ends up compressed.' },
+      ],
+    },
+    noRealSolutionReason: {
+      x_1: 'The spring cannot take in more energy than it holds at the end.',
+      x_2: 'The spring cannot do more work than the energy that it starts with.',
+    },
+    ignores: ['Stretching past the elastic limit', 'The mass of the spring'],
+    keywords: ['variable force', 'elastic energy change', 'work to stretch a spring'],
     example: {
-      situation: 'An exercise handle pulls on a 150 N/m spring and a 220 N/m spring side by side.',
-      unknown: 'k',
-      inputs: { k_1: '150 N/m', k_2: '220 N/m' },
-      expectedSiValues: [370],
+      situation:
+        'As a garden gate shuts, the stretch of its 260 N/m spring drops from 14.0 cm to 3.50 cm.',
+      unknown: 'W',
+      inputs: { k: '260 N/m', x_1: '14.0 cm', x_2: '3.50 cm' },
+      expectedSiValues: [2.38875],
     },
   }),
 ];

@@ -34,8 +34,8 @@ export const topic = defineTopic({
     'pendulum-restoring-force',
     'pendulum-max-speed',
     'spring-speed-at-position',
-    'springs-in-series',
-    'springs-in-parallel',
+    'harmonic-velocity',
+    'spring-work',
   ],
   labId: 'pendulum',
   tips: [

@@ -21,26 +21,6 @@ export const formulas = [
     },
   }),
   defineFormula({
-    id: 'intensity-power-area',
-    name: 'Intensity',
-    expression: 'I = P/A',
-    variables: [
-      defineVariable('I', 'Intensity', 'intensity'),
-      defineVariable('P', 'Power', 'power'),
-      defineVariable('A', 'Area', 'area'),
-    ],
-    solvable: { P: 'I*A', A: 'P/I' },
-    ignores: ['A surface tilted away from the wave', 'Uneven spread of the power over the area'],
-    keywords: ['power per area', 'irradiance', 'energy flux', 'sunlight'],
-    example: {
-      situation:
-        'Traffic noise of intensity 2.0 × 10⁻⁵ W/m² comes through an open window of area 1.5 m².',
-      unknown: 'P',
-      inputs: { I: '2.0e-5 W/m^2', A: '1.5 m^2' },
-      expectedSiValues: [3e-5],
-    },
-  }),
-  defineFormula({
     id: 'point-source-intensity',
     name: 'Intensity from a point source',
     expression: 'I = P/(4*pi*r^2)',
@@ -214,6 +194,26 @@ export const formulas = [
       unknown: 'theta',
       inputs: { v: '295 m/s', v_s: '480 m/s' },
       expectedSiValues: [0.661858],
+    },
+  }),
+  defineFormula({
+    id: 'path-phase-difference',
+    name: 'Phase difference from path difference',
+    expression: 'Delta_phi = 2*pi*Delta_x/lambda',
+    variables: [
+      defineVariable('Delta_phi', 'Phase difference', 'angle', { defaultUnit: 'rad' }),
+      defineVariable('Delta_x', 'Path difference', 'displacement'),
+      defineVariable('lambda', 'Wavelength', 'wavelength'),
+    ],
+    solvable: { Delta_x: 'lambda*Delta_phi/(2*pi)', lambda: '2*pi*Delta_x/Delta_phi' },
+    ignores: ['Sources that start out of step', 'Phase flips on reflection'],
+    keywords: ['interference', 'in phase', 'out of phase', 'two speakers'],
+    example: {
+      situation:
+        'You sit 0.300 m farther from one speaker than the other, and both play a tone of wavelength 0.800 m.',
+      unknown: 'Delta_phi',
+      inputs: { Delta_x: '0.300 m', lambda: '0.800 m' },
+      expectedSiValues: [2.35619],
     },
   }),
 ];

@@ -26,10 +26,10 @@ export const topic = defineTopic({
   ],
   formulaIds: [
     'speed-of-sound-air',
-    'intensity-power-area',
     'point-source-intensity',
     'sound-intensity-level',
     'sound-level-difference',
+    'path-phase-difference',
     'doppler-moving-source',
     'doppler-moving-observer',
     'doppler-effect',

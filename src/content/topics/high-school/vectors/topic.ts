@@ -23,6 +23,7 @@ export const topic = defineTopic({
     'relative velocity',
     'river crossing',
     'crosswind',
+    'dot product',
   ],
   formulaIds: [
     'vector-x-component',
@@ -34,7 +35,7 @@ export const topic = defineTopic({
     'displacement-direction',
     'speed-from-components',
     'velocity-direction',
-    'relative-velocity',
+    'scalar-product-work',
   ],
   labId: 'projectile',
   tips: [

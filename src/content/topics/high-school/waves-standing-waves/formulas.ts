@@ -183,23 +183,42 @@ export const formulas = [
     },
   }),
   defineFormula({
-    id: 'path-phase-difference',
-    name: 'Phase difference from path difference',
-    expression: 'Delta_phi = 2*pi*Delta_x/lambda',
+    id: 'superposition-amplitude',
+    name: 'Amplitude of two overlapping waves',
+    expression: 'A_R = 2*A*abs(cos(phi/2))',
     variables: [
-      defineVariable('Delta_phi', 'Phase difference', 'angle', { defaultUnit: 'rad' }),
-      defineVariable('Delta_x', 'Path difference', 'displacement'),
-      defineVariable('lambda', 'Wavelength', 'wavelength'),
+      defineVariable('A_R', 'Resultant amplitude', 'length'),
+      defineVariable('A', 'Amplitude of each wave', 'length'),
+      defineVariable('phi', 'Phase difference', 'angle', {
+        min: 0,
+        max: 2 * Math.PI,
+        limitReason: 'Add or remove whole cycles to bring the phase difference between 0 and 360°.',
+      }),
     ],
-    solvable: { Delta_x: 'lambda*Delta_phi/(2*pi)', lambda: '2*pi*Delta_x/Delta_phi' },
-    ignores: ['Sources that start out of step', 'Phase flips on reflection'],
-    keywords: ['interference', 'in phase', 'out of phase', 'two speakers'],
+    solvable: {
+      A: 'A_R/(2*abs(cos(phi/2)))',
+      phi: [
+        { expression: '2*acos(A_R/(2*A))', meaning: 'One wave leads by up to half a cycle.' },
+        {
+          expression: '2*pi - 2*acos(A_R/(2*A))',
+          meaning: 'One wave leads by more than half a cycle.',
+        },
+      ],
+    },
+    noRealSolutionReason:
+      'Even exactly in step, two equal waves reach only twice the amplitude of one.',
+    ignores: ['Any difference in the amplitude, frequency or direction of the two waves'],
+    keywords: [
+      'superposition',
+      'constructive interference',
+      'destructive interference',
+      'phase shift',
+    ],
     example: {
-      situation:
-        'You sit 0.300 m farther from one speaker than the other, and both play a tone of wavelength 0.800 m.',
-      unknown: 'Delta_phi',
-      inputs: { Delta_x: '0.300 m', lambda: '0.800 m' },
-      expectedSiValues: [2.35619],
+      situation: 'Two paddles send waves of amplitude 3.50 cm down a channel, 110° out of phase.',
+      unknown: 'A_R',
+      inputs: { A: '3.50 cm', phi: '110 deg' },
+      expectedSiValues: [0.0401504],
     },
   }),
 ];

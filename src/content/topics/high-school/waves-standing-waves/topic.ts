@@ -37,7 +37,7 @@ export const topic = defineTopic({
     'open-pipe-frequency',
     'closed-pipe-frequency',
     'beat-frequency',
-    'path-phase-difference',
+    'superposition-amplitude',
   ],
   tips: [
     {

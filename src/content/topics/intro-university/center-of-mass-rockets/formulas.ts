@@ -235,4 +235,58 @@ export const formulas = [
       expectedSiValues: [54.0393],
     },
   }),
+  defineFormula({
+    id: 'right-angle-collision',
+    name: 'Sticking collision at a right angle',
+    expression: 'v = sqrt((m_1*u_1)^2 + (m_2*u_2)^2)/(m_1 + m_2)',
+    variables: [
+      defineVariable('v', 'Shared speed, that of the center of mass', 'speed'),
+      defineVariable('m_1', 'First mass', 'mass'),
+      defineVariable('u_1', 'First speed before', 'speed'),
+      defineVariable('m_2', 'Second mass', 'mass'),
+      defineVariable('u_2', 'Second speed before', 'speed'),
+    ],
+    solvable: {
+      m_1: [
+        {
+          expression: 'm_2*(v^2 + sqrt(v^2*(u_1^2 + u_2^2) - u_1^2*u_2^2))/(u_1^2 - v^2)',
+          meaning: 'A slightly heavier first body would make the pair faster.',
+        },
+        {
+          expression: 'm_2*(v^2 - sqrt(v^2*(u_1^2 + u_2^2) - u_1^2*u_2^2))/(u_1^2 - v^2)',
+          meaning: 'A slightly heavier first body would make the pair slower.',
+        },
+        { expression: 'm_2*(u_2^2 - v^2)/(2*v^2)', whenZero: 'u_1 - v' },
+      ],
+      u_1: 'sqrt(((m_1 + m_2)*v)^2 - (m_2*u_2)^2)/m_1',
+      m_2: [
+        {
+          expression: 'm_1*(v^2 + sqrt(v^2*(u_1^2 + u_2^2) - u_1^2*u_2^2))/(u_2^2 - v^2)',
+          meaning: 'A slightly heavier second body would make the pair faster.',
+        },
+        {
+          expression: 'm_1*(v^2 - sqrt(v^2*(u_1^2 + u_2^2) - u_1^2*u_2^2))/(u_2^2 - v^2)',
+          meaning: 'A slightly heavier second body would make the pair slower.',
+        },
+        { expression: 'm_1*(u_1^2 - v^2)/(2*v^2)', whenZero: 'u_2 - v' },
+      ],
+      u_2: 'sqrt(((m_1 + m_2)*v)^2 - (m_1*u_1)^2)/m_2',
+    },
+    noRealSolutionReason:
+      'Momenta at a right angle cannot cancel, so the pair cannot end up that slow.',
+    ignores: ['Friction from the ground during the impact', 'Any spin that the pair picks up'],
+    keywords: [
+      'two-dimensional collision',
+      'perfectly inelastic',
+      'center of mass velocity',
+      'perpendicular',
+    ],
+    example: {
+      situation:
+        'A 52.0 kg skater gliding north at 3.40 m/s links arms with a 71.0 kg skater gliding east at 2.10 m/s.',
+      unknown: 'v',
+      inputs: { m_1: '52.0 kg', u_1: '3.40 m/s', m_2: '71.0 kg', u_2: '2.10 m/s' },
+      expectedSiValues: [1.8803],
+    },
+  }),
 ];

@@ -23,6 +23,7 @@ export const topic = defineTopic({
     'mass ratio',
     'variable mass',
     'ballistic pendulum',
+    'two-dimensional collision',
   ],
   formulaIds: [
     'center-of-mass-two-bodies',
@@ -34,7 +35,7 @@ export const topic = defineTopic({
     'rocket-vertical-burn',
     'propellant-burn-rate',
     'ballistic-pendulum',
-    'perfectly-inelastic-collision',
+    'right-angle-collision',
   ],
   tips: [
     {

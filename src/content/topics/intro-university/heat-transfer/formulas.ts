@@ -282,30 +282,4 @@ export const formulas = [
       expectedSiValues: [8204.56],
     },
   }),
-  defineFormula({
-    id: 'heat-pump-performance',
-    name: 'Performance of a heat pump',
-    expression: 'COP = Q_h/W',
-    variables: [
-      defineVariable('COP', 'Coefficient of performance for heating', 'coefficient'),
-      defineVariable('Q_h', 'Heat delivered', 'energyMagnitude'),
-      defineVariable('W', 'Work put in', 'energyMagnitude'),
-    ],
-    solvable: { Q_h: 'COP*W', W: 'Q_h/COP' },
-    conditions: [
-      {
-        constraint: 'Q_h >= W',
-        reason:
-          'A heat pump delivers the work put in plus the heat that it collects, so its coefficient is at least 1.',
-      },
-    ],
-    ignores: ['Energy used for fans and defrosting', 'Changes in the outdoor temperature'],
-    keywords: ['coefficient of performance', 'COP', 'heating'],
-    example: {
-      situation: 'A heat pump delivers 54.0 MJ to a house while using 15.0 MJ of electricity.',
-      unknown: 'COP',
-      inputs: { Q_h: '54.0 MJ', W: '15.0 MJ' },
-      expectedSiValues: [3.6],
-    },
-  }),
 ];

@@ -35,7 +35,6 @@ export const topic = defineTopic({
     'net-radiation',
     'newtons-law-of-cooling',
     'heat-carried-by-flow',
-    'heat-pump-performance',
   ],
   tips: [
     {

@@ -259,4 +259,43 @@ export const formulas = [
       expectedSiValues: [6.72833e7],
     },
   }),
+  defineFormula({
+    id: 'gravitational-energy-conservation',
+    name: 'Speed of a coasting body at two distances',
+    expression: '1/2*v_1^2 - gravitationalConstant*M/r_1 = 1/2*v_2^2 - gravitationalConstant*M/r_2',
+    variables: [
+      defineVariable('v_2', 'Final speed', 'speed', { defaultUnit: 'km/s' }),
+      defineVariable('v_1', 'Initial speed', 'speed', { defaultUnit: 'km/s' }),
+      defineVariable('M', 'Mass of the central body', 'astronomicalMass'),
+      defineVariable('r_1', 'Initial distance from its center', 'astronomicalDistance', {
+        defaultUnit: 'km',
+      }),
+      defineVariable('r_2', 'Final distance from its center', 'astronomicalDistance', {
+        defaultUnit: 'km',
+      }),
+    ],
+    solvable: {
+      v_2: 'sqrt(v_1^2 + 2*gravitationalConstant*M*(1/r_2 - 1/r_1))',
+      v_1: 'sqrt(v_2^2 + 2*gravitationalConstant*M*(1/r_1 - 1/r_2))',
+      M: '(v_2^2 - v_1^2)/(2*gravitationalConstant*(1/r_2 - 1/r_1))',
+      r_1: '1/(1/r_2 + (v_1^2 - v_2^2)/(2*gravitationalConstant*M))',
+      r_2: '1/(1/r_1 + (v_2^2 - v_1^2)/(2*gravitationalConstant*M))',
+    },
+    noRealSolutionReason: {
+      v_2: 'The body turns back before it gets that far.',
+      v_1: 'Even from rest, the body would arrive faster than that.',
+    },
+    ignores: [
+      'Air drag and engine thrust',
+      'The pull of any other body, and the recoil of the central one',
+    ],
+    keywords: ['conservation of energy', 'impact speed', 'launch speed', 'greatest distance'],
+    example: {
+      situation:
+        'A sample capsule coasts at 2.40 km/s, 90000 km from the center of Earth, whose mass is 5.97 × 10²⁴ kg. It falls to 6500 km.',
+      unknown: 'v_2',
+      inputs: { v_1: '2.40 km/s', M: '5.97e24 kg', r_1: '9.00e4 km', r_2: '6500 km' },
+      expectedSiValues: [10931.9],
+    },
+  }),
 ];

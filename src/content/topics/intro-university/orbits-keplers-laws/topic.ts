@@ -30,8 +30,8 @@ export const topic = defineTopic({
   formulaIds: [
     'keplers-third-law',
     'keplers-third-law-ratio',
-    'orbital-speed',
     'orbital-energy',
+    'gravitational-energy-conservation',
     'vis-viva',
     'periapsis-distance',
     'apoapsis-distance',

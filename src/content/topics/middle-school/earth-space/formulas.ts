@@ -125,4 +125,82 @@ export const formulas = [
       expectedSiValues: [8.56889],
     },
   }),
+  defineFormula({
+    id: 'ellipse-eccentricity',
+    name: 'Eccentricity of an elliptical orbit',
+    expression: 'e = c/a',
+    variables: [
+      defineVariable('e', 'Eccentricity', 'coefficient', {
+        max: 1,
+        isMaxExclusive: true,
+        limitReason: 'Eccentricity is 0 for a circle and stays below 1 for every ellipse.',
+      }),
+      defineVariable('c', 'Distance from the center to a focus', 'length'),
+      defineVariable('a', 'Semi-major axis (half the longest width)', 'length'),
+    ],
+    solvable: { c: 'e*a', a: 'c/e' },
+    ignores: ['Pulls from other planets, which slowly reshape an orbit'],
+    keywords: ["Kepler's first law", 'ellipse', 'foci'],
+    example: {
+      situation:
+        'You draw an orbit with a loop of string. Each pin is 4.50 cm from the center, and the semi-major axis is 12.5 cm.',
+      unknown: 'e',
+      inputs: { c: '4.50 cm', a: '12.5 cm' },
+      expectedSiValues: [0.36],
+    },
+  }),
+  defineFormula({
+    id: 'semi-minor-axis',
+    name: 'Semi-minor axis of an orbit',
+    expression: 'b = sqrt(r_p*r_a)',
+    variables: [
+      defineVariable('b', 'Semi-minor axis (half the shortest width)', 'astronomicalDistance', {
+        defaultUnit: 'km',
+      }),
+      defineVariable('r_p', 'Closest distance to the central body', 'astronomicalDistance', {
+        defaultUnit: 'km',
+      }),
+      defineVariable('r_a', 'Farthest distance from the central body', 'astronomicalDistance', {
+        defaultUnit: 'km',
+      }),
+    ],
+    solvable: { r_p: 'b^2/r_a', r_a: 'b^2/r_p' },
+    conditions: [
+      {
+        constraint: 'r_p <= r_a',
+        reason: 'The closest distance cannot be greater than the farthest one.',
+      },
+    ],
+    ignores: [
+      'The size of the central body: both distances start at its center',
+      'Pulls from other planets',
+    ],
+    keywords: ['ellipse', 'perihelion', 'aphelion', 'width of an orbit'],
+    example: {
+      situation: 'An asteroid comes within 1.30 au of the Sun and swings out to 3.70 au.',
+      unknown: 'b',
+      inputs: { r_p: '1.30 au', r_a: '3.70 au' },
+      expectedSiValues: [3.28094e11],
+    },
+  }),
+  defineFormula({
+    id: 'ellipse-area',
+    name: 'Area of an ellipse',
+    expression: 'A = pi*a*b',
+    variables: [
+      defineVariable('A', 'Area', 'area'),
+      defineVariable('a', 'Semi-major axis (half the longest width)', 'length'),
+      defineVariable('b', 'Semi-minor axis (half the shortest width)', 'length'),
+    ],
+    solvable: { a: 'A/(pi*b)', b: 'A/(pi*a)' },
+    ignores: ['Any difference between the real outline and a true ellipse'],
+    keywords: ["Kepler's second law", 'area of an orbit', 'oval'],
+    example: {
+      situation:
+        'A satellite’s orbit has a semi-major axis of 18500 km and a semi-minor axis of 15200 km.',
+      unknown: 'A',
+      inputs: { a: '18500 km', b: '15200 km' },
+      expectedSiValues: [8.83416e14],
+    },
+  }),
 ];

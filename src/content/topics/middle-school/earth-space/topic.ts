@@ -25,9 +25,13 @@ export const topic = defineTopic({
     'seasons',
     'eclipse',
     'angular size',
+    'ellipse',
   ],
   formulaIds: [
     'circular-speed',
+    'ellipse-eccentricity',
+    'semi-minor-axis',
+    'ellipse-area',
     'light-travel-time',
     'average-angular-velocity',
     'sphere-surface-area',

@@ -106,4 +106,61 @@ export const formulas = [
       expectedSiValues: [16],
     },
   }),
+  defineFormula({
+    id: 'alternating-voltage',
+    name: 'Alternating voltage at an instant',
+    expression: 'V = V_0*sin(2*pi*f*t)',
+    variables: [
+      defineVariable('V', 'Voltage at that instant', 'voltage'),
+      defineVariable('V_0', 'Peak voltage', 'voltageMagnitude'),
+      defineVariable('f', 'Frequency', 'frequency'),
+      defineVariable('t', 'Time since the voltage rose through zero', 'time', {
+        defaultUnit: 'ms',
+      }),
+    ],
+    solvable: {
+      V_0: 'V/sin(2*pi*f*t)',
+      f: [
+        {
+          expression: 'asin(V/V_0)/(2*pi*t)',
+          meaning: 'The voltage is rising toward its first peak.',
+        },
+        {
+          expression: '(pi - asin(V/V_0))/(2*pi*t)',
+          meaning: 'The voltage is falling from its first peak.',
+        },
+        {
+          expression: '(2*pi + asin(V/V_0))/(2*pi*t)',
+          meaning:
+            'The voltage is rising toward its second peak. Adding whole cycles gives higher frequencies that also fit.',
+        },
+      ],
+      t: [
+        {
+          expression: 'asin(V/V_0)/(2*pi*f)',
+          meaning: 'Rising toward the first peak. This repeats every cycle.',
+        },
+        {
+          expression: '(pi - asin(V/V_0))/(2*pi*f)',
+          meaning: 'Falling from the first peak. This repeats every cycle.',
+        },
+        {
+          expression: '(2*pi + asin(V/V_0))/(2*pi*f)',
+          meaning: 'Rising toward the second peak. This repeats every cycle.',
+        },
+      ],
+    },
+    noRealSolutionReason: 'The voltage never goes beyond its peak in either direction.',
+    ignores: [
+      'Distortion of the sine wave by the appliances on the line',
+      'Drift in the frequency',
+    ],
+    keywords: ['AC', 'alternating current', 'instantaneous voltage', 'outlet', 'generator emf'],
+    example: {
+      situation: 'A 50.0 Hz outlet peaks at 325 V, and its voltage rose through zero 1.80 ms ago.',
+      unknown: 'V',
+      inputs: { V_0: '325 V', f: '50.0 Hz', t: '1.80 ms' },
+      expectedSiValues: [174.144],
+    },
+  }),
 ];

@@ -22,6 +22,7 @@ export const topic = defineTopic({
     'energy use',
     'heating',
     'Joule heating',
+    'alternating voltage',
   ],
   formulaIds: [
     'electric-power',
@@ -31,6 +32,7 @@ export const topic = defineTopic({
     'joule-heating-power',
     'power-voltage-resistance',
     'power-efficiency',
+    'alternating-voltage',
   ],
   tips: [
     {

@@ -21,6 +21,7 @@ export const topic = defineTopic({
     'Sankey diagram',
     'energy stores',
     'roller coaster',
+    'heat pump',
   ],
   formulaIds: [
     'kinetic-energy',
@@ -30,6 +31,7 @@ export const topic = defineTopic({
     'energy-efficiency',
     'power-efficiency',
     'wasted-energy',
+    'heat-pump-performance',
     'hydroelectric-power',
   ],
   labId: 'pendulum',

@@ -161,4 +161,42 @@ export const formulas = [
       expectedSiValues: [680.734],
     },
   }),
+  defineFormula({
+    id: 'springs-in-series',
+    name: 'Springs in series',
+    expression: 'k = k_1*k_2/(k_1 + k_2)',
+    variables: [
+      defineVariable('k', 'Combined spring constant', 'springConstant'),
+      defineVariable('k_1', 'First spring constant', 'springConstant'),
+      defineVariable('k_2', 'Second spring constant', 'springConstant'),
+    ],
+    solvable: { k_1: 'k*k_2/(k_2 - k)', k_2: 'k*k_1/(k_1 - k)' },
+    ignores: ['The mass of the springs and of the link between them'],
+    keywords: ['end to end', 'effective spring constant'],
+    example: {
+      situation: 'A 120 N/m spring hangs from the end of a 180 N/m spring.',
+      unknown: 'k',
+      inputs: { k_1: '120 N/m', k_2: '180 N/m' },
+      expectedSiValues: [72],
+    },
+  }),
+  defineFormula({
+    id: 'springs-in-parallel',
+    name: 'Springs in parallel',
+    expression: 'k = k_1 + k_2',
+    variables: [
+      defineVariable('k', 'Combined spring constant', 'springConstant'),
+      defineVariable('k_1', 'First spring constant', 'springConstant'),
+      defineVariable('k_2', 'Second spring constant', 'springConstant'),
+    ],
+    solvable: { k_1: 'k - k_2', k_2: 'k - k_1' },
+    ignores: ['Tilting of the load, which stretches the springs unequally'],
+    keywords: ['side by side', 'effective spring constant'],
+    example: {
+      situation: 'An exercise handle pulls on a 150 N/m spring and a 220 N/m spring side by side.',
+      unknown: 'k',
+      inputs: { k_1: '150 N/m', k_2: '220 N/m' },
+      expectedSiValues: [370],
+    },
+  }),
 ];

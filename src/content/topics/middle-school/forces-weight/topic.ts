@@ -33,6 +33,8 @@ export const topic = defineTopic({
     'hookes-law',
     'spring-extension',
     'hanging-spring-extension',
+    'springs-in-series',
+    'springs-in-parallel',
     'weight-on-another-world',
   ],
   labId: 'incline',

@@ -167,4 +167,25 @@ export const formulas = [
       expectedSiValues: [0.8],
     },
   }),
+  defineFormula({
+    id: 'screw-mechanical-advantage',
+    name: 'Ideal mechanical advantage of a screw',
+    expression: 'IMA = 2*pi*L/p',
+    variables: [
+      defineVariable('IMA', 'Ideal mechanical advantage', 'coefficient'),
+      defineVariable('L', 'Length of the handle, from the axis', 'length', { defaultUnit: 'cm' }),
+      defineVariable('p', 'Distance the screw advances in one turn', 'length', {
+        defaultUnit: 'mm',
+      }),
+    ],
+    solvable: { L: 'IMA*p/(2*pi)', p: '2*pi*L/IMA' },
+    ignores: ['Friction in the threads, which often takes more than half of the work'],
+    keywords: ['screw', 'pitch', 'thread', 'jack', 'vise'],
+    example: {
+      situation: 'A bench vise has a 14.0 cm handle and closes by 4.00 mm with each turn.',
+      unknown: 'IMA',
+      inputs: { L: '14.0 cm', p: '4.00 mm' },
+      expectedSiValues: [219.911],
+    },
+  }),
 ];

@@ -24,6 +24,7 @@ export const topic = defineTopic({
     'ramp',
     'gear',
     'wheel and axle',
+    'screw',
   ],
   formulaIds: [
     'moment-of-force',
@@ -32,6 +33,7 @@ export const topic = defineTopic({
     'ideal-mechanical-advantage',
     'pulley-effort',
     'ramp-effort',
+    'screw-mechanical-advantage',
     'gear-speed',
     'machine-efficiency',
   ],

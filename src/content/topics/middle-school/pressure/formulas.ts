@@ -193,4 +193,29 @@ export const formulas = [
       expectedSiValues: [0.028],
     },
   }),
+  defineFormula({
+    id: 'partial-pressure',
+    name: 'Partial pressure of one gas in a mixture',
+    expression: 'P_gas = x*P',
+    variables: [
+      defineVariable('P_gas', 'Partial pressure', 'pressure', { defaultUnit: 'kPa' }),
+      defineVariable('x', 'Share of the molecules that are this gas', 'fraction', {
+        defaultUnit: '%',
+      }),
+      defineVariable('P', 'Total pressure', 'pressure', { defaultUnit: 'kPa' }),
+    ],
+    solvable: { x: 'P_gas/P', P: 'P_gas/x' },
+    ignores: [
+      'Forces between molecules, which matter at very high pressure',
+      'Reactions between the gases',
+    ],
+    keywords: ["Dalton's law", 'gas mixture', 'mole fraction'],
+    example: {
+      situation:
+        'A bag of salad is sealed at 96.0 kPa with a gas mixture that is 12.0% carbon dioxide.',
+      unknown: 'P_gas',
+      inputs: { x: '12.0 %', P: '96.0 kPa' },
+      expectedSiValues: [11520],
+    },
+  }),
 ];

@@ -23,6 +23,7 @@ export const topic = defineTopic({
     'circle area',
     'rectangle area',
     'diameter',
+    'partial pressure',
   ],
   formulaIds: [
     'pressure',
@@ -31,6 +32,7 @@ export const topic = defineTopic({
     'pressure-difference-force',
     'force-on-dam',
     'hydraulic-press',
+    'partial-pressure',
     'rectangle-area',
     'circle-area',
     'circle-diameter',

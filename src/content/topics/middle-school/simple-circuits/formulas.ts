@@ -181,4 +181,24 @@ export const formulas = [
       expectedSiValues: [1.49796e11],
     },
   }),
+  defineFormula({
+    id: 'series-resistance-three',
+    name: 'Three resistors in series',
+    expression: 'R = R_1 + R_2 + R_3',
+    variables: [
+      defineVariable('R', 'Total resistance', 'resistance'),
+      defineVariable('R_1', 'First resistance', 'resistance'),
+      defineVariable('R_2', 'Second resistance', 'resistance'),
+      defineVariable('R_3', 'Third resistance', 'resistance'),
+    ],
+    solvable: { R_1: 'R - R_2 - R_3', R_2: 'R - R_1 - R_3', R_3: 'R - R_1 - R_2' },
+    ignores: ['The resistance of the wires and joints'],
+    keywords: ['equivalent resistance', 'total resistance', 'series network'],
+    example: {
+      situation: 'Resistors of 150 Ω, 330 Ω and 470 Ω form one chain.',
+      unknown: 'R',
+      inputs: { R_1: '150 ohm', R_2: '330 ohm', R_3: '470 ohm' },
+      expectedSiValues: [950],
+    },
+  }),
 ];

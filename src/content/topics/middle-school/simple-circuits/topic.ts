@@ -33,6 +33,7 @@ export const topic = defineTopic({
     'electric-current',
     'voltage-energy-per-charge',
     'series-resistance',
+    'series-resistance-three',
     'parallel-resistance',
     'identical-resistors-parallel',
     'series-voltage',

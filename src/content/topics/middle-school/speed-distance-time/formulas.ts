@@ -145,4 +145,23 @@ export const formulas = [
       expectedSiValues: [2.13628],
     },
   }),
+  defineFormula({
+    id: 'relative-velocity',
+    name: 'Relative velocity',
+    expression: 'v_AB = v_A - v_B',
+    variables: [
+      defineVariable('v_AB', 'Velocity of A as seen from B', 'velocity'),
+      defineVariable('v_A', 'Velocity of A', 'velocity'),
+      defineVariable('v_B', 'Velocity of B', 'velocity'),
+    ],
+    solvable: { v_A: 'v_B + v_AB', v_B: 'v_A - v_AB' },
+    ignores: ['Motion off the shared line', 'Effects that appear near the speed of light'],
+    keywords: ['frame of reference', 'closing speed', 'Galilean transformation'],
+    example: {
+      situation: 'A train moving at 28.0 m/s is watched from another moving at −22.0 m/s.',
+      unknown: 'v_AB',
+      inputs: { v_A: '28.0 m/s', v_B: '-22.0 m/s' },
+      expectedSiValues: [50],
+    },
+  }),
 ];

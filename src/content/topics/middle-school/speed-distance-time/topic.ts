@@ -24,6 +24,7 @@ export const topic = defineTopic({
     'how far',
     'catch up',
     'lap',
+    'relative velocity',
   ],
   formulaIds: [
     'average-speed',
@@ -31,6 +32,7 @@ export const topic = defineTopic({
     'displacement',
     'two-leg-average-speed',
     'round-trip-average-speed',
+    'relative-velocity',
     'catch-up-time',
     'circle-circumference',
   ],

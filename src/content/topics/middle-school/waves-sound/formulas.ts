@@ -106,4 +106,65 @@ export const formulas = [
       expectedSiValues: [612000],
     },
   }),
+  defineFormula({
+    id: 'intensity-power-area',
+    name: 'Intensity',
+    expression: 'I = P/A',
+    variables: [
+      defineVariable('I', 'Intensity', 'intensity'),
+      defineVariable('P', 'Power', 'power'),
+      defineVariable('A', 'Area', 'area'),
+    ],
+    solvable: { P: 'I*A', A: 'P/I' },
+    ignores: ['A surface tilted away from the wave', 'Uneven spread of the power over the area'],
+    keywords: ['power per area', 'irradiance', 'energy flux', 'sunlight'],
+    example: {
+      situation:
+        'Traffic noise of intensity 2.0 × 10⁻⁵ W/m² comes through an open window of area 1.5 m².',
+      unknown: 'P',
+      inputs: { I: '2.0e-5 W/m^2', A: '1.5 m^2' },
+      expectedSiValues: [3e-5],
+    },
+  }),
+  defineFormula({
+    id: 'period-frequency',
+    name: 'Period and frequency',
+    expression: 'T = 1/f',
+    variables: [
+      defineVariable('T', 'Period', 'time'),
+      defineVariable('f', 'Frequency', 'frequency'),
+    ],
+    solvable: { f: '1/T' },
+    ignores: ['Any variation from one cycle to the next'],
+    keywords: ['T = 1/f', 'cycles per second', 'hertz', 'rpm'],
+    example: {
+      situation: 'A ceiling fan turns at 2.50 Hz.',
+      unknown: 'T',
+      inputs: { f: '2.50 Hz' },
+      expectedSiValues: [0.4],
+    },
+  }),
+  defineFormula({
+    id: 'mach-number',
+    name: 'Mach number',
+    expression: 'M = v_s/v',
+    variables: [
+      defineVariable('M', 'Mach number', 'coefficient'),
+      defineVariable('v_s', 'Speed of the object through the air', 'speed'),
+      defineVariable('v', 'Speed of sound', 'soundSpeed'),
+    ],
+    solvable: { v_s: 'M*v', v: 'v_s/M' },
+    ignores: [
+      'Changes in the speed of sound with temperature along the way',
+      'Faster airflow over parts of the object, such as wings',
+    ],
+    keywords: ['supersonic', 'subsonic', 'sound barrier'],
+    example: {
+      situation:
+        'The tip of a cracking whip reaches 610 m/s in air where sound travels at 346 m/s.',
+      unknown: 'M',
+      inputs: { v_s: '610 m/s', v: '346 m/s' },
+      expectedSiValues: [1.76301],
+    },
+  }),
 ];

@@ -26,6 +26,7 @@ export const topic = defineTopic({
     'longitudinal',
     'crest',
     'trough',
+    'Mach number',
   ],
   formulaIds: [
     'wave-speed',
@@ -33,8 +34,10 @@ export const topic = defineTopic({
     'wave-speed-period',
     'frequency-from-count',
     'echo-distance',
+    'intensity-power-area',
     'wave-energy-delivered',
     'speed-of-sound-air',
+    'mach-number',
   ],
   tips: [
     {
