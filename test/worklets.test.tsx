@@ -98,6 +98,7 @@ describe.each(Object.values(LAB_REGISTRY))('$title in an isolated runtime', (lab
 
   it('applies a command, advances a frame and reports to React', async () => {
     const { result } = renderHook(() => usePlayback(lab.model, lab.defaultParams));
+    jest.mocked(scheduleOnUI).mockClear();
     result.current.sendCommand({ type: 'play' });
     runRecordedWorklets(scheduleOnUI);
     runRecordedWorklets(useFrameCallback, { timeSincePreviousFrame: 200 });

@@ -3,9 +3,9 @@ import { advanceFrame, advanceSteps, createSimulation, type Simulation } from '.
 
 export const PLAYBACK_RATES = [0.5, 1, 2];
 /** The step button advances 0.05 s: one TIME_STEP would move nothing visibly. */
-export const MANUAL_STEP_COUNT = 12;
+const MANUAL_STEP_COUNT = 12;
 /** Seconds of real time between reports to React during playback. */
-export const REPORT_INTERVAL = 0.12;
+const REPORT_INTERVAL = 0.12;
 
 export interface Playback {
   simulation: Simulation;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const MAX_PRESET_NAME_LENGTH = 60;
+const MAX_PRESET_NAME_LENGTH = 60;
 
 export function createPresetFormSchema(existingNames: readonly string[]) {
   const isNameAvailable = (name: string) =>
