@@ -1,12 +1,15 @@
 import { scaleLinear } from 'd3-scale';
 import { area, line } from 'd3-shape';
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import Svg, { Circle, G, Line, Path, Text as SvgText } from 'react-native-svg';
+import { View } from 'react-native';
+import Svg, { Circle, G, Line, Path } from 'react-native-svg';
 
+import { useScaledFontSize } from '@/components/math/useScaledFontSize';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/contexts/ThemeContext';
-import { FONT_FAMILIES, TYPE_SCALE } from '@/theme/typography';
+import { TYPE_SCALE } from '@/theme/typography';
+
+import { ChartLabel } from './ChartLabel';
 
 const CHART_HEIGHT = 132;
 const MARKER_RADIUS = 5;
@@ -27,11 +30,10 @@ type PercentLineChartProps = {
 };
 
 export function PercentLineChart({ points, xLabels, label }: PercentLineChartProps) {
-  const { colors, textScale } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const { colors } = useTheme();
   const [width, setWidth] = useState(0);
 
-  const fontSize = TYPE_SCALE.footnote.fontSize * textScale * fontScale;
+  const fontSize = useScaledFontSize(TYPE_SCALE.footnote.fontSize);
   const plotLeft = fontSize * AXIS_LABEL_WIDTH_EM + AXIS_GAP;
   const plotRight = width - MARKER_RADIUS;
   const lastPoint = points[points.length - 1];
@@ -53,16 +55,9 @@ export function PercentLineChart({ points, xLabels, label }: PercentLineChartPro
         {GRID_PERCENTS.map((percent) => (
           <G key={percent} transform={`translate(0 ${scaleY(percent)})`}>
             <Line x1={plotLeft} x2={plotRight} stroke={colors.divider} />
-            <SvgText
-              x={plotLeft - AXIS_GAP}
-              y={fontSize / 3}
-              textAnchor="end"
-              fontFamily={FONT_FAMILIES.regular}
-              fontSize={fontSize}
-              fill={colors.muted}
-            >
+            <ChartLabel x={plotLeft - AXIS_GAP} y={0} textAnchor="end" fontSize={fontSize}>
               {`${percent}%`}
-            </SvgText>
+            </ChartLabel>
           </G>
         ))}
         <Path
