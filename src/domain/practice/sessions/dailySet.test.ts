@@ -93,8 +93,13 @@ it.each([
     'done',
   ],
 ] as const)('derives from the attempts %j the state %s', (results, expectedState) => {
-  const attempts = results.map(([questionId, correct]) =>
-    buildAttempt({ questionId, correct, seed: 's' }),
+  const attempts = results.map(([questionId, correct], index) =>
+    buildAttempt({
+      questionId,
+      correct,
+      seed: 's',
+      hintShown: results[index - 1]?.[0] === questionId,
+    }),
   );
   const progress = getSessionProgress({ seed: 's', questionIds: ['a', 'b'] }, attempts);
   expect(getDailySetState(progress)).toBe(expectedState);

@@ -1,20 +1,35 @@
 import type { Attempt } from '@/domain/records/attempt';
 
 export const QUESTIONS_PER_SESSION = 5;
-export const MAX_ATTEMPTS_PER_QUESTION = 2;
 
 /** `seed` fixes each question's numbers and choice order, and tags the session's Attempts. */
 export type PracticeSession = { seed: string; questionIds: string[] };
 
-export type QuestionStatus = 'unanswered' | 'hinted' | 'correct' | 'correctAfterHint' | 'revealed';
+type QuestionStatus = 'unanswered' | 'hinted' | 'correct' | 'correctAfterHint' | 'revealed';
 
-export type QuestionProgress = { questionId: string; status: QuestionStatus; attempts: Attempt[] };
+export type QuestionProgress = {
+  questionId: string;
+  status: QuestionStatus;
+  /** The first attempt and, if that was wrong, the second. */
+  attempts: Attempt[];
+};
 
-function getQuestionStatus(attempts: Attempt[]): QuestionStatus {
-  const correctAttempt = attempts.find((attempt) => attempt.correct);
-  if (correctAttempt) return correctAttempt.hintShown ? 'correctAfterHint' : 'correct';
-  if (attempts.length === 0) return 'unanswered';
-  return attempts.length < MAX_ATTEMPTS_PER_QUESTION ? 'hinted' : 'revealed';
+function findBestAttempt(attempts: Attempt[], hintShown: boolean): Attempt | undefined {
+  const candidates = attempts.filter((attempt) => attempt.hintShown === hintShown);
+  return candidates.find((attempt) => attempt.correct) ?? candidates[0];
+}
+
+/** An import can add another device's attempts at the same question. The best result counts. */
+function selectCountedAttempts(attempts: Attempt[]): Attempt[] {
+  const firstAttempt = findBestAttempt(attempts, false);
+  const secondAttempt = firstAttempt?.correct ? undefined : findBestAttempt(attempts, true);
+  return [firstAttempt, secondAttempt].filter((attempt) => attempt !== undefined);
+}
+
+function getQuestionStatus(lastAttempt: Attempt | undefined): QuestionStatus {
+  if (!lastAttempt) return 'unanswered';
+  if (lastAttempt.hintShown) return lastAttempt.correct ? 'correctAfterHint' : 'revealed';
+  return lastAttempt.correct ? 'correct' : 'hinted';
 }
 
 export function isQuestionCorrect({ status }: QuestionProgress): boolean {
@@ -32,10 +47,11 @@ export function getSessionProgress(
 ): QuestionProgress[] {
   const sessionAttempts = attempts.filter((attempt) => attempt.seed === session.seed);
   return session.questionIds.map((questionId) => {
-    const questionAttempts = sessionAttempts
-      .filter((attempt) => attempt.questionId === questionId)
-      .sort((first, second) => Number(first.hintShown) - Number(second.hintShown));
-    return { questionId, status: getQuestionStatus(questionAttempts), attempts: questionAttempts };
+    const countedAttempts = selectCountedAttempts(
+      sessionAttempts.filter((attempt) => attempt.questionId === questionId),
+    );
+    const status = getQuestionStatus(countedAttempts.at(-1));
+    return { questionId, status, attempts: countedAttempts };
   });
 }
 

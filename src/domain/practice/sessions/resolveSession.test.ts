@@ -123,6 +123,16 @@ describe('a review session', () => {
     expect(openReview().questionIds).toEqual(['q1']);
   });
 
+  it('does not depend on the order in which its attempts were imported', () => {
+    finishSession({ seed: 's', questionIds: ['q0', 'q1', 'q2'] }, false, false);
+    const session = openReview();
+    recordAttempts(session.seed, 'q0', true);
+    recordAttempts('t', 'q9', false, false);
+    recordAttempts(session.seed, 'q1', true);
+    attempts.reverse();
+    expect(openReview()).toEqual(session);
+  });
+
   it('always has new numbers, even for a template with only three variations', () => {
     let session: PracticeSession = { seed: 's', questionIds: ['q0'] };
     for (let index = 0; index < 20; index += 1) {

@@ -14,7 +14,7 @@ const MAX_SKIPPED_SEED_COUNT = 50;
 type SessionSeries = {
   seedPrefix: string;
   templates: readonly TemplateIdentity[];
-  /** Lists the questions to ask, most important first. */
+  /** Lists the questions to ask, most important first. `sessionAttempts` are oldest first. */
   listCandidateIds: (seed: string, sessionAttempts: Attempt[]) => string[];
   /** A new session skips the seeds for which this returns true. */
   shouldSkip?: (session: PracticeSession) => boolean;
@@ -32,7 +32,9 @@ export function resolveSession(
 
   function createSession(sequenceNumber: number): PracticeSession {
     const seed = `${seedPrefix}${sequenceNumber}`;
-    const sessionAttempts = seriesAttempts.filter((attempt) => attempt.seed === seed);
+    const sessionAttempts = seriesAttempts
+      .filter((attempt) => attempt.seed === seed)
+      .sort((first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt));
     const questionIds = new Set([
       ...sessionAttempts.map((attempt) => attempt.questionId),
       ...listCandidateIds(seed, sessionAttempts),
