@@ -4,8 +4,8 @@ import { parseArgs } from 'node:util';
 
 import { findFormula } from '@/content/formulaCatalog';
 import { findMisconception, questionTemplates } from '@/content/questionCatalog';
-import { buildQuestionSolution } from '@/domain/practice/buildQuestionSolution';
-import { listReferenceValues } from '@/domain/practice/listReferenceValues';
+import { buildQuestionSolution } from '@/domain/practice/solution/buildQuestionSolution';
+import { listReferenceValues } from '@/domain/practice/solution/listReferenceValues';
 import type { ChoiceQuestion, NumericQuestion } from '@/domain/practice/question';
 import { generateQuestion } from '@/domain/practice/templates/generateQuestion';
 import type { QuestionTemplate } from '@/domain/practice/templates/questionTemplate';

@@ -1,5 +1,5 @@
 import { findFormula } from '@/content/formulaCatalog';
-import { buildQuestionSolution } from '@/domain/practice/buildQuestionSolution';
+import { buildQuestionSolution } from '@/domain/practice/solution/buildQuestionSolution';
 import { gradeNumericAnswer } from '@/domain/practice/grading/gradeAnswer';
 import type { NumericQuestion } from '@/domain/practice/question';
 import { createSeededRandom } from '@/domain/practice/random/seededRandom';

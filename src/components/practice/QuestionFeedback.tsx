@@ -3,11 +3,10 @@ import { View } from 'react-native';
 
 import { WorkedSteps } from '@/components/solver/WorkedSteps';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { findTopic } from '@/content/topicCatalog';
-import { buildQuestionSolution } from '@/domain/practice/buildQuestionSolution';
+import { buildQuestionSolution } from '@/domain/practice/solution/buildQuestionSolution';
 import type { Question } from '@/domain/practice/question';
 import type { QuestionProgress } from '@/domain/practice/sessions/practiceSession';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -35,10 +34,10 @@ export const QuestionFeedback = memo(function QuestionFeedback({
       <ResultNotice question={question} progress={progress} />
       {question.type === 'numeric' &&
         (isSolutionShown ? (
-          <Card className="gap-3">
+          <View className="gap-3">
             <SectionHeader title="Worked solution" />
             <WorkedSteps steps={buildQuestionSolution(question)} />
-          </Card>
+          </View>
         ) : (
           <Button
             variant="secondary"

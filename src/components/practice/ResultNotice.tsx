@@ -1,7 +1,7 @@
 import { RichText } from '@/components/math/RichText';
 import { Notice } from '@/components/ui/Notice';
 import { findMisconception } from '@/content/questionCatalog';
-import { describeAnswer } from '@/domain/practice/describeAnswer';
+import { describeAnswer } from '@/domain/practice/solution/describeAnswer';
 import type { Question } from '@/domain/practice/question';
 import {
   isQuestionCorrect,

@@ -22,6 +22,9 @@ export type ChoiceQuestion = CommonQuestion & {
   explanation: string;
 };
 
+/** `text` is the step's sentence in the worked solution. */
+export type QuestionStep = SolveStep & { text: string };
+
 export type NumericQuestion = CommonQuestion & {
   type: 'numeric';
   /** Unrounded. Like `wrongValue` and `absoluteTolerance`, it is in `unitId`. */
@@ -38,8 +41,8 @@ export type NumericQuestion = CommonQuestion & {
   knowns: Known[];
   /** The `knowns` that are a variable's default value, such as g, and are not in the prompt. */
   defaultKnowns: Known[];
-  /** The last step gives the answer. `text` is the step's sentence in the worked solution. */
-  steps: (SolveStep & { text: string })[];
+  /** The last step gives the answer. */
+  steps: QuestionStep[];
 };
 
 export type Question = ChoiceQuestion | NumericQuestion;

@@ -26,4 +26,4 @@ export const generalMisconceptions = {
 
 /** Shown when no rule matches the answer. */
 export const GENERIC_HINT_TEXT =
-  'List what you know and what is asked. Put every value in SI units, then find the formula that links them.';
+  'List what you know and what is asked. Find the formula that links them, and check that your units match.';

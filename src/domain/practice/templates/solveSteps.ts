@@ -4,13 +4,11 @@ import type { Known } from '@/domain/solver/solution';
 import { solveEquation } from '@/domain/solver/solveEquation';
 import { findViolatedBound } from '@/domain/units/valueRange';
 
-import type { NumericQuestion } from '../question';
+import type { QuestionStep } from '../question';
 import type { CompiledStep } from './compileStep';
 
 /** Why one sample of the parameters makes no usable question. `reason` is for the author. */
 export type Rejection = { ok: false; reason: string };
-
-type SolvedStep = NumericQuestion['steps'][number];
 
 function extendScope(scope: Scope, knowns: Known[]): Record<string, number> {
   const extendedScope = { ...scope };
@@ -18,7 +16,7 @@ function extendScope(scope: Scope, knowns: Known[]): Record<string, number> {
   return extendedScope;
 }
 
-function solveStep(step: CompiledStep, scope: Scope): { ok: true; step: SolvedStep } | Rejection {
+function solveStep(step: CompiledStep, scope: Scope): { ok: true; step: QuestionStep } | Rejection {
   const { bindings, fixedKnowns, equation, result, root, text } = step;
   for (const { variable, source, node } of bindings) {
     const bound = findViolatedBound(evaluateExpression(node, scope), variable);
@@ -42,9 +40,9 @@ function solveStep(step: CompiledStep, scope: Scope): { ok: true; step: SolvedSt
 export function solveSteps(
   steps: CompiledStep[],
   givens: Known[],
-): { ok: true; steps: SolvedStep[]; scope: Scope } | Rejection {
+): { ok: true; steps: QuestionStep[]; scope: Scope } | Rejection {
   const scope = extendScope({}, givens);
-  const solvedSteps: SolvedStep[] = [];
+  const solvedSteps: QuestionStep[] = [];
   for (const step of steps) {
     const solved = solveStep(step, scope);
     if (!solved.ok) return solved;

@@ -80,8 +80,8 @@ export const questions: QuestionSet = {
     {
       id: 'dismantle-a-nucleus',
       prompt:
-        'A neutral atom of {nuclide}, with {Z} protons and {N} neutrons, has a mass of {M}. How much energy does it take to pull its nucleus apart into separate nucleons at rest? A hydrogen atom is {m_H}, a neutron is {m_n}, and 1 u is 931.5 MeV/c².',
-      parameters: { m_H: '1.007825 u', m_n: '1.008665 u' },
+        'A neutral atom of {nuclide}, with {Z} protons and {N} neutrons, has a mass of {M}. How much energy does it take to pull its nucleus apart into separate nucleons at rest?',
+      parameters: {},
       variants: [
         { nuclide: 'lithium-7', Z: '3', N: '4', M: '7.016003 u' },
         { nuclide: 'beryllium-9', Z: '4', N: '5', M: '9.012183 u' },
@@ -109,8 +109,8 @@ export const questions: QuestionSet = {
     {
       id: 'point-on-the-curve',
       prompt:
-        'An ion trap gives the atomic mass of {nuclide} as {M}. Its nucleus has {Z} protons and {N} neutrons. What is its binding energy per nucleon? A hydrogen atom is {m_H}, a neutron is {m_n}, and 1 u is 931.5 MeV/c².',
-      parameters: { m_H: '1.007825 u', m_n: '1.008665 u' },
+        'An ion trap gives the atomic mass of {nuclide} as {M}. Its nucleus has {Z} protons and {N} neutrons. What is its binding energy per nucleon?',
+      parameters: {},
       variants: [
         { nuclide: 'calcium-40', Z: '20', N: '20', M: '39.962591 u' },
         { nuclide: 'zirconium-90', Z: '40', N: '50', M: '89.904699 u' },
@@ -140,7 +140,7 @@ export const questions: QuestionSet = {
     {
       id: 'reaction-energy',
       prompt:
-        'In {setting}, {first} ({m_1}) and {second} ({m_2}) become {third} ({m_3}) and {fourth} ({m_4}). What is $Q$, counted as positive if energy is released? Take 1 u as 931.5 MeV/c².',
+        'In {setting}, {first} ({m_1}) and {second} ({m_2}) become {third} ({m_3}) and {fourth} ({m_4}). What is $Q$, counted as positive if energy is released?',
       parameters: {},
       variants: [
         {
@@ -201,7 +201,7 @@ export const questions: QuestionSet = {
     {
       id: 'positron-endpoint',
       prompt:
-        'The PET tracer {parent} (atomic mass {m_P}) decays to {daughter} (atomic mass {m_D}) by emitting a positron and a neutrino. How much kinetic energy do the products share? Take 1 u as 931.5 MeV/c².',
+        'The PET tracer {parent} (atomic mass {m_P}) decays to {daughter} (atomic mass {m_D}) by emitting a positron and a neutrino. How much kinetic energy do the products share?',
       parameters: {},
       variants: [
         { parent: 'carbon-11', m_P: '11.011433 u', daughter: 'boron-11', m_D: '11.009305 u' },

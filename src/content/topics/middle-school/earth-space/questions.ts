@@ -172,15 +172,16 @@ export const questions: QuestionSet = {
       parameters: { theta: '25 to 85 step 10 deg', theta_turn: '360 deg', T: '24 h' },
       steps: [
         {
-          text: 'One full turn in a day gives the rate of turning.',
-          formulaId: 'average-angular-velocity',
-          unknown: 'omega',
-          inputs: { theta: 'theta_turn', t: 'T' },
+          text: 'Find what fraction of a full turn each arc is.',
+          result: 'f',
+          expression: 'theta/theta_turn',
+          kind: 'coefficient',
         },
         {
-          text: 'Divide the angle of the arcs by that rate.',
-          formulaId: 'average-angular-velocity',
-          unknown: 't',
+          text: 'The camera recorded for the same fraction of a day.',
+          result: 't',
+          expression: 'f*T',
+          kind: 'time',
         },
       ],
       answerUnit: 'h',

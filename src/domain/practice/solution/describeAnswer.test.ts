@@ -11,3 +11,16 @@ it.each([
   const question = buildNumericQuestion({ parameters: { m: '2.0 kg', v } });
   expect(describeAnswer(question).plain).toBe(expectedText);
 });
+
+it('does not mention significant figures in middle school', () => {
+  const question = buildNumericQuestion({
+    stage: 'middle-school',
+    parameters: { m: '2.0 kg', v: '24 m/s' },
+  });
+  expect(describeAnswer(question).plain).toBe('The answer is 576 J, or about 580 J.');
+});
+
+it('states only the rounded answer from four figures up', () => {
+  const question = buildNumericQuestion({ parameters: { m: '2.000 kg', v: '1.111 m/s' } });
+  expect(describeAnswer(question).plain).toBe('The answer is 1.234 J.');
+});

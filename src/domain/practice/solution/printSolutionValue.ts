@@ -1,0 +1,49 @@
+import type { Label } from '@/domain/expression/layoutRules';
+import type { MathText } from '@/domain/expression/mathText';
+import { printResultQuantity } from '@/domain/solver/worked/buildWorkedResult';
+import { printIntermediate, printQuantity } from '@/domain/solver/worked/printQuantity';
+import { formatNumber, formatNumberSpeech, formatNumberTex } from '@/domain/units/formatNumber';
+import { MIN_SIG_FIGS, roundToSigFigs } from '@/domain/units/significantFigures';
+
+import type { NumericQuestion } from '../question';
+
+const MIN_GROUPED_VALUE = 10_000;
+const MAX_GROUPED_VALUE = 9_999_999;
+
+/** Middle school has not met significant figures, and uses powers of ten only for huge numbers. */
+export function usesPlainNotation({ stage }: NumericQuestion): boolean {
+  return stage === 'middle-school';
+}
+
+/** Prints 275 000 Pa. Returns null for a `value` outside the grouped range. */
+function printGroupedQuantity(value: number, unitId: string): Label | null {
+  if (value < MIN_GROUPED_VALUE || value > MAX_GROUPED_VALUE) return null;
+  const groups = String(Math.round(value)).split(/(?=(?:\d{3})+$)/);
+  const label = printQuantity(value, unitId);
+  return {
+    ...label,
+    tex: label.tex.replace(formatNumberTex(value), groups.join('\\,')),
+    plain: label.plain.replace(formatNumber(value), groups.join(' ')),
+    speech: label.speech.replace(formatNumberSpeech(value), groups.join('')),
+  };
+}
+
+/** Prints a given or an intermediate result, with at least `minSigFigs`. `value` is in `unitId`. */
+export function printSolutionValue(
+  value: number,
+  unitId: string,
+  question: NumericQuestion,
+  minSigFigs = usesPlainNotation(question) ? MIN_SIG_FIGS : question.sigFigs,
+): Label {
+  const grouped = usesPlainNotation(question) ? printGroupedQuantity(value, unitId) : null;
+  return grouped ?? printIntermediate(value, unitId, question.sigFigs, minSigFigs);
+}
+
+/** In plain notation, 588.6 N to two figures is 590 N and not 5.9 × 10² N. */
+export function printRoundedAnswer(question: NumericQuestion): MathText {
+  const { answer, steps, unitId, sigFigs } = question;
+  const { siValue, variable } = steps[steps.length - 1];
+  return usesPlainNotation(question) && !variable.isInteger
+    ? printSolutionValue(roundToSigFigs(answer, sigFigs), unitId, question)
+    : printResultQuantity(siValue, variable, unitId, sigFigs);
+}
