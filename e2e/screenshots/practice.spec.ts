@@ -108,3 +108,36 @@ test('eight weeks of practice', async ({ page, openApp, saveScreenshot }) => {
     .click();
   await saveScreenshot('progress-mistakes');
 });
+
+test('long and wide questions', async ({ page, openApp, saveScreenshot }) => {
+  const questionIds = [
+    'nuclear-binding-reactions/dismantle-a-nucleus',
+    'lagrangian-mechanics/cyclic-angle',
+    'relativistic-dynamics/time-of-flight',
+    'maxwells-equations-radiation/cyclotron-emission',
+    'density/gold-bar',
+  ];
+  await openApp({ hasAd: true, data: { dailySets: [{ ...dailySet, questionIds }] } });
+  await clickTab(page, 'Practice');
+  await clickButton(page, /^Continue/);
+  for (const questionId of questionIds) {
+    const name = `question-${questionId.split('/')[1]}`;
+    const question = generateCatalogQuestion(questionId, dailySet.seed);
+    await saveScreenshot(name);
+    for (const state of ['hint', 'solution']) {
+      if (question.type === 'numeric') {
+        await clickButton(page, /^(I don’t know|Give up)/);
+      } else if (await page.getByRole('radio').count()) {
+        await page.getByRole('radio').last().click();
+        await clickButton(page, 'Check answer');
+      }
+      await saveScreenshot(`${name}-${state}`);
+    }
+    await page.mouse.move(180, 300);
+    await page.mouse.wheel(0, 330);
+    await saveScreenshot(`${name}-steps`);
+    await clickButton(page, /^(Next question|See summary)$/);
+  }
+  await page.getByRole('button', { name: /^Retry/ }).scrollIntoViewIfNeeded();
+  await saveScreenshot('practice-summary-missed');
+});

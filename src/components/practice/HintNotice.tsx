@@ -12,18 +12,24 @@ import { printFormula } from '@/domain/solver/printFormula';
 import { speakRichText } from '@/domain/text/speakTex';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
-const TITLE = 'Not quite. Try once more';
 const FORMULA_FONT_SIZE = 18;
 
+/** A blank answer shows no misconception, so its hint is the first sentence of the solution. */
+function getHintText(question: Question, { answerGiven, misconceptionId }: Attempt): string {
+  if (question.type === 'numeric' && !answerGiven) return question.steps[0].text;
+  return findMisconception(misconceptionId ?? '')?.hintText ?? GENERIC_HINT_TEXT;
+}
+
 export function HintNotice({ question, attempt }: { question: Question; attempt: Attempt }) {
-  const hintText = findMisconception(attempt.misconceptionId ?? '')?.hintText ?? GENERIC_HINT_TEXT;
+  const title = attempt.answerGiven ? 'Not quite. Try once more' : 'Try it with a hint';
+  const hintText = getHintText(question, attempt);
   const steps = question.type === 'numeric' ? question.steps : [];
   // The lookup omits expression steps, which would give the method away.
   const formulas = new Set(steps.flatMap((step) => findFormula(step.equation.formulaId) ?? []));
-  useAnnouncement(`${TITLE}. ${speakRichText(hintText)}`);
+  useAnnouncement(`${title}. ${speakRichText(hintText)}`);
 
   return (
-    <Notice tone="warning" icon="bulb" title={TITLE}>
+    <Notice tone="warning" icon="bulb" title={title}>
       <RichText>{hintText}</RichText>
       {[...formulas].map(printFormula).map(({ tex, speech }) => (
         <View key={tex} className="pt-1.5">

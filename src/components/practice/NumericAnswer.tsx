@@ -32,7 +32,7 @@ export function NumericAnswer({ question, progress, ...fieldProps }: NumericAnsw
       </Text>
       {finalAttempt ? (
         <AnswerRow
-          text={finalAttempt.answerGiven}
+          text={finalAttempt.answerGiven || 'No answer'}
           state={finalAttempt.correct ? 'correct' : 'wrong'}
         />
       ) : (

@@ -1,12 +1,13 @@
 import { useMemo, useRef, type ReactNode } from 'react';
-import { Keyboard, View, type LayoutChangeEvent } from 'react-native';
+import { View, type LayoutChangeEvent } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { QuantityToolbar } from '@/components/quantity/QuantityToolbar';
 import { Button } from '@/components/ui/Button';
 import { Screen, type ScreenScrollRef } from '@/components/ui/Screen';
 import { generateCatalogQuestion } from '@/content/generateCatalogQuestion';
 import { useTheme } from '@/contexts/ThemeContext';
-import type { Grade } from '@/domain/practice/grading/gradeAnswer';
+import { BLANK_GRADE, type Grade } from '@/domain/practice/grading/gradeAnswer';
 import type { Question } from '@/domain/practice/question';
 import {
   isQuestionFinished,
@@ -36,22 +37,24 @@ export function QuestionPage({ seed, progress, header, nextAction, onGraded }: Q
   const { questionId, attempts } = progress;
   const question = useMemo(() => generateCatalogQuestion(questionId, seed), [questionId, seed]);
   const scrollRef = useRef<ScreenScrollRef>(null);
-  const hasNewFeedback = useRef(false);
+  // Set from a submission until its feedback is laid out.
+  const keyboardDismissal = useRef<Promise<void> | null>(null);
+  const form = useAnswerForm(question, attempts, submitGrade);
 
-  const form = useAnswerForm(question, attempts, (grade) => {
-    Keyboard.dismiss();
-    hasNewFeedback.current = true;
+  function submitGrade(grade: Grade) {
+    keyboardDismissal.current = KeyboardController.dismiss();
     onGraded(question, grade);
-  });
+  }
 
-  function scrollIntoView({ nativeEvent }: LayoutChangeEvent) {
-    const y = Math.max(0, nativeEvent.layout.y - FEEDBACK_TOP_MARGIN);
+  function scrollIntoView(top: number) {
+    const y = Math.max(0, top - FEEDBACK_TOP_MARGIN);
     scrollRef.current?.scrollTo({ y, animated: !isReduceMotionEnabled });
   }
 
-  function scrollToNewFeedback(event: LayoutChangeEvent) {
-    if (hasNewFeedback.current) scrollIntoView(event);
-    hasNewFeedback.current = false;
+  // The scroll view restores its offset on every frame of a closing keyboard, so this waits for it.
+  function scrollToNewFeedback({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    void keyboardDismissal.current?.then(() => scrollIntoView(layout.y));
+    keyboardDismissal.current = null;
   }
 
   const action = isQuestionFinished(progress)
@@ -75,7 +78,7 @@ export function QuestionPage({ seed, progress, header, nextAction, onGraded }: Q
           onChange={form.selectChoice}
         />
       ) : (
-        <View onLayout={(event) => form.error && scrollIntoView(event)}>
+        <View onLayout={(event) => form.error && scrollIntoView(event.nativeEvent.layout.y)}>
           <NumericAnswer
             question={question}
             progress={progress}
@@ -90,6 +93,14 @@ export function QuestionPage({ seed, progress, header, nextAction, onGraded }: Q
         <View key={attempts.length} onLayout={scrollToNewFeedback}>
           <QuestionFeedback question={question} progress={progress} />
         </View>
+      )}
+      {question.type === 'numeric' && !isQuestionFinished(progress) && (
+        <Button
+          variant="link"
+          label={attempts.length === 0 ? 'I don’t know' : 'Give up and see the solution'}
+          className="self-start"
+          onPress={() => submitGrade(BLANK_GRADE)}
+        />
       )}
     </Screen>
   );

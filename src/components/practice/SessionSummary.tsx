@@ -11,14 +11,16 @@ import {
 } from '@/domain/practice/sessions/practiceSession';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import type { PracticeSessionParams } from '@/navigation/routes';
 
+import { NextSessionButton } from './NextSessionButton';
 import { ScoreHeader } from './ScoreHeader';
 import { StreakBadge } from './StreakBadge';
 import { SummaryRow } from './SummaryRow';
 
 type SessionSummaryProps = {
   sessionTitle: string;
-  isDailySet: boolean;
+  params: PracticeSessionParams;
   seed: string;
   progress: QuestionProgress[];
   onSelectQuestion: (index: number) => void;
@@ -36,7 +38,7 @@ function describeOutcome(progress: QuestionProgress[]): string {
 
 export function SessionSummary({
   sessionTitle,
-  isDailySet,
+  params,
   seed,
   progress,
   onSelectQuestion,
@@ -77,7 +79,7 @@ export function SessionSummary({
       <View>
         <View className="flex-row flex-wrap items-center justify-between gap-x-3 pb-1">
           <SectionHeader title="Your answers" />
-          {isDailySet && <StreakBadge />}
+          {params.mode === 'daily' && <StreakBadge />}
         </View>
         {progress.map((questionProgress, index) => (
           <SummaryRow
@@ -88,6 +90,7 @@ export function SessionSummary({
           />
         ))}
       </View>
+      <NextSessionButton params={params} />
     </Screen>
   );
 }

@@ -33,7 +33,7 @@ export function PracticeSessionScreen({ route, navigation }: ScreenProps<'Practi
     return (
       <SessionSummary
         sessionTitle={getSessionTitle(params)}
-        isDailySet={params.mode === 'daily'}
+        params={params}
         seed={seed}
         progress={progress}
         onSelectQuestion={showQuestion}

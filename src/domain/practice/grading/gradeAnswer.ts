@@ -15,6 +15,9 @@ import { generalMisconceptions } from './generalMisconceptions';
 /** The graded fields of an Attempt. A wrong answer that no rule matches has no misconceptionId. */
 export type Grade = { correct: boolean; answerGiven: string; misconceptionId: string | null };
 
+/** Declining to answer counts as a wrong answer. */
+export const BLANK_GRADE: Grade = { correct: false, answerGiven: '', misconceptionId: null };
+
 /** A failure is text that is not a quantity of the right dimension, which is not a wrong answer. */
 export type GradeResult = { ok: true; grade: Grade } | { ok: false; error: QuantityError };
 
