@@ -5,7 +5,9 @@ import {
   Battery,
   Bulb,
   Charge,
+  type ColorToken,
   createPlot,
+  Dots,
   Ellipse,
   Flow,
   getProgress,
@@ -84,6 +86,35 @@ const LOAD_CENTER: Point = [270, 138];
 
 function Current({ shift, gaps = [] }: { shift: number; gaps?: Point[] }) {
   return <Flow points={LOOP} shift={shift} gaps={[BATTERY_CENTER, LOAD_CENTER, ...gaps]} />;
+}
+
+const TOP_JUNCTION: Point = [166, 57];
+const BOTTOM_JUNCTION: Point = [166, 213];
+const SUPPLY_PATH: Point[] = [BOTTOM_JUNCTION, [62, 213], [62, 57], TOP_JUNCTION];
+
+type ParallelBranchProps = { x: number; resistance: number; color: ColorToken };
+
+/** A branch with 9 V across it, whose dots move at a speed proportional to its current. */
+function ParallelBranch({ x, resistance, color }: ParallelBranchProps) {
+  const current = 9 / resistance;
+  const top: Point = [x, TOP_JUNCTION[1]];
+  const bottom: Point = [x, BOTTOM_JUNCTION[1]];
+  return (
+    <>
+      <Resistor from={top} to={bottom} color="coral" label={`$${resistance}\\ \\Omega$`} />
+      <Label at={[x, 88]} text={`$${current}\\ \\mathrm{A}$`} side="right" gap={10} color={color} />
+      <Animate>
+        {(phase) => (
+          <Flow
+            points={[TOP_JUNCTION, top, bottom, BOTTOM_JUNCTION]}
+            shift={4 * current * phase}
+            gaps={[[x, 135]]}
+            color={color}
+          />
+        )}
+      </Animate>
+    </>
+  );
 }
 
 export const simpleCircuitsDiagrams: Scenes = {
@@ -269,6 +300,27 @@ export const simpleCircuitsDiagrams: Scenes = {
           )}
         </Animate>
       </>
+    ),
+  },
+
+  parallel: {
+    description:
+      'The path from a 9 volt battery forks into two branches. An 18 ohm resistor carries 0.5 amperes and a 9 ohm resistor carries 1 ampere, so the battery supplies 1.5 amperes.',
+    animation: { duration: 3, staticPhase: 0.2 },
+    draw: () => (
+      <Group at={[10, 0]}>
+        <Battery from={SUPPLY_PATH[1]} to={SUPPLY_PATH[2]} color="link" label="$9\ \mathrm{V}$" />
+        <Wire points={[SUPPLY_PATH[2], [270, 57]]} />
+        <Wire points={[SUPPLY_PATH[1], [270, 213]]} />
+        <Label at={[114, 57]} text="$1.5\ \mathrm{A}$" side="above" gap={10} color="teal" />
+        <Label at={[114, 213]} text="$1.5\ \mathrm{A}$" side="below" gap={10} color="teal" />
+        <ParallelBranch x={166} resistance={18} color="blue" />
+        <ParallelBranch x={270} resistance={9} color="yellow" />
+        <Animate>
+          {(phase) => <Flow points={SUPPLY_PATH} shift={6 * phase} gaps={[[62, 135]]} />}
+        </Animate>
+        <Dots points={[TOP_JUNCTION, BOTTOM_JUNCTION]} radius={5} color="outline" />
+      </Group>
     ),
   },
 

@@ -37,9 +37,16 @@ export const lesson = defineLesson('simple-circuits', [
   },
   {
     title: 'Current is not used up',
-    text: 'It is easy to think that a bulb eats some of the current. Put a meter on each side and they read exactly the same. Every charge that goes in comes out again. What the bulb takes is energy, which it turns into light and heat. Parts on one path, in series, all carry the same current. Where the path forks into parallel branches, their currents add up to the total.',
+    text: 'It is easy to think that a bulb eats some of the current. Put a meter on each side and they read exactly the same. Every charge that goes in comes out again. What the bulb takes is energy, which it turns into light and heat. Parts on one path, in series, all carry the same current.',
     tex: '\\hl{teal}{I_\\text{in}} = \\hl{teal}{I_\\text{out}}',
     scene: 'mistake',
+  },
+  {
+    title: 'Give it a second path',
+    text: 'Go back to the 18 Ω resistor, and add a 9 Ω one on a branch of its own. The two are in parallel, so each gets the full 9 V. The first still carries 0.5 A, and the new one carries 1 A. The battery supplies both, so their currents add. An extra path makes it easier for charge to flow, not harder.',
+    tex: '\\hl{teal}{I} = \\hl{blue}{I_1} + \\hl{yellow}{I_2} \\\\ = \\hl{blue}{0.5\\ \\mathrm{A}} + \\hl{yellow}{1\\ \\mathrm{A}} = \\hl{teal}{1.5\\ \\mathrm{A}}',
+    formulaId: 'parallel-current',
+    scene: 'parallel',
   },
   {
     title: 'When things heat up',
