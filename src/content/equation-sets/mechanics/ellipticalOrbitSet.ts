@@ -52,9 +52,9 @@ export const ellipticalOrbitSet: EquationSet = {
     defineQuantity('Speed at apoapsis', 'v_a^2 = gravitationalConstant*M*(1 - e)/r_a'),
   ],
   example: {
-    situation: 'A probe travels around the Sun on an ellipse that reaches from 1.00 au to 1.52 au.',
+    situation: 'A comet travels around the Sun on an ellipse that reaches from 1.35 au to 5.20 au.',
     unknown: 'v_p',
-    inputs: { M: '1.989e30 kg', r_p: '1.00 au', r_a: '1.52 au' },
-    expectedSiValues: [32718.6],
+    inputs: { M: '1.989e30 kg', r_p: '1.35 au', r_a: '5.20 au' },
+    expectedSiValues: [32306.3],
   },
 };

@@ -50,9 +50,9 @@ export const gyroscopeSet: EquationSet = {
   ],
   example: {
     situation:
-      'A 0.850 kg disk of radius 7.00 cm spins at 2400 rpm on an axle, 9.00 cm from the pivot.',
+      'A 0.850 kg disk of radius 7.00 cm spins at 3150 rpm on an axle, 9.00 cm from the pivot.',
     unknown: 'T_p',
-    inputs: { M: '0.850 kg', R: '7.00 cm', r: '9.00 cm', omega: '2400 rpm', g: '9.81 m/s^2' },
-    expectedSiValues: [4.38202],
+    inputs: { M: '0.850 kg', R: '7.00 cm', r: '9.00 cm', omega: '3150 rpm', g: '9.81 m/s^2' },
+    expectedSiValues: [5.7514],
   },
 };

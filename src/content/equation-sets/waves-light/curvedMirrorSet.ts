@@ -35,9 +35,9 @@ export const curvedMirrorSet: EquationSet = {
   ],
   example: {
     situation:
-      'A shopper stands 4.00 m from a convex security mirror with a radius of curvature of 90.0 cm.',
+      'A lemon lies 26.0 cm from the bulging side of a shiny kettle, which curves with a radius of 11.0 cm.',
     unknown: 'd_i',
-    inputs: { R: '-90.0 cm', d_o: '4.00 m' },
-    expectedSiValues: [-0.404494],
+    inputs: { R: '-11.0 cm', d_o: '26.0 cm' },
+    expectedSiValues: [-0.0453968],
   },
 };

@@ -193,7 +193,7 @@ export const lightDiagrams: Scenes = {
 
   'travel-time': {
     description:
-      'A flash of light crosses 150 million kilometers from the Sun to Earth, passing time marks up to 500 seconds.',
+      'A flash of light crosses 240 million kilometers from the Sun to Mars, passing time marks up to 800 seconds.',
     animation: { duration: 5, staticPhase: 0.6 },
     draw: () => (
       <>
@@ -204,7 +204,7 @@ export const lightDiagrams: Scenes = {
           color="muted"
         />
         <Sun at={[52, 130]} radius={25} />
-        <Dimension from={[80, 78]} to={[295, 78]} color="link" label="150,000,000 km" />
+        <Dimension from={[80, 78]} to={[295, 78]} color="link" label="240,000,000 km" />
         <Line from={[98, 130]} to={[292, 130]} dash="dotted" opacity={0.5} />
         <Lines
           lines={[
@@ -212,7 +212,7 @@ export const lightDiagrams: Scenes = {
               [80, 186],
               [295, 186],
             ],
-            ...createRange(80, 295, 6).map((x): Point[] => [
+            ...createRange(80, 295, 5).map((x): Point[] => [
               [x, 181],
               [x, 191],
             ]),
@@ -220,10 +220,10 @@ export const lightDiagrams: Scenes = {
           color="yellow"
           strokeWidth={1.5}
         />
-        {createRange(0, 500, 6).map((time) => (
+        {createRange(0, 800, 5).map((time) => (
           <Label
             key={time}
-            at={[80 + 0.43 * time, 205]}
+            at={[80 + (215 * time) / 800, 205]}
             text={`${time} s`}
             color="yellow"
             size={12}
@@ -239,7 +239,7 @@ export const lightDiagrams: Scenes = {
             </Group>
           )}
         </Animate>
-        <Planet at={[313, 130]} radius={18} />
+        <Planet at={[313, 130]} radius={18} color="coral" />
       </>
     ),
   },

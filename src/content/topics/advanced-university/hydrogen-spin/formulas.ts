@@ -177,10 +177,10 @@ export const formulas = [
     ignores: ['The order in which subshells really fill'],
     keywords: ['Pauli exclusion principle', 'degeneracy', 'number of states', 'periodic table'],
     example: {
-      situation: 'The M shell of an atom has a principal quantum number of 3.',
+      situation: 'Uranium partly fills its O shell, which has a principal quantum number of 5.',
       unknown: 'N',
-      inputs: { n: '3' },
-      expectedSiValues: [18],
+      inputs: { n: '5' },
+      expectedSiValues: [50],
     },
   }),
   defineFormula({

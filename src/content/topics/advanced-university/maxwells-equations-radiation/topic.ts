@@ -37,7 +37,7 @@ export const topic = defineTopic({
   tips: [
     {
       kind: 'setup',
-      text: 'For the size of an induced electric field, take a circle around the symmetry axis and equate $2\\pi rE$ to the rate of change of the magnetic flux through it.',
+      text: 'For the size of an induced electric field, take a circle around the symmetry axis and equate $2\\pi rE$ to how fast the magnetic flux inside that circle changes.',
     },
     {
       kind: 'mistake',

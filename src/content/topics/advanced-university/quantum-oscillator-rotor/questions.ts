@@ -147,7 +147,7 @@ export const questions: QuestionSet = {
       id: 'tumbling-energy',
       prompt:
         'A molecule of {gas} has a moment of inertia of {I}. After a collision it is in the level $J$ = {J}. What is its rotational energy?',
-      parameters: { J: '2 to 6 step 1' },
+      parameters: { J: '3 to 7 step 1' },
       variants: [
         { gas: 'nitrogen', I: '1.40e-46 kg*m^2' },
         { gas: 'hydrogen chloride', I: '2.68e-47 kg*m^2' },

@@ -67,10 +67,10 @@ export const formulas = [
     ignores: ['Excited states and superpositions', 'Leakage into the walls'],
     keywords: ['probability density', 'Born rule', 'wave function', 'infinite square well'],
     example: {
-      situation: 'A particle in its ground state is sought in the first 25.0% of its box.',
+      situation: 'A particle in its ground state is sought in the first 38.0% of its box.',
       unknown: 'P',
-      inputs: { f: '25.0 %' },
-      expectedSiValues: [0.0908451],
+      inputs: { f: '38.0 %' },
+      expectedSiValues: [0.271051],
     },
   }),
   defineFormula({

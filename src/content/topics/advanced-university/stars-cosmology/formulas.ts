@@ -229,10 +229,10 @@ export const formulas = [
     ignores: ['Blur from the atmosphere', 'Imperfect optics and the size of the pixels'],
     keywords: ['Rayleigh criterion', 'diffraction limit', 'resolving power', 'telescope'],
     example: {
-      situation: 'A 25.0 cm telescope views the Moon, 3.84 × 10⁵ km away, at 550 nm.',
+      situation: 'A 28.0 cm telescope views Jupiter, 6.40 × 10⁸ km away, through a 610 nm filter.',
       unknown: 's',
-      inputs: { lambda: '550 nm', d: '3.84e5 km', D: '25.0 cm' },
-      expectedSiValues: [1030.66],
+      inputs: { lambda: '610 nm', d: '6.40e8 km', D: '28.0 cm' },
+      expectedSiValues: [1.70103e6],
     },
   }),
 ];

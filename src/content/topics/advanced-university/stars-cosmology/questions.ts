@@ -246,7 +246,7 @@ export const questions: QuestionSet = {
         'A space telescope with a mirror {D} across observes a pair of stars {d} away, at a wavelength of {lambda}. By the Rayleigh criterion, what is the smallest separation across the sky that it resolves?',
       parameters: { d: '40 to 160 step 20 pc' },
       variants: [
-        { D: '2.4 m', lambda: '450 to 650 step 50 nm' },
+        { D: '1.2 m', lambda: '580 to 860 step 70 nm' },
         { D: '6.5 m', lambda: '2.0 to 4.5 step 0.5 um' },
       ],
       steps: [

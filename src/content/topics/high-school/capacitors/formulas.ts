@@ -45,10 +45,10 @@ export const formulas = [
     keywords: ['plate area', 'separation', 'dielectric constant', 'permittivity'],
     example: {
       situation:
-        'Two foil sheets of area 600 cm² are separated by 0.100 mm of paper with a dielectric constant of 3.70.',
+        'Two copper layers of area 84.0 cm² in a circuit board are 0.360 mm apart, with a dielectric constant of 4.40 between them.',
       unknown: 'C',
-      inputs: { kappa: '3.70', A: '600 cm^2', d: '0.100 mm' },
-      expectedSiValues: [1.96563e-8],
+      inputs: { kappa: '4.40', A: '84.0 cm^2', d: '0.360 mm' },
+      expectedSiValues: [9.0903e-10],
     },
   }),
   defineFormula({

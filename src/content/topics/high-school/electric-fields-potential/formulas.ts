@@ -79,7 +79,7 @@ export const formulas = [
     ],
     solvable: { Q: 'E*r^2/coulombConstant', r: 'sqrt(coulombConstant*Q/E)' },
     noRealSolutionReason: {
-      r: 'The field points away from a positive charge and toward a negative one, so E and Q must have the same sign.',
+      r: 'A positive charge has an outward field and a negative charge an inward one, so E and Q must have the same sign.',
     },
     ignores: ['Other charges and conductors nearby', 'Points inside a charged sphere'],
     keywords: ['electric field', 'charged sphere', 'radial field', 'inverse square'],

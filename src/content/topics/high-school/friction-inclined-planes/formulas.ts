@@ -123,10 +123,10 @@ export const formulas = [
     ignores: ['Static friction before the slide starts', 'Air resistance', 'Rolling or tipping'],
     keywords: ['sliding down a ramp', 'kinetic friction', 'skier', 'slope'],
     example: {
-      situation: 'A box slides down a 30.0° chute with a coefficient of friction of 0.200.',
+      situation: 'A loose tile skids down a 38.0° roof with a coefficient of friction of 0.460.',
       unknown: 'a',
-      inputs: { g: '9.81 m/s^2', theta: '30.0 deg', mu: '0.200' },
-      expectedSiValues: [3.20586],
+      inputs: { g: '9.81 m/s^2', theta: '38.0 deg', mu: '0.460' },
+      expectedSiValues: [2.48366],
     },
   }),
   defineFormula({

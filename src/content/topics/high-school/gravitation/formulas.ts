@@ -20,11 +20,10 @@ export const formulas = [
     ignores: ['Bodies that are not spherical', 'The pull of other bodies', 'General relativity'],
     keywords: ['gravitational force', 'inverse square', 'attraction'],
     example: {
-      situation:
-        'Earth, at 5.97 × 10²⁴ kg, and the Moon, at 7.35 × 10²² kg, are 3.84 × 10⁸ m apart.',
+      situation: 'A 1350 kg probe hovers 920 m from the center of a 7.30 × 10¹⁰ kg asteroid.',
       unknown: 'F',
-      inputs: { m_1: '5.97e24 kg', m_2: '7.35e22 kg', r: '3.84e8 m' },
-      expectedSiValues: [1.98612e20],
+      inputs: { m_1: '7.30e10 kg', m_2: '1350 kg', r: '920 m' },
+      expectedSiValues: [0.00777118],
     },
   }),
   defineFormula({
@@ -43,10 +42,10 @@ export const formulas = [
     ignores: ['The spin and bulge of the body', 'Points inside the body'],
     keywords: ['surface gravity', 'acceleration due to gravity', 'mass of a planet'],
     example: {
-      situation: 'Mars has a mass of 6.42 × 10²³ kg and a radius of 3390 km.',
+      situation: 'A lander sits on Triton, a moon of mass 2.14 × 10²² kg and radius 1353 km.',
       unknown: 'g',
-      inputs: { M: '6.42e23 kg', r: '3390 km' },
-      expectedSiValues: [3.72856],
+      inputs: { M: '2.14e22 kg', r: '1353 km' },
+      expectedSiValues: [0.780232],
     },
   }),
   defineFormula({
@@ -66,10 +65,10 @@ export const formulas = [
     ignores: ['The spin and bulge of the planet', 'The pull of other bodies'],
     keywords: ['weight in orbit', 'height above the surface'],
     example: {
-      situation: 'A space station orbits 420 km above Earth, whose radius is 6371 km.',
+      situation: 'A research rocket peaks 1150 km above Earth, whose radius is 6371 km.',
       unknown: 'g_h',
-      inputs: { g: '9.81 m/s^2', R: '6371 km', h: '420 km' },
-      expectedSiValues: [8.63409],
+      inputs: { g: '9.81 m/s^2', R: '6371 km', h: '1150 km' },
+      expectedSiValues: [7.03936],
     },
   }),
   defineFormula({
@@ -168,10 +167,11 @@ export const formulas = [
     ignores: ['Atmospheric drag', 'The spin of the body', 'The pull of other bodies'],
     keywords: ['escape velocity', 'leave a planet'],
     example: {
-      situation: 'A probe leaves Mars, which has a mass of 6.42 × 10²³ kg and a radius of 3390 km.',
+      situation:
+        'A geyser throws ice off Enceladus, a moon of mass 1.08 × 10²⁰ kg and radius 252 km.',
       unknown: 'v',
-      inputs: { M: '6.42e23 kg', r: '3390 km' },
-      expectedSiValues: [5027.89],
+      inputs: { M: '1.08e20 kg', r: '252 km' },
+      expectedSiValues: [239.183],
     },
   }),
   defineFormula({

@@ -257,7 +257,7 @@ export const questions: QuestionSet = {
           unknown: 'Delta_T',
         },
         {
-          text: 'The internal energy of an ideal gas depends only on its temperature.',
+          text: 'For an ideal gas, the temperature change alone sets the change in internal energy.',
           formulaId: 'monatomic-internal-energy-change',
           unknown: 'Delta_U',
         },

@@ -104,11 +104,10 @@ export const formulas = [
     ignores: ['A rod, field and velocity that are not all at right angles'],
     keywords: ['moving rod', 'sliding bar', 'rails', 'cutting field lines'],
     example: {
-      situation:
-        'A plane with a 36.0 m wingspan flies at 240 m/s through a vertical field of 45.0 µT.',
+      situation: 'A train axle 1.44 m long moves at 62.0 m/s through a vertical field of 43.0 µT.',
       unknown: 'emf',
-      inputs: { B: '45.0 uT', L: '36.0 m', v: '240 m/s' },
-      expectedSiValues: [0.3888],
+      inputs: { B: '43.0 uT', L: '1.44 m', v: '62.0 m/s' },
+      expectedSiValues: [0.00383904],
     },
   }),
   defineFormula({

@@ -233,7 +233,7 @@ export const questions: QuestionSet = {
     {
       id: 'icy-rear-end',
       prompt:
-        'A {m_1} pickup slides on ice at {u_1} into a stopped {m_2} car, and their bumpers lock. How much kinetic energy is lost in the collision?',
+        'A {m_1} pickup slides on ice at {u_1} into a stopped {m_2} car, and their bumpers lock. By how much does the crash lower their total kinetic energy?',
       parameters: {
         m_1: '2000 to 2600 step 100 kg',
         u_1: '5.0 to 9.0 step 0.5 m/s',

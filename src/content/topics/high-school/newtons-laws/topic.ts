@@ -40,7 +40,7 @@ export const topic = defineTopic({
   tips: [
     {
       kind: 'setup',
-      text: 'Draw a separate free-body diagram for each object, showing only the forces that act on it. Then write $F = ma$ for each one.',
+      text: 'Give every object a free-body diagram of its own, with only the forces that act on it. Then write $F = ma$ for each one.',
     },
     {
       kind: 'mistake',

@@ -200,10 +200,10 @@ export const formulas = [
     keywords: ['specific activity', 'mass of an isotope', 'curie', 'molar mass'],
     example: {
       situation:
-        'An old clock dial holds 1.00 µg of radium, of molar mass 226 g/mol and half-life 1600 years.',
+        'A glowing key ring holds 2.80 µg of tritium, of molar mass 3.02 g/mol and half-life 12.3 years.',
       unknown: 'A',
-      inputs: { m: '1.00 ug', M: '226 g/mol', t_half: '1600 yr' },
-      expectedSiValues: [36580],
+      inputs: { m: '2.80 ug', M: '3.02 g/mol', t_half: '12.3 yr' },
+      expectedSiValues: [9.97053e8],
     },
   }),
   defineFormula({

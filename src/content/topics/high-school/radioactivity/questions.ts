@@ -213,7 +213,7 @@ export const questions: QuestionSet = {
       id: 'probe-fuel',
       prompt:
         'A space probe runs on the heat of plutonium-238, whose half-life is {t_half}. What percentage of the plutonium has decayed {t} after it was loaded?',
-      parameters: { t_half: '87.7 yr', t: '12 to 48 step 3 yr' },
+      parameters: { t_half: '87.7 yr', t: '17 to 47 step 3 yr' },
       steps: [
         {
           text: 'The decay law gives the fraction that is left.',

@@ -37,7 +37,7 @@ export const questions: QuestionSet = {
     },
     'virtual-sign': {
       title: 'Giving a virtual image a positive distance',
-      hint: 'The image is on the same side of the lens as the object, where no rays really meet. What sign does its distance take?',
+      hint: 'This image appears on the object’s side, where no rays really meet. What sign does its distance take?',
     },
     'magnification-inverted': {
       title: 'Flipping the magnification ratio',

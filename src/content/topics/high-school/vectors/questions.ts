@@ -130,7 +130,7 @@ export const questions: QuestionSet = {
       id: 'crosswind-drift',
       prompt:
         'A small plane points due east and flies at {v_x} through the air. The wind blows toward the north at {v_y}. At what angle north of east does the plane travel over the ground?',
-      parameters: { v_x: '160 to 240 step 10 km/h', v_y: '30 to 65 step 5 km/h' },
+      parameters: { v_x: '160 to 240 step 10 km/h', v_y: '28 to 64 step 4 km/h' },
       steps: [
         {
           text: 'The airspeed and the wind are the two components of the velocity over the ground.',

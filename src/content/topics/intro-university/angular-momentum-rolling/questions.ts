@@ -90,7 +90,7 @@ export const questions: QuestionSet = {
     {
       id: 'jump-on-platform',
       prompt:
-        'A {m} child runs at {v} along a tangent to a resting merry-go-round and jumps onto its rim. The ride has a radius of {r} and a moment of inertia of {I_0}, and turns freely. What is its angular velocity afterward?',
+        'A {m} child runs at {v} along a tangent to a resting merry-go-round and jumps onto its rim, {r} from the axis. The ride turns freely, and its own moment of inertia is {I_0}. What is its angular velocity afterward?',
       parameters: {
         m: '24 to 42 step 2 kg',
         v: '2.5 to 4.5 step 0.5 m/s',

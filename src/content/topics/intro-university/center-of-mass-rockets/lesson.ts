@@ -23,7 +23,7 @@ export const lesson = defineLesson('center-of-mass-rockets', [
   },
   {
     title: 'Add up the puffs',
-    text: 'The speed gained per kilogram of propellant is $v_e/m$. The first kilograms add little, because they must push all the propellant still on board. The last ones push a nearly empty shell. Integrating from the initial mass $m_0$ to the final mass $m_f$ gives the rocket equation. The burn rate has dropped out: only the mass ratio and $v_e$ matter.',
+    text: 'The speed gained per kilogram of propellant is $v_e/m$. The first kilograms add little, because they must push all the propellant still on board. The last ones push a nearly empty shell. Integrating these gains as the mass falls from $m_0$ to $m_f$ gives the rocket equation. The burn rate has dropped out: only the mass ratio and $v_e$ matter.',
     tex: '\\hl{teal}{\\Delta v} = -\\int_{m_0}^{m_f}\\hl{coral}{\\frac{v_e}{m}}\\,dm = v_e\\ln\\frac{m_0}{m_f}',
     formulaId: 'rocket-equation',
     scene: 'integral',

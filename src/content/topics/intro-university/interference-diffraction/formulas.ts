@@ -272,10 +272,11 @@ export const formulas = [
     ignores: ['Changes in the index of the air', 'Tilt of the moving mirror'],
     keywords: ['fringe count', 'mirror displacement', 'interferometry'],
     example: {
-      situation: 'Moving one mirror sweeps 250 fringes of 632.8 nm light past a detector.',
+      situation:
+        'A growing crystal nudges one mirror, and a counter logs 174 fringes of 594 nm light.',
       unknown: 'Delta_d',
-      inputs: { m: '250', lambda: '632.8 nm' },
-      expectedSiValues: [7.91e-5],
+      inputs: { m: '174', lambda: '594 nm' },
+      expectedSiValues: [5.1678e-5],
     },
   }),
   defineFormula({

@@ -207,10 +207,10 @@ export const formulas = [
     ignores: ['The radius of the central body, which must be added to altitudes first'],
     keywords: ['ellipse', 'transfer orbit', 'perigee and apogee'],
     example: {
-      situation: 'A transfer orbit runs from 1.00 au at Earth out to 1.52 au at Mars.',
+      situation: 'A solar observatory’s orbit runs from 0.290 au to 0.930 au from the Sun.',
       unknown: 'a',
-      inputs: { r_p: '1.00 au', r_a: '1.52 au' },
-      expectedSiValues: [1.88493e11],
+      inputs: { r_p: '0.290 au', r_a: '0.930 au' },
+      expectedSiValues: [9.12547e10],
     },
   }),
   defineFormula({

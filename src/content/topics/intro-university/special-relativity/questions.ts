@@ -185,7 +185,7 @@ export const questions: QuestionSet = {
     {
       id: 'receding-jet',
       prompt:
-        'Gas in a jet from a black hole in our galaxy moves directly away from us at {v}. It emits a hydrogen line of wavelength {lambda_s}. What wavelength do we receive?',
+        'A binary star fires a jet straight away from Earth at {v}. In its own frame, the jet glows in a spectral line at {lambda_s}. At what wavelength does a telescope record that line?',
       parameters: { v: '0.300 to 0.550 step 0.025 c', lambda_s: '434, 486, 656 nm' },
       steps: [
         {

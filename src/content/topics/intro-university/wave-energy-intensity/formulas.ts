@@ -185,10 +185,10 @@ export const formulas = [
     keywords: ['pressure amplitude', 'displacement amplitude', 'eardrum'],
     example: {
       situation:
-        'A 250 Hz tone has a pressure amplitude of 0.500 Pa in air of density 1.20 kg/m³, with sound at 343 m/s.',
+        'A 180 Hz hum has a pressure amplitude of 0.840 Pa in air of density 1.20 kg/m³, with sound at 343 m/s.',
       unknown: 's_max',
-      inputs: { Delta_p: '0.500 Pa', f: '250 Hz', rho: '1.20 kg/m^3', v: '343 m/s' },
-      expectedSiValues: [7.73348e-7],
+      inputs: { Delta_p: '0.840 Pa', f: '180 Hz', rho: '1.20 kg/m^3', v: '343 m/s' },
+      expectedSiValues: [1.80448e-6],
     },
   }),
   defineFormula({
@@ -231,10 +231,11 @@ export const formulas = [
     ignores: ['Shear stiffness in a bulk solid', 'Bubbles in a liquid'],
     keywords: ['bulk modulus', "Young's modulus", 'liquid', 'solid', 'compression wave'],
     example: {
-      situation: 'Water has a bulk modulus of 2.20 GPa and a density of 998 kg/m³.',
+      situation:
+        'A level sensor pings through a tank of olive oil, with a bulk modulus of 1.92 GPa and a density of 912 kg/m³.',
       unknown: 'v',
-      inputs: { B: '2.20 GPa', rho: '998 kg/m^3' },
-      expectedSiValues: [1484.73],
+      inputs: { B: '1.92 GPa', rho: '912 kg/m^3' },
+      expectedSiValues: [1450.95],
     },
   }),
   defineFormula({

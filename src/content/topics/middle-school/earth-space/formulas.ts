@@ -15,10 +15,10 @@ export const formulas = [
     ignores: ['A path that is oval rather than round', 'Changes of speed along the way'],
     keywords: ['orbital speed', 'period', 'one lap', 'uniform circular motion'],
     example: {
-      situation: 'The Moon circles Earth at a distance of 3.84 × 10⁵ km once every 27.3 days.',
+      situation: 'A mapping satellite goes once around a circle of radius 7080 km in 98.8 min.',
       unknown: 'v',
-      inputs: { r: '3.84e5 km', T: '27.3 d' },
-      expectedSiValues: [1022.9],
+      inputs: { r: '7080 km', T: '98.8 min' },
+      expectedSiValues: [7504.21],
     },
   }),
   defineFormula({

@@ -41,7 +41,7 @@ export const questions: QuestionSet = {
     },
     'mass-follows-gravity': {
       title: 'Thinking mass changes with gravity',
-      hint: 'Mass is the amount of matter in an object. Does a trip take any of that matter away?',
+      hint: 'Mass tells you how much matter something is made of. Does a trip take any of that matter away?',
     },
     'rest-means-no-force': {
       title: 'Thinking no forces act at rest',

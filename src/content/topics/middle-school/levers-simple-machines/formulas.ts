@@ -15,10 +15,11 @@ export const formulas = [
     ignores: ['A force that is not at right angles to the lever', 'Bending of the lever'],
     keywords: ['turning effect', 'torque', 'pivot', 'wrench'],
     example: {
-      situation: 'You push a door with 15.0 N at a point 0.800 m from its hinges.',
+      situation:
+        'You press straight down with 34.0 N on the level handle of a paper cutter, 0.420 m from its hinge.',
       unknown: 'M',
-      inputs: { F: '15.0 N', d: '0.800 m' },
-      expectedSiValues: [12],
+      inputs: { F: '34.0 N', d: '0.420 m' },
+      expectedSiValues: [14.28],
     },
   }),
   defineFormula({

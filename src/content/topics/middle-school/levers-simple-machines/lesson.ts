@@ -38,7 +38,7 @@ export const lesson = defineLesson('levers-simple-machines', [
   },
   {
     title: 'You pay with distance',
-    text: 'This load hangs from two sections of rope, so each holds half of its weight $W$. The end that you pull down does not count. With $n$ sections, your effort $F$ is $W/n$. The catch? To raise the load 1 m, both sections must get 1 m shorter, so you pull 2 m of rope. Every machine that lowers your effort makes this trade.',
+    text: 'This load hangs from two sections of rope, so each holds half of its weight $W$. The end that you pull down does not count. With $n$ sections, your effort $F$ is $W/n$. The catch? To raise the load 3 m, both sections must get 3 m shorter, so you pull 6 m of rope. Every machine that lowers your effort makes this trade.',
     tex: '\\hl{blue}{F} = \\frac{\\hl{coral}{W}}{\\hl{yellow}{n}}',
     formulaId: 'pulley-effort',
     scene: 'pulley',

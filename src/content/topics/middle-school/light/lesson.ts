@@ -16,8 +16,8 @@ export const lesson = defineLesson('light', [
   },
   {
     title: 'Fast, but not instant',
-    text: 'In empty space, light covers 300,000 km every second. We call that speed $c$. The Sun is 150 million km away, so divide the distance by the speed. The sunlight on your face set out 500 seconds ago, which is more than 8 minutes.',
-    tex: 't = \\frac{\\hl{link}{150{,}000{,}000\\ \\mathrm{km}}}{300{,}000\\ \\mathrm{km/s}} = \\hl{yellow}{500\\ \\mathrm{s}}',
+    text: 'In empty space, light covers 300,000 km every second. We call that speed $c$. Say Mars is 240 million km from the Sun. Divide that distance by the speed: the sunlight on a rover set out 800 seconds ago, which is more than 13 minutes. Earth is closer, so ours is about 8 minutes old.',
+    tex: 't = \\frac{\\hl{link}{240{,}000{,}000\\ \\mathrm{km}}}{300{,}000\\ \\mathrm{km/s}} = \\hl{yellow}{800\\ \\mathrm{s}}',
     formulaId: 'light-travel-time',
     scene: 'travel-time',
   },

@@ -72,9 +72,9 @@ export const questions: QuestionSet = {
     {
       id: 'flashlight-current',
       prompt:
-        'A flashlight runs on a {V} battery. Its glowing bulb has a resistance of {R}. What current flows through the bulb?',
+        'You build a flashlight from a {V} battery pack, a switch and a bulb whose resistance is {R} when lit. How much current will it draw?',
       diagramId: 'simple-circuits/loop',
-      parameters: { V: '3.0, 4.5, 6.0 V', R: '10 to 24 step 2 ohm' },
+      parameters: { V: '3.6, 4.5, 6.0 V', R: '10 to 24 step 2 ohm' },
       steps: [
         {
           text: 'Ohm’s law links the current to the voltage and the resistance.',

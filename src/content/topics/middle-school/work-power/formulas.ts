@@ -75,10 +75,10 @@ export const formulas = [
     ignores: ['Friction and air resistance', 'Any change in height'],
     keywords: ['sprint', 'from rest', 'engine power', 'kinetic energy per second'],
     example: {
-      situation: 'A 60.0 kg sprinter reaches 8.00 m/s from rest in 2.50 s.',
+      situation: 'A 31.0 kg greyhound bursts from rest to 13.0 m/s in 1.70 s.',
       unknown: 'P',
-      inputs: { m: '60.0 kg', v: '8.00 m/s', t: '2.50 s' },
-      expectedSiValues: [768],
+      inputs: { m: '31.0 kg', v: '13.0 m/s', t: '1.70 s' },
+      expectedSiValues: [1540.88],
     },
   }),
   defineFormula({

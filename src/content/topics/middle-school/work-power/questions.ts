@@ -65,7 +65,7 @@ export const questions: QuestionSet = {
       id: 'lawn-mower',
       prompt:
         'You push a lawn mower {d} across a yard with a steady forward force of {F}. How much work do you do on it?',
-      parameters: { d: '12 to 28 step 2 m', F: '45 to 85 step 5 N' },
+      parameters: { d: '12 to 22 step 2 m', F: '42 to 66 step 4 N' },
       steps: [
         {
           text: 'Multiply the force by the distance moved along it.',
