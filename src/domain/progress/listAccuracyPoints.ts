@@ -1,6 +1,6 @@
 import { MIN_ATTEMPTS_FOR_ACCURACY, calculateAccuracyPct, type AttemptCounts } from './accuracy';
 
-export const MAX_ACCURACY_POINTS = 12;
+const MAX_ACCURACY_POINTS = 12;
 
 type DateRangeCounts = AttemptCounts & { startDate: string; endDate: string };
 export type AccuracyPoint = DateRangeCounts & { accuracyPct: number };

@@ -11,11 +11,11 @@ import type { PracticeDay } from './listPracticeDays';
 import { listTopicProgress, type TopicProgress } from './listTopicProgress';
 
 /** Periods end today, so that a week is never nearly empty on a Monday. */
-export const PERIOD_DAY_COUNTS = { week: 7, month: 30 } as const;
+const PERIOD_DAY_COUNTS = { week: 7, month: 30 } as const;
 
 export type ProgressPeriod = keyof typeof PERIOD_DAY_COUNTS | 'allTime';
 
-export type MisconceptionCount = { misconceptionId: string; attemptCount: number };
+type MisconceptionCount = { misconceptionId: string; attemptCount: number };
 
 export type ProgressSummary = AttemptCounts & {
   accuracyPct: number | null;

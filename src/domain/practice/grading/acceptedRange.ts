@@ -5,8 +5,8 @@ import type { NumericQuestion } from '../question';
 // Keeps the bounds inclusive in floating point, where 5.15 - 5 exceeds 0.03 * 5.
 const RELATIVE_ROUNDING_ERROR = 1e-12;
 
-export type Tolerance = Pick<NumericQuestion, 'sigFigs' | 'tolerancePct' | 'absoluteTolerance'>;
-export type AcceptedRange = { min: number; max: number };
+type Tolerance = Pick<NumericQuestion, 'sigFigs' | 'tolerancePct' | 'absoluteTolerance'>;
+type AcceptedRange = { min: number; max: number };
 
 /** Returns the values that count as `target`: its tolerance, extended to reach `roundedTarget`. */
 export function getAcceptedRange(

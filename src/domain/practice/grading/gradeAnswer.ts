@@ -19,7 +19,7 @@ export type Grade = { correct: boolean; answerGiven: string; misconceptionId: st
 export const BLANK_GRADE: Grade = { correct: false, answerGiven: '', misconceptionId: null };
 
 /** A failure is text that is not a quantity of the right dimension, which is not a wrong answer. */
-export type GradeResult = { ok: true; grade: Grade } | { ok: false; error: QuantityError };
+type GradeResult = { ok: true; grade: Grade } | { ok: false; error: QuantityError };
 
 function convertValue(
   value: number,

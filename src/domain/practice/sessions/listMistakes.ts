@@ -2,7 +2,7 @@ import type { Attempt } from '@/domain/records/attempt';
 
 import type { TemplateIdentity } from '../templates/questionTemplate';
 
-export type Mistake<Template> = { template: Template; attempt: Attempt; timeMs: number };
+type Mistake<Template> = { template: Template; attempt: Attempt; timeMs: number };
 
 /** Lists the templates whose latest attempt was wrong, oldest mistake first. */
 export function listMistakes<Template extends TemplateIdentity>(

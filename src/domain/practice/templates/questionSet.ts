@@ -2,7 +2,7 @@ import type { QuantityKindId } from '@/domain/units/quantityKinds';
 
 // The authoring format of a topic's questions.ts. docs/questions.md is its reference.
 
-export type MisconceptionDefinition = {
+type MisconceptionDefinition = {
   /** Names the mistake in Progress. Plain text. */
   title: string;
   /** Names the idea without giving the answer. Inline math is TeX between dollar signs. */
