@@ -42,7 +42,7 @@ import {
   getOrbitVelocity,
   getPositionAtTime,
   getTrueAnomaly,
-} from '../keplerOrbit';
+} from '../shared/keplerOrbit';
 
 const ORIGIN: Point = [0, 0];
 const FULL_TURN: Interval = [0, 360];

@@ -1,4 +1,3 @@
-import { Nucleus } from '@/components/diagrams/drawings/Nucleus';
 import {
   Animate,
   Arrow,
@@ -30,6 +29,8 @@ import {
   type Scenes,
   Star,
 } from '@/components/diagrams/kit';
+
+import { Nucleus } from '../shared/Nucleus';
 
 /** The semi-empirical mass formula along the valley of stability, without pairing, in MeV. */
 function getBindingPerNucleon(massNumber: number) {

@@ -1,4 +1,3 @@
-import { getLorentzFactor } from '@/components/diagrams/drawings/getLorentzFactor';
 import {
   addVectors,
   AngleArc,
@@ -36,6 +35,8 @@ import {
   Star,
   subtractVectors,
 } from '@/components/diagrams/kit';
+
+import { getLorentzFactor } from '../shared/getLorentzFactor';
 
 /** In degrees, between each pion and the kaon's path. */
 const PION_ANGLE = 33.4;

@@ -32,6 +32,8 @@ import {
   wrapPhase,
 } from '@/components/diagrams/kit';
 
+import { countCombinations } from '../shared/countCombinations';
+
 /** Six quanta shared among six atoms. Each row differs from the one before by one hop, and the last leads back to the first. */
 const MICROSTATES = [
   [1, 0, 3, 0, 2, 0],
@@ -46,10 +48,7 @@ const MICROSTATES = [
 
 /** The number of ways to share `quantumCount` quanta among `atomCount` atoms. */
 function countMicrostates(quantumCount: number, atomCount: number): number {
-  let count = 1;
-  for (let index = 1; index < atomCount; index += 1)
-    count = (count * (quantumCount + index)) / index;
-  return count;
+  return countCombinations(quantumCount + atomCount - 1, atomCount - 1);
 }
 
 /** A state drawn as a line centered on `at`, with `count` systems in rows of `columnCount` above it. */

@@ -28,8 +28,9 @@ import {
   Rect,
   type Scenes,
 } from '@/components/diagrams/kit';
-import { GasCylinder, PISTON_THICKNESS } from '@/components/diagrams/drawings/GasCylinder';
-import { PressureGauge } from '@/components/diagrams/drawings/situations/parts/PressureGauge';
+
+import { GasCylinder, PISTON_THICKNESS } from '../shared/GasCylinder';
+import { PressureGauge } from '../shared/PressureGauge';
 
 /** Reduced van der Waals coexistence values at 0.9 times the critical temperature. */
 const SATURATION = { pressure: 0.647, liquidVolume: 0.6034, vaporVolume: 2.349 };

@@ -3,11 +3,9 @@ import {
   Arrow,
   Axes,
   Ball,
-  Block,
   Callout,
   Circle,
   clampNumber,
-  type ColorToken,
   createPlot,
   createRing,
   Curve,
@@ -32,9 +30,11 @@ import {
   Spring,
 } from '@/components/diagrams/kit';
 
+import { Cart } from '../shared/Cart';
+
 /** The two carts of every collision. Masses are in kg and velocities in m/s. */
-const HEAVY_CART = { mass: 3, width: 62, color: 'blue' } as const;
-const LIGHT_CART = { mass: 1, width: 42, color: 'coral' } as const;
+const HEAVY_CART = { mass: 3, label: '3 kg', width: 62, color: 'blue' } as const;
+const LIGHT_CART = { mass: 1, label: '1 kg', width: 42, color: 'coral' } as const;
 const APPROACH_VELOCITY = 4;
 const TOTAL_MOMENTUM = HEAVY_CART.mass * APPROACH_VELOCITY;
 const SHARED_VELOCITY = TOTAL_MOMENTUM / (HEAVY_CART.mass + LIGHT_CART.mass);
@@ -49,25 +49,6 @@ function integrateTransfer(time: number) {
   const contactTime = clampNumber(time, 0, 1);
   const duringContact = (contactTime - Math.sin(Math.PI * contactTime) / Math.PI) / 2;
   return ELASTIC_IMPULSE * (duringContact + Math.max(time - 1, 0));
-}
-
-type CartProps = { at: Point; mass: number; width: number; color: ColorToken };
-
-/** `at` is on the track, midway between the wheels. */
-function Cart({ at, mass, width, color }: CartProps) {
-  return (
-    <Group at={at}>
-      <Block at={[0, -23]} width={width} height={32} fill={color} label={`${mass} kg`} />
-      <Dots
-        points={[
-          [11 - width / 2, -6],
-          [width / 2 - 11, -6],
-        ]}
-        radius={5}
-        color="foreground"
-      />
-    </Group>
-  );
 }
 
 function Track({ y }: { y: number }) {

@@ -29,9 +29,9 @@ import {
   Sector,
   sinDegrees,
   Spring,
-  toDegrees,
-  toRadians,
 } from '@/components/diagrams/kit';
+
+import { integrateSwing } from '../shared/integrateSwing';
 
 const CEILING_Y = 26;
 
@@ -42,19 +42,6 @@ const getDisplacement = (phase: number, cycleCount = 1) =>
 /** `angle` is in degrees from the vertical, positive to the right. */
 const getBobCenter = (pivot: Point, length: number, angle: number) =>
   movePoint(pivot, length, angle - 90);
-
-/** The exact angle in degrees, `cycleCount` small-angle periods after a release from `amplitude`. */
-function integrateSwing(amplitude: number, cycleCount: number) {
-  const stepCount = 200;
-  const timeStep = (2 * Math.PI * cycleCount) / stepCount;
-  let angle = toRadians(amplitude);
-  let angularVelocity = (Math.sin(angle) * timeStep) / 2;
-  for (let stepIndex = 0; stepIndex < stepCount; stepIndex++) {
-    angularVelocity -= Math.sin(angle) * timeStep;
-    angle += angularVelocity * timeStep;
-  }
-  return toDegrees(angle);
-}
 
 function Ceiling() {
   return <Ground from={[326, CEILING_Y]} to={[24, CEILING_Y]} />;

@@ -1,4 +1,3 @@
-import { Nucleus } from '@/components/diagrams/drawings/Nucleus';
 import {
   Animate,
   Arrow,
@@ -28,6 +27,8 @@ import {
   type Scenes,
   Sector,
 } from '@/components/diagrams/kit';
+
+import { Nucleus } from '../shared/Nucleus';
 
 const getRemainingFraction = (halfLifeCount: number) => 0.5 ** halfLifeCount;
 

@@ -27,7 +27,7 @@ import {
   toDegrees,
 } from '@/components/diagrams/kit';
 
-import { getRefractedAngle } from '../getRefractedAngle';
+import { getRefractedAngle } from '../shared/getRefractedAngle';
 
 const GLASS_INDEX = 1.5;
 const AXIS_Y = 130;

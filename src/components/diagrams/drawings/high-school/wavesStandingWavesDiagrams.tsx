@@ -25,6 +25,8 @@ import {
   Wave,
 } from '@/components/diagrams/kit';
 
+import { getTriangleWave } from '../shared/getTriangleWave';
+
 const LEFT = 35;
 const RIGHT = 315;
 const LENGTH = RIGHT - LEFT;
@@ -151,7 +153,7 @@ export const wavesStandingWavesDiagrams: Scenes = {
                 strokeWidth={3.5}
               />
               <Group
-                at={[RIGHT - LENGTH * Math.abs(1 - 2 * phase), 52]}
+                at={[RIGHT - LENGTH * getTriangleWave(phase), 52]}
                 opacity={Math.min(1, 3 * Math.abs(getOscillation(phase)))}
                 scale={[phase < 0.5 ? 1 : -1, 1]}
               >

@@ -35,8 +35,10 @@ import {
   type Scenes,
   Span,
 } from '@/components/diagrams/kit';
-import { getTriangleWave } from '@/components/diagrams/drawings/getTriangleWave';
-import { GasCylinder } from '@/components/diagrams/drawings/GasCylinder';
+
+import { countCombinations } from '../shared/countCombinations';
+import { GasCylinder } from '../shared/GasCylinder';
+import { getTriangleWave } from '../shared/getTriangleWave';
 
 /** The power station's reservoir temperatures, in K. */
 const HOT_TEMPERATURE = 800;
@@ -51,9 +53,6 @@ const CARNOT_STATES: Point[] = [
   [2 * 0.62 ** -1.5, 0.62],
   [0.62 ** -1.5, 0.62],
 ];
-
-const countCombinations = (total: number, chosen: number): number =>
-  chosen === 0 ? 1 : (countCombinations(total - 1, chosen - 1) * total) / chosen;
 
 /** Power of an engine limited only by heat conduction to its reservoirs, in arbitrary units. */
 const getOutputPower = (efficiency: number) =>

@@ -33,6 +33,8 @@ import {
   sinDegrees,
 } from '@/components/diagrams/kit';
 
+import { GOLDEN_ANGLE } from '../shared/goldenAngle';
+
 const CENTER: Point = [175, 135];
 const LINE_ANGLES = createRange(15, 345, 12);
 
@@ -249,7 +251,7 @@ export const gaussLawDiagrams: Scenes = {
           <Circle at={center} radius={58} tint="coral" color="coral" />
           <Dots
             points={createRange(0.5, 63.5, 64).map((index) =>
-              movePoint(center, 6.8 * Math.sqrt(index), 137.5 * index),
+              movePoint(center, 6.8 * Math.sqrt(index), GOLDEN_ANGLE * index),
             )}
             color="coral"
             radius={1.8}

@@ -31,9 +31,10 @@ import {
   type Scenes,
   Sector,
   sinDegrees,
-  toDegrees,
   toRadians,
 } from '@/components/diagrams/kit';
+
+import { integrateSwing } from '../shared/integrateSwing';
 
 /** In m/s². */
 const GRAVITY = 9.81;
@@ -42,20 +43,6 @@ const STICK_LENGTH = 190;
 
 /** The period, in seconds, of a simple pendulum whose `length` is in meters. */
 const getSimplePeriod = (length: number) => 2 * Math.PI * Math.sqrt(length / GRAVITY);
-
-/** Integrates θ'' = −sin θ from rest. Angles are in degrees, and `time` is in small-angle periods. */
-function getExactAngle(amplitude: number, time: number) {
-  const stepCount = 60;
-  const timeStep = (2 * Math.PI * time) / stepCount;
-  let angle = toRadians(amplitude);
-  let rate = 0;
-  for (let step = 0; step < stepCount; step += 1) {
-    angle += (rate * timeStep) / 2;
-    rate -= Math.sin(angle) * timeStep;
-    angle += (rate * timeStep) / 2;
-  }
-  return toDegrees(angle);
-}
 
 /** Hangs from `at`; `angle` is measured from straight down. */
 function Stick({
@@ -303,7 +290,7 @@ export const harmonicMotionPhysicalPendulumsDiagrams: Scenes = {
                   strokeWidth={1.5}
                 />
               </Group>
-              <Stick at={[175, 72]} angle={getExactAngle(90, 2 * phase)} length={146} />
+              <Stick at={[175, 72]} angle={integrateSwing(90, 2 * phase)} length={146} />
             </Group>
           )}
         </Animate>

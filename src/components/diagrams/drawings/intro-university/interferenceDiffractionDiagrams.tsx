@@ -34,11 +34,11 @@ import {
   toDegrees,
 } from '@/components/diagrams/kit';
 
+import { getSincSquared } from '../shared/getSincSquared';
+
 const AXIS_Y = 135;
 /** The first zero of the Bessel function J1. */
 const AIRY_RADIUS = 3.832;
-
-const getSincSquared = (x: number) => (x === 0 ? 1 : (Math.sin(x) / x) ** 2);
 
 /** (2 J1(x) / x)², summed over strips of a circular aperture. */
 const getAiryIntensity = (x: number) =>

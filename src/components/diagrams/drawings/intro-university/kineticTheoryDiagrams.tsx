@@ -31,7 +31,8 @@ import {
   type Scenes,
   Thermometer,
 } from '@/components/diagrams/kit';
-import { getTriangleWave } from '@/components/diagrams/drawings/getTriangleWave';
+
+import { getTriangleWave } from '../shared/getTriangleWave';
 
 /** Nitrogen at 220 K, in m/s. */
 const MOST_PROBABLE_SPEED = 361;

@@ -31,12 +31,12 @@ import {
   type Scenes,
 } from '@/components/diagrams/kit';
 
+import { getGaussian } from '../shared/getGaussian';
+import { GOLDEN_ANGLE } from '../shared/goldenAngle';
+
 /** 25 readings in bins 0.04 s wide: their mean is 1.79 s and their standard deviation 0.055 s. */
 const BIN_COUNTS = [1, 2, 6, 7, 6, 2, 1];
 const READING_COUNT = 25;
-
-const getGaussian = (offset: number, deviation: number) =>
-  Math.exp(-0.5 * (offset / deviation) ** 2);
 
 function Target({
   at,
@@ -53,7 +53,7 @@ function Target({
 }) {
   // Rayleigh quantiles at multiples of the golden angle sample a two-dimensional normal distribution.
   const readings = createRange(0.04, 0.94, 15).map((quantile, index) =>
-    movePoint(bias, spread * Math.sqrt(-2 * Math.log(1 - quantile)), 137.5 * index),
+    movePoint(bias, spread * Math.sqrt(-2 * Math.log(1 - quantile)), GOLDEN_ANGLE * index),
   );
   return (
     <Group at={at}>

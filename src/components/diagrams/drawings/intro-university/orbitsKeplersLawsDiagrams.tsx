@@ -43,7 +43,7 @@ import {
   getPositionAtTime,
   getTrueAnomaly,
   type KeplerOrbit,
-} from '../keplerOrbit';
+} from '../shared/keplerOrbit';
 
 const ORIGIN: Point = [0, 0];
 const COMET_ORBIT = createEllipticOrbit(140, 0.7);

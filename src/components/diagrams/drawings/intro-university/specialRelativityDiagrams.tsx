@@ -1,4 +1,3 @@
-import { getLorentzFactor } from '@/components/diagrams/drawings/getLorentzFactor';
 import {
   Animate,
   Arrow,
@@ -30,6 +29,8 @@ import {
   type Scenes,
   Star,
 } from '@/components/diagrams/kit';
+
+import { getLorentzFactor } from '../shared/getLorentzFactor';
 
 /** v/c for the ship, the moving clock and the traveling twin. */
 const SPEED_RATIO = 0.6;

@@ -28,8 +28,9 @@ import {
   type Scenes,
   Thermometer,
 } from '@/components/diagrams/kit';
-import { getTriangleWave } from '@/components/diagrams/drawings/getTriangleWave';
-import { GasCylinder, PISTON_THICKNESS } from '@/components/diagrams/drawings/GasCylinder';
+
+import { GasCylinder, PISTON_THICKNESS } from '../shared/GasCylinder';
+import { getTriangleWave } from '../shared/getTriangleWave';
 
 const MONATOMIC_GAMMA = 5 / 3;
 /** Volumes and pressures are relative to the initial state. */

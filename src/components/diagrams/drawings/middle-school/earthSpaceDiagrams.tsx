@@ -35,7 +35,10 @@ import {
   Sector,
   sinDegrees,
   Star,
+  subtractVectors,
 } from '@/components/diagrams/kit';
+
+import { createEllipticOrbit, getPositionAtTime } from '../shared/keplerOrbit';
 
 const AXIAL_TILT = 23.4;
 const COMET_ECCENTRICITY = 0.7;
@@ -62,15 +65,6 @@ function SunlitEarth({
       </Group>
     </Group>
   );
-}
-
-/** Solves Kepler's equation by fixed-point iteration. Both anomalies are in radians. */
-function getEccentricAnomaly(meanAnomaly: number): number {
-  let anomaly = meanAnomaly;
-  for (let iteration = 0; iteration < 20; iteration += 1) {
-    anomaly = meanAnomaly + COMET_ECCENTRICITY * Math.sin(anomaly);
-  }
-  return anomaly;
 }
 
 export const earthSpaceDiagrams: Scenes = {
@@ -387,13 +381,8 @@ export const earthSpaceDiagrams: Scenes = {
       const semiminorAxis = semimajorAxis * Math.sqrt(1 - COMET_ECCENTRICITY ** 2);
       const center: Point = [186, 135];
       const sun = movePoint(center, semimajorAxis * COMET_ECCENTRICITY, 180);
-      const getPosition = (phase: number): Point => {
-        const anomaly = getEccentricAnomaly(2 * Math.PI * phase);
-        return [
-          center[0] - semimajorAxis * Math.cos(anomaly),
-          center[1] + semiminorAxis * Math.sin(anomaly),
-        ];
-      };
+      const orbit = createEllipticOrbit(semimajorAxis, COMET_ECCENTRICITY);
+      const getPosition = (phase: number) => subtractVectors(sun, getPositionAtTime(orbit, phase));
       return (
         <>
           <Ellipse at={center} radiusX={semimajorAxis} radiusY={semiminorAxis} strokeWidth={1.2} />

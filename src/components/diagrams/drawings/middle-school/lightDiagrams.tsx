@@ -34,7 +34,7 @@ import {
   toDegrees,
 } from '@/components/diagrams/kit';
 
-import { getRefractedAngle } from '../getRefractedAngle';
+import { getRefractedAngle } from '../shared/getRefractedAngle';
 
 const WATER_INDEX = 1.33;
 const MIRROR_CENTER: Point = [175, 216];

@@ -30,6 +30,8 @@ import {
   Wave,
 } from '@/components/diagrams/kit';
 
+import { getTriangleWave } from '../shared/getTriangleWave';
+
 /** Speeds of sound in m/s. */
 const MATERIALS = [
   {
@@ -337,7 +339,7 @@ export const wavesSoundDiagrams: Scenes = {
         <Animate>
           {(phase) => (
             <Group
-              at={[284 - 218 * Math.abs(1 - 2 * phase), 156]}
+              at={[284 - 218 * getTriangleWave(phase), 156]}
               scale={[Math.tanh(40 * (0.501 - phase)), 1]}
               opacity={getLoopOpacity(phase)}
             >

@@ -18,8 +18,8 @@ import {
   Wire,
 } from '@/components/diagrams/kit';
 
-import { CurrentMarker } from './parts/CurrentMarker';
-import { Cylinder } from './parts/Cylinder';
+import { CurrentMarker } from '../shared/CurrentMarker';
+import { Cylinder } from '../shared/Cylinder';
 
 const [LEFT, TOP, RIGHT, BOTTOM] = [62, 62, 288, 218];
 

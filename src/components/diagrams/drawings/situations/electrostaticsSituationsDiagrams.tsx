@@ -20,8 +20,8 @@ import {
   Wire,
 } from '@/components/diagrams/kit';
 
-import { Cuboid } from './parts/Cuboid';
-import { PositiveDirection } from './parts/PositiveDirection';
+import { Cuboid } from '../shared/Cuboid';
+import { PositiveDirection } from '../shared/PositiveDirection';
 
 type ChargedPlateProps = { from: Point; to: Point; sign: '+' | '-' };
 

@@ -24,7 +24,7 @@ import {
   Spring,
 } from '@/components/diagrams/kit';
 
-import { Incline } from './parts/Incline';
+import { Incline } from '../shared/Incline';
 
 export const energySituationsDiagrams: Scenes = {
   'ramp-as-machine': {

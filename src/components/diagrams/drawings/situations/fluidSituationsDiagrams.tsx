@@ -25,7 +25,7 @@ import {
   Spring,
 } from '@/components/diagrams/kit';
 
-import { Cylinder } from './parts/Cylinder';
+import { Cylinder } from '../shared/Cylinder';
 
 export const fluidSituationsDiagrams: Scenes = {
   'pressure-at-depth': {

@@ -21,9 +21,9 @@ import {
   type Scenes,
 } from '@/components/diagrams/kit';
 
-import { Cuboid } from './parts/Cuboid';
-import { Incline } from './parts/Incline';
-import { PositiveDirection } from './parts/PositiveDirection';
+import { Cuboid } from '../shared/Cuboid';
+import { Incline } from '../shared/Incline';
+import { PositiveDirection } from '../shared/PositiveDirection';
 
 export const forceSituationsDiagrams: Scenes = {
   'block-on-floor': {

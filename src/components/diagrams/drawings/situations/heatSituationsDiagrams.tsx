@@ -32,8 +32,8 @@ import {
   Thermometer,
 } from '@/components/diagrams/kit';
 
-import { Cuboid } from './parts/Cuboid';
-import { Incline } from './parts/Incline';
+import { Cuboid } from '../shared/Cuboid';
+import { Incline } from '../shared/Incline';
 
 function IceCube({ at, angle }: { at: Point; angle?: number }) {
   return (

@@ -27,7 +27,8 @@ import {
   Star,
 } from '@/components/diagrams/kit';
 
-const GOLDEN_ANGLE = 137.5;
+import { GOLDEN_ANGLE } from '../shared/goldenAngle';
+
 const NUCLEON_COUNT = 16;
 
 function Nucleon({ at, isProton }: { at: Point; isProton: boolean }) {

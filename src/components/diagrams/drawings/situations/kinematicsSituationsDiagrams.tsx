@@ -20,7 +20,7 @@ import {
   toRadians,
 } from '@/components/diagrams/kit';
 
-import { PositiveDirection } from './parts/PositiveDirection';
+import { PositiveDirection } from '../shared/PositiveDirection';
 
 export const kinematicsSituationsDiagrams: Scenes = {
   'constant-acceleration': {

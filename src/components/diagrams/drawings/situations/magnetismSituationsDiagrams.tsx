@@ -31,8 +31,8 @@ import {
   Wire,
 } from '@/components/diagrams/kit';
 
-import { CurrentMarker } from './parts/CurrentMarker';
-import { SpinArrow } from './parts/SpinArrow';
+import { CurrentMarker } from '../shared/CurrentMarker';
+import { SpinArrow } from '../shared/SpinArrow';
 
 function FieldIntoPage({ points }: { points: readonly Point[] }) {
   return (

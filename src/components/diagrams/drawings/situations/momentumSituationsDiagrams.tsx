@@ -6,7 +6,6 @@ import {
   Dimension,
   Dots,
   Ground,
-  Group,
   Label,
   Line,
   Lines,
@@ -17,33 +16,11 @@ import {
   type Scenes,
 } from '@/components/diagrams/kit';
 
-import { PositiveDirection } from './parts/PositiveDirection';
+import { Cart } from '../shared/Cart';
+import { PositiveDirection } from '../shared/PositiveDirection';
 
 const BEFORE_Y = 112;
 const AFTER_Y = 240;
-
-/** `at` is on the track, midway between the wheels. */
-function Cart({ at, index }: { at: Point; index: 1 | 2 }) {
-  return (
-    <Group at={at}>
-      <Block
-        at={[0, -25]}
-        width={60}
-        height={34}
-        fill={index === 1 ? 'brand' : 'blue'}
-        label={`$m_${index}$`}
-      />
-      <Dots
-        points={[
-          [-18, -6],
-          [18, -6],
-        ]}
-        radius={5.5}
-        color="foreground"
-      />
-    </Group>
-  );
-}
 
 function CartVelocity({ at: [x, y], length, label }: { at: Point; length: number; label: string }) {
   return (
@@ -68,8 +45,8 @@ function CollisionSetup() {
       {[BEFORE_Y, AFTER_Y].map((y) => (
         <Ground key={y} from={[20, y]} to={[330, y]} />
       ))}
-      <Cart at={[104, BEFORE_Y]} index={1} />
-      <Cart at={[224, BEFORE_Y]} index={2} />
+      <Cart at={[104, BEFORE_Y]} label="$m_1$" color="brand" />
+      <Cart at={[224, BEFORE_Y]} label="$m_2$" color="blue" />
       <CartVelocity at={[104, BEFORE_Y]} length={84} label="$u_1$" />
       <CartVelocity at={[224, BEFORE_Y]} length={24} label="$u_2$" />
     </>
@@ -83,8 +60,8 @@ export const momentumSituationsDiagrams: Scenes = {
     draw: () => (
       <>
         <CollisionSetup />
-        <Cart at={[156, AFTER_Y]} index={1} />
-        <Cart at={[272, AFTER_Y]} index={2} />
+        <Cart at={[156, AFTER_Y]} label="$m_1$" color="brand" />
+        <Cart at={[272, AFTER_Y]} label="$m_2$" color="blue" />
         <CartVelocity at={[156, AFTER_Y]} length={30} label="$v_1$" />
         <CartVelocity at={[272, AFTER_Y]} length={78} label="$v_2$" />
       </>
@@ -98,8 +75,8 @@ export const momentumSituationsDiagrams: Scenes = {
       <>
         <CollisionSetup />
         <Line from={[220, AFTER_Y - 24]} to={[236, AFTER_Y - 24]} color="yellow" strokeWidth={10} />
-        <Cart at={[195, AFTER_Y]} index={1} />
-        <Cart at={[261, AFTER_Y]} index={2} />
+        <Cart at={[195, AFTER_Y]} label="$m_1$" color="brand" />
+        <Cart at={[261, AFTER_Y]} label="$m_2$" color="blue" />
         <CartVelocity at={[228, AFTER_Y]} length={54} label="$v$" />
       </>
     ),

@@ -34,6 +34,9 @@ import {
   toDegrees,
 } from '@/components/diagrams/kit';
 
+import { getRefractedAngle } from '../shared/getRefractedAngle';
+import { getSincSquared } from '../shared/getSincSquared';
+
 const AXIS_Y = 126;
 const SLIT: Point = [84, AXIS_Y];
 const SCREEN_X = 258;
@@ -96,8 +99,6 @@ function SlitBench({ getIntensity }: { getIntensity: (offset: number) => number 
     </>
   );
 }
-
-const getSlitIntensity = (phase: number) => (phase === 0 ? 1 : (Math.sin(phase) / phase) ** 2);
 
 export const opticsSituationsDiagrams: Scenes = {
   'thin-lens': {
@@ -214,7 +215,7 @@ export const opticsSituationsDiagrams: Scenes = {
     draw: () => {
       const incidence: Point = [175, 130];
       const incidentAngle = 54;
-      const refractedAngle = toDegrees(Math.asin(sinDegrees(incidentAngle) / 1.5));
+      const refractedAngle = getRefractedAngle(incidentAngle, 1 / 1.5);
       return (
         <>
           <Rect from={[18, 130]} to={[332, 252]} tint="blue" />
@@ -268,7 +269,7 @@ export const opticsSituationsDiagrams: Scenes = {
       return (
         <>
           <Polygon points={[SLIT, upper, lower]} tint="yellow" opacity={0.7} />
-          <SlitBench getIntensity={(offset) => getSlitIntensity((Math.PI * offset) / halfWidth)} />
+          <SlitBench getIntensity={(offset) => getSincSquared((Math.PI * offset) / halfWidth)} />
           <Path at={SLIT} d="M0 -90V-15M0 15V90" color="link" strokeWidth={6} />
           <Dimension
             from={[72, AXIS_Y + 12]}
@@ -305,7 +306,7 @@ export const opticsSituationsDiagrams: Scenes = {
         <>
           <SlitBench
             getIntensity={(offset) =>
-              cosDegrees((180 * offset) / fringeSpacing) ** 2 * getSlitIntensity(offset / 70)
+              cosDegrees((180 * offset) / fringeSpacing) ** 2 * getSincSquared(offset / 70)
             }
           />
           {[-18, 18].map((offset) => (
@@ -385,7 +386,7 @@ export const opticsSituationsDiagrams: Scenes = {
                 <Star at={source} radius={7} color={color} />
                 <Curve
                   getPoint={(y) => [
-                    imageX + 36 * getSlitIntensity((Math.PI * (y - imageY)) / (2 * imageOffset)),
+                    imageX + 36 * getSincSquared((Math.PI * (y - imageY)) / (2 * imageOffset)),
                     y,
                   ]}
                   range={[46, 206]}

@@ -28,8 +28,8 @@ import {
   Spring,
 } from '@/components/diagrams/kit';
 
-import { PositiveDirection } from './parts/PositiveDirection';
-import { SpinArrow } from './parts/SpinArrow';
+import { PositiveDirection } from '../shared/PositiveDirection';
+import { SpinArrow } from '../shared/SpinArrow';
 
 export const oscillationSituationsDiagrams: Scenes = {
   'simple-pendulum': {

@@ -22,10 +22,8 @@ import {
   Wave,
 } from '@/components/diagrams/kit';
 
-import { Cuboid } from './parts/Cuboid';
-
-const getGaussian = (offset: number, deviation: number) =>
-  Math.exp(-0.5 * (offset / deviation) ** 2);
+import { Cuboid } from '../shared/Cuboid';
+import { getGaussian } from '../shared/getGaussian';
 
 export const quantumSituationsDiagrams: Scenes = {
   'photoelectric-effect': {

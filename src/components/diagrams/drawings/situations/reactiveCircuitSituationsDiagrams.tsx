@@ -18,7 +18,7 @@ import {
   Wire,
 } from '@/components/diagrams/kit';
 
-import { CurrentMarker } from './parts/CurrentMarker';
+import { CurrentMarker } from '../shared/CurrentMarker';
 
 const [LEFT, TOP, RIGHT, BOTTOM] = [96, 42, 262, 122];
 

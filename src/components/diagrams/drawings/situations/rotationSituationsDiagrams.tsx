@@ -23,8 +23,8 @@ import {
   Star,
 } from '@/components/diagrams/kit';
 
-import { Incline } from './parts/Incline';
-import { SpinArrow } from './parts/SpinArrow';
+import { Incline } from '../shared/Incline';
+import { SpinArrow } from '../shared/SpinArrow';
 
 export const rotationSituationsDiagrams: Scenes = {
   'circular-motion': {

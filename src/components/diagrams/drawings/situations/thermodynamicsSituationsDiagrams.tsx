@@ -4,7 +4,6 @@ import {
   Block,
   Callout,
   type ColorToken,
-  Container,
   createGrid,
   CurvedArrow,
   Dot,
@@ -25,18 +24,24 @@ import {
   Wave,
 } from '@/components/diagrams/kit';
 
-import { PressureGauge } from './parts/PressureGauge';
+import { GasCylinder } from '../shared/GasCylinder';
+import { GOLDEN_ANGLE } from '../shared/goldenAngle';
+import { PressureGauge } from '../shared/PressureGauge';
 
-type GasCylinderProps = { x: number; pistonY: number; color: ColorToken; label: string };
+type PistonStateProps = { x: number; pistonY: number; color: ColorToken; label: string };
 
-function GasCylinder({ x, pistonY, color, label }: GasCylinderProps) {
+function PistonState({ x, pistonY, color, label }: PistonStateProps) {
   return (
     <Group at={[x, 0]}>
-      <Rect from={[-48, pistonY]} to={[48, 198]} tint={color} />
-      <Particles from={[-42, pistonY + 6]} to={[42, 192]} count={16} seed={5} color={color} />
-      <Container from={[-48, 56]} to={[48, 198]} level={0} />
+      <GasCylinder
+        at={[0, 198]}
+        angle={90}
+        length={142}
+        radius={48}
+        gasLength={198 - pistonY}
+        color={color}
+      />
       <Line from={[0, pistonY - 10]} to={[0, pistonY - 40]} color="brand" strokeWidth={8} />
-      <Rect from={[-46, pistonY - 13]} to={[46, pistonY]} fill="brand" />
       <Label at={[0, 246]} text={label} color={color} />
     </Group>
   );
@@ -119,7 +124,10 @@ export const thermodynamicsSituationsDiagrams: Scenes = {
             strokeWidth={2.5}
           />
           <Lines
-            lines={molecules.map((point, index) => [point, movePoint(point, 16, 137.5 * index)])}
+            lines={molecules.map((point, index) => [
+              point,
+              movePoint(point, 16, GOLDEN_ANGLE * index),
+            ])}
             color="link"
             opacity={0.4}
             strokeWidth={3}
@@ -179,8 +187,8 @@ export const thermodynamicsSituationsDiagrams: Scenes = {
       'Gas under a free piston stays at pressure P. Heat Q goes in, and the gas expands from V sub 1 at T sub 1 to V sub 2 at T sub 2, doing work W. Heat in and work out are positive.',
     draw: () => (
       <>
-        <GasCylinder x={80} pistonY={138} color="blue" label="$P,\ V_1,\ T_1$" />
-        <GasCylinder x={252} pistonY={84} color="coral" label="$P,\ V_2,\ T_2$" />
+        <PistonState x={80} pistonY={138} color="blue" label="$P,\ V_1,\ T_1$" />
+        <PistonState x={252} pistonY={84} color="coral" label="$P,\ V_2,\ T_2$" />
         <Arrow from={[144, 138]} to={[188, 138]} color="muted" strokeWidth={2} />
         <Arrow from={[320, 138]} to={[320, 84]} color="yellow" label="$W$" />
         <Flame at={[252, 231]} />
@@ -204,8 +212,8 @@ export const thermodynamicsSituationsDiagrams: Scenes = {
             opacity={0.3}
           />
         ))}
-        <GasCylinder x={84} pistonY={84} color="blue" label="$P_1,\ V_1,\ T_1$" />
-        <GasCylinder x={266} pistonY={152} color="coral" label="$P_2,\ V_2,\ T_2$" />
+        <PistonState x={84} pistonY={84} color="blue" label="$P_1,\ V_1,\ T_1$" />
+        <PistonState x={266} pistonY={152} color="coral" label="$P_2,\ V_2,\ T_2$" />
         <Arrow from={[156, 138]} to={[194, 138]} color="muted" strokeWidth={2} />
         <Arrow
           from={[266, 46]}

@@ -8,7 +8,8 @@ import {
   Rect,
   scatterPoints,
 } from '@/components/diagrams/kit';
-import { getTriangleWave } from '@/components/diagrams/drawings/getTriangleWave';
+
+import { getTriangleWave } from './getTriangleWave';
 
 type GasCylinderProps = {
   /** The center of the closed end. */

@@ -1,7 +1,7 @@
 import { createRing, Dots, Group, movePoint, type Point } from '@/components/diagrams/kit';
 
-/** In degrees. Successive points at this angle fill a disk with uniform density. */
-const GOLDEN_ANGLE = 137.508;
+import { GOLDEN_ANGLE } from './goldenAngle';
+
 const MAX_RING_COUNT = 4;
 const ORIGIN: Point = [0, 0];
 
