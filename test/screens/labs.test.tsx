@@ -5,7 +5,7 @@ import { advanceTime, renderApp, restartApp } from '@test/renderApp';
 import { enterText, openTab, pressButton, pressControl } from '@test/userActions';
 import { AccessibilityInfo, AppState } from 'react-native';
 import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/src/jestUtils';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import type { LabPreset } from '@/domain/records/labPreset';
 
