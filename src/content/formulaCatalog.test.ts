@@ -8,6 +8,7 @@ import {
   listRecoveryProblems,
 } from '@test/verification/listRearrangementProblems';
 
+import { inferDimension } from '@/domain/expression/inferDimension';
 import { getEquation } from '@/domain/solver/compileEquation';
 import { printFormula } from '@/domain/solver/printFormula';
 import { typesetTex } from '@/domain/text/typesetTex';
@@ -55,6 +56,11 @@ describe.each(formulas.map((formula) => [formula.id, formula] as const))('%s', (
   it('does not duplicate or merely rearrange an earlier formula', () => {
     const earlierFormulas = formulas.slice(0, formulas.indexOf(formula));
     expect(findDuplicateFormula(formula, earlierFormulas)?.id).toBeUndefined();
+  });
+
+  it('has conditions that use its own symbols and compare equal dimensions', () => {
+    const { conditions, variables } = getEquation(formula);
+    expect(conditions.filter(({ node }) => !inferDimension(node, variables).ok)).toEqual([]);
   });
 
   it('typesets', () => {

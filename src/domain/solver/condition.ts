@@ -20,6 +20,8 @@ type Predicate = { node: ExpressionNode; isViolatedBy: (value: number) => boolea
 export type CompiledCondition = Condition & Predicate & { symbols: string[] };
 
 const ODD_SUFFIX = ' is odd';
+// For `<=` and `>=`, rounded values such as 0.511 MeV and 9.11 × 10⁻³¹ kg × c² count as equal.
+const RELATIVE_EQUALITY_TOLERANCE = 1e-3;
 
 /** A NaN value violates nothing, so that the equation's own diagnosis names its cause. */
 function parsePredicate(constraint: string): Predicate {
@@ -27,12 +29,17 @@ function parsePredicate(constraint: string): Predicate {
     const node = parseExpression(constraint.slice(0, -ODD_SUFFIX.length));
     return { node, isViolatedBy: (value) => Math.round(value) % 2 === 0 };
   }
-  const isInclusive = constraint.includes('=');
   const { greater, lesser } = parseConstraint(constraint.replace('=', ''));
-  return {
-    node: createBinary('-', greater, lesser),
-    isViolatedBy: (difference) => (isInclusive ? difference < 0 : difference <= 0),
-  };
+  const difference = createBinary('-', greater, lesser);
+  if (!constraint.includes('=')) return { node: difference, isViolatedBy: (value) => value <= 0 };
+  const magnitude: ExpressionNode =
+    lesser.type === 'number' ? lesser : { type: 'call', name: 'abs', args: [lesser] };
+  const margin = createBinary(
+    '*',
+    { type: 'number', value: RELATIVE_EQUALITY_TOLERANCE },
+    magnitude,
+  );
+  return { node: createBinary('+', difference, margin), isViolatedBy: (value) => value < 0 };
 }
 
 export function compileCondition(

@@ -65,6 +65,12 @@ export const formulas = [
       ],
     },
     noRealSolutionReason: { theta: 'This orbit never passes through that distance.' },
+    conditions: [
+      {
+        constraint: '1 + e*cos(theta) > 0',
+        reason: 'This orbit is open and never reaches that angle.',
+      },
+    ],
     ignores: ['Precession caused by other bodies, an equatorial bulge or relativity'],
     keywords: ['conic section', 'true anomaly', 'ellipse', 'parabola', 'hyperbola'],
     example: {

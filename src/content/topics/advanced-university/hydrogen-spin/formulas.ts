@@ -59,6 +59,12 @@ export const formulas = [
       theta:
         'The magnetic quantum number cannot be larger in size than the orbital quantum number.',
     },
+    conditions: [
+      {
+        constraint: 'abs(m_l) < ell + 1/2',
+        reason: 'The size of the magnetic quantum number is at most the orbital quantum number.',
+      },
+    ],
     ignores: ['Spin', 'The direction around the axis, which is undetermined'],
     keywords: ['vector model', 'space quantization', 'allowed directions'],
     example: {
@@ -216,6 +222,10 @@ export const formulas = [
     ],
     // The margins admit a quantum number that is calculated from a rounded g-factor.
     conditions: [
+      {
+        constraint: '2*(J - S) + 1 is odd',
+        reason: 'J and S are both whole numbers or both half-integers.',
+      },
       { constraint: 'J < L + S + 1/4', reason: 'J is at most L + S.' },
       {
         constraint: 'J > abs(L - S) - 1/4',

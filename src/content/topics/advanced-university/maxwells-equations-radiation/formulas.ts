@@ -184,6 +184,14 @@ export const formulas = [
       f: 'rho/(pi*vacuumPermeability*mu_r*delta^2)',
       mu_r: 'rho/(pi*vacuumPermeability*f*delta^2)',
     },
+    conditions: [
+      {
+        constraint: '2*pi*f*vacuumPermittivity*rho < 0.1',
+        reason:
+          'This material is a poor conductor at this frequency, so the true depth is greater.',
+        isWarning: true,
+      },
+    ],
     ignores: [
       'Poor conductors, where displacement current matters',
       'Conductors thinner than the skin depth',

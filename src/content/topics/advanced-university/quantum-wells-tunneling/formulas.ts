@@ -45,6 +45,12 @@ export const formulas = [
       L: 'sqrt(planckConstant^2*(n_2^2 - n_1^2)/(8*m*Delta_E))',
     },
     noRealSolutionReason: { n_1: 'That is more energy than the upper level has to give.' },
+    conditions: [
+      {
+        constraint: 'n_1 < n_2',
+        reason: 'The lower level must have the smaller quantum number.',
+      },
+    ],
     ignores: ['Walls of finite height', 'Repulsion between electrons', 'Selection rules'],
     keywords: ['infinite square well', 'photon energy', 'dye molecule', 'transition'],
     example: {

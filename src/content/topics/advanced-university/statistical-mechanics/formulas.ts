@@ -194,6 +194,12 @@ export const formulas = [
         stableExpression: '(E - mu)/(boltzmannConstant*log1p(1/n))',
       },
     },
+    conditions: [
+      {
+        constraint: 'mu < E',
+        reason: 'For bosons, the chemical potential lies below the energy of every state.',
+      },
+    ],
     ignores: ['Interactions between the particles', 'The condensed part of the gas'],
     keywords: ['bosons', 'occupation number', 'phonons', 'photons'],
     example: {

@@ -214,6 +214,13 @@ export const formulas = [
       ],
       m: '2*abs(q*V)/v^2',
     },
+    conditions: [
+      {
+        constraint: 'abs(v) <= 0.1*speedOfLight',
+        reason: 'Above a tenth of the speed of light, relativity changes this result noticeably.',
+        isWarning: true,
+      },
+    ],
     ignores: [
       'Relativity, which matters above about a tenth of the speed of light',
       'Any starting speed',

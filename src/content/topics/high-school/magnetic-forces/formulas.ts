@@ -115,6 +115,13 @@ export const formulas = [
       ],
       B: 'm*v/(r*abs(q))',
     },
+    conditions: [
+      {
+        constraint: 'abs(v) <= 0.1*speedOfLight',
+        reason: 'Above a tenth of the speed of light, relativity changes this result noticeably.',
+        isWarning: true,
+      },
+    ],
     ignores: ['Relativity', 'Motion along the field, which stretches the circle into a helix'],
     keywords: ['circular path', 'gyroradius', 'cyclotron radius', 'curvature', 'bubble chamber'],
     example: {
@@ -182,6 +189,13 @@ export const formulas = [
       r: 'sqrt(2*m*V/(q*B^2))',
       V: 'q*B^2*r^2/(2*m)',
     },
+    conditions: [
+      {
+        constraint: 'q*B*r <= 0.1*m*speedOfLight',
+        reason: 'Above a tenth of the speed of light, relativity changes this result noticeably.',
+        isWarning: true,
+      },
+    ],
     ignores: [
       "The ion's speed before it is accelerated",
       'Relativity',

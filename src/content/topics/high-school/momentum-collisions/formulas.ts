@@ -14,6 +14,13 @@ export const formulas = [
       defineVariable('v', 'Velocity', 'velocity'),
     ],
     solvable: { m: 'p/v', v: 'p/m' },
+    conditions: [
+      {
+        constraint: 'abs(v) <= 0.1*speedOfLight',
+        reason: 'Above a tenth of the speed of light, relativity changes this result noticeably.',
+        isWarning: true,
+      },
+    ],
     ignores: ['Effects that appear near the speed of light'],
     keywords: ['linear momentum', 'mass times velocity'],
     example: {

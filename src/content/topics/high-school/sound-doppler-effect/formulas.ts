@@ -90,6 +90,13 @@ export const formulas = [
       defineVariable('v_s', 'Source velocity (positive if approaching)', 'velocity'),
     ],
     solvable: { f_s: 'f_o*(v - v_s)/v', v: 'f_o*v_s/(f_o - f_s)', v_s: 'v*(1 - f_s/f_o)' },
+    conditions: [
+      {
+        constraint: 'v_s < v',
+        reason:
+          'A source that approaches at or above the speed of sound arrives before its sound does.',
+      },
+    ],
     ignores: [
       'Wind',
       'Motion across the line to the listener',
@@ -115,6 +122,12 @@ export const formulas = [
       defineVariable('v_o', 'Listener velocity (positive if approaching)', 'velocity'),
     ],
     solvable: { f_s: 'f_o*v/(v + v_o)', v: 'f_s*v_o/(f_o - f_s)', v_o: 'v*(f_o/f_s - 1)' },
+    conditions: [
+      {
+        constraint: 'v_o > -v',
+        reason: 'The sound never reaches a listener who moves away at or above the speed of sound.',
+      },
+    ],
     ignores: ['Wind', 'Motion across the line to the source'],
     keywords: ['moving observer', 'approaching', 'receding', 'pitch change'],
     example: {
@@ -141,6 +154,17 @@ export const formulas = [
       v_o: 'f_o*(v - v_s)/f_s - v',
       v_s: 'v - f_s*(v + v_o)/f_o',
     },
+    conditions: [
+      {
+        constraint: 'v_s < v',
+        reason:
+          'A source that approaches at or above the speed of sound arrives before its sound does.',
+      },
+      {
+        constraint: 'v_o > -v',
+        reason: 'The sound never reaches a listener who moves away at or above the speed of sound.',
+      },
+    ],
     ignores: ['Wind', 'Motion across the line between them', 'Speeds above that of sound'],
     keywords: ['Doppler shift', 'moving source', 'moving observer', 'general'],
     example: {
@@ -166,6 +190,12 @@ export const formulas = [
       u: 'v*Delta_f/(2*f + Delta_f)',
       v: '2*f*u/Delta_f + u',
     },
+    conditions: [
+      {
+        constraint: 'abs(u) < v',
+        reason: 'The target must move slower than the wave.',
+      },
+    ],
     ignores: ['An angle between the beam and the motion', 'Motion of the transmitter'],
     keywords: ['Doppler ultrasound', 'radar gun', 'blood flow', 'moving reflector'],
     example: {

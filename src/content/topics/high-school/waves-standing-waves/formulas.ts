@@ -141,10 +141,14 @@ export const formulas = [
       defineVariable('L', 'Length of the pipe', 'length'),
     ],
     solvable: { n: '4*f_n*L/v', v: '4*f_n*L/n', L: 'n*v/(4*f_n)' },
-    ignores: [
-      'The end correction at the opening',
-      'Whether $n$ is odd: this pipe has no even harmonics',
+    conditions: [
+      {
+        constraint: 'n is odd',
+        reason:
+          'A pipe closed at one end has only odd harmonics: 1, 3, 5 and so on. Its first overtone is harmonic 3.',
+      },
     ],
+    ignores: ['The end correction at the opening'],
     keywords: ['closed tube', 'stopped pipe', 'odd harmonics', 'air column', 'resonance'],
     example: {
       situation:

@@ -100,6 +100,12 @@ export const formulas = [
       m_0: 'm_f*exp(Delta_v/v_e)',
       m_f: 'm_0*exp(-Delta_v/v_e)',
     },
+    conditions: [
+      {
+        constraint: 'm_f <= m_0',
+        reason: 'Burning propellant leaves the rocket with less than its initial mass.',
+      },
+    ],
     ignores: ['Gravity and drag during the burn', 'Stages that are dropped'],
     keywords: ['Tsiolkovsky', 'delta-v', 'mass ratio', 'propellant'],
     example: {
@@ -196,6 +202,12 @@ export const formulas = [
       defineVariable('t', 'Burn time', 'time'),
     ],
     solvable: { m_0: 'm_f + R*t', m_f: 'm_0 - R*t', t: '(m_0 - m_f)/R' },
+    conditions: [
+      {
+        constraint: 'm_f <= m_0',
+        reason: 'Burning propellant leaves the rocket with less than its initial mass.',
+      },
+    ],
     ignores: ['Throttling during the burn', 'Parts that are dropped'],
     keywords: ['mass flow rate', 'burn time', 'fuel consumption'],
     example: {

@@ -121,6 +121,12 @@ export const formulas = [
       r: 'E*R^3/(coulombConstant*Q)',
       R: 'cbrt(coulombConstant*Q*r/E)',
     },
+    conditions: [
+      {
+        constraint: 'r <= R',
+        reason: 'The point is outside the sphere. There, use the field of a point charge.',
+      },
+    ],
     ignores: [
       'Points outside the sphere, where $r > R$ and the point-charge field applies',
       'Polarization of the material',
@@ -204,6 +210,12 @@ export const formulas = [
       a: 'b/exp(2*pi*kappa*vacuumPermittivity*L/C)',
       b: 'a*exp(2*pi*kappa*vacuumPermittivity*L/C)',
     },
+    conditions: [
+      {
+        constraint: 'a < b',
+        reason: 'The inner radius must be smaller than the outer radius.',
+      },
+    ],
     ignores: ['The field at the open ends', 'An off-center inner conductor'],
     keywords: ['coaxial cable', 'capacitance', 'concentric cylinders'],
     example: {
@@ -233,6 +245,12 @@ export const formulas = [
       a: 'C*b/(C + 4*pi*vacuumPermittivity*b)',
       b: 'C*a/(C - 4*pi*vacuumPermittivity*a)',
     },
+    conditions: [
+      {
+        constraint: 'a < b',
+        reason: 'The inner radius must be smaller than the outer radius.',
+      },
+    ],
     ignores: ['A dielectric in the gap', 'The support and lead of the inner sphere'],
     keywords: ['concentric spheres', 'capacitance', 'shells'],
     example: {

@@ -84,6 +84,19 @@ export const formulas = [
       defineVariable('d', 'Slit spacing', 'length', { defaultUnit: 'mm' }),
     ],
     solvable: { m: 'y*d/(lambda*L)', lambda: 'y*d/(m*L)', L: 'y*d/(m*lambda)', d: 'm*lambda*L/y' },
+    conditions: [
+      {
+        constraint: 'm*lambda < d',
+        reason:
+          'This fringe does not exist: its path difference would be longer than the slit spacing.',
+      },
+      {
+        constraint: 'y < L/5',
+        reason:
+          'The angle is too wide for this approximation, which is off by 2% or more. Find the angle of the fringe first.',
+        isWarning: true,
+      },
+    ],
     ignores: ['Angles above about 10°', 'The width of each slit'],
     keywords: ['fringe spacing', "Young's double slit", 'small angle'],
     example: {

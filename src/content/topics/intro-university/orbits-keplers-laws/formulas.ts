@@ -116,6 +116,12 @@ export const formulas = [
       a: 'gravitationalConstant*M*r/(2*gravitationalConstant*M - r*v^2)',
     },
     noRealSolutionReason: { v: 'An orbit never reaches farther than twice its semi-major axis.' },
+    conditions: [
+      {
+        constraint: 'v^2*r < 2*gravitationalConstant*M',
+        reason: 'At or above the escape speed, the orbit is not an ellipse.',
+      },
+    ],
     ignores: ['The mass of the orbiting body', 'Unbound paths, at or above the escape speed'],
     keywords: ['speed in an elliptical orbit', 'Hohmann transfer'],
     example: {
@@ -200,7 +206,7 @@ export const formulas = [
     solvable: { r_p: '2*a - r_a', r_a: '2*a - r_p' },
     conditions: [
       {
-        constraint: 'r_p < 1.001*r_a',
+        constraint: 'r_p <= r_a',
         reason: 'The closest distance cannot be larger than the farthest.',
       },
     ],
@@ -226,7 +232,7 @@ export const formulas = [
     solvable: { r_p: 'r_a*v_a/v_p', v_p: 'r_a*v_a/r_p', r_a: 'r_p*v_p/v_a', v_a: 'r_p*v_p/r_a' },
     conditions: [
       {
-        constraint: 'r_p < 1.001*r_a',
+        constraint: 'r_p <= r_a',
         reason: 'The closest point of an orbit has the smaller distance and the higher speed.',
       },
     ],
@@ -250,6 +256,12 @@ export const formulas = [
       defineVariable('T_2', 'Period of the outer orbit', 'time', { defaultUnit: 'd' }),
     ],
     solvable: { S: 'T_1*T_2/(T_2 - T_1)', T_1: 'S*T_2/(S + T_2)', T_2: 'S*T_1/(S - T_1)' },
+    conditions: [
+      {
+        constraint: 'T_1 < T_2',
+        reason: 'The inner orbit has the shorter period. Check whether the two are swapped.',
+      },
+    ],
     ignores: ['Eccentricity and tilt, which make single intervals vary'],
     keywords: ['time between alignments', 'opposition', 'launch window'],
     example: {

@@ -189,6 +189,12 @@ export const formulas = [
       r: '2*pi*B*R^2/(vacuumPermeability*I)',
       R: 'sqrt(vacuumPermeability*I*r/(2*pi*B))',
     },
+    conditions: [
+      {
+        constraint: 'r <= R',
+        reason: 'The point is outside the wire. There, use the field of a long straight wire.',
+      },
+    ],
     ignores: ['Points outside the wire, where $r > R$', 'The skin effect with alternating current'],
     keywords: ["Ampere's law", 'solid conductor', 'enclosed current'],
     example: {
@@ -230,6 +236,13 @@ export const formulas = [
     noRealSolutionReason: {
       theta: 'That is more field than this segment can make at that distance, even at 90°.',
     },
+    conditions: [
+      {
+        constraint: 'Delta_l <= r/5',
+        reason: 'The segment is not short compared with the distance, so this is only an estimate.',
+        isWarning: true,
+      },
+    ],
     ignores: ['The rest of the circuit', 'Segments that are not short beside the distance'],
     keywords: ['Biot-Savart', 'current element', 'short wire'],
     example: {

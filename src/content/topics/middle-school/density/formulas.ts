@@ -105,6 +105,13 @@ export const formulas = [
       defineVariable('V_2', 'Water level after', 'volume', { defaultUnit: 'mL' }),
     ],
     solvable: { m: 'rho*(V_2 - V_1)', V_1: 'V_2 - m/rho', V_2: 'V_1 + m/rho' },
+    conditions: [
+      {
+        constraint: 'V_2 > V_1',
+        reason:
+          'The water level rises when the object goes in. Check whether the two readings are swapped.',
+      },
+    ],
     ignores: [
       'Air bubbles that cling to the object',
       'Water that soaks in',

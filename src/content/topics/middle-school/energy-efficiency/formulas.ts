@@ -12,6 +12,13 @@ export const formulas = [
       defineVariable('v', 'Speed', 'speed'),
     ],
     solvable: { m: '2*E_k/v^2', v: 'sqrt(2*E_k/m)' },
+    conditions: [
+      {
+        constraint: 'abs(v) <= 0.1*speedOfLight',
+        reason: 'Above a tenth of the speed of light, relativity changes this result noticeably.',
+        isWarning: true,
+      },
+    ],
     ignores: ['The energy of any spin', 'Effects that appear near the speed of light'],
     keywords: ['KE', 'energy of motion', 'half m v squared'],
     example: {

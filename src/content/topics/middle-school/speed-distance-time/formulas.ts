@@ -118,6 +118,12 @@ export const formulas = [
       defineVariable('v_2', 'Speed of the leader', 'speed'),
     ],
     solvable: { d: 't*(v_1 - v_2)', v_1: 'v_2 + d/t', v_2: 'v_1 - d/t' },
+    conditions: [
+      {
+        constraint: 'v_1 > v_2',
+        reason: 'The chaser never catches up unless it is faster than the leader.',
+      },
+    ],
     ignores: ['The time it takes to get up to speed', 'Any difference between the two routes'],
     keywords: ['chase', 'head start', 'overtake', 'closing speed'],
     example: {
