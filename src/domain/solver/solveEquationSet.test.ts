@@ -38,6 +38,14 @@ describe('chains', () => {
     expect(getAnswers(motion, 'v', inputs)).toEqual(['7.000 m/s']);
   });
 
+  it.each<[string, string, Record<string, string>, string]>([
+    ['spring-oscillator', 'T', { v_max: '1.20', a_max: '6.00' }, '1.26 s'],
+    ['battery-and-load', 'eta', { r: '1.0', R: '4.0' }, '80%'],
+    ['battery-and-load', 'I', { emf: '1.5', r: '0.30', R: '0' }, '5.0 A'],
+  ])('solves %s for %s from %j', (id, unknown, inputs, expected) => {
+    expect(getAnswers(getEquationSet(id), unknown, inputs)).toEqual([expected]);
+  });
+
   it('goes around a step that is 0/0', () => {
     expect(getAnswers(motion, 't', { u: '5.0', v: '5.0', a: '0', s: '10' })).toEqual(['2.0 s']);
   });

@@ -44,7 +44,11 @@ export const batteryAndLoadSet: EquationSet = {
     bindFormula('ohms-law', { V: 'V_r', R: 'r' }),
     defineQuantity('The voltages add up to the emf', 'emf = V + V_r'),
     defineQuantity('Efficiency from the voltages', 'eta = V/emf'),
-    defineQuantity('Efficiency from the resistances', 'eta = 1/(1 + r/R)'),
+    bindFormula(
+      'voltage-divider',
+      { V_out: 'eta', V_in: '1', R_1: 'r', R_2: 'R' },
+      { name: 'Efficiency from the resistances' },
+    ),
   ],
   example: {
     situation: 'A 4.50 V battery reads 4.10 V while it lights an 8.20 Ω bulb.',

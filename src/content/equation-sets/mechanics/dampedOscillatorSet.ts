@@ -56,7 +56,9 @@ export const dampedOscillatorSet: EquationSet = {
       { omega_d: '2*pi*N/t' },
       { name: 'Oscillations in that time' },
     ),
-    defineQuantity('Damping lowers the frequency', 'omega_d^2 = omega_0^2*(1 - zeta^2)'),
+    defineQuantity('Damping lowers the frequency', 'omega_d^2 = omega_0^2*(1 - zeta^2)', {
+      optionalSymbol: 'omega_d',
+    }),
   ],
   example: {
     situation:
