@@ -42,7 +42,8 @@ function interpolateValues(frames: Values[], index: number, fraction: number): V
 
 export function interpolateKeyframes({ poses, outlines }: Keyframes, phase: number): Frame {
   'worklet';
-  const position = phase * (poses.length - 1);
+  // A timing animation's first frame can predate its start, which gives a negative phase.
+  const position = Math.max(0, phase) * (poses.length - 1);
   const index = Math.min(Math.floor(position), poses.length - 2);
   const pose = interpolateValues(poses, index, position - index);
   if (pose.length === 0) return HIDDEN_FRAME;

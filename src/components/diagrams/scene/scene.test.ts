@@ -43,6 +43,10 @@ describe('animation', () => {
     ]);
   });
 
+  it('shows the first frame for a negative phase', () => {
+    expect(getFrame(kitScenes.movingDot, -0.002)).toEqual(getFrame(kitScenes.movingDot, 0));
+  });
+
   it('interpolates a changing outline', () => {
     expect(getFrame(kitScenes.growingLine, 0.125)[0].d).toBe('M0 0 L12.5 0 ');
   });
