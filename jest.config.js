@@ -14,10 +14,7 @@ const BABEL_PACKAGES = [
 ];
 const SWC_PACKAGES = [
   '@react-navigation',
-  '@shopify/flash-list',
   '@shopify/react-native-skia/(?!lib/commonjs)',
-  'd3-',
-  'internmap',
   'standard-navigation',
 ];
 const SWC_SOURCE_DIRECTORIES = [

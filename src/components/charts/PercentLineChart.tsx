@@ -1,12 +1,11 @@
-import { scaleLinear } from 'd3-scale';
-import { area, line } from 'd3-shape';
 import { useState } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, G, Line, Path } from 'react-native-svg';
+import Svg, { Circle, G, Line, Polygon, Polyline } from 'react-native-svg';
 
 import { useScaledFontSize } from '@/components/math/useScaledFontSize';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/contexts/ThemeContext';
+import { interpolateNumber } from '@/domain/geometry/vectors';
 import { TYPE_SCALE } from '@/theme/typography';
 
 import { ChartLabel } from './ChartLabel';
@@ -37,12 +36,14 @@ export function PercentLineChart({ points, xLabels, label }: PercentLineChartPro
   const plotLeft = fontSize * AXIS_LABEL_WIDTH_EM + AXIS_GAP;
   const plotRight = width - MARKER_RADIUS;
   const lastPoint = points[points.length - 1];
-  const scaleX = scaleLinear([points[0].x, lastPoint.x], [plotLeft, plotRight]);
-  const scaleY = scaleLinear([0, 100], [CHART_HEIGHT - fontSize / 2, fontSize / 2]);
-  const coordinates = points.map(({ x, percent }): [number, number] => [
-    scaleX(x),
-    scaleY(percent),
-  ]);
+  const xSpan = lastPoint.x - points[0].x;
+  const scaleX = (x: number) =>
+    interpolateNumber(plotLeft, plotRight, xSpan === 0 ? 0.5 : (x - points[0].x) / xSpan);
+  const scaleY = (percent: number) =>
+    interpolateNumber(CHART_HEIGHT - fontSize / 2, fontSize / 2, percent / 100);
+  const formatPoints = (chartPoints: ChartPoint[]) =>
+    chartPoints.map(({ x, percent }) => `${scaleX(x)},${scaleY(percent)}`).join(' ');
+  const areaPoints = [{ ...points[0], percent: 0 }, ...points, { ...lastPoint, percent: 0 }];
 
   return (
     <View
@@ -60,13 +61,9 @@ export function PercentLineChart({ points, xLabels, label }: PercentLineChartPro
             </ChartLabel>
           </G>
         ))}
-        <Path
-          d={area().y0(scaleY(0))(coordinates) ?? ''}
-          fill={colors.link}
-          fillOpacity={AREA_OPACITY}
-        />
-        <Path
-          d={line()(coordinates) ?? ''}
+        <Polygon points={formatPoints(areaPoints)} fill={colors.link} fillOpacity={AREA_OPACITY} />
+        <Polyline
+          points={formatPoints(points)}
           fill="none"
           stroke={colors.link}
           strokeWidth={2.5}

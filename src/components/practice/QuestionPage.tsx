@@ -62,7 +62,7 @@ export function QuestionPage({ seed, progress, header, nextAction, onGraded }: Q
     : { label: 'Check answer', disabled: !form.canSubmit, onPress: form.submitAnswer };
   const footer = (
     <>
-      <QuantityToolbar hasNextKey={false} />
+      <QuantityToolbar />
       <Button {...action} />
     </>
   );

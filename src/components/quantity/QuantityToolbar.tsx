@@ -27,7 +27,6 @@ function ToolbarKey({ text, isAction = false, ...props }: ToolbarKeyProps) {
 }
 
 type QuantityToolbarProps = {
-  hasNextKey?: boolean;
   /** Receives the symbol of the focused field. */
   onNext?: (symbol: string) => void;
   /** Replaces Done, for a form whose action the keyboard would cover. */
@@ -35,7 +34,7 @@ type QuantityToolbarProps = {
 };
 
 /** The keys that a phone's decimal keypad lacks. Renders nothing until a QuantityField has focus. */
-export function QuantityToolbar({ hasNextKey = true, onNext, submitKey }: QuantityToolbarProps) {
+export function QuantityToolbar({ onNext, submitKey }: QuantityToolbarProps) {
   const field = useFocusedQuantityField();
   if (!field) return null;
   return (
@@ -57,7 +56,7 @@ export function QuantityToolbar({ hasNextKey = true, onNext, submitKey }: Quanti
         label={field.isShowingLetters ? 'Switch to digits' : 'Switch to letters'}
         onPress={field.toggleLetters}
       />
-      {hasNextKey && onNext && (
+      {onNext && (
         <ToolbarKey isAction text="Next" label="Next field" onPress={() => onNext(field.symbol)} />
       )}
       <ToolbarKey

@@ -1,7 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 
+import { ScreenList } from '@/components/ui/ScreenList';
 import { Text } from '@/components/ui/Text';
+
+/** A row typesets its formula, so far fewer are rendered than FlatList's default of 21 viewports. */
+const RENDERED_VIEWPORT_COUNT = 5;
 
 /** A string is a section heading. */
 type PickerListProps<Item extends object> = {
@@ -19,9 +22,9 @@ export function PickerList<Item extends object>({
   header,
 }: PickerListProps<Item>) {
   return (
-    <FlashList
+    <ScreenList
       data={items}
-      getItemType={(item) => typeof item}
+      keyExtractor={(_, index) => String(index)}
       renderItem={({ item, index }) =>
         typeof item === 'string' ? (
           <Text
@@ -39,9 +42,8 @@ export function PickerList<Item extends object>({
       }
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={null}
+      windowSize={RENDERED_VIEWPORT_COUNT}
       showsVerticalScrollIndicator={false}
     />
   );
