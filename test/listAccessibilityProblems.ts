@@ -4,7 +4,8 @@ type HostElement = typeof screen.root;
 
 const getRole = ({ props }: HostElement) => props.role ?? props.accessibilityRole;
 const getLabel = ({ props }: HostElement) => props['aria-label'] ?? props.accessibilityLabel;
-const hasType = (element: HostElement, type: string) => element.type === type;
+// Android's host components can carry a suffix, as in RNSVGSvgViewAndroid.
+const hasType = (element: HostElement, type: string) => String(element.type).startsWith(type);
 const isHost = (element: HostElement) => typeof element.type === 'string';
 const isControl = ({ props }: HostElement) =>
   Boolean(props.onClick ?? props.onPress ?? props.onAccessibilityAction);

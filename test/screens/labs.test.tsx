@@ -33,6 +33,25 @@ function getDisplayedTime(): number {
   return parseFloat(screen.getByLabelText(/^Time: /).props['aria-label'].replace('Time: ', ''));
 }
 
+/** Plays the open projectile lab to its landing on a display with `frameRate` frames a second. */
+async function runProjectile(frameRate: number) {
+  const frameSpy = jest
+    .spyOn(globalThis, 'requestAnimationFrame')
+    .mockImplementation((callback) =>
+      Number(setTimeout(() => callback(performance.now()), 1000 / frameRate)),
+    );
+  await pressAndWait('Reset');
+  await pressAndWait('Play');
+  await advanceTime(1000);
+  const timeAfterOneSecond = getDisplayedTime();
+  await advanceTime(30_000);
+  frameSpy.mockRestore();
+  const readouts = screen
+    .getAllByLabelText(/^(Range|Position): /)
+    .map(({ props }) => props['aria-label']);
+  return { timeAfterOneSecond, readouts };
+}
+
 const getSlider = (name: string) => screen.getByRole('adjustable', { name });
 
 describe('setup', () => {
@@ -117,6 +136,16 @@ describe('panels', () => {
 });
 
 describe('playback', () => {
+  it('acceptance check 5: a throttled device runs slower and lands at the same range', async () => {
+    await openPausedLab('Projectile');
+    const normalRun = await runProjectile(60);
+    const throttledRun = await runProjectile(5);
+
+    expect(throttledRun.timeAfterOneSecond).toBeLessThan(normalRun.timeAfterOneSecond / 4);
+    expect(normalRun.readouts).toEqual(['Range: 55.2 meters', 'Position: 55.2 meters, 0 meters']);
+    expect(throttledRun.readouts).toEqual(normalRun.readouts);
+  });
+
   it('plays on opening, with at most ten React commits a second', async () => {
     const commitRate = await measureLabCommitRate('Projectile', 'Energy');
     expect(getDisplayedTime()).toBeGreaterThan(1.9);
