@@ -1,5 +1,6 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, render, screen } from '@testing-library/react-native';
 import { Dimensions, Platform, ScrollView, View } from 'react-native';
+import { getAnimatedStyle } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 
 import { AnimatedMark } from '@/components/diagrams/AnimatedMark';
@@ -62,7 +63,7 @@ describe('Diagram', () => {
 
 describe('MathView', () => {
   const setWidth = (width: number) =>
-    fireEvent(screen.getByRole('img'), 'layout', { nativeEvent: { layout: { width } } });
+    fireEventAsync(screen.getByRole('img'), 'layout', { nativeEvent: { layout: { width } } });
 
   it('is named by the spoken form of its TeX', () => {
     render(applyTheme(<MathView tex="E = mc^2" />));
@@ -87,10 +88,34 @@ describe('MathView', () => {
     ]);
   });
 
-  it('breaks and then scrolls in a narrow container', () => {
+  it('breaks and then scrolls in a narrow container', async () => {
     render(applyTheme(<MathView tex="1234567890 = 1234567890" />));
-    setWidth(60);
+    await setWidth(60);
     expect(screen.UNSAFE_getByType(ScrollView).findAllByType(Svg)).toHaveLength(2);
+  });
+
+  it('has no scrollbar while a line fits at 12 points', async () => {
+    render(applyTheme(<MathView tex="12345678901234567890" fontSize={20} />));
+    await setWidth(124);
+    expect(screen.queryByTestId('math-scrollbar-thumb')).toBeNull();
+  });
+
+  // The line is 202 points wide, so the thumb covers half of the 73-point track.
+  it.each([
+    [-20, 0],
+    [50.5, 18.25],
+    [150, 36.5],
+  ])('at scroll offset %d puts the scrollbar thumb at %d', async (x, expectedOffset) => {
+    render(applyTheme(<MathView tex="12345678901234567890" fontSize={25} />));
+    await setWidth(101);
+    fireEvent.scroll(screen.UNSAFE_getByType(ScrollView), {
+      nativeEvent: { contentOffset: { x, y: 0 } },
+    });
+    act(() => jest.advanceTimersByTime(50));
+    expect(getAnimatedStyle(screen.getByTestId('math-scrollbar-thumb'))).toMatchObject({
+      width: expect.closeTo(36.5),
+      transform: [{ translateX: expect.closeTo(expectedOffset) }],
+    });
   });
 });
 

@@ -1,12 +1,13 @@
 import { memo, useLayoutEffect, useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { layoutTex } from '@/domain/text/layoutTex';
 import { speakTex } from '@/domain/text/speakTex';
 import { measureTex, typesetTex, UNITS_PER_EM } from '@/domain/text/typesetTex';
 import type { ColorToken } from '@/theme/colors';
 
-import { DEFAULT_MATH_FONT_SIZE, GLYPH_PADDING } from './mathStyle';
+import { MathScrollView } from './MathScrollView';
+import { DEFAULT_MATH_FONT_SIZE, GLYPH_PADDING, MIN_MATH_FONT_SIZE } from './mathStyle';
 import { MathSvg } from './MathSvg';
 import { useScaledFontSize } from './useScaledFontSize';
 
@@ -23,7 +24,9 @@ type MathViewProps = {
   align?: keyof typeof ALIGNMENTS;
 };
 
-/** Display math. A long line shrinks slightly, then breaks at a relation, then scrolls. */
+const measureWidthEm = (lines: string[]) => Math.max(...lines.map(measureTex)) + PADDING_EM;
+
+/** Display math. A long line shrinks and breaks to fit, and scrolls only if it cannot. */
 export const MathView = memo(function MathView({
   tex,
   label,
@@ -39,11 +42,12 @@ export const MathView = memo(function MathView({
     containerRef.current?.measure((_x, _y, width) => setAvailableWidth(width));
   }, []);
 
-  const naturalWidthEm = Math.max(...layoutTex(tex, Infinity).lines.map(measureTex)) + PADDING_EM;
+  const naturalWidthEm = measureWidthEm(layoutTex(tex, Infinity).lines);
   const { lines, scale, isOverflowing } = layoutTex(
     tex,
     // The width is 0 before layout and on a hidden screen.
     (availableWidth || Infinity) / scaledFontSize - PADDING_EM,
+    Math.min(1, MIN_MATH_FONT_SIZE / fontSize),
   );
 
   const content = (
@@ -76,9 +80,13 @@ export const MathView = memo(function MathView({
       {/* Requests the unbroken width, so that the measured width does not depend on the breaks. */}
       <View style={{ width: Math.ceil(naturalWidthEm * scaledFontSize) }} />
       {isOverflowing ? (
-        <ScrollView horizontal persistentScrollbar contentContainerClassName="pb-2">
+        <MathScrollView
+          viewportWidth={availableWidth}
+          contentWidth={measureWidthEm(lines) * scaledFontSize * scale}
+          color={color}
+        >
           {content}
-        </ScrollView>
+        </MathScrollView>
       ) : (
         content
       )}

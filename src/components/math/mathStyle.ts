@@ -9,6 +9,8 @@ export const HIGHLIGHT_OPACITY = 0.14;
 
 /** In points, before large text and the system font scale. */
 export const DEFAULT_MATH_FONT_SIZE = 22;
+/** The size below which a line scrolls instead of shrinking, in the same unit. */
+export const MIN_MATH_FONT_SIZE = 12;
 
 // Both math fonts have a smaller x-height than Poppins.
 export const STIX_SIZE_RATIO = 1.16;

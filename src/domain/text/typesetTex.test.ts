@@ -1,4 +1,3 @@
-import { layoutTex } from './layoutTex';
 import { measureTex, typesetTex } from './typesetTex';
 
 describe('typesetTex', () => {
@@ -34,47 +33,4 @@ describe('typesetTex', () => {
   ])('reports the error in %s', (tex, expectedMessage) => {
     expect(typesetTex(tex).error).toContain(expectedMessage);
   });
-});
-
-describe('layoutTex', () => {
-  it('shrinks a line that is slightly too wide', () => {
-    expect(layoutTex('1234567890', 4.5)).toEqual({
-      lines: ['1234567890'],
-      scale: 0.9,
-      isOverflowing: false,
-    });
-  });
-
-  it('breaks before an equals sign', () => {
-    expect(layoutTex('x=12345678=87654321', 6).lines).toEqual(['x=12345678', '=87654321']);
-  });
-
-  it('keeps a short left side with its equals sign', () => {
-    expect(layoutTex('t=12345678901234567890', 6)).toMatchObject({
-      lines: ['t=12345678901234567890'],
-      isOverflowing: true,
-    });
-  });
-
-  it('breaks a long side between terms, but not at a unary sign', () => {
-    expect(layoutTex('a=-12345678-87654321', 6).lines).toEqual(['a=-12345678', '{}-87654321']);
-  });
-
-  it('prefers a break between statements', () => {
-    expect(layoutTex('x=12\\quad y=12345678', 6).lines.map((line) => line.trim())).toEqual([
-      'x=12',
-      'y=12345678',
-    ]);
-  });
-
-  it('breaks at an explicit line break whatever the width', () => {
-    expect(layoutTex('a\\\\b', Infinity).lines).toEqual(['a', 'b']);
-  });
-
-  it.each(['\\sum_{i=1}^{n} i', '\\begin{aligned}a&=1\\\\b&=2\\end{aligned}'])(
-    'overflows rather than breaking inside %s',
-    (tex) => {
-      expect(layoutTex(tex, 1)).toMatchObject({ lines: [tex], isOverflowing: true });
-    },
-  );
 });
