@@ -61,11 +61,11 @@ export function AnswerCard({ workedSolution, onUnitChange }: AnswerCardProps) {
               {note.rich}
             </RichText>
           ))}
-          <View className="flex-row items-center gap-2">
+          <View className="flex-row flex-wrap items-center justify-between gap-2">
             <RichText
               variant="caption"
               color="onBrand"
-              className="flex-1"
+              className="shrink"
               aria-label={`Before rounding: ${unrounded.speech}`}
             >
               {`Before rounding: ${unrounded.plain.replace(/ /g, NO_BREAK_SPACE)}`}
