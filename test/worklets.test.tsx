@@ -23,9 +23,9 @@ import type { LabSession } from '@/hooks/labs/useLabSession';
 import { usePlayback } from '@/hooks/labs/usePlayback';
 import { PALETTES } from '@/theme/colors';
 
-import { applyTheme } from './applyTheme';
 import { kitScenes } from './fixtures/kitScenes';
-import { loadWorklet } from './runWorklet';
+import { loadWorklet } from './helpers/runWorklet';
+import { applyTheme } from './rendering/applyTheme';
 
 // The real functions run; the spies record the worklets that components pass to them.
 jest.mock('react-native-reanimated', () => {

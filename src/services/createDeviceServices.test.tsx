@@ -6,7 +6,7 @@ import { shareAsync } from 'expo-sharing';
 import { Linking, Platform } from 'react-native';
 
 import { buildAttempts } from '@test/builders/records';
-import { loadUserData } from '@test/openStore';
+import { loadUserData } from '@test/helpers/openStore';
 
 import { seedStorage } from '../../dev/seedStorage';
 import { createDeviceServices } from './createDeviceServices';

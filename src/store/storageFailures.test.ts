@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { buildAttempt, buildAttempts, buildDailySet, buildLabPreset } from '@test/builders/records';
 import { createMemoryStorage } from '@test/fakes/createMemoryStorage';
-import { loadUserData, openStore } from '@test/openStore';
+import { loadUserData, openStore } from '@test/helpers/openStore';
 
 import { seedStorage } from '../../dev/seedStorage';
 import { upsertUserData, type PartialUserData } from './upsertUserData';

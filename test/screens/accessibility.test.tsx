@@ -4,10 +4,10 @@ import { ScreenStackItem } from 'react-native-screens';
 import Svg from 'react-native-svg';
 
 import type { StackRoutes } from '@/navigation/routes';
+import { openTab, pressButton, pressControl } from '@test/actions/userActions';
 import { createTestServices } from '@test/fakes/createTestServices';
-import { listAccessibilityProblems } from '@test/listAccessibilityProblems';
-import { launchApp, renderApp } from '@test/renderApp';
-import { openTab, pressButton, pressControl } from '@test/userActions';
+import { listAccessibilityProblems } from '@test/rendering/listAccessibilityProblems';
+import { launchApp, renderApp } from '@test/rendering/renderApp';
 
 import { createSampleData } from '../../dev/sample-data/createSampleData';
 

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
+import { navigateToSettings, openSettings } from '@test/actions/settingsActions';
+import { pressButton, pressControl } from '@test/actions/userActions';
 import { buildAttempt, buildLessonProgress } from '@test/builders/records';
 import { createMemoryStorage } from '@test/fakes/createMemoryStorage';
 import { createTestServices } from '@test/fakes/createTestServices';
 import formatOneExport from '@test/fixtures/format-1/export.json';
 import formatOneStorage from '@test/fixtures/format-1/storage.json';
-import { navigateToSettings, openSettings } from '@test/openSettings';
-import { loadUserData } from '@test/openStore';
-import { pressButton, pressControl } from '@test/userActions';
+import { loadUserData } from '@test/helpers/openStore';
 
 const createSnapshotServices = () =>
   createTestServices({ storage: createMemoryStorage(formatOneStorage) });

@@ -1,8 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { advanceFrames, layOutLab, measureLabCommitRate, openLab } from '@test/actions/labActions';
+import { enterText, openTab, pressButton, pressControl } from '@test/actions/userActions';
 import { buildLabPreset } from '@test/builders/records';
-import { advanceFrames, layOutLab, measureLabCommitRate, openLab } from '@test/labActions';
-import { advanceTime, renderApp, restartApp } from '@test/renderApp';
-import { enterText, openTab, pressButton, pressControl } from '@test/userActions';
+import { advanceTime, renderApp, restartApp } from '@test/rendering/renderApp';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, AppState } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';

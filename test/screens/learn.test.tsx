@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { enterText, pressButton, pressControl, pressFirstButton } from '@test/actions/userActions';
 import { createTestServices } from '@test/fakes/createTestServices';
-import { launchApp, renderApp, restartApp } from '@test/renderApp';
-import { enterText, pressButton, pressControl, pressFirstButton } from '@test/userActions';
+import { launchApp, renderApp, restartApp } from '@test/rendering/renderApp';
 
 const FRICTION_TITLE = 'Friction and inclined planes';
 

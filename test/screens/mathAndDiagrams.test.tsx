@@ -10,7 +10,7 @@ import { MathView } from '@/components/math/MathView';
 import { RichText } from '@/components/math/RichText';
 import '@/global.css';
 import { FONT_FAMILIES } from '@/theme/typography';
-import { applyTheme } from '@test/applyTheme';
+import { applyTheme } from '@test/rendering/applyTheme';
 
 /** A scene that lasts five seconds. */
 const DIAGRAM_ID = 'friction-inclined-planes/tilt';

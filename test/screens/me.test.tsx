@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
 
+import { returnToForeground } from '@test/actions/returnToForeground';
+import { openSettings } from '@test/actions/settingsActions';
+import { openTab, pressButton, pressControl } from '@test/actions/userActions';
 import { buildDailySet, buildExamPlan, buildLessonProgress } from '@test/builders/records';
 import { createTestServices } from '@test/fakes/createTestServices';
-import { openSettings } from '@test/openSettings';
-import { loadUserData } from '@test/openStore';
-import { advanceTime, renderApp } from '@test/renderApp';
-import { returnToForeground } from '@test/returnToForeground';
-import { openTab, pressButton, pressControl } from '@test/userActions';
+import { loadUserData } from '@test/helpers/openStore';
+import { advanceTime, renderApp } from '@test/rendering/renderApp';
 
 import { placeholderAdSlot } from '../../dev/placeholderAdSlot';
 

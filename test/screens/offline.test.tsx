@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { createSponsorAdSlot } from '@/components/ads/createSponsorAdSlot';
+import { advanceFrames, openLab } from '@test/actions/labActions';
+import { finishSession, openDailySet } from '@test/actions/practiceActions';
+import { enterValues, renderSolver } from '@test/actions/solverActions';
+import { pressButton } from '@test/actions/userActions';
 import { buildDailySet } from '@test/builders/records';
 import { createTestServices } from '@test/fakes/createTestServices';
-import { advanceFrames, openLab } from '@test/labActions';
-import { finishSession, openDailySet } from '@test/practiceActions';
-import { enterValues, renderSolver } from '@test/solverActions';
-import { pressButton } from '@test/userActions';
 
 jest.mock('expo-network', () => ({
   useNetworkState: () => ({ isConnected: false, isInternetReachable: false }),

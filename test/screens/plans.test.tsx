@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { enterText, openTab, pressButton, pressControl } from '@test/actions/userActions';
 import { buildExamPlan, buildPlanTask } from '@test/builders/records';
-import { renderApp, restartApp } from '@test/renderApp';
-import { enterText, openTab, pressButton, pressControl } from '@test/userActions';
+import { renderApp, restartApp } from '@test/rendering/renderApp';
 
 // The test clock starts on Monday, March 1, 2027.
 const topicId = 'friction-inclined-planes';

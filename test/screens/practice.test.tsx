@@ -3,18 +3,18 @@ import { screen } from '@testing-library/react-native';
 import { questionTemplates } from '@/content/questionCatalog';
 import { createDailySet } from '@/domain/practice/sessions/dailySet';
 import { resolveTopicSession } from '@/domain/practice/sessions/resolveTopicSession';
-import { buildDailySet, buildExamPlan, buildPlanTask } from '@test/builders/records';
-import { loadUserData } from '@test/openStore';
 import {
   finishSession,
   openDailySet,
   readPrompt,
   submitChoice,
   submitText,
-} from '@test/practiceActions';
-import { renderApp, restartApp } from '@test/renderApp';
-import { returnToForeground } from '@test/returnToForeground';
-import { enterText, openTab, pressButton, pressControl } from '@test/userActions';
+} from '@test/actions/practiceActions';
+import { returnToForeground } from '@test/actions/returnToForeground';
+import { enterText, openTab, pressButton, pressControl } from '@test/actions/userActions';
+import { buildDailySet, buildExamPlan, buildPlanTask } from '@test/builders/records';
+import { loadUserData } from '@test/helpers/openStore';
+import { renderApp, restartApp } from '@test/rendering/renderApp';
 
 // The test clock starts on this date, and the test learner is in high school.
 const TODAY = '2027-03-01';

@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import type { Attempt } from '@/domain/records/attempt';
 import type { PartialUserData } from '@/store/upsertUserData';
+import { openDailySet, submitChoice } from '@test/actions/practiceActions';
+import { openTab, pressButton, pressControl } from '@test/actions/userActions';
 import { buildAttempt, buildDailySet } from '@test/builders/records';
-import { openDailySet, submitChoice } from '@test/practiceActions';
-import { renderApp } from '@test/renderApp';
-import { openTab, pressButton, pressControl } from '@test/userActions';
+import { renderApp } from '@test/rendering/renderApp';
 
 // The test clock starts on March 1, 2027.
 const TOPIC_ID = 'friction-inclined-planes';

@@ -1,10 +1,10 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { ScrollView, TextInput } from 'react-native';
 
+import { chooseFormula, enterValues, renderSolver } from '@test/actions/solverActions';
+import { enterText, openTab, pressButton, pressControl } from '@test/actions/userActions';
 import { buildSolveRecord } from '@test/builders/records';
-import { advanceTime, renderApp, restartApp } from '@test/renderApp';
-import { chooseFormula, enterValues, renderSolver } from '@test/solverActions';
-import { enterText, openTab, pressButton, pressControl } from '@test/userActions';
+import { advanceTime, renderApp, restartApp } from '@test/rendering/renderApp';
 
 const FREE_FALL_VALUES = { 'Initial velocity': '0', Acceleration: '9.8', Time: '2.0' };
 const FREE_FALL_RESULT = 'Before rounding: 19.6 m/s';

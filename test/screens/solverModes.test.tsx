@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { restartApp } from '@test/renderApp';
-import { enterValues, renderSolver } from '@test/solverActions';
-import { enterText, openTab, pressButton, pressControl } from '@test/userActions';
+import { enterValues, renderSolver } from '@test/actions/solverActions';
+import { enterText, openTab, pressButton, pressControl } from '@test/actions/userActions';
+import { restartApp } from '@test/rendering/renderApp';
 
 const BRAKING_VALUES = {
   'Initial velocity': '72.0 km/h',

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderApp } from '@test/renderApp';
+import { renderApp } from '@test/rendering/renderApp';
 
 const DEFERRED_MODULE_PATTERN =
   /node_modules.(jsep|mathjax-full|minisearch|@shopify.react-native-skia.lib)|topics.+(formulas|lesson|questions)\.ts$|equation-sets|drawings/;

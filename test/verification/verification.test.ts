@@ -1,4 +1,4 @@
-import { getFormula } from '@test/solveProblem';
+import { getFormula } from '@test/helpers/solveProblem';
 
 import { defineFormula, type Formula } from '@/domain/solver/formula';
 

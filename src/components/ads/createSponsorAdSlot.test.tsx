@@ -7,7 +7,7 @@ import { Image, Linking } from 'react-native';
 import { ThemeContext, type Theme } from '@/contexts/ThemeContext';
 import { ToastProvider } from '@/contexts/ToastContext';
 import { PALETTES } from '@/theme/colors';
-import { SAMPLE_AD, startAdServer, type AdServer } from '@test/startAdServer';
+import { SAMPLE_AD, startAdServer, type AdServer } from '@test/helpers/startAdServer';
 
 import { createSponsorAdSlot } from './createSponsorAdSlot';
 

@@ -5,8 +5,8 @@ import { userDataArbitrary } from '@test/builders/userDataArbitrary';
 import { createMemoryStorage } from '@test/fakes/createMemoryStorage';
 import formatOneExport from '@test/fixtures/format-1/export.json';
 import formatOneStorage from '@test/fixtures/format-1/storage.json';
-import { importExportText } from '@test/importExportText';
-import { loadUserData, openStore } from '@test/openStore';
+import { importExportText } from '@test/helpers/importExportText';
+import { loadUserData, openStore } from '@test/helpers/openStore';
 
 import { formatJsonExport } from './formatJsonExport';
 

@@ -1,4 +1,4 @@
-import { listCornerParams } from '@test/runSimulation';
+import { listCornerParams } from '@test/helpers/runSimulation';
 
 import { findFormula } from '@/content/formulaCatalog';
 import { solveFormula } from '@/domain/solver/solveFormula';

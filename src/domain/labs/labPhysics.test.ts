@@ -1,4 +1,4 @@
-import { listCornerParams, runSimulation } from '@test/runSimulation';
+import { listCornerParams, runSimulation } from '@test/helpers/runSimulation';
 
 import { calculateSlide } from './incline/inclineModel';
 import { LAB_REGISTRY } from './labRegistry';

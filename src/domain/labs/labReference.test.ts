@@ -1,5 +1,5 @@
 import reference from '@test/fixtures/lab-reference.json';
-import { runSimulation } from '@test/runSimulation';
+import { runSimulation } from '@test/helpers/runSimulation';
 
 import { calculateSlide, inclineModel } from './incline/inclineModel';
 import { pendulumModel, type PendulumParams } from './pendulum/pendulumModel';

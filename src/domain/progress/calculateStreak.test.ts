@@ -1,4 +1,4 @@
-import { setTimeZone } from '@test/setTimeZone';
+import { setTimeZone } from '@test/helpers/setTimeZone';
 
 import { formatDateKey } from '@/domain/records/formatDateKey';
 

@@ -1,5 +1,5 @@
 import { buildAttempt } from '@test/builders/records';
-import { setTimeZone } from '@test/setTimeZone';
+import { setTimeZone } from '@test/helpers/setTimeZone';
 import fc from 'fast-check';
 
 import type { Attempt } from '@/domain/records/attempt';

@@ -4,7 +4,7 @@ import {
   getErrorText,
   getFormula,
   getWorkedSolution,
-} from '@test/solveProblem';
+} from '@test/helpers/solveProblem';
 
 type Case = [modelId: string, unknown: string, inputs: Record<string, string>, expected: string];
 

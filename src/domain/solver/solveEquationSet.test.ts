@@ -4,7 +4,7 @@ import {
   getErrorText,
   getWorkedSolution,
   solveProblem,
-} from '@test/solveProblem';
+} from '@test/helpers/solveProblem';
 
 const motion = getEquationSet('constant-acceleration');
 const projectile = getEquationSet('projectile');

@@ -4,7 +4,7 @@ import {
   getFormula,
   getWorkedSolution,
   solveProblem,
-} from '@test/solveProblem';
+} from '@test/helpers/solveProblem';
 
 import { defineVariable } from '@/domain/units/variable';
 

@@ -1,5 +1,5 @@
 import { createFixedClock } from '@test/fakes/createFixedClock';
-import { SAMPLE_AD, startAdServer, type AdServer } from '@test/startAdServer';
+import { SAMPLE_AD, startAdServer, type AdServer } from '@test/helpers/startAdServer';
 
 import { createSponsorAdLoader } from './createSponsorAdLoader';
 import { fetchSponsorAd } from './fetchSponsorAd';

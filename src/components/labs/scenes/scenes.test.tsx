@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 
 import { Skia, type SkPicture } from '@shopify/react-native-skia';
-import { listCornerParams, runSimulation } from '@test/runSimulation';
-import { loadWorklet, runWorklet } from '@test/runWorklet';
+import { listCornerParams, runSimulation } from '@test/helpers/runSimulation';
+import { loadWorklet, runWorklet } from '@test/helpers/runWorklet';
 
 import { doBoxesOverlap } from '@/domain/geometry/box';
 import type { LabParams } from '@/domain/labs/labModel';

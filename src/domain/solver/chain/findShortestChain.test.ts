@@ -1,4 +1,4 @@
-import { getEquationSet } from '@test/solveProblem';
+import { getEquationSet } from '@test/helpers/solveProblem';
 import fc from 'fast-check';
 
 import { getDependencyGraph, isEdgeReady, type Edge } from './dependencyGraph';

@@ -1,4 +1,4 @@
-import { getEquationSet, getFormula, getWorkedSolution } from '@test/solveProblem';
+import { getEquationSet, getFormula, getWorkedSolution } from '@test/helpers/solveProblem';
 
 import { typesetTex } from '@/domain/text/typesetTex';
 

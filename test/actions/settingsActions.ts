@@ -1,4 +1,4 @@
-import { renderApp } from './renderApp';
+import { renderApp } from '../rendering/renderApp';
 import { openTab, pressButton } from './userActions';
 
 export async function navigateToSettings() {

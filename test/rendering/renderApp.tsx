@@ -3,8 +3,8 @@ import { act, render, screen } from '@testing-library/react-native';
 import { App } from '@/App';
 import type { PartialUserData } from '@/store/upsertUserData';
 
-import { seedStorage } from '../dev/seedStorage';
-import { createTestServices, type TestServices } from './fakes/createTestServices';
+import { seedStorage } from '../../dev/seedStorage';
+import { createTestServices, type TestServices } from '../fakes/createTestServices';
 
 /** Resolves pending promises and runs the timers that are due within `durationMs`. */
 export async function advanceTime(durationMs = 0) {

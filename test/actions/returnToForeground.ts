@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { advanceTime } from './renderApp';
+import { advanceTime } from '../rendering/renderApp';
 
 /** Sends 'active' to every live listener of the preset's AppState mock. */
 export async function returnToForeground() {

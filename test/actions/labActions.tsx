@@ -3,9 +3,9 @@ import { Profiler } from 'react';
 
 import { App } from '@/App';
 
-import { seedStorage } from '../dev/seedStorage';
-import { createTestServices } from './fakes/createTestServices';
-import { advanceTime } from './renderApp';
+import { seedStorage } from '../../dev/seedStorage';
+import { createTestServices } from '../fakes/createTestServices';
+import { advanceTime } from '../rendering/renderApp';
 import { openTab, pressButton, pressControl } from './userActions';
 
 const FRAME_DURATION_MS = 16;

@@ -1,4 +1,4 @@
-import { renderApp } from './renderApp';
+import { renderApp } from '../rendering/renderApp';
 import { enterText, openTab, pressButton } from './userActions';
 
 export async function renderSolver(options?: Parameters<typeof renderApp>[0]) {

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { Role } from 'react-native';
 
-import { advanceTime } from './renderApp';
+import { advanceTime } from '../rendering/renderApp';
 
 export async function pressControl(role: Role, name: string | RegExp) {
   fireEvent.press(screen.getByRole(role, { name }));

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 
-import { expo as appConfig } from '../app.json';
-import withAsyncStorageSize from '../plugins/withAsyncStorageSize';
-import withoutPushEntitlement from '../plugins/withoutPushEntitlement';
+import { expo as appConfig } from '../../app.json';
+import withAsyncStorageSize from '../../plugins/withAsyncStorageSize';
+import withoutPushEntitlement from '../../plugins/withoutPushEntitlement';
 
 const createBaseConfig = () => ({ name: appConfig.name, slug: appConfig.slug });
 const readPackageFile = (path: string) => readFileSync(`node_modules/${path}`, 'utf8');

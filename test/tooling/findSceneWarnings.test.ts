@@ -1,5 +1,5 @@
-import { findSceneWarnings } from '../scripts/contact-sheets/findSceneWarnings';
-import { kitScenes } from './fixtures/kitScenes';
+import { findSceneWarnings } from '../../scripts/contact-sheets/findSceneWarnings';
+import { kitScenes } from '../fixtures/kitScenes';
 
 describe('findSceneWarnings', () => {
   it.each([
