@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import { type Font, openSync } from 'fontkit';
 
-import { memoizeRecent } from '@/domain/text/memoizeRecent';
+import { memoizeRecent } from '@/domain/common/memoizeRecent';
 import { FONT_FAMILIES } from '@/theme/typography';
 
 export function getFontPath(fontFamily: string): string {

@@ -1,6 +1,6 @@
+import { memoizeRecent } from '@/domain/common/memoizeRecent';
 import { flattenMathSvg } from '@/domain/text/flattenMathSvg';
 import { convertTexToSvg } from '@/domain/text/mathJax';
-import { memoizeRecent } from '@/domain/text/memoizeRecent';
 import { parseRichText } from '@/domain/text/parseRichText';
 import type { TextRun } from '@/domain/text/splitByFont';
 import { splitInlineTex } from '@/domain/text/splitInlineTex';

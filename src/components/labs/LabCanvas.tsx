@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { clampNumber } from '@/domain/common/clampNumber';
 import type { Simulation } from '@/domain/labs/simulation';
 import type { LabSession } from '@/hooks/labs/useLabSession';
 
@@ -42,7 +43,7 @@ export function LabCanvas({
         playback={playback}
         drawScene={drawScene}
         background="panel"
-        height={Math.min(Math.max(preferredHeight, MIN_HEIGHT), MAX_HEIGHT)}
+        height={clampNumber(preferredHeight, MIN_HEIGHT, MAX_HEIGHT)}
       />
     </View>
   );

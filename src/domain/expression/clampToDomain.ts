@@ -1,3 +1,5 @@
+import { clampNumber } from '@/domain/common/clampNumber';
+
 import { evaluateExpression, type Scope } from './evaluateExpression';
 import type { ExpressionNode } from './expressionNode';
 import type { FunctionName } from './mathFunctions';
@@ -20,7 +22,7 @@ export function clampToDomain(node: ExpressionNode, scope: Scope): ExpressionNod
       const args = node.args.map(clampChild);
       const domain = CLOSED_DOMAINS[node.name];
       if (!domain) return { ...node, args };
-      const value = Math.min(Math.max(evaluateExpression(args[0], scope), domain.min), domain.max);
+      const value = clampNumber(evaluateExpression(args[0], scope), domain.min, domain.max);
       return { ...node, args: [{ type: 'number', value }] };
     }
     default:

@@ -34,9 +34,6 @@ export function interpolatePoint(from: Point, to: Point, fraction: number): Poin
 
 export const getMidpoint = (from: Point, to: Point) => interpolatePoint(from, to, 0.5);
 
-export const clampNumber = (value: number, minimum: number, maximum: number) =>
-  Math.min(Math.max(value, minimum), maximum);
-
 /** The intersection of the line through `a` and `b` with the line through `c` and `d`. */
 export function intersectLines(a: Point, b: Point, c: Point, d: Point): Point {
   const [firstX, firstY] = subtractVectors(b, a);

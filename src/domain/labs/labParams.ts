@@ -1,3 +1,4 @@
+import { clampNumber } from '@/domain/common/clampNumber';
 import { formatQuantitySpeech } from '@/domain/units/formatQuantity';
 
 import { appendUnit, formatExactNumber } from './formatLabQuantity';
@@ -7,7 +8,7 @@ import type { LabParams } from './labModel';
 
 /** Limits `value` to the slider's range and removes floating-point residue. */
 export function clampSliderValue({ min, max }: LabSliderDefinition, value: number): number {
-  return Math.min(Math.max(Number(value.toFixed(4)), min), max);
+  return clampNumber(Number(value.toFixed(4)), min, max);
 }
 
 export function snapSliderValue(slider: LabSliderDefinition, value: number): number {

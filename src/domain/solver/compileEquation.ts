@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from '@/domain/common/memoizeByIdentity';
 import { createNegation } from '@/domain/expression/createNode';
 import {
   listSymbols,
@@ -147,14 +148,7 @@ export function compileEquation(
   };
 }
 
-const equationsByFormula = new WeakMap<Formula, Equation>();
-
 /** Returns `formula` in its own symbols. It is parsed on the first call. */
-export function getEquation(formula: Formula): Equation {
-  let equation = equationsByFormula.get(formula);
-  if (!equation) {
-    equation = compileEquation(formula, formula.variables, {});
-    equationsByFormula.set(formula, equation);
-  }
-  return equation;
-}
+export const getEquation = memoizeByIdentity((formula: Formula) =>
+  compileEquation(formula, formula.variables, {}),
+);

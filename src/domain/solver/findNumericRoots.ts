@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from '@/domain/common/memoizeByIdentity';
 import { findViolatedBound, type ValueRange } from '@/domain/units/valueRange';
 
 type Residual = (value: number) => number;
@@ -34,13 +35,7 @@ function createGrid(range: ValueRange): number[] {
     .sort((first, second) => first - second);
 }
 
-const gridsByRange = new WeakMap<ValueRange, number[]>();
-
-function getGrid(range: ValueRange): number[] {
-  const grid = gridsByRange.get(range) ?? createGrid(range);
-  gridsByRange.set(range, grid);
-  return grid;
-}
+const getGrid = memoizeByIdentity(createGrid);
 
 /** Returns the value nearest to `outside` for which `isInside` still holds. */
 function bisectInterval(inside: number, outside: number, isInside: (value: number) => boolean) {

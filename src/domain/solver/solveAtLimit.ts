@@ -1,3 +1,4 @@
+import { clampNumber } from '@/domain/common/clampNumber';
 import { clampToDomain } from '@/domain/expression/clampToDomain';
 import { evaluateExpression, type Scope } from '@/domain/expression/evaluateExpression';
 import { findViolatedBound } from '@/domain/units/valueRange';
@@ -23,8 +24,7 @@ function clampCandidate(step: SolveStep): { step: SolveStep; distance: number } 
     ? evaluateExpression(clampToDomain(rootForm.stableNode, scope), scope)
     : step.siValue;
   // Adding 0 normalizes -0.
-  const siValue =
-    Math.min(Math.max(value, variable.min ?? -Infinity), variable.max ?? Infinity) + 0;
+  const siValue = clampNumber(value, variable.min ?? -Infinity, variable.max ?? Infinity) + 0;
   return {
     // Two roots merge at a limit, so the meaning of neither applies.
     step: { ...step, siValue, rootForm: rootForm && { ...rootForm, meaning: undefined } },

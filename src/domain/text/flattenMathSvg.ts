@@ -1,5 +1,7 @@
 import type { LiteElement } from 'mathjax-full/js/adaptors/lite/Element';
 
+import { clampNumber } from '@/domain/common/clampNumber';
+import { memoizeRecent } from '@/domain/common/memoizeRecent';
 import { type Box, getBoundingBox, getCorners } from '@/domain/geometry/box';
 import {
   IDENTITY_MATRIX,
@@ -14,10 +16,7 @@ import {
   parseOutline,
   transformOutline,
 } from '@/domain/geometry/outline';
-import { clampNumber } from '@/domain/geometry/vectors';
 import { type ColorToken, PALETTES } from '@/theme/colors';
-
-import { memoizeRecent } from './memoizeRecent';
 
 export type FlattenedMath = {
   /** One outline per color. A null color stands for the color of the surrounding text. */

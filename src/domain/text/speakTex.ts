@@ -1,7 +1,8 @@
 import type { AbstractMmlTokenNode, MmlNode } from 'mathjax-full/js/core/MmlTree/MmlNode';
 
+import { memoizeRecent } from '@/domain/common/memoizeRecent';
+
 import { convertTexToMathMl } from './mathJax';
-import { memoizeRecent } from './memoizeRecent';
 import { spellOutUnits } from './spellOutUnits';
 import { splitInlineTex } from './splitInlineTex';
 import { SPOKEN_ACCENTS, SPOKEN_SYMBOLS } from './spokenSymbols';

@@ -1,8 +1,8 @@
+import { memoizeRecent } from '@/domain/common/memoizeRecent';
 import { formatOutline } from '@/domain/geometry/outline';
 
 import { type FlattenedMath, flattenMathSvg } from './flattenMathSvg';
 import { convertTexToSvg } from './mathJax';
-import { memoizeRecent } from './memoizeRecent';
 
 export const UNITS_PER_EM = 1000;
 const CACHE_CAPACITY = 300;

@@ -1,3 +1,5 @@
+import { clampNumber } from '@/domain/common/clampNumber';
+
 export const MIN_SIG_FIGS = 2;
 /** Shown when no input is a measurement. */
 export const DEFAULT_SIG_FIGS = 4;
@@ -29,7 +31,7 @@ export function resolveSigFigs(counts: readonly (number | null)[]): {
     }
   }
   if (limitingIndex === null) return { sigFigs: DEFAULT_SIG_FIGS, limitingIndex };
-  return { sigFigs: Math.min(Math.max(smallestCount, MIN_SIG_FIGS), MAX_SIG_FIGS), limitingIndex };
+  return { sigFigs: clampNumber(smallestCount, MIN_SIG_FIGS, MAX_SIG_FIGS), limitingIndex };
 }
 
 /**
@@ -37,7 +39,7 @@ export function resolveSigFigs(counts: readonly (number | null)[]): {
  * because the double nearest to 1.005 lies below the tie.
  */
 export function roundDecimal(value: number, sigFigs: number): RoundedDecimal {
-  const digitCount = Math.min(Math.max(sigFigs, 1), MAX_SIG_FIGS);
+  const digitCount = clampNumber(sigFigs, 1, MAX_SIG_FIGS);
   const text = Math.abs(value).toExponential(MAX_SIG_FIGS - 1);
   const allDigits = text[0] + text.slice(2, MAX_SIG_FIGS + 1);
   const exponent = Number(text.slice(MAX_SIG_FIGS + 2));

@@ -1,6 +1,7 @@
+import { clampNumber } from '@/domain/common/clampNumber';
 import type { Box } from '@/domain/geometry/box';
 import type { Interval } from '@/domain/geometry/polyline';
-import { clampNumber, interpolateNumber, type Point } from '@/domain/geometry/vectors';
+import { interpolateNumber, type Point } from '@/domain/geometry/vectors';
 
 export type Plot = {
   x: Interval;

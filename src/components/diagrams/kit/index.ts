@@ -1,3 +1,4 @@
+export { clampNumber } from '@/domain/common/clampNumber';
 export {
   createChargeField,
   createWireField,

@@ -1,5 +1,6 @@
+import { clampNumber } from '@/domain/common/clampNumber';
 import { type Interval, samplePoints } from '@/domain/geometry/polyline';
-import { clampNumber, interpolatePoint, type Point } from '@/domain/geometry/vectors';
+import { interpolatePoint, type Point } from '@/domain/geometry/vectors';
 import type { ColorToken } from '@/theme/colors';
 
 import { Group, Label } from '../scene/nodes';

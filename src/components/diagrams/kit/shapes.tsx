@@ -1,3 +1,4 @@
+import { memoizeRecent } from '@/domain/common/memoizeRecent';
 import { getCorners } from '@/domain/geometry/box';
 import {
   createPolylineOutline,
@@ -7,7 +8,6 @@ import {
 } from '@/domain/geometry/outline';
 import { type Interval, sampleArc, samplePoints } from '@/domain/geometry/polyline';
 import type { Point } from '@/domain/geometry/vectors';
-import { memoizeRecent } from '@/domain/text/memoizeRecent';
 import type { ColorToken } from '@/theme/colors';
 
 import { createRoundedOutline } from '../scene/createRoundedOutline';

@@ -1,4 +1,4 @@
-import { clampNumber } from '@/domain/geometry/vectors';
+import { clampNumber } from '@/domain/common/clampNumber';
 
 /** A sine from -1 to 1 that completes `cycleCount` cycles as `phase` runs from 0 to 1. */
 export const getOscillation = (phase: number, cycleCount = 1) =>

@@ -1,15 +1,15 @@
+import { clampNumber } from '@/domain/common/clampNumber';
+import { memoizeRecent } from '@/domain/common/memoizeRecent';
 import { type Box, expandBox, getCorners } from '@/domain/geometry/box';
 import { type Matrix, removeTranslation, transformPoint } from '@/domain/geometry/matrix';
 import { transformOutline } from '@/domain/geometry/outline';
 import {
   addVectors,
-  clampNumber,
   movePoint,
   normalizeVector,
   type Point,
   scaleVector,
 } from '@/domain/geometry/vectors';
-import { memoizeRecent } from '@/domain/text/memoizeRecent';
 import { parseRichText } from '@/domain/text/parseRichText';
 import type { TextRun } from '@/domain/text/splitByFont';
 import { splitInlineTex } from '@/domain/text/splitInlineTex';

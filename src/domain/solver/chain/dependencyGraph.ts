@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from '@/domain/common/memoizeByIdentity';
 import type { Variable } from '@/domain/units/variable';
 
 import { compileEquation, type Equation } from '../compileEquation';
@@ -61,14 +62,8 @@ function buildGraph({ id, variables, equations: boundFormulas }: EquationSet): D
   return { equations, conditions, edges, getMask };
 }
 
-const graphsBySet = new WeakMap<EquationSet, DependencyGraph>();
-
 /** The set's formulas are parsed and bound on the first call. */
-export function getDependencyGraph(equationSet: EquationSet): DependencyGraph {
-  const graph = graphsBySet.get(equationSet) ?? buildGraph(equationSet);
-  graphsBySet.set(equationSet, graph);
-  return graph;
-}
+export const getDependencyGraph = memoizeByIdentity(buildGraph);
 
 /** True when the edge's variable is the only unknown of its equation. */
 export function isEdgeReady(edge: Edge, knownMask: VariableMask): boolean {
