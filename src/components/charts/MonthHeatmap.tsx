@@ -4,6 +4,7 @@ import Svg, { G, Rect } from 'react-native-svg';
 
 import { useScaledFontSize } from '@/components/math/useScaledFontSize';
 import { useTheme } from '@/contexts/ThemeContext';
+import { WEEKDAY_INITIALS } from '@/domain/text/weekdayInitials';
 import { TYPE_SCALE } from '@/theme/typography';
 
 import { ChartLabel } from './ChartLabel';
@@ -11,7 +12,6 @@ import { HeatmapLegend } from './HeatmapLegend';
 import { getHeatmapLevel } from './heatmapLevels';
 import { listMonthCells } from './listMonthCells';
 
-const WEEKDAY_INITIALS = [...'MTWTFSS'];
 /** Two digits of this size fit a column on a screen that is 320 points wide. */
 const MAX_FONT_SIZE = 20;
 const HEADER_HEIGHT = 24;

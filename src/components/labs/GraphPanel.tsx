@@ -11,6 +11,7 @@ import { formatLabQuantity, type LabUnit } from '@/domain/labs/formatLabQuantity
 import type { LabGraph } from '@/domain/labs/labDefinition';
 import type { Simulation } from '@/domain/labs/simulation';
 import { speakLabQuantity } from '@/domain/labs/speakLabQuantity';
+import { preventLineBreaks } from '@/domain/text/preventLineBreaks';
 import type { LabSession } from '@/hooks/labs/useLabSession';
 
 import { DASHED, type Scene } from './canvas/scene';
@@ -20,7 +21,7 @@ import { drawGraph } from './scenes/drawGraph';
 const GRAPH_HEIGHT = 150;
 
 const formatUnbrokenQuantity = (value: number, unit: LabUnit) =>
-  formatLabQuantity(value, unit).replace(' ', '\u00a0');
+  preventLineBreaks(formatLabQuantity(value, unit));
 
 function GraphLegend({ series }: Pick<LabGraph, 'series'>) {
   const { colors } = useTheme();

@@ -7,9 +7,9 @@ import { MIN_ATTEMPTS_FOR_ACCURACY } from '@/domain/progress/accuracy';
 import {
   describeAccuracyTrend,
   describeMissingAttempts,
-  formatChartDate,
   NOT_ENOUGH_DATA,
 } from '@/domain/progress/describeProgress';
+import { formatShortDate } from '@/domain/text/formatShortDate';
 
 import type { ProgressChartProps } from './progressChartProps';
 
@@ -30,7 +30,7 @@ export function AccuracyChart({ summary, today }: ProgressChartProps) {
     );
   }
 
-  const dateLabels = points.map((point) => formatChartDate(point.startDate, today));
+  const dateLabels = points.map((point) => formatShortDate(parseISO(point.startDate), today));
   const spokenPoints = points.map(
     (point, index) => `${point.accuracyPct}% from ${dateLabels[index]}`,
   );

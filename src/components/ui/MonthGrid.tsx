@@ -6,9 +6,10 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { WEEKDAY_INITIALS } from '@/domain/text/weekdayInitials';
+
 import { Text } from './Text';
 
-const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
 const MAX_WEEK_COUNT = 6;
 
 type MonthGridProps = {

@@ -1,3 +1,5 @@
+import { SUBSCRIPT_DIGITS, SUPERSCRIPT_CHARACTERS } from '@/domain/text/scriptCharacters';
+
 /** Returns a converter that gives null when Unicode has no glyph for one of the characters. */
 function createConverter(sources: string, glyphs: string) {
   return (text: string): string | null => {
@@ -8,7 +10,10 @@ function createConverter(sources: string, glyphs: string) {
 
 export const convertToSubscript = createConverter(
   '0123456789aehijklmnoprstuvx½∞⊥∥',
-  '₀₁₂₃₄₅₆₇₈₉ₐₑₕᵢⱼₖₗₘₙₒₚᵣₛₜᵤᵥₓ½∞⊥∥',
+  `${SUBSCRIPT_DIGITS}ₐₑₕᵢⱼₖₗₘₙₒₚᵣₛₜᵤᵥₓ½∞⊥∥`,
 );
 
-export const convertToSuperscript = createConverter('0123456789+−nγ', '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻ⁿᵞ');
+export const convertToSuperscript = createConverter(
+  '0123456789+−nγ',
+  `${SUPERSCRIPT_CHARACTERS}ⁿᵞ`,
+);

@@ -1,4 +1,5 @@
 import { clampNumber } from '@/domain/common/clampNumber';
+import { preventLineBreaks } from '@/domain/text/preventLineBreaks';
 import { formatQuantitySpeech } from '@/domain/units/formatQuantity';
 
 import { appendUnit, formatExactNumber } from './formatLabQuantity';
@@ -44,7 +45,7 @@ export function areParamsEqual(first: LabParams, second: LabParams): boolean {
 export function summarizeParams(lab: LabDefinition, storedParams: LabParams): string {
   const params = normalizeParams(lab, storedParams);
   const values = lab.sliders.map((slider) => {
-    const text = formatSliderValue(slider, params[slider.key]).replace(' ', '\u00a0');
+    const text = preventLineBreaks(formatSliderValue(slider, params[slider.key]));
     return slider.unit === '' ? `${slider.label} ${text}` : text;
   });
   const selectedOptions = lab.choices.flatMap(({ key, options }) =>

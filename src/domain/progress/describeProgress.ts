@@ -1,19 +1,13 @@
 import { format } from 'date-fns/format';
-import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
 
 import { formatCount } from '@/domain/text/formatCount';
+import { formatShortDate } from '@/domain/text/formatShortDate';
 
 import { countMissingAttempts, type AttemptCounts } from './accuracy';
 import type { AccuracyPoint } from './listAccuracyPoints';
 
 export const NOT_ENOUGH_DATA = 'Not enough data';
-
-/** Both dates are 'yyyy-MM-dd'. The year is printed only when it differs from that of `today`. */
-export function formatChartDate(date: string, today: string): string {
-  const day = parseISO(date);
-  return format(day, isSameYear(day, parseISO(today)) ? 'MMM d' : 'MMM d, yyyy');
-}
 
 export function describeMissingAttempts(counts: AttemptCounts): string {
   return `${formatCount(countMissingAttempts(counts), 'more answer')} to see your accuracy`;
@@ -26,7 +20,7 @@ export function describeAccuracyTrend(points: readonly AccuracyPoint[], today: s
   if (first === last) {
     return `${first.accuracyPct}% over ${first.attemptCount} answers. Practice on more days to see a trend.`;
   }
-  const since = `since ${formatChartDate(first.startDate, today)}`;
+  const since = `since ${formatShortDate(parseISO(first.startDate), today)}`;
   if (points.every((point) => point.accuracyPct === first.accuracyPct)) {
     return `Steady at ${first.accuracyPct}% ${since}`;
   }

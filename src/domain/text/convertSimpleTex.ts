@@ -1,9 +1,10 @@
 import { formatSuperscript } from '@/domain/units/superscripts';
 
 import { GREEK_LETTERS } from './greekLetters';
+import { NO_BREAK_SPACE } from './preventLineBreaks';
+import { SUBSCRIPT_DIGITS } from './scriptCharacters';
 import type { TextRun } from './splitByFont';
 
-const NO_BREAK_SPACE = '\u00a0';
 const NARROW_SPACE = '\u202f';
 
 const UPRIGHT_TOKENS: Record<string, string> = {
@@ -29,9 +30,7 @@ const SUPERSCRIPT_PATTERN = /\^(\d|\{-?\d+\})/g;
 const stripScriptMarkup = (token: string) => token.replace(/[_^{}]/g, '');
 const convertSuperscript = (token: string) => formatSuperscript(Number(stripScriptMarkup(token)));
 const convertSubscript = (token: string) =>
-  stripScriptMarkup(token).replace(/\d/g, (digit) =>
-    String.fromCharCode('₀'.charCodeAt(0) + Number(digit)),
-  );
+  stripScriptMarkup(token).replace(/\d/g, (digit) => SUBSCRIPT_DIGITS[Number(digit)]);
 const isOperandEnd = (token: string) => !/^(|[=<>(,+/-]|\\times|\\div|\\cdot)$/.test(token);
 
 function convertUprightToken(token: string, previousToken: string): string | undefined {

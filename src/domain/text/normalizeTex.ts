@@ -1,5 +1,4 @@
-const SUPERSCRIPTS = '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻';
-const SUBSCRIPTS = '₀₁₂₃₄₅₆₇₈₉';
+import { SUBSCRIPT_DIGITS, SUPERSCRIPT_CHARACTERS } from './scriptCharacters';
 
 const TEX_BY_CHARACTER: Record<string, string> = {
   '\u00b5': '{\\mu}',
@@ -14,13 +13,13 @@ const TEX_BY_CHARACTER: Record<string, string> = {
 };
 
 const MISSING_GLYPHS = new RegExp(
-  `[${SUPERSCRIPTS}]+|[${SUBSCRIPTS}]+|[${Object.keys(TEX_BY_CHARACTER).join('')}]`,
+  `[${SUPERSCRIPT_CHARACTERS}]+|[${SUBSCRIPT_DIGITS}]+|[${Object.keys(TEX_BY_CHARACTER).join('')}]`,
   'g',
 );
 
 function convertToTex(characters: string): string {
-  if (SUPERSCRIPTS.includes(characters[0])) return `^{${characters.normalize('NFKC')}}`;
-  if (SUBSCRIPTS.includes(characters[0])) return `_{${characters.normalize('NFKC')}}`;
+  if (SUPERSCRIPT_CHARACTERS.includes(characters[0])) return `^{${characters.normalize('NFKC')}}`;
+  if (SUBSCRIPT_DIGITS.includes(characters[0])) return `_{${characters.normalize('NFKC')}}`;
   return TEX_BY_CHARACTER[characters];
 }
 

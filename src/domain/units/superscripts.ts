@@ -1,5 +1,6 @@
+import { SUPERSCRIPT_CHARACTERS } from '@/domain/text/scriptCharacters';
+
 const PLAIN_CHARACTERS = '0123456789+-';
-const SUPERSCRIPT_CHARACTERS = '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻';
 const SUPERSCRIPT_RUN = new RegExp(`[${SUPERSCRIPT_CHARACTERS}]+`, 'g');
 
 function translateCharacters(text: string, source: string, target: string): string {

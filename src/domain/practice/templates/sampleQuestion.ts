@@ -2,6 +2,7 @@ import { satisfiesConstraint } from '@/domain/expression/constraint';
 import { evaluateExpression } from '@/domain/expression/evaluateExpression';
 import { resolvePrecision } from '@/domain/solver/parseKnowns';
 import type { Known } from '@/domain/solver/solution';
+import { preventLineBreaks } from '@/domain/text/preventLineBreaks';
 import { convertFromSi } from '@/domain/units/convertUnit';
 import { formatQuantity } from '@/domain/units/formatQuantity';
 
@@ -15,13 +16,12 @@ import { fillPrompt } from './fillPrompt';
 import { solveSteps, type Rejection } from './solveSteps';
 
 const DEFAULT_TOLERANCE_PCT = 2;
-const NO_BREAK_SPACE = '\u00A0';
 
 function createPrompt(prompt: string, words: Record<string, string>, givens: Known[]): string {
   const texts = { ...words };
   for (const { variable, quantity } of givens) {
     const text = formatQuantity(quantity.value, quantity.unitId, quantity.sigFigs ?? undefined);
-    texts[variable.symbol] = text.replace(/ /g, NO_BREAK_SPACE);
+    texts[variable.symbol] = preventLineBreaks(text);
   }
   return fillPrompt(prompt, texts);
 }
