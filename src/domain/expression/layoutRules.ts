@@ -36,6 +36,8 @@ export function getValueForm(node: ExpressionNode, labels: Labels): Label['form'
   return form === 'symbol' ? null : form;
 }
 
+export const isAtomic = (node: ExpressionNode) => node.type === 'number' || isNamedNode(node);
+
 /** A sum or a signed term needs brackets as a factor, as a base and after a minus sign. */
 export function isSumOrSigned(node: ExpressionNode, labels: Labels): boolean {
   return (

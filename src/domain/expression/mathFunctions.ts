@@ -43,6 +43,9 @@ export const mathFunctions = {
 
 export type FunctionName = keyof typeof mathFunctions;
 
+export const CIRCULAR_FUNCTIONS: FunctionName[] = ['sin', 'cos', 'tan'];
+export const INVERSE_CIRCULAR_FUNCTIONS: FunctionName[] = ['asin', 'acos', 'atan', 'atan2'];
+
 export function isFunctionName(name: string): name is FunctionName {
   return Object.keys(mathFunctions).includes(name);
 }

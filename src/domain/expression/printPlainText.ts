@@ -2,7 +2,6 @@ import { formatNumber } from '@/domain/units/formatNumber';
 
 import {
   hasOperator,
-  isNamedNode,
   listFactors,
   type BinaryNode,
   type CallNode,
@@ -13,15 +12,16 @@ import {
   getLabel,
   getValueForm,
   isArgumentAmbiguous,
+  isAtomic,
   isBareCall,
   isSumOrSigned,
   isTrigonometricCall,
   isWordSymbol,
+  type Labels,
   needsBracketsAsBase,
   needsBracketsAsFactor,
   needsBracketsAsRightTerm,
   startsWithDigit,
-  type Labels,
 } from './layoutRules';
 import { convertToSuperscript } from './unicodeScripts';
 
@@ -66,8 +66,7 @@ function printPower({ left, right }: BinaryNode, labels: Labels, isFollowed: boo
   const base = printOperand(left, needsBracketsAsBase(left, labels), labels);
   if (superscript) return base + superscript;
   // Unicode has no superscript for most letters, a decimal point or a slash.
-  const isAtomic = right.type === 'number' || isNamedNode(right);
-  return `[${base} to the power ${printOperand(right, !isAtomic, labels)}]`;
+  return `[${base} to the power ${printOperand(right, !isAtomic(right), labels)}]`;
 }
 
 function printFraction({ left, right }: BinaryNode, labels: Labels): string {

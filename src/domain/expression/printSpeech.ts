@@ -2,7 +2,6 @@ import { formatNumberSpeech } from '@/domain/units/formatNumber';
 
 import {
   hasOperator,
-  isNamedNode,
   listFactors,
   type BinaryNode,
   type CallNode,
@@ -11,11 +10,12 @@ import {
 import {
   convertToTextbookCall,
   getLabel,
+  isAtomic,
   isNumericFraction,
   isSumOrSigned,
+  type Labels,
   needsBracketsAsBase,
   needsBracketsAsRightTerm,
-  type Labels,
 } from './layoutRules';
 
 const FUNCTION_NAMES: Record<CallNode['name'], string> = {
@@ -53,8 +53,6 @@ const FRACTION_NAMES: Partial<Record<string, string>> = {
 };
 
 const POWER_NAMES: Partial<Record<string, string>> = { 2: 'squared', 3: 'cubed' };
-
-const isAtomic = (node: ExpressionNode) => node.type === 'number' || isNamedNode(node);
 
 function printOperand(node: ExpressionNode, needsBrackets: boolean, labels: Labels): string {
   const speech = printSpeech(node, labels);

@@ -4,6 +4,8 @@ import {
   type ConstantNode,
   type ExpressionNode,
 } from '@/domain/expression/expressionNode';
+import { mapNodes } from '@/domain/expression/mapNodes';
+import { CIRCULAR_FUNCTIONS, INVERSE_CIRCULAR_FUNCTIONS } from '@/domain/expression/mathFunctions';
 import { constants } from '@/domain/units/constants';
 import { createDimension } from '@/domain/units/dimension';
 import { getUnit } from '@/domain/units/getUnit';
@@ -32,18 +34,6 @@ export function listUnitTerms(units: StepUnits) {
 
 export function hasUnitTerm(units: StepUnits, definitionId: string): boolean {
   return listUnitTerms(units).some((term) => term.definition.id === definitionId);
-}
-
-/** Applies `transform` to every node, children first. */
-function mapNodes(
-  node: ExpressionNode,
-  transform: (node: ExpressionNode) => ExpressionNode,
-): ExpressionNode {
-  const mapChild = (child: ExpressionNode) => mapNodes(child, transform);
-  if (node.type === 'negation') return transform({ ...node, operand: mapChild(node.operand) });
-  if (node.type === 'call') return transform({ ...node, args: node.args.map(mapChild) });
-  if (node.type !== 'binary') return transform(node);
-  return transform({ ...node, left: mapChild(node.left), right: mapChild(node.right) });
 }
 
 const isLightSpeed = (node: ExpressionNode): node is ConstantNode =>
@@ -77,8 +67,9 @@ export function adaptAngleMode(root: ExpressionNode, units: StepUnits): Expressi
   if (!hasUnitTerm(units, 'deg')) return root;
   return mapNodes(root, (node) => {
     if (node.type !== 'call') return node;
-    if (/^a(sin|cos|tan2?)$/.test(node.name)) return createBinary('/', node, RADIANS_PER_DEGREE);
-    return /^(sin|cos|tan)$/.test(node.name)
+    if (INVERSE_CIRCULAR_FUNCTIONS.includes(node.name))
+      return createBinary('/', node, RADIANS_PER_DEGREE);
+    return CIRCULAR_FUNCTIONS.includes(node.name)
       ? { ...node, args: [createBinary('*', node.args[0], RADIANS_PER_DEGREE)] }
       : node;
   });

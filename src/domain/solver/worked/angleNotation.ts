@@ -2,11 +2,9 @@ import { createBinary } from '@/domain/expression/createNode';
 import { evaluateExpression, type Scope } from '@/domain/expression/evaluateExpression';
 import { listChildren, listSymbols, type ExpressionNode } from '@/domain/expression/expressionNode';
 import { convertToTextbookCall } from '@/domain/expression/layoutRules';
+import { CIRCULAR_FUNCTIONS, INVERSE_CIRCULAR_FUNCTIONS } from '@/domain/expression/mathFunctions';
 
 import type { Known, Solution, SolveStep } from '../solution';
-
-const CIRCULAR_FUNCTIONS = ['sin', 'cos', 'tan'];
-const INVERSE_CIRCULAR_FUNCTIONS = ['asin', 'acos', 'atan', 'atan2'];
 
 /** Stands for 180° in the node that `resolveQuadrant` returns. */
 export const HALF_TURN_SYMBOL = 'halfTurn';
