@@ -2,13 +2,13 @@ import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { Screen, type ScreenScrollRef } from '@/components/ui/Screen';
+import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { TabStrip } from '@/components/ui/TabStrip';
-import { useTheme } from '@/contexts/ThemeContext';
 import type { LabDefinition } from '@/domain/labs/labDefinition';
 import type { LabParams } from '@/domain/labs/labModel';
 import { useLabSession } from '@/hooks/labs/useLabSession';
+import { useScreenScroll } from '@/hooks/useScreenScroll';
 
 import { EnergyPanel } from './EnergyPanel';
 import { GraphPanel } from './GraphPanel';
@@ -37,19 +37,17 @@ export function LabWorkspace({
   lab: LabDefinition;
   initialParams?: LabParams;
 }) {
-  const { isReduceMotionEnabled } = useTheme();
   const session = useLabSession(lab, initialParams);
   const [panel, setPanel] = useState<(typeof PANELS)[number]['value']>('setup');
   const [visibility, setVisibility] = useState(SCENE_REGISTRY[lab.type].defaultVisibility);
   const [isPresetSheetOpen, setIsPresetSheetOpen] = useState(false);
-  const scrollRef = useRef<ScreenScrollRef>(null);
+  const { scrollRef, scrollToOffset } = useScreenScroll();
   const tabOffset = useRef(0);
 
   // On a short screen the selected panel would otherwise open below the fold.
   useEffect(() => {
-    if (panel !== 'setup')
-      scrollRef.current?.scrollTo({ y: tabOffset.current, animated: !isReduceMotionEnabled });
-  }, [panel, isReduceMotionEnabled]);
+    if (panel !== 'setup') scrollToOffset(tabOffset.current);
+  }, [panel, scrollToOffset]);
 
   const header = (
     <>

@@ -4,9 +4,8 @@ import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { QuantityToolbar } from '@/components/quantity/QuantityToolbar';
 import { Button } from '@/components/ui/Button';
-import { Screen, type ScreenScrollRef } from '@/components/ui/Screen';
+import { Screen } from '@/components/ui/Screen';
 import { generateCatalogQuestion } from '@/content/generateCatalogQuestion';
-import { useTheme } from '@/contexts/ThemeContext';
 import { BLANK_GRADE, type Grade } from '@/domain/practice/grading/gradeAnswer';
 import type { Question } from '@/domain/practice/question';
 import {
@@ -14,6 +13,7 @@ import {
   type QuestionProgress,
 } from '@/domain/practice/sessions/practiceSession';
 import { useAnswerForm } from '@/hooks/practice/useAnswerForm';
+import { useScreenScroll } from '@/hooks/useScreenScroll';
 
 import { ChoiceList } from './ChoiceList';
 import { NumericAnswer } from './NumericAnswer';
@@ -33,10 +33,9 @@ type QuestionPageProps = {
 };
 
 export function QuestionPage({ seed, progress, header, nextAction, onGraded }: QuestionPageProps) {
-  const { isReduceMotionEnabled } = useTheme();
   const { questionId, attempts } = progress;
   const question = useMemo(() => generateCatalogQuestion(questionId, seed), [questionId, seed]);
-  const scrollRef = useRef<ScreenScrollRef>(null);
+  const { scrollRef, scrollToOffset } = useScreenScroll();
   // Set from a submission until its feedback is laid out.
   const keyboardDismissal = useRef<Promise<void> | null>(null);
   const form = useAnswerForm(question, attempts, submitGrade);
@@ -47,8 +46,7 @@ export function QuestionPage({ seed, progress, header, nextAction, onGraded }: Q
   }
 
   function scrollIntoView(top: number) {
-    const y = Math.max(0, top - FEEDBACK_TOP_MARGIN);
-    scrollRef.current?.scrollTo({ y, animated: !isReduceMotionEnabled });
+    scrollToOffset(Math.max(0, top - FEEDBACK_TOP_MARGIN));
   }
 
   // The scroll view restores its offset on every frame of a closing keyboard, so this waits for it.

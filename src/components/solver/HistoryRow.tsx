@@ -10,7 +10,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { HistoryEntry } from '@/content/solver/listHistoryEntries';
 import { printRecordResults } from '@/domain/problems/problemRecords';
 import { formatTimestamp } from '@/domain/text/formatTimestamp';
-import { useDeleteSolveRecord } from '@/hooks/solver/useDeleteSolveRecord';
+import { useUndoableDelete } from '@/hooks/useUndoableDelete';
 
 const DELETE_SWIPE_DISTANCE = 80;
 
@@ -38,14 +38,14 @@ export const HistoryRow = memo(function HistoryRow({
 }: HistoryRowProps) {
   const { record, model, unknown, timestamp } = entry;
   const [isSwiping, setIsSwiping] = useState(false);
-  const deleteRecord = useDeleteSolveRecord();
+  const deleteRecord = useUndoableDelete('solveRecords', 'Deleted from history');
   const deleteEntry = () => deleteRecord(record);
   const results = printRecordResults(record, unknown);
   const time = formatTimestamp(timestamp, today);
   const summary = `${model.name}, ${results.map(({ speech }) => speech).join(' or ')}, ${time}`;
 
   return (
-    // The key resets the swipe offset when a list recycles this row for another record.
+    // The key resets the swipe offset when a list keyed by index gives this row another record.
     <ReanimatedSwipeable
       key={record.id}
       rightThreshold={DELETE_SWIPE_DISTANCE}

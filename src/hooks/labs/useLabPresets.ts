@@ -5,7 +5,7 @@ import { useAppStore } from '@/contexts/StoreContext';
 import { useToast } from '@/contexts/ToastContext';
 import type { LabType } from '@/domain/catalog/labTypes';
 import type { LabParams } from '@/domain/labs/labModel';
-import type { LabPreset } from '@/domain/records/labPreset';
+import { useUndoableDelete } from '@/hooks/useUndoableDelete';
 import { createId } from '@/services/createId';
 
 /** The presets of one lab, newest first. */
@@ -14,7 +14,7 @@ export function useLabPresets(labType: LabType) {
   const { showToast } = useToast();
   const allPresets = useAppStore((state) => state.labPresets);
   const upsertRecords = useAppStore((state) => state.upsertRecords);
-  const removeRecords = useAppStore((state) => state.removeRecords);
+  const deletePreset = useUndoableDelete('labPresets', 'Preset deleted');
 
   const presets = useMemo(
     () =>
@@ -28,14 +28,6 @@ export function useLabPresets(labType: LabType) {
     const createdAt = clock.now().toISOString();
     upsertRecords('labPresets', [{ id: createId(), labType, name, params, createdAt }]);
     showToast({ message: 'Preset saved', tone: 'success' });
-  };
-
-  const deletePreset = (preset: LabPreset) => {
-    removeRecords('labPresets', [preset.id]);
-    showToast({
-      message: 'Preset deleted',
-      action: { label: 'Undo', onPress: () => upsertRecords('labPresets', [preset]) },
-    });
   };
 
   return { presets, savePreset, deletePreset };

@@ -2,13 +2,11 @@ import { useRef } from 'react';
 import type { View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
-import type { ScreenScrollRef } from '@/components/ui/Screen';
-import { useTheme } from '@/contexts/ThemeContext';
+import { useScreenScroll } from '@/hooks/useScreenScroll';
 
 /** `fieldNames` is in display order. `formRef` must be the first view in the scrolled content. */
 export function useErrorScroll<FieldName extends string>(fieldNames: readonly FieldName[]) {
-  const { isReduceMotionEnabled } = useTheme();
-  const scrollRef = useRef<ScreenScrollRef>(null);
+  const { scrollRef, scrollToOffset } = useScreenScroll();
   const formRef = useRef<View>(null);
   const fieldViewsRef = useRef<Partial<Record<FieldName, View | null>>>({});
 
@@ -22,7 +20,7 @@ export function useErrorScroll<FieldName extends string>(fieldNames: readonly Fi
     const firstInvalidName = fieldNames.find((name) => errors[name]);
     if (!firstInvalidName || !formRef.current) return;
     fieldViewsRef.current[firstInvalidName]?.measureLayout(formRef.current, (_, y) =>
-      scrollRef.current?.scrollTo({ y, animated: !isReduceMotionEnabled }),
+      scrollToOffset(y),
     );
   }
 

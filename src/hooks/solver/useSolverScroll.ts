@@ -1,19 +1,13 @@
 import { useRef } from 'react';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
-import type { ScreenScrollRef } from '@/components/ui/Screen';
-import { useTheme } from '@/contexts/ThemeContext';
+import { useScreenScroll } from '@/hooks/useScreenScroll';
 
 const OUTCOME_TOP_MARGIN = 12;
 
 export function useSolverScroll() {
-  const { isReduceMotionEnabled } = useTheme();
-  const scrollRef = useRef<ScreenScrollRef>(null);
+  const { scrollRef, scrollToOffset, resetScroll } = useScreenScroll();
   const revealedOutcomeIdsRef = useRef(new Set<string>());
-
-  function scrollToTop() {
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }
 
   /** Scrolls once for each outcome, however often it is laid out. */
   async function revealOutcome(outcomeId: string, offset: number) {
@@ -21,11 +15,8 @@ export function useSolverScroll() {
     revealedOutcomeIdsRef.current.add(outcomeId);
     // The closing keyboard moves the scroll view itself, which would cancel an earlier scroll.
     await KeyboardController.dismiss();
-    scrollRef.current?.scrollTo({
-      y: offset - OUTCOME_TOP_MARGIN,
-      animated: !isReduceMotionEnabled,
-    });
+    scrollToOffset(offset - OUTCOME_TOP_MARGIN);
   }
 
-  return { scrollRef, scrollToTop, revealOutcome };
+  return { scrollRef, resetScroll, revealOutcome };
 }

@@ -1,12 +1,13 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { LessonStepView } from '@/components/learn/LessonStepView';
 import { Button } from '@/components/ui/Button';
-import { Screen, type ScreenScrollRef } from '@/components/ui/Screen';
+import { Screen } from '@/components/ui/Screen';
 import { StepBar } from '@/components/ui/StepBar';
 import { findLesson } from '@/content/lessonCatalog';
 import { useFinishLesson } from '@/hooks/learn/useFinishLesson';
+import { useScreenScroll } from '@/hooks/useScreenScroll';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function LessonScreen({ route, navigation }: ScreenProps<'Lesson'>) {
@@ -15,13 +16,13 @@ export function LessonScreen({ route, navigation }: ScreenProps<'Lesson'>) {
   if (!lesson) throw new Error(`Unknown lessonId "${lessonId}"`);
 
   const finishLesson = useFinishLesson();
-  const scrollRef = useRef<ScreenScrollRef>(null);
+  const { scrollRef, resetScroll } = useScreenScroll();
   const [stepIndex, setStepIndex] = useState(0);
   const isLastStep = stepIndex === lesson.steps.length - 1;
 
   const showStep = (index: number) => {
     setStepIndex(index);
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
+    resetScroll();
   };
   const finishAndReturn = () => {
     finishLesson(lesson);

@@ -9,12 +9,12 @@ import { TodayTasks } from '@/components/plans/TodayTasks';
 import { ReminderPermissionBanner } from '@/components/reminders/ReminderPermissionBanner';
 import { ReminderRow } from '@/components/reminders/ReminderRow';
 import { IconButton } from '@/components/ui/IconButton';
-import { Screen, type ScreenScrollRef } from '@/components/ui/Screen';
+import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useAppStore } from '@/contexts/StoreContext';
-import { useTheme } from '@/contexts/ThemeContext';
 import { formatCount } from '@/domain/text/formatCount';
 import { usePlanTasks } from '@/hooks/plans/usePlanTasks';
+import { useScreenScroll } from '@/hooks/useScreenScroll';
 import { useToday } from '@/hooks/useToday';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -23,8 +23,7 @@ export function PlanDetailScreen({ route, navigation }: ScreenProps<'PlanDetail'
   const plan = useAppStore((state) => state.examPlans.find(({ id }) => id === planId));
   const { tasks } = usePlanTasks(planId);
   const today = useToday();
-  const { isReduceMotionEnabled } = useTheme();
-  const scrollRef = useRef<ScreenScrollRef>(null);
+  const { scrollRef, scrollToOffset } = useScreenScroll();
   const calendarTop = useRef(0);
 
   // A deleted plan's screen stays mounted until its transition ends.
@@ -39,8 +38,7 @@ export function PlanDetailScreen({ route, navigation }: ScreenProps<'PlanDetail'
       onPress={() => navigation.navigate('PlanForm', { planId })}
     />
   );
-  const scrollToCalendar = () =>
-    scrollRef.current?.scrollTo({ y: calendarTop.current, animated: !isReduceMotionEnabled });
+  const scrollToCalendar = () => scrollToOffset(calendarTop.current);
 
   return (
     <Screen header={<ScreenHeader title={plan.name} trailing={editButton} />} scrollRef={scrollRef}>

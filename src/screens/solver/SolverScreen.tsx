@@ -24,8 +24,8 @@ const MODES = [
 ] as const;
 
 export function SolverScreen({ route }: ScreenProps<'Solver'>) {
-  const { scrollRef, scrollToTop, revealOutcome } = useSolverScroll();
-  const solver = useSolver(route.params, scrollToTop);
+  const { scrollRef, resetScroll, revealOutcome } = useSolverScroll();
+  const solver = useSolver(route.params, resetScroll);
   const converter = useConverter();
   const isFieldFocused = useIsQuantityFieldFocused();
   const [carryRequest, setCarryRequest] = useState<CarryRequest | null>(null);
