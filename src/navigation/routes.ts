@@ -25,19 +25,19 @@ export type StudyRoutes = {
   PracticeSession: PracticeSessionParams;
 };
 
-export type LearnRoutes = StudyRoutes & {
+type LearnRoutes = StudyRoutes & {
   Atlas: undefined;
   /** `firstFormulaId` is listed before the topic's other formulas. */
   Topic: { topicId: string; firstFormulaId?: string };
 };
 
-export type SolverRoutes = { Solver: SolverParams | undefined };
+type SolverRoutes = { Solver: SolverParams | undefined };
 
-export type LabsRoutes = { LabList: undefined; Lab: { labType: LabType; presetId?: string } };
+type LabsRoutes = { LabList: undefined; Lab: { labType: LabType; presetId?: string } };
 
-export type PracticeRoutes = StudyRoutes & { Practice: undefined };
+type PracticeRoutes = StudyRoutes & { Practice: undefined };
 
-export type MeRoutes = StudyRoutes & {
+type MeRoutes = StudyRoutes & {
   Me: undefined;
   Progress: undefined;
   PlanList: undefined;

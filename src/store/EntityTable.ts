@@ -6,10 +6,7 @@ import { Shard } from './Shard';
 import { findShardIndexes } from './storageKeys';
 
 /** Combines a stored record with the in-memory record of the same identity. */
-export type MergeRecord<EntityRecord> = (
-  stored: EntityRecord,
-  current: EntityRecord,
-) => EntityRecord;
+type MergeRecord<EntityRecord> = (stored: EntityRecord, current: EntityRecord) => EntityRecord;
 
 /** One entity's records in memory, and the shards that store them. */
 export class EntityTable<Name extends EntityName> {

@@ -28,7 +28,7 @@ export async function submitChoice(name: string | RegExp) {
   await pressButton('Check answer');
 }
 
-export async function submitCorrectAnswer(questionId: string, seed: string) {
+async function submitCorrectAnswer(questionId: string, seed: string) {
   const question = generateCatalogQuestion(questionId, seed);
   if (question.type === 'numeric') await submitText(question.answer.toExponential());
   else await submitChoice(speakRichText(question.answer));

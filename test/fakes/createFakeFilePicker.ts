@@ -1,6 +1,6 @@
 import type { FilePicker, PickedFile } from '@/services/filePicker';
 
-export type FakeFilePicker = FilePicker & {
+type FakeFilePicker = FilePicker & {
   cachedFileNames: Set<string>;
   /** Sets the file that `pickFile` returns. Until then the picker is canceled. */
   setFile(text: string, overrides?: Partial<PickedFile>): void;

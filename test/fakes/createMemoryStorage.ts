@@ -1,12 +1,12 @@
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 
 /** Android cannot read back a larger value. */
-export const MAX_VALUE_BYTES = 2 * 1024 * 1024;
+const MAX_VALUE_BYTES = 2 * 1024 * 1024;
 
 /** `true` fails every key; a predicate fails the keys that it matches. */
 type FailureMode = boolean | ((key: string) => boolean);
 
-export type MemoryStorage = KeyValueStorage & {
+type MemoryStorage = KeyValueStorage & {
   /** The stored text. Set an entry directly to simulate corruption. */
   items: Map<string, string>;
   failures: { read: FailureMode; write: FailureMode; remove: FailureMode; listKeys: boolean };

@@ -1,6 +1,6 @@
 import type { Clipboard } from '@/services/clipboard';
 
-export type RecordingClipboard = Clipboard & { copiedTexts: string[] };
+type RecordingClipboard = Clipboard & { copiedTexts: string[] };
 
 export function createRecordingClipboard(): RecordingClipboard {
   const copiedTexts: string[] = [];

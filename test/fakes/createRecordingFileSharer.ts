@@ -1,6 +1,6 @@
 import type { FileSharer, SharedFile } from '@/services/fileSharer';
 
-export type RecordingFileSharer = FileSharer & {
+type RecordingFileSharer = FileSharer & {
   sharedFiles: SharedFile[];
   cachedFileNames: Set<string>;
 };

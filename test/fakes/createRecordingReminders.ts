@@ -1,6 +1,6 @@
 import type { ReminderPermission, Reminders, TimeOfDay } from '@/services/reminders';
 
-export type RecordingReminders = Reminders & {
+type RecordingReminders = Reminders & {
   permission: ReminderPermission;
   /** The answer to the system prompt, which shows only while `permission` is undetermined. */
   promptResponse: ReminderPermission;

@@ -27,7 +27,7 @@ export function createRequest(unknown: Variable, givens: Variable[], scope: Scop
   return { unknown: unknown.symbol, inputs: Object.fromEntries(entries) };
 }
 
-export function isClose(actual: number, expected: number, tolerance: number): boolean {
+function isClose(actual: number, expected: number, tolerance: number): boolean {
   return Math.abs(actual - expected) <= tolerance * (Math.abs(expected) || tolerance);
 }
 

@@ -4,7 +4,7 @@ import type { Formula } from '@/domain/solver/formula';
 import { findFormula } from '../formulaCatalog';
 import { topics } from '../topicCatalog';
 
-export type FormulaSection = { title: string; formulas: Formula[] };
+type FormulaSection = { title: string; formulas: Formula[] };
 
 /** Lists the formulas by topic, with the topics of `stage` first. */
 export function listFormulaSections(stage: Stage): FormulaSection[] {

@@ -5,9 +5,9 @@ import type { FunctionName } from './mathFunctions';
 export type BinaryOperator = '+' | '-' | '*' | '/' | '^';
 
 export type NumberNode = { type: 'number'; value: number };
-export type VariableNode = { type: 'variable'; name: string };
+type VariableNode = { type: 'variable'; name: string };
 export type ConstantNode = { type: 'constant'; name: string; constant: PhysicalConstant };
-export type NegationNode = { type: 'negation'; operand: ExpressionNode };
+type NegationNode = { type: 'negation'; operand: ExpressionNode };
 export type CallNode = { type: 'call'; name: FunctionName; args: ExpressionNode[] };
 export type BinaryNode = {
   type: 'binary';

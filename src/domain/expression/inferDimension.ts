@@ -20,8 +20,7 @@ import {
 type DimensionedSymbol = Pick<Variable, 'symbol' | 'dimension'>;
 
 /** `node` is the innermost subexpression whose operands have incompatible dimensions. */
-export type DimensionResult =
-  { ok: true; dimension: Dimension } | { ok: false; node: ExpressionNode };
+type DimensionResult = { ok: true; dimension: Dimension } | { ok: false; node: ExpressionNode };
 
 const FUNCTION_POWERS: Partial<Record<CallNode['name'], number>> = {
   sqrt: 1 / 2,

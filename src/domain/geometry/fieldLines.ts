@@ -10,7 +10,7 @@ import {
 } from './vectors';
 
 export type VectorField = (point: Point) => Point;
-export type FieldSource = { at: Point; strength: number };
+type FieldSource = { at: Point; strength: number };
 
 const STEP_LENGTH = 3;
 const MAX_STEP_COUNT = 400;

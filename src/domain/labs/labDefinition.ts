@@ -18,7 +18,7 @@ export interface LabSliderDefinition {
 }
 
 /** A parameter with a fixed list of values. */
-export interface LabChoiceDefinition {
+interface LabChoiceDefinition {
   key: string;
   label: string;
   options: readonly { label: string; value: number }[];
@@ -43,7 +43,7 @@ export interface LabGraph {
   series: { key: string; label: string; color: ColorToken; isDashed?: boolean }[];
 }
 
-export interface LabNotice {
+interface LabNotice {
   tone: 'warning' | 'info';
   text: string;
 }
@@ -57,7 +57,7 @@ export interface LabChallenge<Params = LabParams> {
 }
 
 /** A catalog formula that covers a setup, with its known values keyed by variable symbol. */
-export interface LabSolverSetup {
+interface LabSolverSetup {
   formulaId: string;
   unknown: string;
   knownValues: Record<string, { value: number; unit: LabUnit }>;

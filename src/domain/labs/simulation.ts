@@ -7,7 +7,7 @@ export const MAX_SAMPLE_COUNT = 121;
 // Absorbs rounding in accumulatedTime / TIME_STEP, so that a 1/60 s frame is always 4 steps.
 const STEP_COUNT_TOLERANCE = 1e-9;
 
-export interface GraphSample {
+interface GraphSample {
   time: number;
   values: Record<string, number>;
 }

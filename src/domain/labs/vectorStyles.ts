@@ -3,7 +3,7 @@ import type { AccentToken } from '@/theme/colors';
 import type { LabUnit } from './formatLabQuantity';
 import type { VectorId, VectorQuantity } from './labModel';
 
-export interface VectorStyle {
+interface VectorStyle {
   name: string;
   symbol: string;
   quantity: VectorQuantity;

@@ -5,7 +5,7 @@ import type { Variable } from '@/domain/units/variable';
 import { getGroupId } from './quantityGroups';
 
 /** Ids are quantity group ids. A repeated known id stands for several values, such as two speeds. */
-export type QuantityQuery = {
+type QuantityQuery = {
   knownIds: readonly QuantityKindId[];
   targetId: QuantityKindId | null;
 };

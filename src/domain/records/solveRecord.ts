@@ -36,5 +36,4 @@ export const solveRecordSchema = z
     message: 'Expected exactly one of formulaId and equationSetId',
   });
 
-export type SolveRecordInput = z.infer<typeof solveRecordInputSchema>;
 export type SolveRecord = z.infer<typeof solveRecordSchema>;

@@ -10,7 +10,7 @@ import type { Variable } from '@/domain/units/variable';
 import { createProse, describeVariable, joinProse, type Prose } from './prose';
 import type { SolveError } from './solveError';
 
-export type SolveErrorText = { message: Prose; detail: Prose | null };
+type SolveErrorText = { message: Prose; detail: Prose | null };
 
 function describeRange(variable: Variable, bound: 'min' | 'max'): Prose {
   const symbol = createProse(printVariable(variable));

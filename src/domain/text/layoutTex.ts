@@ -2,7 +2,7 @@ import { breakInsideContainer } from './breakInsideContainer';
 import { breakTex } from './breakTex';
 import { measureTex } from './typesetTex';
 
-export type TexLayout = {
+type TexLayout = {
   lines: string[];
   /** The factor on the font size, from `minScale` to 1. */
   scale: number;

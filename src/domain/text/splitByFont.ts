@@ -1,6 +1,6 @@
 /** `body` is the font of the surrounding text; the other two are STIX Two Text. */
 export type TextRun = { kind: 'text'; text: string; font: 'body' | 'math' | 'mathItalic' };
-export type TexRun = { kind: 'tex'; tex: string };
+type TexRun = { kind: 'tex'; tex: string };
 export type RichTextRun = TextRun | TexRun;
 
 // Greek, combining accents, scripts, letterlike symbols, fractions, primes and narrow spaces.

@@ -1,4 +1,4 @@
-export type ProseSegment = { isTex: boolean; source: string };
+type ProseSegment = { isTex: boolean; source: string };
 
 /** Separates prose from the TeX between its dollar signs. `\$` is a literal dollar sign. */
 export function splitInlineTex(prose: string): ProseSegment[] {

@@ -4,7 +4,7 @@ import { quantityKinds, type QuantityKindId } from './quantityKinds';
 import type { Unit } from './unit';
 
 /** SI value = value × factor + offset. */
-export type Conversion = { factor: number; offset: number };
+type Conversion = { factor: number; offset: number };
 
 // In kelvins: the rounding error that adding or removing a scale's offset can leave.
 const OFFSET_ROUNDING_ERROR = 1e-12;

@@ -1,7 +1,7 @@
 /** Length, mass, time, current, temperature, amount of substance and luminous intensity. */
 export const BASE_DIMENSIONS = ['L', 'M', 'T', 'I', 'Θ', 'N', 'J'] as const;
 
-export type BaseDimension = (typeof BASE_DIMENSIONS)[number];
+type BaseDimension = (typeof BASE_DIMENSIONS)[number];
 
 /** The exponent of each SI base dimension. */
 export type Dimension = Readonly<Record<BaseDimension, number>>;

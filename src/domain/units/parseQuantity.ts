@@ -30,7 +30,7 @@ export type ParsedQuantity = {
   sigFigs: number | null;
 };
 
-export type QuantityResult = ParsedQuantity | { ok: false; error: QuantityError };
+type QuantityResult = ParsedQuantity | { ok: false; error: QuantityError };
 
 const MAX_CHARGE_NUMBER = 118;
 

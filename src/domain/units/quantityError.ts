@@ -18,7 +18,7 @@ export type QuantityFailure =
   | { code: 'belowMin' | 'aboveMax'; unitId: string };
 
 /** `text` replaces the field's whole text. */
-export type QuantityChoice = { label: string; text: string };
+type QuantityChoice = { label: string; text: string };
 
 type ErrorText = {
   message: string;

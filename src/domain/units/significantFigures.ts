@@ -7,7 +7,7 @@ export const DEFAULT_SIG_FIGS = 4;
 export const MAX_SIG_FIGS = 15;
 
 /** The magnitude is `digits[0].digits[1…] × 10^exponent`. */
-export type RoundedDecimal = { digits: string; exponent: number };
+type RoundedDecimal = { digits: string; exponent: number };
 
 /** Counts from the first nonzero digit of a plain decimal, trailing zeros included. Null for zero. */
 export function countSignificantFigures(decimalText: string): number | null {

@@ -16,7 +16,7 @@ import { useSolverForm } from './useSolverForm';
 const RECENT_FORMULA_COUNT = 5;
 const KINEMATICS_FORMULA_ID = 'average-acceleration';
 
-export type SolverMode = 'formula' | 'multiStep' | 'convert';
+type SolverMode = 'formula' | 'multiStep' | 'convert';
 
 export type OpenFormula = (formula: Formula, values?: Partial<Problem>) => void;
 

@@ -6,7 +6,7 @@ import type { Keyframes } from './sampleTracks';
 const JUMP_RATIO = 3;
 const JUMP_MARGIN = 2;
 
-export type Frame = {
+type Frame = {
   /** Animated props skip react-native-svg's JavaScript, and its native views read only `matrix`. */
   matrix: number[];
   /** The same offset in the form that react-native-svg's JavaScript and its browser elements read. */

@@ -6,7 +6,7 @@ export type UnitWord = {
 };
 
 /** In `J/kg*K`, a slash divides by the rest of the product or by the next factor only. */
-export type SlashScope = 'product' | 'factor';
+type SlashScope = 'product' | 'factor';
 
 const WORD = /^(?:g0|[A-Za-zÅåöΑ-ω°%_'"☉⊕]+)/;
 // Without a caret, 0 and 1 are not powers: `5 ft1` is a typing error.

@@ -5,7 +5,6 @@ import {
   Battery,
   Charge,
   Circle,
-  type ColorToken,
   cosDegrees,
   createGrid,
   createPlot,
@@ -42,18 +41,16 @@ function ChargeColumn({
   ys,
   count,
   sign,
-  color,
 }: {
   x: number;
   ys: Interval;
   count: number;
   sign: '+' | '-';
-  color?: ColorToken;
 }) {
   return (
     <>
       {getRowYs(ys, count).map((y) => (
-        <Charge key={y} at={[x, y]} sign={sign} radius={7} color={color} />
+        <Charge key={y} at={[x, y]} sign={sign} radius={7} />
       ))}
     </>
   );

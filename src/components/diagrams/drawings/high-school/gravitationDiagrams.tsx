@@ -39,9 +39,9 @@ const CENTER: Point = [175, 135];
 /** The altitude of the space station, in Earth radii. */
 const STATION_ALTITUDE = 400 / 6371;
 
-function Satellite({ at, angle, scale }: { at: Point; angle?: number; scale?: number }) {
+function Satellite({ at, scale }: { at: Point; scale?: number }) {
   return (
-    <Group at={at} angle={angle} scale={scale}>
+    <Group at={at} scale={scale}>
       <Path d="M-18 -5H-7V5H-18ZM7 -5H18V5H7ZM-7 -1H7V1H-7Z" fill="link" />
       <Rect from={[-4.5, -6]} to={[4.5, 6]} cornerRadius={2} fill="foreground" />
     </Group>

@@ -38,8 +38,8 @@ const BALMER_LIMIT = 364.6;
 
 const getLevelEnergy = (level: number) => -RYDBERG_ENERGY / level ** 2;
 
-function Electron({ at, opacity }: { at: Point; opacity?: number }) {
-  return <Charge at={at} sign="-" radius={7} color="teal" opacity={opacity} />;
+function Electron({ at }: { at: Point }) {
+  return <Charge at={at} sign="-" radius={7} color="teal" />;
 }
 
 export const matterWavesBohrAtomDiagrams: Scenes = {
