@@ -6,7 +6,7 @@ import fc from 'fast-check';
 
 import { BRANCHES } from '@/domain/catalog/branches';
 import { STAGES } from '@/domain/catalog/stages';
-import { mulberry32 } from '@/domain/practice/random/mulberry32';
+import { createMulberry32 } from '@/domain/practice/random/createMulberry32';
 import { getDependencyGraph } from '@/domain/solver/chain/dependencyGraph';
 import { createExampleRequest } from '@/domain/solver/createExampleRequest';
 import { solveEquationSet } from '@/domain/solver/solveEquationSet';
@@ -65,7 +65,7 @@ describe.each(equationSets.map((set) => [set.id, set] as const))('%s', (_, equat
 
   it('recovers every variable of a consistent state, with roots that satisfy all equations', () => {
     const property = fc.property(fc.integer(), (seed) => {
-      expect(listChainProblems(equationSet, mulberry32(seed))).toEqual([]);
+      expect(listChainProblems(equationSet, createMulberry32(seed))).toEqual([]);
     });
     fc.assert(property, { seed: 1, numRuns: 5, endOnFailure: true, includeErrorInReport: true });
   });

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { useAppNavigation } from './useAppNavigation';
 
-/** Holds back any navigation that would remove the screen while `hasUnsavedChanges` is true. */
+/** Blocks any navigation that would remove the screen while `hasUnsavedChanges` is true. */
 export function useDiscardGuard(hasUnsavedChanges: boolean) {
   const navigation = useAppNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);

@@ -128,7 +128,7 @@ export class EntityTable<Name extends EntityName> {
     }
   }
 
-  /** Only the last shard takes new records, so insertion order survives a restart. */
+  /** Only the last shard takes new records, so a restart preserves insertion order. */
   private assignShard(identity: string): void {
     if (this.lastShard.isFull) {
       this.lastShard = new Shard(this.storage, this.entity, this.lastShard.index + 1);

@@ -14,7 +14,7 @@ import {
   loadScenes,
   loadTopicExport,
 } from '../../scripts/contact-sheets/contentFiles';
-import { findSceneProblems, getStaticMarks } from './sceneProblems';
+import { findSceneProblems, getStaticMarks } from './findSceneProblems';
 
 const MAX_STEP_WORD_COUNT = 75;
 const MIN_DESCRIPTION_WORD_COUNT = 8;

@@ -1,6 +1,6 @@
 import { findFormula } from '@/content/formulaCatalog';
 import type { Scope } from '@/domain/expression/evaluateExpression';
-import type { RandomSource } from '@/domain/practice/random/mulberry32';
+import type { RandomSource } from '@/domain/practice/random/createMulberry32';
 import { pickItem } from '@/domain/practice/random/seededRandom';
 import { getDependencyGraph } from '@/domain/solver/chain/dependencyGraph';
 import { deriveStates, type State } from '@/domain/solver/chain/deriveStates';

@@ -1,5 +1,5 @@
 import type { Scope } from '@/domain/expression/evaluateExpression';
-import type { RandomSource } from '@/domain/practice/random/mulberry32';
+import type { RandomSource } from '@/domain/practice/random/createMulberry32';
 import { shuffleItems } from '@/domain/practice/random/seededRandom';
 import { getDependencyGraph } from '@/domain/solver/chain/dependencyGraph';
 import type { Equation } from '@/domain/solver/compileEquation';

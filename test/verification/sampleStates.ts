@@ -1,5 +1,5 @@
 import type { Scope } from '@/domain/expression/evaluateExpression';
-import type { RandomSource } from '@/domain/practice/random/mulberry32';
+import type { RandomSource } from '@/domain/practice/random/createMulberry32';
 import type { SolveRequest, SolveResult } from '@/domain/solver/solution';
 import type { EquationResult } from '@/domain/solver/solveEquation';
 import { findViolatedBound } from '@/domain/units/valueRange';

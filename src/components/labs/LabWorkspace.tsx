@@ -44,7 +44,7 @@ export function LabWorkspace({
   const { scrollRef, scrollToOffset } = useScreenScroll();
   const tabOffset = useRef(0);
 
-  // On a short screen the selected panel would otherwise open below the fold.
+  // On a short screen the selected panel would otherwise open below the viewport.
   useEffect(() => {
     if (panel !== 'setup') scrollToOffset(tabOffset.current);
   }, [panel, scrollToOffset]);

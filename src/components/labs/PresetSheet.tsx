@@ -8,8 +8,8 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
+import { createPresetFormSchema } from '@/domain/labs/createPresetFormSchema';
 import { normalizeParams, summarizeParams } from '@/domain/labs/labParams';
-import { createPresetFormSchema } from '@/domain/labs/presetForm';
 import type { LabPreset } from '@/domain/records/labPreset';
 import { useLabPresets } from '@/hooks/labs/useLabPresets';
 import type { LabSession } from '@/hooks/labs/useLabSession';
@@ -22,7 +22,7 @@ interface PresetSheetProps {
   onClose: () => void;
 }
 
-/** Stays mounted while closed, so that a half-typed name survives closing the sheet. */
+/** Stays mounted while closed, so that the form keeps an unsubmitted name. */
 export function PresetSheet({
   session: { lab, params, applyParams },
   isOpen,

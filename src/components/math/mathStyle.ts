@@ -1,6 +1,6 @@
 // Lengths are in thousandths of an em.
 
-/** Thickens the hairlines of the TeX font to sit beside Poppins. */
+/** Thickens the hairlines of the TeX font to match the weight of Poppins. */
 export const GLYPH_STROKE_WIDTH = 16;
 /** Keeps the glyph stroke and italic overhangs inside the SVG. */
 export const GLYPH_PADDING = 50;

@@ -24,7 +24,7 @@ export function HintNotice({ question, attempt }: { question: Question; attempt:
   const title = attempt.answerGiven ? 'Not quite. Try once more' : 'Try it with a hint';
   const hintText = getHintText(question, attempt);
   const steps = question.type === 'numeric' ? question.steps : [];
-  // The lookup omits expression steps, which would give the method away.
+  // The lookup omits expression steps, which would reveal the method.
   const formulas = new Set(steps.flatMap((step) => findFormula(step.equation.formulaId) ?? []));
   useAnnouncement(`${title}. ${speakRichText(hintText)}`);
 

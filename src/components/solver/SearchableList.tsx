@@ -13,7 +13,7 @@ type SearchableListProps<Item extends object> = {
   /** Receives the trimmed query. A string in the result is a section heading. */
   listItems: (query: string) => readonly (Item | string)[];
   renderItem: (item: Item) => ReactElement;
-  /** A chance to build a large search index while the keyboard opens. */
+  /** Lets the caller build a large search index while the keyboard opens. */
   onSearchFocus?: () => void;
 };
 

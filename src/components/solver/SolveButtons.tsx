@@ -3,10 +3,14 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import type { SolverForm } from '@/hooks/solver/useSolverForm';
 
-export function SolveButtons({ form }: { form: Pick<SolverForm, 'solve' | 'clearValues'> }) {
+export function SolveButtons({
+  form,
+}: {
+  form: Pick<SolverForm, 'submitProblem' | 'clearValues'>;
+}) {
   return (
     <View className="flex-row gap-2">
-      <Button label="Solve" onPress={form.solve} className="flex-1" />
+      <Button label="Solve" onPress={form.submitProblem} className="flex-1" />
       <Button
         variant="secondary"
         label="Clear"

@@ -10,7 +10,7 @@ type SearchFieldProps = {
   placeholder?: string;
   value: string;
   onChangeText: (text: string) => void;
-  /** A chance to build a search index while the keyboard opens. */
+  /** Lets the caller build a search index while the keyboard opens. */
   onFocus?: () => void;
 };
 

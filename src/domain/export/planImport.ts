@@ -18,7 +18,7 @@ export type ImportPlan = {
   changesSettings: boolean;
 };
 
-/** Merges by identity and deletes nothing. On a conflict the more advanced record wins. */
+/** Merges by identity and deletes nothing. On a conflict the more advanced record is kept. */
 export function planImport(current: UserData, imported: UserData): ImportPlan {
   const counts: ImportCount[] = [];
 

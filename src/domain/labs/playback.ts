@@ -42,22 +42,22 @@ export function applyCommand(
 ): Playback {
   'worklet';
   const { simulation, rate } = playback;
-  const restart = () => createPlayback(model, simulation.params, rate);
+  const restartPlayback = () => createPlayback(model, simulation.params, rate);
   switch (command.type) {
     case 'play':
-      return { ...(simulation.state.isFinished ? restart() : playback), isPlaying: true };
+      return { ...(simulation.state.isFinished ? restartPlayback() : playback), isPlaying: true };
     case 'pause':
     case 'suspend':
       return { ...playback, isPlaying: false };
     case 'step':
-      if (simulation.state.isFinished) return restart();
+      if (simulation.state.isFinished) return restartPlayback();
       return {
         ...playback,
         simulation: advanceSteps(model, simulation, MANUAL_STEP_COUNT),
         isPlaying: false,
       };
     case 'reset':
-      return restart();
+      return restartPlayback();
     case 'setParams':
       return createPlayback(model, command.params, rate);
     case 'setRate':

@@ -58,7 +58,7 @@ export function advanceSteps<Params, State extends LabState>(
 }
 
 /**
- * Spends `frameDuration` seconds of real time, scaled by `playbackRate`, in whole steps. Steps
+ * Simulates `frameDuration` seconds of real time, scaled by `playbackRate`, in whole steps. Steps
  * beyond MAX_STEPS_PER_FRAME are discarded: a slow device shows the same states, later.
  */
 export function advanceFrame<Params, State extends LabState>(

@@ -29,7 +29,7 @@ function describeMissingInputs(sufficientVariables: Variable[]): Prose {
   return createProse(`${opening} would be enough: `, names, '.');
 }
 
-/** Words an error for the learner: `message` is the headline, `detail` the cause or next step. */
+/** Describes `error` to the learner: `message` is the headline, `detail` the cause or next step. */
 export function describeSolveError(error: SolveError): SolveErrorText {
   switch (error.code) {
     case 'noUnknown':

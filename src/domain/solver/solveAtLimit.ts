@@ -9,7 +9,7 @@ import type { Known, SolveStep } from './solution';
 import { listCandidates, type EquationResult } from './solveEquation';
 import type { StepError } from './solveError';
 
-// A typed 2 usually stands for 2.00. An interval of 1.5 to 2.5 would excuse a real impossibility.
+// A typed 2 usually stands for 2.00. An interval of 1.5 to 2.5 would accept impossible inputs.
 const MIN_ASSUMED_SIG_FIGS = 3;
 
 function narrowPrecision({ variable, quantity }: Known): Known {

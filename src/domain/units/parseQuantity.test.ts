@@ -7,7 +7,7 @@ function parseText(text: string, kind: QuantityKindId = 'number', unitId?: strin
   return parseQuantity({ text, unitId: unitId ?? variable.siUnit }, variable);
 }
 
-function approximate(expected: number) {
+function createCloseMatcher(expected: number) {
   return expect.closeTo(expected, 10 - Math.floor(Math.log10(Math.abs(expected) || 1)));
 }
 
@@ -221,7 +221,7 @@ describe('typed units', () => {
   it.each(
     groups.flatMap(([kind, siValue, texts]) => texts.map((text) => ({ text, kind, siValue }))),
   )('parses $text in a field of kind $kind', ({ text, kind, siValue }) => {
-    expect(parseText(text, kind)).toMatchObject({ siValue: approximate(siValue) });
+    expect(parseText(text, kind)).toMatchObject({ siValue: createCloseMatcher(siValue) });
   });
 
   it('uses the picker unit for a bare number', () => {
@@ -346,7 +346,7 @@ describe('homework notation', () => {
     ['10 cmHg', 'pressure', 13332.2387415],
     ['2 solar radii', 'length', 1.3914e9],
   ])('reads %s as %s', (text, kind, expected) => {
-    expect(parseText(text, kind)).toMatchObject({ siValue: approximate(expected) });
+    expect(parseText(text, kind)).toMatchObject({ siValue: createCloseMatcher(expected) });
   });
 
   it.each([
@@ -354,7 +354,9 @@ describe('homework notation', () => {
     ['1/2 %', 0.005],
     ['12 1/2', 0.125],
   ])('reads %s under a percent picker as %d', (text, expected) => {
-    expect(parseText(text, 'fraction', '%')).toMatchObject({ siValue: approximate(expected) });
+    expect(parseText(text, 'fraction', '%')).toMatchObject({
+      siValue: createCloseMatcher(expected),
+    });
   });
 
   it('asks whether a two-part time is in minutes or in hours', () => {

@@ -103,7 +103,7 @@ export function useSolverForm<Model extends SolverModel>(getInitialModel: () => 
     if (nextVariable) form.setFocus(`inputs.${nextVariable.symbol}`);
   }
 
-  function solve() {
+  function submitProblem() {
     if (!model) return;
     const problem = createProblem(model, form.getValues());
     const result = solveProblem(model, problem);
@@ -133,6 +133,6 @@ export function useSolverForm<Model extends SolverModel>(getInitialModel: () => 
     handleInputEdit,
     markUnknown,
     focusNextInput,
-    solve,
+    submitProblem,
   };
 }

@@ -42,7 +42,7 @@ export function SolverScreen({ route }: ScreenProps<'Solver'>) {
   };
   const hasHistory =
     activeForm !== null && (activeForm.model !== null || solver.historyEntries.length > 0);
-  const submitKey = activeForm ? { label: 'Solve', onPress: activeForm.solve } : undefined;
+  const submitKey = activeForm ? { label: 'Solve', onPress: activeForm.submitProblem } : undefined;
   const footer = isFieldFocused ? (
     <QuantityToolbar onNext={activeForm?.focusNextInput} submitKey={submitKey} />
   ) : (

@@ -1,6 +1,6 @@
 import { createRange, getPolylineLength, getPoseAlong } from '@/domain/geometry/polyline';
 import { getDistance, interpolateNumber, movePoint, type Point } from '@/domain/geometry/vectors';
-import { mulberry32 } from '@/domain/practice/random/mulberry32';
+import { createMulberry32 } from '@/domain/practice/random/createMulberry32';
 
 import { Dots, type DotStyle, type Segment } from './shapes';
 import { wrapPhase } from './timing';
@@ -21,7 +21,7 @@ export function createRing(center: Point, radius: number, count: number, startAn
 
 /** Pseudorandom points between the opposite corners `from` and `to`, fixed by `seed`. */
 export function scatterPoints(from: Point, to: Point, count: number, seed = 1): Point[] {
-  const random = mulberry32(seed);
+  const random = createMulberry32(seed);
   return Array.from({ length: count }, () => [
     interpolateNumber(from[0], to[0], random()),
     interpolateNumber(from[1], to[1], random()),
@@ -48,7 +48,7 @@ export function Particles({
   radius = 3,
   ...style
 }: ParticlesProps) {
-  const random = mulberry32(seed);
+  const random = createMulberry32(seed);
   function getCoordinate(axis: 0 | 1): number {
     // A whole number of round trips per cycle makes the loop seamless.
     const tripCount = speed * (random() < 0.6 ? 1 : 2);

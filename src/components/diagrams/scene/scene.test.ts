@@ -1,4 +1,4 @@
-import { findSceneProblems, getStaticMarks } from '@test/content/sceneProblems';
+import { findSceneProblems, getStaticMarks } from '@test/content/findSceneProblems';
 import { kitGallery } from '@test/fixtures/kitGallery';
 import { kitScenes } from '@test/fixtures/kitScenes';
 

@@ -125,7 +125,7 @@ export const pendulumScene: LabScene<PendulumParams> = {
     const bob = offsetPoint(pivot, DOWNWARD + angle, radius);
     const comparisonBob = offsetPoint(pivot, DOWNWARD + comparisonAngle, radius);
 
-    // The force arrows need the room of the comparison bob, its caption and the scale bar.
+    // The force arrows would overlap the comparison bob, its caption and the scale bar.
     const isFreeBodyDiagram = frame.visibility.force;
     const swatch = getCaptionSwatch(scene);
     if (!isFreeBodyDiagram) {

@@ -1,8 +1,8 @@
-import { mulberry32 } from './mulberry32';
+import { createMulberry32 } from './createMulberry32';
 import { createSeededRandom, hashSeed, shuffleItems } from './seededRandom';
 
 it('reproduces the mulberry32 sequence of a separate unsigned-integer implementation', () => {
-  const random = mulberry32(1);
+  const random = createMulberry32(1);
   const outputs = [random(), random(), random()].map((value) => value * 2 ** 32);
   expect(outputs).toEqual([2693262067, 11749833, 2265367787]);
 });

@@ -1,4 +1,4 @@
-import { mulberry32, type RandomSource } from './mulberry32';
+import { createMulberry32, type RandomSource } from './createMulberry32';
 
 const FNV_OFFSET_BASIS = 0x811c9dc5;
 const FNV_PRIME = 0x01000193;
@@ -14,7 +14,7 @@ export function hashSeed(seed: string): number {
 }
 
 export function createSeededRandom(seed: string): RandomSource {
-  return mulberry32(hashSeed(seed));
+  return createMulberry32(hashSeed(seed));
 }
 
 export function pickIndex(length: number, random: RandomSource): number {

@@ -43,7 +43,7 @@ function prepareStep(step: QuestionStep, plan: UnitPlan): PreparedStep {
   return { step, units, adaptedStep, constants };
 }
 
-/** Settles the form and the units of every step, before anything is printed. */
+/** Determines the form and the units of every step, before anything is printed. */
 export function prepareSolution(question: NumericQuestion) {
   const steps = question.steps.map(dropZeroTerms);
   const plan = planUnits({ ...question, steps });

@@ -10,7 +10,7 @@ import type { NumericQuestion } from '../question';
 const MIN_GROUPED_VALUE = 10_000;
 const MAX_GROUPED_VALUE = 9_999_999;
 
-/** Middle school has not met significant figures, and uses powers of ten only for huge numbers. */
+/** Middle school solutions omit significant figures, and group digits up to MAX_GROUPED_VALUE. */
 export function usesPlainNotation({ stage }: NumericQuestion): boolean {
   return stage === 'middle-school';
 }

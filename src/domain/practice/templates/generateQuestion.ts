@@ -1,5 +1,5 @@
 import type { ChoiceQuestion, NumericQuestion, Question } from '../question';
-import type { RandomSource } from '../random/mulberry32';
+import type { RandomSource } from '../random/createMulberry32';
 import { createSeededRandom, shuffleItems } from '../random/seededRandom';
 import { compileTemplate, type CompiledTemplate } from './compileTemplate';
 import {

@@ -8,7 +8,7 @@ import { formatQuantity } from '@/domain/units/formatQuantity';
 
 import { doRangesOverlap, getAcceptedRange } from '../grading/acceptedRange';
 import type { NumericQuestion } from '../question';
-import type { RandomSource } from '../random/mulberry32';
+import type { RandomSource } from '../random/createMulberry32';
 import { pickIndex, pickItem } from '../random/seededRandom';
 import type { CompiledTemplate } from './compileTemplate';
 import { createKnown } from './createKnown';

@@ -23,7 +23,7 @@ export type DependencyGraph = {
   equations: Equation[];
   /** Of every equation that is not optional. */
   conditions: CompiledCondition[];
-  /** Edges with fewer roots come first, so that they win ties. */
+  /** Edges with fewer roots come first, so that they are chosen on a tie. */
   edges: Edge[];
   getMask: (variables: Variable[]) => VariableMask;
 };

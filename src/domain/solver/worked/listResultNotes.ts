@@ -5,7 +5,7 @@ import { describeSolveError } from '../describeSolveError';
 import { createProse, type Prose } from '../prose';
 import type { Root, SolveStep } from '../solution';
 
-function describeLimit({ variable, toleratedError }: SolveStep): Prose[] {
+function describeReachedLimit({ variable, toleratedError }: SolveStep): Prose[] {
   if (!toleratedError) return [];
   return [
     createProse(
@@ -28,7 +28,7 @@ function listWarnings({ equation, scope, variable, siValue }: SolveStep): string
 export function listResultNotes({ meaning, steps }: Root): Prose[] {
   return [
     ...(meaning ? [createProse(meaning)] : []),
-    ...steps.flatMap(describeLimit),
+    ...steps.flatMap(describeReachedLimit),
     ...[...new Set(steps.flatMap(listWarnings))].map((reason) => createProse(reason)),
   ];
 }

@@ -53,7 +53,7 @@ function findTerms(
     );
 }
 
-/** Matches a symbol in its exact case or a name in any case. A whole symbol beats a prefix split. */
+/** Matches a symbol in its exact case or a name in any case. A prefix split has lower priority. */
 export function findExactTerm(word: string): UnitTerm | undefined {
   const { symbols, names } = getIndexes();
   return (

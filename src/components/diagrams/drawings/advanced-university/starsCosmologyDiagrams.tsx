@@ -162,13 +162,13 @@ export const starsCosmologyDiagrams: Scenes = {
     draw: () => {
       const source: Point = [34, 132];
       /** across and up run from −1 to 1 over the panel at `distance`, in oblique projection. */
-      const project = (distance: number, across: number, up: number) =>
+      const projectPoint = (distance: number, across: number, up: number) =>
         addVectors(source, [distance * (84 + 13 * across), -distance * (21 * up + 7 * across)]);
       const getCorners = (distance: number) => [
-        project(distance, -1, -1),
-        project(distance, 1, -1),
-        project(distance, 1, 1),
-        project(distance, -1, 1),
+        projectPoint(distance, -1, -1),
+        projectPoint(distance, 1, -1),
+        projectPoint(distance, 1, 1),
+        projectPoint(distance, -1, 1),
       ];
       return (
         <>
@@ -178,20 +178,20 @@ export const starsCosmologyDiagrams: Scenes = {
               <Polygon points={getCorners(distance)} fill="yellow" opacity={1 / distance ** 2} />
               <Lines
                 lines={createRange(-1, 1, distance + 1).flatMap((offset) => [
-                  [project(distance, offset, -1), project(distance, offset, 1)],
-                  [project(distance, -1, offset), project(distance, 1, offset)],
+                  [projectPoint(distance, offset, -1), projectPoint(distance, offset, 1)],
+                  [projectPoint(distance, -1, offset), projectPoint(distance, 1, offset)],
                 ])}
                 color="yellow"
                 strokeWidth={1.5}
               />
               <Label
-                at={project(distance, 0, 1.34)}
+                at={projectPoint(distance, 0, 1.34)}
                 text={distance === 1 ? '$F$' : `$F/${distance ** 2}$`}
                 side="above"
                 color="yellow"
               />
               <Label
-                at={[project(distance, 0, 0)[0], 240]}
+                at={[projectPoint(distance, 0, 0)[0], 240]}
                 text={distance === 1 ? '$d$' : `$${distance}d$`}
                 color="link"
               />

@@ -91,7 +91,7 @@ function Slope({ getHeight }: { getHeight: Track }) {
   );
 }
 
-function Cart({ getHeight, x, opacity }: { getHeight: Track; x: number; opacity?: number }) {
+function CoasterCar({ getHeight, x, opacity }: { getHeight: Track; x: number; opacity?: number }) {
   return (
     <Group
       at={getTrackPoint(getHeight, x)}
@@ -165,7 +165,7 @@ export const workEnergyDiagrams: Scenes = {
                       { name: 'Kinetic', color: 'teal', fraction: 1 - fraction },
                     ]}
                   />
-                  <Cart getHeight={getCoasterHeight} x={x} opacity={getLoopOpacity(phase)} />
+                  <CoasterCar getHeight={getCoasterHeight} x={x} opacity={getLoopOpacity(phase)} />
                 </>
               );
             }}
@@ -312,7 +312,7 @@ export const workEnergyDiagrams: Scenes = {
           <Label at={[52, 150]} text="$h$" side="left" gap={12} color="blue" />
           <Label at={[196, 52]} text="Across: no work" side="right" color="link" />
           <Label at={[196, 76]} text="Down: full work" side="right" color="blue" />
-          <Cart getHeight={getHeight} x={46} />
+          <CoasterCar getHeight={getHeight} x={46} />
         </>
       );
     },
@@ -337,8 +337,8 @@ export const workEnergyDiagrams: Scenes = {
           <Dimension from={start} to={[start[0], GROUND_Y]} label="20 m" />
           <Dimension from={end} to={[end[0], GROUND_Y]} label="8 m" />
           <Dimension from={[220, end[1]]} to={[220, start[1]]} color="blue" label="12 m" />
-          <Cart getHeight={getCoasterHeight} x={start[0]} opacity={0.55} />
-          <Cart getHeight={getCoasterHeight} x={end[0]} />
+          <CoasterCar getHeight={getCoasterHeight} x={start[0]} opacity={0.55} />
+          <CoasterCar getHeight={getCoasterHeight} x={end[0]} />
           <Label at={[18, 38]} text="At rest" side="right" gap={0} />
           <Arrow
             from={[254, 136]}
@@ -472,7 +472,7 @@ export const workEnergyDiagrams: Scenes = {
                       { name: 'Thermal', color: 'coral', fraction: 1 - potential - kinetic },
                     ]}
                   />
-                  <Cart getHeight={getBowlHeight} x={x} opacity={getLoopOpacity(phase)} />
+                  <CoasterCar getHeight={getBowlHeight} x={x} opacity={getLoopOpacity(phase)} />
                 </>
               );
             }}

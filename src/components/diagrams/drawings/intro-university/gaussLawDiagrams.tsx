@@ -100,24 +100,24 @@ export const gaussLawDiagrams: Scenes = {
     description:
       'A curved surface is divided into patches. On one patch, the area vector stands along the normal and the electric field leans away from it by an angle theta.',
     draw: () => {
-      const project = (u: number, v: number): Point => [
+      const projectPoint = (u: number, v: number): Point => [
         170 + 46 * u + 14 * v,
         166 - 17 * v + 6 * u ** 2,
       ];
       const edges = createRange(-2.5, 2.5, 6);
       const createPatch = (size: number) => [
-        ...samplePoints((u) => project(u, size), [-size, size], 21),
-        ...samplePoints((u) => project(u, -size), [size, -size], 21),
+        ...samplePoints((u) => projectPoint(u, size), [-size, size], 21),
+        ...samplePoints((u) => projectPoint(u, -size), [size, -size], 21),
       ];
-      const origin = project(0, 0);
+      const origin = projectPoint(0, 0);
       const fieldTip = movePoint(origin, 156, 50);
       return (
         <>
           <Polygon points={createPatch(2.5)} tint="teal" />
           <Lines
             lines={edges.flatMap((edge) => [
-              samplePoints((u) => project(u, edge), [-2.5, 2.5], 21),
-              [project(edge, -2.5), project(edge, 2.5)],
+              samplePoints((u) => projectPoint(u, edge), [-2.5, 2.5], 21),
+              [projectPoint(edge, -2.5), projectPoint(edge, 2.5)],
             ])}
             color="teal"
             strokeWidth={1}

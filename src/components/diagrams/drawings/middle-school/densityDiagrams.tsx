@@ -29,7 +29,7 @@ import {
 /** The canvas offset, right and up, of one unit of depth in the oblique projection. */
 const DEPTH_FACTOR = 0.45;
 
-type CuboidProps = {
+type GriddedCuboidProps = {
   at: Point;
   size: readonly [width: number, height: number, depth: number];
   unit: number;
@@ -37,7 +37,12 @@ type CuboidProps = {
 };
 
 /** A box ruled into cubes of edge `unit`. `at` is its front bottom left corner. */
-function Cuboid({ at, size: [width, height, depth], unit, color = 'link' }: CuboidProps) {
+function GriddedCuboid({
+  at,
+  size: [width, height, depth],
+  unit,
+  color = 'link',
+}: GriddedCuboidProps) {
   const projectPoint = (x: number, y: number, z: number): Point => [
     unit * (x + DEPTH_FACTOR * z),
     -unit * (y + DEPTH_FACTOR * z),
@@ -98,7 +103,7 @@ export const densityDiagrams: Scenes = {
                 ).map(({ distance, label, color }) => (
                   <Group key={label} at={getEnd(distance)}>
                     <Path d="M0 0V-30M-44 -30H44" color="muted" strokeWidth={4} />
-                    <Cuboid at={[-32, -33]} size={[1, 1, 1]} unit={44} color={color} />
+                    <GriddedCuboid at={[-32, -33]} size={[1, 1, 1]} unit={44} color={color} />
                     <Label at={[0, -113]} text={label} color={color} />
                   </Group>
                 ))}
@@ -167,13 +172,13 @@ export const densityDiagrams: Scenes = {
       'A 65 gram block, 4 by 3 by 2 centimeters, is ruled into 24 small cubes. One cube beside it has a mass of 2.7 grams.',
     draw: () => (
       <>
-        <Cuboid at={[66, 208]} size={[4, 3, 2]} unit={34} />
+        <GriddedCuboid at={[66, 208]} size={[4, 3, 2]} unit={34} />
         <Dimension from={[66, 208]} to={[202, 208]} offset={-12} label="4 cm" />
         <Dimension from={[66, 208]} to={[66, 106]} offset={12} label="3 cm" />
         <Dimension from={[66, 106]} to={[97, 75]} offset={12} label="2 cm" />
         <Label at={[166, 52]} text="65 g" color="coral" size={18} />
         <Arrow from={[242, 140]} to={[270, 140]} color="muted" strokeWidth={2} />
-        <Cuboid at={[280, 162]} size={[1, 1, 1]} unit={34} color="teal" />
+        <GriddedCuboid at={[280, 162]} size={[1, 1, 1]} unit={34} color="teal" />
         <Label at={[306, 94]} text="2.7 g" color="teal" size={18} />
         <Label at={[300, 182]} text="1 cm³" color="muted" />
       </>
@@ -289,7 +294,7 @@ export const densityDiagrams: Scenes = {
         <Line from={[175, 24]} to={[175, 196]} dash="dashed" />
         {[92, 258].map((x) => (
           <Group key={x} at={[x, 180]}>
-            <Cuboid at={[-52, 0]} size={[2, 3, 2]} unit={36} />
+            <GriddedCuboid at={[-52, 0]} size={[2, 3, 2]} unit={36} />
             <Label at={[0, 26]} text="32.5 g" side="left" color="coral" size={15} />
             <Label at={[0, 26]} text="12 cm³" side="right" color="link" size={15} />
             <Label at={[0, 56]} text="Still 2.7 g/cm³" color="teal" size={15} />

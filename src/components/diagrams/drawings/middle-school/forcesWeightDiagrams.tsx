@@ -24,7 +24,7 @@ const GRAVITY = 9.8;
 const EARTH_RADIUS_KM = 6371;
 
 /** `at` is on the floor, midway between the wheels. */
-function Cart({ at, crateCount }: { at: Point; crateCount: number }) {
+function CrateCart({ at, crateCount }: { at: Point; crateCount: number }) {
   return (
     <Group at={at}>
       {Array.from({ length: crateCount }, (_, index) => (
@@ -122,7 +122,7 @@ export const forcesWeightDiagrams: Scenes = {
                   at={[100 + (200 * phase ** 2) / crateCount, 0]}
                   opacity={getLoopOpacity(phase)}
                 >
-                  <Cart at={[0, 0]} crateCount={crateCount} />
+                  <CrateCart at={[0, 0]} crateCount={crateCount} />
                   <Arrow
                     from={[-82, -27]}
                     length={50}

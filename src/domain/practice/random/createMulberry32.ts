@@ -4,7 +4,7 @@ export type RandomSource = () => number;
 const UINT32_RANGE = 2 ** 32;
 
 /** Tommy Ettinger's public-domain generator. `seed` is a 32-bit integer. */
-export function mulberry32(seed: number): RandomSource {
+export function createMulberry32(seed: number): RandomSource {
   const { imul } = Math;
   let state = seed | 0;
   return () => {
