@@ -3,6 +3,7 @@ import type { Locator, Page } from '@playwright/test';
 import type { LabPreset } from '@/domain/records/labPreset';
 
 import { expect, test } from '../fixtures';
+import { openTab, pressButton } from '../pageActions';
 
 type Corner = Pick<LabPreset, 'labType' | 'name' | 'params'> & { stepPressCount: number };
 
@@ -44,9 +45,6 @@ const CORNERS: Corner[] = [
   },
 ];
 
-const pressButton = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).click();
-
 const scrollToTop = (locator: Locator) => locator.evaluate((element) => element.scrollIntoView());
 
 async function stepForward(page: Page, pressCount: number) {
@@ -56,7 +54,7 @@ async function stepForward(page: Page, pressCount: number) {
 
 test('labs list and presets', async ({ page, openApp, saveScreenshot }) => {
   await openApp({ hasSampleData: true, data: { settings: { reduceMotion: true } } });
-  await page.getByRole('tab', { name: 'Labs' }).click();
+  await openTab(page, 'Labs');
   await saveScreenshot('labs-list');
   await scrollToTop(page.getByRole('button', { name: 'Pendulum lab' }));
   await saveScreenshot('labs-list-end');
@@ -78,7 +76,7 @@ test('labs list and presets', async ({ page, openApp, saveScreenshot }) => {
 
 test('each lab mid-run, with every panel', async ({ page, openApp, saveScreenshot }) => {
   await openApp({ data: { settings: { reduceMotion: true } } });
-  await page.getByRole('tab', { name: 'Labs' }).click();
+  await openTab(page, 'Labs');
   for (const [labType, title, stepPressCount] of [
     ['projectile', 'Projectile', 60],
     ['pendulum', 'Pendulum', 78],
@@ -94,7 +92,7 @@ test('each lab mid-run, with every panel', async ({ page, openApp, saveScreensho
       await saveScreenshot('labs-pendulum-warning');
     }
     for (const panel of ['Graphs', 'Energy', 'Model ignores', 'Vectors']) {
-      await page.getByRole('tab', { name: panel }).click();
+      await openTab(page, panel);
       if (panel === 'Vectors' && labType !== 'incline') {
         await pressButton(page, 'Show forces');
         await pressButton(page, 'Show components');
@@ -115,7 +113,7 @@ test('corners of the ranges', async ({ page, openApp, saveScreenshot }) => {
     createdAt: '2027-01-01T12:00:00.000Z',
   }));
   await openApp({ data: { labPresets, settings: { reduceMotion: true } } });
-  await page.getByRole('tab', { name: 'Labs' }).click();
+  await openTab(page, 'Labs');
   const expandButtons = page.getByRole('button', { name: /Show all/ });
   await expandButtons.last().click();
   await expandButtons.click();
@@ -129,7 +127,7 @@ test('corners of the ranges', async ({ page, openApp, saveScreenshot }) => {
 
 test('dragging a slider and completing a challenge', async ({ page, openApp, saveScreenshot }) => {
   await openApp();
-  await page.getByRole('tab', { name: 'Labs' }).click();
+  await openTab(page, 'Labs');
   await pressButton(page, 'Projectile lab');
   await page.getByRole('radio', { name: '2 times speed' }).click();
   const waitForLanding = () =>

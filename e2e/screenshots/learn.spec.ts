@@ -1,4 +1,5 @@
 import { test } from '../fixtures';
+import { pressButton } from '../pageActions';
 
 test('atlas', async ({ page, openApp, saveScreenshot }) => {
   await openApp({ hasSampleData: true });
@@ -16,26 +17,26 @@ test('atlas', async ({ page, openApp, saveScreenshot }) => {
 test('topic and lesson', async ({ page, openApp, saveScreenshot }) => {
   await openApp();
   await page.getByRole('searchbox').fill('friction');
-  await page.getByRole('button', { name: /^Friction and inclined planes/ }).click();
+  await pressButton(page, /^Friction and inclined planes/);
   await saveScreenshot('learn-topic');
   await page.getByRole('button', { name: 'Verified' }).first().click();
   await saveScreenshot('learn-verified');
-  await page.getByRole('button', { name: 'Close' }).click();
-  await page.getByRole('button', { name: 'Show tips' }).click();
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Show tips');
   await saveScreenshot('learn-tips');
-  await page.getByRole('button', { name: 'Close' }).click();
+  await pressButton(page, 'Close');
   await page
     .getByRole('button', { name: 'Solve with this formula' })
     .nth(1)
     .scrollIntoViewIfNeeded();
   await saveScreenshot('learn-formula');
 
-  await page.getByRole('button', { name: 'Start lesson' }).click();
+  await pressButton(page, 'Start lesson');
   const nextButton = page.getByRole('button', { name: 'Next' });
   await nextButton.click();
   await nextButton.click();
   await saveScreenshot('learn-lesson');
   while (await nextButton.isVisible()) await nextButton.click();
-  await page.getByRole('button', { name: 'Finish' }).click();
+  await pressButton(page, 'Finish');
   await saveScreenshot('learn-topic-done');
 });

@@ -2,31 +2,29 @@ import type { Page } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 
 import { test } from '../fixtures';
+import { openTab, pressButton } from '../pageActions';
 
 const formatOneExport = JSON.parse(readFileSync('test/fixtures/format-1/export.json', 'utf8'));
 
-const clickButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click();
-
 async function openSettings(page: Page) {
-  await page.getByRole('tab', { name: 'Me', exact: true }).click();
-  await clickButton(page, /^Settings/);
+  await openTab(page, 'Me');
+  await pressButton(page, /^Settings/);
 }
 
 async function chooseFile(page: Page, buttonName: string | RegExp, name: string, text: string) {
   const fileChooser = page.waitForEvent('filechooser');
-  await clickButton(page, buttonName);
+  await pressButton(page, buttonName);
   await (await fileChooser).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(text) });
 }
 
 test('a new learner', async ({ page, openApp, saveScreenshot }) => {
   await openApp();
-  await page.getByRole('tab', { name: 'Me', exact: true }).click();
+  await openTab(page, 'Me');
   await saveScreenshot('me-empty');
-  await clickButton(page, /^Change stage/);
+  await pressButton(page, /^Change stage/);
   await saveScreenshot('me-stage-sheet');
-  await clickButton(page, 'Close');
-  await clickButton(page, /^About/);
+  await pressButton(page, 'Close');
+  await pressButton(page, /^About/);
   await saveScreenshot('about');
   await page.getByText(/CODATA/).scrollIntoViewIfNeeded();
   await saveScreenshot('about-privacy');
@@ -36,17 +34,17 @@ test('settings and reminders', async ({ page, openApp, saveScreenshot }) => {
   await openApp({ hasSampleData: true, reminderPermission: 'denied' });
   await openSettings(page);
   await saveScreenshot('settings');
-  await clickButton(page, /^Daily reminder/);
+  await pressButton(page, /^Daily reminder/);
   await saveScreenshot('settings-reminder-sheet');
-  await clickButton(page, 'Set reminder');
+  await pressButton(page, 'Set reminder');
   await saveScreenshot('settings-notifications-off');
-  await clickButton(page, /^Daily reminder/);
+  await pressButton(page, /^Daily reminder/);
   await saveScreenshot('settings-reminder-edit');
-  await clickButton(page, 'Close');
-  await clickButton(page, /^Reset all data/);
+  await pressButton(page, 'Close');
+  await pressButton(page, /^Reset all data/);
   await saveScreenshot('settings-reset-sheet');
-  await clickButton(page, 'Cancel');
-  await clickButton(page, 'Go back');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Go back');
   await saveScreenshot('me');
 });
 
@@ -61,9 +59,9 @@ test('import', async ({ page, openApp, saveScreenshot, largeText }) => {
   await saveScreenshot('import-error');
   await chooseFile(page, 'Choose another file', 'fulcrum-2027-03-01.json', exportText);
   await saveScreenshot('import-preview');
-  await clickButton(page, 'Import');
+  await pressButton(page, 'Import');
   await saveScreenshot('import-complete');
-  await clickButton(page, 'Dismiss message');
+  await pressButton(page, 'Dismiss message');
   await chooseFile(page, /^Import JSON/, 'fulcrum-2027-03-01.json', exportText);
   await saveScreenshot('import-nothing-new');
 });
@@ -78,7 +76,7 @@ test('the sponsor banner', async ({ page, openApp, saveScreenshot }) => {
   await page.route('**/ad.json', (route) => route.fulfill({ json: ad }));
   await page.route(ad.image, (route) => route.fulfill({ path: 'assets/icon.png' }));
   await openApp({ adUrl: '/ad.json' });
-  await page.getByRole('tab', { name: 'Me', exact: true }).click();
+  await openTab(page, 'Me');
   await page.getByRole('link', { name: /^Ad:/ }).waitFor();
   await saveScreenshot('me-sponsor-banner');
 });

@@ -1,12 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from '../fixtures';
-
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name }).click();
+import { openTab, pressButton } from '../pageActions';
 
 async function openPlanList(page: Page) {
-  await page.getByRole('tab', { name: 'Me', exact: true }).click();
+  await openTab(page, 'Me');
   await pressButton(page, /^Exam plans/);
 }
 

@@ -5,6 +5,7 @@ import type { DailySet } from '@/domain/records/dailySet';
 import { formatDateKey } from '@/domain/records/formatDateKey';
 
 import { test } from '../fixtures';
+import { openTab, pressButton } from '../pageActions';
 
 const dailySet: DailySet = {
   date: formatDateKey(new Date()),
@@ -20,10 +21,6 @@ const dailySet: DailySet = {
   ],
 };
 
-const clickButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click();
-const clickTab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true }).click();
-
 /** Enters the answer, or with `ruleIndex` the wrong answer of that hint rule. */
 async function enterAnswer(page: Page, questionIndex: number, ruleIndex = -1) {
   const question = generateCatalogQuestion(dailySet.questionIds[questionIndex], dailySet.seed);
@@ -38,70 +35,70 @@ async function enterAnswer(page: Page, questionIndex: number, ruleIndex = -1) {
 
 async function submitAnswer(page: Page, questionIndex: number, ruleIndex?: number) {
   await enterAnswer(page, questionIndex, ruleIndex);
-  await clickButton(page, 'Check answer');
+  await pressButton(page, 'Check answer');
 }
 
 test('a new learner', async ({ page, openApp, saveScreenshot }) => {
   await openApp();
-  await clickTab(page, 'Practice');
+  await openTab(page, 'Practice');
   await saveScreenshot('practice-new');
-  await clickButton(page, /^Review mistakes/);
+  await pressButton(page, /^Review mistakes/);
   await saveScreenshot('practice-no-mistakes');
-  await clickTab(page, 'Me');
-  await clickButton(page, /^Progress/);
+  await openTab(page, 'Me');
+  await pressButton(page, /^Progress/);
   await saveScreenshot('progress-empty');
 });
 
 test('a daily set', async ({ page, openApp, saveScreenshot }) => {
   await openApp({ data: { dailySets: [dailySet] } });
-  await clickTab(page, 'Practice');
-  await clickButton(page, /^Continue/);
+  await openTab(page, 'Practice');
+  await pressButton(page, /^Continue/);
   await saveScreenshot('question-numeric');
   await page.getByRole('textbox').fill('120 km');
-  await clickButton(page, 'Check answer');
+  await pressButton(page, 'Check answer');
   await saveScreenshot('question-invalid');
   await submitAnswer(page, 0, 0);
   await saveScreenshot('question-hint');
   await submitAnswer(page, 0);
   await saveScreenshot('question-correct');
 
-  await clickButton(page, 'Next question');
+  await pressButton(page, 'Next question');
   await submitAnswer(page, 1, 0);
   await submitAnswer(page, 1, 1);
   await saveScreenshot('question-solution');
   await page.getByRole('button', { name: /^Review the lesson/ }).scrollIntoViewIfNeeded();
   await saveScreenshot('question-solution-end');
 
-  await clickButton(page, 'Next question');
+  await pressButton(page, 'Next question');
   await submitAnswer(page, 2, 0);
   await enterAnswer(page, 2);
   await saveScreenshot('question-choice-hint');
-  await clickButton(page, 'Check answer');
+  await pressButton(page, 'Check answer');
   await saveScreenshot('question-choice-correct');
 
-  await clickButton(page, 'Next question');
+  await pressButton(page, 'Next question');
   await saveScreenshot('question-diagram');
   await submitAnswer(page, 3);
-  await clickButton(page, 'Next question');
+  await pressButton(page, 'Next question');
   await submitAnswer(page, 4);
-  await clickButton(page, 'See summary');
+  await pressButton(page, 'See summary');
   await saveScreenshot('practice-summary');
-  await clickButton(page, 'See progress');
+  await pressButton(page, 'See progress');
   await saveScreenshot('progress-not-enough-data');
-  await clickTab(page, 'Practice');
+  await openTab(page, 'Practice');
   await saveScreenshot('practice-done');
 });
 
 test('eight weeks of practice', async ({ page, openApp, saveScreenshot }) => {
   await openApp({ hasSampleData: true });
-  await clickTab(page, 'Practice');
+  await openTab(page, 'Practice');
   await saveScreenshot('practice');
-  await clickTab(page, 'Me');
-  await clickButton(page, /^Progress/);
+  await openTab(page, 'Me');
+  await pressButton(page, /^Progress/);
   await saveScreenshot('progress');
-  await clickTab(page, 'Activity');
+  await openTab(page, 'Activity');
   await saveScreenshot('progress-activity');
-  await clickTab(page, 'Mistakes');
+  await openTab(page, 'Mistakes');
   await page
     .getByRole('button', { name: /times?$/ })
     .first()
@@ -118,25 +115,25 @@ test('long and wide questions', async ({ page, openApp, saveScreenshot }) => {
     'density/gold-bar',
   ];
   await openApp({ hasAd: true, data: { dailySets: [{ ...dailySet, questionIds }] } });
-  await clickTab(page, 'Practice');
-  await clickButton(page, /^Continue/);
+  await openTab(page, 'Practice');
+  await pressButton(page, /^Continue/);
   for (const questionId of questionIds) {
     const name = `question-${questionId.split('/')[1]}`;
     const question = generateCatalogQuestion(questionId, dailySet.seed);
     await saveScreenshot(name);
     for (const state of ['hint', 'solution']) {
       if (question.type === 'numeric') {
-        await clickButton(page, /^(I don’t know|Give up)/);
+        await pressButton(page, /^(I don’t know|Give up)/);
       } else if (await page.getByRole('radio').count()) {
         await page.getByRole('radio').last().click();
-        await clickButton(page, 'Check answer');
+        await pressButton(page, 'Check answer');
       }
       await saveScreenshot(`${name}-${state}`);
     }
     await page.mouse.move(180, 300);
     await page.mouse.wheel(0, 330);
     await saveScreenshot(`${name}-steps`);
-    await clickButton(page, /^(Next question|See summary)$/);
+    await pressButton(page, /^(Next question|See summary)$/);
   }
   await page.getByRole('button', { name: /^Retry/ }).scrollIntoViewIfNeeded();
   await saveScreenshot('practice-summary-missed');

@@ -1,18 +1,15 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from '../fixtures';
-
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
-const getField = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+import { getButton, getField, openTab, pressButton } from '../pageActions';
 
 async function openSolver(page: Page, mode = 'Formula') {
-  await page.getByRole('tab', { name: 'Solver' }).click();
+  await openTab(page, 'Solver');
   await page.getByRole('radio', { name: mode, exact: true }).click();
 }
 
 async function chooseFormula(page: Page, name: string) {
-  await getButton(page, 'Change formula').click();
+  await pressButton(page, 'Change formula');
   await page.getByRole('searchbox', { name: 'Search formulas', exact: true }).fill(name);
   await getButton(page, name).first().click();
   // The sheet traps the focus until it has faded out.
@@ -23,32 +20,32 @@ test('solver formula', async ({ page, openApp, saveScreenshot }) => {
   await openApp();
   await openSolver(page);
   await saveScreenshot('solver-start');
-  await getButton(page, 'Change formula').click();
+  await pressButton(page, 'Change formula');
   await saveScreenshot('solver-picker');
   await page.getByRole('searchbox', { name: 'Search formulas', exact: true }).fill('zzzz');
   await saveScreenshot('solver-picker-empty');
-  await getButton(page, 'Close').click();
+  await pressButton(page, 'Close');
 
   await chooseFormula(page, 'Period of a simple pendulum');
   await getField(page, 'Length').fill('75.0');
   await saveScreenshot('solver-toolbar');
-  await getButton(page, 'Next field').click();
+  await pressButton(page, 'Next field');
   await expect(getField(page, 'Gravitational acceleration')).toBeFocused();
-  await getButton(page, /^Length unit/).click();
+  await pressButton(page, /^Length unit/);
   await saveScreenshot('solver-units');
   await page.getByRole('radio', { name: 'centimeters' }).click();
-  await getButton(page, /^Common values/).click();
+  await pressButton(page, /^Common values/);
   await saveScreenshot('solver-common-values');
   await page.getByRole('radio', { name: /^Earth/ }).click();
   await saveScreenshot('solver-form');
 
-  await getButton(page, 'Solve').click();
+  await pressButton(page, 'Solve');
   await expect(page.getByText('Before rounding')).toBeInViewport();
   await saveScreenshot('solver-result');
-  await getButton(page, 'Save to history').click();
+  await pressButton(page, 'Save to history');
   await getButton(page, /^Reopen/).scrollIntoViewIfNeeded();
   await saveScreenshot('solver-result-saved');
-  await getButton(page, 'Use in another formula').click();
+  await pressButton(page, 'Use in another formula');
   await saveScreenshot('solver-carry-picker');
   await getButton(page, /\. As /)
     .first()
@@ -62,14 +59,14 @@ test('solver errors and roots', async ({ page, openApp, saveScreenshot }) => {
   await chooseFormula(page, 'Displacement with constant acceleration');
   await getField(page, 'Initial velocity').fill('1,500');
   await getField(page, 'Time').fill('5 km');
-  await getButton(page, 'Hide keyboard and solve').click();
+  await pressButton(page, 'Hide keyboard and solve');
   await saveScreenshot('solver-field-errors');
-  await getButton(page, 'Try an example').click();
+  await pressButton(page, 'Try an example');
   await saveScreenshot('solver-example');
-  await getButton(page, 'Solve').click();
+  await pressButton(page, 'Solve');
   await saveScreenshot('solver-two-roots');
   await getField(page, 'Displacement').fill('500');
-  await getButton(page, 'Hide keyboard and solve').click();
+  await pressButton(page, 'Hide keyboard and solve');
   await saveScreenshot('solver-no-solution');
 });
 
@@ -79,13 +76,13 @@ test('solver limits and conditions', async ({ page, openApp, saveScreenshot }) =
   await chooseFormula(page, 'Refractive index');
   await page.getByRole('textbox').fill('3.00e8');
   await saveScreenshot('solver-toolbar-ad');
-  await getButton(page, 'Hide keyboard and solve').click();
+  await pressButton(page, 'Hide keyboard and solve');
   await expect(page.getByText('is at its limit')).toBeInViewport();
   await saveScreenshot('solver-limit');
 
   await chooseFormula(page, 'Harmonics of a pipe closed at one end');
   for (const field of await page.getByRole('textbox').all()) await field.fill('2');
-  await getButton(page, 'Hide keyboard and solve').click();
+  await pressButton(page, 'Hide keyboard and solve');
   await expect(page.getByText('does not apply')).toBeInViewport();
   await saveScreenshot('solver-condition');
 });
@@ -94,8 +91,8 @@ test('solver toolbar keeps the focus', async ({ page, openApp, saveScreenshot })
   await openApp();
   await openSolver(page, 'Convert');
   await getField(page, 'Value to convert').fill('5.5');
-  await getButton(page, 'Times ten to the power').click();
-  await getButton(page, 'Change sign').click();
+  await pressButton(page, 'Times ten to the power');
+  await pressButton(page, 'Change sign');
   await page.keyboard.type('7');
   await expect(getField(page, 'Value to convert')).toHaveValue('5.5×10^-7');
   await saveScreenshot('solver-convert-typing');
@@ -104,16 +101,16 @@ test('solver toolbar keeps the focus', async ({ page, openApp, saveScreenshot })
 test('solver finder', async ({ page, openApp, saveScreenshot }) => {
   await openApp();
   await openSolver(page);
-  await getButton(page, 'Change formula').click();
+  await pressButton(page, 'Change formula');
   await page.getByRole('radio', { name: 'By quantities' }).click();
   await saveScreenshot('solver-finder-empty');
   for (const name of ['Mass', 'Speed']) {
-    await getButton(page, 'Add a quantity you have').click();
-    await getButton(page, name).click();
+    await pressButton(page, 'Add a quantity you have');
+    await pressButton(page, name);
   }
-  await getButton(page, 'Choose the quantity you want').click();
+  await pressButton(page, 'Choose the quantity you want');
   await saveScreenshot('solver-finder-quantities');
-  await getButton(page, 'Energy').click();
+  await pressButton(page, 'Energy');
   await saveScreenshot('solver-finder');
 });
 
@@ -133,8 +130,8 @@ test('solver history', async ({ page, openApp, saveScreenshot }) => {
   await page.mouse.up();
   await expect(getButton(page, 'See all (11)')).toBeVisible();
   await saveScreenshot('solver-history-deleted');
-  await getButton(page, 'Undo').click();
-  await getButton(page, 'See all (12)').click();
+  await pressButton(page, 'Undo');
+  await pressButton(page, 'See all (12)');
   await saveScreenshot('solver-history-all');
 });
 
@@ -142,9 +139,9 @@ test('solver convert', async ({ page, openApp, saveScreenshot }) => {
   await openApp();
   await openSolver(page, 'Convert');
   await saveScreenshot('solver-convert-empty');
-  await getButton(page, '60 mph').click();
+  await pressButton(page, '60 mph');
   await saveScreenshot('solver-convert');
-  await getButton(page, /^Physical constants/).click();
+  await pressButton(page, /^Physical constants/);
   await saveScreenshot('solver-constants');
 });
 
@@ -152,28 +149,28 @@ test('solver multi-step', async ({ page, openApp, saveScreenshot }) => {
   await openApp();
   await openSolver(page, 'Multi-step');
   await saveScreenshot('solver-multi-step-empty');
-  await getButton(page, 'Choose a situation').click();
+  await pressButton(page, 'Choose a situation');
   await saveScreenshot('solver-situations');
   await page.getByRole('searchbox', { name: 'Search situations' }).fill('suvat');
-  await getButton(page, 'Constant acceleration').click();
+  await pressButton(page, 'Constant acceleration');
   await expect(getButton(page, 'Close')).toBeHidden();
   await saveScreenshot('solver-multi-step-form');
-  await getButton(page, /^Find: /).click();
+  await pressButton(page, /^Find: /);
   await saveScreenshot('solver-multi-step-unknowns');
-  await getButton(page, 'Close').click();
-  await getButton(page, 'Try an example').click();
-  await getButton(page, 'Solve').click();
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Try an example');
+  await pressButton(page, 'Solve');
   await expect(page.getByText('Before rounding')).toBeInViewport();
   await saveScreenshot('solver-multi-step-result');
   await page.getByText('Model assumes').scrollIntoViewIfNeeded();
   await saveScreenshot('solver-multi-step-others');
   await getField(page, 'Time').fill('20.0');
-  await getButton(page, 'Hide keyboard and solve').click();
+  await pressButton(page, 'Hide keyboard and solve');
   await expect(page.getByText('These values contradict each other')).toBeInViewport();
   await saveScreenshot('solver-multi-step-contradiction');
   await getField(page, 'Time').fill('');
   await getField(page, 'Mass').fill('');
-  await getButton(page, 'Hide keyboard and solve').click();
+  await pressButton(page, 'Hide keyboard and solve');
   await expect(page.getByText('Not enough to find')).toBeInViewport();
   await saveScreenshot('solver-multi-step-insufficient');
 });

@@ -1,4 +1,5 @@
 import { expect, test } from '../fixtures';
+import { getField, openTab, pressButton } from '../pageActions';
 
 test('a new learner solves a problem and finds it in the history after a restart', async ({
   page,
@@ -6,23 +7,23 @@ test('a new learner solves a problem and finds it in the history after a restart
 }) => {
   await openApp({ data: { settings: { onboarded: false } } });
   await page.getByRole('radio', { name: 'High school' }).click();
-  await page.getByRole('button', { name: 'Start learning' }).click();
+  await pressButton(page, 'Start learning');
 
-  await page.getByRole('tab', { name: 'Solver' }).click();
+  await openTab(page, 'Solver');
   const textsByField = { 'Initial velocity': '36.0 km/h', Acceleration: '2,50', Time: '4.00 s' };
   for (const [name, text] of Object.entries(textsByField)) {
-    await page.getByRole('textbox', { name, exact: true }).fill(text);
+    await getField(page, name).fill(text);
   }
   await page.getByRole('button', { name: 'Solve', exact: true }).first().click();
   await expect(
     page.getByLabel('v equals 20.0 meters per second', { exact: true }),
   ).toBeInViewport();
-  await page.getByRole('button', { name: 'Save to history' }).click();
+  await pressButton(page, 'Save to history');
   const historyRow = page.getByRole('button', { name: /^Reopen.*20\.0 meters per second/ });
   await expect(historyRow).toBeVisible();
 
   await page.reload();
-  await page.getByRole('tab', { name: 'Solver' }).click();
+  await openTab(page, 'Solver');
   await expect(historyRow).toBeVisible();
 });
 
@@ -31,18 +32,18 @@ test('a lesson, a lab, a question and the settings open without a page error', a
   openApp,
 }) => {
   await openApp();
-  await page.getByRole('button', { name: /^Start lesson/ }).click();
+  await pressButton(page, /^Start lesson/);
   await expect(page.getByLabel(/^Step 1 of/)).toBeVisible();
 
-  await page.getByRole('tab', { name: 'Labs' }).click();
-  await page.getByRole('button', { name: 'Projectile lab' }).click();
+  await openTab(page, 'Labs');
+  await pressButton(page, 'Projectile lab');
   await expect(page.getByLabel(/^Time: [1-9]/)).toBeVisible();
 
-  await page.getByRole('tab', { name: 'Practice' }).click();
-  await page.getByRole('button', { name: /today’s set$/ }).click();
+  await openTab(page, 'Practice');
+  await pressButton(page, /today’s set$/);
   await expect(page.getByLabel('Question 1 of 5')).toBeVisible();
 
-  await page.getByRole('tab', { name: 'Me', exact: true }).click();
-  await page.getByRole('button', { name: /^Settings/ }).click();
+  await openTab(page, 'Me');
+  await pressButton(page, /^Settings/);
   await expect(page.getByRole('switch', { name: 'Large text' })).toBeVisible();
 });
