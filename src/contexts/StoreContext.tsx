@@ -15,9 +15,9 @@ export function StoreProvider({ children }: { children: ReactNode }) {
   const isLoaded = useStore(store, (state) => state.isLoaded);
 
   useEffect(() => {
-    const { synchronize } = store.getState();
-    void synchronize();
-    return subscribeToForeground(synchronize);
+    const { synchronizeStorage } = store.getState();
+    void synchronizeStorage();
+    return subscribeToForeground(synchronizeStorage);
   }, [store]);
 
   return <StoreContext.Provider value={store}>{isLoaded ? children : null}</StoreContext.Provider>;

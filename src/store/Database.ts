@@ -15,7 +15,7 @@ type Tables = { [Name in EntityName]: EntityTable<Name> };
 /** Whether the keys already in storage are loaded or removed. */
 type OpenMode = 'load' | 'truncate';
 
-/** The eight tables. Changes apply to memory at once and reach storage in `synchronize`. */
+/** The eight tables. Changes apply to memory at once and reach storage in `synchronizeStorage`. */
 export class Database {
   private readonly tables: Tables;
   /** Applied over the stored settings if those become readable only after a change. */
@@ -75,7 +75,7 @@ export class Database {
    * Reads the unread keys, then writes the changed ones. Calls must not overlap.
    * Resolves to false if a change could not be written.
    */
-  async synchronize(): Promise<boolean> {
+  async synchronizeStorage(): Promise<boolean> {
     const tables = Object.values(this.tables);
     this.isOpen ||= await this.openTables();
     if (!this.isOpen) return this.openMode === 'load' && !tables.some((table) => table.hasChanges);

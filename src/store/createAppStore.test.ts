@@ -68,8 +68,8 @@ describe('records', () => {
       return setItem(key, value);
     });
     actions.updateSettings({ theme: 'dark' });
-    await actions.synchronize();
-    await actions.synchronize();
+    await actions.synchronizeStorage();
+    await actions.synchronizeStorage();
     expect((await loadUserData(storage)).settings.theme).toBe('light');
   });
 });
@@ -102,7 +102,7 @@ describe('shards', () => {
     const attempts = buildAttempts(1200);
     const { storage, actions } = await openSeededStore({ attempts });
     actions.removeRecords('attempts', [attempts[600].id]);
-    await actions.synchronize();
+    await actions.synchronizeStorage();
     expect(storage.writes.map(({ key }) => key)).toEqual(['fulcrum:v1:attempts:1']);
     expect((await loadUserData(storage)).attempts).toHaveLength(1199);
   });
@@ -114,7 +114,7 @@ describe('shards', () => {
       'attempts',
       attempts.slice(0, 500).map(({ id }) => id),
     );
-    await actions.synchronize();
+    await actions.synchronizeStorage();
     expect((await loadUserData(storage)).attempts).toEqual(attempts.slice(500));
   });
 
@@ -136,7 +136,7 @@ describe('resetData', () => {
     });
     storage.items.set('fulcrum:v1:attempts:backup:1', '{').set('other-library', 'value');
     actions.resetData();
-    await actions.synchronize();
+    await actions.synchronizeStorage();
     expect([...storage.items.keys()]).toEqual(['other-library']);
     expect(store.getState()).toMatchObject({ attempts: [], settings: { onboarded: false } });
   });
@@ -149,7 +149,7 @@ describe('resetData', () => {
       return setItem(key, value);
     });
     await upsertUserData(store, { attempts: buildAttempts(1500) });
-    await actions.synchronize();
+    await actions.synchronizeStorage();
     expect(storage.writes).toHaveLength(1);
     expect(storage.items.size).toBe(0);
   });
@@ -165,7 +165,7 @@ describe('resetData', () => {
     const { storage, store, actions } = await openSeededStore({ attempts: buildAttempts(3) });
     storage.failures.remove = true;
     actions.resetData();
-    expect(await actions.synchronize()).toBe(false);
+    expect(await actions.synchronizeStorage()).toBe(false);
     storage.failures.remove = false;
     await upsertUserData(store, { settings: { onboarded: true } });
     expect([...storage.items.keys()]).toEqual(['fulcrum:v1:settings']);

@@ -18,7 +18,7 @@ export type AppStoreState = UserData & {
    * Loads the keys that have not been read and writes unsaved changes. Each action below calls
    * it. Resolves to whether all changes are stored; never rejects.
    */
-  synchronize: () => Promise<boolean>;
+  synchronizeStorage: () => Promise<boolean>;
   updateSettings: (patch: Partial<Settings>) => void;
   /** Sets the first settings. Stored settings that become readable later take precedence. */
   completeOnboarding: (stage: Settings['stage']) => void;
@@ -33,7 +33,7 @@ export type AppStoreState = UserData & {
 
 export type AppStore = StoreApi<AppStoreState>;
 
-/** Creates an empty store. The first `synchronize` call loads it. */
+/** Creates an empty store. The first `synchronizeStorage` call loads it. */
 export function createAppStore(storage: KeyValueStorage): AppStore {
   let database = new Database(storage, 'load');
   let lastRun = Promise.resolve(true);
@@ -43,8 +43,8 @@ export function createAppStore(storage: KeyValueStorage): AppStore {
     async function runSynchronization(): Promise<boolean> {
       isRunQueued = false;
       // The first run makes two passes, so that one failed read does not lead to Onboarding.
-      if (!get().isLoaded) await database.synchronize();
-      const isSaved = await database.synchronize();
+      if (!get().isLoaded) await database.synchronizeStorage();
+      const isSaved = await database.synchronizeStorage();
       set(({ saveFailureCount }) => ({
         ...database.getUserData(),
         isLoaded: true,
@@ -54,7 +54,7 @@ export function createAppStore(storage: KeyValueStorage): AppStore {
     }
 
     // Runs are serialized, and all calls made before a queued run starts share that run.
-    function synchronize(): Promise<boolean> {
+    function synchronizeStorage(): Promise<boolean> {
       if (!isRunQueued) lastRun = lastRun.then(runSynchronization);
       isRunQueued = true;
       return lastRun;
@@ -62,7 +62,7 @@ export function createAppStore(storage: KeyValueStorage): AppStore {
 
     function commitChange(): void {
       set(database.getUserData());
-      void synchronize();
+      void synchronizeStorage();
     }
 
     return {
@@ -71,7 +71,7 @@ export function createAppStore(storage: KeyValueStorage): AppStore {
       saveFailureCount: 0,
       reminderPermission: null,
       setReminderPermission: (reminderPermission) => set({ reminderPermission }),
-      synchronize,
+      synchronizeStorage,
       updateSettings(patch) {
         database.updateSettings(patch);
         commitChange();

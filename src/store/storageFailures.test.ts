@@ -75,7 +75,7 @@ describe.each(['read', 'listKeys'] as const)('a failed %s at start', (operation)
     });
     await upsertUserData(store, { settings: { stage: 'high-school' } });
     storage.failures[operation] = false;
-    await store.getState().synchronize();
+    await store.getState().synchronizeStorage();
     expect((await loadUserData(storage)).settings).toMatchObject({
       stage: 'high-school',
       reminderTime: '07:30',
@@ -87,7 +87,7 @@ describe.each(['read', 'listKeys'] as const)('a failed %s at start', (operation)
     const { storage, store } = await openFailingStore(operation, { settings });
     storage.failures[operation] = false;
     store.getState().completeOnboarding('middle-school');
-    await store.getState().synchronize();
+    await store.getState().synchronizeStorage();
     expect(store.getState().settings).toMatchObject(settings);
     expect((await loadUserData(storage)).settings).toMatchObject(settings);
   });
@@ -95,7 +95,7 @@ describe.each(['read', 'listKeys'] as const)('a failed %s at start', (operation)
   it('uses the stage from Onboarding while it persists', async () => {
     const { store } = await openFailingStore(operation, { settings: { onboarded: true } });
     store.getState().completeOnboarding('middle-school');
-    await store.getState().synchronize();
+    await store.getState().synchronizeStorage();
     expect(store.getState().settings).toMatchObject({ stage: 'middle-school', onboarded: true });
   });
 
@@ -153,9 +153,9 @@ describe('unusable stored text', () => {
 it('removes a record from every key that holds a copy', async () => {
   const text = JSON.stringify([newAttempt]);
   const storage = createMemoryStorage({ [ATTEMPTS_KEY]: text, [`${ATTEMPTS_KEY}:1`]: text });
-  const { removeRecords, synchronize } = (await openStore(storage)).getState();
+  const { removeRecords, synchronizeStorage } = (await openStore(storage)).getState();
   removeRecords('attempts', [newAttempt.id]);
-  await synchronize();
+  await synchronizeStorage();
   expect(storage.items.size).toBe(0);
 });
 

@@ -7,8 +7,8 @@ export type PartialUserData = Partial<Collections> & { settings?: Partial<Settin
 
 /** Upserts records of several entities. Resolves to whether they reached storage. */
 export function upsertUserData(store: AppStore, data: PartialUserData): Promise<boolean> {
-  const { upsertRecords, updateSettings, synchronize } = store.getState();
+  const { upsertRecords, updateSettings, synchronizeStorage } = store.getState();
   COLLECTION_NAMES.forEach((entity) => upsertRecords(entity, data[entity] ?? []));
   if (data.settings) updateSettings(data.settings);
-  return synchronize();
+  return synchronizeStorage();
 }

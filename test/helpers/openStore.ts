@@ -5,7 +5,7 @@ import { createAppStore, type AppStore } from '@/store/createAppStore';
 /** Loads a new store from `storage`, as a restart of the app does. */
 export async function openStore(storage: KeyValueStorage): Promise<AppStore> {
   const store = createAppStore(storage);
-  await store.getState().synchronize();
+  await store.getState().synchronizeStorage();
   return store;
 }
 

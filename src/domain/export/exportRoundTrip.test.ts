@@ -19,7 +19,7 @@ it('restores every record after export, reset and import', async () => {
       const text = formatJsonExport(store.getState(), new Date(0));
 
       store.getState().resetData();
-      await store.getState().synchronize();
+      await store.getState().synchronizeStorage();
       expect(storage.items.size).toBe(0);
 
       await importExportText(store, text);
