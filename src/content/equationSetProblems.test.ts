@@ -39,7 +39,7 @@ const PROBLEM_CASES: ProblemCase[] = [
     },
     0.00365386,
   ],
-  ['electric-kettle', 't', { V: '230 V', R: '26.0 ohm', Q: '315 kJ' }, 154.82],
+  ['electric-kettle', 't', { V: '230 V', R: '26.0 ohm', Q: '315 kJ', eta: '100.0 %' }, 154.82],
   ['rotating-body', 'W', { I: '2.40 kg*m^2', omega_0: '5.00 rad/s', omega: '15.0 rad/s' }, 240],
   ['circular-motion', 'v', { N: '12', t: '8.00 s', r: '0.750 m' }, 7.06858],
   ['spring-oscillator', 'k', { N: '15', t: '12.0 s', m: '0.250 kg' }, 15.4213],
@@ -63,6 +63,137 @@ const PROBLEM_CASES: ProblemCase[] = [
   ['light-beam', 'E_rms', { I: '850 W/m^2' }, 565.881],
   ['compton-scattering', 'phi', { lambda: '20.0 pm', theta: '70.0 deg' }, 0.905174],
   ['radioactive-decay', 'N_d', { N_0: '6.40e12', n: '3.00' }, 5.6e12],
+  [
+    'sticking-collision',
+    'd',
+    { m_1: '1400 kg', u_1: '13.0 m/s', m_2: '950 kg', u_2: '0 m/s', mu: '0.650', g: '9.81 m/s^2' },
+    4.70321,
+  ],
+  [
+    'roller-coaster',
+    'N_top',
+    { h_1: '26.0 m', u: '0 m/s', h_2: '16.0 m', r: '8.00 m', m: '62.0 kg', g: '9.81 m/s^2' },
+    912.33,
+  ],
+  [
+    'spring-oscillator',
+    'x',
+    { m: '0.350 kg', k: '28.0 N/m', A: '5.00 cm', t_x: '0.900 s' },
+    -0.00973066,
+  ],
+  ['gas-under-piston', 'Delta_S', { n: '1.80 mol', f: '5', T_1: '290 K', T_2: '410 K' }, 18.1383],
+  ['thin-lens', 'f', { L: '2.70 m', m: '-14.0' }, 0.168],
+  ['matter-wave', 'lambda', { m: '1.675e-27 kg', T: '320 K' }, 1.40628e-10],
+  ['relativistic-particle', 'v', { p: '620 MeV/c', K: '310 MeV' }, 2.39834e8],
+  ['viscous-flow', 'R', { d: '1.20 mm', L: '0.350 m', eta: '2.80 mPa*s' }, 1.92558e10],
+  ['viscous-flow', 'r', { R: '4.50e9 Pa*s/m^3', L: '0.350 m', eta: '2.80 mPa*s' }, 0.000862956],
+  ['ideal-gas', 'tau', { P: '85.0 kPa', T: '275 K', M: '28.0 g/mol', r: '0.180 nm' }, 1.56734e-10],
+  ['current-in-wire', 'tau', { rho: '2.65e-8 ohm*m', n: '1.81e29 1/m^3' }, 7.3985e-15],
+  [
+    'current-in-wire',
+    'rho',
+    { rho_0: '1.68e-8 ohm*m', alpha: '0.00390 1/K', T_0: '20.0 degC', T: '85.0 degC' },
+    2.10588e-8,
+  ],
+  [
+    'current-in-wire',
+    'T',
+    { R_0: '14.0 ohm', alpha: '0.00450 1/K', T_0: '20.0 degC', V: '24.0 V', I: '0.400 A' },
+    1023.31,
+  ],
+  [
+    'battery-and-load',
+    'I',
+    { N_s: '1', N_p: '3', emf_1: '1.50 V', r_1: '0.900 ohm', R: '2.20 ohm' },
+    0.6,
+  ],
+  [
+    'battery-and-load',
+    'I_1',
+    { N_s: '4', N_p: '2', emf_1: '1.20 V', r_1: '0.150 ohm', R: '3.70 ohm' },
+    0.6,
+  ],
+  ['solenoid', 'L', { N: '900', R: '11.0 cm', A: '1.40 cm^2' }, 0.000206182],
+  ['lc-oscillator', 'Q', { L: '33.0 mH', C: '4.70 uF', V_0: '15.0 V', t: '6.00 ms' }, -6.27639e-5],
+  ['lc-oscillator', 'I', { L: '33.0 mH', C: '4.70 uF', Q_0: '60.0 uC', t: '2.00 ms' }, -0.142261],
+  ['thin-lens', 'd_i', { f_1: '12.0 cm', f_2: '-30.0 cm', d_o: '45.0 cm' }, 0.36],
+  ['thin-lens', 'D', { f: '85.0 mm', N: '2.80' }, 0.0303571],
+  ['resolving-power', 'x', { lambda: '540 nm', N: '11.0' }, 7.2468e-6],
+  ['resolving-power', 'd_min', { lambda: '480 nm', n: '1.51', alpha: '62.0 deg' }, 2.19614e-7],
+  ['refraction', 'theta_a', { n_1: '1.490', n_2: '1.460' }, 0.302062],
+  ['lamp-over-table', 'h', { Phi: '1650 lm', E_0: '120 lx' }, 1.04604],
+  ['lamp-over-table', 'E', { Phi_A: '540 lm', A: '1.80 m^2' }, 300],
+  [
+    'slit-interference',
+    'I_rel',
+    { lambda: '590 nm', d: '0.220 mm', L: '1.60 m', y_P: '5.00 mm' },
+    0.753848,
+  ],
+  [
+    'single-slit',
+    'I',
+    { lambda: '610 nm', a: '3.00 um', theta_P: '17.0 deg', I_0: '40.0 W/m^2' },
+    1.88655,
+  ],
+  ['single-slit', 'theta_P', { lambda: '610 nm', a: '3.00 um', I_rel: '0.500' }, 0.090188],
+  [
+    'glancing-collision',
+    'v_2',
+    { m_1: '2.00 kg', m_2: '3.00 kg', u: '5.00 m/s', theta_1: '40.0 deg', theta_2: '30.0 deg' },
+    2.28013,
+  ],
+  [
+    'glancing-collision',
+    'theta_2',
+    { m_1: '0.160 kg', m_2: '0.160 kg', u: '2.40 m/s', theta_1: '25.0 deg', E_lost: '0 J' },
+    1.13446,
+  ],
+  [
+    'glancing-collision',
+    'v_1',
+    { m_1: '1.00 kg', m_2: '4.00 kg', u: '6.00 m/s', theta_1: '110 deg', E_lost: '0 J' },
+    4.25524,
+  ],
+  [
+    'glancing-collision',
+    'v_2',
+    { m_1: '0.160 kg', m_2: '0.160 kg', u: '2.40 m/s', theta_1: '25.0 deg', v_1: '2.18 m/s' },
+    1.0143,
+  ],
+  ['two-events', 'S', { Delta_t: '2.00 us', Delta_x: '950 m' }, -542998],
+  ['two-events', 'v', { Delta_t: '2.00 us', Delta_x: '950 m', Delta_t_prime: '0 s' }, 1.89212e8],
+  [
+    'two-events',
+    'Delta_t',
+    { Delta_t_prime: '0 s', Delta_x_prime: '240 m', v: '0.600 c' },
+    6.00415e-7,
+  ],
+  ['charged-sphere', 'C', { R: '22.0 cm' }, 2.44783e-11],
+  ['charged-sphere', 'E', { R: '22.0 cm', V: '-35.0 kV', r: '60.0 cm' }, -21388.9],
+  [
+    'angled-pull',
+    'F',
+    { m: '38.0 kg', theta: '32.0 deg', mu: '0.410', a: '0 m/s^2', g: '9.81 m/s^2' },
+    143.469,
+  ],
+  [
+    'angled-pull',
+    'a',
+    { m: '18.0 kg', theta: '-24.0 deg', mu: '0.300', F: '120 N', g: '9.81 m/s^2' },
+    2.33383,
+  ],
+  [
+    'block-up-incline',
+    'F',
+    { m: '14.0 kg', theta: '19.0 deg', mu: '0.240', a: '0.800 m/s^2', g: '9.81 m/s^2' },
+    87.0793,
+  ],
+  [
+    'electric-kettle',
+    'eta',
+    { m: '1.20 kg', c: '4186 J/(kg*K)', Delta_T: '78.0 K', P: '2.20 kW', t: '205 s' },
+    0.868757,
+  ],
 ];
 
 function solveProblem(equationSetId: string, unknown: string, inputs: Record<string, string>) {
@@ -77,6 +208,25 @@ function solveProblem(equationSetId: string, unknown: string, inputs: Record<str
 it.each(PROBLEM_CASES)('%s finds %s from %j', (equationSetId, unknown, inputs, expectedSiValue) => {
   const example = { situation: '', unknown, inputs, expectedSiValues: [expectedSiValue] };
   expect(listExampleProblems(example, solveProblem(equationSetId, unknown, inputs))).toEqual([]);
+});
+
+it('finds a faint single-slit intensity in the central band and in the side band', () => {
+  expect(solveProblem('single-slit', 'beta', { I_rel: '0.0200' })).toMatchObject({
+    roots: [2.7432, 3.6907, 5.4116].map((beta) => ({ siValue: expect.closeTo(beta, 3) })),
+  });
+});
+
+it('finds both lens positions between an object and a screen', () => {
+  expect(solveProblem('thin-lens', 'd_o', { L: '100 cm', f: '21.0 cm' })).toMatchObject({
+    roots: [{ siValue: expect.closeTo(0.3, 6) }, { siValue: expect.closeTo(0.7, 6) }],
+  });
+});
+
+it('rejects a point inside a charged sphere', () => {
+  const inputs = { Q: '5.00 nC', R: '10.0 cm', r: '4.00 cm' };
+  expect(solveProblem('charged-sphere', 'E', inputs)).toMatchObject({
+    error: { code: 'conditionViolated' },
+  });
 });
 
 describe('an overdamped oscillator', () => {

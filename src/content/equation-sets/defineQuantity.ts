@@ -1,6 +1,8 @@
 import type { BoundFormula } from '@/domain/solver/equationSet';
 import type { Relation } from '@/domain/solver/formula';
 
+type Options = Pick<BoundFormula, 'optionalSymbol'> & Pick<Relation, 'conditions'>;
+
 const IDENTITY: Relation = {
   id: 'definition',
   name: 'Definition',
@@ -15,8 +17,13 @@ const IDENTITY: Relation = {
 export function defineQuantity(
   name: string,
   equation: string,
-  options: Pick<BoundFormula, 'optionalSymbol'> = {},
+  { optionalSymbol, conditions }: Options = {},
 ): BoundFormula {
   const [left, right] = equation.split('=');
-  return { getFormula: () => IDENTITY, bindings: { left, right }, name, ...options };
+  return {
+    getFormula: () => ({ ...IDENTITY, conditions }),
+    bindings: { left, right },
+    name,
+    optionalSymbol,
+  };
 }

@@ -314,6 +314,12 @@ export const quantityKinds = {
     'm^3/s L/s L/min cm^3/s m^3/h gal/min',
     MAGNITUDE,
   ),
+  flowResistance: defineKind(
+    'Flow resistance',
+    { M: 1, L: -4, T: -1 },
+    'Pa*s/m^3 kPa*s/L mmHg*min/L',
+    MAGNITUDE,
+  ),
   massFlowRate: defineKind(
     'Mass flow rate',
     { M: 1, T: -1 },

@@ -11,8 +11,20 @@ export const batteryAndLoadSet: EquationSet = {
   stage: 'high-school',
   summary:
     'A real battery loses some voltage across its own internal resistance when it drives a load.',
-  keywords: ['emf', 'internal resistance', 'terminal voltage', 'power', 'efficiency'],
-  assumptions: ['The emf and the internal resistance are constant', 'The wires have no resistance'],
+  keywords: [
+    'emf',
+    'internal resistance',
+    'terminal voltage',
+    'power',
+    'efficiency',
+    'cells in parallel',
+    'cells in series',
+  ],
+  assumptions: [
+    'The emf and the internal resistance are constant',
+    'The wires have no resistance',
+    'The cells are identical; if all are in parallel, each branch has 1 cell',
+  ],
   diagramId: 'circuit-situations/battery-and-load',
   variables: [
     defineVariable('emf', 'Emf', 'voltageMagnitude'),
@@ -27,6 +39,11 @@ export const batteryAndLoadSet: EquationSet = {
     defineVariable('t', 'Time', 'time'),
     defineVariable('E', 'Energy delivered to the load', 'energyMagnitude'),
     defineVariable('V_r', 'Voltage lost inside the battery', 'voltageMagnitude'),
+    defineVariable('N_s', 'Cells in series in each branch', 'count', { min: 1 }),
+    defineVariable('N_p', 'Branches in parallel', 'count', { min: 1 }),
+    defineVariable('emf_1', 'Emf of one cell', 'voltageMagnitude'),
+    defineVariable('r_1', 'Internal resistance of one cell', 'resistance'),
+    defineVariable('I_1', 'Current in one cell', 'currentMagnitude'),
   ],
   equations: [
     bindFormula('battery-load-current'),
@@ -49,6 +66,9 @@ export const batteryAndLoadSet: EquationSet = {
       { V_out: 'eta', V_in: '1', R_1: 'r', R_2: 'R' },
       { name: 'Efficiency from the resistances' },
     ),
+    defineQuantity('Emf of cells in series', 'emf = N_s*emf_1'),
+    defineQuantity('Resistance of the cells together', 'r = N_s*r_1/N_p'),
+    defineQuantity('Parallel branches share the current', 'I = N_p*I_1'),
   ],
   example: {
     situation: 'A 4.50 V battery reads 4.10 V while it lights an 8.20 Ω bulb.',

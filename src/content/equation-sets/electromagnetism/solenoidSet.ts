@@ -6,12 +6,19 @@ import { defineQuantity } from '../defineQuantity';
 
 export const solenoidSet: EquationSet = {
   id: 'solenoid',
-  name: 'Solenoid',
+  name: 'Solenoid or thin toroid',
   branch: 'electromagnetism',
   stage: 'intro-university',
   summary:
     'A long coil makes a uniform field inside itself, stores energy in it and resists changes in its current.',
-  keywords: ['inductance', 'magnetic field', 'stored energy', 'self-induction', 'electromagnet'],
+  keywords: [
+    'inductance',
+    'magnetic field',
+    'stored energy',
+    'self-induction',
+    'electromagnet',
+    'toroidal coil',
+  ],
   assumptions: ['The coil is much longer than it is wide', 'Its core is air or a vacuum'],
   diagramId: 'magnetism-situations/solenoid',
   variables: [
@@ -29,6 +36,9 @@ export const solenoidSet: EquationSet = {
     defineVariable('u_B', 'Energy density', 'energyDensity'),
     defineVariable('Delta_t', 'Time to switch the current off', 'time'),
     defineVariable('emf', 'Average emf while switching off', 'voltageMagnitude'),
+    defineVariable('R', 'Ring radius, if it is bent into a thin toroid', 'length', {
+      defaultUnit: 'cm',
+    }),
   ],
   equations: [
     bindFormula('solenoid-field', { L: 'ell' }),
@@ -46,6 +56,7 @@ export const solenoidSet: EquationSet = {
     bindFormula('inductor-energy'),
     bindFormula('magnetic-energy-density'),
     bindFormula('inductor-emf', { Delta_I: 'I' }),
+    bindFormula('circle-circumference', { C: 'ell', r: 'R' }, { name: 'Length around the ring' }),
   ],
   example: {
     situation: 'A 600-turn coil, 25.0 cm long and 3.00 cm across, carries 2.50 A.',

@@ -36,6 +36,7 @@ export const gasUnderPistonSet: EquationSet = {
     defineVariable('C_P', 'Molar heat capacity at constant pressure', 'molarHeatCapacity'),
     defineVariable('m', 'Mass of the gas', 'mass'),
     defineVariable('M', 'Molar mass', 'molarMass'),
+    defineVariable('Delta_S', 'Entropy change of the gas', 'entropy'),
   ],
   equations: [
     bindFormula('temperature-change'),
@@ -53,6 +54,7 @@ export const gasUnderPistonSet: EquationSet = {
     bindFormula('moles-from-mass'),
     defineQuantity('Internal energy and work at constant pressure', 'Delta_U = C_V*W/gasConstant'),
     defineQuantity('Heat and work at constant pressure', 'Q = C_P*W/gasConstant'),
+    bindFormula('entropy-of-heating', { m: 'n', c: 'C_P' }),
   ],
   example: {
     situation:

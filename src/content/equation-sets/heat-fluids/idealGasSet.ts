@@ -11,8 +11,21 @@ export const idealGasSet: EquationSet = {
   stage: 'high-school',
   summary:
     'Pressure, volume and temperature fix how much gas there is and how fast its molecules move.',
-  keywords: ['ideal gas law', 'moles', 'molecules', 'rms speed', 'kinetic theory', 'density'],
-  assumptions: ['The gas is ideal and in equilibrium', 'The pressure is absolute, not gauge'],
+  keywords: [
+    'ideal gas law',
+    'moles',
+    'molecules',
+    'rms speed',
+    'kinetic theory',
+    'density',
+    'mean free path',
+    'mean free time',
+  ],
+  assumptions: [
+    'The gas is ideal and in equilibrium',
+    'The pressure is absolute, not gauge',
+    'The mean free time uses the rms speed; the mean speed would make it 8.5% longer',
+  ],
   diagramId: 'thermodynamics-situations/ideal-gas',
   variables: [
     defineVariable('P', 'Pressure', 'pressure'),
@@ -27,6 +40,9 @@ export const idealGasSet: EquationSet = {
     defineVariable('v_rms', 'Root-mean-square speed', 'speed'),
     defineVariable('E_k', 'Mean kinetic energy of a molecule', 'energyMagnitude'),
     defineVariable('K', 'Total translational kinetic energy', 'energyMagnitude'),
+    defineVariable('r', 'Radius of a molecule', 'length', { defaultUnit: 'nm' }),
+    defineVariable('lambda', 'Mean free path', 'length'),
+    defineVariable('tau', 'Mean free time', 'time'),
   ],
   equations: [
     bindFormula('ideal-gas-law'),
@@ -42,6 +58,8 @@ export const idealGasSet: EquationSet = {
     bindFormula('mean-molecular-kinetic-energy'),
     defineQuantity('Energy of all the molecules', 'K = N*E_k'),
     defineQuantity('Kinetic energy from pressure and volume', 'K = 3*P*V/2'),
+    bindFormula('mean-free-path'),
+    defineQuantity('Mean free time', 'tau = lambda/v_rms'),
   ],
   example: {
     situation: 'A 12.0 L diving cylinder holds air at 20.0 MPa and 17.0 °C.',

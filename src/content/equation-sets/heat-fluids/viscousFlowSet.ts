@@ -3,6 +3,7 @@ import { defineVariable } from '@/domain/units/variable';
 
 import { bindFormula } from '../bindFormula';
 import { defineQuantity } from '../defineQuantity';
+import { defineRelation } from '../defineRelation';
 
 export const viscousFlowSet: EquationSet = {
   id: 'viscous-flow',
@@ -10,7 +11,15 @@ export const viscousFlowSet: EquationSet = {
   branch: 'heat-fluids',
   stage: 'intro-university',
   summary: 'A pressure difference drives a viscous fluid along a narrow tube.',
-  keywords: ['Poiseuille', 'Reynolds number', 'needle', 'blood flow', 'viscosity', 'laminar'],
+  keywords: [
+    'Poiseuille',
+    'Reynolds number',
+    'needle',
+    'blood flow',
+    'viscosity',
+    'laminar',
+    'flow resistance',
+  ],
   assumptions: [
     'The flow is laminar, which needs a Reynolds number below about 2000',
     'The tube is straight, level and round',
@@ -30,6 +39,8 @@ export const viscousFlowSet: EquationSet = {
     defineVariable('P_2', 'Outlet pressure', 'pressureDifference'),
     defineVariable('V', 'Volume delivered', 'volume'),
     defineVariable('t', 'Time', 'time'),
+    defineVariable('R', 'Flow resistance', 'flowResistance'),
+    defineVariable('P', 'Power to drive the flow', 'power'),
   ],
   equations: [
     bindFormula('poiseuille-law', { P_1: 'Delta_P', P_2: '0' }),
@@ -39,6 +50,13 @@ export const viscousFlowSet: EquationSet = {
     bindFormula('reynolds-number', { L: 'd' }),
     bindFormula('volume-flow-rate'),
     defineQuantity('Average speed of viscous flow', 'v = Delta_P*r^2/(8*eta*L)'),
+    defineQuantity('Flow resistance', 'R = Delta_P/Q'),
+    defineRelation('Resistance of a round tube', 'R = 8*eta*L/(pi*r^4)', {
+      eta: ['pi*r^4*R/(8*L)'],
+      L: ['pi*r^4*R/(8*eta)'],
+      r: ['(8*eta*L/(pi*R))^(1/4)'],
+    }),
+    bindFormula('fluid-power', { Delta_p: 'Delta_P' }),
   ],
   example: {
     situation:

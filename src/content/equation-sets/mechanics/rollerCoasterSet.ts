@@ -10,11 +10,19 @@ export const rollerCoasterSet: EquationSet = {
   branch: 'mechanics',
   stage: 'high-school',
   summary: 'A car coasts from one height to another, trading potential energy for kinetic energy.',
-  keywords: ['roller coaster', 'conservation of energy', 'slide', 'hill', 'mechanical energy'],
+  keywords: [
+    'roller coaster',
+    'conservation of energy',
+    'slide',
+    'hill',
+    'mechanical energy',
+    'loop',
+  ],
   assumptions: [
     'Friction and air resistance are negligible',
     'Nothing drives or brakes the car',
     'Both heights are measured upward from the same level',
+    'At the top of a loop, a negative normal force means that the car must be held on',
   ],
   diagramId: 'energy-situations/roller-coaster',
   variables: [
@@ -29,6 +37,10 @@ export const rollerCoasterSet: EquationSet = {
     defineVariable('K_2', 'Final kinetic energy', 'energyMagnitude'),
     defineVariable('U_2', 'Final potential energy', 'energy'),
     defineVariable('E', 'Mechanical energy', 'energy'),
+    defineVariable('r', 'Radius of the track at the final point', 'length'),
+    defineVariable('a_c', 'Centripetal acceleration there', 'accelerationMagnitude'),
+    defineVariable('N_top', 'Normal force, if that is the top of a loop', 'force'),
+    defineVariable('N_dip', 'Normal force, if that is the bottom of a dip', 'forceMagnitude'),
   ],
   equations: [
     bindFormula('mechanical-energy-conservation'),
@@ -38,6 +50,9 @@ export const rollerCoasterSet: EquationSet = {
     bindFormula('gravitational-potential-energy', { E_p: 'U_2', h: 'h_2' }),
     defineQuantity('Mechanical energy at the start', 'E = K_1 + U_1'),
     defineQuantity('Mechanical energy at the end', 'E = K_2 + U_2'),
+    bindFormula('centripetal-acceleration'),
+    defineQuantity('Forces at the top of a loop', 'N_top = m*(a_c - g)'),
+    bindFormula('apparent-weight', { N: 'N_dip', a: 'a_c' }),
   ],
   example: {
     situation:

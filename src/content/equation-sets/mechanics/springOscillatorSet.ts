@@ -22,6 +22,7 @@ export const springOscillatorSet: EquationSet = {
     "The spring is light and obeys Hooke's law",
     'There is no damping',
     'Displacement and energy are measured from the rest position',
+    'A displacement gives the first time that the mass reaches it',
   ],
   diagramId: 'oscillation-situations/spring-oscillator',
   variables: [
@@ -44,6 +45,7 @@ export const springOscillatorSet: EquationSet = {
     defineVariable('a', 'Acceleration at that moment', 'acceleration'),
     defineVariable('N', 'Number of full oscillations', 'count'),
     defineVariable('t', 'Time for those oscillations', 'time'),
+    defineVariable('t_x', 'Time from release at +A to that moment', 'time'),
   ],
   equations: [
     bindFormula('spring-period'),
@@ -78,6 +80,7 @@ export const springOscillatorSet: EquationSet = {
     bindFormula('frequency-from-count'),
     defineQuantity('Greatest acceleration and speed', 'a_max = omega*v_max'),
     defineQuantity('Stretch at rest, with the mass canceled', 'x_0 = g/omega^2'),
+    defineQuantity('Displacement after release', 'x = A*cos(omega*t_x)', { optionalSymbol: 't_x' }),
   ],
   example: {
     situation:

@@ -31,6 +31,9 @@ export const stickingCollisionSet: EquationSet = {
     defineVariable('Delta_K', 'Change in kinetic energy', 'energy'),
     defineVariable('t', 'Duration of the impact', 'time'),
     defineVariable('F', 'Average force on the second object', 'force'),
+    defineVariable('mu', 'Coefficient of friction, if they then skid', 'frictionCoefficient'),
+    defineVariable('g', 'Gravity', 'gravity'),
+    defineVariable('d', 'Distance skidded on level ground', 'length'),
   ],
   equations: [
     bindFormula('perfectly-inelastic-collision'),
@@ -42,6 +45,7 @@ export const stickingCollisionSet: EquationSet = {
     bindFormula('kinetic-energy', { E_k: 'K_f', m: 'm_1 + m_2' }, { name: 'Kinetic energy after' }),
     defineQuantity('Change in kinetic energy', 'Delta_K = K_f - K_i'),
     bindFormula('impulse-momentum', { m: 'm_2', u: 'u_2' }),
+    bindFormula('skid-distance'),
   ],
   example: {
     situation: 'A 24.0 t freight car rolling at 1.80 m/s couples to a 36.0 t car at rest.',

@@ -21,6 +21,7 @@ export const matterWaveSet: EquationSet = {
     defineVariable('q', 'Size of the charge', 'chargeMagnitude'),
     defineVariable('V', 'Accelerating voltage', 'voltageMagnitude'),
     defineVariable('k', 'Wave number', 'wavenumber'),
+    defineVariable('T', 'Temperature with this mean kinetic energy', 'temperature'),
   ],
   equations: [
     bindFormula('de-broglie-wavelength'),
@@ -34,6 +35,7 @@ export const matterWaveSet: EquationSet = {
       { name: 'Energy gained across a voltage' },
     ),
     bindFormula('wave-number'),
+    bindFormula('mean-molecular-kinetic-energy', { E_k: 'K' }),
   ],
   example: {
     situation: 'Electrons in a diffraction tube are accelerated through 3.50 kV.',

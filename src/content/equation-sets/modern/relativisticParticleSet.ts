@@ -63,6 +63,7 @@ export const relativisticParticleSet: EquationSet = {
       { name: 'Energy gained across a voltage' },
     ),
     defineQuantity('Spacetime interval', 'Delta_t^2 = Delta_t_0^2 + (L_0/speedOfLight)^2'),
+    bindFormula('momentum-from-kinetic-energy'),
   ],
   example: {
     situation:

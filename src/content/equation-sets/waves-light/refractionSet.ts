@@ -2,6 +2,7 @@ import type { EquationSet } from '@/domain/solver/equationSet';
 import { defineVariable } from '@/domain/units/variable';
 
 import { bindFormula } from '../bindFormula';
+import { defineQuantity } from '../defineQuantity';
 
 export const refractionSet: EquationSet = {
   id: 'refraction',
@@ -16,10 +17,13 @@ export const refractionSet: EquationSet = {
     'critical angle',
     'Brewster angle',
     'speed of light',
+    'optical fiber',
+    'numerical aperture',
   ],
   assumptions: [
     'Both materials are transparent and uniform',
     'Angles are measured from the normal',
+    'In an optical fiber, the first material is the core and the second is the cladding',
   ],
   diagramId: 'optics-situations/refraction',
   variables: [
@@ -39,6 +43,11 @@ export const refractionSet: EquationSet = {
       defaultUnit: 'nm',
     }),
     defineVariable('f', 'Frequency', 'frequency'),
+    defineVariable('NA', 'Numerical aperture of a fiber', 'coefficient'),
+    defineVariable('theta_a', 'Acceptance half-angle in air', 'angle', {
+      min: 0,
+      max: Math.PI / 2,
+    }),
   ],
   equations: [
     bindFormula('snells-law', {}, { optionalSymbol: 'theta_2' }),
@@ -49,6 +58,8 @@ export const refractionSet: EquationSet = {
     bindFormula('wavelength-in-medium', { lambda_n: 'lambda_1', lambda: 'lambda_0', n: 'n_1' }),
     bindFormula('wavelength-in-medium', { lambda_n: 'lambda_2', lambda: 'lambda_0', n: 'n_2' }),
     bindFormula('light-wave-speed', { lambda: 'lambda_0' }),
+    defineQuantity('Numerical aperture', 'NA^2 = n_1^2 - n_2^2', { optionalSymbol: 'NA' }),
+    defineQuantity('Acceptance angle', 'NA = sin(theta_a)', { optionalSymbol: 'theta_a' }),
   ],
   example: {
     situation: 'A ray in air meets a plastic block at 52.0° and continues inside at 32.0°.',

@@ -1,8 +1,10 @@
 import type { EquationSet } from '@/domain/solver/equationSet';
+import { NUMERIC } from '@/domain/solver/formula';
 import { defineVariable } from '@/domain/units/variable';
 
 import { bindFormula } from '../bindFormula';
 import { defineQuantity } from '../defineQuantity';
+import { defineRelation } from '../defineRelation';
 
 export const singleSlitSet: EquationSet = {
   id: 'single-slit',
@@ -11,10 +13,11 @@ export const singleSlitSet: EquationSet = {
   stage: 'intro-university',
   summary:
     'Light spreads after a narrow slit into a wide central band with dark fringes on each side.',
-  keywords: ['diffraction', 'central maximum', 'dark fringe', 'slit width'],
+  keywords: ['diffraction', 'central maximum', 'dark fringe', 'slit width', 'intensity'],
   assumptions: [
     'The light has one wavelength and meets the slit head-on',
     'The screen is far away compared with the slit width',
+    'A relative intensity under 4.7% also occurs in the side bands',
   ],
   diagramId: 'optics-situations/single-slit',
   variables: [
@@ -35,6 +38,20 @@ export const singleSlitSet: EquationSet = {
     defineVariable('m', 'Order of another dark fringe', 'quantumNumber'),
     defineVariable('theta', 'Angle of that fringe', 'angle', { min: 0, max: Math.PI / 2 }),
     defineVariable('y', 'Distance of that fringe from the center', 'length', { defaultUnit: 'cm' }),
+    defineVariable('I_rel', 'Intensity at any point, relative to the center', 'fraction'),
+    defineVariable('beta', 'Half the phase difference across the slit', 'angle', {
+      min: 0,
+      // The bound puts a sample of the numeric search on every dark fringe, so no band is skipped.
+      max: 10 * Math.PI,
+      limitReason: 'Intensities are given out to the tenth dark fringe.',
+      defaultUnit: 'rad',
+    }),
+    defineVariable('theta_P', 'Angle of that point', 'angle', { min: 0, max: Math.PI / 2 }),
+    defineVariable('y_P', 'Distance of that point from the center', 'length', {
+      defaultUnit: 'cm',
+    }),
+    defineVariable('I_0', 'Intensity at the center', 'intensity'),
+    defineVariable('I', 'Intensity at that point', 'intensity'),
   ],
   equations: [
     bindFormula('single-slit-minima', { m: '1', theta: 'theta_1' }, { name: 'First dark fringe' }),
@@ -43,6 +60,10 @@ export const singleSlitSet: EquationSet = {
     bindFormula('single-slit-minima'),
     defineQuantity('Position on the screen', 'y = L*tan(theta)'),
     defineQuantity('Angle of a higher order', 'sin(theta) = m*sin(theta_1)'),
+    defineQuantity('Phase across the slit', 'beta = pi*a*sin(theta_P)/lambda'),
+    defineRelation('Single-slit intensity', 'I_rel = (sin(beta)/beta)^2', { beta: NUMERIC }),
+    defineQuantity('Position on the screen', 'y_P = L*tan(theta_P)'),
+    defineQuantity('Relative intensity', 'I_rel = I/I_0'),
   ],
   example: {
     situation:

@@ -17,10 +17,13 @@ export const slitInterferenceSet: EquationSet = {
     'diffraction grating',
     'fringe',
     'lines per millimeter',
+    'intensity',
   ],
   assumptions: [
     'The light has one wavelength and meets the slits head-on',
     'The screen is far away compared with the slit spacing',
+    'Intensities apply to two very narrow slits, not to a grating',
+    'An intensity gives the nearest such point to the center',
   ],
   diagramId: 'optics-situations/slit-interference',
   variables: [
@@ -43,6 +46,17 @@ export const slitInterferenceSet: EquationSet = {
     }),
     defineVariable('Delta_x', 'Path difference', 'length', { defaultUnit: 'nm' }),
     defineVariable('f', 'Frequency', 'frequency'),
+    defineVariable('I_rel', 'Intensity at any point, relative to the center', 'fraction'),
+    defineVariable('phi', 'Phase difference at that point', 'angle', {
+      min: 0,
+      defaultUnit: 'rad',
+    }),
+    defineVariable('theta_P', 'Angle of that point', 'angle', { min: 0, max: Math.PI / 2 }),
+    defineVariable('y_P', 'Distance of that point from the center', 'length', {
+      defaultUnit: 'cm',
+    }),
+    defineVariable('I_0', 'Intensity at the center', 'intensity'),
+    defineVariable('I', 'Intensity at that point', 'intensity'),
   ],
   equations: [
     bindFormula('double-slit-maxima'),
@@ -57,6 +71,10 @@ export const slitInterferenceSet: EquationSet = {
     defineQuantity('Path difference at a bright fringe', 'Delta_x = m*lambda'),
     bindFormula('light-wave-speed'),
     defineQuantity('Angle of a higher order', 'sin(theta) = m*sin(theta_1)'),
+    bindFormula('path-phase-difference', { Delta_phi: 'phi', Delta_x: 'd*sin(theta_P)' }),
+    defineQuantity('Double-slit intensity', 'I_rel = cos(phi/2)^2'),
+    defineQuantity('Position on the screen', 'y_P = L*tan(theta_P)'),
+    defineQuantity('Relative intensity', 'I_rel = I/I_0'),
   ],
   example: {
     situation:

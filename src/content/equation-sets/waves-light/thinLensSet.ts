@@ -3,6 +3,7 @@ import { defineVariable } from '@/domain/units/variable';
 
 import { bindFormula } from '../bindFormula';
 import { defineQuantity } from '../defineQuantity';
+import { defineRelation } from '../defineRelation';
 
 export const thinLensSet: EquationSet = {
   id: 'thin-lens',
@@ -10,11 +11,22 @@ export const thinLensSet: EquationSet = {
   branch: 'waves-light',
   stage: 'high-school',
   summary: 'A thin lens forms an image whose position and size depend on where the object is.',
-  keywords: ['focal length', 'magnification', 'diopter', 'real image', 'virtual image', 'camera'],
+  keywords: [
+    'focal length',
+    'magnification',
+    'diopter',
+    'real image',
+    'virtual image',
+    'camera',
+    'lenses in contact',
+    'f-number',
+    'f-stop',
+  ],
   assumptions: [
     'The lens is thin and in air, and the rays stay near its axis',
     'A diverging lens has a negative focal length',
     'A virtual image has a negative distance, and an inverted image a negative height',
+    'Two thin lenses in contact act as one lens',
   ],
   diagramId: 'optics-situations/thin-lens',
   variables: [
@@ -32,6 +44,17 @@ export const thinLensSet: EquationSet = {
     defineVariable('R_2', 'Back radius (negative if convex)', 'displacement', {
       defaultUnit: 'cm',
     }),
+    defineVariable('f_1', 'First focal length, for two lenses in contact', 'displacement', {
+      defaultUnit: 'cm',
+    }),
+    defineVariable('f_2', 'Second focal length', 'displacement', { defaultUnit: 'cm' }),
+    defineVariable('P_1', 'Power of the first lens', 'opticalPower'),
+    defineVariable('P_2', 'Power of the second lens', 'opticalPower'),
+    defineVariable('D', 'Diameter of the aperture', 'length', { defaultUnit: 'mm' }),
+    defineVariable('N', 'F-number of a converging lens', 'coefficient'),
+    defineVariable('L', 'Distance from the object to the image', 'displacement', {
+      defaultUnit: 'cm',
+    }),
   ],
   equations: [
     bindFormula('thin-lens-equation'),
@@ -41,6 +64,16 @@ export const thinLensSet: EquationSet = {
     bindFormula('lens-power-distances'),
     defineQuantity('Object distance for a magnification', 'd_o = f*(1 - 1/m)'),
     bindFormula('lensmakers-equation', { n_0: '1' }),
+    bindFormula('lens-power', { P: 'P_1', f: 'f_1' }),
+    bindFormula('lens-power', { P: 'P_2', f: 'f_2' }),
+    defineQuantity('Lenses in contact', 'P = P_1 + P_2'),
+    defineQuantity('F-number', 'N = f/D', { optionalSymbol: 'N' }),
+    defineQuantity('Object to image', 'L = d_o + d_i'),
+    defineQuantity('Object to image, from the magnification', 'L = d_o*(1 - m)'),
+    defineRelation('Lens between an object and a screen', 'f = d_o*(L - d_o)/L', {
+      d_o: ['(L - sqrt(L^2 - 4*f*L))/2', '(L + sqrt(L^2 - 4*f*L))/2'],
+      L: ['d_o^2/(d_o - f)'],
+    }),
   ],
   example: {
     situation:

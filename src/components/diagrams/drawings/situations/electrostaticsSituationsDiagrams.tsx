@@ -7,6 +7,7 @@ import {
   Circle,
   createRange,
   Dimension,
+  Dots,
   Ellipse,
   Group,
   interpolatePoint,
@@ -153,5 +154,36 @@ export const electrostaticsSituationsDiagrams: Scenes = {
         <Dimension from={[34, 202]} to={[34, 68]} label="$d$" />
       </>
     ),
+  },
+
+  'charged-sphere': {
+    description:
+      'A metal sphere of radius R at potential V carries a charge Q spread over its surface. The field E points straight outward, and is marked at a distance r from the center.',
+    draw: () => {
+      const center: Point = [136, 135];
+      return (
+        <>
+          <Circle at={center} radius={72} fill="canvas" color="muted" strokeWidth={3} />
+          {createRange(18, 342, 10).map((angle) => (
+            <Group key={angle}>
+              <Arrow
+                from={movePoint(center, 80, angle)}
+                length={36}
+                angle={angle}
+                color="yellow"
+                strokeWidth={1.5}
+              />
+              <Charge at={movePoint(center, 72, angle)} sign="+" radius={8} />
+            </Group>
+          ))}
+          <Dimension from={movePoint(center, 72, 144)} to={center} color="link" label="$R$" />
+          <Line from={center} to={[276, 135]} dash="dashed" strokeWidth={1.5} />
+          <Label at={[256, 135]} side="below" text="$r$" />
+          <Arrow from={[276, 135]} length={26} angle={0} color="yellow" label="$E$" />
+          <Dots points={[center, [276, 135]]} color="foreground" />
+          <Label at={[136, 166]} text="$Q,\ V$" color="coral" />
+        </>
+      );
+    },
   },
 };

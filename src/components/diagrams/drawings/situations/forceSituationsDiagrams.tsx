@@ -342,4 +342,80 @@ export const forceSituationsDiagrams: Scenes = {
       </>
     ),
   },
+
+  'angled-pull': {
+    description:
+      'A force F pulls a crate of mass m at an angle theta above the floor. Its forward part, F sub x, acts against friction f, and the floor pushes up with N. The crate moves a distance s. Forward is positive.',
+    draw: () => {
+      const hook: Point = [160, 146];
+      const tip = movePoint(hook, 136, 34);
+      return (
+        <>
+          <PositiveDirection at={[24, 36]} />
+          <Ground from={[18, 190]} to={[332, 190]} />
+          <Line from={tip} to={[tip[0], hook[1]]} dash="dotted" strokeWidth={1.5} />
+          <AngleArc at={hook} angles={[0, 34]} radius={46} label="$\theta$" />
+          <Arrow from={hook} to={[tip[0], hook[1]]} color="coral" dash="dashed" label="$F_x$" />
+          <Arrow from={hook} to={tip} color="coral" label="$F$" />
+          <Arrow from={[123, 118]} length={54} angle={90} color="blue" label="$N$" />
+          <Arrow from={[86, 176]} length={42} angle={180} color="teal" label="$f$" />
+          <Block at={[123, 152]} width={74} height={74} label="$m$" />
+          <Dimension from={[300, 224]} to={[123, 224]} color="link" label="$s$" />
+        </>
+      );
+    },
+  },
+
+  'block-up-incline': {
+    description:
+      'A force F pushes a block a distance s up a slope of angle theta, and it gains height h. Its weight pulls down, the normal force N pushes out of the slope and friction f points down the slope. Up the slope is positive.',
+    draw: () => {
+      const foot: Point = [24, 244];
+      const slope = 29;
+      const [start, end, top] = [140, 290, 310].map((length) => movePoint(foot, length, slope));
+      const center = movePoint(start, 21, slope + 90);
+      return (
+        <>
+          <Incline foot={foot} top={top} />
+          <AngleArc at={foot} angles={[0, slope]} radius={48} label="$\theta$" />
+          <Line from={start} to={[310, start[1]]} dash="dotted" strokeWidth={1.5} />
+          <Line from={end} to={[310, end[1]]} dash="dotted" strokeWidth={1.5} />
+          <Dimension from={[310, end[1]]} to={[310, start[1]]} label="$h$" />
+          <Dimension from={end} to={start} offset={12} color="link" label="$s$" />
+          <Block at={center} angle={slope} />
+          <Arrow
+            from={center}
+            length={64}
+            angle={-90}
+            color="coral"
+            label="$mg$"
+            labelSide="right"
+          />
+          <Arrow
+            from={center}
+            length={64 * cosDegrees(slope)}
+            angle={slope + 90}
+            color="blue"
+            label="$N$"
+          />
+          <Arrow
+            from={movePoint(center, 28, slope)}
+            length={72}
+            angle={slope}
+            color="yellow"
+            label="$F$"
+          />
+          <Arrow
+            from={movePoint(center, -28, slope)}
+            length={26}
+            angle={slope + 180}
+            color="teal"
+            label="$f$"
+          />
+          <Dot at={center} color="onBrand" />
+          <PositiveDirection at={[30, 56]} angle={slope} />
+        </>
+      );
+    },
+  },
 };

@@ -22,9 +22,11 @@ import {
   PlotCurve,
   PlotPoint,
   type Point,
+  Polyline,
   Rect,
   type Scenes,
   Star,
+  toDegrees,
 } from '@/components/diagrams/kit';
 
 import { GOLDEN_ANGLE } from '../shared/goldenAngle';
@@ -209,5 +211,35 @@ export const highEnergySituationsDiagrams: Scenes = {
         <Dimension from={[306, 224]} to={[90, 224]} label="$d$" />
       </>
     ),
+  },
+
+  'two-events': {
+    description:
+      'A spacetime diagram shows two events, delta x and c delta t apart in the lab. The axes of the moving frame tilt toward the diagonal path of light. The interval S between the events is the same in both frames.',
+    draw: () => {
+      const origin: Point = [76, 222];
+      const event: Point = [176, 82];
+      const tilt = toDegrees(Math.atan(0.3));
+      return (
+        <>
+          <Line from={origin} to={movePoint(origin, 250, 45)} color="yellow" dash="dashed" />
+          <Label at={movePoint(origin, 250, 45)} side="right" text="Light" color="yellow" />
+          <Arrow from={origin} length={230} angle={0} color="muted" label="$x$" />
+          <Arrow from={origin} length={182} angle={90} color="muted" label="$ct$" />
+          <Arrow from={origin} length={230} angle={tilt} color="teal" label="$x'$" />
+          <Arrow from={origin} length={186} angle={90 - tilt} color="teal" label="$ct'$" />
+          <Polyline
+            points={[[origin[0], event[1]], event, [event[0], origin[1]]]}
+            dash="dotted"
+            strokeWidth={1.5}
+          />
+          <Dimension from={origin} to={[origin[0], event[1]]} offset={14} label="$c\Delta t$" />
+          <Dimension from={[event[0], origin[1]]} to={origin} offset={14} label="$\Delta x$" />
+          <Line from={origin} to={event} color="coral" strokeWidth={3} />
+          <Dots points={[origin, event]} radius={6} color="coral" />
+          <Label at={[136, 112]} text="$S$" color="coral" />
+        </>
+      );
+    },
   },
 };

@@ -2,10 +2,14 @@ import {
   addVectors,
   AngleArc,
   Arrow,
+  Ball,
   Block,
+  Circle,
+  cosDegrees,
   Dimension,
   Dots,
   Ground,
+  Group,
   Label,
   Line,
   Lines,
@@ -167,5 +171,50 @@ export const momentumSituationsDiagrams: Scenes = {
         <Label at={[278, 126]} side="right" text="$m_f$" color="foreground" />
       </>
     ),
+  },
+
+  'glancing-collision': {
+    description:
+      'Seen from above, a ball m sub 1 at speed u strikes a ball m sub 2 at rest. They leave on opposite sides of its path, at speeds v sub 1 and v sub 2 and angles theta sub 1 and theta sub 2.',
+    draw: () => {
+      const impact: Point = [156, 128];
+      const speed = 76;
+      // With equal masses and no energy lost, the paths are 90° apart and each speed is u cos θ.
+      return (
+        <>
+          <Line from={[56, 128]} to={[330, 128]} dash="dashed" strokeWidth={1.5} />
+          <Arrow from={[56, 128]} length={speed} angle={0} color="teal" label="$u$" labelAt={0.5} />
+          <Ball at={[38, 128]} radius={19} color="brand" label="$m_1$" />
+          <Circle at={impact} radius={19} color="blue" dash="dashed" />
+          {[36, -54].map((angle, index) => (
+            <Group key={angle} at={impact}>
+              <AngleArc
+                at={[0, 0]}
+                angles={[0, angle]}
+                radius={44}
+                label={`$\\theta_${index + 1}$`}
+              />
+              <Group angle={angle}>
+                <Line from={[0, 0]} to={[92, 0]} dash="dotted" strokeWidth={1.5} />
+                <Ball
+                  at={[92, 0]}
+                  radius={19}
+                  color={index ? 'blue' : 'brand'}
+                  label={`$m_${index + 1}$`}
+                />
+              </Group>
+              <Arrow
+                from={movePoint([0, 0], 111, angle)}
+                length={speed * cosDegrees(angle)}
+                angle={angle}
+                color="teal"
+                label={`$v_${index + 1}$`}
+                labelAt={0.5}
+              />
+            </Group>
+          ))}
+        </>
+      );
+    },
   },
 };

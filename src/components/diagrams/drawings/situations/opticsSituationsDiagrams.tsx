@@ -520,4 +520,38 @@ export const opticsSituationsDiagrams: Scenes = {
       </>
     ),
   },
+
+  'lamp-over-table': {
+    description:
+      'A lamp with luminous flux phi hangs at height h above a table. The illuminance is E sub 0 directly below it. A patch a distance x along the table is a distance d from the lamp, at an angle theta, and has illuminance E.',
+    draw: () => {
+      const lamp: Point = [96, 56];
+      const patch: Point = [268, 196];
+      return (
+        <>
+          <Polygon points={[lamp, [244, 196], [292, 196]]} fill="yellow" opacity={0.2} />
+          <Rect from={[24, 196]} to={[326, 224]} fill="canvas" color="outline" />
+          <Ray points={[lamp, [96, 196]]} />
+          <Ray points={[lamp, patch]} />
+          <AngleArc
+            at={lamp}
+            angles={[-90, getAngle(lamp, patch)]}
+            radius={50}
+            color="link"
+            label="$\theta$"
+          />
+          <Line from={[96, 14]} to={lamp} color="muted" />
+          <Star at={lamp} radius={15} />
+          <Rect from={[88, 28]} to={[104, 44]} fill="muted" />
+          <Line from={[244, 196]} to={[292, 196]} color="coral" strokeWidth={5} />
+          <Label at={[152, 38]} text="$\Phi,\ I$" color="yellow" />
+          <Label at={[204, 114]} text="$d$" color="yellow" />
+          <Label at={[96, 210]} text="$E_0$" color="foreground" />
+          <Label at={[268, 211]} text="$E,\ A$" color="coral" />
+          <Dimension from={[48, 196]} to={[48, 56]} label="$h$" />
+          <Dimension from={[268, 236]} to={[96, 236]} label="$x$" />
+        </>
+      );
+    },
+  },
 };

@@ -6,6 +6,7 @@ import {
   type ColorToken,
   createPlot,
   Dimension,
+  getOscillation,
   Inductor,
   Label,
   Line,
@@ -61,7 +62,7 @@ function TransientGraph({ symbol, limitSymbol, color, isRising = false }: Transi
   );
 }
 
-/** The resistor and wires through which a part on the left side discharges, clockwise. */
+/** The wires through which a part on the left side discharges, clockwise. */
 function DischargeLoop() {
   return (
     <>
@@ -74,7 +75,6 @@ function DischargeLoop() {
           ]}
         />
       ))}
-      <Resistor from={[RIGHT, TOP]} to={[RIGHT, BOTTOM]} color="link" label="$R$" />
       <CurrentMarker at={[179, TOP]} />
     </>
   );
@@ -113,6 +113,7 @@ export const reactiveCircuitSituationsDiagrams: Scenes = {
     draw: () => (
       <>
         <DischargeLoop />
+        <Resistor from={[RIGHT, TOP]} to={[RIGHT, BOTTOM]} color="link" label="$R$" />
         <ChargedCapacitor x={LEFT} />
         <TransientGraph symbol="$V$" limitSymbol="$V_0$" color="blue" />
       </>
@@ -125,6 +126,7 @@ export const reactiveCircuitSituationsDiagrams: Scenes = {
     draw: () => (
       <>
         <DischargeLoop />
+        <Resistor from={[RIGHT, TOP]} to={[RIGHT, BOTTOM]} color="link" label="$R$" />
         <Inductor from={[LEFT, BOTTOM]} to={[LEFT, TOP]} color="coral" label="$L$" />
         <TransientGraph symbol="$I$" limitSymbol="$I_0$" color="teal" />
       </>
@@ -180,5 +182,44 @@ export const reactiveCircuitSituationsDiagrams: Scenes = {
         <CurrentMarker at={[80, 202]} angle={180} label="$I_\mathrm{rms}$" />
       </>
     ),
+  },
+
+  'lc-oscillator': {
+    description:
+      'A charged capacitor C drives a current I through a coil L. Over one period T, a graph shows the charge Q as a cosine and the current as a sine, which peaks when the charge is zero.',
+    draw: () => {
+      const plot = createPlot({
+        x: [0, 1.1],
+        y: [-1, 1],
+        left: 62,
+        right: 290,
+        top: 162,
+        bottom: 246,
+      });
+      return (
+        <>
+          <DischargeLoop />
+          <ChargedCapacitor x={LEFT} />
+          <Inductor from={[RIGHT, TOP]} to={[RIGHT, BOTTOM]} color="coral" label="$L$" />
+          <Axes plot={plot} yTicks={[[1, '$Q_0$']]} />
+          <PlotCurve
+            plot={plot}
+            range={[0, 1]}
+            getY={(phase) => getOscillation(phase + 0.25)}
+            color="blue"
+          />
+          <PlotCurve
+            plot={plot}
+            range={[0, 1]}
+            getY={(phase) => getOscillation(phase)}
+            color="teal"
+          />
+          <Label at={plot.toCanvas(1, 1)} side="right" text="$Q$" color="blue" />
+          <Label at={plot.toCanvas(0.36, 0.8)} side="above-right" text="$I$" color="teal" />
+          <Label at={plot.toCanvas(1, 0)} side="below-right" text="$T$" />
+          <Label at={[318, 204]} text="$t$" />
+        </>
+      );
+    },
   },
 };
