@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { App } from '@/App';
 import { createSponsorAdSlot } from '@/components/ads/createSponsorAdSlot';
+import { APP_KEY_PREFIX } from '@/store/storageKeys';
 
 import { createBrowserServices } from './createBrowserServices';
 import { placeholderAdSlot } from './placeholderAdSlot';
@@ -25,7 +26,7 @@ const services = {
 
 /** Seeds empty storage only, so that reloading the page behaves as a restart of the app. */
 async function seedEmptyStorage() {
-  if ((await services.storage.getAllKeys()).some((key) => key.startsWith('fulcrum:'))) return;
+  if ((await services.storage.getAllKeys()).some((key) => key.startsWith(APP_KEY_PREFIX))) return;
   if (hasSampleData) await seedStorage(services.storage, createSampleData(services.clock.now()));
   if (data) await seedStorage(services.storage, data);
 }

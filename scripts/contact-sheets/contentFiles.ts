@@ -6,6 +6,8 @@ import path from 'node:path';
 
 import type { Scene, Scenes } from '@/components/diagrams/scene/scene';
 
+import { getDrawingFileId } from '../getDrawingFileId';
+
 const DRAWINGS_DIRECTORY = 'src/components/diagrams/drawings';
 const DRAWING_FILE_SUFFIX = 'Diagrams.tsx';
 
@@ -20,10 +22,7 @@ const topicFiles = listFiles('src/content/topics');
 const drawingFilesById = new Map(
   listFiles(DRAWINGS_DIRECTORY)
     .filter((file) => file.endsWith(DRAWING_FILE_SUFFIX))
-    .map((file) => [
-      path.basename(file, DRAWING_FILE_SUFFIX).replace(/[A-Z]/g, '-$&').toLowerCase(),
-      file,
-    ]),
+    .map((file) => [getDrawingFileId(path.basename(file, '.tsx')), file]),
 );
 
 export const drawingFileIds = Array.from(drawingFilesById.keys());

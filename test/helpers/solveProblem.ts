@@ -1,5 +1,6 @@
 import { findEquationSet } from '@/content/equationSetCatalog';
 import { findFormula } from '@/content/formulaCatalog';
+import { isFormula, type SolverModel } from '@/domain/problems/problem';
 import { createExampleRequest } from '@/domain/solver/createExampleRequest';
 import { describeSolveError } from '@/domain/solver/describeSolveError';
 import type { EquationSet } from '@/domain/solver/equationSet';
@@ -8,7 +9,6 @@ import { solveEquationSet } from '@/domain/solver/solveEquationSet';
 import { solveFormula } from '@/domain/solver/solveFormula';
 import { buildWorkedSolution } from '@/domain/solver/worked/buildWorkedSolution';
 
-type Model = Formula | EquationSet;
 type Inputs = Record<string, string>;
 
 export function getFormula(id: string): Formula {
@@ -23,24 +23,29 @@ export function getEquationSet(id: string): EquationSet {
   return equationSet;
 }
 
-export function solveProblem(model: Model, unknown: string, inputs: Inputs) {
+export function solveProblem(model: SolverModel, unknown: string, inputs: Inputs) {
   const request = createExampleRequest(model.variables, { unknown, inputs });
-  return 'equations' in model ? solveEquationSet(model, request) : solveFormula(model, request);
+  return isFormula(model) ? solveFormula(model, request) : solveEquationSet(model, request);
 }
 
-export function getWorkedSolution(model: Model, unknown: string, inputs: Inputs, unitId?: string) {
+export function getWorkedSolution(
+  model: SolverModel,
+  unknown: string,
+  inputs: Inputs,
+  unitId?: string,
+) {
   const result = solveProblem(model, unknown, inputs);
   if (!result.ok) throw new Error(`Solving "${model.id}" failed with "${result.error.code}"`);
   return buildWorkedSolution(model, result, unitId);
 }
 
 /** Returns each root as the result card prints it. */
-export function getAnswers(model: Model, unknown: string, inputs: Inputs, unitId?: string) {
+export function getAnswers(model: SolverModel, unknown: string, inputs: Inputs, unitId?: string) {
   const { results } = getWorkedSolution(model, unknown, inputs, unitId);
   return results.map((result) => result.quantity.plain);
 }
 
-export function getErrorText(model: Model, unknown: string, inputs: Inputs) {
+export function getErrorText(model: SolverModel, unknown: string, inputs: Inputs) {
   const result = solveProblem(model, unknown, inputs);
   if (result.ok) throw new Error(`Solving "${model.id}" for "${unknown}" did not fail`);
   const { message, detail } = describeSolveError(result.error);
