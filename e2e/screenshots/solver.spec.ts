@@ -77,7 +77,7 @@ test('solver limits and conditions', async ({ page, openApp, saveScreenshot }) =
   await page.getByRole('textbox').fill('3.00e8');
   await saveScreenshot('solver-toolbar-ad');
   await pressButton(page, 'Hide keyboard and solve');
-  await expect(page.getByText('is at its limit')).toBeInViewport();
+  await expect(page.getByText('No physical solution')).toBeInViewport();
   await saveScreenshot('solver-limit');
 
   await chooseFormula(page, 'Harmonics of a pipe closed at one end');

@@ -22,7 +22,7 @@ it.each<Case>([
 it.each<Case>([
   ['closed-pipe-frequency', 'f_n', { n: '3', v: '340', L: '0.500' }, '510 Hz'],
   ['wire-interior-field', 'B', { I: '10', r: '0.20 cm', R: '2.0 mm' }, '1.0 mT'],
-  ['total-energy-kinetic-rest', 'K', { E: '0.511 MeV', m: '9.11e-31' }, '0 MeV'],
+  ['total-energy-kinetic-rest', 'K', { E: '0.511 MeV', m: '0.511 MeV/c^2' }, '0 MeV'],
 ])('solves %s for %s from %j, which meet its condition', (id, unknown, inputs, expected) => {
   expect(getAnswers(getFormula(id), unknown, inputs)).toEqual([expected]);
 });

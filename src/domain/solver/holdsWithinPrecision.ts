@@ -17,10 +17,9 @@ function listRoundingLimits({ variable, quantity }: Known): number[] {
   return [value - error, value + error].map((end) => convertToSi(end, unitId, variable.kind));
 }
 
-/** Recalculates the same root of `step` from other values. A limit stays where it is. */
+/** Recalculates the same root of `step` from other values. */
 function replayStep(step: SolveStep, scope: Scope): number {
   const { equation, variable, rootForm, siValue } = step;
-  if (step.toleratedError) return siValue;
   if (rootForm) return evaluateExpression(rootForm.stableNode, scope);
   const result = solveEquation(equation, variable, scope);
   if (!result.ok) return NaN;

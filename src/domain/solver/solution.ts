@@ -3,7 +3,7 @@ import type { ParsedQuantity, QuantityInput } from '@/domain/units/parseQuantity
 import type { Variable } from '@/domain/units/variable';
 
 import type { Equation, RootForm } from './compileEquation';
-import type { SolveError, StepError } from './solveError';
+import type { SolveError } from './solveError';
 
 /** `inputs` is keyed by Variable.symbol. The entry of the unknown is ignored. */
 export type SolveRequest = { unknown: string; inputs: Record<string, QuantityInput> };
@@ -19,8 +19,6 @@ export type SolveStep = {
   /** The values that were substituted. */
   scope: Scope;
   siValue: number;
-  /** Set when `siValue` is a limit that the inputs exceed only by their rounding. */
-  toleratedError?: StepError;
 };
 
 export type Root = {

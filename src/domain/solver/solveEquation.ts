@@ -29,7 +29,7 @@ function selectRootForms(rootForms: RootForm[], scope: Scope): RootForm[] {
 }
 
 /** Lists the value of every root form, valid or not. */
-export function listCandidates(equation: Equation, variable: Variable, scope: Scope): SolveStep[] {
+function listCandidates(equation: Equation, variable: Variable, scope: Scope): SolveStep[] {
   const rootForms = equation.rootForms[variable.symbol];
   if (rootForms === NUMERIC) {
     const trialScope = { ...scope };

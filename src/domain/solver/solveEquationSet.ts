@@ -70,13 +70,8 @@ export function solveEquationSet(equationSet: EquationSet, request: SolveRequest
     };
   }
 
-  const findStates = (roundedKnowns?: Known[]) => {
-    const inputs = { scope: parsed.scope, knownMask };
-    const allStates = deriveStates(graph.edges, inputs, targetMask, roundedKnowns);
-    return selectValidStates(graph, parsed.knowns, allStates, targetMask);
-  };
-  const exactSelection = findStates();
-  const selection = exactSelection.ok ? exactSelection : findStates(parsed.knowns);
+  const allStates = deriveStates(graph.edges, { scope: parsed.scope, knownMask }, targetMask);
+  const selection = selectValidStates(graph, parsed.knowns, allStates, targetMask);
   if (!selection.ok) return selection;
 
   // Sorting the states lists the values of every other quantity in the order of the roots.

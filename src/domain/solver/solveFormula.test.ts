@@ -182,3 +182,11 @@ describe('errors', () => {
     expect(message).toBe("Units don't match for t");
   });
 });
+
+it.each<[string, string, Record<string, string>, string]>([
+  ['snells-law', 'theta_2', { n_1: '1.33', theta_1: '49.0°', n_2: '1.00' }, 'noRealSolution'],
+  ['snells-law', 'theta_2', { n_1: '1.5', theta_1: '42°', n_2: '1' }, 'noRealSolution'],
+  ['energy-efficiency', 'eta', { E_out: '100.2', E_in: '100' }, 'outOfRange'],
+])('gives no answer for %s and %s when %j are just past the limit', (id, unknown, inputs, code) => {
+  expect(solveProblem(getFormula(id), unknown, inputs)).toMatchObject({ error: { code } });
+});

@@ -2,7 +2,6 @@ import { getEquation } from './compileEquation';
 import type { Formula } from './formula';
 import { parseKnowns, resolvePrecision } from './parseKnowns';
 import type { SolveRequest, SolveResult } from './solution';
-import { solveAtLimit } from './solveAtLimit';
 import { solveEquation } from './solveEquation';
 
 /** Solves `formula` for one unknown from the typed values of all its other variables. */
@@ -15,8 +14,7 @@ export function solveFormula(formula: Formula, request: SolveRequest): SolveResu
   if (!parsed.ok) return parsed;
 
   const { knowns, scope } = parsed;
-  const exactResult = solveEquation(getEquation(formula), unknown, scope);
-  const result = exactResult.ok ? exactResult : solveAtLimit(exactResult.error, scope, knowns);
+  const result = solveEquation(getEquation(formula), unknown, scope);
   if (!result.ok) return result;
 
   const steps = result.roots;

@@ -1,7 +1,6 @@
 import type { Scope } from '@/domain/expression/evaluateExpression';
 
-import type { Known, SolveStep } from '../solution';
-import { solveAtLimit } from '../solveAtLimit';
+import type { SolveStep } from '../solution';
 import { solveEquation } from '../solveEquation';
 import type { StepError } from '../solveError';
 import { isEdgeReady, type Edge, type VariableMask } from './dependencyGraph';
@@ -26,27 +25,18 @@ function planEdges(edges: Edge[], knownMask: VariableMask, targetMask: VariableM
 /**
  * Derives the target and then every other variable that the inputs determine, forking at each
  * step that has several roots. A step without a root is recorded, and another chain is tried.
- * With `roundedKnowns`, a step may take a limit that these inputs exceed only by their rounding.
  */
 export function deriveStates(
   allEdges: Edge[],
   inputs: Pick<State, 'scope' | 'knownMask'>,
   targetMask: VariableMask,
-  roundedKnowns?: Known[],
 ): State[] {
-  function solveEdge({ equation, variable, inputMask }: Edge, state: State) {
-    const result = solveEquation(equation, variable, state.scope);
-    if (result.ok || !roundedKnowns) return result;
-    const { steps } = traceDependencies(state, inputMask);
-    return solveAtLimit(result.error, state.scope, roundedKnowns, steps);
-  }
-
   function expandState(state: State, edges: Edge[], plan: Edge[]): State[] {
     const nextEdges = plan.length > 0 ? plan : planEdges(edges, state.knownMask, targetMask);
     if (nextEdges.length === 0) return [state];
 
     const edge = nextEdges[0];
-    const result = solveEdge(edge, state);
+    const result = solveEquation(edge.equation, edge.variable, state.scope);
     if (!result.ok) {
       const failures = [...state.failures, { edge, error: result.error }];
       const otherEdges = edges.filter((other) => other !== edge);

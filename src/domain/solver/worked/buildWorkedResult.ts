@@ -1,4 +1,3 @@
-import { evaluateExpression } from '@/domain/expression/evaluateExpression';
 import { joinWithEquals, type MathText } from '@/domain/expression/mathText';
 import { printVariable } from '@/domain/expression/printSymbol';
 import { convertFromSi } from '@/domain/units/convertUnit';
@@ -47,18 +46,11 @@ function describeFractionalCount(value: number, { unknown, sigFigs }: Solution):
   return [createProse(printVariable(unknown), ' must be a whole number', ending)];
 }
 
-/** For a root that was moved to its limit, returns what the inputs give, if that is real. */
-function calculateUnclampedValue({ siValue, steps }: Root): number {
-  const { toleratedError, rootForm, scope } = steps[steps.length - 1];
-  const value = toleratedError && rootForm ? evaluateExpression(rootForm.stableNode, scope) : NaN;
-  return Number.isFinite(value) ? value : siValue;
-}
-
 export function buildWorkedResult(root: Root, solution: Solution, unitId: string): WorkedResult {
   const { unknown, sigFigs } = solution;
   const { siValue } = root;
   const quantity = printResultQuantity(siValue, unknown, unitId, sigFigs);
-  const value = convertFromSi(calculateUnclampedValue(root), unitId, unknown.kind);
+  const value = convertFromSi(siValue, unitId, unknown.kind);
   const maxFigureCount = Math.max(UNROUNDED_FIGURE_COUNT, sigFigs + 1);
   const figureCount = findExactFigureCount(value, sigFigs, maxFigureCount) ?? maxFigureCount;
   return {

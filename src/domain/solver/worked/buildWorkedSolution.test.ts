@@ -20,7 +20,7 @@ it('copies every part of the result card as plain text', () => {
   expect(formatSolutionText(getWorkedSolution(pendulum, 'T', pendulumInputs)).split('\n')).toEqual([
     'Pendulum',
     'T = 1.74 s (before rounding: 1.737305 s)',
-    '3 significant figures. L = 75.0 cm has the fewest significant figures (3).',
+    '3 significant figures. L = 75.0 cm has the fewest figures (3).',
     '',
     '1. Start from the formula for T',
     '   T = 2π√(L/g)',
@@ -102,10 +102,7 @@ it('says when a degenerate form applies', () => {
 });
 
 it.each([
-  [
-    { u: '0', a: '9.81', t: '2' },
-    't = 2 s has the fewest significant figures (1), but at least 2 are shown.',
-  ],
+  [{ u: '0', a: '9.81', t: '2' }, 't = 2 s has the fewest figures (1), but at least 2 are shown.'],
   [{ u: '0', a: '1/2', t: '3/4' }, 'Every value is exact, so 4 figures are shown.'],
 ])('explains the figure count for %j', (inputs, expected) => {
   expect(getWorkedSolution(velocity, 'v', inputs).sigFigsReason.plain).toBe(expected);

@@ -16,7 +16,7 @@ function explainSigFigs({ limitingKnown, sigFigs }: Solution): Prose {
   const count = quantity.sigFigs ?? sigFigs;
   return createProse(
     joinWithEquals(printVariable(variable), printQuantity(quantity.value, quantity.unitId, count)),
-    ` has the fewest significant figures (${count})`,
+    ` has the fewest figures (${count})`,
     count < sigFigs ? `, but at least ${sigFigs} are shown.` : '.',
   );
 }
