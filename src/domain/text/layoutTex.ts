@@ -1,4 +1,4 @@
-import { breakInsideContainer } from './breakInsideContainer';
+import { breakInsideFraction } from './breakInsideFraction';
 import { breakTex } from './breakTex';
 import { measureTex } from './typesetTex';
 
@@ -15,7 +15,7 @@ const BREAK_SCALE = 0.8;
 
 /**
  * Fits `tex` to `maxWidth` em by the first of these that suffices: shrinking to BREAK_SCALE,
- * breaking at the top level, shrinking to `minScale`, and breaking inside containers.
+ * breaking at the top level, shrinking to `minScale`, and breaking inside a fraction.
  */
 export function layoutTex(tex: string, maxWidth: number, minScale = BREAK_SCALE): TexLayout {
   function fitLines(lines: string[]): TexLayout | null {
@@ -28,6 +28,6 @@ export function layoutTex(tex: string, maxWidth: number, minScale = BREAK_SCALE)
   const topLevelLines = breakTex(tex, breakWidth);
   const fittingLayout =
     fitLines(topLevelLines) ??
-    fitLines(topLevelLines.map((line) => breakInsideContainer(line, breakWidth)));
+    fitLines(topLevelLines.map((line) => breakInsideFraction(line, breakWidth)));
   return fittingLayout ?? { lines: topLevelLines, scale: breakScale, isOverflowing: true };
 }
