@@ -1,6 +1,7 @@
-import { RichText } from '@/components/math/RichText';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+
+import { AssumptionList } from './AssumptionList';
 
 type ModelIgnoresProps = { items: readonly string[]; title?: string };
 
@@ -10,9 +11,7 @@ export function ModelIgnores({ items, title = 'Model ignores' }: ModelIgnoresPro
       <Text variant="caption" font="semibold" color="yellow">
         {title}
       </Text>
-      <RichText variant="caption" color="muted">
-        {items.join(' · ')}
-      </RichText>
+      <AssumptionList items={items} />
     </Card>
   );
 }

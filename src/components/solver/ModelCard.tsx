@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { Diagram } from '@/components/diagrams/Diagram';
+import { AssumptionList } from '@/components/formula/AssumptionList';
 import { MathView } from '@/components/math/MathView';
 import { RichText } from '@/components/math/RichText';
 import { isFormula, type SolverModel } from '@/domain/problems/problem';
@@ -14,9 +15,7 @@ function SituationDetails({ equationSet }: { equationSet: EquationSet }) {
     <View className="gap-2.5">
       <Diagram diagramId={equationSet.diagramId} />
       <RichText>{equationSet.summary}</RichText>
-      <RichText variant="caption" color="muted">
-        {equationSet.assumptions.join(' · ')}
-      </RichText>
+      <AssumptionList items={equationSet.assumptions} />
     </View>
   );
 }
