@@ -7,9 +7,9 @@ import { UnitPicker } from '@/components/quantity/UnitPicker';
 import { GradientCard } from '@/components/ui/GradientCard';
 import { Text } from '@/components/ui/Text';
 import type { WorkedSolution } from '@/domain/solver/worked/workedSolution';
+import { preventLineBreaks } from '@/domain/text/preventLineBreaks';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
-const NO_BREAK_SPACE = '\u00a0';
 const ANSWER_FONT_SIZE = 32;
 // In characters. A longer answer needs the full width, so the unit picker moves to the line below.
 const MAX_SHORT_ANSWER_LENGTH = 12;
@@ -68,7 +68,7 @@ export function AnswerCard({ workedSolution, onUnitChange }: AnswerCardProps) {
               className="shrink"
               aria-label={`Before rounding: ${unrounded.speech}`}
             >
-              {`Before rounding: ${unrounded.plain.replace(/ /g, NO_BREAK_SPACE)}`}
+              {`Before rounding: ${preventLineBreaks(unrounded.plain)}`}
             </RichText>
             {index === 0 && !isShort && unitPicker}
           </View>
