@@ -4,7 +4,7 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   '@shopify/react-native-skia/(?!lib/commonjs)',
   'expo',
-  'react-native/',
+  'react-native/(?!Libraries/Renderer/implementations)',
   'react-native-(reanimated|worklets|gesture-handler|keyboard-controller|screens|safe-area-context)/(?!lib/commonjs)',
   'react-native-css-interop/dist/(doctor|runtime/(components|third-party-libs))',
   'standard-navigation',

@@ -3,8 +3,19 @@ import type { Role } from 'react-native';
 
 import { advanceTime } from '../rendering/renderApp';
 
+/** Every control has a label, and matching on it is much faster than getByRole's `name` option. */
+function listControls(role: Role, name: string | RegExp) {
+  return screen.getAllByLabelText(name).filter(({ props }) => props.role === role);
+}
+
 export async function pressControl(role: Role, name: string | RegExp) {
-  fireEvent.press(screen.getByRole(role, { name }));
+  const controls = listControls(role, name);
+  if (controls.length !== 1) {
+    throw new Error(
+      `Expected 1 control with role "${role}" and name ${name}, found ${controls.length}`,
+    );
+  }
+  fireEvent.press(controls[0]);
   await advanceTime();
 }
 
@@ -19,6 +30,6 @@ export async function enterText(label: string | RegExp, text: string) {
 }
 
 export async function pressFirstButton(name: string | RegExp) {
-  fireEvent.press(screen.getAllByRole('button', { name })[0]);
+  fireEvent.press(listControls('button', name)[0]);
   await advanceTime();
 }
