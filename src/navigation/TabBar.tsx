@@ -2,7 +2,7 @@ import {
   BottomTabBarHeightCallbackContext,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
-import { useContext } from 'react';
+import { memo, useContext } from 'react';
 import { View } from 'react-native';
 
 import { AdBanner } from '@/components/ads/AdBanner';
@@ -13,6 +13,26 @@ import { playHaptic } from '@/services/playHaptic';
 
 import type { TabRoutes } from './routes';
 import { TABS } from './tabs';
+
+type TabContentProps = (typeof TABS)[keyof TabRoutes] & { isActive: boolean };
+
+// The bar renders on every navigation inside a tab.
+const TabContent = memo(function TabContent({
+  label,
+  icon,
+  activeIcon,
+  isActive,
+}: TabContentProps) {
+  const color = isActive ? 'link' : 'muted';
+  return (
+    <>
+      <Icon name={isActive ? activeIcon : icon} size={24} color={color} />
+      <Text variant="footnote" color={color} numberOfLines={1} adjustsFontSizeToFit>
+        {label}
+      </Text>
+    </>
+  );
+});
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
@@ -34,22 +54,18 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       {activeRoute.name !== 'LabsTab' && <AdBanner />}
       <View role="tablist" className="flex-row border-t border-divider">
         {state.routes.map((route) => {
-          const { label, icon, activeIcon } = TABS[route.name as keyof TabRoutes];
+          const tab = TABS[route.name as keyof TabRoutes];
           const isActive = route === activeRoute;
-          const color = isActive ? 'link' : 'muted';
           return (
             <Touchable
               key={route.key}
               role="tab"
-              label={label}
+              label={tab.label}
               aria-selected={isActive}
               onPress={() => selectTab(route)}
               className="flex-1 items-center pb-1.5 pt-2"
             >
-              <Icon name={isActive ? activeIcon : icon} size={24} color={color} />
-              <Text variant="footnote" color={color} numberOfLines={1} adjustsFontSizeToFit>
-                {label}
-              </Text>
+              <TabContent {...tab} isActive={isActive} />
             </Touchable>
           );
         })}

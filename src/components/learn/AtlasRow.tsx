@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
-import { ProgressRing } from '@/components/ui/ProgressRing';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { BRANCH_LABELS } from '@/domain/catalog/branches';
@@ -44,7 +43,7 @@ export function AtlasRow({ item }: { item: AtlasItem }) {
           {isFinished ? (
             <Icon name="checkmark-circle" size={32} color="teal" />
           ) : (
-            <ProgressRing progress={0} size={26} />
+            <View className="h-[26px] w-[26px] rounded-full border-[3px] border-link/25" />
           )}
         </View>
       }

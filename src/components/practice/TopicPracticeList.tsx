@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { ListRow } from '@/components/ui/ListRow';
@@ -6,6 +6,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { topics } from '@/content/topicCatalog';
 import { useAppStore } from '@/contexts/StoreContext';
 import { STAGE_LABELS } from '@/domain/catalog/stages';
+import type { Topic } from '@/domain/catalog/topic';
 import { NOT_ENOUGH_DATA } from '@/domain/progress/describeProgress';
 import { listTopicProgress, type TopicProgress } from '@/domain/progress/listTopicProgress';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -16,8 +17,21 @@ function describeTopicProgress(progress: TopicProgress | undefined): string {
   return progress.accuracyPct === null ? NOT_ENOUGH_DATA : `${progress.accuracyPct}% correct`;
 }
 
-export function TopicPracticeList() {
+// The list stays mounted during a session, and each answer changes only one row.
+const TopicRow = memo(function TopicRow({ topic, subtitle }: { topic: Topic; subtitle: string }) {
   const navigation = useAppNavigation();
+  return (
+    <ListRow
+      icon={topic.icon}
+      iconColor={BRANCH_COLORS[topic.branch]}
+      title={topic.title}
+      subtitle={subtitle}
+      onPress={() => navigation.navigate('PracticeSession', { mode: 'topic', topicId: topic.id })}
+    />
+  );
+});
+
+export function TopicPracticeList() {
   const stage = useAppStore((state) => state.settings.stage);
   const attempts = useAppStore((state) => state.attempts);
   const topicProgress = useMemo(() => listTopicProgress(attempts), [attempts]);
@@ -27,14 +41,13 @@ export function TopicPracticeList() {
       <SectionHeader title="Practice a topic" detail={STAGE_LABELS[stage]} />
       {topics
         .filter((topic) => topic.stage === stage)
-        .map(({ id, title, icon, branch }) => (
-          <ListRow
-            key={id}
-            icon={icon}
-            iconColor={BRANCH_COLORS[branch]}
-            title={title}
-            subtitle={describeTopicProgress(topicProgress.find(({ topicId }) => topicId === id))}
-            onPress={() => navigation.navigate('PracticeSession', { mode: 'topic', topicId: id })}
+        .map((topic) => (
+          <TopicRow
+            key={topic.id}
+            topic={topic}
+            subtitle={describeTopicProgress(
+              topicProgress.find(({ topicId }) => topicId === topic.id),
+            )}
           />
         ))}
     </View>

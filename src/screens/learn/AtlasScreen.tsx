@@ -11,6 +11,8 @@ import { ScreenList } from '@/components/ui/ScreenList';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { useAtlas, type AtlasItem } from '@/hooks/learn/useAtlas';
 
+const FIRST_SCREEN_ROW_COUNT = 7;
+
 export function AtlasScreen() {
   const { filter, items, nextTopic } = useAtlas();
   const listRef = useRef<FlatList<AtlasItem>>(null);
@@ -21,6 +23,7 @@ export function AtlasScreen() {
       <ScreenList
         ref={listRef}
         data={items}
+        initialNumToRender={FIRST_SCREEN_ROW_COUNT}
         keyExtractor={(item) => (item.type === 'topic' ? item.topic.id : item.branch)}
         renderItem={({ item }) => <AtlasRow item={item} />}
         ListHeaderComponent={
