@@ -12,6 +12,7 @@ const TRANSFORMED_PACKAGES = [
 
 const baseProject = {
   roots: ['<rootDir>/src', '<rootDir>/test'],
+  setupFilesAfterEnv: ['<rootDir>/test/jest/limitStackTraces.js'],
   moduleNameMapper: {
     '\\.css$': '<rootDir>/test/jest/injectStyles.js',
     '^@/(.*)$': '<rootDir>/src/$1',
@@ -43,7 +44,7 @@ const phoneProjects = ['ios', 'android'].map((platform) => ({
   resolver: '<rootDir>/test/jest/resolver.js',
   globalSetup: '<rootDir>/test/jest/compileStyles.js',
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/react-native-skia/jestSetup.js'],
-  setupFilesAfterEnv: ['<rootDir>/test/jest/setup.js'],
+  setupFilesAfterEnv: [...baseProject.setupFilesAfterEnv, '<rootDir>/test/jest/setup.js'],
   fakeTimers: { enableGlobally: true },
   transform: { '\\.[jt]sx?$': ['<rootDir>/test/jest/transformer.js', { platform }] },
   transformIgnorePatterns: [

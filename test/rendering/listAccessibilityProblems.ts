@@ -25,6 +25,13 @@ function findProblem(element: HostElement): string | undefined {
     const isUnreachable = listHostAncestors(element).some(({ props }) => props.accessible);
     if (isUnreachable) return `Control "${label}" is inside an accessible element`;
   }
+  // A phone neither draws nor speaks such a string, although Jest and a browser accept it.
+  if (
+    !hasType(element, 'Text') &&
+    element.children.some((child: unknown) => typeof child === 'string')
+  ) {
+    return 'A string is outside <Text>';
+  }
   if (hasType(element, 'TextInput') && !label) return 'A text field has no label';
   if (getRole(element) === 'img' && !label) return 'An image has no summary';
   if (hasType(element, 'RNSVGSvgView') && !label && !listHostAncestors(element).some(getLabel)) {

@@ -67,6 +67,7 @@ describe('the audit', () => {
     { expectedProblem: 'A control has no label', element: <Pressable role="button" /> },
     { expectedProblem: 'Control "Save" has no role', element: <Pressable aria-label="Save" /> },
     { expectedProblem: 'A text field has no label', element: <TextInput /> },
+    { expectedProblem: 'A string is outside <Text>', element: <View>Save</View> },
     { expectedProblem: 'An image has no summary', element: <View role="img" /> },
     { expectedProblem: 'A drawing has no summary', element: <Svg /> },
   ])('reports: $expectedProblem', ({ element, expectedProblem }) => {
