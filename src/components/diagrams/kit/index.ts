@@ -7,7 +7,6 @@ export {
 } from '@/domain/geometry/fieldLines';
 export * from '@/domain/geometry/polyline';
 export * from '@/domain/geometry/vectors';
-export { cosDegrees, sinDegrees } from '@/domain/labs/degrees';
 export type { ColorToken } from '@/theme/colors';
 
 export { Animate, Group, Label, type Paint, type Side } from '../scene/nodes';
@@ -26,4 +25,5 @@ export * from './plotMarks';
 export * from './shapes';
 export * from './Span';
 export * from './timing';
+export * from './trigonometry';
 export * from './vessels';
