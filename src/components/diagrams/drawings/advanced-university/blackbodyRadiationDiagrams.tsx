@@ -12,11 +12,13 @@ import {
   createRange,
   Dimension,
   Dots,
+  getCosineOscillation,
   getDistance,
   getLoopOpacity,
   getPingPong,
   getPoseAlong,
   Group,
+  interpolateNumber,
   interpolatePoint,
   Label,
   Line,
@@ -35,6 +37,9 @@ import {
   Wave,
 } from '@/components/diagrams/kit';
 
+import { getGaussian } from '../shared/getGaussian';
+import { getPlanckRadiance } from '../shared/getPlanckRadiance';
+
 /** hc/k_B and Wien's constant, in µm·K. */
 const SECOND_RADIATION_CONSTANT = 14388;
 const WIEN_CONSTANT = 2898;
@@ -46,10 +51,24 @@ const getPlanckShape = (wavelength: number, temperature: number) =>
     ? wavelength ** -5 / Math.expm1(SECOND_RADIATION_CONSTANT / (wavelength * temperature))
     : 0;
 
+/** Wien's law, in µm. */
+const getPeakWavelength = (temperature: number) => WIEN_CONSTANT / temperature;
+
 /** Spectral radiance relative to the solar peak. `wavelength` is in µm. */
 const getRadiance = (wavelength: number, temperature = SOLAR_TEMPERATURE) =>
   getPlanckShape(wavelength, temperature) /
-  getPlanckShape(WIEN_CONSTANT / SOLAR_TEMPERATURE, SOLAR_TEMPERATURE);
+  getPlanckShape(getPeakWavelength(SOLAR_TEMPERATURE), SOLAR_TEMPERATURE);
+
+/** The x axis is wavelength in µm. */
+const createSpectrumPlot = (maxWavelength: number, maxRadiance: number) =>
+  createPlot({ x: [0, maxWavelength], y: [0, maxRadiance], left: 34, top: 50, bottom: 208 });
+
+/** Schematic: a metal's emissivity falls with `wavelength`, in µm. */
+const getMetalEmissivity = (wavelength: number) => 0.5 / (1 + 0.3 * wavelength);
+
+/** Schematic: the bands of CO₂ at 2.7 and 4.3 µm. */
+const getGasEmissivity = (wavelength: number) =>
+  0.6 * getGaussian(wavelength - 2.7, 0.08) + 0.92 * getGaussian(wavelength - 4.3, 0.1);
 
 type SolarHistogramProps = {
   bottom: number;
@@ -161,7 +180,7 @@ export const blackbodyRadiationDiagrams: Scenes = {
                   from={[24, 240 - 44 * order]}
                   to={[112, 240 - 44 * order]}
                   wavelength={176 / order}
-                  amplitude={16 * Math.cos(2 * Math.PI * order * phase)}
+                  amplitude={16 * getCosineOscillation(phase, order)}
                   color="yellow"
                 />
               ))
@@ -204,8 +223,8 @@ export const blackbodyRadiationDiagrams: Scenes = {
       'Energy density against frequency. The classical parabola follows the measured curve at first, then shoots upward, while the measured curve peaks and falls to zero.',
     draw: () => {
       const plot = createPlot({ x: [0, 10], y: [0, 2.8], left: 40 });
-      const getDensity = (energyRatio: number) =>
-        energyRatio > 0 ? energyRatio ** 3 / Math.expm1(energyRatio) : 0;
+      // energyRatio is hf/k_B·T.
+      const getDensity = (energyRatio: number) => getPlanckRadiance(energyRatio, 1);
       const getClassicalDensity = (energyRatio: number) => energyRatio ** 2;
       return (
         <>
@@ -294,16 +313,18 @@ export const blackbodyRadiationDiagrams: Scenes = {
       'Planck’s curve as the temperature rises from 3500 to 6000 kelvins. It grows at every wavelength, and its peak climbs along a dotted path toward shorter wavelengths.',
     animation: { duration: 7, staticPhase: 0.33 },
     draw: () => {
-      const plot = createPlot({ x: [0, 2], y: [0, 1.25], left: 34, top: 50, bottom: 208 });
-      const getPeak = (temperature: number) =>
-        plot.toCanvas(
-          WIEN_CONSTANT / temperature,
-          getRadiance(WIEN_CONSTANT / temperature, temperature),
-        );
+      const plot = createSpectrumPlot(2, 1.25);
+      // In K.
+      const minTemperature = 3500;
+      const maxTemperature = 6000;
+      const getPeak = (temperature: number) => {
+        const wavelength = getPeakWavelength(temperature);
+        return plot.toCanvas(wavelength, getRadiance(wavelength, temperature));
+      };
       return (
         <>
           <Axes plot={plot} xLabel="Wavelength (µm)" yLabel="$B$" xTicks={[0.5, 1, 1.5]} />
-          {[3500, 6000].map((temperature) => (
+          {[minTemperature, maxTemperature].map((temperature) => (
             <PlotCurve
               key={temperature}
               plot={plot}
@@ -314,13 +335,13 @@ export const blackbodyRadiationDiagrams: Scenes = {
           ))}
           <Callout
             from={[186, 70]}
-            to={plot.toCanvas(0.68, getRadiance(0.68, 6000))}
-            label="6000 K"
+            to={plot.toCanvas(0.68, getRadiance(0.68, maxTemperature))}
+            label={`${maxTemperature} K`}
           />
           <Callout
             from={[240, 150]}
-            to={plot.toCanvas(1.1, getRadiance(1.1, 3500))}
-            label="3500 K"
+            to={plot.toCanvas(1.1, getRadiance(1.1, minTemperature))}
+            label={`${minTemperature} K`}
           />
           <Polyline
             points={createRange(3000, 6100, 30).map(getPeak)}
@@ -330,7 +351,11 @@ export const blackbodyRadiationDiagrams: Scenes = {
           />
           <Animate>
             {(phase) => {
-              const temperature = 3500 + 2500 * getPingPong(phase);
+              const temperature = interpolateNumber(
+                minTemperature,
+                maxTemperature,
+                getPingPong(phase),
+              );
               const getY = (wavelength: number) => getRadiance(wavelength, temperature);
               return (
                 <>
@@ -350,23 +375,22 @@ export const blackbodyRadiationDiagrams: Scenes = {
     description:
       'The Sun beside its blackbody curve, which peaks at 502 nanometers. The shaded area under the curve is 63 megawatts per square meter.',
     draw: () => {
-      const plot = createPlot({ x: [0, 2], y: [0, 1.05], left: 34, top: 50, bottom: 208 });
-      const getY = (wavelength: number) => getRadiance(wavelength);
+      const plot = createSpectrumPlot(2, 1.05);
       return (
         <>
-          <PlotArea plot={plot} getY={getY} color="yellow" />
+          <PlotArea plot={plot} getY={getRadiance} color="yellow" />
           <Axes plot={plot} xLabel="Wavelength (µm)" yLabel="$\pi B$" xTicks={[0.5, 1, 1.5]} />
-          <PlotCurve plot={plot} getY={getY} color="yellow" />
+          <PlotCurve plot={plot} getY={getRadiance} color="yellow" />
           <PlotPoint
             plot={plot}
-            x={WIEN_CONSTANT / SOLAR_TEMPERATURE}
+            x={getPeakWavelength(SOLAR_TEMPERATURE)}
             y={1}
             color="teal"
             label="502 nm"
           />
           <Label at={plot.toCanvas(0.62, 0.22)} text="63 MW/m²" color="foreground" />
           <Sun at={[258, 78]} radius={32} />
-          <Label at={[258, 78]} text="5770 K" color="scrim" />
+          <Label at={[258, 78]} text={`${SOLAR_TEMPERATURE} K`} color="scrim" />
         </>
       );
     },
@@ -408,22 +432,14 @@ export const blackbodyRadiationDiagrams: Scenes = {
     description:
       'Sketched spectra at one temperature. A metal’s curve lies well under the blackbody curve, and a thin gas emits only in narrow bands that also stay beneath it.',
     draw: () => {
+      // In K.
       const temperature = 1500;
       const getBlackbody = (wavelength: number) => getRadiance(wavelength, temperature);
-      const plot = createPlot({
-        x: [0, 6],
-        y: [0, 1.02 * getBlackbody(WIEN_CONSTANT / temperature)],
-        left: 34,
-        top: 50,
-        bottom: 208,
-      });
-      // Schematic emissivities: a metal's falls with wavelength; the bands are those of CO₂.
       const getMetal = (wavelength: number) =>
-        (getBlackbody(wavelength) * 0.5) / (1 + 0.3 * wavelength);
+        getMetalEmissivity(wavelength) * getBlackbody(wavelength);
       const getGas = (wavelength: number) =>
-        getBlackbody(wavelength) *
-        (0.6 * Math.exp(-(((wavelength - 2.7) / 0.11) ** 2)) +
-          0.92 * Math.exp(-(((wavelength - 4.3) / 0.14) ** 2)));
+        getGasEmissivity(wavelength) * getBlackbody(wavelength);
+      const plot = createSpectrumPlot(6, 1.02 * getBlackbody(getPeakWavelength(temperature)));
       return (
         <>
           <Axes plot={plot} xLabel="Wavelength (µm)" yLabel="$B$" xTicks={[2, 4]} />
@@ -441,7 +457,7 @@ export const blackbodyRadiationDiagrams: Scenes = {
           <PlotCurve plot={plot} getY={getBlackbody} color="coral" />
           <Label
             at={plot.toCanvas(2.7, getBlackbody(2.7))}
-            text="Blackbody, 1500 K"
+            text={`Blackbody, ${temperature} K`}
             side="above-right"
             color="coral"
           />

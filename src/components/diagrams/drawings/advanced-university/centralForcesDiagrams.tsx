@@ -33,6 +33,7 @@ import {
   type Scenes,
   sinDegrees,
   Star,
+  type Stroke,
   subtractVectors,
 } from '@/components/diagrams/kit';
 
@@ -42,10 +43,10 @@ import {
   getOrbitVelocity,
   getPositionAtTime,
   getTrueAnomaly,
+  type KeplerOrbit,
 } from '../shared/keplerOrbit';
 
 const ORIGIN: Point = [0, 0];
-const FULL_TURN: Interval = [0, 360];
 
 // Energies are in units with L = mu = k = 1, where the circular orbit has radius 1.
 const getBarrier = (radius: number) => 1 / (2 * radius ** 2);
@@ -73,33 +74,31 @@ function PotentialWell({ plot }: { plot: Plot }) {
   );
 }
 
+/** The whole of a closed orbit, with its focus at the origin. */
+function OrbitPath({ orbit, ...stroke }: Stroke & { orbit: KeplerOrbit }) {
+  return <Curve getPoint={(angle) => getOrbitPoint(orbit, angle)} range={[0, 360]} {...stroke} />;
+}
+
 export const centralForcesDiagrams: Scenes = {
   binary: {
     description:
       'Two stars follow ellipses of the same shape on opposite sides of their center of mass. The heavier one has the smaller ellipse, and an arrow r joins them.',
     animation: { duration: 7, staticPhase: 0.24 },
     draw: () => {
-      // With m_1 = 2 m_2, the first star's orbit is half the size of the second's.
+      // m_2/m_1. The first star's orbit is the second's, inverted and scaled by this ratio.
+      const massRatio = 0.5;
       const orbit = createEllipticOrbit(124, 0.55);
       return (
         <Group at={[222, 135]}>
-          <Curve
-            getPoint={(angle) => getOrbitPoint(orbit, angle)}
-            range={FULL_TURN}
-            color="coral"
-            strokeWidth={1.5}
-          />
-          <Curve
-            getPoint={(angle) => scaleVector(getOrbitPoint(orbit, angle), -0.5)}
-            range={FULL_TURN}
-            color="yellow"
-            strokeWidth={1.5}
-          />
+          <OrbitPath orbit={orbit} color="coral" strokeWidth={1.5} />
+          <Group scale={-massRatio}>
+            <OrbitPath orbit={orbit} color="yellow" strokeWidth={1.5} />
+          </Group>
           <Label at={[62, -108]} text="Separation $r$" color="link" />
           <Animate>
             {(phase) => {
               const light = getPositionAtTime(orbit, phase);
-              const heavy = scaleVector(light, -0.5);
+              const heavy = scaleVector(light, -massRatio);
               return (
                 <>
                   <Arrow
@@ -125,9 +124,14 @@ export const centralForcesDiagrams: Scenes = {
     draw: () => {
       const orbit = createEllipticOrbit(128, 0.6);
       const anomaly = 128;
+      const velocityScale = 100;
       const body = getOrbitPoint(orbit, anomaly);
-      const tip = addVectors(body, scaleVector(getOrbitVelocity(orbit, anomaly), 100));
-      const radialTip = movePoint(body, 100 * orbit.eccentricity * sinDegrees(anomaly), anomaly);
+      const tip = addVectors(body, scaleVector(getOrbitVelocity(orbit, anomaly), velocityScale));
+      const radialTip = movePoint(
+        body,
+        velocityScale * orbit.eccentricity * sinDegrees(anomaly),
+        anomaly,
+      );
       const transverseTip = addVectors(body, subtractVectors(tip, radialTip));
       return (
         <Group at={[262, 214]} scale={1.25}>
@@ -198,9 +202,9 @@ export const centralForcesDiagrams: Scenes = {
       const plot = createPlot({ x: [0, 2.6], y: [-0.55, 0], left: 36, top: 142, bottom: 254 });
       const orbit = { semiLatusRectum: 1, eccentricity: 0.5 };
       const energy = (orbit.eccentricity ** 2 - 1) / 2;
-      const turningRadii: Interval = [2 / 3, 2];
+      const turningRadii: Interval = [1 / (1 + orbit.eccentricity), 1 / (1 - orbit.eccentricity)];
       const focus: Point = [214, 74];
-      const toInset = (point: Point) => addVectors(focus, scaleVector(point, 29));
+      const insetScale = 29;
       return (
         <>
           <PlotArea
@@ -223,7 +227,7 @@ export const centralForcesDiagrams: Scenes = {
             <Group key={color}>
               <Circle
                 at={focus}
-                radius={29 * turningRadii[index]}
+                radius={insetScale * turningRadii[index]}
                 color={color}
                 dash="dashed"
                 strokeWidth={1.5}
@@ -237,12 +241,9 @@ export const centralForcesDiagrams: Scenes = {
               />
             </Group>
           ))}
-          <Curve
-            getPoint={(angle) => toInset(getOrbitPoint(orbit, angle))}
-            range={FULL_TURN}
-            color="teal"
-            strokeWidth={2}
-          />
+          <Group at={focus} scale={insetScale}>
+            <OrbitPath orbit={orbit} color="teal" strokeWidth={2} />
+          </Group>
           <Dot at={focus} radius={3} />
           <Label at={[148, 50]} text="The real orbit" side="left" />
           <Animate>
@@ -250,7 +251,10 @@ export const centralForcesDiagrams: Scenes = {
               const position = getPositionAtTime(orbit, phase);
               return (
                 <Dots
-                  points={[toInset(position), plot.toCanvas(getLength(position), energy)]}
+                  points={[
+                    addVectors(focus, scaleVector(position, insetScale)),
+                    plot.toCanvas(getLength(position), energy),
+                  ]}
                   radius={6}
                   color="yellow"
                 />
@@ -267,18 +271,18 @@ export const centralForcesDiagrams: Scenes = {
       'Four orbits with the same angular momentum share a focus and cross at a distance p from it: a circle, an ellipse, a parabola and a hyperbola.',
     draw: () => {
       const conics = [
-        { eccentricity: 0, limit: 180, color: 'blue', labelAt: [-84, 0] },
-        { eccentricity: 0.75, limit: 180, color: 'teal', labelAt: [-176, 0] },
-        { eccentricity: 1, limit: 129, color: 'yellow', labelAt: [-122, -112] },
-        { eccentricity: 2, limit: 104, color: 'coral', labelAt: [8, -108] },
+        { eccentricity: 0, maxAnomaly: 180, color: 'blue', labelAt: [-84, 0] },
+        { eccentricity: 0.75, maxAnomaly: 180, color: 'teal', labelAt: [-176, 0] },
+        { eccentricity: 1, maxAnomaly: 129, color: 'yellow', labelAt: [-122, -112] },
+        { eccentricity: 2, maxAnomaly: 104, color: 'coral', labelAt: [8, -108] },
       ] as const;
       return (
         <Group at={[256, 135]}>
-          {conics.map(({ eccentricity, limit, color, labelAt }) => (
+          {conics.map(({ eccentricity, maxAnomaly, color, labelAt }) => (
             <Group key={color}>
               <Curve
                 getPoint={(angle) => getOrbitPoint({ semiLatusRectum: 56, eccentricity }, angle)}
-                range={[-limit, limit]}
+                range={[-maxAnomaly, maxAnomaly]}
                 color={color}
                 sampleCount={181}
               />
@@ -299,20 +303,18 @@ export const centralForcesDiagrams: Scenes = {
     draw: () => {
       // One canvas unit is 100 km.
       const orbit = { semiLatusRectum: 99.6, eccentricity: 0.4225 };
+      const earthRadius = 63.7;
+      const perigee: Point = [70, 0];
       return (
         <Group at={[192, 135]}>
-          <Curve
-            getPoint={(angle) => getOrbitPoint(orbit, angle)}
-            range={FULL_TURN}
-            strokeWidth={2}
-          />
-          <Planet at={ORIGIN} radius={63.7} />
+          <OrbitPath orbit={orbit} strokeWidth={2} />
+          <Planet at={ORIGIN} radius={earthRadius} />
           <Dimension from={getOrbitPoint(orbit, 180)} to={ORIGIN} color="foreground" />
-          <Dimension from={ORIGIN} to={[70, 0]} color="foreground" />
+          <Dimension from={ORIGIN} to={perigee} color="foreground" />
           <Label at={[-118, -13]} text="17,200 km" color="foreground" />
           <Label at={[74, 14]} text="7000 km" side="right" color="foreground" />
           <Arrow
-            from={[70, 0]}
+            from={perigee}
             length={80}
             angle={90}
             color="teal"
@@ -358,19 +360,34 @@ export const centralForcesDiagrams: Scenes = {
     animation: { duration: 10, staticPhase: 0.875 },
     draw: () => {
       const orbit = createEllipticOrbit(116, 0.68);
-      // An added inverse-cube force multiplies the polar angle by a constant, here 1.07.
+      const lapCount = 4;
+      // An added inverse-cube force turns the ellipse by this fraction of the anomaly.
+      const precessionRate = 0.07;
+      // The ellipse is upright midway through the laps, which makes the rosette symmetric.
       const getPoint = (anomaly: number) =>
-        rotatePoint(getOrbitPoint(orbit, anomaly), 0.07 * (anomaly - 720) - 90, ORIGIN);
+        rotatePoint(
+          getOrbitPoint(orbit, anomaly),
+          precessionRate * (anomaly - 180 * lapCount) - 90,
+        );
       return (
         <Group at={[175, 210]}>
-          <Curve getPoint={getPoint} range={[0, 1440]} sampleCount={481} strokeWidth={1.8} />
-          <AngleArc at={ORIGIN} radius={195} angles={[90 - 0.07 * 180, 90 + 0.07 * 180]} />
+          <Curve
+            getPoint={getPoint}
+            range={[0, 360 * lapCount]}
+            sampleCount={481}
+            strokeWidth={1.8}
+          />
+          <AngleArc
+            at={ORIGIN}
+            radius={195}
+            angles={[90 - precessionRate * 180, 90 + precessionRate * 180]}
+          />
           <Label at={[0, -100]} text="$\Delta\phi$" color="yellow" />
           <Star at={ORIGIN} radius={10} />
           <Animate>
             {(phase) => (
               <Dot
-                at={getPoint(getTrueAnomaly(orbit, 4 * phase))}
+                at={getPoint(getTrueAnomaly(orbit, lapCount * phase))}
                 radius={6}
                 color="teal"
                 opacity={getLoopOpacity(phase)}

@@ -6,7 +6,6 @@ import {
   Block,
   Callout,
   type ColorToken,
-  cosDegrees,
   createPlot,
   Curve,
   Dimension,
@@ -30,6 +29,16 @@ import {
   Spring,
 } from '@/components/diagrams/kit';
 
+import { DampedCosine } from '../shared/DampedCosine';
+
+/** The camera mount of the worked example. Its natural frequency is in rad/s, and its F₀/k is 1 cm. */
+const QUALITY_FACTOR = 5;
+const NATURAL_FREQUENCY = 20;
+
+const CEILING_Y = 28;
+const REST_Y = 158;
+const MAX_DISPLACEMENT = 30;
+
 /** The displacement after release from rest at 1. `time` is in units of 1/ω₀. */
 function getFreeResponse(time: number, dampingRatio: number): number {
   const decay = Math.exp(-dampingRatio * time);
@@ -43,7 +52,21 @@ function getFreeResponse(time: number, dampingRatio: number): number {
 const getGain = (frequency: number, qualityFactor: number) =>
   1 / Math.hypot(1 - frequency ** 2, frequency / qualityFactor);
 
-const CEILING_Y = 28;
+/**
+ * Harmonic balance for x'' + x'/Q + x + βx³ = cos ωt at the phase `lag`, in radians, by damped
+ * fixed-point iteration. `stiffening` is 3β/4.
+ */
+function solveDuffingResponse(lag: number, qualityFactor: number, stiffening: number) {
+  const iterationCount = 30;
+  const getAmplitude = (frequency: number) => (qualityFactor * Math.sin(lag)) / frequency;
+  let frequency = 1;
+  for (let iteration = 0; iteration < iterationCount; iteration += 1) {
+    const amplitude = getAmplitude(frequency);
+    const estimate = Math.sqrt(1 + stiffening * amplitude ** 2 - Math.cos(lag) / amplitude);
+    frequency = (frequency + estimate) / 2;
+  }
+  return { frequency, amplitude: getAmplitude(frequency) };
+}
 
 /** A block centered on `at` that hangs from a spring and a dashpot. */
 function Oscillator({ at: [x, y] }: { at: Point }) {
@@ -66,16 +89,18 @@ function Oscillator({ at: [x, y] }: { at: Point }) {
   );
 }
 
-const REST_Y = 158;
-const MAX_DISPLACEMENT = 30;
-
 export const dampedDrivenOscillatorsDiagrams: Scenes = {
   'ring-down': {
     description:
       'A block hangs from a spring and a piston in oil. It bounces with shrinking swings and traces a decaying wave.',
     animation: { duration: 6, staticPhase: 0.88 },
     draw: () => {
-      const getY = (phase: number) => REST_Y + MAX_DISPLACEMENT * getFreeResponse(30 * phase, 0.07);
+      const dampingRatio = 0.07;
+      // In units of 1/ω₀.
+      const duration = 30;
+      const getY = (phase: number) =>
+        REST_Y + MAX_DISPLACEMENT * getFreeResponse(duration * phase, dampingRatio);
+      const getTracePoint = (phase: number): Point => [100 + 164 * phase, getY(phase)];
       return (
         <Group at={[0, -6]} scale={1.25}>
           <Line from={[92, REST_Y]} to={[266, REST_Y]} dash="dashed" strokeWidth={1.2} />
@@ -86,12 +111,8 @@ export const dampedDrivenOscillatorsDiagrams: Scenes = {
             {(phase) => (
               <Group opacity={getLoopOpacity(phase)}>
                 <Oscillator at={[54, getY(phase)]} />
-                <Curve
-                  getPoint={(time) => [100 + 164 * time, getY(time)]}
-                  range={[0, phase]}
-                  sampleCount={101}
-                />
-                <Dot at={[100 + 164 * phase, getY(phase)]} color="link" />
+                <Curve getPoint={getTracePoint} range={[0, phase]} sampleCount={101} />
+                <Dot at={getTracePoint(phase)} color="link" />
               </Group>
             )}
           </Animate>
@@ -116,21 +137,7 @@ export const dampedDrivenOscillatorsDiagrams: Scenes = {
             opacity={0.5}
           />
           <Axes plot={plot} xLabel="$t$" yLabel="$x$" />
-          {[1, -1].map((sign) => (
-            <PlotCurve
-              key={sign}
-              plot={plot}
-              getY={(time) => sign * getEnvelope(time)}
-              color="coral"
-              dash="dashed"
-              strokeWidth={2}
-            />
-          ))}
-          <PlotCurve
-            plot={plot}
-            getY={(time) => getEnvelope(time) * cosDegrees(360 * time)}
-            sampleCount={185}
-          />
+          <DampedCosine plot={plot} getAmplitude={getEnvelope} color="link" />
           <Label at={plot.toCanvas(2.6, 0.66)} text="$A_0 e^{-bt/2m}$" color="coral" />
           <Dimension
             from={plot.toCanvas(1.5, -0.72)}
@@ -149,21 +156,21 @@ export const dampedDrivenOscillatorsDiagrams: Scenes = {
       'Three returns to equilibrium. The underdamped curve overshoots, the overdamped curve creeps back, and the critically damped curve settles quickly without crossing zero.',
     draw: () => {
       const plot = createPlot({ x: [0, 13], y: [-0.6, 1], left: 32, top: 50, bottom: 248 });
-      const regimes: { ratio: number; color: ColorToken; text: string; at: Point }[] = [
-        { ratio: 0.2, color: 'link', text: 'Underdamped', at: [184, 228] },
-        { ratio: 3.5, color: 'coral', text: 'Overdamped', at: [206, 94] },
-        { ratio: 1, color: 'teal', text: 'Critical', at: [110, 124] },
+      const regimes: { dampingRatio: number; color: ColorToken; text: string; at: Point }[] = [
+        { dampingRatio: 0.2, color: 'link', text: 'Underdamped', at: [184, 228] },
+        { dampingRatio: 3.5, color: 'coral', text: 'Overdamped', at: [206, 94] },
+        { dampingRatio: 1, color: 'teal', text: 'Critical', at: [110, 124] },
       ];
       return (
         <>
           <Axes plot={plot} xLabel="$t$" yLabel="$x$" />
-          {regimes.map(({ ratio, ...label }) => (
-            <Group key={ratio}>
+          {regimes.map(({ dampingRatio, ...label }) => (
+            <Group key={dampingRatio}>
               <PlotCurve
                 plot={plot}
-                getY={(time) => getFreeResponse(time, ratio)}
+                getY={(time) => getFreeResponse(time, dampingRatio)}
                 color={label.color}
-                strokeWidth={ratio === 1 ? 4 : 2}
+                strokeWidth={dampingRatio === 1 ? 4 : 2}
               />
               <Label {...label} />
             </Group>
@@ -246,13 +253,15 @@ export const dampedDrivenOscillatorsDiagrams: Scenes = {
       'Steady amplitude against driving frequency for quality factors of 1, 2 and 5. The peak near the natural frequency grows taller and narrower as Q rises.',
     draw: () => {
       const plot = createPlot({ x: [0, 2], y: [0, 5.2], left: 64, top: 48, bottom: 226 });
-      const halfPowerGain = 5 / Math.SQRT2;
+      const halfPowerGain = QUALITY_FACTOR / Math.SQRT2;
+      // The values of ω/ω₀ at which the gain equals halfPowerGain.
+      const halfPowerBand: Interval = [0.88, 1.085];
       return (
         <>
           <PlotArea
             plot={plot}
-            getY={(frequency) => getGain(frequency, 5)}
-            range={[0.88, 1.085]}
+            getY={(frequency) => getGain(frequency, QUALITY_FACTOR)}
+            range={halfPowerBand}
             color="yellow"
           />
           <Axes
@@ -264,19 +273,19 @@ export const dampedDrivenOscillatorsDiagrams: Scenes = {
             ]}
             yTicks={[[1, '$F_0/k$']]}
           />
-          {[1, 2, 5].map((qualityFactor) => (
+          {[1, 2, QUALITY_FACTOR].map((qualityFactor) => (
             <PlotCurve
               key={qualityFactor}
               plot={plot}
               getY={(frequency) => getGain(frequency, qualityFactor)}
               sampleCount={161}
-              color={qualityFactor === 5 ? 'link' : 'muted'}
-              strokeWidth={qualityFactor === 5 ? 3 : 1.5}
+              color={qualityFactor === QUALITY_FACTOR ? 'link' : 'muted'}
+              strokeWidth={qualityFactor === QUALITY_FACTOR ? 3 : 1.5}
             />
           ))}
           <Dimension
-            from={plot.toCanvas(0.88, halfPowerGain)}
-            to={plot.toCanvas(1.085, halfPowerGain)}
+            from={plot.toCanvas(halfPowerBand[0], halfPowerGain)}
+            to={plot.toCanvas(halfPowerBand[1], halfPowerGain)}
             color="yellow"
             label="$\Delta\omega$"
             labelSide="right"
@@ -298,16 +307,18 @@ export const dampedDrivenOscillatorsDiagrams: Scenes = {
       <>
         {[0.5, 1, 2].map((frequency, index) => {
           const x = 58 + 112 * index;
-          const gain = getGain(frequency, 5);
-          const lag = Math.atan2(frequency / 5, 1 - frequency ** 2);
+          const gain = getGain(frequency, QUALITY_FACTOR);
+          const lag = Math.atan2(frequency / QUALITY_FACTOR, 1 - frequency ** 2);
           return (
             <Group key={frequency}>
-              <Label at={[x, 222]} text={`${20 * frequency} rad/s`} color="muted" />
+              <Label at={[x, 222]} text={`${NATURAL_FREQUENCY * frequency} rad/s`} color="muted" />
               <Label at={[x, 243]} text={`${gain.toPrecision(2)} cm`} color="link" size={15} />
               <Animate>
                 {(phase) => {
                   const driveAngle = 4 * Math.PI * frequency * phase;
-                  const y = REST_Y + (MAX_DISPLACEMENT / 5) * gain * Math.cos(driveAngle - lag);
+                  const y =
+                    REST_Y +
+                    (MAX_DISPLACEMENT / QUALITY_FACTOR) * gain * Math.cos(driveAngle - lag);
                   return (
                     <>
                       <Oscillator at={[x, y]} />
@@ -373,19 +384,14 @@ export const dampedDrivenOscillatorsDiagrams: Scenes = {
       'The resonance peak of a linear spring stands upright. That of a stiffening spring leans toward higher frequencies and overhangs, so the amplitude drops suddenly from its tip.',
     draw: () => {
       const plot = createPlot({ x: [0.5, 1.8], y: [0, 10.5], left: 34, bottom: 226 });
-      // Harmonic balance for x'' + x'/10 + x + βx³ = cos ωt, parametrized by the phase lag; stiffening is 3β/4.
+      const qualityFactor = 10;
+      const springStiffening = 0.025;
       const getResponse = (lag: number, stiffening: number) => {
-        let frequency = 1;
-        for (let iteration = 0; iteration < 30; iteration += 1) {
-          const amplitude = (10 * Math.sin(lag)) / frequency;
-          frequency =
-            (frequency + Math.sqrt(1 + stiffening * amplitude ** 2 - Math.cos(lag) / amplitude)) /
-            2;
-        }
-        return plot.toCanvas(frequency, (10 * Math.sin(lag)) / frequency);
+        const { frequency, amplitude } = solveDuffingResponse(lag, qualityFactor, stiffening);
+        return plot.toCanvas(frequency, amplitude);
       };
       const lagRange: Interval = [0.11, Math.PI - 0.085];
-      const tip = getResponse(Math.PI / 2 + 0.08, 0.025);
+      const tip = getResponse(Math.PI / 2 + 0.08, springStiffening);
       return (
         <>
           <Axes plot={plot} xLabel="Driving frequency" yLabel="Amplitude" />
@@ -398,7 +404,7 @@ export const dampedDrivenOscillatorsDiagrams: Scenes = {
             strokeWidth={1.5}
           />
           <Curve
-            getPoint={(lag) => getResponse(lag, 0.025)}
+            getPoint={(lag) => getResponse(lag, springStiffening)}
             range={lagRange}
             sampleCount={161}
             color="blue"

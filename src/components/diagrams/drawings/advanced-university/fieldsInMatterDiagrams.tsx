@@ -5,7 +5,6 @@ import {
   Battery,
   Charge,
   Circle,
-  cosDegrees,
   createGrid,
   createPlot,
   createRange,
@@ -13,6 +12,7 @@ import {
   Dot,
   Dots,
   Ellipse,
+  getCosineOscillation,
   getOscillation,
   getPingPong,
   Group,
@@ -32,61 +32,36 @@ import {
   Wire,
 } from '@/components/diagrams/kit';
 
-const PLATE_XS = [34, 316];
-const SLAB_XS = [116, 234];
-
-/** A column of `count` charges at `x`, spread evenly over the range `ys`. */
-function ChargeColumn({
-  x,
-  ys,
-  count,
-  sign,
-}: {
-  x: number;
-  ys: Interval;
-  count: number;
-  sign: '+' | '-';
-}) {
-  return (
-    <>
-      {getRowYs(ys, count).map((y) => (
-        <Charge key={y} at={[x, y]} sign={sign} radius={7} />
-      ))}
-    </>
-  );
-}
-
-function getRowYs([top, bottom]: Interval, count: number): number[] {
-  const margin = (bottom - top) / (2 * count);
-  return createRange(top + margin, bottom - margin, count);
-}
+const DIELECTRIC_CONSTANT = 3;
 
 type FilledCapacitorProps = {
-  plateXs?: number[];
-  slabXs?: number[];
+  plateXs?: Interval;
+  slabXs?: Interval;
   ys: Interval;
   chargeCount: number;
 };
 
-/** A slab with κ = 3: two of every three field lines end on its bound charge. */
+/** One in every DIELECTRIC_CONSTANT field lines crosses the slab. The others end on its bound charge. */
 function FilledCapacitor({
-  plateXs = PLATE_XS,
-  slabXs = SLAB_XS,
-  ys,
+  plateXs = [34, 316],
+  slabXs = [116, 234],
+  ys: [top, bottom],
   chargeCount,
 }: FilledCapacitorProps) {
+  const margin = (bottom - top) / (2 * chargeCount);
+  const rowYs = createRange(top + margin, bottom - margin, chargeCount);
   return (
     <>
       <Rect
-        from={[slabXs[0] - 9, ys[0]]}
-        to={[slabXs[1] + 9, ys[1]]}
+        from={[slabXs[0] - 9, top]}
+        to={[slabXs[1] + 9, bottom]}
         tint="link"
         color="link"
         strokeWidth={1}
       />
-      {getRowYs(ys, chargeCount).map((y, index) => (
+      {rowYs.map((y, index) => (
         <Group key={y} at={[0, y]}>
-          {index % 3 === 1 ? (
+          {index % DIELECTRIC_CONSTANT === 1 ? (
             <Ray points={plateXs.map((x): Point => [x, 0])} />
           ) : (
             <>
@@ -106,13 +81,15 @@ function FilledCapacitor({
       {plateXs.map((x, index) => (
         <Group key={x}>
           <Rect
-            from={[x - 9, ys[0] - 2]}
-            to={[x + 9, ys[1] + 2]}
+            from={[x - 9, top - 2]}
+            to={[x + 9, bottom + 2]}
             fill="canvas"
             color="outline"
             strokeWidth={1.5}
           />
-          <ChargeColumn x={x} ys={ys} count={chargeCount} sign={index === 0 ? '+' : '-'} />
+          {rowYs.map((y) => (
+            <Charge key={y} at={[x, y]} sign={index === 0 ? '+' : '-'} radius={7} />
+          ))}
         </Group>
       ))}
     </>
@@ -356,10 +333,11 @@ export const fieldsInMatterDiagrams: Scenes = {
     animation: { duration: 6, staticPhase: 0.5 },
     draw: () => {
       const plot = createPlot({ x: [-1.05, 1.05], y: [-1.1, 1.1], left: 26, top: 54, bottom: 250 });
+      // A schematic hysteresis loop: the magnetization lags the field, and tanh saturates it.
       const getState = (phase: number) =>
         plot.toCanvas(
           getOscillation(phase),
-          Math.tanh(3.2 * getOscillation(phase) - 1.1 * cosDegrees(360 * phase)),
+          Math.tanh(3.2 * getOscillation(phase) - 1.1 * getCosineOscillation(phase)),
         );
       return (
         <>

@@ -8,7 +8,6 @@ import {
   Charge,
   Circle,
   clampNumber,
-  type ColorToken,
   cosDegrees,
   createPlot,
   createRange,
@@ -19,8 +18,6 @@ import {
   Ellipse,
   Flow,
   getAngle,
-  getLength,
-  getOscillation,
   getPingPong,
   getProgress,
   Group,
@@ -37,10 +34,11 @@ import {
   sampleArc,
   samplePoints,
   scaleVector,
-  scatterPoints,
   type Scenes,
   sinDegrees,
 } from '@/components/diagrams/kit';
+
+import { OrbitalCloud } from '../shared/OrbitalCloud';
 
 /** The vertical foreshortening of a horizontal circle. */
 const DEPTH_SCALE = 0.24;
@@ -62,53 +60,36 @@ const ORBITALS: Orbital[] = [
   },
 ];
 
-/** A slice through the probability density, centered on the origin and drawn by rejection sampling. */
-function Cloud({ extent, getAmplitude }: Orbital) {
-  const candidateCount = 4200;
-  const candidates = scatterPoints([-56, -88], [56, 88], candidateCount, 2);
-  const thresholds = scatterPoints([0.015, 0], [0.7, 0], candidateCount, 3);
-  const densities = candidates.map(
-    (point) => getAmplitude((getLength(point) * extent) / 88, (point[1] * extent) / 88) ** 2,
-  );
-  const peakDensity = Math.max(...densities);
-  return (
-    <Dots
-      points={candidates.filter(
-        (_, index) => densities[index] > peakDensity * thresholds[index][0],
-      )}
-      radius={1.1}
-    />
-  );
-}
-
 /** A cone about the vertical axis, with its apex at the origin. */
-function Cone({ radius, height, color }: { radius: number; height: number; color: ColorToken }) {
+type ConeSize = { radius: number; height: number };
+
+const SPIN_CONE: ConeSize = { radius: 66, height: 92 };
+
+/** `azimuth` is counterclockwise as seen from above. */
+const getRimPoint = ({ radius, height }: ConeSize, azimuth: number): Point => [
+  radius * cosDegrees(azimuth),
+  -height - DEPTH_SCALE * radius * sinDegrees(azimuth),
+];
+
+function Cone(size: ConeSize) {
+  const farRim = samplePoints((azimuth) => getRimPoint(size, azimuth), [-12, 192], 35);
   return (
     <>
-      <Polygon
-        points={[
-          [0, 0],
-          ...samplePoints(
-            (angle) => [
-              radius * cosDegrees(angle),
-              -height - DEPTH_SCALE * radius * sinDegrees(angle),
-            ],
-            [-12, 192],
-            35,
-          ),
-        ]}
-        tint={color}
-      />
+      <Polygon points={[[0, 0], ...farRim]} tint="teal" />
       <Ellipse
-        at={[0, -height]}
-        radiusX={radius}
-        radiusY={DEPTH_SCALE * radius}
-        color={color}
+        at={[0, -size.height]}
+        radiusX={size.radius}
+        radiusY={DEPTH_SCALE * size.radius}
+        color="teal"
         strokeWidth={1.2}
       />
     </>
   );
 }
+
+/** The magnetic quantum numbers from −`maximum` to `maximum`. */
+const listProjections = (maximum: number) =>
+  Array.from({ length: 2 * maximum + 1 }, (_, index) => index - maximum);
 
 /** The vector in the plane of the page, in units of ħ, with z upward. */
 function getAngularMomentum(orbital: number, projection: number): Point {
@@ -116,6 +97,22 @@ function getAngularMomentum(orbital: number, projection: number): Point {
 }
 
 const formatSignedNumber = (value: number) => (value > 0 ? `+${value}` : `${value}`);
+
+/** μ_B in units of the spin-orbit constant of the 2p level, 30 µeV, per tesla. */
+const BOHR_MAGNETON = 1.92;
+
+/**
+ * The energy of a 2p state, in units of the spin-orbit constant. `totalMomentum` is its J at zero
+ * field, `projection` is m_J, and `field` is in T.
+ */
+function getFineStructureEnergy(totalMomentum: number, projection: number, field: number): number {
+  const zeemanEnergy = BOHR_MAGNETON * field;
+  // The states with m_J = ±3/2 mix with no other, so they shift linearly.
+  if (Math.abs(projection) > 1) return 0.5 + (4 / 3) * projection * zeemanEnergy;
+  const meanEnergy = projection * zeemanEnergy - 0.25;
+  const splitting = Math.sqrt(zeemanEnergy ** 2 + 2 * projection * zeemanEnergy + 2.25);
+  return totalMomentum > 1 ? meanEnergy + splitting / 2 : meanEnergy - splitting / 2;
+}
 
 export const hydrogenSpinDiagrams: Scenes = {
   orbitals: {
@@ -125,7 +122,7 @@ export const hydrogenSpinDiagrams: Scenes = {
       <>
         {ORBITALS.map((orbital, index) => (
           <Group key={orbital.name} at={[60 + 108 * index, 134]}>
-            <Cloud {...orbital} />
+            <OrbitalCloud {...orbital} />
             <Dot at={[0, 0]} radius={3} color="coral" />
             <Label at={[0, -108]} text={orbital.name} size={15} color="foreground" />
             <Label at={[0, 108]} text={`$\\ell = ${index}$`} color="link" />
@@ -202,17 +199,15 @@ export const hydrogenSpinDiagrams: Scenes = {
               <Label at={[308, 0]} text={`${(shellIndex + 1) ** 2}`} size={17} color="link" />
               {columnXs.slice(0, shellIndex + 1).map((x, orbital) => (
                 <Group key={x} at={[x, 0]}>
-                  {Array.from({ length: 2 * orbital + 1 }, (_, index) => index - orbital).map(
-                    (projection) => (
-                      <Arrow
-                        key={projection}
-                        from={[0, 0]}
-                        to={scaleVector(getAngularMomentum(orbital, projection), unitLength)}
-                        color="teal"
-                        strokeWidth={1.5}
-                      />
-                    ),
-                  )}
+                  {listProjections(orbital).map((projection) => (
+                    <Arrow
+                      key={projection}
+                      from={[0, 0]}
+                      to={scaleVector(getAngularMomentum(orbital, projection), unitLength)}
+                      color="teal"
+                      strokeWidth={1.5}
+                    />
+                  ))}
                   <Dot at={[0, 0]} color="teal" />
                 </Group>
               ))}
@@ -232,7 +227,7 @@ export const hydrogenSpinDiagrams: Scenes = {
         scaleVector(getAngularMomentum(2, projection), unitLength);
       return (
         <Group at={[150, 146]}>
-          <Cone radius={getTip(2)[0]} height={2 * unitLength} color="teal" />
+          <Cone radius={getTip(2)[0]} height={2 * unitLength} />
           <Arc
             at={[0, 0]}
             radius={unitLength * Math.sqrt(6)}
@@ -256,7 +251,7 @@ export const hydrogenSpinDiagrams: Scenes = {
             label="35°"
             labelGap={9}
           />
-          {[-2, -1, 0, 1, 2].map((projection) => (
+          {listProjections(2).map((projection) => (
             <Arrow
               key={projection}
               from={[0, 0]}
@@ -281,7 +276,7 @@ export const hydrogenSpinDiagrams: Scenes = {
     animation: { duration: 5, staticPhase: 0.4 },
     draw: () => {
       const plot = createPlot({ x: [0, 1], y: [0, 2.5], left: 30, right: 300, bottom: 228 });
-      const projections = [-1, 0, 1];
+      const projections = listProjections(1);
       const getLevel = (projection: number, field: number) =>
         plot.toCanvas(0.8 * field, 1.35 + projection * field);
       return (
@@ -339,6 +334,11 @@ export const hydrogenSpinDiagrams: Scenes = {
       // The path is a parabola between the poles, from x = 100 to 200, and straight outside them.
       const getDeflection = (x: number) =>
         0.0017 * clampNumber(x - 100, 0, 100) ** 2 + 0.34 * Math.max(x - 200, 0);
+      // An electron's moment opposes its spin, so spin up is pushed down, into the weaker field.
+      const beams = [
+        { sign: 1, color: 'teal', label: '$m_s = +\\tfrac12$' },
+        { sign: -1, color: 'yellow', label: '$m_s = -\\tfrac12$' },
+      ] as const;
       return (
         <>
           <Polygon
@@ -364,8 +364,7 @@ export const hydrogenSpinDiagrams: Scenes = {
             opacity={0.6}
           />
           <Rect from={[312, 44]} to={[328, 226]} fill="canvas" color="outline" strokeWidth={1.5} />
-          {[1, -1].map((sign) => {
-            const color = sign > 0 ? 'teal' : 'yellow';
+          {beams.map(({ sign, color, label }) => {
             const points = samplePoints((x) => [x, 135 + sign * getDeflection(x)], [50, 320], 28);
             return (
               <Group key={sign}>
@@ -373,13 +372,8 @@ export const hydrogenSpinDiagrams: Scenes = {
                 <Animate>
                   {(phase) => <Flow points={points} shift={4 * phase + sign / 4} color={color} />}
                 </Animate>
-                <Ellipse at={points[27]} radiusX={6} radiusY={11} fill={color} />
-                <Label
-                  at={[260, 135 + sign * 74]}
-                  text={`$m_s = ${sign > 0 ? '+' : '-'}\\tfrac12$`}
-                  size={16}
-                  color={color}
-                />
+                <Ellipse at={points[points.length - 1]} radiusX={6} radiusY={11} fill={color} />
+                <Label at={[260, 135 + sign * 74]} text={label} size={16} color={color} />
               </Group>
             );
           })}
@@ -397,12 +391,12 @@ export const hydrogenSpinDiagrams: Scenes = {
       <>
         <Group at={[90, 196]}>
           <Arrow from={[0, 48]} to={[0, -150]} color="blue" label="0.35 T" />
-          <Cone radius={66} height={92} color="teal" />
+          <Cone {...SPIN_CONE} />
           <Animate>
             {(phase) => (
               <Arrow
                 from={[0, 0]}
-                to={[66 * cosDegrees(360 * phase), -92 - 66 * DEPTH_SCALE * getOscillation(phase)]}
+                to={getRimPoint(SPIN_CONE, 360 * phase)}
                 color="teal"
                 strokeWidth={4}
               />
@@ -411,16 +405,10 @@ export const hydrogenSpinDiagrams: Scenes = {
           <Charge at={[0, 0]} sign="-" color="brand" />
         </Group>
         <Lines
-          lines={[
-            [
-              [200, 72],
-              [330, 72],
-            ],
-            [
-              [200, 208],
-              [330, 208],
-            ],
-          ]}
+          lines={[72, 208].map((y) => [
+            [200, y],
+            [330, y],
+          ])}
           color="teal"
           strokeWidth={3}
         />
@@ -445,51 +433,39 @@ export const hydrogenSpinDiagrams: Scenes = {
       'The six 2p states of hydrogen against magnetic field. They start in two groups, split by spin-orbit coupling, and fan out along lines that bend as the field approaches one tesla.',
     draw: () => {
       const plot = createPlot({ x: [0, 1], y: [0, 8.8], left: 84, top: 50, bottom: 222 });
-      // Energies are in units of the spin-orbit constant, 30 µeV, in which one tesla gives 1.92.
-      const getEnergy = (field: number, projection: number, branch: number) => {
-        const zeeman = 1.92 * field;
-        if (Math.abs(projection) > 1) return 0.5 + (4 / 3) * projection * zeeman;
-        return (
-          projection * zeeman -
-          0.25 +
-          (branch / 2) * Math.sqrt(zeeman ** 2 + 2 * projection * zeeman + 2.25)
-        );
-      };
-      const zeroLevel = 4.45;
+      const multiplets = [
+        { totalMomentum: 1.5, label: '$J = 3/2$', color: 'link' },
+        { totalMomentum: 0.5, label: '$J = 1/2$', color: 'coral' },
+      ] as const;
+      // The offset keeps every level above the field axis.
+      const energyOffset = 4.45;
       return (
         <>
           <Axes plot={plot} yLabel="Energy of 2p" xTicks={[0, [0.5, '0.5 T'], [1, '1 T']]} />
-          {[-1.5, -0.5, 0.5, 1.5].map((projection) => (
-            <PlotCurve
-              key={projection}
-              plot={plot}
-              getY={(field) => zeroLevel + getEnergy(field, projection, 1)}
-              strokeWidth={2.5}
-            />
-          ))}
-          {[-0.5, 0.5].map((projection) => (
-            <PlotCurve
-              key={projection}
-              plot={plot}
-              getY={(field) => zeroLevel + getEnergy(field, projection, -1)}
-              color="coral"
-              strokeWidth={2.5}
-            />
-          ))}
-          <Label
-            at={plot.toCanvas(0, zeroLevel + 0.5)}
-            text="$J = 3/2$"
-            side="left"
-            size={15}
-            color="link"
-          />
-          <Label
-            at={plot.toCanvas(0, zeroLevel - 1)}
-            text="$J = 1/2$"
-            side="left"
-            size={15}
-            color="coral"
-          />
+          {multiplets.map(({ totalMomentum, label, color }) => {
+            const getY = (projection: number, field: number) =>
+              energyOffset + getFineStructureEnergy(totalMomentum, projection, field);
+            return (
+              <Group key={label}>
+                {listProjections(totalMomentum).map((projection) => (
+                  <PlotCurve
+                    key={projection}
+                    plot={plot}
+                    getY={(field) => getY(projection, field)}
+                    color={color}
+                    strokeWidth={2.5}
+                  />
+                ))}
+                <Label
+                  at={plot.toCanvas(0, getY(totalMomentum, 0))}
+                  text={label}
+                  side="left"
+                  size={15}
+                  color={color}
+                />
+              </Group>
+            );
+          })}
         </>
       );
     },

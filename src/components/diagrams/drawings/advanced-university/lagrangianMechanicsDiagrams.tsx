@@ -13,6 +13,7 @@ import {
   Dot,
   Dots,
   Ellipse,
+  getCosineOscillation,
   getLoopOpacity,
   getOscillation,
   getProgress,
@@ -21,7 +22,6 @@ import {
   Label,
   Line,
   movePoint,
-  PathArrow,
   PlotArea,
   PlotCurve,
   PlotPoint,
@@ -35,6 +35,9 @@ import {
   sinDegrees,
   toDegrees,
 } from '@/components/diagrams/kit';
+import { SURFACE_GRAVITY } from '@/domain/labs/gravity';
+
+import { SpinArrow } from '../shared/SpinArrow';
 
 const ROD_LENGTH = 170;
 /** In degrees. At this amplitude a sine matches the exact swing to within 1%. */
@@ -75,6 +78,10 @@ function Pendulum({ angle, length = ROD_LENGTH }: { angle: number; length?: numb
 /** The height of a thrown ball, as a fraction of its peak, for `time` from 0 to 1. */
 const getTrueHeight = (time: number) => 4 * time * (1 - time);
 
+/** The hoop of the worked example, in m and rad/s. */
+const HOOP_RADIUS = 0.25;
+const HOOP_ANGULAR_SPEED = 8;
+
 export const lagrangianMechanicsDiagrams: Scenes = {
   coordinate: {
     description:
@@ -85,26 +92,17 @@ export const lagrangianMechanicsDiagrams: Scenes = {
         <Animate>
           {(phase) => {
             const angle = getSwingAngle(phase);
-            const [x, y] = getBobCenter(angle, 192);
+            const length = 192;
+            const [x, y] = getBobCenter(angle, length);
             return (
               <>
                 <Line from={[0, y]} to={[x, y]} color="link" />
-                <Pendulum angle={angle} length={192} />
+                <Pendulum angle={angle} length={length} />
                 <Line from={[0, 0]} to={[0, y]} color="link" />
-                <Label
-                  at={[x / 2, y]}
-                  text="$x$"
-                  side="above"
-                  color="link"
-                  opacity={getLabelOpacity(angle / SWING_AMPLITUDE)}
-                />
-                <Label
-                  at={[0, 0.7 * y]}
-                  text="$y$"
-                  side="left"
-                  color="link"
-                  opacity={getLabelOpacity(angle / SWING_AMPLITUDE)}
-                />
+                <Group opacity={getLabelOpacity(angle / SWING_AMPLITUDE)}>
+                  <Label at={[x / 2, y]} text="$x$" side="above" color="link" />
+                  <Label at={[0, 0.7 * y]} text="$y$" side="left" color="link" />
+                </Group>
               </>
             );
           }}
@@ -151,8 +149,9 @@ export const lagrangianMechanicsDiagrams: Scenes = {
     draw: () => {
       const pathPlot = createPlot({ x: [0, 1], y: [0, 1.6], left: 30, right: 180, bottom: 226 });
       const actionPlot = createPlot({ x: [0, 2.4], y: [0, 2], left: 220, right: 320, bottom: 226 });
+      const truePeak = 1.2;
       // In uniform gravity the action is exactly quadratic in the size of the variation.
-      const getAction = (x: number) => 0.5 + (x - 1.2) ** 2;
+      const getAction = (peak: number) => 0.5 + (peak - truePeak) ** 2;
       return (
         <>
           <Axes plot={pathPlot} xLabel="Time" yLabel="Height" />
@@ -161,8 +160,8 @@ export const lagrangianMechanicsDiagrams: Scenes = {
           <PlotCurve plot={actionPlot} getY={getAction} range={[0.1, 2.35]} />
           <PlotPoint
             plot={actionPlot}
-            x={1.2}
-            y={0.5}
+            x={truePeak}
+            y={getAction(truePeak)}
             color="teal"
             label="True path"
             labelSide="below"
@@ -184,8 +183,8 @@ export const lagrangianMechanicsDiagrams: Scenes = {
                   />
                   <PlotPoint
                     plot={actionPlot}
-                    x={1.2 + variation}
-                    y={getAction(1.2 + variation)}
+                    x={truePeak + variation}
+                    y={getAction(truePeak + variation)}
                     color="coral"
                   />
                 </>
@@ -302,21 +301,15 @@ export const lagrangianMechanicsDiagrams: Scenes = {
     animation: { duration: 4, staticPhase: 0 },
     draw: () => {
       const radius = 96;
-      const angle = toDegrees(Math.acos(9.81 / (8 ** 2 * 0.25)));
+      const angle = toDegrees(
+        Math.acos(SURFACE_GRAVITY.earth / (HOOP_ANGULAR_SPEED ** 2 * HOOP_RADIUS)),
+      );
       const [orbitRadius, depth] = getBobCenter(angle, radius);
       const depthScale = 0.18;
       return (
         <Group at={[175, 148]}>
           <Line from={[0, -132]} to={[0, 108]} dash="dashed" strokeWidth={1.5} />
-          <PathArrow
-            points={samplePoints(
-              (turn) => [28 * cosDegrees(turn), -118 - 8 * sinDegrees(turn)],
-              [130, 390],
-              30,
-            )}
-            color="teal"
-            strokeWidth={2}
-          />
+          <SpinArrow at={[0, -120]} radius={28} angles={[130, 390]} />
           <Label at={[34, -118]} text="$\omega$" side="right" color="teal" />
           <Ellipse
             at={[0, depth]}
@@ -328,7 +321,7 @@ export const lagrangianMechanicsDiagrams: Scenes = {
           <Animate>
             {(phase) => {
               const projectPoint = ([x, y]: Point): Point => [
-                x * cosDegrees(360 * phase),
+                x * getCosineOscillation(phase),
                 y - depthScale * x * getOscillation(phase),
               ];
               const bead = projectPoint([orbitRadius, depth]);
@@ -345,7 +338,7 @@ export const lagrangianMechanicsDiagrams: Scenes = {
                     strokeWidth={4}
                   />
                   <Line from={[0, 0]} to={bead} color="muted" strokeWidth={1.5} />
-                  <Group opacity={getLabelOpacity(cosDegrees(360 * phase) ** 2)}>
+                  <Group opacity={getLabelOpacity(getCosineOscillation(phase) ** 2)}>
                     <Label at={projectPoint([15, 33])} text="$\theta$" color="yellow" />
                     <Label at={projectPoint([52, 18])} text="$R$" color="muted" />
                   </Group>
@@ -366,13 +359,15 @@ export const lagrangianMechanicsDiagrams: Scenes = {
     draw: () => {
       const getRadius = (time: number) => 100 * (1 - 0.65 * time);
       // The integral of an angular velocity proportional to 1/r², in degrees.
-      const getTurn = (time: number) => (32000 * time) / getRadius(time);
-      const getPuck = (time: number) => movePoint([0, 0], getRadius(time), getTurn(time));
+      const getPolarAngle = (time: number) => (32000 * time) / getRadius(time);
+      // Angular momentum is conserved, so the speed is proportional to 1/r.
+      const getSpeed = (time: number) => 3400 / getRadius(time);
+      const getPosition = (time: number) => movePoint([0, 0], getRadius(time), getPolarAngle(time));
       return (
         <Group at={[175, 135]}>
           <Circle at={[0, 0]} radius={120} fill="canvas" color="outline" strokeWidth={1.5} />
           <Curve
-            getPoint={getPuck}
+            getPoint={getPosition}
             sampleCount={241}
             color="outline"
             dash="dotted"
@@ -384,14 +379,14 @@ export const lagrangianMechanicsDiagrams: Scenes = {
           <Animate>
             {(phase) => (
               <Group opacity={getLoopOpacity(phase)}>
-                <Line from={[0, 0]} to={getPuck(phase)} color="yellow" />
+                <Line from={[0, 0]} to={getPosition(phase)} color="yellow" />
                 <Arrow
-                  from={getPuck(phase)}
-                  length={3400 / getRadius(phase)}
-                  angle={getTurn(phase) + 90}
+                  from={getPosition(phase)}
+                  length={getSpeed(phase)}
+                  angle={getPolarAngle(phase) + 90}
                   color="teal"
                 />
-                <Ball at={getPuck(phase)} radius={10} color="brand" />
+                <Ball at={getPosition(phase)} radius={10} color="brand" />
               </Group>
             )}
           </Animate>

@@ -16,7 +16,6 @@ import {
   getLoopOpacity,
   Group,
   IntoPage,
-  type Interval,
   Label,
   Line,
   Lines,
@@ -31,16 +30,20 @@ import {
   samplePoints,
   type Scenes,
   sinDegrees,
-  toDegrees,
-  Wire,
 } from '@/components/diagrams/kit';
 
+import { createKinkedFieldLine } from '../shared/createKinkedFieldLine';
+import { getGaussian } from '../shared/getGaussian';
+import { traceDipoleField } from '../shared/traceDipoleField';
+import { WirePair } from '../shared/WirePair';
+
 const CENTER: Point = [175, 135];
-/** The final speed of the kicked charge over c. */
-const KICK_SPEED = 0.3;
-/** The distance that light travels during the kick. */
-const SHELL_THICKNESS = 12;
-const DIPOLE_WAVELENGTH = 80;
+
+/** The point where a ray from CENTER along `angle` reaches the margin of the canvas. */
+function getEdgePoint(angle: number): Point {
+  const distance = Math.min(159 / Math.abs(cosDegrees(angle)), 121 / Math.abs(sinDegrees(angle)));
+  return movePoint(CENTER, distance, angle);
+}
 
 function ChargingCapacitor() {
   return (
@@ -85,33 +88,10 @@ function MagneticLoop({ x, radius }: { x: number; radius: number }) {
   );
 }
 
-/**
- * One electric field line of a charge kicked to the right from CENTER, when the start of the kick has
- * propagated to `radius`. `angle` is the line's direction before the kick.
- */
-function getKinkedLine(angle: number, radius: number) {
-  const innerRadius = radius - SHELL_THICKNESS;
-  const kickEnd = movePoint(CENTER, (KICK_SPEED * SHELL_THICKNESS) / 2, 0);
-  // Flux conservation joins the line to the inner sphere at the aberrated angle.
-  const innerAngle = toDegrees(
-    Math.atan2(Math.sqrt(1 - KICK_SPEED ** 2) * sinDegrees(angle), cosDegrees(angle) + KICK_SPEED),
-  );
-  const edgeDistance = Math.min(
-    159 / Math.abs(cosDegrees(angle)),
-    121 / Math.abs(sinDegrees(angle)),
-  );
-  return [
-    movePoint(kickEnd, KICK_SPEED * innerRadius, 0),
-    movePoint(kickEnd, innerRadius, innerAngle),
-    movePoint(CENTER, radius, angle),
-    movePoint(CENTER, edgeDistance, angle),
-  ];
-}
-
-type PatternProps = { at: Point; speed: number; size: number; color: ColorToken };
+type RadiationPatternProps = { at: Point; speed: number; size: number; color: ColorToken };
 
 /** Power per solid angle for velocity and acceleration to the right, scaled to peak at `size`. `speed` is v/c. */
-function RadiationPattern({ at, speed, size, color }: PatternProps) {
+function RadiationPattern({ at, speed, size, color }: RadiationPatternProps) {
   const angles = createRange(0, 360, 241);
   const powers = angles.map(
     (angle) => sinDegrees(angle) ** 2 / (1 - speed * cosDegrees(angle)) ** 5,
@@ -129,39 +109,10 @@ function RadiationPattern({ at, speed, size, color }: PatternProps) {
   );
 }
 
-/**
- * One quadrant of the electric field lines of a vertical oscillating dipole at its peak moment: the
- * contours |sin(kr) + cos(kr) / kr| sin²(theta) = `level`.
- */
-function traceDipoleLines(level: number): Point[][] {
-  const getFlux = (radius: number) => {
-    const wavePhase = (2 * Math.PI * radius) / DIPOLE_WAVELENGTH;
-    return Math.abs(Math.sin(wavePhase) + Math.cos(wavePhase) / wavePhase);
-  };
-  const crossings = [
-    0.1,
-    ...createRange(1, 119, 1181).filter(
-      (radius) => (getFlux(radius) - level) * (getFlux(radius + 0.1) - level) < 0,
-    ),
-  ];
-  const intervals = crossings.flatMap((radius, index): Interval[] =>
-    index % 2 ? [[crossings[index - 1], radius + 0.1]] : [],
-  );
-  return intervals.map(([start, end]) =>
-    samplePoints(
-      (angle) => {
-        const radius = start + (end - start) * sinDegrees(angle) ** 2;
-        return movePoint(
-          [0, 0],
-          radius,
-          toDegrees(Math.acos(Math.sqrt(Math.min(1, level / getFlux(radius))))),
-        );
-      },
-      [0, 90],
-      41,
-    ),
-  );
-}
+const BEAMING_PATTERNS = [
+  { x: 62, speed: 0, size: 80, color: 'yellow', caption: '$v \\ll c$', captionX: 0 },
+  { x: 168, speed: 0.8, size: 166, color: 'link', caption: '$v = 0.8c$', captionX: 80 },
+] as const;
 
 export const maxwellsEquationsRadiationDiagrams: Scenes = {
   'two-surfaces': {
@@ -200,13 +151,13 @@ export const maxwellsEquationsRadiationDiagrams: Scenes = {
         <Animate>
           {(phase) => (
             <>
-              {[20, 244].map((x) => (
+              {[
+                [20, 136],
+                [244, 331],
+              ].map((wireXs, index) => (
                 <Flow
-                  key={x}
-                  points={[
-                    [x, 135],
-                    [x === 20 ? 136 : 331, 135],
-                  ]}
+                  key={index}
+                  points={wireXs.map((x) => [x, 135])}
                   spacing={29}
                   shift={4 * phase}
                 />
@@ -243,18 +194,17 @@ export const maxwellsEquationsRadiationDiagrams: Scenes = {
         <Label at={[26, 232]} text="$B$" color="blue" />
         <Animate>
           {(phase) => {
-            const getField = (x: number) =>
-              Math.exp(-(((Math.abs(x - 175) + 52 - 200 * phase) / 26) ** 2));
+            // The pulses' distance from the sheet is negative until the current peaks.
+            const pulseDistance = 200 * phase - 52;
+            const getField = (x: number) => getGaussian(Math.abs(x - 175) - pulseDistance, 18.4);
+            const getTip = (x: number): Point => [x, 176 - 96 * getField(x)];
             const positions = createRange(31, 319, 16);
-            const profile = samplePoints((x) => [x, 176 - 96 * getField(x)], [20, 330]);
+            const profile = samplePoints(getTip, [20, 330]);
             return (
               <Group opacity={getLoopOpacity(phase)}>
                 <Polygon points={[[20, 176], ...profile, [330, 176]]} tint="coral" />
                 <Lines
-                  lines={positions.map((x) => [
-                    [x, 176],
-                    [x, 176 - 96 * getField(x)],
-                  ])}
+                  lines={positions.map((x) => [[x, 176], getTip(x)])}
                   color="coral"
                   strokeWidth={1.2}
                 />
@@ -295,20 +245,7 @@ export const maxwellsEquationsRadiationDiagrams: Scenes = {
     animation: { duration: 1.5, staticPhase: 0.5 },
     draw: () => (
       <>
-        <Wire
-          points={[
-            [40, 50],
-            [310, 50],
-          ]}
-          strokeWidth={4}
-        />
-        <Wire
-          points={[
-            [40, 220],
-            [310, 220],
-          ]}
-          strokeWidth={4}
-        />
+        <WirePair from={[40, 50]} to={[310, 220]} strokeWidth={4} />
         <Battery from={[40, 220]} to={[40, 50]} />
         <Resistor from={[310, 50]} to={[310, 220]} />
         <Arrow from={[150, 32]} length={50} angle={0} color="teal" label="$I$" />
@@ -349,35 +286,44 @@ export const maxwellsEquationsRadiationDiagrams: Scenes = {
     description:
       'A charge has been kicked to the right. Near it the field lines point from its new position, and far away from its old one. Sideways kinks join them in a shell that expands at the speed of light.',
     animation: { duration: 4, staticPhase: 0.8 },
-    draw: () => (
-      <Animate>
-        {(phase) => {
-          const radius = SHELL_THICKNESS + 106 * phase;
-          const lines = createRange(0, 337.5, 16).map((angle) => getKinkedLine(angle, radius));
-          return (
-            <Group opacity={getLoopOpacity(phase)}>
-              <Circle
-                at={CENTER}
-                radius={radius - SHELL_THICKNESS / 2}
-                color="yellow"
-                strokeWidth={SHELL_THICKNESS}
-                opacity={0.16}
-              />
-              <Lines lines={lines} color="coral" strokeWidth={1.6} />
-              <Lines lines={lines.map((line) => line.slice(1, 3))} color="yellow" strokeWidth={3} />
-              <Label
-                at={movePoint(CENTER, radius + 16, 146)}
-                text="$E_\theta$"
-                color="yellow"
-                backdrop="panel"
-              />
-              <Label at={[318, 106]} text="$E_r$" color="coral" />
-              <Charge at={lines[0][0]} sign="+" />
-            </Group>
-          );
-        }}
-      </Animate>
-    ),
+    draw: () => {
+      const kick = { start: CENTER, speedRatio: 0.3, shellThickness: 12 };
+      const angles = createRange(0, 337.5, 16);
+      return (
+        <Animate>
+          {(phase) => {
+            const radius = kick.shellThickness + 106 * phase;
+            const lines = angles.map((angle) => [
+              ...createKinkedFieldLine(kick, angle, radius),
+              getEdgePoint(angle),
+            ]);
+            const kinks = lines.map(([, kinkStart, kinkEnd]) => [kinkStart, kinkEnd]);
+            const [charge] = lines[0];
+            return (
+              <Group opacity={getLoopOpacity(phase)}>
+                <Circle
+                  at={CENTER}
+                  radius={radius - kick.shellThickness / 2}
+                  color="yellow"
+                  strokeWidth={kick.shellThickness}
+                  opacity={0.16}
+                />
+                <Lines lines={lines} color="coral" strokeWidth={1.6} />
+                <Lines lines={kinks} color="yellow" strokeWidth={3} />
+                <Label
+                  at={movePoint(CENTER, radius + 16, 146)}
+                  text="$E_\theta$"
+                  color="yellow"
+                  backdrop="panel"
+                />
+                <Label at={[318, 106]} text="$E_r$" color="coral" />
+                <Charge at={charge} sign="+" />
+              </Group>
+            );
+          }}
+        </Animate>
+      );
+    },
   },
 
   larmor: {
@@ -420,20 +366,26 @@ export const maxwellsEquationsRadiationDiagrams: Scenes = {
     description:
       'Closed loops of electric field have broken away from a short vertical antenna. They alternate in direction, and repeat every 3 meters.',
     draw: () => {
-      const lines = [0.2, 0.5, 0.8].flatMap(traceDipoleLines);
-      const isReversed = ([[radius]]: Point[]) =>
-        Math.floor((2 * radius) / DIPOLE_WAVELENGTH + 0.2) === 1;
+      const wavelength = 80;
+      const scale = 1.2;
+      const lines = [0.2, 0.5, 0.8].flatMap((level) =>
+        traceDipoleField(level, wavelength, 1.5 * wavelength),
+      );
+      const selectLines = (isReversed: boolean) =>
+        lines.filter((line) => line.isReversed === isReversed).map(({ points }) => points);
+      // Each mirrors the traced quadrant into one of the four.
+      const reflections = createGrid([-scale, -scale], [scale, scale], 2, 2);
       return (
         <>
-          {createGrid([-1, -1], [1, 1], 2, 2).map((scale, index) => (
-            <Group key={index} at={[175, 124]} scale={[1.2 * scale[0], 1.2 * scale[1]]}>
-              <Lines lines={lines.filter((line) => !isReversed(line))} color="coral" />
-              <Lines lines={lines.filter(isReversed)} color="link" />
+          {reflections.map((reflection, index) => (
+            <Group key={index} at={[175, 124]} scale={reflection}>
+              <Lines lines={selectLines(false)} color="coral" />
+              <Lines lines={selectLines(true)} color="link" />
             </Group>
           ))}
           <Arrow from={[175, 140]} length={32} angle={90} color="teal" strokeWidth={5} />
           <Label at={[175, 64]} text="$p_0$" color="teal" />
-          <Dimension from={[222, 240]} to={[222 + 1.2 * DIPOLE_WAVELENGTH, 240]} />
+          <Dimension from={[222, 240]} to={[222 + scale * wavelength, 240]} />
           <Label at={[218, 244]} text="$\lambda$ = 3.0 m" side="left" />
         </>
       );
@@ -445,17 +397,12 @@ export const maxwellsEquationsRadiationDiagrams: Scenes = {
       'Two radiation patterns, each scaled to fit. A slow charge radiates sideways. At 80 percent of the speed of light, the lobes sweep forward into a narrow cone.',
     draw: () => (
       <>
-        {(
-          [
-            { x: 62, speed: 0, size: 80, color: 'yellow', caption: '$v \\ll c$' },
-            { x: 168, speed: 0.8, size: 166, color: 'link', caption: '$v = 0.8c$' },
-          ] as const
-        ).map(({ x, caption, ...pattern }) => (
+        {BEAMING_PATTERNS.map(({ x, caption, captionX, ...pattern }) => (
           <Group key={x} at={[x, 132]}>
             <RadiationPattern at={[0, 0]} {...pattern} />
             <Arrow from={[0, 0]} length={56} angle={0} color="teal" strokeWidth={2.5} />
             <Charge at={[0, 0]} sign="+" radius={9} />
-            <Label at={[100 * pattern.speed, -100]} text={caption} color={pattern.color} />
+            <Label at={[captionX, -100]} text={caption} color={pattern.color} />
           </Group>
         ))}
         <Label at={[108, 150]} text="$a$" color="teal" />

@@ -6,13 +6,13 @@ import {
   Block,
   Callout,
   type ColorToken,
-  cosDegrees,
   createPlot,
   createRange,
   Curve,
   Dimension,
   Dot,
   Dots,
+  getCosineOscillation,
   getPingPong,
   Ground,
   Group,
@@ -34,12 +34,16 @@ const CART_HALF_WIDTH = 21;
 
 type Displacements = readonly [first: number, second: number];
 
-/** Both displacements after cart 1 alone is released. The modes complete 5 and 6 cycles as `phase` runs from 0 to 1. */
+/** The modes complete 5 and 6 cycles as `phase` runs from 0 to 1. */
+const getModeCoordinates = (phase: number, amplitude: number) => ({
+  slow: amplitude * getCosineOscillation(phase, 5),
+  fast: amplitude * getCosineOscillation(phase, 6),
+});
+
+/** Both displacements after cart 1 alone is released. */
 function getDisplacements(phase: number, amplitude = 1): Displacements {
-  const [slowMode, fastMode] = [5, 6].map(
-    (cycleCount) => (amplitude / 2) * cosDegrees(360 * cycleCount * phase),
-  );
-  return [slowMode + fastMode, slowMode - fastMode];
+  const { slow, fast } = getModeCoordinates(phase, amplitude / 2);
+  return [slow + fast, slow - fast];
 }
 
 /** Two carts between walls, centered on the height `y`. */
@@ -81,18 +85,20 @@ function Carts({ y, displacements }: { y: number; displacements: Displacements }
   );
 }
 
+type DisplacementArrowsProps = {
+  y: number;
+  displacements: Displacements;
+  color?: ColorToken;
+  labels?: string[];
+};
+
 /** Arrows from each cart's rest position, above carts centered on the height `y`. */
 function DisplacementArrows({
   y,
   displacements,
   color = 'link',
   labels = [],
-}: {
-  y: number;
-  displacements: Displacements;
-  color?: ColorToken;
-  labels?: string[];
-}) {
+}: DisplacementArrowsProps) {
   return (
     <>
       {REST_XS.map((x, index) => (
@@ -109,6 +115,51 @@ function DisplacementArrows({
           />
         </Group>
       ))}
+    </>
+  );
+}
+
+/** The springs of a chain of four masses between walls. */
+const CHAIN_SPRING_COUNT = 5;
+/** The chain's cutoff frequency, 2√(k/m), in cycles per loop. */
+const CUTOFF_CYCLE_COUNT = 7;
+
+/** The mode with `halfWaveCount` half waves, with its displacements drawn sideways from y = 0. */
+function ChainMode({ halfWaveCount }: { halfWaveCount: number }) {
+  // In degrees per spring.
+  const waveNumber = (180 * halfWaveCount) / CHAIN_SPRING_COUNT;
+  const cycleCount = CUTOFF_CYCLE_COUNT * sinDegrees(waveNumber / 2);
+  const getPoint = (index: number, amplitude = 1): Point => [
+    78 + 49 * index,
+    -20 * amplitude * sinDegrees(waveNumber * index),
+  ];
+  return (
+    <>
+      <Label at={[40, 0]} text={`$n = ${halfWaveCount}$`} size={15} color="link" />
+      <Ground from={[78, -18]} to={[78, 18]} />
+      <Ground from={[323, 18]} to={[323, -18]} />
+      <Curve
+        getPoint={getPoint}
+        range={[0, CHAIN_SPRING_COUNT]}
+        color="outline"
+        dash="dotted"
+        strokeWidth={1.5}
+      />
+      <Animate>
+        {(phase) => {
+          // cycleCount is not an integer. Symmetry about phase 0.5 keeps positions continuous at the restart.
+          const amplitude = getCosineOscillation(phase - 0.5, cycleCount);
+          const points = createRange(0, CHAIN_SPRING_COUNT, CHAIN_SPRING_COUNT + 1).map((index) =>
+            getPoint(index, amplitude),
+          );
+          return (
+            <>
+              <Polyline points={points} color="blue" />
+              <Dots points={points.slice(1, -1)} radius={7} />
+            </>
+          );
+        }}
+      </Animate>
     </>
   );
 }
@@ -159,7 +210,7 @@ export const normalModesDiagrams: Scenes = {
           labelSide="above"
         />
         <Arrow from={[158, 206]} to={[192, 206]} color="yellow" label="$k_c(x_2 - x_1)$" />
-        <Block at={[137, 206]} width={42} height={36} label="1" />
+        <Block at={[137, 206]} width={2 * CART_HALF_WIDTH} height={36} label="1" />
       </>
     ),
   },
@@ -174,9 +225,7 @@ export const normalModesDiagrams: Scenes = {
         <Label at={[20, 152]} text="Opposed: faster" side="right" gap={0} color="coral" />
         <Animate>
           {(phase) => {
-            const [slow, fast] = [5, 6].map(
-              (cycleCount) => 22 * cosDegrees(360 * cycleCount * phase),
-            );
+            const { slow, fast } = getModeCoordinates(phase, 22);
             return (
               <>
                 <Carts y={84} displacements={[slow, slow]} />
@@ -328,40 +377,11 @@ export const normalModesDiagrams: Scenes = {
     animation: { duration: 10, staticPhase: 0.5 },
     draw: () => (
       <>
-        {[1, 2, 3, 4].map((mode) => {
-          const getPoint = (index: number, amplitude = 20): Point => [
-            78 + 49 * index,
-            -amplitude * sinDegrees(36 * mode * index),
-          ];
-          return (
-            <Group key={mode} at={[0, 61 * mode - 18]}>
-              <Label at={[40, 0]} text={`$n = ${mode}$`} size={15} color="link" />
-              <Ground from={[78, -18]} to={[78, 18]} />
-              <Ground from={[323, 18]} to={[323, -18]} />
-              <Curve
-                getPoint={(index) => getPoint(index)}
-                range={[0, 5]}
-                color="outline"
-                dash="dotted"
-                strokeWidth={1.5}
-              />
-              <Animate>
-                {(phase) => {
-                  // The frequencies are incommensurate; symmetry about phase 0.5 keeps positions continuous at the restart.
-                  const amplitude =
-                    20 * cosDegrees(360 * 7 * sinDegrees(18 * mode) * (phase - 0.5));
-                  const points = createRange(0, 5, 6).map((index) => getPoint(index, amplitude));
-                  return (
-                    <>
-                      <Polyline points={points} color="blue" />
-                      <Dots points={points.slice(1, -1)} radius={7} />
-                    </>
-                  );
-                }}
-              </Animate>
-            </Group>
-          );
-        })}
+        {[1, 2, 3, 4].map((halfWaveCount) => (
+          <Group key={halfWaveCount} at={[0, 61 * halfWaveCount - 18]}>
+            <ChainMode halfWaveCount={halfWaveCount} />
+          </Group>
+        ))}
       </>
     ),
   },
@@ -371,6 +391,7 @@ export const normalModesDiagrams: Scenes = {
       'The restoring force of a chemical bond against its stretch. It follows a straight line only near equilibrium, then levels off and weakens.',
     draw: () => {
       const plot = createPlot({ x: [-0.4, 1.3], y: [-0.4, 0.5], left: 26, top: 52, bottom: 248 });
+      const getMorseForce = (stretch: number) => Math.exp(-stretch) - Math.exp(-2 * stretch);
       return (
         <>
           <Rect
@@ -382,7 +403,7 @@ export const normalModesDiagrams: Scenes = {
           />
           <Axes plot={plot} xLabel="Stretch $x$" yLabel="Restoring force" />
           <PlotCurve plot={plot} getY={(x) => x} color="blue" dash="dashed" strokeWidth={2} />
-          <PlotCurve plot={plot} getY={(x) => Math.exp(-x) - Math.exp(-2 * x)} color="coral" />
+          <PlotCurve plot={plot} getY={getMorseForce} color="coral" />
           <Label at={plot.toCanvas(0.5, 0.43)} text="Ideal spring" side="right" color="blue" />
           <Label at={plot.toCanvas(0.95, 0.15)} text="Real bond" color="coral" />
           <Callout

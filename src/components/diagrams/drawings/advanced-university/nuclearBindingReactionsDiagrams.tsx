@@ -1,4 +1,5 @@
 import {
+  addVectors,
   Animate,
   Arrow,
   Axes,
@@ -32,14 +33,23 @@ import {
 
 import { Nucleus } from '../shared/Nucleus';
 
+const NEUTRON = { protonCount: 0, neutronCount: 1 };
+const DEUTERIUM = { protonCount: 1, neutronCount: 1 };
+const TRITIUM = { protonCount: 1, neutronCount: 2 };
+const HELIUM = { protonCount: 2, neutronCount: 2 };
+
+/** In MeV. */
+const MASS_FORMULA_COEFFICIENTS = { volume: 15.75, surface: 17.8, coulomb: 0.711, asymmetry: 23.7 };
+
 /** The semi-empirical mass formula along the valley of stability, without pairing, in MeV. */
 function getBindingPerNucleon(massNumber: number) {
+  const { volume, surface, coulomb, asymmetry } = MASS_FORMULA_COEFFICIENTS;
   const protonFraction = 1 / (2 + 0.015 * massNumber ** (2 / 3));
   return (
-    15.75 -
-    17.8 / Math.cbrt(massNumber) -
-    0.711 * protonFraction ** 2 * massNumber ** (2 / 3) -
-    23.7 * (1 - 2 * protonFraction) ** 2
+    volume -
+    surface / Math.cbrt(massNumber) -
+    coulomb * protonFraction ** 2 * massNumber ** (2 / 3) -
+    asymmetry * (1 - 2 * protonFraction) ** 2
   );
 }
 
@@ -94,13 +104,13 @@ export const nuclearBindingReactionsDiagrams: Scenes = {
           <BalancePan at={left} name="Helium" mass="4.0026 u" />
           <BalancePan at={right} name="Its parts" mass="4.0330 u" />
           <Line from={left} to={right} color="brand" strokeWidth={8} />
-          <HeliumNucleons at={[left[0], left[1] + 81]} distance={14} radius={10} />
-          {[0, 1, 2, 3].map((index) => (
+          <HeliumNucleons at={addVectors(left, [0, 81])} distance={14} radius={10} />
+          {(['coral', 'coral', 'blue', 'blue'] as const).map((color, index) => (
             <Dots
               key={index}
-              points={[[right[0] - 36 + 24 * index, right[1] + 91]]}
+              points={[addVectors(right, [24 * index - 36, 91])]}
               radius={10}
-              color={index < 2 ? 'coral' : 'blue'}
+              color={color}
             />
           ))}
           <Label at={[175, 36]} text="$\Delta m = 0.0304\ \mathrm{u}$" color="yellow" />
@@ -173,20 +183,20 @@ export const nuclearBindingReactionsDiagrams: Scenes = {
       const spacing = 30;
       const getSite = (column: number, row: number) =>
         movePoint([128 + spacing * column, 135], spacing * row, 60);
-      const indexes = createRange(-3, 3, 7);
+      // A hexagon of a triangular lattice.
+      const indexes = [-3, -2, -1, 0, 1, 2, 3];
       const sites = indexes.flatMap((column) =>
-        indexes.filter((row) => Math.abs(column + row) < 3.5).map((row) => getSite(column, row)),
+        indexes.filter((row) => Math.abs(column + row) <= 3).map((row) => getSite(column, row)),
       );
+      const bondedNucleons = [
+        { site: getSite(1, 0), color: 'teal', label: 'Interior' },
+        { site: getSite(0, 3), color: 'yellow', label: 'Surface' },
+      ] as const;
       return (
         <>
           <Circle at={getSite(0, 0)} radius={108} tint="link" />
           <Dots points={sites} radius={12} color="outline" opacity={0.6} />
-          {(
-            [
-              { site: getSite(1, 0), color: 'teal', label: 'Interior' },
-              { site: getSite(0, 3), color: 'yellow', label: 'Surface' },
-            ] as const
-          ).map(({ site, color, label }) => (
+          {bondedNucleons.map(({ site, color, label }) => (
             <Group key={label}>
               <Callout from={[252, site[1] - 20]} to={site} label={label} color={color} />
               <Lines
@@ -266,58 +276,51 @@ export const nuclearBindingReactionsDiagrams: Scenes = {
     draw: () => {
       const center: Point = [126, 146];
       const angle = 18;
+      // The total momentum is zero, so each distance is inversely proportional to the mass.
       const reactants = [
-        { name: 'Deuterium', neutronCount: 1, distance: 102 },
-        { name: 'Tritium', neutronCount: 2, distance: -68 },
+        { name: 'Deuterium', nuclide: DEUTERIUM, distance: 102 },
+        { name: 'Tritium', nuclide: TRITIUM, distance: -68 },
+      ];
+      const products = [
+        { nuclide: HELIUM, distance: 42, direction: angle + 180 },
+        { nuclide: NEUTRON, distance: 168, direction: angle },
       ];
       return (
         <>
-          {reactants.map(({ name, neutronCount, distance }) => {
+          {reactants.map(({ name, nuclide, distance }) => {
             const start = movePoint(center, distance, angle + 90);
             return (
               <Group key={name}>
                 <Line from={start} to={center} dash="dotted" strokeWidth={1.5} />
-                <Nucleus
-                  at={start}
-                  protonCount={1}
-                  neutronCount={neutronCount}
-                  nucleonRadius={11}
-                  opacity={0.4}
-                />
+                <Nucleus at={start} {...nuclide} nucleonRadius={11} opacity={0.4} />
                 <Label at={start} text={name} side="right" gap={30} />
               </Group>
             );
           })}
           <Animate>
             {(phase) => {
+              const approach = getProgress(phase, 0, 0.47);
               const fused = getProgress(phase, 0.42, 0.47);
               const flight = getProgress(phase, 0.45, 1);
               return (
                 <Group opacity={getLoopOpacity(phase)}>
-                  {reactants.map(({ name, neutronCount, distance }) => (
+                  {reactants.map(({ name, nuclide, distance }) => (
                     <Nucleus
                       key={name}
-                      at={movePoint(
-                        center,
-                        distance * (1 - getProgress(phase, 0, 0.47)),
-                        angle + 90,
-                      )}
-                      protonCount={1}
-                      neutronCount={neutronCount}
+                      at={movePoint(center, distance * (1 - approach), angle + 90)}
+                      {...nuclide}
                       nucleonRadius={11}
                       opacity={1 - fused}
                     />
                   ))}
                   <Group opacity={fused}>
                     <Star at={center} radius={26 - 23 * flight} />
-                    <Group at={movePoint(center, -42 * flight, angle)}>
-                      <Arrow from={[0, 0]} length={46} angle={angle + 180} color="teal" />
-                      <Nucleus at={[0, 0]} protonCount={2} neutronCount={2} nucleonRadius={11} />
-                    </Group>
-                    <Group at={movePoint(center, 168 * flight, angle)}>
-                      <Arrow from={[0, 0]} length={46} angle={angle} color="teal" />
-                      <Nucleus at={[0, 0]} protonCount={0} neutronCount={1} nucleonRadius={11} />
-                    </Group>
+                    {products.map(({ nuclide, distance, direction }) => (
+                      <Group key={direction} at={movePoint(center, distance * flight, direction)}>
+                        <Arrow from={[0, 0]} length={46} angle={direction} color="teal" />
+                        <Nucleus at={[0, 0]} {...nuclide} nucleonRadius={11} />
+                      </Group>
+                    ))}
                     <Label at={[56, 204]} text="3.5 MeV" color="teal" />
                     <Label at={[282, 132]} text="14.1 MeV" color="teal" />
                   </Group>
@@ -341,17 +344,22 @@ export const nuclearBindingReactionsDiagrams: Scenes = {
             const elongation = 1 + 0.5 * getProgress(phase, 0.25, 0.55) ** 2;
             const split = getProgress(phase, 0.52, 0.57);
             const flight = getProgress(phase, 0.55, 1);
+            // In the heavy nuclei, one drawn nucleon stands for four.
+            const uranium = { protonCount: 23, neutronCount: 36 };
+            const fragments = [
+              { name: 'Xenon', protonCount: 13, neutronCount: 21, x: -38 - 40 * flight },
+              { name: 'Strontium', protonCount: 10, neutronCount: 14, x: 34 + 60 * flight },
+            ];
             return (
               <Group opacity={getLoopOpacity(phase)}>
                 <Nucleus
                   at={[-148 + 96 * getProgress(phase, 0, 0.25), 0]}
-                  protonCount={0}
-                  neutronCount={1}
+                  {...NEUTRON}
                   nucleonRadius={6}
                   opacity={1 - getProgress(phase, 0.25, 0.3)}
                 />
                 <Group scale={[elongation, 1 / Math.sqrt(elongation)]} opacity={1 - split}>
-                  <Nucleus at={[0, 0]} protonCount={23} neutronCount={36} nucleonRadius={6} />
+                  <Nucleus at={[0, 0]} {...uranium} nucleonRadius={6} />
                 </Group>
                 <Label
                   at={[0, 76]}
@@ -360,10 +368,7 @@ export const nuclearBindingReactionsDiagrams: Scenes = {
                 />
                 <Group opacity={split}>
                   <Star at={[0, 0]} radius={38 - 24 * flight} />
-                  {[
-                    { name: 'Xenon', protonCount: 13, neutronCount: 21, x: -38 - 40 * flight },
-                    { name: 'Strontium', protonCount: 10, neutronCount: 14, x: 34 + 60 * flight },
-                  ].map(({ name, x, ...counts }) => (
+                  {fragments.map(({ name, x, ...counts }) => (
                     <Group key={name} at={[x, 0]}>
                       <Arrow
                         from={[Math.sign(x) * 42, 0]}
@@ -377,7 +382,7 @@ export const nuclearBindingReactionsDiagrams: Scenes = {
                   {[72, 266].map((angle) => (
                     <Group key={angle} at={movePoint([0, 0], 90 * flight, angle)}>
                       <Arrow from={[0, 0]} length={28} angle={angle} color="teal" />
-                      <Nucleus at={[0, 0]} protonCount={0} neutronCount={1} nucleonRadius={6} />
+                      <Nucleus at={[0, 0]} {...NEUTRON} nucleonRadius={6} />
                     </Group>
                   ))}
                 </Group>
@@ -393,6 +398,7 @@ export const nuclearBindingReactionsDiagrams: Scenes = {
     description:
       'Energy levels below that of five free nucleons. Deuterium and tritium lie 10.7 MeV down, and helium with a neutron lies 28.3 MeV down. The drop between them is the energy released.',
     draw: () => {
+      // Binding energies are in MeV.
       const getY = (bindingEnergy: number) => 44 + 6.4 * bindingEnergy;
       const [freeY, fuelY, productY] = [0, 10.7, 28.3].map(getY);
       return (
@@ -436,10 +442,10 @@ export const nuclearBindingReactionsDiagrams: Scenes = {
             labelAt={0.4}
             labelSide="right"
           />
-          <Nucleus at={[84, fuelY - 18]} protonCount={1} neutronCount={1} nucleonRadius={9} />
-          <Nucleus at={[132, fuelY - 19]} protonCount={1} neutronCount={2} nucleonRadius={9} />
-          <Nucleus at={[236, productY - 21]} protonCount={2} neutronCount={2} nucleonRadius={9} />
-          <Nucleus at={[282, productY - 10]} protonCount={0} neutronCount={1} nucleonRadius={9} />
+          <Nucleus at={[84, fuelY - 18]} {...DEUTERIUM} nucleonRadius={9} />
+          <Nucleus at={[132, fuelY - 19]} {...TRITIUM} nucleonRadius={9} />
+          <Nucleus at={[236, productY - 21]} {...HELIUM} nucleonRadius={9} />
+          <Nucleus at={[282, productY - 10]} {...NEUTRON} nucleonRadius={9} />
           <Label at={[106, fuelY + 14]} text="Fuel" />
           <Label at={[250, productY + 13]} text="Products" />
         </>
@@ -453,7 +459,10 @@ export const nuclearBindingReactionsDiagrams: Scenes = {
     draw: () => {
       // Separations are in fm and energies in keV.
       const plot = createPlot({ x: [0, 42], y: [-160, 460], left: 50, bottom: 250 });
-      const [contactRadius, energy, coulombStrength] = [3.4, 60, 1440];
+      const contactRadius = 3.4;
+      const energy = 60;
+      // e²/4πε₀, in keV·fm.
+      const coulombStrength = 1440;
       const getPotential = (radius: number) => coulombStrength / radius;
       const turningPoint = plot.toCanvas(coulombStrength / energy, energy);
       return (
@@ -495,7 +504,7 @@ export const nuclearBindingReactionsDiagrams: Scenes = {
             label="Tunneling"
             color="teal"
           />
-          <Nucleus at={plot.toCanvas(38, energy + 6)} protonCount={1} neutronCount={1} />
+          <Nucleus at={plot.toCanvas(38, energy + 6)} {...DEUTERIUM} />
         </>
       );
     },

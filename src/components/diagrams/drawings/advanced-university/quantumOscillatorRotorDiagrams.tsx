@@ -4,13 +4,12 @@ import {
   Ball,
   Circle,
   type ColorToken,
-  cosDegrees,
   createPlot,
   createRange,
   CurvedArrow,
   Dimension,
   Dot,
-  Dots,
+  getCosineOscillation,
   getOscillation,
   Ground,
   Group,
@@ -35,6 +34,9 @@ import {
   Spring,
 } from '@/components/diagrams/kit';
 
+import { StarField } from '../shared/StarField';
+
+/** `mass` is in atomic mass units. */
 type Atom = { symbol: string; mass: number; radius: number; color: ColorToken };
 
 const CARBON_MONOXIDE: Atom[] = [
@@ -85,6 +87,9 @@ function Molecule({
 
 /** In units of ħω, with x in units of x₀. */
 const getHarmonicPotential = (x: number) => x ** 2 / 2;
+
+/** In units of ħω. */
+const getLevelEnergy = (level: number) => level + 0.5;
 
 /** In units of the well depth. */
 const getMorsePotential = (x: number) => (1 - Math.exp(-x)) ** 2;
@@ -162,23 +167,30 @@ export const quantumOscillatorRotorDiagrams: Scenes = {
         top: 24,
         bottom: 218,
       });
-      const getY = (x: number) => 0.5 + 0.85 * getEigenfunction(0, x);
+      const energy = getLevelEnergy(0);
+      const getY = (x: number) => energy + 0.85 * getEigenfunction(0, x);
       return (
         <>
-          <PlotArea plot={plot} getY={getY} getBaseY={() => 0.5} />
+          <PlotArea plot={plot} getY={getY} getBaseY={() => energy} />
           <Line from={[22, 218]} to={[328, 218]} strokeWidth={1} />
           <PlotCurve plot={plot} getY={getHarmonicPotential} color="blue" />
-          <PlotCurve plot={plot} getY={() => 0.5} sampleCount={2} color="yellow" strokeWidth={2} />
+          <PlotCurve
+            plot={plot}
+            getY={() => energy}
+            sampleCount={2}
+            color="yellow"
+            strokeWidth={2}
+          />
           <PlotCurve plot={plot} getY={getY} />
           <Label at={plot.toCanvas(0, getY(0))} text="$\psi_0$" side="above" color="link" />
           <Dimension
             from={plot.toCanvas(-1.7, 0)}
-            to={plot.toCanvas(-1.7, 0.5)}
+            to={plot.toCanvas(-1.7, energy)}
             label="$\tfrac12\hbar\omega$"
             color="yellow"
           />
           <Line
-            from={plot.toCanvas(1, 0.5)}
+            from={plot.toCanvas(1, energy)}
             to={plot.toCanvas(1, 0)}
             color="teal"
             dash="dashed"
@@ -210,6 +222,9 @@ export const quantumOscillatorRotorDiagrams: Scenes = {
         bottom: 250,
       });
       const levels = [0, 1, 2, 3];
+      // The frequency is proportional to the energy, with one cycle per loop in the ground state.
+      const getRealPart = (level: number, x: number, phase: number) =>
+        getEigenfunction(level, x) * getCosineOscillation(phase, 2 * getLevelEnergy(level));
       return (
         <>
           <PlotArea
@@ -221,13 +236,15 @@ export const quantumOscillatorRotorDiagrams: Scenes = {
           />
           <PlotCurve plot={plot} getY={getHarmonicPotential} color="blue" strokeWidth={2} />
           <Lines
-            lines={levels.map((level) => plot.x.map((x) => plot.toCanvas(x, level + 0.5)))}
+            lines={levels.map((level) =>
+              plot.x.map((x) => plot.toCanvas(x, getLevelEnergy(level))),
+            )}
             strokeWidth={1}
           />
           {levels.map((level) => (
             <Label
               key={level}
-              at={plot.toCanvas(-4, level + 0.5)}
+              at={plot.toCanvas(-4, getLevelEnergy(level))}
               text={`$n = ${level}$`}
               side="left"
               size={15}
@@ -237,29 +254,23 @@ export const quantumOscillatorRotorDiagrams: Scenes = {
           {[1, 2, 3].map((level) => (
             <Dimension
               key={level}
-              from={plot.toCanvas(4.3, level + 0.5)}
-              to={plot.toCanvas(4.3, level - 0.5)}
+              from={plot.toCanvas(4.3, getLevelEnergy(level))}
+              to={plot.toCanvas(4.3, getLevelEnergy(level - 1))}
               label="$\hbar\omega$"
               color="yellow"
             />
           ))}
           <Animate>
-            {(phase) => (
-              <>
-                {levels.map((level) => (
-                  <PlotCurve
-                    key={level}
-                    plot={plot}
-                    sampleCount={61}
-                    getY={(x) =>
-                      level +
-                      0.5 +
-                      0.48 * getEigenfunction(level, x) * cosDegrees(360 * (2 * level + 1) * phase)
-                    }
-                  />
-                ))}
-              </>
-            )}
+            {(phase) =>
+              levels.map((level) => (
+                <PlotCurve
+                  key={level}
+                  plot={plot}
+                  sampleCount={61}
+                  getY={(x) => getLevelEnergy(level) + 0.48 * getRealPart(level, x, phase)}
+                />
+              ))
+            }
           </Animate>
         </>
       );
@@ -272,9 +283,10 @@ export const quantumOscillatorRotorDiagrams: Scenes = {
     animation: { duration: 4, staticPhase: 0.08 },
     draw: () => {
       const center: Point = [175, 135];
+      const bondLength = 168;
       return (
         <>
-          {getAtomXs(CARBON_MONOXIDE, 168).map((x) => (
+          {getAtomXs(CARBON_MONOXIDE, bondLength).map((x) => (
             <Circle
               key={x}
               at={center}
@@ -296,7 +308,7 @@ export const quantumOscillatorRotorDiagrams: Scenes = {
           <Animate>
             {(phase) => (
               <>
-                <Molecule at={center} bondLength={168} angle={360 * phase} isRigid />
+                <Molecule at={center} bondLength={bondLength} angle={360 * phase} isRigid />
                 <Label at={movePoint(center, 28, 360 * phase + 90)} text="$L$" color="teal" />
               </>
             )}
@@ -351,7 +363,7 @@ export const quantumOscillatorRotorDiagrams: Scenes = {
       'A carbon monoxide molecule, with a bond 0.113 nanometers long, sends a 115 gigahertz photon to a radio dish.',
     draw: () => (
       <>
-        <Dots points={scatterPoints([230, 20], [330, 100], 12, 4)} radius={1.3} color="muted" />
+        <StarField points={scatterPoints([230, 20], [330, 100], 12, 4)} />
         <Molecule at={[122, 90]} bondLength={126} isRigid />
         <Dimension from={[50, 54]} to={[176, 54]} label="$r$ = 0.113 nm" color="teal" />
         <Photon from={[140, 118]} to={[234, 172]} wavelength={18} amplitude={9} />
@@ -425,11 +437,12 @@ export const quantumOscillatorRotorDiagrams: Scenes = {
         top: 24,
         bottom: 248,
       });
+      // quanta is n + ½, and the levels of this Morse well reach its top at dissociationQuanta.
+      const dissociationQuanta = 9.5;
       const levels = createRange(0.5, 7.5, 8).map((quanta) => {
-        const energy = 1 - (1 - quanta / 9.5) ** 2;
-        return [1, -1].map((sign) =>
-          plot.toCanvas(-Math.log(1 + sign * Math.sqrt(energy)), energy),
-        );
+        const energy = 1 - (1 - quanta / dissociationQuanta) ** 2;
+        const turningPoints = [1, -1].map((sign) => -Math.log(1 + sign * Math.sqrt(energy)));
+        return turningPoints.map((x) => plot.toCanvas(x, energy));
       });
       return (
         <>

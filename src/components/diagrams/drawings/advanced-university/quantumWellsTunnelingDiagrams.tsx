@@ -6,13 +6,13 @@ import {
   CheckMark,
   clampNumber,
   type ColorToken,
-  cosDegrees,
   createPlot,
   createRange,
   CrossMark,
   Curve,
   Dimension,
   Dot,
+  getCosineOscillation,
   getDistance,
   getLoopOpacity,
   getOscillation,
@@ -32,6 +32,11 @@ import {
   type Scenes,
   type Segment,
 } from '@/components/diagrams/kit';
+
+import { solveFiniteWell } from '../shared/solveFiniteWell';
+
+/** In eV, for an electron in a box 1.0 nm wide. */
+const GROUND_STATE_ENERGY = 0.376;
 
 /** Impenetrable walls at x = 0 and x = 1 of `plot`. */
 function Walls({ plot }: { plot: Plot }) {
@@ -59,25 +64,27 @@ function Barrier({ plot, from, to }: Segment & { plot: Plot }) {
   );
 }
 
-/** The wave number of bound state `level` in a well from -1 to 1. `depth` is in units of ħ²/2m. */
-function solveWaveNumber(level: number, depth: number): number {
-  let waveNumber = 0;
-  for (let iteration = 0; iteration < 30; iteration += 1) {
-    waveNumber = (level * Math.PI) / 2 - Math.asin(Math.min(1, waveNumber / Math.sqrt(depth)));
-  }
-  return waveNumber;
-}
-
 /** The real part of the scattering state for a barrier from 0 to 1, with a transmitted amplitude of 1. */
 function getScatteringWave(x: number, phase: number): number {
   const waveNumber = 3.6;
   const decayConstant = 1.3;
-  const [exitValue, exitSlope] = [cosDegrees(360 * phase), waveNumber * getOscillation(phase)];
-  const exponent = decayConstant * (clampNumber(x, 0, 1) - 1);
+  const exitValue = getCosineOscillation(phase);
+  const exitSlope = waveNumber * getOscillation(phase);
+  // The solution is continued from the exit to barrierX, and from there to x as a free wave.
+  const barrierX = clampNumber(x, 0, 1);
+  const exponent = decayConstant * (barrierX - 1);
   const value = exitValue * Math.cosh(exponent) + (exitSlope / decayConstant) * Math.sinh(exponent);
   const slope = exitValue * decayConstant * Math.sinh(exponent) + exitSlope * Math.cosh(exponent);
-  const freeAngle = waveNumber * (x - clampNumber(x, 0, 1));
+  const freeAngle = waveNumber * (x - barrierX);
   return value * Math.cos(freeAngle) + (slope / waveNumber) * Math.sin(freeAngle);
+}
+
+/** Exact, for a square barrier. `energy` is E/U₀, other than 1, and `width` is in units of ħ/√(2mU₀). */
+function getTransmission(energy: number, width: number): number {
+  const energyGap = Math.abs(energy - 1);
+  const argument = width * Math.sqrt(energyGap);
+  const factor = energy < 1 ? Math.sinh(argument) : Math.sin(argument);
+  return 1 / (1 + factor ** 2 / (4 * energy * energyGap));
 }
 
 export const quantumWellsTunnelingDiagrams: Scenes = {
@@ -116,7 +123,7 @@ export const quantumWellsTunnelingDiagrams: Scenes = {
                 />
                 <PlotCurve
                   plot={plot}
-                  getY={(x) => 2 + 0.72 * getShape(x) * cosDegrees(360 * phase)}
+                  getY={(x) => 2 + 0.72 * getShape(x) * getCosineOscillation(phase)}
                   sampleCount={49}
                 />
               </>
@@ -157,6 +164,7 @@ export const quantumWellsTunnelingDiagrams: Scenes = {
           <Dimension from={[30, 230]} to={[290, 230]} label="$L$" labelSide="below" color="blue" />
           <Animate>
             {(phase) => {
+              // The count pauses at each whole number.
               const halfWaveCount =
                 1 +
                 getProgress(phase, 0.12, 0.27) +
@@ -223,7 +231,7 @@ export const quantumWellsTunnelingDiagrams: Scenes = {
                 />
                 <Label
                   at={plot.toCanvas(1, energy)}
-                  text={`${(0.376 * energy).toFixed(2)} eV`}
+                  text={`${(GROUND_STATE_ENERGY * energy).toFixed(2)} eV`}
                   side="right"
                   gap={16}
                   color="yellow"
@@ -257,17 +265,8 @@ export const quantumWellsTunnelingDiagrams: Scenes = {
           <Label at={plot.toCanvas(-1.8, depth)} text="$U_0$" side="above" gap={5} color="blue" />
           <Label at={plot.toCanvas(2.1, 14.6)} text="$e^{-\kappa x}$" color="coral" />
           {[1, 2, 3].map((level) => {
-            const waveNumber = solveWaveNumber(level, depth);
-            const energy = waveNumber ** 2;
-            const getY = (x: number) => {
-              const innerX = clampNumber(x, -1, 1);
-              return (
-                energy +
-                2.1 *
-                  Math.cos(waveNumber * innerX - ((level - 1) * Math.PI) / 2) *
-                  Math.exp(-Math.sqrt(depth - energy) * Math.abs(x - innerX))
-              );
-            };
+            const { energy, getAmplitude } = solveFiniteWell(level, depth);
+            const getY = (x: number) => energy + 2.1 * getAmplitude(x);
             return (
               <Group key={level}>
                 <PlotArea plot={plot} getY={getY} getBaseY={() => energy} />
@@ -341,20 +340,18 @@ export const quantumWellsTunnelingDiagrams: Scenes = {
             />
           ))}
           <Animate>
-            {(phase) => (
-              <>
-                {regions.map(([range, color]) => (
-                  <PlotCurve
-                    key={color}
-                    plot={plot}
-                    range={range}
-                    getY={(x) => getScatteringWave(x, phase)}
-                    color={color}
-                    sampleCount={61}
-                  />
-                ))}
-              </>
-            )}
+            {(phase) =>
+              regions.map(([range, color]) => (
+                <PlotCurve
+                  key={color}
+                  plot={plot}
+                  range={range}
+                  getY={(x) => getScatteringWave(x, phase)}
+                  color={color}
+                  sampleCount={61}
+                />
+              ))
+            }
           </Animate>
         </>
       );
@@ -368,9 +365,12 @@ export const quantumWellsTunnelingDiagrams: Scenes = {
     draw: () => {
       const atomXs = createRange(55, 295, 5);
       const [tipY, atomY, atomRadius] = [160, 224, 29];
+      // 2κ, per canvas unit.
+      const decayRate = 0.33;
+      // Relative to the current directly over an atom.
       const getCurrent = (x: number) => {
         const distance = Math.min(...atomXs.map((atomX) => getDistance([x, tipY], [atomX, atomY])));
-        return Math.exp(-0.33 * (distance - (atomY - tipY)));
+        return Math.exp(-decayRate * (distance - (atomY - tipY)));
       };
       const getTracePoint = (x: number): Point => [x, 96 - 54 * getCurrent(x)];
       return (
@@ -435,11 +435,6 @@ export const quantumWellsTunnelingDiagrams: Scenes = {
       const plot = createPlot({ x: [0, 3], y: [0, 1.02], left: 40, bottom: 216 });
       // The width is in units of ħ/√(2mU₀), and energy is E/U₀.
       const width = 5;
-      const getTransmission = (energy: number) => {
-        const excess = Math.abs(energy - 1);
-        const factor = (energy < 1 ? Math.sinh : Math.sin)(width * Math.sqrt(excess));
-        return 1 / (1 + factor ** 2 / (4 * energy * excess));
-      };
       return (
         <>
           <PlotArea plot={plot} getY={() => 1} range={[0, 1]} color="blue" opacity={0.6} />
@@ -460,7 +455,7 @@ export const quantumWellsTunnelingDiagrams: Scenes = {
           />
           <PlotCurve
             plot={plot}
-            getY={getTransmission}
+            getY={(energy) => getTransmission(energy, width)}
             range={[0.01, 3]}
             sampleCount={161}
             color="teal"

@@ -45,23 +45,21 @@ const PIONS = [
   { sign: -1, color: 'blue', symbol: '$\\pi^-$' },
 ] as const;
 
+/** `energy` is in units of the rest energy, with c = 1. `direction` is 1 for rightward and -1 for leftward. */
+const createProton = (energy: number, direction: number) => ({
+  energy,
+  direction,
+  momentum: Math.sqrt(energy ** 2 - 1),
+});
+
+type ProtonCollisionProps = { y: number; title: string; leftEnergy: number; rightEnergy: number };
+
 /** Energies are in units of the proton's rest energy. The protons meet at phase 0.5. */
-function ProtonCollision({
-  y,
-  title,
-  leftEnergy,
-  rightEnergy,
-}: {
-  y: number;
-  title: string;
-  leftEnergy: number;
-  rightEnergy: number;
-}) {
-  const [leftMomentum, rightMomentum] = [leftEnergy, rightEnergy].map((energy) =>
-    Math.sqrt(energy ** 2 - 1),
-  );
+function ProtonCollision({ y, title, leftEnergy, rightEnergy }: ProtonCollisionProps) {
+  const left = createProton(leftEnergy, 1);
+  const right = createProton(rightEnergy, -1);
   const totalEnergy = leftEnergy + rightEnergy;
-  const debrisSpeed = (leftMomentum - rightMomentum) / totalEnergy;
+  const debrisSpeed = (left.momentum - right.momentum) / totalEnergy;
   const availableEnergy = totalEnergy / getLorentzFactor(debrisSpeed);
   return (
     <Group at={[175, y]}>
@@ -88,10 +86,7 @@ function ProtonCollision({
           const merged = getProgress(phase, 0.48, 0.53);
           return (
             <Group opacity={getLoopOpacity(phase)}>
-              {[
-                { direction: 1, momentum: leftMomentum, energy: leftEnergy },
-                { direction: -1, momentum: rightMomentum, energy: rightEnergy },
-              ].map(({ direction, momentum, energy }) => (
+              {[left, right].map(({ direction, momentum, energy }) => (
                 <Group
                   key={direction}
                   at={[-direction * (10 + (approach * momentum) / energy), 0]}
@@ -114,6 +109,28 @@ function ProtonCollision({
   );
 }
 
+/** A photon along the x axis. Unlike in Photon, the sample count is fixed, so `wavelength` can be animated. */
+function ScatteredPhoton({ wavelength }: { wavelength: number }) {
+  const length = 96;
+  const getPoint = (fraction: number): Point => [
+    12 + length * fraction,
+    9 * Math.sin(Math.PI * fraction) * getOscillation(fraction, length / wavelength),
+  ];
+  return (
+    <>
+      <Curve getPoint={getPoint} color="coral" strokeWidth={2} />
+      <Arrow
+        from={[108, 0]}
+        to={[118, 0]}
+        color="coral"
+        strokeWidth={2}
+        label="$\lambda'$"
+        labelGap={4}
+      />
+    </>
+  );
+}
+
 export const relativisticDynamicsDiagrams: Scenes = {
   'decay-tracks': {
     description:
@@ -122,12 +139,12 @@ export const relativisticDynamicsDiagrams: Scenes = {
     draw: () => {
       const vertex: Point = [128, 135];
       const trackRadius = 520;
-      const getTrackPoint = (sign: number, fraction: number) =>
-        movePoint(
-          movePoint(vertex, trackRadius, sign * (PION_ANGLE - 90)),
-          trackRadius,
-          sign * (PION_ANGLE + 90 - 19 * fraction),
-        );
+      // In degrees, along the whole track.
+      const deflection = 19;
+      const getTrackPoint = (sign: number, fraction: number) => {
+        const center = movePoint(vertex, trackRadius, sign * (PION_ANGLE - 90));
+        return movePoint(center, trackRadius, sign * (PION_ANGLE + 90 - deflection * fraction));
+      };
       return (
         <>
           <Rect from={[18, 18]} to={[332, 252]} cornerRadius={16} fill="canvas" />
@@ -192,9 +209,12 @@ export const relativisticDynamicsDiagrams: Scenes = {
       // Constant proper acceleration: rapidity is proportional to proper time.
       const getEvent = (rapidity: number) =>
         plot.toCanvas(Math.cosh(rapidity) - 0.3, Math.sinh(rapidity));
-      const event = getEvent(0.66);
-      const corner: Point = [event[0], event[1] - 92 * Math.cosh(0.66)];
-      const tip: Point = [event[0] + 92 * Math.sinh(0.66), corner[1]];
+      const eventRapidity = 0.66;
+      // The length of mc on the canvas.
+      const restMomentum = 92;
+      const event = getEvent(eventRapidity);
+      const corner: Point = [event[0], event[1] - restMomentum * Math.cosh(eventRapidity)];
+      const tip: Point = [event[0] + restMomentum * Math.sinh(eventRapidity), corner[1]];
       return (
         <>
           <Axes plot={plot} xLabel="$x$" yLabel="$ct$" />
@@ -242,7 +262,8 @@ export const relativisticDynamicsDiagrams: Scenes = {
           <Label at={[26, 244]} text="Dashed: light" side="right" gap={0} />
           <Animate>
             {(phase) => {
-              const momentum = Math.sinh(1.45 * getOscillation(phase));
+              const rapidity = 1.45 * getOscillation(phase);
+              const momentum = Math.sinh(rapidity);
               const foot = plot.toCanvas(momentum, 0);
               return (
                 <>
@@ -310,7 +331,8 @@ export const relativisticDynamicsDiagrams: Scenes = {
     animation: { duration: 7, staticPhase: 0.4 },
     draw: () => {
       const target: Point = [160, 158];
-      const [wavelength, incomingMomentum] = [13, 108];
+      const wavelength = 13;
+      const incomingMomentum = 108;
       return (
         <>
           <Line from={target} to={[330, 158]} dash="dashed" strokeWidth={1.2} />
@@ -335,24 +357,7 @@ export const relativisticDynamicsDiagrams: Scenes = {
                     label="$\theta$"
                   />
                   <Group at={target} angle={angle}>
-                    <Curve
-                      getPoint={(fraction) => [
-                        12 + 96 * fraction,
-                        9 *
-                          Math.sin(Math.PI * fraction) *
-                          Math.sin((2 * Math.PI * 96 * fraction) / (wavelength * wavelengthRatio)),
-                      ]}
-                      color="coral"
-                      strokeWidth={2}
-                    />
-                    <Arrow
-                      from={[108, 0]}
-                      to={[118, 0]}
-                      color="coral"
-                      strokeWidth={2}
-                      label="$\lambda'$"
-                      labelGap={4}
-                    />
+                    <ScatteredPhoton wavelength={wavelength * wavelengthRatio} />
                   </Group>
                   <Arrow
                     from={target}

@@ -34,6 +34,18 @@ import {
 } from '@/components/diagrams/kit';
 
 const FERMI_RADIUS = 84;
+/** The shift of the Fermi circle in an electric field, greatly exaggerated. */
+const DRIFT_SHIFT = 16;
+/** In eV. */
+const COPPER_FERMI_ENERGY = 7;
+/** In units of the free-electron energy at the zone boundary. */
+const BAND_GAP = 0.5;
+
+/** Two free waves mixed by the lattice. `waveNumber` is in units of π/a, and `branch` is -1 or 1. */
+function getBandEnergy(waveNumber: number, branch: number): number {
+  const detuning = 1 - Math.abs(waveNumber);
+  return 1 + detuning ** 2 + branch * Math.hypot(2 * detuning, BAND_GAP / 2);
+}
 
 /** Allowed wave vectors about the origin. Those within the Fermi circle, centered on x = `shift`, are filled. */
 function FilledStates({ shift = 0 }: { shift?: number }) {
@@ -66,13 +78,19 @@ function FilledStates({ shift = 0 }: { shift?: number }) {
   );
 }
 
+const STANDING_WAVES = [
+  { title: 'Between the ions: higher energy', color: 'yellow', getAmplitude: Math.sin },
+  { title: 'On the ions: lower energy', color: 'teal', getAmplitude: Math.cos },
+] as const;
+
 export const solidStateDiagrams: Scenes = {
   bragg: {
     description:
       'Two X-rays reflect from neighboring planes of atoms. The lower ray travels an extra d sine theta on the way in and again on the way out, and the crests leave in step.',
     animation: { duration: 3, staticPhase: 0.2 },
     draw: () => {
-      const [angle, spacing] = [32, 58];
+      const angle = 32;
+      const spacing = 58;
       const upper: Point = [175, 124];
       const lower = movePoint(upper, spacing, -90);
       const extraLength = spacing * sinDegrees(angle);
@@ -109,20 +127,18 @@ export const solidStateDiagrams: Scenes = {
           <Label at={lower} text="$2d\sin\theta$" side="below" gap={18} color="coral" />
           <Dimension from={[312, 182]} to={[312, 240]} label="$d$" />
           <Animate>
-            {(phase) => (
-              <>
-                {paths.map((points, index) => (
-                  <Flow
-                    key={index}
-                    points={points}
-                    spacing={2 * extraLength}
-                    shift={2 * phase}
-                    color="yellow"
-                    radius={4}
-                  />
-                ))}
-              </>
-            )}
+            {(phase) =>
+              paths.map((points, index) => (
+                <Flow
+                  key={index}
+                  points={points}
+                  spacing={2 * extraLength}
+                  shift={2 * phase}
+                  color="yellow"
+                  radius={4}
+                />
+              ))
+            }
           </Animate>
         </>
       );
@@ -146,9 +162,12 @@ export const solidStateDiagrams: Scenes = {
       'The number of states in copper rises as the square root of energy. They are filled up to 7 electronvolts, and only a thin strip at that edge is disturbed at room temperature.',
     draw: () => {
       const plot = createPlot({ x: [0, 10], y: [0, 3.3], left: 32, bottom: 216 });
+      const fermiDensity = Math.sqrt(COPPER_FERMI_ENERGY);
+      // In eV: a few times k_B·T at room temperature.
+      const thermalSpread = 0.07;
       return (
         <>
-          <PlotArea plot={plot} getY={Math.sqrt} range={[0, 7]} />
+          <PlotArea plot={plot} getY={Math.sqrt} range={[0, COPPER_FERMI_ENERGY]} />
           <Axes
             plot={plot}
             xLabel="Energy (eV)"
@@ -158,20 +177,25 @@ export const solidStateDiagrams: Scenes = {
           <PlotCurve
             plot={plot}
             getY={Math.sqrt}
-            range={[7, 10]}
+            range={[COPPER_FERMI_ENERGY, 10]}
             color="muted"
             dash="dashed"
             strokeWidth={2}
           />
-          <PlotCurve plot={plot} getY={Math.sqrt} range={[0, 7]} sampleCount={141} />
+          <PlotCurve
+            plot={plot}
+            getY={Math.sqrt}
+            range={[0, COPPER_FERMI_ENERGY]}
+            sampleCount={141}
+          />
           <Rect
-            from={plot.toCanvas(6.93, Math.sqrt(7))}
-            to={plot.toCanvas(7.07, 0)}
+            from={plot.toCanvas(COPPER_FERMI_ENERGY - thermalSpread, fermiDensity)}
+            to={plot.toCanvas(COPPER_FERMI_ENERGY + thermalSpread, 0)}
             cornerRadius={0}
             fill="yellow"
           />
           <Label
-            at={plot.toCanvas(7, Math.sqrt(7))}
+            at={plot.toCanvas(COPPER_FERMI_ENERGY, fermiDensity)}
             text="$E_F$"
             side="above"
             gap={10}
@@ -189,11 +213,11 @@ export const solidStateDiagrams: Scenes = {
       'An electric field pointing left shifts the whole Fermi circle slightly to the right. States fill on its right edge and empty on its left.',
     draw: () => (
       <Group at={[165, 144]}>
-        <FilledStates shift={16} />
+        <FilledStates shift={DRIFT_SHIFT} />
         <Circle at={[0, 0]} radius={FERMI_RADIUS} color="muted" dash="dashed" strokeWidth={1.5} />
         <Polygon
           points={[
-            ...sampleArc([16, 0], FERMI_RADIUS, [-95, 95]),
+            ...sampleArc([DRIFT_SHIFT, 0], FERMI_RADIUS, [-95, 95]),
             ...sampleArc([0, 0], FERMI_RADIUS, [85, -85]),
           ]}
           fill="teal"
@@ -249,8 +273,7 @@ export const solidStateDiagrams: Scenes = {
       'Two standing electron waves of the same wavelength in a row of ions. One piles up between the ions and has higher energy. The other piles up on them and has lower energy.',
     draw: () => (
       <>
-        {[Math.sin, Math.cos].map((getAmplitude, index) => {
-          const color = index === 0 ? 'yellow' : 'teal';
+        {STANDING_WAVES.map(({ title, color, getAmplitude }, index) => {
           const plot = createPlot({
             x: [-0.5, 4.5],
             y: [0, 1],
@@ -262,13 +285,7 @@ export const solidStateDiagrams: Scenes = {
           const getDensity = (x: number) => getAmplitude(Math.PI * x) ** 2;
           return (
             <Group key={color}>
-              <Label
-                at={plot.toCanvas(2, 1)}
-                text={index === 0 ? 'Between the ions: higher energy' : 'On the ions: lower energy'}
-                side="above"
-                gap={10}
-                color={color}
-              />
+              <Label at={plot.toCanvas(2, 1)} text={title} side="above" gap={10} color={color} />
               <PlotArea plot={plot} getY={getDensity} sampleCount={121} color={color} />
               <PlotCurve
                 plot={plot}
@@ -305,18 +322,13 @@ export const solidStateDiagrams: Scenes = {
             top: 22,
             bottom: 204,
           });
-          // Two free waves mixed by the lattice. waveNumber is in units of π/a, and branch is -1 or 1.
-          const getEnergy = (waveNumber: number, branch: number) => {
-            const detuning = 1 - Math.abs(waveNumber);
-            return 1 + detuning ** 2 + branch * Math.hypot(2 * detuning, 0.25);
-          };
           return (
             <Group key={name}>
               <Rect from={plot.toCanvas(-1, 2.1)} to={plot.toCanvas(1, -0.1)} fill="canvas" />
               <PlotArea
                 plot={plot}
-                getY={() => 1.25}
-                getBaseY={() => 0.75}
+                getY={() => 1 + BAND_GAP / 2}
+                getBaseY={() => 1 - BAND_GAP / 2}
                 sampleCount={2}
                 color="coral"
               />
@@ -324,14 +336,14 @@ export const solidStateDiagrams: Scenes = {
                 <PlotCurve
                   key={branch}
                   plot={plot}
-                  getY={(waveNumber) => getEnergy(waveNumber, branch)}
+                  getY={(waveNumber) => getBandEnergy(waveNumber, branch)}
                   color="muted"
                   strokeWidth={2}
                 />
               ))}
               <Dots
                 points={createRange(-filling, filling, 16 * filling + 1).map((waveNumber) =>
-                  plot.toCanvas(waveNumber, getEnergy(waveNumber, -1)),
+                  plot.toCanvas(waveNumber, getBandEnergy(waveNumber, -1)),
                 )}
                 radius={4}
               />

@@ -1,5 +1,4 @@
 import {
-  addVectors,
   AngleArc,
   Animate,
   Arrow,
@@ -9,11 +8,12 @@ import {
   createPlot,
   createRange,
   Dimension,
-  Dots,
   Ellipse,
   getAngle,
+  getCosineOscillation,
   getDistance,
   getLoopOpacity,
+  getOscillation,
   getProgress,
   Group,
   interpolatePoint,
@@ -25,7 +25,6 @@ import {
   PlotCurve,
   PlotPoint,
   type Point,
-  Polygon,
   samplePoints,
   scatterPoints,
   type Scenes,
@@ -33,20 +32,41 @@ import {
   Wave,
 } from '@/components/diagrams/kit';
 
+import { EXPANSION_MODELS } from '../shared/expansionModels';
+import { InverseSquareBeam } from '../shared/InverseSquareBeam';
+import { StarField } from '../shared/StarField';
+
 /** In K. */
 const SOLAR_TEMPERATURE = 5772;
+/** In km/s per Mpc. */
+const HUBBLE_CONSTANT = 70;
 /** 1/H₀, in billions of years. */
 const HUBBLE_TIME = 14;
 
-function Galaxy({
-  at,
-  radius = 10,
-  color = 'link',
-}: {
-  at: Point;
-  radius?: number;
-  color?: ColorToken;
-}) {
+/** `temperature` is in K, `luminosity` in solar units and `radius` in canvas units. */
+const NAMED_STARS = [
+  {
+    name: 'Sun',
+    temperature: SOLAR_TEMPERATURE,
+    luminosity: 1,
+    radius: 7,
+    color: 'yellow',
+    side: 'below',
+  },
+  {
+    name: 'Betelgeuse',
+    temperature: 3600,
+    luminosity: 9e4,
+    radius: 14,
+    color: 'coral',
+    side: 'above',
+  },
+  { name: 'Sirius B', temperature: 25000, luminosity: 0.025, radius: 3.5, color: 'blue', side: 60 },
+] as const;
+
+type GalaxyProps = { at: Point; radius?: number; color?: ColorToken };
+
+function Galaxy({ at, radius = 10, color = 'link' }: GalaxyProps) {
   const getArm = (startAngle: number) =>
     samplePoints(
       (fraction) => movePoint([0, 0], radius * fraction, startAngle + 250 * fraction),
@@ -103,6 +123,37 @@ function GalaxyGrid({ scale, observerIndex, color }: GalaxyGridProps) {
   );
 }
 
+/** Light between two galaxies, whose distance doubles as `progress` runs from 0 to 1. */
+function RedshiftingWave({ progress }: { progress: number }) {
+  const scale = 1 + progress;
+  // With a linear scale factor, the coordinate distance covered is proportional to log(scale).
+  const waveStart = scale * (-54 + 54 * Math.log2(scale));
+  return (
+    <>
+      <Lines
+        lines={createRange(-68, 68, 9).map((x) => [
+          [scale * x, -32],
+          [scale * x, 32],
+        ])}
+        strokeWidth={1}
+        opacity={0.4}
+      />
+      <Galaxy at={[-68 * scale, 0]} radius={15} />
+      <Galaxy at={[68 * scale, 0]} radius={15} color="yellow" />
+      {(['blue', 'coral'] as const).map((color) => (
+        <Group
+          key={color}
+          at={[waveStart, 0]}
+          scale={[scale, 1]}
+          opacity={color === 'coral' ? progress : 1 - progress}
+        >
+          <Wave from={[0, 0]} to={[56, 0]} wavelength={14} amplitude={16} color={color} />
+        </Group>
+      ))}
+    </>
+  );
+}
+
 export const starsCosmologyDiagrams: Scenes = {
   parallax: {
     description:
@@ -115,7 +166,7 @@ export const starsCosmologyDiagrams: Scenes = {
       const orbitTop = movePoint(sun, orbitRadius, 90);
       return (
         <>
-          <Dots points={scatterPoints([292, 24], [332, 222], 26, 4)} radius={1.6} color="muted" />
+          <StarField points={scatterPoints([292, 24], [332, 222], 26, 4)} />
           <Label at={[334, 244]} text="Distant stars" side="left" gap={0} />
           <Ellipse
             at={sun}
@@ -129,15 +180,14 @@ export const starsCosmologyDiagrams: Scenes = {
           <Label at={[196, 94]} text="$p$" color="yellow" />
           <Line from={orbitTop} to={star} strokeWidth={1} />
           <Line from={sun} to={orbitTop} color="blue" />
-
           <Line from={sun} to={star} color="link" />
           <Dimension from={[sun[0], 246]} to={[star[0], 246]} color="link" label="$d$" />
           <Star at={sun} radius={13} />
           <Animate>
             {(phase) => {
               const earth: Point = [
-                sun[0] - 48 * Math.sin(2 * Math.PI * phase),
-                sun[1] - orbitRadius * Math.cos(2 * Math.PI * phase),
+                sun[0] - 48 * getOscillation(phase),
+                sun[1] - orbitRadius * getCosineOscillation(phase),
               ];
               const image = interpolatePoint(earth, star, (312 - earth[0]) / (star[0] - earth[0]));
               return (
@@ -159,59 +209,27 @@ export const starsCosmologyDiagrams: Scenes = {
   'inverse-square': {
     description:
       'A bundle of starlight covers one square at distance d, four squares at twice the distance and nine at three times, growing fainter as it spreads.',
-    draw: () => {
-      const source: Point = [34, 132];
-      /** across and up run from −1 to 1 over the panel at `distance`, in oblique projection. */
-      const projectPoint = (distance: number, across: number, up: number) =>
-        addVectors(source, [distance * (84 + 13 * across), -distance * (21 * up + 7 * across)]);
-      const getCorners = (distance: number) => [
-        projectPoint(distance, -1, -1),
-        projectPoint(distance, 1, -1),
-        projectPoint(distance, 1, 1),
-        projectPoint(distance, -1, 1),
-      ];
-      return (
-        <>
-          <Lines lines={getCorners(3).map((corner) => [source, corner])} strokeWidth={1} />
-          {[1, 2, 3].map((distance) => (
-            <Group key={distance}>
-              <Polygon points={getCorners(distance)} fill="yellow" opacity={1 / distance ** 2} />
-              <Lines
-                lines={createRange(-1, 1, distance + 1).flatMap((offset) => [
-                  [projectPoint(distance, offset, -1), projectPoint(distance, offset, 1)],
-                  [projectPoint(distance, -1, offset), projectPoint(distance, 1, offset)],
-                ])}
-                color="yellow"
-                strokeWidth={1.5}
-              />
-              <Label
-                at={projectPoint(distance, 0, 1.34)}
-                text={distance === 1 ? '$F$' : `$F/${distance ** 2}$`}
-                side="above"
-                color="yellow"
-              />
-              <Label
-                at={[projectPoint(distance, 0, 0)[0], 240]}
-                text={distance === 1 ? '$d$' : `$${distance}d$`}
-                color="link"
-              />
-            </Group>
-          ))}
-          <Star at={source} radius={12} />
-        </>
-      );
-    },
+    draw: () => (
+      <InverseSquareBeam
+        intensitySymbol="F"
+        intensityColor="yellow"
+        distanceSymbol="d"
+        distanceColor="link"
+      />
+    ),
   },
 
   'stellar-sizes': {
     description:
       'Luminosity against temperature, hottest on the left, with slanted lines of equal radius. The Sun lies on the middle line, cool Betelgeuse far above it, and hot Sirius B on the line a hundred times smaller.',
     draw: () => {
-      // Both axes are logarithmic: x is log₁₀(40000 K / T), and y is 5 + log₁₀(L / L☉).
+      // Both axes are logarithmic. Luminosities and radii are in solar units.
       const plot = createPlot({ x: [0, 1.2], y: [0, 11], left: 54, top: 48, bottom: 212 });
       const getX = (temperature: number) => Math.log10(40000 / temperature);
-      const getY = (x: number, radius: number) =>
-        5 + 2 * Math.log10(radius) + 4 * (getX(SOLAR_TEMPERATURE) - x);
+      const getY = (luminosity: number) => 5 + Math.log10(luminosity);
+      // The luminosity is proportional to R²T⁴.
+      const getRadiusLineY = (x: number, radius: number) =>
+        getY(radius ** 2) + 4 * (getX(SOLAR_TEMPERATURE) - x);
       return (
         <>
           <Axes
@@ -222,9 +240,9 @@ export const starsCosmologyDiagrams: Scenes = {
               (temperature) => [getX(temperature), `${temperature}`] as const,
             )}
             yTicks={[
-              [1, '10⁻⁴'],
-              [5, '1'],
-              [9, '10⁴'],
+              [getY(1e-4), '10⁻⁴'],
+              [getY(1), '1'],
+              [getY(1e4), '10⁴'],
             ]}
           />
           {[
@@ -235,12 +253,12 @@ export const starsCosmologyDiagrams: Scenes = {
             <Group key={radius}>
               <PlotCurve
                 plot={plot}
-                getY={(position) => getY(position, radius)}
+                getY={(position) => getRadiusLineY(position, radius)}
                 dash="dashed"
                 strokeWidth={1.5}
               />
               <Label
-                at={plot.toCanvas(x, getY(x, radius))}
+                at={plot.toCanvas(x, getRadiusLineY(x, radius))}
                 text={`$${radius}\\,R_\\odot$`}
                 size={15}
                 color="link"
@@ -248,35 +266,8 @@ export const starsCosmologyDiagrams: Scenes = {
               />
             </Group>
           ))}
-          {(
-            [
-              {
-                name: 'Sun',
-                temperature: SOLAR_TEMPERATURE,
-                luminosity: 1,
-                radius: 7,
-                color: 'yellow',
-                side: 'below',
-              },
-              {
-                name: 'Betelgeuse',
-                temperature: 3600,
-                luminosity: 9e4,
-                radius: 14,
-                color: 'coral',
-                side: 'above',
-              },
-              {
-                name: 'Sirius B',
-                temperature: 25000,
-                luminosity: 0.025,
-                radius: 3.5,
-                color: 'blue',
-                side: 60,
-              },
-            ] as const
-          ).map(({ name, temperature, luminosity, radius, color, side }) => (
-            <Group key={name} at={plot.toCanvas(getX(temperature), 5 + Math.log10(luminosity))}>
+          {NAMED_STARS.map(({ name, temperature, luminosity, radius, color, side }) => (
+            <Group key={name} at={plot.toCanvas(getX(temperature), getY(luminosity))}>
               <Star at={[0, 0]} radius={radius} color={color} />
               <Label at={[0, 0]} text={name} side={side} gap={1.45 * radius + 6} color={color} />
             </Group>
@@ -308,53 +299,24 @@ export const starsCosmologyDiagrams: Scenes = {
     description:
       'Above, a short blue wave leaves a galaxy. Below, the space between the galaxies doubles as the wave crosses it, and the wave arrives red and twice as long.',
     animation: { duration: 6, staticPhase: 0.88 },
-    draw: () => {
-      const drawCrossing = (progress: number) => {
-        const scale = 1 + progress;
-        // With a linear scale factor, the coordinate distance covered is proportional to log(scale).
-        const waveStart = scale * (-54 + 54 * Math.log2(scale));
-        return (
-          <>
-            <Lines
-              lines={createRange(-68, 68, 9).map((x) => [
-                [scale * x, -32],
-                [scale * x, 32],
-              ])}
-              strokeWidth={1}
-              opacity={0.4}
-            />
-            <Galaxy at={[-68 * scale, 0]} radius={15} />
-            <Galaxy at={[68 * scale, 0]} radius={15} color="yellow" />
-            {(['blue', 'coral'] as const).map((color) => (
-              <Group
-                key={color}
-                at={[waveStart, 0]}
-                scale={[scale, 1]}
-                opacity={color === 'coral' ? progress : 1 - progress}
-              >
-                <Wave from={[0, 0]} to={[56, 0]} wavelength={14} amplitude={16} color={color} />
+    draw: () => (
+      <>
+        <Label at={[175, 28]} text="Then: the light sets out" color="blue" />
+        <Group at={[175, 78]}>
+          <RedshiftingWave progress={0} />
+        </Group>
+        <Group at={[175, 186]}>
+          <Animate>
+            {(phase) => (
+              <Group opacity={getLoopOpacity(phase)}>
+                <RedshiftingWave progress={getProgress(phase, 0.05, 0.8)} />
               </Group>
-            ))}
-          </>
-        );
-      };
-      return (
-        <>
-          <Label at={[175, 28]} text="Then: the light sets out" color="blue" />
-          <Group at={[175, 78]}>{drawCrossing(0)}</Group>
-          <Group at={[175, 186]}>
-            <Animate>
-              {(phase) => (
-                <Group opacity={getLoopOpacity(phase)}>
-                  {drawCrossing(getProgress(phase, 0.05, 0.8))}
-                </Group>
-              )}
-            </Animate>
-          </Group>
-          <Label at={[175, 238]} text="It arrives twice as long: $z$ = 1" color="coral" />
-        </>
-      );
-    },
+            )}
+          </Animate>
+        </Group>
+        <Label at={[175, 238]} text="It arrives twice as long: $z$ = 1" color="coral" />
+      </>
+    ),
   },
 
   'hubble-diagram': {
@@ -362,7 +324,9 @@ export const starsCosmologyDiagrams: Scenes = {
       'Recession speed against distance. Galaxies scatter about a straight line through the origin, on which a supernova sits at 100 megaparsecs and 7000 kilometers per second.',
     draw: () => {
       const plot = createPlot({ x: [0, 140], y: [0, 10000], left: 62, bottom: 208 });
-      const getSpeed = (distance: number) => 70 * distance;
+      const getSpeed = (distance: number) => HUBBLE_CONSTANT * distance;
+      // A deterministic scatter, in km/s.
+      const getPeculiarSpeed = (index: number) => 600 * Math.cos(2.7 * index);
       const supernova = plot.toCanvas(100, getSpeed(100));
       return (
         <>
@@ -371,16 +335,13 @@ export const starsCosmologyDiagrams: Scenes = {
             xLabel="Distance (Mpc)"
             yLabel="Speed (km/s)"
             xTicks={[50, 100]}
-            yTicks={[
-              [3500, '3500'],
-              [7000, '7000'],
-            ]}
+            yTicks={[3500, 7000]}
           />
           <PlotCurve plot={plot} getY={getSpeed} color="yellow" />
           {[18, 33, 47, 62, 79, 118, 133].map((distance, index) => (
             <Galaxy
               key={distance}
-              at={plot.toCanvas(distance, getSpeed(distance) + 600 * Math.cos(2.7 * index))}
+              at={plot.toCanvas(distance, getSpeed(distance) + getPeculiarSpeed(index))}
               radius={7}
               color="muted"
             />
@@ -416,23 +377,11 @@ export const starsCosmologyDiagrams: Scenes = {
       const presentX = 15;
       const plot = createPlot({ x: [0, 25], y: [0, 2], left: 34, bottom: 208 });
       const getHubbleTimes = (x: number) => (x - presentX) / HUBBLE_TIME;
-      const darkEnergyRate = 1.5 * Math.sqrt(0.7);
-      const presentArgument = Math.asinh(Math.sqrt(0.7 / 0.3));
-      const models = [
-        {
-          name: 'With dark energy',
-          color: 'teal',
-          age: presentArgument / darkEnergyRate,
-          getScale: (time: number) =>
-            (Math.sinh(darkEnergyRate * time) / Math.sinh(presentArgument)) ** (2 / 3),
-        },
-        { name: 'Steady speeds', color: 'muted', age: 1, getScale: (time: number) => time },
-        {
-          name: 'Critical, all matter',
-          color: 'coral',
-          age: 2 / 3,
-          getScale: (time: number) => (1.5 * time) ** (2 / 3),
-        },
+      const { darkEnergy, empty, matterOnly } = EXPANSION_MODELS;
+      const curves = [
+        { ...darkEnergy, name: 'With dark energy', color: 'teal', strokeWidth: 2.5 },
+        { ...empty, name: 'Steady speeds', color: 'muted', strokeWidth: 1.5, dash: 'dashed' },
+        { ...matterOnly, name: 'Critical, all matter', color: 'coral', strokeWidth: 2.5 },
       ] as const;
       return (
         <>
@@ -448,17 +397,15 @@ export const starsCosmologyDiagrams: Scenes = {
             ]}
             yTicks={[1, 2]}
           />
-          {models.map(({ name, color, age, getScale }, index) => (
+          {curves.map(({ name, age, getScale, ...stroke }, index) => (
             <Group key={name}>
               <PlotCurve
                 plot={plot}
                 getY={(x) => getScale(Math.max(0, getHubbleTimes(x) + age))}
                 range={[presentX - age * HUBBLE_TIME, 25]}
-                color={color}
-                dash={color === 'muted' ? 'dashed' : undefined}
-                strokeWidth={color === 'muted' ? 1.5 : 2.5}
+                {...stroke}
               />
-              <Label at={[46, 60 + 20 * index]} text={name} side="right" color={color} />
+              <Label at={[46, 60 + 20 * index]} text={name} side="right" color={stroke.color} />
             </Group>
           ))}
           <PlotPoint plot={plot} x={presentX} y={1} label="Now" labelSide="below-right" />

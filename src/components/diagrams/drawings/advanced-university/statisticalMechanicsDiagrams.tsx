@@ -1,5 +1,4 @@
 import {
-  addVectors,
   Animate,
   Arrow,
   Axes,
@@ -26,13 +25,13 @@ import {
   type Point,
   Polygon,
   Rect,
-  scatterPoints,
   type Scenes,
   Thermometer,
   wrapPhase,
 } from '@/components/diagrams/kit';
 
 import { countCombinations } from '../shared/countCombinations';
+import { jitterPoints } from '../shared/jitterPoints';
 
 /** Six quanta shared among six atoms. Each row differs from the one before by one hop, and the last leads back to the first. */
 const MICROSTATES = [
@@ -51,18 +50,10 @@ function countMicrostates(quantumCount: number, atomCount: number): number {
   return countCombinations(quantumCount + atomCount - 1, atomCount - 1);
 }
 
+type PopulatedStateProps = { at: Point; count: number; columnCount: number; color: ColorToken };
+
 /** A state drawn as a line centered on `at`, with `count` systems in rows of `columnCount` above it. */
-function PopulatedState({
-  at,
-  count,
-  columnCount,
-  color,
-}: {
-  at: Point;
-  count: number;
-  columnCount: number;
-  color: ColorToken;
-}) {
+function PopulatedState({ at, count, columnCount, color }: PopulatedStateProps) {
   const spacing = 13;
   const halfWidth = (spacing * columnCount) / 2;
   const points = Array.from({ length: count }, (_, index): Point => [
@@ -83,26 +74,20 @@ export const statisticalMechanicsDiagrams: Scenes = {
       'Six atoms each have a ladder of energy levels. Quanta hop between neighbors, so one atom steps down whenever another steps up, and the total stays at six.',
     animation: { duration: 8, staticPhase: 0 },
     draw: () => {
-      const getPoint = (atomIndex: number, level: number): Point => [
-        66 + 48 * atomIndex,
-        226 - 42 * level,
-      ];
+      const getX = (atomIndex: number) => 66 + 48 * atomIndex;
+      const getY = (level: number) => 226 - 42 * level;
       const levels = [0, 1, 2, 3, 4];
       return (
         <>
           <Label at={[186, 24]} text="6 quanta, 462 arrangements" color="link" size={14} />
           {MICROSTATES[0].map((_, atomIndex) => (
-            <Group key={atomIndex} at={[getPoint(atomIndex, 0)[0], 0]}>
+            <Group key={atomIndex} at={[getX(atomIndex), 0]}>
               <Rect from={[-20, 44]} to={[20, 246]} cornerRadius={10} fill="canvas" />
-              <Lines
-                lines={levels.map((level) =>
-                  [-13, 13].map((x): Point => [x, getPoint(0, level)[1]]),
-                )}
-              />
+              <Lines lines={levels.map((level) => [-13, 13].map((x): Point => [x, getY(level)]))} />
             </Group>
           ))}
           {levels.map((level) => (
-            <Label key={level} at={[28, getPoint(0, level)[1]]} text={`${level}`} color="muted" />
+            <Label key={level} at={[28, getY(level)]} text={`${level}`} color="muted" />
           ))}
           <Animate>
             {(phase) => {
@@ -113,9 +98,10 @@ export const statisticalMechanicsDiagrams: Scenes = {
               const hopProgress = getProgress(wrapPhase(position), 0.6, 1);
               return (
                 <Dots
-                  points={current.map((level, atomIndex) =>
-                    getPoint(atomIndex, interpolateNumber(level, next[atomIndex], hopProgress)),
-                  )}
+                  points={current.map((level, atomIndex) => [
+                    getX(atomIndex),
+                    getY(interpolateNumber(level, next[atomIndex], hopProgress)),
+                  ])}
                   radius={10}
                 />
               );
@@ -217,6 +203,7 @@ export const statisticalMechanicsDiagrams: Scenes = {
           <Label at={[40, 242]} text="$T$" color="coral" />
           <Animate>
             {(phase) => {
+              // k_B·T, in units of the level spacing.
               const temperature = 0.35 + 2.2 * getPingPong(phase) ** 2;
               const weights = levels.map((level) => Math.exp(-level / temperature));
               const partitionFunction = weights.reduce((sum, weight) => sum + weight);
@@ -286,10 +273,7 @@ export const statisticalMechanicsDiagrams: Scenes = {
       'Each atom in a box is surrounded by a halo the size of its thermal wavelength. As the gas cools, the halos swell until they overlap.',
     animation: { duration: 6, staticPhase: 0.45 },
     draw: () => {
-      const offsets = scatterPoints([-9, -9], [9, 9], 12, 5);
-      const centers = createGrid([126, 76], [282, 180], 4, 3).map((point, index) =>
-        addVectors(point, offsets[index]),
-      );
+      const centers = jitterPoints(createGrid([126, 76], [282, 180], 4, 3), [9, 9]);
       return (
         <>
           <Rect from={[78, 26]} to={[330, 228]} cornerRadius={12} fill="canvas" color="outline" />
@@ -298,6 +282,7 @@ export const statisticalMechanicsDiagrams: Scenes = {
           <Animate>
             {(phase) => {
               const temperature = 0.09 ** getPingPong(phase);
+              const thermalWavelength = 11 / Math.sqrt(temperature);
               return (
                 <>
                   <Thermometer at={[40, 210]} height={176} level={temperature} />
@@ -305,7 +290,7 @@ export const statisticalMechanicsDiagrams: Scenes = {
                     <Circle
                       key={index}
                       at={at}
-                      radius={11 / Math.sqrt(temperature)}
+                      radius={thermalWavelength}
                       tint="link"
                       color="link"
                       strokeWidth={1}
@@ -326,31 +311,35 @@ export const statisticalMechanicsDiagrams: Scenes = {
       'Mean occupation against energy. The fermion curve never exceeds one, the boson curve soars near the chemical potential, and both merge with the Boltzmann curve at high energy.',
     draw: () => {
       const plot = createPlot({ x: [0, 8], y: [0, 2.4], left: 38, bottom: 222 });
-      const getOccupation = (energy: number, offset: number) => 1 / (Math.exp(energy - 4) + offset);
+      // Energies are in units of k_B·T.
+      const chemicalPotential = 4;
+      const getBoltzmannOccupation = (energy: number) => Math.exp(chemicalPotential - energy);
+      const getBoseOccupation = (energy: number) => 1 / (Math.exp(energy - chemicalPotential) - 1);
+      const getFermiOccupation = (energy: number) => 1 / (Math.exp(energy - chemicalPotential) + 1);
       return (
         <>
-          <PlotArea plot={plot} getY={(energy) => getOccupation(energy, 1)} color="teal" />
+          <PlotArea plot={plot} getY={getFermiOccupation} color="teal" />
           <Axes
             plot={plot}
             xLabel="Energy"
             yLabel="Particles per state"
-            xTicks={[[4, '$\\mu$']]}
+            xTicks={[[chemicalPotential, '$\\mu$']]}
             yTicks={[0, 1, 2]}
           />
           <PlotCurve
             plot={plot}
-            getY={(energy) => getOccupation(energy, 0)}
+            getY={getBoltzmannOccupation}
             color="muted"
             dash="dashed"
             strokeWidth={2}
           />
           <PlotCurve
             plot={plot}
-            getY={(energy) => getOccupation(energy, -1)}
-            range={[4.2, 8]}
+            getY={getBoseOccupation}
+            range={[chemicalPotential + 0.2, 8]}
             color="yellow"
           />
-          <PlotCurve plot={plot} getY={(energy) => getOccupation(energy, 1)} color="teal" />
+          <PlotCurve plot={plot} getY={getFermiOccupation} color="teal" />
           <Label at={plot.toCanvas(1.5, 1.18)} text="Fermions" color="teal" />
           <Label at={plot.toCanvas(1.8, 2)} text="Boltzmann" color="muted" />
           <Label at={plot.toCanvas(5.5, 2)} text="Bosons" color="yellow" />
