@@ -20,12 +20,47 @@ import {
 
 import { CurrentMarker } from '../shared/CurrentMarker';
 import { Cylinder } from '../shared/Cylinder';
+import { WirePair } from '../shared/WirePair';
 
 const [LEFT, TOP, RIGHT, BOTTOM] = [62, 62, 288, 218];
 
 function Supply() {
   return <Battery from={[LEFT, BOTTOM]} to={[LEFT, TOP]} color="yellow" label="$V$" />;
 }
+
+/** Two resistors in parallel, at `junctionX` and at RIGHT, with consecutive subscripts. */
+function ParallelBranches({
+  junctionX,
+  firstSubscript,
+}: {
+  junctionX: number;
+  firstSubscript: number;
+}) {
+  return (
+    <>
+      {[junctionX, RIGHT].map((x, index) => (
+        <Group key={x}>
+          <Resistor
+            from={[x, TOP]}
+            to={[x, BOTTOM]}
+            color="link"
+            label={`$R_${firstSubscript + index}$`}
+          />
+          <CurrentMarker at={[x, 90]} angle={-90} label={`$I_${firstSubscript + index}$`} />
+        </Group>
+      ))}
+      <Dots points={[TOP, BOTTOM].map((y) => [junctionX, y])} radius={4.5} color="muted" />
+    </>
+  );
+}
+
+const ELECTRON_POSITIONS: Point[] = [
+  [124, 108],
+  [136, 164],
+  [196, 140],
+  [246, 108],
+  [256, 166],
+];
 
 export const circuitSituationsDiagrams: Scenes = {
   appliance: {
@@ -34,15 +69,7 @@ export const circuitSituationsDiagrams: Scenes = {
     draw: () => (
       <>
         <Supply />
-        {[TOP, BOTTOM].map((y) => (
-          <Wire
-            key={y}
-            points={[
-              [LEFT, y],
-              [236, y],
-            ]}
-          />
-        ))}
+        <WirePair from={[LEFT, TOP]} to={[236, BOTTOM]} />
         <Bulb from={[236, TOP]} to={[236, BOTTOM]} label="$R$" labelSide="left" labelGap={12} />
         {[-36, 0, 36].map((angle) => (
           <Photon
@@ -112,29 +139,8 @@ export const circuitSituationsDiagrams: Scenes = {
     draw: () => (
       <>
         <Supply />
-        {[TOP, BOTTOM].map((y) => (
-          <Wire
-            key={y}
-            points={[
-              [LEFT, y],
-              [RIGHT, y],
-            ]}
-          />
-        ))}
-        {[184, RIGHT].map((x, index) => (
-          <Group key={x}>
-            <Resistor from={[x, TOP]} to={[x, BOTTOM]} color="link" label={`$R_${index + 1}$`} />
-            <CurrentMarker at={[x, 90]} angle={-90} label={`$I_${index + 1}$`} />
-          </Group>
-        ))}
-        <Dots
-          points={[
-            [184, TOP],
-            [184, BOTTOM],
-          ]}
-          radius={4.5}
-          color="muted"
-        />
+        <WirePair from={[LEFT, TOP]} to={[RIGHT, BOTTOM]} />
+        <ParallelBranches junctionX={184} firstSubscript={1} />
         <CurrentMarker at={[122, TOP]} />
       </>
     ),
@@ -159,20 +165,7 @@ export const circuitSituationsDiagrams: Scenes = {
             [RIGHT, BOTTOM],
           ]}
         />
-        {[206, RIGHT].map((x, index) => (
-          <Group key={x}>
-            <Resistor from={[x, TOP]} to={[x, BOTTOM]} color="link" label={`$R_${index + 2}$`} />
-            <CurrentMarker at={[x, 90]} angle={-90} label={`$I_${index + 2}$`} />
-          </Group>
-        ))}
-        <Dots
-          points={[
-            [206, TOP],
-            [206, BOTTOM],
-          ]}
-          radius={4.5}
-          color="muted"
-        />
+        <ParallelBranches junctionX={206} firstSubscript={2} />
         <Label at={[134, 88]} text="$V_1$" color="yellow" />
         <Dimension from={[182, 172]} to={[182, 108]} color="yellow" label="$V_p$" />
         <CurrentMarker at={[134, BOTTOM]} angle={180} />
@@ -225,15 +218,7 @@ export const circuitSituationsDiagrams: Scenes = {
       <>
         <Cylinder from={[66, 136]} to={[310, 136]} radius={50} color="link" />
         <Label at={[66, 136]} text="$A$" color="foreground" />
-        {(
-          [
-            [124, 108],
-            [136, 164],
-            [196, 140],
-            [246, 108],
-            [256, 166],
-          ] as const
-        ).map((at) => (
+        {ELECTRON_POSITIONS.map((at) => (
           <Group key={at[0]} at={at}>
             <Arrow from={[-8, 0]} length={24} angle={180} color="foreground" strokeWidth={1.5} />
             <Charge at={[0, 0]} sign="-" radius={8} />

@@ -15,14 +15,14 @@ import {
   Line,
   movePoint,
   type Point,
-  Ray,
   Rect,
   type Scenes,
-  Wire,
 } from '@/components/diagrams/kit';
 
 import { Cuboid } from '../shared/Cuboid';
 import { PositiveDirection } from '../shared/PositiveDirection';
+import { UniformField } from '../shared/UniformField';
+import { WirePair } from '../shared/WirePair';
 
 type ChargedPlateProps = { from: Point; to: Point; sign: '+' | '-' };
 
@@ -73,18 +73,13 @@ export const electrostaticsSituationsDiagrams: Scenes = {
       'A positive charge q starts from rest at a positive plate. The field E pushes it with force F across a distance d and a voltage V, and it reaches the negative plate at speed v.',
     draw: () => (
       <>
-        {[76, 192].map((y) => (
-          <Ray
-            key={y}
-            points={[
-              [54, y],
-              [296, y],
-            ]}
-            color="link"
-            arrowsAt={[0.25, 0.75]}
-            strokeWidth={1.5}
-          />
-        ))}
+        <UniformField
+          from={[54, 76]}
+          to={[296, 192]}
+          lineCount={2}
+          arrowsAt={[0.25, 0.75]}
+          strokeWidth={1.5}
+        />
         <ChargedPlate from={[46, 62]} to={[46, 206]} sign="+" />
         <ChargedPlate from={[304, 62]} to={[304, 206]} sign="-" />
         <Label at={[175, 92]} text="$E$" color="link" />
@@ -105,15 +100,7 @@ export const electrostaticsSituationsDiagrams: Scenes = {
     draw: () => (
       <>
         <Battery from={[52, 204]} to={[52, 88]} color="yellow" label="$V$" labelGap={4} />
-        {[88, 204].map((y) => (
-          <Wire
-            key={y}
-            points={[
-              [52, y],
-              [94, y],
-            ]}
-          />
-        ))}
+        <WirePair from={[52, 88]} to={[94, 204]} />
         <Cuboid from={[94, 200]} to={[254, 208]} depth={[50, -42]} color="blue" />
         {createRange(134, 242, 4).map((x) => (
           <Arrow key={x} from={[x, 88]} to={[x, 180]} color="foreground" strokeWidth={2} />
@@ -161,26 +148,28 @@ export const electrostaticsSituationsDiagrams: Scenes = {
       'A metal sphere of radius R at potential V carries a charge Q spread over its surface. The field E points straight outward, and is marked at a distance r from the center.',
     draw: () => {
       const center: Point = [136, 135];
+      const radius = 72;
+      const fieldPoint: Point = [276, 135];
       return (
         <>
-          <Circle at={center} radius={72} fill="canvas" color="muted" strokeWidth={3} />
+          <Circle at={center} radius={radius} fill="canvas" color="muted" strokeWidth={3} />
           {createRange(18, 342, 10).map((angle) => (
             <Group key={angle}>
               <Arrow
-                from={movePoint(center, 80, angle)}
+                from={movePoint(center, radius + 8, angle)}
                 length={36}
                 angle={angle}
                 color="yellow"
                 strokeWidth={1.5}
               />
-              <Charge at={movePoint(center, 72, angle)} sign="+" radius={8} />
+              <Charge at={movePoint(center, radius, angle)} sign="+" radius={8} />
             </Group>
           ))}
-          <Dimension from={movePoint(center, 72, 144)} to={center} color="link" label="$R$" />
-          <Line from={center} to={[276, 135]} dash="dashed" strokeWidth={1.5} />
+          <Dimension from={movePoint(center, radius, 144)} to={center} color="link" label="$R$" />
+          <Line from={center} to={fieldPoint} dash="dashed" strokeWidth={1.5} />
           <Label at={[256, 135]} side="below" text="$r$" />
-          <Arrow from={[276, 135]} length={26} angle={0} color="yellow" label="$E$" />
-          <Dots points={[center, [276, 135]]} color="foreground" />
+          <Arrow from={fieldPoint} length={26} angle={0} color="yellow" label="$E$" />
+          <Dots points={[center, fieldPoint]} color="foreground" />
           <Label at={[136, 166]} text="$Q,\ V$" color="coral" />
         </>
       );

@@ -4,8 +4,7 @@ import {
   Block,
   Curve,
   Dimension,
-  Dots,
-  getProgress,
+  getEasedProgress,
   Ground,
   Group,
   interpolateNumber,
@@ -20,10 +19,10 @@ import {
   Rect,
   sampleArc,
   type Scenes,
-  sinDegrees,
   Spring,
 } from '@/components/diagrams/kit';
 
+import { CoasterCar } from '../shared/CoasterCar';
 import { Incline } from '../shared/Incline';
 
 export const energySituationsDiagrams: Scenes = {
@@ -82,10 +81,7 @@ export const energySituationsDiagrams: Scenes = {
       const getTrackPoint = (x: number): Point => {
         const index = extrema.findIndex(([extremumX]) => extremumX > x);
         const [[startX, startY], [endX, endY]] = extrema.slice(index - 1);
-        return [
-          x,
-          interpolateNumber(startY, endY, sinDegrees(90 * getProgress(x, startX, endX)) ** 2),
-        ];
+        return [x, interpolateNumber(startY, endY, getEasedProgress(x, startX, endX))];
       };
       return (
         <>
@@ -114,22 +110,8 @@ export const energySituationsDiagrams: Scenes = {
                 label={label}
                 labelAt={0.6}
               />
-              <Dots
-                points={[
-                  [-10, -38],
-                  [10, -38],
-                ]}
-                radius={6}
-              />
-              <Block at={[0, -20]} width={46} height={24} label="$m$" />
-              <Dots
-                points={[
-                  [-13, -4],
-                  [13, -4],
-                ]}
-                radius={5}
-                color="foreground"
-              />
+              <CoasterCar at={[0, 0]} angle={0} scale={1.4} />
+              <Label at={[0, -19]} text="$m$" color="onBrand" />
             </Group>
           ))}
         </>
@@ -210,23 +192,9 @@ export const energySituationsDiagrams: Scenes = {
           strokeWidth={5}
         />
         <Line from={[130, 86]} to={[170, 40]} strokeWidth={3} />
-        <Lines
-          lines={[
-            [
-              [70, 204],
-              [116, 35],
-            ],
-            [
-              [130, 25],
-              [196, 25],
-            ],
-            [
-              [211, 40],
-              [211, 116],
-            ],
-          ]}
-          color="muted"
-        />
+        <Line from={[70, 204]} to={[116, 35]} color="muted" />
+        <Line from={[130, 25]} to={[196, 25]} color="muted" />
+        <Line from={[211, 40]} to={[211, 116]} color="muted" />
         <Pulley at={[130, 40]} radius={15} />
         <Pulley at={[196, 40]} radius={15} />
         <Pulley at={[82, 206]} radius={13} />

@@ -9,7 +9,7 @@ import {
   Dimension,
   Dot,
   Ellipse,
-  getProgress,
+  getEasedProgress,
   Ground,
   interpolateNumber,
   Label,
@@ -21,7 +21,6 @@ import {
   Rect,
   samplePoints,
   type Scenes,
-  sinDegrees,
   Spring,
 } from '@/components/diagrams/kit';
 
@@ -171,22 +170,17 @@ export const fluidSituationsDiagrams: Scenes = {
     draw: () => {
       const [inletRadius, outletRadius] = [40, 24];
       const [inletY, outletY] = [190, 84];
+      const inletSpeed = 24;
+      const outletSpeed = inletSpeed * (inletRadius / outletRadius) ** 2;
       /** `offset` runs from -1 at the upper wall to 1 at the lower wall. */
-      const createStreamline = (offset: number) =>
-        samplePoints(
-          (x) => {
-            const blend = sinDegrees(90 * getProgress(x, 100, 244)) ** 2;
-            return [
-              x,
-              interpolateNumber(
-                inletY + offset * inletRadius,
-                outletY + offset * outletRadius,
-                blend,
-              ),
-            ];
-          },
+      const createStreamline = (offset: number) => {
+        const startY = inletY + offset * inletRadius;
+        const endY = outletY + offset * outletRadius;
+        return samplePoints(
+          (x) => [x, interpolateNumber(startY, endY, getEasedProgress(x, 100, 244))],
           [50, 302],
         );
+      };
       return (
         <>
           <Polygon
@@ -202,7 +196,7 @@ export const fluidSituationsDiagrams: Scenes = {
           <Lines lines={[-1, 1].map(createStreamline)} color="muted" strokeWidth={3} />
           <Arrow
             from={[60, inletY]}
-            length={24}
+            length={inletSpeed}
             angle={0}
             color="teal"
             label="$v_1$"
@@ -210,7 +204,7 @@ export const fluidSituationsDiagrams: Scenes = {
           />
           <Arrow
             from={[228, outletY]}
-            length={24 * (inletRadius / outletRadius) ** 2}
+            length={outletSpeed}
             angle={0}
             color="teal"
             label="$v_2$"

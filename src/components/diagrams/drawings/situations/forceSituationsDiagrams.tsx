@@ -71,7 +71,9 @@ export const forceSituationsDiagrams: Scenes = {
       const top = movePoint(foot, 300, slope);
       const contact = movePoint(foot, 246, slope);
       const center = movePoint(contact, 21, slope + 90);
-      const weightLength = 76;
+      const weight = 76;
+      const normalForce = weight * cosDegrees(slope);
+      const frictionCoefficient = 0.45;
       return (
         <>
           <Incline foot={foot} top={top} />
@@ -80,17 +82,11 @@ export const forceSituationsDiagrams: Scenes = {
           <Dimension from={[310, contact[1]]} to={[310, foot[1]]} label="$h$" />
           <Dimension from={foot} to={contact} offset={21} color="link" label="$s$" />
           <Block at={center} angle={slope} />
-          <Arrow from={center} length={weightLength} angle={-90} color="coral" label="$W$" />
-          <Arrow
-            from={center}
-            length={weightLength * cosDegrees(slope)}
-            angle={slope + 90}
-            color="blue"
-            label="$N$"
-          />
+          <Arrow from={center} length={weight} angle={-90} color="coral" label="$W$" />
+          <Arrow from={center} length={normalForce} angle={slope + 90} color="blue" label="$N$" />
           <Arrow
             from={movePoint(center, 28, slope)}
-            length={0.45 * weightLength * cosDegrees(slope)}
+            length={frictionCoefficient * normalForce}
             angle={slope}
             color="teal"
             label="$f$"
@@ -118,16 +114,10 @@ export const forceSituationsDiagrams: Scenes = {
       <>
         <PositiveDirection at={[28, 70]} angle={90} />
         <Lines
-          lines={[
-            [
-              [92, 16],
-              [92, 254],
-            ],
-            [
-              [258, 16],
-              [258, 254],
-            ],
-          ]}
+          lines={[92, 258].map((x) => [
+            [x, 16],
+            [x, 254],
+          ])}
           dash="dashed"
           strokeWidth={1.5}
         />
@@ -166,19 +156,8 @@ export const forceSituationsDiagrams: Scenes = {
         <Ground from={[235, 22]} to={[115, 22]} />
         <Pulley at={[175, 74]} radius={38} />
         <Line from={[175, 22]} to={[175, 74]} color="muted" strokeWidth={4} />
-        <Lines
-          lines={[
-            [
-              [137, 74],
-              [137, 200],
-            ],
-            [
-              [213, 74],
-              [213, 170],
-            ],
-          ]}
-          color="muted"
-        />
+        <Line from={[137, 74]} to={[137, 200]} color="muted" />
+        <Line from={[213, 74]} to={[213, 170]} color="muted" />
         <Arrow from={[137, 196]} length={50} angle={90} color="blue" label="$T$" labelAt={0.6} />
         <Arrow
           from={[213, 164]}
@@ -223,19 +202,8 @@ export const forceSituationsDiagrams: Scenes = {
         <Line from={[222, 117]} to={[258, 106]} color="muted" strokeWidth={5} />
         <Rect from={[22, 110]} to={[228, 124]} fill="canvas" color="outline" />
         <Pulley at={[258, 106]} radius={20} />
-        <Lines
-          lines={[
-            [
-              [130, 86],
-              [258, 86],
-            ],
-            [
-              [278, 106],
-              [278, 200],
-            ],
-          ]}
-          color="muted"
-        />
+        <Line from={[130, 86]} to={[258, 86]} color="muted" />
+        <Line from={[278, 106]} to={[278, 200]} color="muted" />
         <Arrow from={[140, 86]} length={52} angle={0} color="blue" label="$T$" labelAt={0.7} />
         <Arrow
           from={[278, 198]}
@@ -304,16 +272,10 @@ export const forceSituationsDiagrams: Scenes = {
       <>
         <Ground from={[214, 26]} to={[40, 26]} />
         <Lines
-          lines={[
-            [
-              [82, 27],
-              [82, 130],
-            ],
-            [
-              [166, 27],
-              [166, 130],
-            ],
-          ]}
+          lines={[82, 166].map((x) => [
+            [x, 27],
+            [x, 130],
+          ])}
           color="link"
           strokeWidth={4}
         />
@@ -323,19 +285,8 @@ export const forceSituationsDiagrams: Scenes = {
         <Dimension from={[126, 168]} to={[126, 130]} color="yellow" label="$\Delta L$" />
         <Arrow from={[166, 206]} length={44} angle={-90} color="coral" label="$F$" labelAt={0.6} />
         <Block at={[166, 188]} label="$m$" />
-        <Lines
-          lines={[
-            [
-              [168, 84],
-              [262, 56],
-            ],
-            [
-              [168, 88],
-              [262, 116],
-            ],
-          ]}
-          strokeWidth={1}
-        />
+        <Line from={[168, 84]} to={[262, 56]} strokeWidth={1} />
+        <Line from={[168, 88]} to={[262, 116]} strokeWidth={1} />
         <Circle at={[272, 86]} radius={32} fill="panel" tint="link" color="link" />
         <Label at={[272, 86]} text="$A$" color="link" />
         <Dimension from={[304, 134]} to={[240, 134]} label="$d$" />
@@ -348,13 +299,14 @@ export const forceSituationsDiagrams: Scenes = {
       'A force F pulls a crate of mass m at an angle theta above the floor. Its forward part, F sub x, acts against friction f, and the floor pushes up with N. The crate moves a distance s. Forward is positive.',
     draw: () => {
       const hook: Point = [160, 146];
-      const tip = movePoint(hook, 136, 34);
+      const pullAngle = 34;
+      const tip = movePoint(hook, 136, pullAngle);
       return (
         <>
           <PositiveDirection at={[24, 36]} />
           <Ground from={[18, 190]} to={[332, 190]} />
           <Line from={tip} to={[tip[0], hook[1]]} dash="dotted" strokeWidth={1.5} />
-          <AngleArc at={hook} angles={[0, 34]} radius={46} label="$\theta$" />
+          <AngleArc at={hook} angles={[0, pullAngle]} radius={46} label="$\theta$" />
           <Arrow from={hook} to={[tip[0], hook[1]]} color="coral" dash="dashed" label="$F_x$" />
           <Arrow from={hook} to={tip} color="coral" label="$F$" />
           <Arrow from={[123, 118]} length={54} angle={90} color="blue" label="$N$" />
@@ -374,6 +326,8 @@ export const forceSituationsDiagrams: Scenes = {
       const slope = 29;
       const [start, end, top] = [140, 290, 310].map((length) => movePoint(foot, length, slope));
       const center = movePoint(start, 21, slope + 90);
+      const weight = 64;
+      const normalForce = weight * cosDegrees(slope);
       return (
         <>
           <Incline foot={foot} top={top} />
@@ -385,19 +339,13 @@ export const forceSituationsDiagrams: Scenes = {
           <Block at={center} angle={slope} />
           <Arrow
             from={center}
-            length={64}
+            length={weight}
             angle={-90}
             color="coral"
             label="$mg$"
             labelSide="right"
           />
-          <Arrow
-            from={center}
-            length={64 * cosDegrees(slope)}
-            angle={slope + 90}
-            color="blue"
-            label="$N$"
-          />
+          <Arrow from={center} length={normalForce} angle={slope + 90} color="blue" label="$N$" />
           <Arrow
             from={movePoint(center, 28, slope)}
             length={72}

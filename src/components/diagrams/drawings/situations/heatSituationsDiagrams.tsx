@@ -13,8 +13,10 @@ import {
   Dots,
   Ellipse,
   Flame,
+  getProgress,
   Ground,
   Group,
+  interpolateNumber,
   Label,
   Line,
   movePoint,
@@ -113,20 +115,24 @@ export const heatSituationsDiagrams: Scenes = {
       'A graph of temperature against heat added. Heat Q sub 1 warms a solid from T sub 1 to its melting point T sub 2. Heat Q sub 2 then melts it while the temperature stays the same.',
     draw: () => {
       const plot = createPlot({ x: [0, 10], y: [0, 6], bottom: 226 });
-      const getTemperature = (heat: number) => Math.min(1.2 + 0.8 * heat, 4);
+      const [initialTemperature, meltingPoint] = [1.2, 4];
+      const [warmingHeat, totalHeat] = [3.5, 9.5];
+      const getTemperature = (heat: number) =>
+        interpolateNumber(initialTemperature, meltingPoint, getProgress(heat, 0, warmingHeat));
+      const stages = [
+        { start: 0, end: warmingHeat, color: 'coral', label: '$Q_1$' },
+        { start: warmingHeat, end: totalHeat, color: 'blue', label: '$Q_2$' },
+      ] as const;
       return (
         <>
-          {[
-            { start: 0, end: 3.5, color: 'coral' as const },
-            { start: 3.5, end: 9.5, color: 'blue' as const },
-          ].map(({ start, end, color }, index) => (
+          {stages.map(({ start, end, color, label }) => (
             <Group key={color}>
               <PlotArea plot={plot} getY={getTemperature} range={[start, end]} color={color} />
               <PlotCurve plot={plot} getY={getTemperature} range={[start, end]} color={color} />
               <Dimension
                 from={plot.toCanvas(start, 0.5)}
                 to={plot.toCanvas(end, 0.5)}
-                label={`$Q_${index + 1}$`}
+                label={label}
                 color="foreground"
               />
             </Group>
@@ -136,11 +142,11 @@ export const heatSituationsDiagrams: Scenes = {
             xLabel="Heat added"
             yLabel="Temperature"
             yTicks={[
-              [1.2, '$T_1$'],
-              [4, '$T_2$'],
+              [initialTemperature, '$T_1$'],
+              [meltingPoint, '$T_2$'],
             ]}
           />
-          <PlotPoint plot={plot} x={3.5} y={4} color="link" hasGuides />
+          <PlotPoint plot={plot} x={warmingHeat} y={meltingPoint} color="link" hasGuides />
           <IceCube at={[156, 82]} />
           <Arrow
             from={[184, 84]}
@@ -215,6 +221,7 @@ export const heatSituationsDiagrams: Scenes = {
       const foot: Point = [332, 246];
       const slope = 21;
       const [start, end] = [276, 72].map((distance) => movePoint(foot, distance, 180 - slope));
+      const rearHub = rotatePoint(addVectors(end, [-21, -7.5]), -slope, end);
       const brake: Point = [246, 66];
       return (
         <>
@@ -238,12 +245,7 @@ export const heatSituationsDiagrams: Scenes = {
           <Label at={[42, 100]} text="$M$" color="link" />
           <Line from={[start[0], end[1]]} to={end} dash="dotted" strokeWidth={1.5} />
           <Dimension from={[start[0], end[1]]} to={start} color="blue" label="$h$" />
-          <Line
-            from={brake}
-            to={rotatePoint(addVectors(end, [-21, -7.5]), -slope, end)}
-            color="coral"
-            strokeWidth={1}
-          />
+          <Line from={brake} to={rearHub} color="coral" strokeWidth={1} />
           <Star at={brake} radius={32} color="coral" />
           <Dots points={createRing(brake, 22, 10)} radius={2.2} color="canvas" />
           <Dot at={brake} radius={11} color="canvas" />

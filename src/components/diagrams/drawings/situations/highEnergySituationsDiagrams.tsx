@@ -7,7 +7,6 @@ import {
   Circle,
   createGrid,
   createPlot,
-  createRange,
   Dimension,
   Dot,
   Dots,
@@ -30,6 +29,7 @@ import {
 } from '@/components/diagrams/kit';
 
 import { GOLDEN_ANGLE } from '../shared/goldenAngle';
+import { StarField } from '../shared/StarField';
 
 const NUCLEON_COUNT = 16;
 
@@ -42,38 +42,56 @@ function Nucleon({ at, isProton }: { at: Point; isProton: boolean }) {
   );
 }
 
+/** The indexes of a sample's nuclei, from the last to decay to the first. */
+const SURVIVAL_ORDER = [0, 7, 14, 5, 12, 3, 10, 1, 8, 15, 6, 13, 4, 11, 2, 9];
+
+function Sample({ at, remainingFraction }: { at: Point; remainingFraction: number }) {
+  const undecayedIndexes = SURVIVAL_ORDER.slice(0, SURVIVAL_ORDER.length * remainingFraction);
+  return (
+    <Group at={at}>
+      <Rect from={[-29, -29]} to={[29, 29]} cornerRadius={10} fill="canvas" />
+      {createGrid([-18, -18], [18, 18], 4, 4).map((point, index) =>
+        undecayedIndexes.includes(index) ? (
+          <Dot key={index} at={point} radius={4.5} color="coral" />
+        ) : (
+          <Dot key={index} at={point} radius={2.5} color="outline" />
+        ),
+      )}
+    </Group>
+  );
+}
+
 export const highEnergySituationsDiagrams: Scenes = {
   nucleus: {
     description:
       'A nucleus of radius r holds A nucleons. Adding the binding energy E sub B splits it into Z protons and N neutrons, which are heavier by the mass defect delta m.',
     draw: () => {
       const center: Point = [78, 128];
+      // Reversed, so that inner nucleons cover outer ones.
+      const boundNucleons = Array.from({ length: NUCLEON_COUNT }, (_, index) => ({
+        at: movePoint(center, 10.5 * Math.sqrt(index), GOLDEN_ANGLE * index),
+        isProton: index % 2 === 0,
+      })).reverse();
+      const freeGroups = [
+        { x: 236, isProton: true, label: '$Z$', color: 'coral' },
+        { x: 304, isProton: false, label: '$N$', color: 'blue' },
+      ] as const;
       return (
         <>
           <Circle at={center} radius={54} tint="link" />
-          {createRange(NUCLEON_COUNT - 1, 0, NUCLEON_COUNT)
-            .map(Math.round)
-            .map((index) => (
-              <Nucleon
-                key={index}
-                at={movePoint(center, 10.5 * Math.sqrt(index), GOLDEN_ANGLE * index)}
-                isProton={index % 2 === 0}
-              />
-            ))}
+          {boundNucleons.map((nucleon, index) => (
+            <Nucleon key={index} {...nucleon} />
+          ))}
           <Dimension from={[78, 62]} to={[132, 62]} label="$r$" />
           <Label at={[78, 200]} text="$A$ nucleons" />
           <Label at={[78, 236]} text="$M$" color="foreground" />
           <Arrow from={[146, 128]} to={[198, 128]} color="yellow" label="$E_B$" labelAt={0.45} />
-          {[true, false].map((isProton, index) => (
-            <Group key={index} at={[236 + 68 * index, 0]}>
+          {freeGroups.map(({ x, isProton, label, color }) => (
+            <Group key={x} at={[x, 0]}>
               {createGrid([-15, 80], [15, 185], 2, NUCLEON_COUNT / 4).map((point) => (
                 <Nucleon key={point.join()} at={point} isProton={isProton} />
               ))}
-              <Label
-                at={[0, 48]}
-                text={isProton ? '$Z$' : '$N$'}
-                color={isProton ? 'coral' : 'blue'}
-              />
+              <Label at={[0, 48]} text={label} color={color} />
             </Group>
           ))}
           <Label at={[270, 236]} text="$M + \Delta m$" color="foreground" />
@@ -113,21 +131,10 @@ export const highEnergySituationsDiagrams: Scenes = {
                 color="link"
                 hasGuides={time > 0}
               />
-              <Group at={addVectors(plot.toCanvas(time, getFraction(time)), [42, -34])}>
-                <Rect from={[-29, -29]} to={[29, 29]} cornerRadius={10} fill="canvas" />
-                {createGrid([-18, -18], [18, 18], 4, 4).map((point, index) => {
-                  // 7 is coprime to 16, so this permutes the order in which the nuclei decay.
-                  const isUndecayed = (7 * index) % 16 < 16 * getFraction(time);
-                  return (
-                    <Dot
-                      key={index}
-                      at={point}
-                      radius={isUndecayed ? 4.5 : 2.5}
-                      color={isUndecayed ? 'coral' : 'outline'}
-                    />
-                  );
-                })}
-              </Group>
+              <Sample
+                at={addVectors(plot.toCanvas(time, getFraction(time)), [42, -34])}
+                remainingFraction={getFraction(time)}
+              />
             </Group>
           ))}
         </>
@@ -188,7 +195,7 @@ export const highEnergySituationsDiagrams: Scenes = {
       'A star of radius R, surface temperature T and luminosity L shines most strongly at a peak wavelength. A flux F reaches Earth, a distance d away.',
     draw: () => (
       <>
-        <Dots
+        <StarField
           points={[
             [176, 34],
             [250, 46],
@@ -197,8 +204,6 @@ export const highEnergySituationsDiagrams: Scenes = {
             [326, 190],
             [168, 200],
           ]}
-          radius={1.5}
-          color="muted"
         />
         <Star at={[90, 128]} radius={50} />
         <Dimension from={[90, 128]} to={[140, 128]} color="scrim" label="$R$" />
@@ -219,7 +224,8 @@ export const highEnergySituationsDiagrams: Scenes = {
     draw: () => {
       const origin: Point = [76, 222];
       const event: Point = [176, 82];
-      const tilt = toDegrees(Math.atan(0.3));
+      const speedRatio = 0.3;
+      const tilt = toDegrees(Math.atan(speedRatio));
       return (
         <>
           <Line from={origin} to={movePoint(origin, 250, 45)} color="yellow" dash="dashed" />

@@ -17,10 +17,16 @@ import {
   Rect,
   scaleVector,
   type Scenes,
-  toRadians,
+  tanDegrees,
 } from '@/components/diagrams/kit';
 
 import { PositiveDirection } from '../shared/PositiveDirection';
+
+/** `speed` is the length of the velocity arrow. */
+const TRIP_PARTS = [
+  { start: 24, end: 148, speed: 44, color: 'blue' },
+  { start: 148, end: 326, speed: 88, color: 'link' },
+] as const;
 
 export const kinematicsSituationsDiagrams: Scenes = {
   'constant-acceleration': {
@@ -52,14 +58,17 @@ export const kinematicsSituationsDiagrams: Scenes = {
     draw: () => {
       const launch: Point = [30, 204];
       const launchAngle = 64;
+      const launchSpeed = 90;
       const range = 280;
-      const launchSlope = Math.tan(toRadians(launchAngle));
+      const launchSlope = tanDegrees(launchAngle);
       const getPoint = (fraction: number): Point => [
         launch[0] + range * fraction,
         launch[1] - range * launchSlope * fraction * (1 - fraction),
       ];
       const ballFraction = 0.72;
       const ball = getPoint(ballFraction);
+      const horizontalSpeed = launchSpeed * cosDegrees(launchAngle);
+      const ballVelocity = scaleVector([1, launchSlope * (2 * ballFraction - 1)], horizontalSpeed);
       const apex = getPoint(0.5);
       return (
         <>
@@ -69,7 +78,7 @@ export const kinematicsSituationsDiagrams: Scenes = {
           <AngleArc at={launch} angles={[0, launchAngle]} label="$\theta$" />
           <Arrow
             from={launch}
-            length={90}
+            length={launchSpeed}
             angle={launchAngle}
             color="teal"
             label="$v_0$"
@@ -83,10 +92,7 @@ export const kinematicsSituationsDiagrams: Scenes = {
           <Dimension from={launch} to={getPoint(1)} offset={-36} label="$R$" labelGap={5} />
           <Arrow
             from={ball}
-            to={addVectors(
-              ball,
-              scaleVector([1, launchSlope * (2 * ballFraction - 1)], 90 * cosDegrees(launchAngle)),
-            )}
+            to={addVectors(ball, ballVelocity)}
             color="teal"
             label="$v$"
             labelSide="right"
@@ -111,7 +117,8 @@ export const kinematicsSituationsDiagrams: Scenes = {
       'A ball thrown straight up at velocity u has slowed to velocity v at height y, and stops rising at height H above the hand. Up is positive, and gravity g points down.',
     draw: () => {
       const [releaseY, ballY, apexY] = [184, 104, 32];
-      const launchLength = 56;
+      const launchSpeed = 56;
+      const ballSpeed = launchSpeed * Math.sqrt((ballY - apexY) / (releaseY - apexY));
       return (
         <>
           <PositiveDirection at={[28, 70]} angle={90} />
@@ -137,7 +144,7 @@ export const kinematicsSituationsDiagrams: Scenes = {
           <Person at={[122, 246]} scale={1.25} armAngle={0} />
           <Arrow
             from={[150, releaseY]}
-            length={launchLength}
+            length={launchSpeed}
             angle={90}
             color="teal"
             label="$u$"
@@ -146,7 +153,7 @@ export const kinematicsSituationsDiagrams: Scenes = {
           />
           <Arrow
             from={[150, ballY]}
-            length={launchLength * Math.sqrt((ballY - apexY) / (releaseY - apexY))}
+            length={ballSpeed}
             angle={90}
             color="teal"
             label="$v$"
@@ -169,19 +176,15 @@ export const kinematicsSituationsDiagrams: Scenes = {
       'A car covers a distance d sub 1 at speed v sub 1, then a distance d sub 2 at a higher speed v sub 2. The whole trip is a distance d in a time t.',
     draw: () => (
       <>
-        {[
-          { start: 24, end: 148, color: 'blue' as const },
-          { start: 148, end: 326, color: 'link' as const },
-        ].map(({ start, end, color }, index) => {
+        {TRIP_PARTS.map(({ start, end, speed, color }, index) => {
           const middle = (start + end) / 2;
-          const halfLength = 22 * (index + 1);
           return (
             <Group key={start}>
               <Rect from={[start + 1, 140]} to={[end - 1, 148]} fill={color} />
               <Car at={[middle, 140]} scale={1.2} />
               <Arrow
-                from={[middle - halfLength, 80]}
-                to={[middle + halfLength, 80]}
+                from={[middle - speed / 2, 80]}
+                to={[middle + speed / 2, 80]}
                 color="teal"
                 label={`$v_${index + 1}$`}
                 labelAt={0.5}

@@ -33,15 +33,11 @@ import {
 
 import { CurrentMarker } from '../shared/CurrentMarker';
 import { SpinArrow } from '../shared/SpinArrow';
+import { UniformField } from '../shared/UniformField';
+import { WirePair } from '../shared/WirePair';
 
 function FieldIntoPage({ points }: { points: readonly Point[] }) {
-  return (
-    <>
-      {points.map((point) => (
-        <IntoPage key={point.join()} at={point} color="blue" opacity={0.6} />
-      ))}
-    </>
-  );
+  return points.map((point) => <IntoPage key={point.join()} at={point} opacity={0.6} />);
 }
 
 type WindingProps = { x: number; top: number; turnCount: number; color: ColorToken };
@@ -65,23 +61,29 @@ export const magnetismSituationsDiagrams: Scenes = {
       'In a magnetic field B that points into the page, a positive charge q moves counterclockwise around a circle of radius r at speed v. The magnetic force F points to the center.',
     draw: () => {
       const center: Point = [175, 135];
-      const charge = movePoint(center, 96, 0);
+      const radius = 96;
+      const charge = movePoint(center, radius, 0);
       return (
         <>
           <FieldIntoPage
             points={createGrid([34, 34], [316, 236], 6, 5).filter(
-              (point) => getDistance(point, center) > 112,
+              (point) => getDistance(point, center) > radius + 16,
             )}
           />
           <FieldIntoPage points={createGrid([147, 84], [203, 186], 2, 2)} />
           <Label at={[42, 34]} side="right" text="$B$" color="blue" />
           <Ray
-            points={sampleArc(center, 96, [0, 360])}
+            points={sampleArc(center, radius, [0, 360])}
             color="link"
             dash="dashed"
             arrowsAt={[0.3, 0.8]}
           />
-          <Dimension from={movePoint(center, 96, 205)} to={center} color="foreground" label="$r$" />
+          <Dimension
+            from={movePoint(center, radius, 205)}
+            to={center}
+            color="foreground"
+            label="$r$"
+          />
           <Dot at={center} radius={3} />
           <Arrow
             from={charge}
@@ -194,18 +196,14 @@ export const magnetismSituationsDiagrams: Scenes = {
       'A coil of N turns and area A spins at angular speed omega in the field B between a north and a south pole. It drives an alternating current through a resistor R.',
     draw: () => (
       <>
-        {[82, 118, 154].map((y) => (
-          <Ray
-            key={y}
-            points={[
-              [66, y],
-              [284, y],
-            ]}
-            color="blue"
-            strokeWidth={1.5}
-            arrowsAt={[0.12, 0.9]}
-          />
-        ))}
+        <UniformField
+          from={[66, 82]}
+          to={[284, 154]}
+          lineCount={3}
+          color="blue"
+          strokeWidth={1.5}
+          arrowsAt={[0.12, 0.9]}
+        />
         <Block at={[42, 118]} width={48} height={112} fill="coral" label="North" />
         <Block at={[308, 118]} width={48} height={112} fill="blue" label="South" />
         <Label at={[258, 64]} text="$B$" color="blue" />
@@ -253,8 +251,12 @@ export const magnetismSituationsDiagrams: Scenes = {
     description:
       'A current I flows through a long coil of N turns, length ell and radius r. It makes a uniform field B along the inside of the coil.',
     draw: () => {
-      const [left, pitch, radius, axisY] = [70, 24, 44, 124];
-      const turnStarts = createRange(left, left + 8 * pitch, 9);
+      const left = 70;
+      const axisY = 124;
+      const radius = 44;
+      const pitch = 24;
+      const turnCount = 9;
+      const turnStarts = createRange(left, left + (turnCount - 1) * pitch, turnCount);
       /** A front strand carries the current downward, so the field inside points right. */
       const createStrand = (x: number, angles: Interval) =>
         samplePoints(
@@ -265,7 +267,8 @@ export const magnetismSituationsDiagrams: Scenes = {
           angles,
           17,
         );
-      const [inletX, outletX] = [left - pitch / 2, left + 8.5 * pitch];
+      const inletX = left - pitch / 2;
+      const outletX = inletX + turnCount * pitch;
       return (
         <>
           <Lines
@@ -329,15 +332,7 @@ export const magnetismSituationsDiagrams: Scenes = {
           strokeWidth={1.5}
         />
         <AcSource from={[56, 186]} to={[56, 78]} color="yellow" label="$V_p$" labelGap={4} />
-        {[78, 186].map((y) => (
-          <Wire
-            key={y}
-            points={[
-              [56, y],
-              [102, y],
-            ]}
-          />
-        ))}
+        <WirePair from={[56, 78]} to={[102, 186]} />
         <Wire
           points={[
             [250, 114],

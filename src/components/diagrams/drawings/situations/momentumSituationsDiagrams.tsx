@@ -7,9 +7,9 @@ import {
   Circle,
   cosDegrees,
   Dimension,
-  Dots,
   Ground,
   Group,
+  type Interval,
   Label,
   Line,
   Lines,
@@ -22,6 +22,7 @@ import {
 
 import { Cart } from '../shared/Cart';
 import { PositiveDirection } from '../shared/PositiveDirection';
+import { StarField } from '../shared/StarField';
 
 const BEFORE_Y = 112;
 const AFTER_Y = 240;
@@ -39,6 +40,15 @@ function CartVelocity({ at: [x, y], length, label }: { at: Point; length: number
   );
 }
 
+function Carts({ xs: [firstX, secondX], y }: { xs: Interval; y: number }) {
+  return (
+    <>
+      <Cart at={[firstX, y]} label="$m_1$" color="brand" />
+      <Cart at={[secondX, y]} label="$m_2$" color="blue" />
+    </>
+  );
+}
+
 /** Both tracks, and the carts before the impact. Their equal masses have velocities 84 and 24. */
 function CollisionSetup() {
   return (
@@ -49,12 +59,15 @@ function CollisionSetup() {
       {[BEFORE_Y, AFTER_Y].map((y) => (
         <Ground key={y} from={[20, y]} to={[330, y]} />
       ))}
-      <Cart at={[104, BEFORE_Y]} label="$m_1$" color="brand" />
-      <Cart at={[224, BEFORE_Y]} label="$m_2$" color="blue" />
+      <Carts xs={[104, 224]} y={BEFORE_Y} />
       <CartVelocity at={[104, BEFORE_Y]} length={84} label="$u_1$" />
       <CartVelocity at={[224, BEFORE_Y]} length={24} label="$u_2$" />
     </>
   );
+}
+
+function Bullet({ at }: { at: Point }) {
+  return <Path at={at} d="M-10 -5H2Q12 -3 13 0Q12 3 2 5H-10Z" fill="yellow" />;
 }
 
 export const momentumSituationsDiagrams: Scenes = {
@@ -64,8 +77,7 @@ export const momentumSituationsDiagrams: Scenes = {
     draw: () => (
       <>
         <CollisionSetup />
-        <Cart at={[156, AFTER_Y]} label="$m_1$" color="brand" />
-        <Cart at={[272, AFTER_Y]} label="$m_2$" color="blue" />
+        <Carts xs={[156, 272]} y={AFTER_Y} />
         <CartVelocity at={[156, AFTER_Y]} length={30} label="$v_1$" />
         <CartVelocity at={[272, AFTER_Y]} length={78} label="$v_2$" />
       </>
@@ -79,8 +91,7 @@ export const momentumSituationsDiagrams: Scenes = {
       <>
         <CollisionSetup />
         <Line from={[220, AFTER_Y - 24]} to={[236, AFTER_Y - 24]} color="yellow" strokeWidth={10} />
-        <Cart at={[195, AFTER_Y]} label="$m_1$" color="brand" />
-        <Cart at={[261, AFTER_Y]} label="$m_2$" color="blue" />
+        <Carts xs={[195, 261]} y={AFTER_Y} />
         <CartVelocity at={[228, AFTER_Y]} length={54} label="$v$" />
       </>
     ),
@@ -91,25 +102,22 @@ export const momentumSituationsDiagrams: Scenes = {
       'A projectile of mass m and speed u lodges in a hanging block of mass M. They move off together at speed v and swing up through a height h, on strings of length L that reach an angle theta.',
     draw: () => {
       const pivot: Point = [150, 28];
-      const [lowest, highest] = [-90, -46].map((angle) => movePoint(pivot, 150, angle));
+      const stringAngles: Interval = [-90, -46];
+      const [lowest, highest] = stringAngles.map((angle) => movePoint(pivot, 150, angle));
       const createStrings = (end: Point) =>
         [-22, 22].map((offset) => [pivot, end].map((point) => addVectors(point, [offset, 0])));
       return (
         <>
           <Ground from={[230, 28]} to={[80, 28]} />
-          <AngleArc at={addVectors(pivot, [22, 0])} angles={[-90, -46]} radius={30} />
+          <AngleArc at={addVectors(pivot, [22, 0])} angles={stringAngles} radius={30} />
           <Label at={[212, 46]} text="$\theta$" color="yellow" />
           <Label at={[128, 102]} side="left" text="$L$" color="foreground" />
           <Lines lines={createStrings(lowest)} color="muted" />
           <Lines lines={createStrings(highest)} dash="dashed" strokeWidth={1.5} />
           <Block at={addVectors(lowest, [0, 22])} width={72} height={44} label="$M$" />
           <Block at={addVectors(highest, [0, 22])} width={72} height={44} opacity={0.5} />
-          <Path at={[34, 200]} d="M-10 -5H2Q12 -3 13 0Q12 3 2 5H-10Z" fill="yellow" />
-          <Path
-            at={addVectors(highest, [-18, 22])}
-            d="M-10 -5H2Q12 -3 13 0Q12 3 2 5H-10Z"
-            fill="yellow"
-          />
+          <Bullet at={[34, 200]} />
+          <Bullet at={addVectors(highest, [-18, 22])} />
           <Label at={[34, 208]} side="below" text="$m$" color="yellow" />
           <Arrow from={[24, 180]} length={78} angle={0} color="teal" label="$u$" labelAt={0.5} />
           <Arrow from={[134, 240]} length={32} angle={0} color="teal" label="$v$" />
@@ -125,7 +133,7 @@ export const momentumSituationsDiagrams: Scenes = {
       'A rocket of initial mass m sub 0 throws exhaust down at speed v sub e and feels a thrust F upward. After the burn its mass is m sub f, and it has gained speed delta v.',
     draw: () => (
       <>
-        <Dots
+        <StarField
           points={[
             [28, 40],
             [58, 84],
@@ -137,8 +145,6 @@ export const momentumSituationsDiagrams: Scenes = {
             [250, 246],
             [326, 160],
           ]}
-          radius={1.5}
-          color="muted"
         />
         <Rocket at={[108, 128]} scale={1.4} />
         <Arrow from={[108, 76]} length={50} angle={90} color="blue" label="$F$" labelAt={0.5} />
@@ -180,13 +186,17 @@ export const momentumSituationsDiagrams: Scenes = {
       const impact: Point = [156, 128];
       const speed = 76;
       // With equal masses and no energy lost, the paths are 90° apart and each speed is u cos θ.
+      const balls = [
+        { angle: 36, color: 'brand' },
+        { angle: -54, color: 'blue' },
+      ] as const;
       return (
         <>
           <Line from={[56, 128]} to={[330, 128]} dash="dashed" strokeWidth={1.5} />
           <Arrow from={[56, 128]} length={speed} angle={0} color="teal" label="$u$" labelAt={0.5} />
           <Ball at={[38, 128]} radius={19} color="brand" label="$m_1$" />
           <Circle at={impact} radius={19} color="blue" dash="dashed" />
-          {[36, -54].map((angle, index) => (
+          {balls.map(({ angle, color }, index) => (
             <Group key={angle} at={impact}>
               <AngleArc
                 at={[0, 0]}
@@ -196,12 +206,7 @@ export const momentumSituationsDiagrams: Scenes = {
               />
               <Group angle={angle}>
                 <Line from={[0, 0]} to={[92, 0]} dash="dotted" strokeWidth={1.5} />
-                <Ball
-                  at={[92, 0]}
-                  radius={19}
-                  color={index ? 'blue' : 'brand'}
-                  label={`$m_${index + 1}$`}
-                />
+                <Ball at={[92, 0]} radius={19} color={color} label={`$m_${index + 1}$`} />
               </Group>
               <Arrow
                 from={movePoint([0, 0], 111, angle)}

@@ -6,7 +6,6 @@ import {
   Block,
   Callout,
   cosDegrees,
-  createRange,
   Curve,
   Dimension,
   Dot,
@@ -26,47 +25,73 @@ import {
   Ray,
   Rect,
   samplePoints,
-  scaleVector,
   type Scenes,
-  sinDegrees,
   Star,
   Sun,
   toDegrees,
 } from '@/components/diagrams/kit';
 
+import { FieldWave } from '../shared/FieldWave';
+import { getImageDistance } from '../shared/getImageDistance';
 import { getRefractedAngle } from '../shared/getRefractedAngle';
 import { getSincSquared } from '../shared/getSincSquared';
+import { RefractingMedium } from '../shared/RefractingMedium';
+import { StarField } from '../shared/StarField';
 
 const AXIS_Y = 126;
 const SLIT: Point = [84, AXIS_Y];
 const SCREEN_X = 258;
-
-type ImagingProps = { x: number; objectX: number; imageX: number; imageHeight: number };
-
 const OBJECT_HEIGHT = 54;
+const GLASS_INDEX = 1.5;
+
+type ObjectAndImageProps = { x: number; objectTip: Point; imageTip: Point };
 
 /** The axis, object and inverted real image of a lens or mirror at `x`. */
-function ObjectAndImage({ x, objectX, imageX, imageHeight }: ImagingProps) {
+function ObjectAndImage({ x, objectTip, imageTip }: ObjectAndImageProps) {
   return (
     <>
       <Line from={[16, AXIS_Y]} to={[334, AXIS_Y]} strokeWidth={1} />
       <Arrow
-        from={[objectX, AXIS_Y]}
-        length={OBJECT_HEIGHT}
-        angle={90}
+        from={[objectTip[0], AXIS_Y]}
+        to={objectTip}
         color="link"
         strokeWidth={4}
         label="$h_o$"
         labelAt={0.4}
       />
-      <Arrow
-        from={[imageX, AXIS_Y]}
-        length={imageHeight}
-        angle={-90}
-        color="coral"
-        strokeWidth={4}
+      <Arrow from={[imageTip[0], AXIS_Y]} to={imageTip} color="coral" strokeWidth={4} />
+      <Dimension from={[x, 228]} to={[objectTip[0], 228]} color="link" label="$d_o$" />
+    </>
+  );
+}
+
+/** Marks the distance from a lens or mirror at `x` to its focus. */
+function FocalLength({ x, focusX }: { x: number; focusX: number }) {
+  return (
+    <>
+      <Line from={[focusX, 42]} to={[focusX, AXIS_Y]} dash="dotted" strokeWidth={1.5} />
+      <Dimension
+        from={[Math.min(x, focusX), 42]}
+        to={[Math.max(x, focusX), 42]}
+        color="blue"
+        label="$f > 0$"
       />
-      <Dimension from={[x, 228]} to={[objectX, 228]} color="link" label="$d_o$" />
+    </>
+  );
+}
+
+/** The direction from the slit to `fringe`, and its angle to the axis. */
+function FringeAngle({ fringe, radius, label }: { fringe: Point; radius: number; label: string }) {
+  return (
+    <>
+      <Line from={SLIT} to={fringe} color="teal" strokeWidth={1.5} />
+      <AngleArc
+        at={SLIT}
+        angles={[0, getAngle(SLIT, fringe)]}
+        radius={radius}
+        color="teal"
+        label={label}
+      />
     </>
   );
 }
@@ -105,8 +130,10 @@ export const opticsSituationsDiagrams: Scenes = {
     description:
       'An object of height h sub o stands a distance d sub o before a converging lens of focal length f. Its rays meet behind the lens in a real, inverted image, so d sub i is positive and h sub i is negative.',
     draw: () => {
-      const [lensX, objectDistance, focalLength] = [186, 140, 60];
-      const imageDistance = 1 / (1 / focalLength - 1 / objectDistance);
+      const lensX = 186;
+      const objectDistance = 140;
+      const focalLength = 60;
+      const imageDistance = getImageDistance(focalLength, objectDistance);
       const imageHeight = (OBJECT_HEIGHT * imageDistance) / objectDistance;
       const objectTip: Point = [lensX - objectDistance, AXIS_Y - OBJECT_HEIGHT];
       const imageTip: Point = [lensX + imageDistance, AXIS_Y + imageHeight];
@@ -121,12 +148,7 @@ export const opticsSituationsDiagrams: Scenes = {
               strokeWidth={1.5}
             />
           ))}
-          <ObjectAndImage
-            x={lensX}
-            objectX={objectTip[0]}
-            imageX={imageTip[0]}
-            imageHeight={imageHeight}
-          />
+          <ObjectAndImage x={lensX} objectTip={objectTip} imageTip={imageTip} />
           <Dots
             points={[
               [lensX - focalLength, AXIS_Y],
@@ -135,18 +157,7 @@ export const opticsSituationsDiagrams: Scenes = {
             radius={4}
             color="blue"
           />
-          <Line
-            from={[lensX + focalLength, 42]}
-            to={[lensX + focalLength, AXIS_Y]}
-            dash="dotted"
-            strokeWidth={1.5}
-          />
-          <Dimension
-            from={[lensX, 42]}
-            to={[lensX + focalLength, 42]}
-            color="blue"
-            label="$f > 0$"
-          />
+          <FocalLength x={lensX} focusX={lensX + focalLength} />
           <Dimension from={[imageTip[0], 228]} to={[lensX, 228]} color="coral" label="$d_i > 0$" />
           <Label at={imageTip} side="below" text="$h_i < 0$" color="coral" />
         </>
@@ -158,8 +169,10 @@ export const opticsSituationsDiagrams: Scenes = {
     description:
       'An object of height h sub o stands a distance d sub o before a concave mirror of focal length f. Its rays meet in front of the mirror in a real, inverted image, so d sub i is positive and h sub i is negative.',
     draw: () => {
-      const [mirrorX, objectDistance, focalLength] = [316, 270, 100];
-      const imageDistance = 1 / (1 / focalLength - 1 / objectDistance);
+      const mirrorX = 316;
+      const objectDistance = 270;
+      const focalLength = 100;
+      const imageDistance = getImageDistance(focalLength, objectDistance);
       const imageHeight = (OBJECT_HEIGHT * imageDistance) / objectDistance;
       const objectTip: Point = [mirrorX - objectDistance, AXIS_Y - OBJECT_HEIGHT];
       const imageTip: Point = [mirrorX - imageDistance, AXIS_Y + imageHeight];
@@ -177,26 +190,10 @@ export const opticsSituationsDiagrams: Scenes = {
               strokeWidth={1.5}
             />
           ))}
-          <Mirror at={[mirrorX, AXIS_Y]} kind="concave" />
-          <ObjectAndImage
-            x={mirrorX}
-            objectX={objectTip[0]}
-            imageX={imageTip[0]}
-            imageHeight={imageHeight}
-          />
+          <Mirror at={[mirrorX, AXIS_Y]} kind="concave" focalLength={focalLength} />
+          <ObjectAndImage x={mirrorX} objectTip={objectTip} imageTip={imageTip} />
           <Dot at={[mirrorX - focalLength, AXIS_Y]} color="blue" />
-          <Line
-            from={[mirrorX - focalLength, 42]}
-            to={[mirrorX - focalLength, AXIS_Y]}
-            dash="dotted"
-            strokeWidth={1.5}
-          />
-          <Dimension
-            from={[mirrorX - focalLength, 42]}
-            to={[mirrorX, 42]}
-            color="blue"
-            label="$f > 0$"
-          />
+          <FocalLength x={mirrorX} focusX={mirrorX - focalLength} />
           <Dimension
             from={[imageTip[0], 210]}
             to={[mirrorX, 210]}
@@ -215,11 +212,10 @@ export const opticsSituationsDiagrams: Scenes = {
     draw: () => {
       const incidence: Point = [175, 130];
       const incidentAngle = 54;
-      const refractedAngle = getRefractedAngle(incidentAngle, 1 / 1.5);
+      const refractedAngle = getRefractedAngle(incidentAngle, 1 / GLASS_INDEX);
       return (
         <>
-          <Rect from={[18, 130]} to={[332, 252]} tint="blue" />
-          <Line from={[18, 130]} to={[332, 130]} color="blue" />
+          <RefractingMedium surfaceY={130} bottomY={252} />
           <Line from={[175, 22]} to={[175, 246]} color="muted" dash="dashed" strokeWidth={1.5} />
           <AngleArc
             at={incidence}
@@ -277,14 +273,7 @@ export const opticsSituationsDiagrams: Scenes = {
             color="foreground"
             label="$a$"
           />
-          <Line from={SLIT} to={upper} color="teal" strokeWidth={1.5} />
-          <AngleArc
-            at={SLIT}
-            angles={[0, getAngle(SLIT, upper)]}
-            radius={104}
-            color="teal"
-            label="$\theta_1$"
-          />
+          <FringeAngle fringe={upper} radius={104} label="$\theta_1$" />
           <Lines
             lines={[upper, lower].map((point) => [point, [314, point[1]]])}
             dash="dotted"
@@ -331,14 +320,7 @@ export const opticsSituationsDiagrams: Scenes = {
             color="foreground"
             label="$d$"
           />
-          <Line from={SLIT} to={fringe} color="teal" strokeWidth={1.5} />
-          <AngleArc
-            at={SLIT}
-            angles={[0, getAngle(SLIT, fringe)]}
-            radius={96}
-            color="teal"
-            label="$\theta$"
-          />
+          <FringeAngle fringe={fringe} radius={96} label="$\theta$" />
           <Label at={fringe} side="above-left" gap={10} text="Order $m$" color="teal" />
           <Dimension
             from={fringe}
@@ -357,7 +339,12 @@ export const opticsSituationsDiagrams: Scenes = {
       'Two points a distance s apart are a distance L from a lens of diameter D, where they span an angle theta. A focal length f behind the lens, their blurred images are x apart and just separate.',
     draw: () => {
       const lens: Point = [196, AXIS_Y];
-      const [sourceX, imageX, sourceOffset] = [52, 270, 36];
+      const [sourceX, imageX] = [52, 270];
+      const sources = [
+        { sign: -1, color: 'yellow' },
+        { sign: 1, color: 'teal' },
+      ] as const;
+      const sourceOffset = 36;
       const imageOffset = (sourceOffset * (imageX - lens[0])) / (lens[0] - sourceX);
       const halfAngle = toDegrees(Math.atan(sourceOffset / (lens[0] - sourceX)));
       return (
@@ -371,8 +358,7 @@ export const opticsSituationsDiagrams: Scenes = {
             color="link"
             label="$\theta$"
           />
-          {(['yellow', 'teal'] as const).map((color, index) => {
-            const sign = 2 * index - 1;
+          {sources.map(({ sign, color }) => {
             const source: Point = [sourceX, AXIS_Y + sign * sourceOffset];
             const imageY = AXIS_Y - sign * imageOffset;
             return (
@@ -421,39 +407,34 @@ export const opticsSituationsDiagrams: Scenes = {
   'light-beam': {
     description:
       'A light wave of intensity I, with peak electric field E sub 0 at right angles to its peak magnetic field B sub 0, is absorbed by a surface of area A and pushes it with force F.',
-    draw: () => {
-      const fields = [
-        { peak: [-20, 28] as const, color: 'blue' as const },
-        { peak: [0, -56] as const, color: 'coral' as const },
-      ];
-      return (
-        <>
-          <Rect from={[20, 66]} to={[268, 210]} cornerRadius={0} tint="yellow" opacity={0.5} />
-          <Arrow from={[286, 138]} length={46} angle={0} color="teal" label="$F$" labelAt={0.6} />
-          <Ellipse at={[268, 138]} radiusX={22} radiusY={72} fill="brand" />
-          <Label at={[268, 96]} text="$A$" color="onBrand" />
-          {fields.map(({ peak, color }) => {
-            const getPoint = (x: number) =>
-              addVectors([x, 138], scaleVector(peak, sinDegrees((360 * (x - 32)) / 104)));
-            return (
-              <Group key={color}>
-                <Lines
-                  lines={createRange(32, 240, 25).map((x) => [[x, 138], getPoint(x)])}
-                  color={color}
-                  strokeWidth={1}
-                  opacity={0.6}
-                />
-                <Curve getPoint={getPoint} range={[32, 240]} color={color} />
-              </Group>
-            );
-          })}
-          <Line from={[20, 138]} to={[268, 138]} color="muted" strokeWidth={1.5} />
-          <Callout from={[58, 56]} to={[58, 80]} label="$E_0$" color="coral" />
-          <Callout from={[38, 220]} to={[38, 168]} label="$B_0$" color="blue" />
-          <Arrow from={[132, 46]} length={76} angle={0} color="yellow" label="$I$" labelAt={0.5} />
-        </>
-      );
-    },
+    draw: () => (
+      <>
+        <Rect from={[20, 66]} to={[268, 210]} cornerRadius={0} tint="yellow" opacity={0.5} />
+        <Arrow from={[286, 138]} length={46} angle={0} color="teal" label="$F$" labelAt={0.6} />
+        <Ellipse at={[268, 138]} radiusX={22} radiusY={72} fill="brand" />
+        <Label at={[268, 96]} text="$A$" color="onBrand" />
+        <FieldWave
+          from={[32, 138]}
+          length={208}
+          wavelength={104}
+          amplitude={34}
+          angle={234}
+          color="blue"
+        />
+        <FieldWave
+          from={[32, 138]}
+          length={208}
+          wavelength={104}
+          amplitude={56}
+          angle={90}
+          color="coral"
+        />
+        <Line from={[20, 138]} to={[268, 138]} color="muted" strokeWidth={1.5} />
+        <Callout from={[58, 56]} to={[58, 80]} label="$E_0$" color="coral" />
+        <Callout from={[38, 220]} to={[38, 168]} label="$B_0$" color="blue" />
+        <Arrow from={[132, 46]} length={76} angle={0} color="yellow" label="$I$" labelAt={0.5} />
+      </>
+    ),
   },
 
   'light-sail': {
@@ -461,7 +442,7 @@ export const opticsSituationsDiagrams: Scenes = {
       'Light from a source of power P sub s has intensity I at a distance r. It bounces off a sail of area A and pushes the craft, of mass m, away with force F.',
     draw: () => (
       <>
-        <Dots
+        <StarField
           points={[
             [30, 36],
             [110, 28],
@@ -471,8 +452,6 @@ export const opticsSituationsDiagrams: Scenes = {
             [120, 200],
             [24, 204],
           ]}
-          radius={1.5}
-          color="muted"
         />
         <Sun at={[56, 126]} radius={24} />
         <Label at={[56, 126]} text="$P_s$" color="scrim" />

@@ -18,7 +18,6 @@ import {
   Lines,
   movePoint,
   Path,
-  PlotCurve,
   PlotPoint,
   type Point,
   Polygon,
@@ -28,6 +27,7 @@ import {
   Spring,
 } from '@/components/diagrams/kit';
 
+import { DampedCosine } from '../shared/DampedCosine';
 import { PositiveDirection } from '../shared/PositiveDirection';
 import { SpinArrow } from '../shared/SpinArrow';
 
@@ -38,19 +38,21 @@ export const oscillationSituationsDiagrams: Scenes = {
     draw: () => {
       const pivot: Point = [190, 28];
       const length = 190;
-      const [release, lowest] = [232, 270].map((angle) => movePoint(pivot, length, angle));
+      const amplitude = 38;
+      const release = movePoint(pivot, length, 270 - amplitude);
+      const lowest = movePoint(pivot, length, 270);
       return (
         <>
           <Ground from={[250, 28]} to={[130, 28]} />
           <Arc
             at={pivot}
             radius={length}
-            angles={[232, 308]}
+            angles={[270 - amplitude, 270 + amplitude]}
             color="link"
             dash="dashed"
             strokeWidth={1.5}
           />
-          <AngleArc at={pivot} angles={[232, 270]} radius={54} label="$\theta_0$" />
+          <AngleArc at={pivot} angles={[270 - amplitude, 270]} radius={54} label="$\theta_0$" />
           <Line from={pivot} to={lowest} dash="dashed" strokeWidth={1.5} />
           <Line from={pivot} to={release} color="muted" />
           <Label at={getMidpoint(pivot, release)} side="above-left" text="$L$" color="foreground" />
@@ -129,22 +131,7 @@ export const oscillationSituationsDiagrams: Scenes = {
           <Label at={[90, 220]} side="right" text="$b$" color="blue" />
           <Block at={[62, 134]} label="$m$" />
           <Line from={[96, 134]} to={[332, 134]} strokeWidth={1} />
-          {[1, -1].map((sign) => (
-            <PlotCurve
-              key={sign}
-              plot={plot}
-              getY={(x) => sign * getAmplitude(x)}
-              color="muted"
-              dash="dashed"
-              strokeWidth={1.5}
-            />
-          ))}
-          <PlotCurve
-            plot={plot}
-            getY={(x) => getAmplitude(x) * cosDegrees(360 * x)}
-            sampleCount={161}
-            color="teal"
-          />
+          <DampedCosine plot={plot} getAmplitude={getAmplitude} color="teal" />
           <PlotPoint plot={plot} x={0} y={1} color="yellow" label="$A_0$" labelSide="left" />
           <PlotPoint
             plot={plot}
@@ -170,13 +157,14 @@ export const oscillationSituationsDiagrams: Scenes = {
       'A disk of radius R and moment of inertia I hangs by its center from a wire with torsion constant kappa. It twists back and forth by up to an angle theta sub 0.',
     draw: () => {
       const center: Point = [175, 166];
+      const disk = { radiusX: 118, radiusY: 44 };
       const getRimPoint = (angle: number) =>
-        addVectors(center, [118 * cosDegrees(angle), -44 * sinDegrees(angle)]);
+        addVectors(center, [disk.radiusX * cosDegrees(angle), -disk.radiusY * sinDegrees(angle)]);
       return (
         <>
           <Ground from={[235, 26]} to={[115, 26]} />
-          <Ellipse at={[175, 178]} radiusX={118} radiusY={44} fill="brand" />
-          <Ellipse at={center} radiusX={118} radiusY={44} fill="panel" tint="link" color="link" />
+          <Ellipse at={[175, 178]} {...disk} fill="brand" />
+          <Ellipse at={center} {...disk} fill="panel" tint="link" color="link" />
           <Polygon
             points={[center, ...samplePoints(getRimPoint, [-80, -40], 15)]}
             tint="yellow"

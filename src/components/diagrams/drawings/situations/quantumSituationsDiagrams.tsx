@@ -25,6 +25,11 @@ import {
 import { Cuboid } from '../shared/Cuboid';
 import { getGaussian } from '../shared/getGaussian';
 
+const DISTRIBUTIONS = [
+  { name: 'Position', label: '$\\Delta x$', baseY: 116, deviation: 22, height: 88, color: 'link' },
+  { name: 'Momentum', label: '$\\Delta p$', baseY: 232, deviation: 54, height: 62, color: 'teal' },
+] as const;
+
 export const quantumSituationsDiagrams: Scenes = {
   'photoelectric-effect': {
     description:
@@ -54,10 +59,12 @@ export const quantumSituationsDiagrams: Scenes = {
       const impact: Point = [166, 150];
       const scatteringAngle = 54;
       const [wavelength, scatteredWavelength] = [16, 26];
-      const momentumLength = 124;
+      const incomingMomentum = 124;
+      const scatteredMomentum = (incomingMomentum * wavelength) / scatteredWavelength;
+      // The electron takes the difference between the two photon momenta.
       const recoilTip = movePoint(
-        movePoint(impact, momentumLength, 0),
-        (-momentumLength * wavelength) / scatteredWavelength,
+        movePoint(impact, incomingMomentum, 0),
+        -scatteredMomentum,
         scatteringAngle,
       );
       return (
@@ -129,6 +136,7 @@ export const quantumSituationsDiagrams: Scenes = {
     draw: () => {
       const center: Point = [130, 138];
       const [innerRadius, outerRadius] = [2, 3].map((level) => 12 * level ** 2);
+      const getTransitionPoint = (radius: number) => movePoint(center, radius, 48);
       return (
         <>
           <Circle at={center} radius={outerRadius} tint="link" opacity={0.4} />
@@ -154,18 +162,18 @@ export const quantumSituationsDiagrams: Scenes = {
           <Label at={movePoint(center, 78, 190)} side="above" text="$r_2$" />
           <Charge at={center} sign="+" />
           <Arrow
-            from={movePoint(center, outerRadius - 10, 48)}
-            to={movePoint(center, innerRadius + 11, 48)}
+            from={getTransitionPoint(outerRadius - 10)}
+            to={getTransitionPoint(innerRadius + 11)}
             color="teal"
           />
           <Circle
-            at={movePoint(center, outerRadius, 48)}
+            at={getTransitionPoint(outerRadius)}
             radius={9}
             fill="panel"
             color="blue"
             dash="dotted"
           />
-          <Charge at={movePoint(center, innerRadius, 48)} sign="-" radius={9} />
+          <Charge at={getTransitionPoint(innerRadius)} sign="-" radius={9} />
           <Photon from={[196, 88]} to={[334, 88]} wavelength={19} amplitude={10} />
           <Label at={[286, 58]} text="$\Delta E,\ \lambda$" color="yellow" />
         </>
@@ -177,11 +185,14 @@ export const quantumSituationsDiagrams: Scenes = {
     description:
       'Standing waves fit between two walls a distance L apart. The particle drops from an upper level n sub u, with energy E sub u, to a lower level n sub l, and gives off a photon of wavelength lambda.',
     draw: () => {
-      const [left, width, floorY, groundEnergy] = [56, 170, 222, 17];
+      const left = 56;
+      const width = 170;
+      const floorY = 222;
+      const groundEnergy = 17;
       const levels = [
-        { level: 2, subscript: 'l', color: 'teal' as const },
-        { level: 3, subscript: 'u', color: 'link' as const },
-      ];
+        { level: 2, subscript: 'l', color: 'teal' },
+        { level: 3, subscript: 'u', color: 'link' },
+      ] as const;
       const getLevelY = (level: number) => floorY - groundEnergy * level ** 2;
       return (
         <>
@@ -230,24 +241,7 @@ export const quantumSituationsDiagrams: Scenes = {
       'Two bell curves describe one particle of mass m. A narrow spread in position, delta x, goes with a wide spread in momentum, delta p.',
     draw: () => (
       <>
-        {[
-          {
-            baseY: 116,
-            deviation: 22,
-            height: 88,
-            color: 'link' as const,
-            name: 'Position',
-            label: '$\\Delta x$',
-          },
-          {
-            baseY: 232,
-            deviation: 54,
-            height: 62,
-            color: 'teal' as const,
-            name: 'Momentum',
-            label: '$\\Delta p$',
-          },
-        ].map(({ baseY, deviation, height, color, name, label }) => {
+        {DISTRIBUTIONS.map(({ baseY, deviation, height, color, name, label }) => {
           const getPoint = (offset: number): Point => [
             offset,
             -height * getGaussian(offset, deviation),

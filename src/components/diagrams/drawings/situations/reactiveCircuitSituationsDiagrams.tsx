@@ -6,6 +6,7 @@ import {
   type ColorToken,
   createPlot,
   Dimension,
+  getCosineOscillation,
   getOscillation,
   Inductor,
   Label,
@@ -20,10 +21,11 @@ import {
 } from '@/components/diagrams/kit';
 
 import { CurrentMarker } from '../shared/CurrentMarker';
+import { WirePair } from '../shared/WirePair';
 
 const [LEFT, TOP, RIGHT, BOTTOM] = [96, 42, 262, 122];
 
-type TransientProps = {
+type TransientGraphProps = {
   symbol: string;
   limitSymbol: string;
   color: ColorToken;
@@ -31,7 +33,7 @@ type TransientProps = {
 };
 
 /** An exponential decay from, or rise to, `limitSymbol`. The x axis is in time constants. */
-function TransientGraph({ symbol, limitSymbol, color, isRising = false }: TransientProps) {
+function TransientGraph({ symbol, limitSymbol, color, isRising = false }: TransientGraphProps) {
   const plot = createPlot({ x: [0, 4], y: [0, 1], left: 62, right: 290, top: 160, bottom: 234 });
   const getY = (time: number) => (isRising ? 1 - Math.exp(-time) : Math.exp(-time));
   return (
@@ -66,15 +68,7 @@ function TransientGraph({ symbol, limitSymbol, color, isRising = false }: Transi
 function DischargeLoop() {
   return (
     <>
-      {[TOP, BOTTOM].map((y) => (
-        <Wire
-          key={y}
-          points={[
-            [LEFT, y],
-            [RIGHT, y],
-          ]}
-        />
-      ))}
+      <WirePair from={[LEFT, TOP]} to={[RIGHT, BOTTOM]} />
       <CurrentMarker at={[179, TOP]} />
     </>
   );
@@ -202,18 +196,8 @@ export const reactiveCircuitSituationsDiagrams: Scenes = {
           <ChargedCapacitor x={LEFT} />
           <Inductor from={[RIGHT, TOP]} to={[RIGHT, BOTTOM]} color="coral" label="$L$" />
           <Axes plot={plot} yTicks={[[1, '$Q_0$']]} />
-          <PlotCurve
-            plot={plot}
-            range={[0, 1]}
-            getY={(phase) => getOscillation(phase + 0.25)}
-            color="blue"
-          />
-          <PlotCurve
-            plot={plot}
-            range={[0, 1]}
-            getY={(phase) => getOscillation(phase)}
-            color="teal"
-          />
+          <PlotCurve plot={plot} range={[0, 1]} getY={getCosineOscillation} color="blue" />
+          <PlotCurve plot={plot} range={[0, 1]} getY={getOscillation} color="teal" />
           <Label at={plot.toCanvas(1, 1)} side="right" text="$Q$" color="blue" />
           <Label at={plot.toCanvas(0.36, 0.8)} side="above-right" text="$I$" color="teal" />
           <Label at={plot.toCanvas(1, 0)} side="below-right" text="$T$" />

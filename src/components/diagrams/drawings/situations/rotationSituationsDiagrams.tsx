@@ -2,7 +2,6 @@ import {
   AngleArc,
   Arrow,
   Ball,
-  Block,
   Circle,
   CurvedArrow,
   Dimension,
@@ -24,7 +23,24 @@ import {
 } from '@/components/diagrams/kit';
 
 import { Incline } from '../shared/Incline';
+import { Satellite } from '../shared/Satellite';
 import { SpinArrow } from '../shared/SpinArrow';
+
+/** Arms out, then arms in. `arms` and `legs` are SVG path data. */
+const SKATER_POSES = [
+  {
+    x: 98,
+    arms: 'M-62 -102L-30 -96L0 -100L30 -96L62 -102',
+    legs: 'M-4 -58L0 -4M4 -58L22 -36L36 -16',
+    spinAngles: [215, 325],
+  },
+  {
+    x: 258,
+    arms: 'M-5 -78L-19 -82L-12 -100H12L19 -82L5 -78',
+    legs: 'M-4 -58L0 -4M4 -58L10 -34L2 -16',
+    spinAngles: [105, 345],
+  },
+] as const;
 
 export const rotationSituationsDiagrams: Scenes = {
   'circular-motion': {
@@ -33,7 +49,8 @@ export const rotationSituationsDiagrams: Scenes = {
     draw: () => {
       const center: Point = [168, 142];
       const radius = 106;
-      const body = movePoint(center, radius, 22);
+      const polarAngle = 22;
+      const body = movePoint(center, radius, polarAngle);
       return (
         <>
           <Circle at={center} radius={radius} color="link" strokeWidth={22} opacity={0.15} />
@@ -50,7 +67,7 @@ export const rotationSituationsDiagrams: Scenes = {
           <Arrow
             from={body}
             length={76}
-            angle={202}
+            angle={polarAngle + 180}
             color="blue"
             label="$F_c$"
             labelAt={0.75}
@@ -59,7 +76,7 @@ export const rotationSituationsDiagrams: Scenes = {
           <Arrow
             from={body}
             length={80}
-            angle={112}
+            angle={polarAngle + 90}
             color="teal"
             label="$v$"
             labelAt={0.8}
@@ -77,10 +94,12 @@ export const rotationSituationsDiagrams: Scenes = {
       'A satellite of mass m circles a planet of mass M and radius R at speed v, pulled inward by a force F. The orbit radius r is the planet radius plus the altitude h.',
     draw: () => {
       const center: Point = [170, 138];
-      const satellite = movePoint(center, 114, 30);
+      const orbitRadius = 114;
+      const polarAngle = 30;
+      const satellite = movePoint(center, orbitRadius, polarAngle);
       return (
         <>
-          <Circle at={center} radius={114} color="link" dash="dashed" />
+          <Circle at={center} radius={orbitRadius} color="link" dash="dashed" />
           <Planet at={center} radius={46} />
           <Label at={[170, 84]} side="above" text="$M$" color="blue" />
           <Lines
@@ -99,7 +118,7 @@ export const rotationSituationsDiagrams: Scenes = {
           <Dimension from={[170, 184]} to={[170, 252]} label="$h$" />
           <Arrow
             from={center}
-            length={114}
+            length={orbitRadius}
             angle={180}
             strokeWidth={1.5}
             label="$r$"
@@ -110,7 +129,7 @@ export const rotationSituationsDiagrams: Scenes = {
           <Arrow
             from={satellite}
             length={54}
-            angle={210}
+            angle={polarAngle + 180}
             color="coral"
             label="$F$"
             labelAt={0.6}
@@ -119,15 +138,14 @@ export const rotationSituationsDiagrams: Scenes = {
           <Arrow
             from={satellite}
             length={68}
-            angle={120}
+            angle={polarAngle + 90}
             color="teal"
             label="$v$"
             labelAt={0.8}
             labelSide="right"
             labelGap={14}
           />
-          <Block at={satellite} width={40} height={9} angle={120} fill="blue" />
-          <Block at={satellite} width={15} height={19} angle={120} />
+          <Satellite at={satellite} scale={1.2} angle={polarAngle + 45} />
           <Label at={satellite} side="right" gap={20} text="$m$" color="link" />
         </>
       );
@@ -143,6 +161,8 @@ export const rotationSituationsDiagrams: Scenes = {
       const focus: Point = [-semiMajorAxis * eccentricity, 0];
       const periapsis: Point = [-semiMajorAxis, 0];
       const apoapsis: Point = [semiMajorAxis, 0];
+      const periapsisSpeed = 116;
+      const apoapsisSpeed = (periapsisSpeed * (1 - eccentricity)) / (1 + eccentricity);
       return (
         <Group at={[178, 135]}>
           <Ellipse
@@ -167,7 +187,7 @@ export const rotationSituationsDiagrams: Scenes = {
           <Label at={focus} text="$M$" color="scrim" />
           <Arrow
             from={periapsis}
-            length={116}
+            length={periapsisSpeed}
             angle={-90}
             color="teal"
             label="$v_p$"
@@ -175,7 +195,7 @@ export const rotationSituationsDiagrams: Scenes = {
           />
           <Arrow
             from={apoapsis}
-            length={(116 * (1 - eccentricity)) / (1 + eccentricity)}
+            length={apoapsisSpeed}
             angle={90}
             color="teal"
             label="$v_a$"
@@ -290,23 +310,14 @@ export const rotationSituationsDiagrams: Scenes = {
     draw: () => (
       <>
         <Ellipse at={[175, 216]} radiusX={156} radiusY={17} tint="blue" />
-        {[
-          { x: 98, arms: 'M-62 -102L-30 -96L0 -100L30 -96L62 -102' },
-          { x: 258, arms: 'M-5 -78L-19 -82L-12 -100H12L19 -82L5 -78' },
-        ].map(({ x, arms }, index) => (
+        {SKATER_POSES.map(({ x, arms, legs, spinAngles }, index) => (
           <Group key={x} at={[x, 214]}>
             <Line from={[0, -190]} to={[0, 0]} dash="dotted" strokeWidth={1.5} />
-            <Path
-              d={
-                index === 0 ? 'M-4 -58L0 -4M4 -58L22 -36L36 -16' : 'M-4 -58L0 -4M4 -58L10 -34L2 -16'
-              }
-              color="muted"
-              strokeWidth={9}
-            />
+            <Path d={legs} color="muted" strokeWidth={9} />
             <Path d="M0 -96V-64" color="brand" strokeWidth={22} />
             <Path d={arms} color="link" strokeWidth={8} />
             <Dot at={[0, -122]} radius={12} color="link" />
-            <SpinArrow at={[0, -160]} radius={34} angles={index === 0 ? [215, 325] : [105, 345]} />
+            <SpinArrow at={[0, -160]} radius={34} angles={spinAngles} />
             <Label at={[-38, -166]} side="left" text={`$\\omega_${index + 1}$`} color="teal" />
             <Label at={[0, 34]} text={`$I_${index + 1}$`} color="link" />
           </Group>

@@ -1,5 +1,4 @@
 import {
-  addVectors,
   Arrow,
   Block,
   Callout,
@@ -18,7 +17,6 @@ import {
   Path,
   type Point,
   Rect,
-  scatterPoints,
   type Scenes,
   Thermometer,
   Wave,
@@ -26,7 +24,13 @@ import {
 
 import { GasCylinder } from '../shared/GasCylinder';
 import { GOLDEN_ANGLE } from '../shared/goldenAngle';
+import { jitterPoints } from '../shared/jitterPoints';
 import { PressureGauge } from '../shared/PressureGauge';
+
+const TANK_STATES = [
+  { x: 84, needleAngle: 150, color: 'blue' },
+  { x: 266, needleAngle: 35, color: 'coral' },
+] as const;
 
 type PistonStateProps = { x: number; pistonY: number; color: ColorToken; label: string };
 
@@ -47,13 +51,17 @@ function PistonState({ x, pistonY, color, label }: PistonStateProps) {
   );
 }
 
-/** Arrow widths are proportional to energy: the hot-side heat is the sum of the other two. */
-function EnergyFlow({ name, isReversed = false }: { name: string; isReversed?: boolean }) {
-  const flows: { from: Point; to: Point; width: number; color: ColorToken; label: string }[] = [
-    { from: [160, 60], to: [160, 100], width: 10, color: 'coral', label: '$Q_h$' },
-    { from: [160, 172], to: [160, 212], width: 6, color: 'blue', label: '$Q_c$' },
-    { from: [198, 136], to: [290, 136], width: 4, color: 'yellow', label: '$W$' },
-  ];
+/** In an engine. `width` is proportional to energy: the hot-side heat is the sum of the other two. */
+const ENERGY_FLOWS = [
+  { from: [160, 60], to: [160, 100], width: 10, color: 'coral', label: '$Q_h$', side: 'left' },
+  { from: [160, 172], to: [160, 212], width: 6, color: 'blue', label: '$Q_c$', side: 'left' },
+  { from: [198, 136], to: [290, 136], width: 4, color: 'yellow', label: '$W$', side: 'above' },
+] as const;
+
+const HOUSE_OUTLINE = 'M0 24L14 36H10V48H3V39H-3V48H-10V36H-14Z';
+
+/** An engine between a fire and cooling water or, with `isReversed`, a pump that heats a house. */
+function HeatEngine({ name, isReversed = false }: { name: string; isReversed?: boolean }) {
   return (
     <>
       <Block at={[160, 36]} width={210} height={38} fill="coral" label="$T_h$" />
@@ -61,7 +69,7 @@ function EnergyFlow({ name, isReversed = false }: { name: string; isReversed?: b
       {[84, 236].map((x) => (
         <Group key={x} at={[x, 0]}>
           {isReversed ? (
-            <Path d="M0 24L14 36H10V48H3V39H-3V48H-10V36H-14Z" fill="canvas" />
+            <Path d={HOUSE_OUTLINE} fill="canvas" />
           ) : (
             <Flame at={[0, 49]} scale={0.85} color="yellow" />
           )}
@@ -78,7 +86,7 @@ function EnergyFlow({ name, isReversed = false }: { name: string; isReversed?: b
           ))}
         </Group>
       ))}
-      {flows.map(({ from, to, width, color, label }) => (
+      {ENERGY_FLOWS.map(({ from, to, width, color, label, side }) => (
         <Arrow
           key={label}
           from={isReversed ? to : from}
@@ -87,7 +95,7 @@ function EnergyFlow({ name, isReversed = false }: { name: string; isReversed?: b
           color={color}
           label={label}
           labelAt={0.5}
-          labelSide={from[0] === to[0] ? 'left' : 'above'}
+          labelSide={side}
           labelGap={8 + 1.5 * width}
         />
       ))}
@@ -108,10 +116,10 @@ export const thermodynamicsSituationsDiagrams: Scenes = {
     description:
       'Molecules fly in all directions in a box of volume V that holds an amount n of gas. A gauge reads the pressure P and a thermometer the temperature T. One molecule, of mass m sub 0, moves at the root-mean-square speed.',
     draw: () => {
-      const jitter = scatterPoints([-8, -8], [8, 8], 20, 3);
-      const molecules = createGrid([62, 114], [226, 202], 5, 3)
-        .map((point, index) => addVectors(point, jitter[index]))
-        .filter(([x, y]) => Math.abs(x - 144) > 60 || Math.abs(y - 158) > 20);
+      const isClearOfLabels = ([x, y]: Point) => Math.abs(x - 144) > 60 || Math.abs(y - 158) > 20;
+      const molecules = jitterPoints(createGrid([62, 114], [226, 202], 5, 3), [8, 8]).filter(
+        isClearOfLabels,
+      );
       return (
         <>
           <PressureGauge at={[144, 84]} label="$P$" />
@@ -156,13 +164,9 @@ export const thermodynamicsSituationsDiagrams: Scenes = {
       'A sealed tank of fixed volume V holds gas at pressure P sub 1 and temperature T sub 1. A flame adds heat Q, and the gauge climbs to P sub 2 as the gas warms to T sub 2.',
     draw: () => (
       <>
-        {(['blue', 'coral'] as const).map((color, index) => (
-          <Group key={color} at={[84 + 182 * index, 0]}>
-            <PressureGauge
-              at={[0, 78]}
-              needleAngle={150 - 115 * index}
-              label={`$P_${index + 1}$`}
-            />
+        {TANK_STATES.map(({ x, needleAngle, color }, index) => (
+          <Group key={x} at={[x, 0]}>
+            <PressureGauge at={[0, 78]} needleAngle={needleAngle} label={`$P_${index + 1}$`} />
             <Rect
               from={[-52, 78]}
               to={[52, 198]}
@@ -231,12 +235,12 @@ export const thermodynamicsSituationsDiagrams: Scenes = {
   'heat-engine': {
     description:
       'An engine takes heat Q sub h from a hot reservoir at T sub h, puts out work W and rejects heat Q sub c to a cold reservoir at T sub c.',
-    draw: () => <EnergyFlow name="Engine" />,
+    draw: () => <HeatEngine name="Engine" />,
   },
 
   'heat-pump': {
     description:
       'Work W drives a pump that takes heat Q sub c from the cold side at T sub c and delivers a larger heat Q sub h to the warm side at T sub h.',
-    draw: () => <EnergyFlow name="Pump" isReversed />,
+    draw: () => <HeatEngine name="Pump" isReversed />,
   },
 };

@@ -2,6 +2,7 @@ import {
   addVectors,
   Arc,
   Arrow,
+  asinDegrees,
   Block,
   Car,
   Circle,
@@ -22,10 +23,13 @@ import {
   Rect,
   sampleArc,
   type Scenes,
+  sinDegrees,
   Star,
-  toDegrees,
   Wave,
 } from '@/components/diagrams/kit';
+
+import { DoubleArrow } from '../shared/DoubleArrow';
+import { Wavefronts } from '../shared/Wavefronts';
 
 type StandingWaveProps = { from: Point; to: Point; wavelength: number; shift?: number };
 
@@ -41,6 +45,8 @@ function StandingWave(props: StandingWaveProps) {
 
 const PIPE_LEFT = 28;
 const PIPE_LENGTH = 264;
+const OPEN_PIPE_WALLS = `M${PIPE_LENGTH} -28H0M0 28H${PIPE_LENGTH}`;
+const CLOSED_PIPE_WALLS = `M${PIPE_LENGTH} -28H0V28H${PIPE_LENGTH}`;
 
 /** Air displacement in the fundamental and in a higher harmonic. An open end is an antinode. */
 function PipeModes({ isClosed = false }: { isClosed?: boolean }) {
@@ -62,11 +68,7 @@ function PipeModes({ isClosed = false }: { isClosed?: boolean }) {
             wavelength={wavelength}
             shift={isClosed ? 0 : -0.25}
           />
-          <Path
-            d={`M${PIPE_LENGTH} -28H0${isClosed ? 'L' : 'M'}0 28H${PIPE_LENGTH}`}
-            color="link"
-            strokeWidth={5}
-          />
+          <Path d={isClosed ? CLOSED_PIPE_WALLS : OPEN_PIPE_WALLS} color="link" strokeWidth={5} />
           <Label at={[PIPE_LENGTH + 4, 0]} side="right" text={label} color="teal" />
         </Group>
       ))}
@@ -136,16 +138,7 @@ export const waveSituationsDiagrams: Scenes = {
         <Line from={[52, 136]} to={[292, 136]} dash="dashed" strokeWidth={1.5} />
         <Line from={[52, 136]} to={[52, 206]} color="muted" strokeWidth={5} />
         <Block at={[52, 222]} label="$f$" />
-        {[90, -90].map((angle) => (
-          <Arrow
-            key={angle}
-            from={[30, 136]}
-            length={30}
-            angle={angle}
-            color="muted"
-            strokeWidth={2}
-          />
-        ))}
+        <DoubleArrow at={[30, 136]} length={30} angle={90} color="muted" />
         <Wave
           from={[52, 136]}
           to={[322, 136]}
@@ -216,17 +209,19 @@ export const waveSituationsDiagrams: Scenes = {
     draw: () => {
       const source: Point = [218, 134];
       const machNumber = 0.42;
+      const wavelength = 28;
+      const rearWavelength = wavelength * (1 + machNumber);
       return (
         <>
-          {createRange(28, 112, 4).map((radius) => (
-            <Circle
-              key={radius}
-              at={movePoint(source, machNumber * radius, 180)}
-              radius={radius}
+          <Group opacity={0.65}>
+            <Wavefronts
+              source={source}
+              spacing={wavelength}
+              count={4}
+              machNumber={machNumber}
               color="link"
-              opacity={1 - radius / 200}
             />
-          ))}
+          </Group>
           <Car at={addVectors(source, [2, 24])} scale={0.68} />
           <Star at={source} radius={4.5} color="coral" />
           <Label at={[203, 122]} text="$f_s$" color="foreground" />
@@ -244,8 +239,8 @@ export const waveSituationsDiagrams: Scenes = {
           <Label at={[30, 96]} text="$f_r$" color="coral" />
           <Label at={[322, 96]} text="$f_a$" color="blue" />
           <Dimension
-            from={movePoint(source, 84 * (1 + machNumber), 180)}
-            to={movePoint(source, 56 * (1 + machNumber), 180)}
+            from={movePoint(source, 3 * rearWavelength, 180)}
+            to={movePoint(source, 2 * rearWavelength, 180)}
             color="coral"
             label="$\lambda_r$"
           />
@@ -265,7 +260,8 @@ export const waveSituationsDiagrams: Scenes = {
             <Circle key={radius} at={source} radius={radius} color="teal" strokeWidth={3} />
           ))}
           {createRange(56, 248, 9).map((radius) => {
-            const halfAngle = Math.min(50, toDegrees(Math.asin(Math.min(1, 62 / radius))));
+            const halfHeight = Math.min(radius * sinDegrees(50), 62);
+            const halfAngle = asinDegrees(halfHeight / radius);
             return (
               <Arc
                 key={radius}
