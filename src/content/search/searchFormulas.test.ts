@@ -8,6 +8,16 @@ it.each([
   ['pv=nrt', 'Ideal gas law'],
   ['I = V/R', "Ohm's law"],
   ['1/2mv^2', 'Kinetic energy'],
+  ['e=mc2', 'Mass–energy equivalence'],
+  ['a=v^2/r', 'Centripetal acceleration'],
+  ['v=f lambda', 'Wave speed'],
+  ['fma', "Newton's second law"],
+  ['force equals mass times acceleration', "Newton's second law"],
+  ['how fast does it fall', 'Speed of a dropped object'],
+  ['my weight on the moon', 'Weight on another world'],
+  ['block sliding down a ramp', 'Acceleration on a rough incline'],
+  ['current', 'Electric current'],
+  ['presure', 'Pressure'],
 ])('ranks the intended formula first for "%s"', (query, expectedName) => {
   expect(searchFormulas(query)[0].name).toBe(expectedName);
 });

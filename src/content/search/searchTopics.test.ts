@@ -2,8 +2,31 @@ import { searchTopics } from './searchTopics';
 
 const searchTitles = (query: string) => searchTopics(query).map(({ topic }) => topic.title);
 
-it('ranks a topic first despite a typo in its title', () => {
-  expect(searchTitles('radioactivty')[0]).toBe('Radioactivity');
+it.each([
+  ['radioactivty', 'Radioactivity'],
+  ['halflife', 'Radioactivity'],
+  ['freefall', 'Acceleration and motion graphs'],
+  ['photo electric', 'Photons and the photoelectric effect'],
+  ['suvat', 'Constant acceleration'],
+  ['equations of motion', 'Constant acceleration'],
+  ['newtons laws of motion', "Newton's laws"],
+  ['centre of mass', 'Center of mass and rockets'],
+  ['sig figs', 'Measurement and uncertainty'],
+  ['energy', 'Energy and efficiency'],
+  ['mgh', 'Energy and efficiency'],
+])('ranks the intended topic first for "%s"', (query, expectedTitle) => {
+  expect(searchTitles(query)[0]).toBe(expectedTitle);
+});
+
+it.each(['asdfgh', 'hello', 'pizza recipe', 'how do i bake a cake', 'xyz=abc'])(
+  'finds no topic for "%s"',
+  (query) => {
+    expect(searchTitles(query)).toEqual([]);
+  },
+);
+
+it('names no formula when the title contains the query', () => {
+  expect(searchTopics('projectile')[0].formula).toBeUndefined();
 });
 
 it('lists the topics of a branch by its name', () => {

@@ -1,33 +1,40 @@
 import { BRANCH_LABELS } from '@/domain/catalog/branches';
 import type { Topic } from '@/domain/catalog/topic';
+import { normalizeSearchText } from '@/domain/search/normalizeSearchText';
 import type { Formula } from '@/domain/solver/formula';
 
 import { listFormulaTopics } from '../listFormulaTopics';
 import { topics } from '../topicCatalog';
-import { searchCatalog } from './searchCatalog';
+import { isFormula, searchCatalog } from './searchCatalog';
 
 const MIN_BRANCH_QUERY_LENGTH = 4;
 
-/** `formula` is set when that formula, and not the topic's own text, is the best match. */
+/** `formula` is the topic's best matching formula. It is omitted if the title contains the query. */
 export type TopicMatch = { topic: Topic; formula?: Formula };
 
-function listBranchTopics(query: string): Topic[] {
-  const prefix = query.trim().toLowerCase();
+function listBranchTopics(prefix: string): Topic[] {
   if (prefix.length < MIN_BRANCH_QUERY_LENGTH) return [];
   return topics.filter(({ branch }) => BRANCH_LABELS[branch].toLowerCase().startsWith(prefix));
 }
 
+/** A topic that lists the formula nearer its start is more about it. */
+function rankFormulaTopics({ id }: Formula): Topic[] {
+  return [...listFormulaTopics(id)].sort(
+    (first, second) => first.formulaIds.indexOf(id) - second.formulaIds.indexOf(id),
+  );
+}
+
 /** Lists the matching topics, best first, and then the other topics of a branch that `query` names. */
 export function searchTopics(query: string): TopicMatch[] {
-  const matches = new Map<Topic, TopicMatch>();
-  for (const item of [...searchCatalog(query), ...listBranchTopics(query)]) {
-    const itemMatches =
-      'variables' in item
-        ? listFormulaTopics(item.id).map((topic) => ({ topic, formula: item }))
-        : [{ topic: item }];
-    for (const match of itemMatches) {
-      if (!matches.has(match.topic)) matches.set(match.topic, match);
+  const typedText = normalizeSearchText(query.trim());
+  const formulaByTopic = new Map<Topic, Formula | undefined>();
+  for (const item of [...searchCatalog(query), ...listBranchTopics(typedText)]) {
+    const formula = isFormula(item) ? item : undefined;
+    for (const topic of isFormula(item) ? rankFormulaTopics(item) : [item]) {
+      formulaByTopic.set(topic, formulaByTopic.get(topic) ?? formula);
     }
   }
-  return [...matches.values()];
+  return Array.from(formulaByTopic, ([topic, formula]) =>
+    normalizeSearchText(topic.title).includes(typedText) ? { topic } : { topic, formula },
+  );
 }

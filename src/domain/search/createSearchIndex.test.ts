@@ -23,6 +23,11 @@ it.each([
   ['schrodinger', 'Schrödinger equation'],
   ['ψ', 'Schrödinger equation'],
   ['energies', 'Rest energy'],
+  ['contracting', 'Length contraction'],
+  ['restenergy', 'Rest energy'],
+  ['pen dulum', 'Simple pendulum'],
+  ['lnes', 'Thin lens'],
+  ['bendulum', 'Simple pendulum'],
   ['how do I calculate the period?', 'Simple pendulum'],
 ])('finds "%s"', (query, expectedName) => {
   expect(searchNames(query)).toEqual([expectedName]);
@@ -36,6 +41,17 @@ it('ranks a match in a boosted field first', () => {
   expect(searchNames('length')[0]).toBe('Length contraction');
 });
 
-it.each(['', '???', 'giraffe', 'pendulum quantum'])('finds nothing for "%s"', (query) => {
-  expect(searchNames(query)).toEqual([]);
+it('finds an item that matches half of the words', () => {
+  expect(searchNames('grandfather pendulum')).toEqual(['Simple pendulum']);
 });
+
+it('leaves out a partial match that is much weaker than the best match', () => {
+  expect(searchNames('pendulum period length')).toEqual(['Simple pendulum']);
+});
+
+it.each(['', '???', 'giraffe', 'giraffe zebra pendulum', 'giraffe pendlum', 'test'])(
+  'finds nothing for "%s"',
+  (query) => {
+    expect(searchNames(query)).toEqual([]);
+  },
+);

@@ -1,0 +1,61 @@
+import SearchableMap from 'minisearch/SearchableMap';
+
+import { stemWord } from './stemWord';
+
+/** A shorter word is a symbol or an abbreviation, which must match as typed. */
+const MIN_CORRECTED_LENGTH = 4;
+/** From this length, a word may have two edits or a wrong first letter. */
+const MIN_LONG_WORD_LENGTH = 7;
+
+function listTranspositions(word: string): string[] {
+  return [...word.slice(1)].map(
+    (letter, index) => word.slice(0, index) + letter + word[index] + word.slice(index + 2),
+  );
+}
+
+function listWithinDistance(tree: SearchableMap<string>, word: string, editDistance: number) {
+  return Array.from(tree.fuzzyGet(word, editDistance).values(), ([stem]) => stem);
+}
+
+/** The indexed words. Every method returns stems. */
+export class Vocabulary {
+  /** With one tree for each first letter, a fuzzy lookup visits a small part of the words. */
+  private readonly treesByInitial = new Map<string, SearchableMap<string>>();
+
+  addWord(word: string): string {
+    return this.getTree(word).fetch(word, () => stemWord(word));
+  }
+
+  listCompletions(prefix: string): string[] {
+    // Nearly every item has a word that starts with a given letter.
+    return prefix.length > 1 ? [...this.getTree(prefix).atPrefix(prefix).values()] : [];
+  }
+
+  /** Lists only the closest words, so "lnes" gives "lens" and not also "lines". */
+  listCorrections(word: string): string[] {
+    if (word.length < MIN_CORRECTED_LENGTH) return [];
+    const lookups = [
+      () => listTranspositions(word).flatMap((text) => this.getTree(text).get(text) ?? []),
+      () => this.listCompletions(stemWord(word)),
+      () => listWithinDistance(this.getTree(word), word, 1),
+    ];
+    if (word.length >= MIN_LONG_WORD_LENGTH) {
+      lookups.push(
+        () => listWithinDistance(this.getTree(word), word, 2),
+        () =>
+          [...this.treesByInitial.values()].flatMap((tree) => listWithinDistance(tree, word, 1)),
+      );
+    }
+    for (const listStems of lookups) {
+      const stems = listStems();
+      if (stems.length > 0) return stems;
+    }
+    return [];
+  }
+
+  private getTree(word: string): SearchableMap<string> {
+    const tree = this.treesByInitial.get(word[0]) ?? new SearchableMap<string>();
+    this.treesByInitial.set(word[0], tree);
+    return tree;
+  }
+}
