@@ -123,20 +123,24 @@ export function Lens({
   );
 }
 
-const MIRROR_EDGE_OFFSETS = { plane: 0, concave: -12, convex: 12 };
+const MIRROR_CURVATURE_SIGNS = { plane: 0, concave: -1, convex: 1 };
 
-/** Reflects light that arrives from the left, unless `angle` turns it. `at` is its vertex. */
+/**
+ * Reflects light that arrives from the left, unless `angle` turns it. `at` is its vertex, and a
+ * curved mirror is the parabola whose focus lies `focalLength` from there.
+ */
 export function Mirror({
   at,
   kind,
+  focalLength = 100,
   height = 140,
   angle,
   color = 'blue',
-}: ElementProps<keyof typeof MIRROR_EDGE_OFFSETS>) {
-  const getPoint = (position: number): Point => [
-    MIRROR_EDGE_OFFSETS[kind] * position ** 2,
-    (position * height) / 2,
-  ];
+}: ElementProps<keyof typeof MIRROR_CURVATURE_SIGNS> & { focalLength?: number }) {
+  function getPoint(position: number): Point {
+    const y = (position * height) / 2;
+    return [(MIRROR_CURVATURE_SIGNS[kind] * y ** 2) / (4 * focalLength), y];
+  }
   const hatches = createRange(-0.92, 1, Math.round(height / 10))
     .map(getPoint)
     .map((point) => [point, addVectors(point, [7, -6])]);
