@@ -111,13 +111,13 @@ describe.each(Object.values(LAB_REGISTRY))('$title in an isolated runtime', (lab
 
   it('records the picture of the canvas', () => {
     const pictures = recordPictures(
-      <LabCanvas session={createSession()} visibility={ALL_VECTORS} />,
+      <LabCanvas session={createSession()} visibility={ALL_VECTORS} height={200} />,
     );
     expect(pictures[0]).toMatchObject({ __typename__: 'Picture' });
   });
 
   it('records the picture of the graph', () => {
-    const pictures = recordPictures(<GraphPanel session={createSession()} />);
+    const pictures = recordPictures(<GraphPanel session={createSession()} graphHeight={150} />);
     expect(pictures[0]).toMatchObject({ __typename__: 'Picture' });
   });
 

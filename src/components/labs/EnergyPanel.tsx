@@ -14,6 +14,8 @@ import { speakLabQuantity } from '@/domain/labs/speakLabQuantity';
 import type { LabSession } from '@/hooks/labs/useLabSession';
 import { useLiveMeasurement } from '@/hooks/labs/useLiveMeasurement';
 
+import { LiveReadoutRow } from './LiveReadoutRow';
+
 const ENERGY_BARS = [
   { key: 'kinetic', label: 'Kinetic', color: 'teal' },
   { key: 'potential', label: 'Potential', color: 'blue' },
@@ -62,20 +64,23 @@ function EnergyBar({
 
 export function EnergyPanel({ session }: { session: LabSession }) {
   const { playback } = session;
-  const { model, fixedValues } = session.lab;
+  const { model } = session.lab;
   const energy = useDerivedValue(() => {
     const { state, params } = playback.get().simulation;
     return model.measureState(state, params).energy;
   });
   return (
-    <View className="gap-2 rounded-card border border-divider px-4 pb-5 pt-4">
-      <ChartHeader title="Where the energy is" summary={fixedValues} />
-      {ENERGY_BARS.map((bar) => (
-        <View key={bar.key} className="gap-0.5">
-          <EnergyValue session={session} bar={bar} />
-          <EnergyBar energy={energy} bar={bar} />
-        </View>
-      ))}
-    </View>
+    <>
+      <View className="gap-2 rounded-card border border-divider px-4 pb-5 pt-3">
+        <ChartHeader title="Where the energy is" summary="The total stays the same." />
+        {ENERGY_BARS.map((bar) => (
+          <View key={bar.key} className="gap-0.5">
+            <EnergyValue session={session} bar={bar} />
+            <EnergyBar energy={energy} bar={bar} />
+          </View>
+        ))}
+      </View>
+      <LiveReadoutRow session={session} />
+    </>
   );
 }

@@ -16,9 +16,8 @@ import type { LabSession } from '@/hooks/labs/useLabSession';
 
 import { DASHED, type Scene } from './canvas/scene';
 import { SceneCanvas } from './canvas/SceneCanvas';
+import { LiveReadoutRow } from './LiveReadoutRow';
 import { drawGraph } from './scenes/drawGraph';
-
-const GRAPH_HEIGHT = 150;
 
 const formatUnbrokenQuantity = (value: number, unit: LabUnit) =>
   preventLineBreaks(formatLabQuantity(value, unit));
@@ -26,7 +25,7 @@ const formatUnbrokenQuantity = (value: number, unit: LabUnit) =>
 function GraphLegend({ series }: Pick<LabGraph, 'series'>) {
   const { colors } = useTheme();
   return (
-    <View aria-hidden className="flex-row flex-wrap justify-center gap-x-4 pb-2">
+    <View aria-hidden className="flex-row flex-wrap justify-center gap-x-4 pb-1">
       {series.map(({ key, label, color, isDashed }) => (
         <View key={key} className="flex-row items-center gap-1.5">
           <Svg width={22} height={4}>
@@ -48,7 +47,8 @@ function GraphLegend({ series }: Pick<LabGraph, 'series'>) {
   );
 }
 
-export function GraphPanel({ session: { lab, params, playback } }: { session: LabSession }) {
+export function GraphPanel({ session, graphHeight }: { session: LabSession; graphHeight: number }) {
+  const { lab, params, playback } = session;
   const { model } = lab;
   const [graphIndex, setGraphIndex] = useState(0);
   const graphs = useMemo(() => lab.getGraphs(params), [lab, params]);
@@ -64,26 +64,29 @@ export function GraphPanel({ session: { lab, params, playback } }: { session: La
   );
 
   return (
-    <View className="rounded-card border border-divider px-4 pb-1 pt-4">
-      <ChartHeader
-        title={`${graph.label} (${graph.unit})`}
-        summary={describeGraph(graph, duration, formatUnbrokenQuantity)}
-      />
-      <SceneCanvas
-        description={`Graph of ${graph.label.toLowerCase()} against time. ${graph.trend} ${describeGraph(graph, duration, speakLabQuantity)}.`}
-        playback={playback}
-        drawScene={drawScene}
-        background="canvas"
-        height={GRAPH_HEIGHT}
-      />
-      <GraphLegend series={graph.series} />
-      <TabStrip
-        label="Graph"
-        indicatorEdge="top"
-        options={graphs.map(({ label }, value) => ({ label, value }))}
-        value={graphIndex}
-        onChange={setGraphIndex}
-      />
-    </View>
+    <>
+      <View className="rounded-card border border-divider px-4 pb-1 pt-3">
+        <ChartHeader
+          title={`${graph.label} (${graph.unit})`}
+          summary={describeGraph(graph, duration, formatUnbrokenQuantity)}
+        />
+        <SceneCanvas
+          description={`Graph of ${graph.label.toLowerCase()} against time. ${graph.trend} ${describeGraph(graph, duration, speakLabQuantity)}.`}
+          playback={playback}
+          drawScene={drawScene}
+          background="canvas"
+          height={graphHeight}
+        />
+        <GraphLegend series={graph.series} />
+        <TabStrip
+          label="Graph"
+          indicatorEdge="top"
+          options={graphs.map(({ label }, value) => ({ label, value }))}
+          value={graphIndex}
+          onChange={setGraphIndex}
+        />
+      </View>
+      <LiveReadoutRow session={session} />
+    </>
   );
 }

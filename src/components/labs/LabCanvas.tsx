@@ -1,7 +1,6 @@
 import { useCallback } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { clampNumber } from '@/domain/common/clampNumber';
 import type { Simulation } from '@/domain/labs/simulation';
 import type { LabSession } from '@/hooks/labs/useLabSession';
 
@@ -11,22 +10,17 @@ import { drawSimulation } from './scenes/drawSimulation';
 import type { VectorVisibility } from './scenes/labScene';
 import { SCENE_REGISTRY } from './scenes/sceneRegistry';
 
-const WINDOW_HEIGHT_FRACTION = 0.28;
-const MIN_HEIGHT = 196;
-const MAX_HEIGHT = 320;
-
-export function LabCanvas({
-  session,
-  visibility,
-}: {
+interface LabCanvasProps {
   session: LabSession;
   visibility: VectorVisibility;
-}) {
+  height: number;
+}
+
+export function LabCanvas({ session, visibility, height }: LabCanvasProps) {
   const { lab, params, playback, runLog } = session;
   const { model } = lab;
   const labScene = SCENE_REGISTRY[lab.type];
   const previousRuns = runLog.runs;
-  const preferredHeight = Math.round(useWindowDimensions().height * WINDOW_HEIGHT_FRACTION);
 
   const drawScene = useCallback(
     (scene: Scene, simulation: Simulation) => {
@@ -43,7 +37,7 @@ export function LabCanvas({
         playback={playback}
         drawScene={drawScene}
         background="panel"
-        height={clampNumber(preferredHeight, MIN_HEIGHT, MAX_HEIGHT)}
+        height={height}
       />
     </View>
   );

@@ -1,22 +1,21 @@
-import { useEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
 
-import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { TabStrip } from '@/components/ui/TabStrip';
 import type { LabDefinition } from '@/domain/labs/labDefinition';
 import type { LabParams } from '@/domain/labs/labModel';
+import { useLabLayout } from '@/hooks/labs/useLabLayout';
 import { useLabSession } from '@/hooks/labs/useLabSession';
-import { useScreenScroll } from '@/hooks/useScreenScroll';
 
 import { EnergyPanel } from './EnergyPanel';
 import { GraphPanel } from './GraphPanel';
 import { LabCanvas } from './LabCanvas';
+import { LabHeader } from './LabHeader';
 import { ModelPanel } from './ModelPanel';
 import { PlaybackControls } from './PlaybackControls';
 import { PresetSheet } from './PresetSheet';
-import { ReadoutCard } from './ReadoutCard';
+import { ResultRow } from './ResultRow';
 import { SCENE_REGISTRY } from './scenes/sceneRegistry';
 import { SetupPanel } from './SetupPanel';
 import { VectorPanel } from './VectorPanel';
@@ -26,64 +25,53 @@ const PANELS = [
   { value: 'vectors', label: 'Vectors' },
   { value: 'graphs', label: 'Graphs' },
   { value: 'energy', label: 'Energy' },
-  { value: 'model', label: 'Model ignores' },
+  { value: 'model', label: 'Model' },
 ] as const;
 
-/** The canvas and its controls are fixed above the scrolling panels, so they stay in view. */
-export function LabWorkspace({
-  lab,
-  initialParams,
-}: {
+interface LabWorkspaceProps {
   lab: LabDefinition;
   initialParams?: LabParams;
-}) {
+}
+
+/** Only the selected panel scrolls, so the canvas and the results stay in view beside any slider. */
+export function LabWorkspace({ lab, initialParams }: LabWorkspaceProps) {
   const session = useLabSession(lab, initialParams);
+  const { canvasHeight, graphHeight, isCompact, areResultsFixed } = useLabLayout();
   const [panel, setPanel] = useState<(typeof PANELS)[number]['value']>('setup');
   const [visibility, setVisibility] = useState(SCENE_REGISTRY[lab.type].defaultVisibility);
   const [isPresetSheetOpen, setIsPresetSheetOpen] = useState(false);
-  const { scrollRef, scrollToOffset } = useScreenScroll();
-  const tabOffset = useRef(0);
-
-  // On a short screen the selected panel would otherwise open below the viewport.
-  useEffect(() => {
-    if (panel !== 'setup') scrollToOffset(tabOffset.current);
-  }, [panel, scrollToOffset]);
-
-  const header = (
-    <>
-      <ScreenHeader
-        title={lab.title}
-        trailing={
-          <IconButton
-            icon="bookmark-outline"
-            label="Presets"
-            onPress={() => setIsPresetSheetOpen(true)}
-          />
-        }
-      />
-      <LabCanvas session={session} visibility={visibility} />
-      <PlaybackControls session={session} />
-    </>
-  );
+  const resultRow = panel === 'setup' && <ResultRow session={session} />;
 
   return (
-    <Screen header={header} scrollRef={scrollRef}>
-      <ReadoutCard session={session} />
-      <View
-        className="-mt-3"
-        onLayout={(event) => {
-          tabOffset.current = event.nativeEvent.layout.y;
-        }}
-      >
-        <TabStrip label="Lab panels" options={PANELS} value={panel} onChange={setPanel} />
+    <Screen isScrollable={false}>
+      <View className={`px-screen ${isCompact ? 'gap-1.5 pt-1.5' : 'gap-2.5 pt-2'}`}>
+        <LabHeader
+          session={session}
+          isCompact={isCompact}
+          onOpenPresets={() => setIsPresetSheetOpen(true)}
+        />
+        <LabCanvas session={session} visibility={visibility} height={canvasHeight} />
+        {!isCompact && <PlaybackControls session={session} />}
       </View>
-      {panel === 'setup' && <SetupPanel session={session} />}
-      {panel === 'vectors' && (
-        <VectorPanel session={session} visibility={visibility} onVisibilityChange={setVisibility} />
-      )}
-      {panel === 'graphs' && <GraphPanel session={session} />}
-      {panel === 'energy' && <EnergyPanel session={session} />}
-      {panel === 'model' && <ModelPanel session={session} />}
+      <TabStrip label="Lab panels" options={PANELS} value={panel} onChange={setPanel} />
+      {areResultsFixed && resultRow}
+      {/* The key opens each panel at its top. A sheet's taps also pass through this scroll view. */}
+      <ScrollView key={panel} keyboardShouldPersistTaps="handled" className="flex-1">
+        {!areResultsFixed && resultRow}
+        <View className="gap-block px-screen pb-screen pt-2.5">
+          {panel === 'setup' && <SetupPanel session={session} />}
+          {panel === 'vectors' && (
+            <VectorPanel
+              session={session}
+              visibility={visibility}
+              onVisibilityChange={setVisibility}
+            />
+          )}
+          {panel === 'graphs' && <GraphPanel session={session} graphHeight={graphHeight} />}
+          {panel === 'energy' && <EnergyPanel session={session} />}
+          {panel === 'model' && <ModelPanel session={session} />}
+        </View>
+      </ScrollView>
       <PresetSheet
         session={session}
         isOpen={isPresetSheetOpen}

@@ -1,5 +1,4 @@
-import { View } from 'react-native';
-
+import { ModelIgnores } from '@/components/formula/ModelIgnores';
 import { MathView } from '@/components/math/MathView';
 import { Card } from '@/components/ui/Card';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -9,21 +8,9 @@ import type { LabSession } from '@/hooks/labs/useLabSession';
 export function ModelPanel({ session: { lab, params } }: { session: LabSession }) {
   return (
     <>
-      <Card variant="panel" className="gap-1">
-        <Text role="heading" font="semibold" color="yellow">
-          Model ignores
-        </Text>
-        {lab.getIgnoredEffects(params).map((effect) => (
-          <View key={effect} className="flex-row gap-2">
-            <Text aria-hidden color="muted">
-              •
-            </Text>
-            <Text className="flex-1">{effect}</Text>
-          </View>
-        ))}
-      </Card>
+      <ModelIgnores items={lab.getIgnoredEffects(params)} />
       <Card className="gap-3">
-        <SectionHeader title="What it runs on" />
+        <SectionHeader title="Equations" />
         {lab.getEquations(params).map((tex) => (
           <MathView key={tex} tex={tex} fontSize={19} />
         ))}

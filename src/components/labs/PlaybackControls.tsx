@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { PLAYBACK_RATES } from '@/domain/labs/playback';
@@ -12,12 +13,19 @@ const RATE_OPTIONS = PLAYBACK_RATES.map((value) => ({
   spokenLabel: `${value} times speed`,
 }));
 
-export function PlaybackControls({ session }: { session: LabSession }) {
+interface PlaybackControlsProps {
+  session: LabSession;
+  /** Replaces the list of speeds with one button that cycles through them. */
+  isCompact?: boolean;
+}
+
+export function PlaybackControls({ session, isCompact = false }: PlaybackControlsProps) {
   const { reportStore, controlPlayback, setRate } = session;
   const isPlaying = useStore(reportStore, (report) => report.isPlaying);
   const rate = useStore(reportStore, (report) => report.rate);
+  const rateIndex = PLAYBACK_RATES.indexOf(rate);
   return (
-    <View className="flex-row flex-wrap items-center gap-1.5">
+    <View className="flex-row items-center gap-1.5">
       <IconButton
         variant="brand"
         icon={isPlaying ? 'pause' : 'play'}
@@ -30,13 +38,22 @@ export function PlaybackControls({ session }: { session: LabSession }) {
         label="Step forward"
         onPress={() => controlPlayback('step')}
       />
-      <SegmentedControl
-        label="Playback speed"
-        options={RATE_OPTIONS}
-        value={rate}
-        onChange={setRate}
-        className="grow"
-      />
+      {isCompact ? (
+        <Chip
+          label={RATE_OPTIONS[rateIndex].label}
+          spokenLabel={`Change from ${RATE_OPTIONS[rateIndex].spokenLabel}`}
+          onPress={() => setRate(PLAYBACK_RATES[(rateIndex + 1) % PLAYBACK_RATES.length])}
+          className="grow"
+        />
+      ) : (
+        <SegmentedControl
+          label="Playback speed"
+          options={RATE_OPTIONS}
+          value={rate}
+          onChange={setRate}
+          className="grow"
+        />
+      )}
     </View>
   );
 }

@@ -12,6 +12,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 
 import { ChallengeCard } from './ChallengeCard';
+import { LiveReadoutRow } from './LiveReadoutRow';
 import { SliderRow } from './SliderRow';
 import { SliderValueSheet } from './SliderValueSheet';
 
@@ -31,7 +32,8 @@ export function SetupPanel({ session }: { session: LabSession }) {
 
   return (
     <>
-      <View className="-mt-3.5 pt-1.5">
+      <View>
+        <LiveReadoutRow session={session} />
         {lab.sliders.map((slider) => (
           <SliderRow
             key={slider.key}

@@ -2,12 +2,19 @@ import { useState } from 'react';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { IconButton } from '@/components/ui/IconButton';
+import { clampNumber } from '@/domain/common/clampNumber';
 import type { LabSliderDefinition } from '@/domain/labs/labDefinition';
-import { snapSliderValue, speakSliderValue } from '@/domain/labs/labParams';
+import { speakSliderValue } from '@/domain/labs/labParams';
+import {
+  findAdjacentStops,
+  findNearestStopIndex,
+  listSliderStops,
+} from '@/domain/labs/sliderStops';
 
 const THUMB_SIZE = 26;
-/** With the screen's padding, keeps the thumb out of the 30-point edges that start a back gesture. */
-const TRACK_INSET = 10;
+/** A touch within this many points of the thumb's center keeps its offset, so the value does not jump. */
+const THUMB_TOUCH_RADIUS = 22;
 /** Points of travel that decide between this slider and the scroll view around it. */
 const DRAG_THRESHOLD = 5;
 const SCROLL_THRESHOLD = 10;
@@ -17,27 +24,38 @@ interface SliderProps {
   definition: LabSliderDefinition;
   value: number;
   onChange: (value: number) => void;
-  /** Called when a drag, a tap or a screen reader adjustment ends. */
+  /** Called when a drag, a tap or a single-stop adjustment ends. */
   onChangeEnd: () => void;
 }
 
 export function Slider({ definition, value, onChange, onChangeEnd }: SliderProps) {
-  const { key, label, min, max, step } = definition;
+  const { key, label } = definition;
   const [width, setWidth] = useState(0);
-  const percentage = `${(100 * (value - min)) / (max - min)}%` as const;
+  const [dragOffset, setDragOffset] = useState(0);
+  const stops = listSliderStops(definition);
+  const { previousStop, nextStop } = findAdjacentStops(stops, value);
+  const stopIndex = findNearestStopIndex(stops, value);
+  const lastIndex = stops.length - 1;
+  const stopSpacing = (width - THUMB_SIZE) / lastIndex;
 
-  const moveThumb = ({ x }: { x: number }) => {
-    const fraction = (x - THUMB_SIZE / 2) / (width - THUMB_SIZE);
-    const nextValue = snapSliderValue(definition, min + fraction * (max - min));
-    if (nextValue !== value) onChange(nextValue);
+  const getTouchOffset = (x: number) => {
+    const offset = x - THUMB_SIZE / 2 - stopIndex * stopSpacing;
+    return Math.abs(offset) <= THUMB_TOUCH_RADIUS ? offset : 0;
   };
 
-  const adjustValue = ({ nativeEvent }: AccessibilityActionEvent) => {
-    onChange(
-      snapSliderValue(definition, value + (nativeEvent.actionName === 'increment' ? step : -step)),
-    );
+  const moveThumb = (centerX: number) => {
+    const index = clampNumber(Math.round((centerX - THUMB_SIZE / 2) / stopSpacing), 0, lastIndex);
+    if (index !== stopIndex) onChange(stops[index]);
+  };
+
+  const selectStop = (stop: number | undefined) => {
+    if (stop === undefined) return;
+    onChange(stop);
     onChangeEnd();
   };
+
+  const adjustValue = ({ nativeEvent }: AccessibilityActionEvent) =>
+    selectStop(nativeEvent.actionName === 'increment' ? nextStop : previousStop);
 
   // The value changes only once a gesture is recognized, so a scroll that starts here leaves it alone.
   const drag = Gesture.Pan()
@@ -45,36 +63,56 @@ export function Slider({ definition, value, onChange, onChangeEnd }: SliderProps
     .runOnJS(true)
     .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     .failOffsetY([-SCROLL_THRESHOLD, SCROLL_THRESHOLD])
-    .onUpdate(moveThumb)
+    .onBegin(({ x }) => setDragOffset(getTouchOffset(x)))
+    .onUpdate(({ x }) => moveThumb(x - dragOffset))
     .onEnd(onChangeEnd);
   const tap = Gesture.Tap()
     .runOnJS(true)
     .maxDistance(DRAG_THRESHOLD)
-    .onStart(moveThumb)
+    .onStart(({ x }) => moveThumb(x - getTouchOffset(x)))
     .onEnd(onChangeEnd);
 
   return (
-    <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
-      <View
-        accessible
-        accessibilityRole="adjustable"
-        aria-label={label}
-        aria-valuetext={speakSliderValue(definition, value)}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={adjustValue}
-        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-        className="h-touch justify-center"
-        style={{ marginHorizontal: TRACK_INSET, paddingRight: THUMB_SIZE }}
-      >
-        <View className="absolute left-0 right-0 h-1.5 rounded-full bg-divider" />
-        <View className="flex-row items-center">
-          <View className="h-1.5 rounded-l-full bg-link" style={{ width: percentage }} />
-          <View
-            className="rounded-full border-[5px] border-brand bg-onBrand"
-            style={{ width: THUMB_SIZE, height: THUMB_SIZE }}
-          />
+    <View className="-mx-3 flex-row">
+      <IconButton
+        variant="plain"
+        icon="remove"
+        label={`Decrease ${label.toLowerCase()}`}
+        disabled={previousStop === undefined}
+        onPress={() => selectStop(previousStop)}
+      />
+      <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
+        <View
+          accessible
+          accessibilityRole="adjustable"
+          aria-label={label}
+          aria-valuetext={speakSliderValue(definition, value)}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={adjustValue}
+          onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+          className="flex-1 justify-center"
+          style={{ paddingRight: THUMB_SIZE }}
+        >
+          <View className="absolute left-0 right-0 h-1.5 rounded-full bg-divider" />
+          <View className="flex-row items-center">
+            <View
+              className="h-1.5 rounded-l-full bg-link"
+              style={{ width: `${(100 * stopIndex) / lastIndex}%` }}
+            />
+            <View
+              className="rounded-full border-[5px] border-brand bg-onBrand"
+              style={{ width: THUMB_SIZE, height: THUMB_SIZE }}
+            />
+          </View>
         </View>
-      </View>
-    </GestureDetector>
+      </GestureDetector>
+      <IconButton
+        variant="plain"
+        icon="add"
+        label={`Increase ${label.toLowerCase()}`}
+        disabled={nextStop === undefined}
+        onPress={() => selectStop(nextStop)}
+      />
+    </View>
   );
 }

@@ -19,9 +19,8 @@ interface SliderRowProps {
 export function SliderRow({ session, slider, onEdit }: SliderRowProps) {
   const value = session.params[slider.key];
   return (
-    // The empty top of the label row overlaps the slider above, and must let its touches through.
-    <View pointerEvents="box-none" className="-mt-3.5">
-      <View pointerEvents="box-none" className="flex-row items-end justify-between gap-3">
+    <View>
+      <View className="flex-row items-end justify-between gap-3">
         <Text aria-hidden className="shrink">
           {slider.label}
         </Text>
@@ -45,7 +44,7 @@ export function SliderRow({ session, slider, onEdit }: SliderRowProps) {
         onChangeEnd={session.startAutoplay}
       />
       {slider.shortcuts && (
-        <View className="flex-row flex-wrap gap-2">
+        <View className="flex-row flex-wrap gap-1.5">
           {slider.shortcuts.map((shortcut) => (
             <Chip
               key={shortcut.label}

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 
+import { RichText } from '@/components/math/RichText';
 import { QuantityField } from '@/components/quantity/QuantityField';
 import { QuantityToolbar } from '@/components/quantity/QuantityToolbar';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
+import { printSymbol } from '@/domain/expression/printSymbol';
 import { formatExactNumber } from '@/domain/labs/formatLabQuantity';
 import { getUnitId } from '@/domain/labs/getUnitId';
 import type { LabSliderDefinition } from '@/domain/labs/labDefinition';
@@ -20,10 +21,8 @@ interface SliderValueSheetProps {
 }
 
 export function SliderValueSheet({ slider, value, onSubmit, onClose }: SliderValueSheetProps) {
-  const [input, setInput] = useState({
-    text: formatExactNumber(value),
-    unitId: getUnitId(slider.unit),
-  });
+  // The current value is only the placeholder, so that typing need not erase it first.
+  const [input, setInput] = useState({ text: '', unitId: getUnitId(slider.unit) });
   const [error, setError] = useState<QuantityError>();
 
   const changeInput = (nextInput: typeof input) => {
@@ -51,14 +50,15 @@ export function SliderValueSheet({ slider, value, onSubmit, onClose }: SliderVal
 
   return (
     <Sheet isOpen title={slider.label} onClose={onClose} footer={footer}>
-      <Text color="muted">
-        From {formatSliderValue(slider, slider.min)} to {formatSliderValue(slider, slider.max)}
-      </Text>
+      <RichText color="muted">
+        {`$${printSymbol(slider.symbol).tex}$ can be from ${formatSliderValue(slider, slider.min)} to ${formatSliderValue(slider, slider.max)}.`}
+      </RichText>
       <QuantityField
         autoFocus
         label={`${slider.label} value`}
         variable={createSliderVariable(slider)}
         value={input}
+        placeholder={formatExactNumber(value)}
         error={error}
         onChange={changeInput}
         onSubmit={submitInput}

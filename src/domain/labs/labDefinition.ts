@@ -11,7 +11,8 @@ export interface LabSliderDefinition {
   unit: LabUnit;
   min: number;
   max: number;
-  step: number;
+  /** The difference between adjacent stops; a logarithmic step grows with the value. */
+  step: number | 'logarithmic';
   kind: QuantityKindId;
   symbol: string;
   shortcuts?: readonly { label: string; value: number }[];

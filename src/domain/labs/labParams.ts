@@ -12,10 +12,6 @@ export function clampSliderValue({ min, max }: LabSliderDefinition, value: numbe
   return clampNumber(Number(value.toFixed(4)), min, max);
 }
 
-export function snapSliderValue(slider: LabSliderDefinition, value: number): number {
-  return clampSliderValue(slider, Math.round(value / slider.step) * slider.step);
-}
-
 export function formatSliderValue({ unit }: LabSliderDefinition, value: number): string {
   return appendUnit(formatExactNumber(value), unit);
 }

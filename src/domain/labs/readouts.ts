@@ -29,15 +29,15 @@ export function getLiveReadouts(
   ];
 }
 
-export function formatReadout({ values, unit, peak }: LabReadout): string {
-  if (values.length === 0) return '—';
-  return appendUnit(values.map((value) => formatLabNumber(value, peak)).join(', '), unit);
-}
-
-export function speakReadoutValue({ values, unit, peak }: LabReadout): string {
-  return values.map((value) => speakLabQuantity(value, unit, peak)).join(', ') || 'none';
+export function formatReadout({ label, values, unit, peak }: LabReadout) {
+  if (values.length === 0) return { label, value: '—', spokenValue: 'none' };
+  return {
+    label,
+    value: appendUnit(values.map((value) => formatLabNumber(value, peak)).join(', '), unit),
+    spokenValue: values.map((value) => speakLabQuantity(value, unit, peak)).join(', '),
+  };
 }
 
 export function speakReadout(readout: LabReadout): string {
-  return `${readout.label}: ${speakReadoutValue(readout)}`;
+  return `${readout.label}: ${formatReadout(readout).spokenValue}`;
 }

@@ -24,7 +24,8 @@ export function useRunLog(
         setRunLog(nextRunLog);
         if (completedCount === runLog.completedChallengeIds.length) return;
         playHaptic();
-        showToast({ message: 'Challenge complete', tone: 'success' });
+        const message = `Challenge done: ${completedCount} of ${challenges.length}`;
+        showToast({ message, tone: 'success' });
       }),
     [challenges, reportStore, runLog, showToast],
   );

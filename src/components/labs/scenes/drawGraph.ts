@@ -32,7 +32,9 @@ export function drawGraph(
   const top = EDGE_INSET + lineHeight / 2;
   const bottom = scene.height - 2 * EDGE_INSET - lineHeight - 2;
   const valueSpan = graph.max - graph.min || FALLBACK_SPAN;
-  const interval = roundUpTickInterval(valueSpan / MAX_INTERVAL_COUNT);
+  // Rounding the limits outward adds up to one interval, and each needs the height of a label.
+  const intervalCount = Math.min(Math.floor((bottom - top) / lineHeight) - 1, MAX_INTERVAL_COUNT);
+  const interval = roundUpTickInterval(valueSpan / intervalCount);
   const min = Math.floor(graph.min / interval) * interval;
   const max = Math.ceil((graph.min + valueSpan) / interval) * interval;
   const getY = (value: number) => bottom - ((value - min) / (max - min)) * (bottom - top);

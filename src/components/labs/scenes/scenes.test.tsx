@@ -5,6 +5,7 @@ import { listCornerParams, runSimulation } from '@test/helpers/runSimulation';
 import { loadWorklet, runWorklet } from '@test/helpers/runWorklet';
 
 import { doBoxesOverlap } from '@/domain/geometry/box';
+import { MIN_CANVAS_HEIGHT } from '@/domain/labs/calculateLabLayout';
 import type { LabParams } from '@/domain/labs/labModel';
 import { LAB_REGISTRY } from '@/domain/labs/labRegistry';
 import {
@@ -48,7 +49,7 @@ const fonts = {
   subscript: loadFont(SYMBOL_FONT_FILE, 'subscript'),
 };
 // The canvas of a 360 × 640 phone with large text.
-const viewport = { width: 320, height: 196, fontMetrics: measureFonts(fonts) };
+const viewport = { width: 320, height: MIN_CANVAS_HEIGHT, fontMetrics: measureFonts(fonts) };
 
 const drawScenesInIsolation = loadWorklet(
   (

@@ -36,7 +36,7 @@ export const inclineLab: LabDefinition<InclineParams, InclineState> = {
       unit: 'kg',
       min: 0.1,
       max: 100,
-      step: 1,
+      step: 'logarithmic',
     },
     {
       key: 'frictionCoefficient',

@@ -22,7 +22,7 @@ export function exceedsSmallAngleLimit({
 export const pendulumLab: LabDefinition<PendulumParams, PendulumState> = {
   type: 'pendulum',
   title: 'Pendulum',
-  summary: 'Time a swing, and watch the small-angle shortcut drift from the real motion.',
+  summary: 'Time a swing and see how length, gravity and amplitude change it.',
   model: pendulumModel,
   defaultParams: { length: 1, amplitudeDegrees: 40, gravity: 9.81, isSmallAngle: 0 },
   sliders: [
@@ -34,7 +34,7 @@ export const pendulumLab: LabDefinition<PendulumParams, PendulumState> = {
       unit: 'm',
       min: 0.1,
       max: 10,
-      step: 0.05,
+      step: 'logarithmic',
     },
     {
       key: 'amplitudeDegrees',
