@@ -23,6 +23,7 @@ import {
 const PHASE_COUNT = 25;
 /** Fainter marks, such as grid lines, may pass under a label. */
 const MIN_COLLIDING_OPACITY = 0.35;
+const MIN_OPAQUE_OPACITY = 0.9;
 /** Keeps labels clear of the panel's edge and rounded corners. */
 const LABEL_MARGIN = 8;
 const MAX_MOVING_MARK_COUNT = 60;
@@ -31,7 +32,10 @@ const MAX_MOVING_MARK_COUNT = 60;
 type Warning = { subject: string; location: Box };
 
 const isOpaque = ({ mark }: MarkGeometry) =>
-  mark.kind === 'path' && Boolean(mark.style.fill) && !mark.style.isTinted && mark.opacity > 0.9;
+  mark.kind === 'path' &&
+  Boolean(mark.style.fill) &&
+  !mark.style.isTinted &&
+  mark.opacity > MIN_OPAQUE_OPACITY;
 
 /** The colors of one TeX label are separate marks, whose keys differ only in the last character. */
 const isSameElement = (a: Mark, b: Mark) => a.key.slice(0, -1) === b.key.slice(0, -1);
@@ -74,7 +78,8 @@ function findFrameWarnings(marks: Mark[]): Warning[] {
   const collidable = geometries.filter(({ mark }) => mark.opacity >= MIN_COLLIDING_OPACITY);
   return geometries.flatMap((geometry) => {
     const { mark, box, label } = geometry;
-    const problems = label && mark.opacity > 0.9 ? findCollisions(geometry, collidable) : [];
+    const problems =
+      label && mark.opacity > MIN_OPAQUE_OPACITY ? findCollisions(geometry, collidable) : [];
     const bounds = expandBox(CANVAS_BOX, label ? -LABEL_MARGIN : getStrokeRadius(mark) + 0.5);
     if (!getCorners(box).every((corner) => isInsideBox(corner, bounds))) {
       problems.push(
@@ -95,9 +100,8 @@ function formatBox({ left, top, right, bottom }: Box): string {
 export function findSceneWarnings({ draw, animation }: Scene): string[] {
   const layers = flattenDrawing(draw());
   const messagesBySubject = new Map<string, string>();
-  for (const phase of animation
-    ? [animation.staticPhase, ...createRange(0, 1, PHASE_COUNT)]
-    : [0]) {
+  const phases = animation ? [animation.staticPhase, ...createRange(0, 1, PHASE_COUNT)] : [0];
+  for (const phase of phases) {
     const phaseText = animation ? `, phase ${phase.toFixed(2)}` : '';
     for (const { subject, location } of findFrameWarnings(resolveMarks(layers, phase))) {
       if (!messagesBySubject.has(subject))

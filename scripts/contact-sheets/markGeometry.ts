@@ -10,7 +10,12 @@ import {
 } from '@/domain/geometry/box';
 import { POINT_COUNTS } from '@/domain/geometry/outline';
 import { samplePoints } from '@/domain/geometry/polyline';
-import { addVectors, interpolatePoint, type Point } from '@/domain/geometry/vectors';
+import {
+  addVectors,
+  interpolateNumber,
+  interpolatePoint,
+  type Point,
+} from '@/domain/geometry/vectors';
 
 import { loadFont } from './fonts';
 
@@ -49,7 +54,7 @@ function convertToPolylines({ outline, origin }: PathMark): Point[][] {
         ),
       );
     } else {
-      polyline.push(points[0] ?? polyline[0]);
+      polyline.push(command === 'Z' ? polyline[0] : points[0]);
     }
   }
   return polylines;
@@ -112,7 +117,8 @@ export function isInsidePolygons([x, y]: Point, polygons: Point[][]): boolean {
   const crossings = polygons.flatMap((points) =>
     points.filter(([fromX, fromY], index) => {
       const [toX, toY] = points[(index + 1) % points.length];
-      return fromY > y !== toY > y && x < fromX + ((y - fromY) / (toY - fromY)) * (toX - fromX);
+      const isStraddling = Math.min(fromY, toY) <= y && y < Math.max(fromY, toY);
+      return isStraddling && x < interpolateNumber(fromX, toX, (y - fromY) / (toY - fromY));
     }),
   );
   return crossings.length % 2 === 1;

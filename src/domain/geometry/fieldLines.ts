@@ -45,7 +45,8 @@ export function traceFieldLine(field: VectorField, start: Point, bounds: Box): P
     const hasReversed =
       points.length > 1 && getDistance(points[points.length - 2], nextPoint) < STEP_LENGTH;
     if (hasReversed || !isInsideBox(nextPoint, bounds)) break;
-    if (points.length > 3 && getDistance(start, nextPoint) < STEP_LENGTH) return [...points, start];
+    const hasClosed = points.length > 3 && getDistance(start, nextPoint) < STEP_LENGTH;
+    if (hasClosed) return [...points, start];
     points.push(nextPoint);
   }
   return points;

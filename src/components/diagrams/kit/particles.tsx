@@ -3,7 +3,7 @@ import { getDistance, interpolateNumber, movePoint, type Point } from '@/domain/
 import { createMulberry32 } from '@/domain/practice/random/createMulberry32';
 
 import { Dots, type DotStyle, type Segment } from './shapes';
-import { wrapPhase } from './timing';
+import { getTriangleWave, wrapPhase } from './timing';
 
 /** The points of a grid between the opposite corners `from` and `to`, row by row. */
 export function createGrid(from: Point, to: Point, columnCount: number, rowCount: number): Point[] {
@@ -52,7 +52,7 @@ export function Particles({
   function getCoordinate(axis: 0 | 1): number {
     // A whole number of round trips per cycle makes the loop seamless.
     const tripCount = speed * (random() < 0.6 ? 1 : 2);
-    const fraction = Math.abs(2 * wrapPhase(random() + tripCount * phase) - 1);
+    const fraction = getTriangleWave(random() + tripCount * phase);
     return interpolateNumber(from[axis] + radius, to[axis] - radius, fraction);
   }
   const points = Array.from({ length: count }, (): Point => [getCoordinate(0), getCoordinate(1)]);

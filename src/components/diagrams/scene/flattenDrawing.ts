@@ -58,6 +58,7 @@ function appendShape(layers: Layer[], props: ShapeProps, state: InheritedState) 
   const outline = transformOutline(props.outline, removeTranslation(state.matrix));
   const stroke = props.color ?? (fill || tint ? undefined : 'outline');
   const style = { stroke, strokeWidth, dash, fill: tint ?? fill, isTinted: tint !== undefined };
+  // A path has one fill, so an opaque fill under a tint takes a mark of its own.
   if (fill && tint)
     layers.push({
       kind: 'path',

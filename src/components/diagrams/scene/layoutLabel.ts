@@ -47,7 +47,8 @@ type LabelLayout = { marks: Mark[]; box: Box };
 /** `cacheKey` is the font size, a space and the TeX. */
 const scaleGlyphs = memoizeRecent(CACHE_CAPACITY, (cacheKey) => {
   const scale = parseFloat(cacheKey) / UNITS_PER_EM;
-  return typesetTex(cacheKey.slice(cacheKey.indexOf(' ') + 1)).layers.map(({ color, outline }) => ({
+  const tex = cacheKey.slice(cacheKey.indexOf(' ') + 1);
+  return typesetTex(tex).layers.map(({ color, outline }) => ({
     color,
     outline: transformOutline(outline, [scale, 0, 0, scale, 0, 0]),
   }));

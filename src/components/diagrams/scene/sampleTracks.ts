@@ -45,8 +45,10 @@ function createKeyframes(mark: Mark, samples: (Mark | undefined)[]): Keyframes |
   const isRigid = samples.every(
     (sample) => !sample || areOutlinesEqual(getOutline(sample), getOutline(mark)),
   );
-  if (isRigid)
-    return poses.every((pose) => areArraysEqual(pose, poses[0])) ? null : { poses, outlines: null };
+  if (isRigid) {
+    const isStationary = poses.every((pose) => areArraysEqual(pose, poses[0]));
+    return isStationary ? null : { poses, outlines: null };
+  }
   const commands = samples.map((sample) => getOutline(sample).commands);
   const coordinates = samples.map((sample) => new Float32Array(getOutline(sample).coordinates));
   return { poses, outlines: { commands, coordinates } };

@@ -31,8 +31,9 @@ export function getPathAttributes(
   // bright in both themes, and its edge carries the contrast.
   const isLuminous = fill === 'yellow' && (isTinted || stroke !== fill);
   const edge = stroke ?? (isLuminous && !isTinted ? fill : undefined);
+  const fillColors = isLuminous ? PALETTES.dark : colors;
   return {
-    fill: fill ? (isLuminous ? PALETTES.dark : colors)[fill] : 'none',
+    fill: fill ? fillColors[fill] : 'none',
     stroke: edge ? colors[edge] : 'none',
     strokeWidth: stroke ? strokeWidth : LUMINOUS_EDGE_WIDTH,
     strokeDasharray: dash && dashArrays[dash].join(' '),

@@ -1,6 +1,7 @@
 import {
   type ColorToken,
   Dots,
+  getTriangleWave,
   Group,
   interpolateNumber,
   type Point,
@@ -8,8 +9,6 @@ import {
   Rect,
   scatterPoints,
 } from '@/components/diagrams/kit';
-
-import { getTriangleWave } from './getTriangleWave';
 
 type GasCylinderProps = {
   /** The center of the closed end. */
@@ -27,6 +26,7 @@ type GasCylinderProps = {
 };
 
 export const PISTON_THICKNESS = 12;
+const MOLECULE_COUNT = 22;
 
 export function GasCylinder({
   at,
@@ -38,10 +38,16 @@ export function GasCylinder({
   phase = 0,
   axialPhase = phase,
 }: GasCylinderProps) {
-  const molecules = scatterPoints([0, 0], [1, 1], 22, 3).map(([offsetX, offsetY], index): Point => [
-    interpolateNumber(5, gasLength - 3, getTriangleWave(offsetX + (1 + (index % 2)) * axialPhase)),
-    interpolateNumber(5 - radius, radius - 5, getTriangleWave(offsetY + (1 + (index % 3)) * phase)),
-  ]);
+  const startOffsets = scatterPoints([0, 0], [1, 1], MOLECULE_COUNT, 3);
+  const molecules = startOffsets.map(([offsetX, offsetY], index): Point => {
+    // Integer speeds make the loop seamless.
+    const axialSpeed = 1 + (index % 2);
+    const transverseSpeed = 1 + (index % 3);
+    return [
+      interpolateNumber(5, gasLength - 3, getTriangleWave(offsetX + axialSpeed * axialPhase)),
+      interpolateNumber(5 - radius, radius - 5, getTriangleWave(offsetY + transverseSpeed * phase)),
+    ];
+  });
   return (
     <Group at={at} angle={angle}>
       <Rect from={[0, -radius]} to={[gasLength, radius]} tint={color} cornerRadius={0} />

@@ -2,12 +2,13 @@ import { createRing, Dots, Group, movePoint, type Point } from '@/components/dia
 
 import { GOLDEN_ANGLE } from './goldenAngle';
 
-const MAX_RING_COUNT = 4;
+/** Up to this many nucleons form a ring; more fill a disk. */
+const MAX_RING_NUCLEON_COUNT = 4;
 const ORIGIN: Point = [0, 0];
 
 function packNucleons(count: number, nucleonRadius: number): Point[] {
   if (count === 1) return [ORIGIN];
-  if (count <= MAX_RING_COUNT)
+  if (count <= MAX_RING_NUCLEON_COUNT)
     return createRing(ORIGIN, nucleonRadius / Math.sin(Math.PI / count), count, 60);
   // Sorting by x makes evenly spaced indexes spread over the whole disk.
   return Array.from({ length: count }, (_, index) =>
@@ -33,6 +34,7 @@ export function Nucleus({
 }: NucleusProps) {
   const count = protonCount + neutronCount;
   const points = packNucleons(count, nucleonRadius);
+  // Selects protonCount evenly spaced indexes.
   const isProton = (index: number) => (index * protonCount) % count < protonCount;
   return (
     <Group at={at} opacity={opacity}>

@@ -5,6 +5,7 @@ export function integrateSwing(amplitude: number, cycleCount: number) {
   const stepCount = 200;
   const timeStep = (2 * Math.PI * cycleCount) / stepCount;
   let angle = toRadians(amplitude);
+  // Leapfrog integration: the velocity starts half a step before the release.
   let angularVelocity = (Math.sin(angle) * timeStep) / 2;
   for (let stepIndex = 0; stepIndex < stepCount; stepIndex++) {
     angularVelocity -= Math.sin(angle) * timeStep;

@@ -9,6 +9,8 @@ import {
 /** A conic with one focus at the origin and its periapsis on the positive x axis. */
 export type KeplerOrbit = { semiLatusRectum: number; eccentricity: number };
 
+const NEWTON_ITERATION_COUNT = 8;
+
 export const createEllipticOrbit = (semiMajorAxis: number, eccentricity: number): KeplerOrbit => ({
   semiLatusRectum: semiMajorAxis * (1 - eccentricity ** 2),
   eccentricity,
@@ -33,7 +35,7 @@ export const getOrbitVelocity = ({ eccentricity }: KeplerOrbit, trueAnomaly: num
 export function getTrueAnomaly({ eccentricity }: KeplerOrbit, time: number): number {
   const meanAnomaly = 2 * Math.PI * time;
   let anomaly = meanAnomaly;
-  for (let iteration = 0; iteration < 8; iteration += 1) {
+  for (let iteration = 0; iteration < NEWTON_ITERATION_COUNT; iteration += 1) {
     anomaly -=
       (anomaly - eccentricity * Math.sin(anomaly) - meanAnomaly) /
       (1 - eccentricity * Math.cos(anomaly));
