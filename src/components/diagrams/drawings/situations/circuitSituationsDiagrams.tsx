@@ -234,4 +234,39 @@ export const circuitSituationsDiagrams: Scenes = {
       </>
     ),
   },
+
+  'two-loop-circuit': {
+    description:
+      'Two batteries, each in series with its own resistor, drive currents I sub 1 and I sub 2 up the outer branches of a circuit. These join into I sub 3, which flows down through resistor R sub 3 in the middle. Each current is positive along its arrow.',
+    draw: () => {
+      const [top, bottom] = [30, 240];
+      const middleX = 175;
+      return (
+        <>
+          <WirePair from={[LEFT, top]} to={[RIGHT, bottom]} />
+          {[LEFT, RIGHT].map((x, index) => (
+            <Group key={x}>
+              <Battery
+                from={[x, bottom]}
+                to={[x, 150]}
+                color="yellow"
+                label={`$\\mathcal{E}_${index + 1}$`}
+              />
+              <Resistor from={[x, 150]} to={[x, 80]} color="link" label={`$R_${index + 1}$`} />
+              <Wire
+                points={[
+                  [x, 80],
+                  [x, top],
+                ]}
+              />
+              <CurrentMarker at={[x, 58]} angle={90} label={`$I_${index + 1}$`} />
+            </Group>
+          ))}
+          <Resistor from={[middleX, top]} to={[middleX, bottom]} color="link" label="$R_3$" />
+          <CurrentMarker at={[middleX, 58]} angle={-90} label="$I_3$" />
+          <Dots points={[top, bottom].map((y) => [middleX, y])} radius={4.5} color="muted" />
+        </>
+      );
+    },
+  },
 };

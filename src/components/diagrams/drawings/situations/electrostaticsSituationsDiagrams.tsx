@@ -3,6 +3,7 @@ import {
   Ball,
   Battery,
   Callout,
+  Capacitor,
   Charge,
   Circle,
   createRange,
@@ -17,6 +18,7 @@ import {
   type Point,
   Rect,
   type Scenes,
+  Wire,
 } from '@/components/diagrams/kit';
 
 import { Cuboid } from '../shared/Cuboid';
@@ -171,6 +173,54 @@ export const electrostaticsSituationsDiagrams: Scenes = {
           <Arrow from={fieldPoint} length={26} angle={0} color="yellow" label="$E$" />
           <Dots points={[center, fieldPoint]} color="foreground" />
           <Label at={[136, 166]} text="$Q,\ V$" color="coral" />
+        </>
+      );
+    },
+  },
+
+  'series-capacitors': {
+    description:
+      'A battery of voltage V charges capacitors C sub 1 and C sub 2 in series. Each holds the same charge Q, and their voltages V sub 1 and V sub 2 add up to V.',
+    draw: () => {
+      const [left, top, right, bottom] = [34, 96, 316, 208];
+      const halfSpan = (right - left) / 4;
+      return (
+        <>
+          {[left, right].map((x) => (
+            <Wire
+              key={x}
+              points={[
+                [x, top],
+                [x, bottom],
+              ]}
+            />
+          ))}
+          <Battery
+            from={[right, bottom]}
+            to={[left, bottom]}
+            color="yellow"
+            label="$V$"
+            labelSide="below"
+          />
+          {[left + halfSpan, right - halfSpan].map((x, index) => (
+            <Group key={x} at={[x, top]}>
+              <Capacitor
+                from={[-halfSpan, 0]}
+                to={[halfSpan, 0]}
+                color="link"
+                label={`$C_${index + 1}$`}
+                labelSide="below"
+              />
+              <Label at={[-28, -17]} text="$+Q$" color="coral" />
+              <Label at={[28, -17]} text="$-Q$" color="blue" />
+              <Dimension
+                from={[-48, -44]}
+                to={[48, -44]}
+                color="yellow"
+                label={`$V_${index + 1}$`}
+              />
+            </Group>
+          ))}
         </>
       );
     },

@@ -366,4 +366,66 @@ export const forceSituationsDiagrams: Scenes = {
       );
     },
   },
+
+  'incline-pulley': {
+    description:
+      'A hanging mass m sub 2 pulls a block m sub 1 up a slope of angle theta by a string over a pulley at the top. Tension T pulls on both. The acceleration a is positive when the block moves up the slope.',
+    draw: () => {
+      const foot: Point = [24, 244];
+      const slope = 34;
+      const pulleyRadius = 20;
+      const top = movePoint(foot, 256, slope);
+      const pulley = movePoint(top, 30, slope);
+      // The block's center is one pulley radius above the slope, so the string is parallel to it.
+      const getStringPoint = (contact: Point) => movePoint(contact, pulleyRadius, slope + 90);
+      const block = getStringPoint(movePoint(foot, 140, slope));
+      const hook: Point = [pulley[0] + pulleyRadius, 184];
+      return (
+        <>
+          <Line from={top} to={pulley} color="muted" strokeWidth={5} />
+          <Incline foot={foot} top={top} />
+          <AngleArc at={foot} angles={[0, slope]} radius={48} label="$\theta$" />
+          <Pulley at={pulley} radius={pulleyRadius} />
+          <Line from={block} to={getStringPoint(pulley)} color="muted" />
+          <Line from={[hook[0], pulley[1]]} to={hook} color="muted" />
+          <Arrow
+            from={movePoint(block, 28, slope)}
+            length={52}
+            angle={slope}
+            color="blue"
+            label="$T$"
+            labelAt={0.7}
+          />
+          <Arrow
+            from={hook}
+            length={52}
+            angle={90}
+            color="blue"
+            label="$T$"
+            labelAt={0.7}
+            labelSide="right"
+          />
+          <Block at={block} height={38} angle={slope} label="$m_1$" />
+          <Block at={movePoint(hook, 21, -90)} width={46} height={42} label="$m_2$" />
+          <Arrow
+            from={[86, 128]}
+            length={46}
+            angle={slope}
+            color="yellow"
+            label="$a$"
+            labelAt={0.5}
+          />
+          <Arrow
+            from={[322, 186]}
+            length={46}
+            angle={-90}
+            color="yellow"
+            label="$a$"
+            labelAt={0}
+            labelSide="above"
+          />
+        </>
+      );
+    },
+  },
 };

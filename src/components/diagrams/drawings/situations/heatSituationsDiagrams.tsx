@@ -13,6 +13,7 @@ import {
   Dots,
   Ellipse,
   Flame,
+  getMidpoint,
   getProgress,
   Ground,
   Group,
@@ -26,6 +27,7 @@ import {
   PlotCurve,
   PlotPoint,
   type Point,
+  Polygon,
   Rect,
   rotatePoint,
   type Scenes,
@@ -45,6 +47,15 @@ function IceCube({ at, angle }: { at: Point; angle?: number }) {
     </Group>
   );
 }
+
+/** Each stage runs between two points [heat, temperature in °C]. The heats are not to scale. */
+const WATER_HEATING_STAGES = [
+  { name: 'Ice', start: [0, -40], end: [1.5, 0], color: 'coral', side: 'above' },
+  { name: 'Melting', start: [1.5, 0], end: [3.4, 0], color: 'blue', side: 'below' },
+  { name: 'Water', start: [3.4, 0], end: [5.5, 100], color: 'coral', side: 'above-left' },
+  { name: 'Boiling', start: [5.5, 100], end: [8.7, 100], color: 'blue', side: 'below' },
+  { name: 'Steam', start: [8.7, 100], end: [10, 150], color: 'coral', side: 'above-left' },
+] as const;
 
 export const heatSituationsDiagrams: Scenes = {
   'electric-kettle': {
@@ -253,6 +264,56 @@ export const heatSituationsDiagrams: Scenes = {
           <Label at={[198, 48]} side="left" text="$m,\ c$" color="foreground" />
           <Label at={[314, 54]} text="$Q$" color="coral" />
           <Label at={[314, 82]} text="$\Delta T$" color="coral" />
+        </>
+      );
+    },
+  },
+
+  'ice-to-steam': {
+    description:
+      'A graph of temperature against heat added, from T sub 1 to T sub 2. Heat Q sub 1 warms ice, Q sub 2 melts it, Q sub 3 warms the water, Q sub 4 boils it and Q sub 5 warms the steam. The temperature stays the same during melting and boiling.',
+    draw: () => {
+      // The y axis starts at axisTemperature, in °C, which keeps the x axis below the whole curve.
+      const axisTemperature = -90;
+      const getY = (temperature: number) => temperature - axisTemperature;
+      const plot = createPlot({ x: [0, 10], y: [0, getY(150)], left: 66, right: 316, bottom: 226 });
+      const toCanvas = ([heat, temperature]: Point) => plot.toCanvas(heat, getY(temperature));
+      return (
+        <>
+          {WATER_HEATING_STAGES.map(({ name, start, end, color, side }, index) => {
+            const [from, to] = [start, end].map(toCanvas);
+            const [baseStart, baseEnd] = [start, end].map(([heat]) => plot.toCanvas(heat, 0));
+            return (
+              <Group key={name}>
+                <Polygon points={[baseStart, from, to, baseEnd]} tint={color} />
+                <Line from={from} to={to} color={color} strokeWidth={3} />
+                <Label
+                  at={getMidpoint(from, to)}
+                  side={side}
+                  gap={11}
+                  text={name}
+                  color="foreground"
+                />
+                <Label
+                  at={getMidpoint(baseStart, baseEnd)}
+                  side="above"
+                  text={`$Q_${index + 1}$`}
+                  color="foreground"
+                />
+              </Group>
+            );
+          })}
+          <Axes
+            plot={plot}
+            xLabel="Heat added (not to scale)"
+            yLabel="Temperature"
+            yTicks={[
+              [getY(-40), '$T_1$'],
+              [getY(0), '0 °C'],
+              [getY(100), '100 °C'],
+              [getY(150), '$T_2$'],
+            ]}
+          />
         </>
       );
     },

@@ -7,11 +7,14 @@ import {
   cosDegrees,
   Curve,
   Dimension,
+  Dot,
   Ground,
   Group,
+  intersectLines,
   Label,
   Line,
   Lines,
+  movePoint,
   Person,
   type Point,
   Rect,
@@ -20,12 +23,19 @@ import {
   tanDegrees,
 } from '@/components/diagrams/kit';
 
+import { Boat } from '../shared/Boat';
 import { PositiveDirection } from '../shared/PositiveDirection';
 
 /** `speed` is the length of the velocity arrow. */
 const TRIP_PARTS = [
   { start: 24, end: 148, speed: 44, color: 'blue' },
   { start: 148, end: 326, speed: 88, color: 'link' },
+] as const;
+
+/** `speed` and `acceleration` are the lengths of their arrows. */
+const VEHICLES = [
+  { x: 78, speed: 100, acceleration: 30, color: 'brand' },
+  { x: 272, speed: 46, acceleration: 56, color: 'blue' },
 ] as const;
 
 export const kinematicsSituationsDiagrams: Scenes = {
@@ -242,5 +252,88 @@ export const kinematicsSituationsDiagrams: Scenes = {
         <Dimension from={[294, 218]} to={[54, 218]} color="foreground" label="$d_\mathrm{total}$" />
       </>
     ),
+  },
+
+  'two-vehicles': {
+    description:
+      'Two cars start a distance d apart on one road. The rear one has velocity u sub 1 and acceleration a sub 1, and the front one has u sub 2 and a sub 2. Forward is positive.',
+    draw: () => (
+      <>
+        <PositiveDirection at={[24, 36]} />
+        <Ground from={[18, 196]} to={[332, 196]} />
+        {VEHICLES.map(({ x, speed, acceleration, color }, index) => (
+          <Group key={x} at={[x, 196]}>
+            <Car at={[0, 0]} scale={1.25} color={color} />
+            <Arrow
+              from={[-speed / 2, -58]}
+              length={speed}
+              angle={0}
+              color="teal"
+              label={`$u_${index + 1}$`}
+              labelAt={0.5}
+            />
+            <Arrow
+              from={[-acceleration / 2, -102]}
+              length={acceleration}
+              angle={0}
+              color="yellow"
+              label={`$a_${index + 1}$`}
+              labelAt={0.5}
+            />
+          </Group>
+        ))}
+        <Dimension from={[VEHICLES[1].x, 224]} to={[VEHICLES[0].x, 224]} color="link" label="$d$" />
+      </>
+    ),
+  },
+
+  'river-crossing': {
+    description:
+      'Seen from above, a boat heads at speed v sub b and an angle theta upstream of straight across a river of width w. The current v sub c adds to this to give its velocity v, and it lands a distance x downstream.',
+    draw: () => {
+      const [farBankY, nearBankY] = [52, 236];
+      const start: Point = [150, nearBankY];
+      const opposite: Point = [start[0], farBankY];
+      const heading = 90 + 26;
+      const headingTip = movePoint(start, 146, heading);
+      const velocityTip = movePoint(headingTip, 148, 0);
+      const landing = intersectLines(start, velocityTip, opposite, [0, farBankY]);
+      return (
+        <>
+          <Rect
+            from={[18, farBankY]}
+            to={[332, nearBankY]}
+            cornerRadius={0}
+            tint="blue"
+            opacity={0.6}
+          />
+          <Ground from={[332, farBankY]} to={[18, farBankY]} />
+          <Ground from={[18, nearBankY]} to={[332, nearBankY]} />
+          <Line from={start} to={opposite} dash="dotted" strokeWidth={1.5} />
+          <Line from={velocityTip} to={landing} color="teal" dash="dashed" strokeWidth={1.5} />
+          <AngleArc at={start} angles={[90, heading]} radius={68} label="$\theta$" />
+          <Arrow from={start} to={headingTip} color="link" label="$v_b$" labelAt={0.65} />
+          <Arrow
+            from={headingTip}
+            to={velocityTip}
+            color="foreground"
+            label="$v_c$"
+            labelAt={0.65}
+          />
+          <Arrow
+            from={start}
+            to={velocityTip}
+            color="teal"
+            label="$v$"
+            labelAt={0.6}
+            labelSide="below-right"
+          />
+          <Boat at={start} angle={heading} />
+          <Dot at={landing} color="teal" />
+          <Dimension from={opposite} to={landing} offset={18} color="foreground" label="$x$" />
+          <Dimension from={[316, nearBankY]} to={[316, farBankY]} color="foreground" label="$w$" />
+        </>
+      );
+    },
   },
 };

@@ -13,6 +13,7 @@ import {
   Ellipse,
   getAngle,
   Group,
+  intersectLines,
   Label,
   Lens,
   Line,
@@ -43,6 +44,16 @@ const SLIT: Point = [84, AXIS_Y];
 const SCREEN_X = 258;
 const OBJECT_HEIGHT = 54;
 const GLASS_INDEX = 1.5;
+
+/** The tip of the real image that a converging lens at `lensX` forms of an object on its left. */
+function getImageTip(objectTip: Point, lensX: number, focalLength: number): Point {
+  const objectDistance = lensX - objectTip[0];
+  const imageDistance = getImageDistance(focalLength, objectDistance);
+  return [
+    lensX + imageDistance,
+    AXIS_Y + ((AXIS_Y - objectTip[1]) * imageDistance) / objectDistance,
+  ];
+}
 
 type ObjectAndImageProps = { x: number; objectTip: Point; imageTip: Point };
 
@@ -131,12 +142,9 @@ export const opticsSituationsDiagrams: Scenes = {
       'An object of height h sub o stands a distance d sub o before a converging lens of focal length f. Its rays meet behind the lens in a real, inverted image, so d sub i is positive and h sub i is negative.',
     draw: () => {
       const lensX = 186;
-      const objectDistance = 140;
       const focalLength = 60;
-      const imageDistance = getImageDistance(focalLength, objectDistance);
-      const imageHeight = (OBJECT_HEIGHT * imageDistance) / objectDistance;
-      const objectTip: Point = [lensX - objectDistance, AXIS_Y - OBJECT_HEIGHT];
-      const imageTip: Point = [lensX + imageDistance, AXIS_Y + imageHeight];
+      const objectTip: Point = [46, AXIS_Y - OBJECT_HEIGHT];
+      const imageTip = getImageTip(objectTip, lensX, focalLength);
       return (
         <>
           <Lens at={[lensX, AXIS_Y]} kind="converging" height={150} />
@@ -529,6 +537,64 @@ export const opticsSituationsDiagrams: Scenes = {
           <Label at={[268, 211]} text="$E,\ A$" color="coral" />
           <Dimension from={[48, 196]} to={[48, 56]} label="$h$" />
           <Dimension from={[268, 236]} to={[96, 236]} label="$x$" />
+        </>
+      );
+    },
+  },
+
+  'two-lenses': {
+    description:
+      'An object stands a distance d sub o before a converging lens of focal length f sub 1, which forms an inverted image. A second lens of focal length f sub 2, a distance L behind the first, turns that into an upright image a distance d sub i behind itself.',
+    draw: () => {
+      const first = { x: 100, focalLength: 34, label: '$f_1$' };
+      const second = { x: 232, focalLength: 38, label: '$f_2$' };
+      const objectTip: Point = [28, AXIS_Y - 34];
+      const firstImageTip = getImageTip(objectTip, first.x, first.focalLength);
+      const finalImageTip = getImageTip(firstImageTip, second.x, second.focalLength);
+      const traceRay = (entryY: number) => {
+        const entry: Point = [first.x, entryY];
+        const exit = intersectLines(entry, firstImageTip, [second.x, 0], [second.x, AXIS_Y]);
+        return [objectTip, entry, exit, finalImageTip];
+      };
+      const arrows = [
+        { tip: objectTip, color: 'link' },
+        { tip: firstImageTip, color: 'teal' },
+        { tip: finalImageTip, color: 'coral' },
+      ] as const;
+      return (
+        <>
+          <Line from={[16, AXIS_Y]} to={[334, AXIS_Y]} strokeWidth={1} />
+          {[first, second].map(({ x, focalLength, label }) => (
+            <Group key={x} at={[x, AXIS_Y]}>
+              <Lens at={[0, 0]} kind="converging" height={156} />
+              <Dots
+                points={[-focalLength, focalLength].map((offset) => [offset, 0])}
+                color="blue"
+              />
+              <Label at={[0, -94]} text={label} color="blue" />
+            </Group>
+          ))}
+          {[AXIS_Y, firstImageTip[1]].map((entryY) => (
+            <Ray key={entryY} points={traceRay(entryY)} arrowsAt={[0.08, 0.57]} strokeWidth={1.5} />
+          ))}
+          {arrows.map(({ tip, color }) => (
+            <Arrow key={color} from={[tip[0], AXIS_Y]} to={tip} color={color} strokeWidth={4} />
+          ))}
+          <Label
+            at={[firstImageTip[0], AXIS_Y]}
+            side="above"
+            gap={10}
+            text="Image 1"
+            color="teal"
+          />
+          <Dimension from={[first.x, 228]} to={[objectTip[0], 228]} color="link" label="$d_o$" />
+          <Dimension from={[second.x, 228]} to={[first.x, 228]} color="foreground" label="$L$" />
+          <Dimension
+            from={[finalImageTip[0], 228]}
+            to={[second.x, 228]}
+            color="coral"
+            label="$d_i$"
+          />
         </>
       );
     },

@@ -2,7 +2,9 @@ import {
   AngleArc,
   Arrow,
   Ball,
+  Block,
   Circle,
+  cosDegrees,
   CurvedArrow,
   Dimension,
   Dot,
@@ -10,6 +12,7 @@ import {
   Ellipse,
   Ground,
   Group,
+  interpolatePoint,
   Label,
   Line,
   Lines,
@@ -132,7 +135,7 @@ export const rotationSituationsDiagrams: Scenes = {
             angle={polarAngle + 180}
             color="coral"
             label="$F$"
-            labelAt={0.6}
+            labelAt={0.9}
             labelSide="below-right"
           />
           <Arrow
@@ -314,7 +317,7 @@ export const rotationSituationsDiagrams: Scenes = {
           <Group key={x} at={[x, 214]}>
             <Line from={[0, -190]} to={[0, 0]} dash="dotted" strokeWidth={1.5} />
             <Path d={legs} color="muted" strokeWidth={9} />
-            <Path d="M0 -96V-64" color="brand" strokeWidth={22} />
+            <Path d="M0 -96V-64" color="coral" strokeWidth={22} />
             <Path d={arms} color="link" strokeWidth={8} />
             <Dot at={[0, -122]} radius={12} color="link" />
             <SpinArrow at={[0, -160]} radius={34} angles={spinAngles} />
@@ -361,5 +364,109 @@ export const rotationSituationsDiagrams: Scenes = {
         <Line from={[209, 42]} to={[209, 70]} dash="dotted" strokeWidth={1.5} />
       </>
     ),
+  },
+
+  'conical-pendulum': {
+    description:
+      'A bob of mass m on a string of length L moves at speed v around a level circle of radius r. The string makes an angle theta with the vertical and pulls with tension F sub T, whose upward part balances the weight.',
+    draw: () => {
+      const pivot: Point = [170, 26];
+      const angle = 36;
+      const bob = movePoint(pivot, 190, angle - 90);
+      const center: Point = [pivot[0], bob[1]];
+      const radius = bob[0] - center[0];
+      const minorRadius = 0.3 * radius;
+      const weight = 54;
+      return (
+        <>
+          <Ground from={[230, 26]} to={[110, 26]} />
+          <Ellipse at={center} radiusX={radius} radiusY={minorRadius} color="link" dash="dashed" />
+          <Line from={pivot} to={center} dash="dotted" strokeWidth={1.5} />
+          <AngleArc at={pivot} angles={[-90, angle - 90]} radius={50} label="$\theta$" />
+          <Line from={pivot} to={bob} color="muted" />
+          <Label
+            at={interpolatePoint(pivot, bob, 0.35)}
+            side="above-right"
+            text="$L$"
+            color="foreground"
+          />
+          <Dimension from={center} to={bob} color="foreground" label="$r$" />
+          <Arrow
+            from={bob}
+            length={weight / cosDegrees(angle)}
+            angle={angle + 90}
+            color="blue"
+            label="$F_T$"
+            labelAt={0.8}
+            labelSide="above-right"
+          />
+          <Arrow from={bob} length={weight} angle={-90} color="coral" label="$mg$" labelAt={0.75} />
+          <Arrow
+            from={movePoint(center, minorRadius, -90)}
+            length={64}
+            angle={0}
+            color="teal"
+            label="$v$"
+            labelAt={0.5}
+            labelSide="below"
+          />
+          <Ball at={bob} radius={16} color="brand" label="$m$" />
+        </>
+      );
+    },
+  },
+
+  'mass-unwinding-wheel': {
+    description:
+      'A mass m hangs from a cord wound on a wheel of radius R and moment of inertia I. The tension T pulls up on the mass and down on the rim. The mass falls with acceleration a, and the wheel has angular acceleration alpha.',
+    draw: () => {
+      const axle: Point = [148, 86];
+      const radius = 56;
+      const rim = movePoint(axle, radius, 0);
+      const hook: Point = [rim[0], 204];
+      const tension = {
+        length: 46,
+        color: 'blue',
+        label: '$T$',
+        labelAt: 0.6,
+        labelSide: 'right',
+      } as const;
+      return (
+        <>
+          <Ground from={[36, 46]} to={[36, 126]} />
+          <Line from={[38, axle[1]]} to={axle} strokeWidth={5} />
+          <Circle
+            at={axle}
+            radius={radius}
+            fill="panel"
+            tint="link"
+            color="muted"
+            strokeWidth={3}
+          />
+          <Line from={rim} to={hook} color="muted" />
+          <Dimension from={axle} to={rim} color="foreground" label="$R$" />
+          <Dot at={axle} radius={6} />
+          <Label at={movePoint(axle, 32, 230)} text="$I$" color="foreground" />
+          <CurvedArrow
+            at={axle}
+            radius={radius + 14}
+            angles={[66, 14]}
+            color="yellow"
+            label="$\alpha$"
+          />
+          <Arrow from={rim} angle={-90} {...tension} />
+          <Arrow from={hook} angle={90} {...tension} />
+          <Block at={movePoint(hook, 20, -90)} label="$m$" />
+          <Arrow
+            from={[262, 198]}
+            length={50}
+            angle={-90}
+            color="yellow"
+            label="$a$"
+            labelAt={0.5}
+          />
+        </>
+      );
+    },
   },
 };
