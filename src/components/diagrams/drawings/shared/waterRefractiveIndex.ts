@@ -1,0 +1,1 @@
+export const WATER_REFRACTIVE_INDEX = 1.33;
