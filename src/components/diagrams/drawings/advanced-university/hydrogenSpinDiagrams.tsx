@@ -60,7 +60,6 @@ const ORBITALS: Orbital[] = [
   },
 ];
 
-/** A cone about the vertical axis, with its apex at the origin. */
 type ConeSize = { radius: number; height: number };
 
 const SPIN_CONE: ConeSize = { radius: 66, height: 92 };
@@ -71,6 +70,7 @@ const getRimPoint = ({ radius, height }: ConeSize, azimuth: number): Point => [
   -height - DEPTH_SCALE * radius * sinDegrees(azimuth),
 ];
 
+/** A cone about the vertical axis, with its apex at the origin. */
 function Cone(size: ConeSize) {
   const farRim = samplePoints((azimuth) => getRimPoint(size, azimuth), [-12, 192], 35);
   return (

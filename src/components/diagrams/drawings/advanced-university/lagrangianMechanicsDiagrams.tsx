@@ -309,7 +309,7 @@ export const lagrangianMechanicsDiagrams: Scenes = {
       return (
         <Group at={[175, 148]}>
           <Line from={[0, -132]} to={[0, 108]} dash="dashed" strokeWidth={1.5} />
-          <SpinArrow at={[0, -120]} radius={28} angles={[130, 390]} />
+          <SpinArrow at={[0, -120]} radius={28} angles={[110, 345]} />
           <Label at={[34, -118]} text="$\omega$" side="right" color="teal" />
           <Ellipse
             at={[0, depth]}

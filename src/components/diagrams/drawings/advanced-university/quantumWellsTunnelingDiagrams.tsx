@@ -433,7 +433,6 @@ export const quantumWellsTunnelingDiagrams: Scenes = {
       'Transmission against energy. The exponential estimate shoots up to one at the top of the barrier. The exact curve is still low there, and ripples below one at higher energies.',
     draw: () => {
       const plot = createPlot({ x: [0, 3], y: [0, 1.02], left: 40, bottom: 216 });
-      // The width is in units of ħ/√(2mU₀), and energy is E/U₀.
       const width = 5;
       return (
         <>

@@ -103,15 +103,15 @@ export const energySituationsDiagrams: Scenes = {
           ].map(({ at, length, label }) => (
             <Group key={label} at={at}>
               <Arrow
-                from={[22, -20]}
+                from={[22, -16]}
                 length={length}
                 angle={0}
                 color="teal"
                 label={label}
                 labelAt={0.6}
               />
-              <CoasterCar at={[0, 0]} angle={0} scale={1.4} />
-              <Label at={[0, -19]} text="$m$" color="onBrand" />
+              <CoasterCar at={[0, 3]} angle={0} scale={1.4} />
+              <Label at={[0, -16]} text="$m$" color="onBrand" />
             </Group>
           ))}
         </>

@@ -369,7 +369,7 @@ export const forceSituationsDiagrams: Scenes = {
 
   'incline-pulley': {
     description:
-      'A hanging mass m sub 2 pulls a block m sub 1 up a slope of angle theta by a string over a pulley at the top. Tension T pulls on both. The acceleration a is positive when the block moves up the slope.',
+      'A hanging mass m sub 2 pulls a block m sub 1 up a slope of angle theta by a string over a pulley at the top. Tension T pulls on both, and friction f points down the slope. The acceleration a is positive when the block moves up the slope.',
     draw: () => {
       const foot: Point = [24, 244];
       const slope = 34;
@@ -404,6 +404,13 @@ export const forceSituationsDiagrams: Scenes = {
             label="$T$"
             labelAt={0.7}
             labelSide="right"
+          />
+          <Arrow
+            from={movePoint(block, -28, slope)}
+            length={26}
+            angle={slope + 180}
+            color="teal"
+            label="$f$"
           />
           <Block at={block} height={38} angle={slope} label="$m_1$" />
           <Block at={movePoint(hook, 21, -90)} width={46} height={42} label="$m_2$" />

@@ -51,9 +51,9 @@ function IceCube({ at, angle }: { at: Point; angle?: number }) {
 /** Each stage runs between two points [heat, temperature in °C]. The heats are not to scale. */
 const WATER_HEATING_STAGES = [
   { name: 'Ice', start: [0, -40], end: [1.5, 0], color: 'coral', side: 'above' },
-  { name: 'Melting', start: [1.5, 0], end: [3.4, 0], color: 'blue', side: 'below' },
-  { name: 'Water', start: [3.4, 0], end: [5.5, 100], color: 'coral', side: 'above-left' },
-  { name: 'Boiling', start: [5.5, 100], end: [8.7, 100], color: 'blue', side: 'below' },
+  { name: 'Melting', start: [1.5, 0], end: [3.7, 0], color: 'blue', side: 'below' },
+  { name: 'Water', start: [3.7, 0], end: [5.6, 100], color: 'coral', side: 'above-left' },
+  { name: 'Boiling', start: [5.6, 100], end: [8.7, 100], color: 'blue', side: 'below' },
   { name: 'Steam', start: [8.7, 100], end: [10, 150], color: 'coral', side: 'above-left' },
 ] as const;
 
@@ -271,7 +271,7 @@ export const heatSituationsDiagrams: Scenes = {
 
   'ice-to-steam': {
     description:
-      'A graph of temperature against heat added, from T sub 1 to T sub 2. Heat Q sub 1 warms ice, Q sub 2 melts it, Q sub 3 warms the water, Q sub 4 boils it and Q sub 5 warms the steam. The temperature stays the same during melting and boiling.',
+      'A graph of temperature against heat added. Heat Q sub 1 warms ice from T sub i, and Q sub 2 melts it at zero degrees Celsius. Q sub 3 warms the water through T sub w to its boiling point T sub b, Q sub 4 boils it, and Q sub 5 warms the steam to T sub s.',
     draw: () => {
       // The y axis starts at axisTemperature, in °C, which keeps the x axis below the whole curve.
       const axisTemperature = -90;
@@ -308,10 +308,11 @@ export const heatSituationsDiagrams: Scenes = {
             xLabel="Heat added (not to scale)"
             yLabel="Temperature"
             yTicks={[
-              [getY(-40), '$T_1$'],
+              [getY(-40), '$T_i$'],
               [getY(0), '0 °C'],
-              [getY(100), '100 °C'],
-              [getY(150), '$T_2$'],
+              [getY(50), '$T_w$'],
+              [getY(100), '$T_b$'],
+              [getY(150), '$T_s$'],
             ]}
           />
         </>

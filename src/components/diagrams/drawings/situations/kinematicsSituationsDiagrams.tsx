@@ -8,6 +8,7 @@ import {
   Curve,
   Dimension,
   Dot,
+  getAngle,
   Ground,
   Group,
   intersectLines,
@@ -294,7 +295,7 @@ export const kinematicsSituationsDiagrams: Scenes = {
       const [farBankY, nearBankY] = [52, 236];
       const start: Point = [150, nearBankY];
       const opposite: Point = [start[0], farBankY];
-      const heading = 90 + 26;
+      const heading = 116;
       const headingTip = movePoint(start, 146, heading);
       const velocityTip = movePoint(headingTip, 148, 0);
       const landing = intersectLines(start, velocityTip, opposite, [0, farBankY]);
@@ -312,6 +313,13 @@ export const kinematicsSituationsDiagrams: Scenes = {
           <Line from={start} to={opposite} dash="dotted" strokeWidth={1.5} />
           <Line from={velocityTip} to={landing} color="teal" dash="dashed" strokeWidth={1.5} />
           <AngleArc at={start} angles={[90, heading]} radius={68} label="$\theta$" />
+          <AngleArc
+            at={start}
+            angles={[getAngle(start, landing), 90]}
+            radius={56}
+            color="teal"
+            label="$\phi$"
+          />
           <Arrow from={start} to={headingTip} color="link" label="$v_b$" labelAt={0.65} />
           <Arrow
             from={headingTip}

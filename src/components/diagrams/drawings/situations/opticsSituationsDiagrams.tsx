@@ -33,6 +33,7 @@ import {
 } from '@/components/diagrams/kit';
 
 import { FieldWave } from '../shared/FieldWave';
+import { getAiryIntensity } from '../shared/getAiryIntensity';
 import { getImageDistance } from '../shared/getImageDistance';
 import { getRefractedAngle } from '../shared/getRefractedAngle';
 import { getSincSquared } from '../shared/getSincSquared';
@@ -354,6 +355,10 @@ export const opticsSituationsDiagrams: Scenes = {
       ] as const;
       const sourceOffset = 36;
       const imageOffset = (sourceOffset * (imageX - lens[0])) / (lens[0] - sourceX);
+      // At Rayleigh's limit, each image lies on the first zero of the other's Airy pattern.
+      const firstZero = 1.22 * Math.PI;
+      const getIntensity = (offset: number) =>
+        getAiryIntensity((firstZero * offset) / (2 * imageOffset));
       const halfAngle = toDegrees(Math.atan(sourceOffset / (lens[0] - sourceX)));
       return (
         <>
@@ -379,10 +384,7 @@ export const opticsSituationsDiagrams: Scenes = {
                 />
                 <Star at={source} radius={7} color={color} />
                 <Curve
-                  getPoint={(y) => [
-                    imageX + 36 * getSincSquared((Math.PI * (y - imageY)) / (2 * imageOffset)),
-                    y,
-                  ]}
+                  getPoint={(y) => [imageX + 36 * getIntensity(y - imageY), y]}
                   range={[46, 206]}
                   color={color}
                   strokeWidth={2}

@@ -10,6 +10,7 @@ import {
   Dot,
   Dots,
   Ellipse,
+  getMidpoint,
   Ground,
   Group,
   interpolatePoint,
@@ -383,6 +384,7 @@ export const rotationSituationsDiagrams: Scenes = {
           <Ellipse at={center} radiusX={radius} radiusY={minorRadius} color="link" dash="dashed" />
           <Line from={pivot} to={center} dash="dotted" strokeWidth={1.5} />
           <AngleArc at={pivot} angles={[-90, angle - 90]} radius={50} label="$\theta$" />
+          <Label at={getMidpoint(pivot, center)} side="left" text="$h$" />
           <Line from={pivot} to={bob} color="muted" />
           <Label
             at={interpolatePoint(pivot, bob, 0.35)}

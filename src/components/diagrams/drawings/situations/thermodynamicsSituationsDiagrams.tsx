@@ -13,7 +13,6 @@ import {
   Line,
   Lines,
   movePoint,
-  Particles,
   Path,
   type Point,
   Rect,
@@ -175,7 +174,10 @@ export const thermodynamicsSituationsDiagrams: Scenes = {
               color="muted"
               strokeWidth={4}
             />
-            <Particles from={[-40, 90]} to={[40, 186]} count={18} seed={5} color={color} />
+            <Dots
+              points={jitterPoints(createGrid([-32, 98], [32, 178], 4, 5), [7, 7])}
+              color={color}
+            />
             <Label at={[0, 246]} text={`$V,\\ T_${index + 1}$`} color={color} />
           </Group>
         ))}
