@@ -10,9 +10,10 @@ import { printVariable } from '@/domain/expression/printSymbol';
 import type { Solution, SolveStep } from '../solution';
 import { HALF_TURN_SYMBOL, isInverseCircularStep, resolveQuadrant } from './angleNotation';
 import { printResultQuantity } from './buildWorkedResult';
-import { createValueLabels } from './createValueLabels';
+import { createValueLabels, printDerivedValue } from './createValueLabels';
 import { printDimensionCheck } from './printDimensionCheck';
 import { printIntermediate, printQuantity } from './printQuantity';
+import { splitSubstitution } from './splitSubstitution';
 import type { WorkedLine } from './workedSolution';
 
 function dropRepetitions(texts: MathText[]): MathText[] {
@@ -26,8 +27,8 @@ export function createLines(role: WorkedLine['role'], texts: MathText[]): Worked
 /** Only the unknown is rounded, and only in `unitId`, the unit that it is shown in. */
 function printStepValues(step: SolveStep, solution: Solution, unitId: string): MathText[] {
   const { variable, siValue } = step;
+  if (variable !== solution.unknown) return [printDerivedValue(variable, siValue, solution)];
   const intermediate = printIntermediate(siValue, variable.siUnit, solution.sigFigs);
-  if (variable !== solution.unknown) return [intermediate];
   const result = printResultQuantity(siValue, variable, unitId, solution.sigFigs);
   const isDirect = unitId === variable.siUnit || (unitId === 'deg' && isInverseCircularStep(step));
   return isDirect ? [result] : [intermediate, result];
@@ -38,17 +39,36 @@ export function listSubstitutedNodes({ rootForm, equation: { sides } }: SolveSte
   return rootForm ? [rootForm.node] : [sides.left, sides.right];
 }
 
-/** `valueLabels` print the operands, and `values` the result in each of its units. */
-export function printSubstitution(step: SolveStep, valueLabels: Labels, values: MathText[]) {
-  const { equation, variable, rootForm } = step;
-  const labels = { ...createSymbolLabels([variable]), ...valueLabels };
-  const symbol = printVariable(variable);
-  if (!rootForm) return [printEquation(equation.sides, labels), joinWithEquals(symbol, ...values)];
-  const substitution = printExpression(resolveQuadrant(rootForm.node, step.scope), {
-    ...labels,
+/**
+ * `valueLabels` print the operands, and `values` the result in each of its units. `sigFigs` lets a
+ * wide substitution be split, and is valid only if every operand is in SI units or degrees.
+ */
+export function printSubstitution(
+  step: SolveStep,
+  valueLabels: Labels,
+  values: MathText[],
+  sigFigs?: number,
+): MathText[] {
+  const { variable, rootForm, siValue } = step;
+  const scope = { ...step.scope, [variable.symbol]: siValue, [HALF_TURN_SYMBOL]: Math.PI };
+  const labels = {
+    ...createSymbolLabels([variable]),
+    ...valueLabels,
     [HALF_TURN_SYMBOL]: printQuantity(180, 'deg'),
-  });
-  return [joinWithEquals(symbol, ...dropRepetitions([substitution, ...values]))];
+  };
+  const sides = listSubstitutedNodes(step)
+    .map((node) => resolveQuadrant(node, scope))
+    .map((node) =>
+      sigFigs === undefined
+        ? { subexpressionLines: [], text: printExpression(node, labels) }
+        : splitSubstitution({ node, labels, scope }, step, sigFigs),
+    );
+  const texts = sides.map((side) => side.text);
+  const symbol = printVariable(variable);
+  const resultLines = rootForm
+    ? [joinWithEquals(symbol, ...dropRepetitions([...texts, ...values]))]
+    : [joinWithEquals(...texts), joinWithEquals(symbol, ...values)];
+  return [...sides.flatMap((side) => side.subexpressionLines), ...resultLines];
 }
 
 /** `steps` are the roots of one equation for one variable. */
@@ -70,6 +90,7 @@ export function buildStepLines(steps: SolveStep[], solution: Solution, unitId: s
       step,
       createValueLabels(listSubstitutedNodes(step), step, solution),
       printStepValues(step, solution, unitId),
+      solution.sigFigs,
     ),
   );
   return {

@@ -20,7 +20,7 @@ it('copies every part of the result card as plain text', () => {
   expect(formatSolutionText(getWorkedSolution(pendulum, 'T', pendulumInputs)).split('\n')).toEqual([
     'Pendulum',
     'T = 1.74 s (before rounding: 1.737305 s)',
-    '3 significant figures. L = 75.0 cm has the fewest figures (3).',
+    '3 significant figures. L = 75.0 cm has the fewest figures.',
     '',
     '1. Start from the formula for T',
     '   T = 2π√(L/g)',
@@ -134,6 +134,14 @@ describe('a chain', () => {
       'a = (1.0 N)/(3.0 kg) = 0.3333 m/s²',
       'N/kg = [m/s²]',
     ]);
+  });
+
+  it('keeps an intermediate angle in degrees', () => {
+    const equationSet = getEquationSet('glancing-collision');
+    const { unknown, inputs } = equationSet.example;
+    const text = formatSolutionText(getWorkedSolution(equationSet, unknown, inputs));
+    expect(text).toMatch(/sin\(\d+\.\d{3}°\)/);
+    expect(text).not.toContain(' rad');
   });
 
   it('typesets every line', () => {

@@ -16,8 +16,8 @@ function explainSigFigs({ limitingKnown, sigFigs }: Solution): Prose {
   const count = quantity.sigFigs ?? sigFigs;
   return createProse(
     joinWithEquals(printVariable(variable), printQuantity(quantity.value, quantity.unitId, count)),
-    ` has the fewest figures (${count})`,
-    count < sigFigs ? `, but at least ${sigFigs} are shown.` : '.',
+    ' has the fewest figures',
+    count < sigFigs ? ` (${count}), but at least ${sigFigs} are shown.` : '.',
   );
 }
 

@@ -6,7 +6,7 @@ import { DIMENSIONLESS_UNIT_ID } from '@/domain/units/unit';
 
 import { createProse, type Prose } from '../prose';
 import type { Known, Solution, SolveStep } from '../solution';
-import { listDegreeKnowns } from './angleNotation';
+import { listDegreeVariables } from './angleNotation';
 import { buildStepLines, createLines } from './buildStepLines';
 import { printConstantValue, printKnownAsTyped, printKnownInSi } from './createValueLabels';
 import type { WorkedStep } from './workedSolution';
@@ -21,9 +21,9 @@ function needsConversion({ variable, quantity }: Known): boolean {
 /** Builds the SI conversions and the list of constants, leaving out a step that has no lines. */
 function buildPreparationSteps(solution: Solution): WorkedStep[] {
   const { knowns, steps, sigFigs } = solution;
-  const degreeKnowns = listDegreeKnowns(solution);
+  const degreeVariables = listDegreeVariables(solution);
   const conversions = knowns
-    .filter((known) => needsConversion(known) && !degreeKnowns.includes(known))
+    .filter((known) => needsConversion(known) && !degreeVariables.includes(known.variable))
     .map((known) =>
       joinWithEquals(
         printVariable(known.variable),

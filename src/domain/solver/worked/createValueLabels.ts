@@ -1,16 +1,19 @@
 import { listNamedNodes, type ExpressionNode } from '@/domain/expression/expressionNode';
 import type { Label, Labels } from '@/domain/expression/layoutRules';
 import type { PhysicalConstant } from '@/domain/units/constants';
+import { convertFromSi } from '@/domain/units/convertUnit';
+import type { Variable } from '@/domain/units/variable';
 
 import type { Known, Solution, SolveStep } from '../solution';
-import { listDegreeKnowns } from './angleNotation';
+import { listDegreeVariables } from './angleNotation';
 import { findExactFigureCount, printIntermediate, printQuantity } from './printQuantity';
 
 const MAX_UNPADDED_FIGURE_COUNT = 6;
 
 /** An exact value has no figure count, so a short one is printed without padding zeros. */
 function printExactValue(value: number, unitId: string, resultSigFigs: number): Label {
-  return findExactFigureCount(value, 1, MAX_UNPADDED_FIGURE_COUNT) === null
+  return Number.isFinite(value) &&
+    findExactFigureCount(value, 1, MAX_UNPADDED_FIGURE_COUNT) === null
     ? printIntermediate(value, unitId, resultSigFigs)
     : printQuantity(value, unitId);
 }
@@ -32,6 +35,12 @@ export function printKnownAsTyped({ quantity }: Known, resultSigFigs: number): L
     : printIntermediate(value, unitId, resultSigFigs, sigFigs);
 }
 
+/** Prints a value that one step of a chain passes to the next. */
+export function printDerivedValue(variable: Variable, siValue: number, solution: Solution): Label {
+  const unitId = listDegreeVariables(solution).includes(variable) ? 'deg' : variable.siUnit;
+  return printIntermediate(convertFromSi(siValue, unitId, variable.kind), unitId, solution.sigFigs);
+}
+
 /** Returns labels that print the value of each known variable and constant of `step`. */
 export function createValueLabels(
   nodes: ExpressionNode[],
@@ -39,9 +48,9 @@ export function createValueLabels(
   solution: Solution,
 ): Labels {
   const { knowns, sigFigs } = solution;
-  const degreeKnowns = listDegreeKnowns(solution);
+  const degreeVariables = listDegreeVariables(solution);
   const printKnown = (known: Known) =>
-    degreeKnowns.includes(known)
+    degreeVariables.includes(known.variable)
       ? printKnownAsTyped(known, sigFigs)
       : printKnownInSi(known, sigFigs);
   const labels: Record<string, Label> = {};
@@ -50,7 +59,7 @@ export function createValueLabels(
     const known = knowns.find((candidate) => candidate.variable === variable);
     labels[variable.symbol] = known
       ? printKnown(known)
-      : printIntermediate(step.scope[variable.symbol], variable.siUnit, sigFigs);
+      : printDerivedValue(variable, step.scope[variable.symbol], solution);
   }
   for (const node of nodes.flatMap(listNamedNodes)) {
     if (node.type === 'constant') labels[node.name] = printConstantValue(node.constant, sigFigs);

@@ -3,7 +3,6 @@ import {
   hasOperator,
   listNamedNodes,
   type ExpressionNode,
-  type NamedNode,
 } from '@/domain/expression/expressionNode';
 import { isTrigonometricCall, type Label } from '@/domain/expression/layoutRules';
 import { joinWithEquals, type MathText } from '@/domain/expression/mathText';
@@ -13,13 +12,9 @@ import { DIMENSIONLESS_UNIT_ID } from '@/domain/units/unit';
 import type { Variable } from '@/domain/units/variable';
 
 import type { SolveStep } from '../solution';
+import { getLeafUnitId } from './inferUnitId';
 
 const ONE: ExpressionNode = { type: 'number', value: 1 };
-
-function getUnitId(node: NamedNode, variables: Variable[]): string {
-  if (node.type === 'constant') return node.constant.unitId;
-  return variables.find(({ symbol }) => symbol === node.name)?.siUnit ?? DIMENSIONLESS_UNIT_ID;
-}
 
 function printUnit(unitId: string): Label {
   if (unitId === DIMENSIONLESS_UNIT_ID) {
@@ -35,7 +30,7 @@ function removePureNumbers(node: ExpressionNode, variables: Variable[]): Express
   const ignoredUnits = [DIMENSIONLESS_UNIT_ID];
   if (isTrigonometricCall(node)) ignoredUnits.push('rad');
   if (hasOperator(node, '^')) ignoredUnits.push('dB');
-  const unitIds = listNamedNodes(node).map((leaf) => getUnitId(leaf, variables));
+  const unitIds = listNamedNodes(node).map((leaf) => getLeafUnitId(leaf, variables));
   if (unitIds.every((unitId) => ignoredUnits.includes(unitId))) return ONE;
 
   const reduceChild = (child: ExpressionNode) => removePureNumbers(child, variables);
@@ -52,7 +47,7 @@ function removePureNumbers(node: ExpressionNode, variables: Variable[]): Express
 function printUnits(node: ExpressionNode, variables: Variable[]): MathText {
   const labels = { ...createSymbolLabels(variables) };
   for (const leaf of listNamedNodes(node)) {
-    const unitId = getUnitId(leaf, variables);
+    const unitId = getLeafUnitId(leaf, variables);
     if (unitId !== DIMENSIONLESS_UNIT_ID) labels[leaf.name] = printUnit(unitId);
   }
   return printExpression(removePureNumbers(node, variables), labels);

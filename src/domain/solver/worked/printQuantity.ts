@@ -7,7 +7,7 @@ import {
 } from '@/domain/units/formatQuantity';
 import { roundDecimal, roundToSigFigs } from '@/domain/units/significantFigures';
 
-const GUARD_FIGURE_COUNT = 2;
+export const GUARD_FIGURE_COUNT = 2;
 // Enough for 293.15 K and 101325 Pa.
 const MAX_EXACT_FIGURE_COUNT = 6;
 const RELATIVE_EXACTNESS_TOLERANCE = 1e-12;

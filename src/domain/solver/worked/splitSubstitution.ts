@@ -1,0 +1,121 @@
+import { evaluateExpression, type Scope } from '@/domain/expression/evaluateExpression';
+import {
+  hasOperator,
+  listChildren,
+  listSymbols,
+  type ExpressionNode,
+} from '@/domain/expression/expressionNode';
+import { isAtomic, type Label, type Labels } from '@/domain/expression/layoutRules';
+import { mapNodes } from '@/domain/expression/mapNodes';
+import { joinWithEquals, type MathText } from '@/domain/expression/mathText';
+import { createSymbolLabels, printExpression } from '@/domain/expression/printExpression';
+import { printTex } from '@/domain/expression/printTex';
+import { substituteSymbols } from '@/domain/expression/substituteSymbols';
+import { roundToSigFigs } from '@/domain/units/significantFigures';
+
+import type { SolveStep } from '../solution';
+import { estimateBrokenWidth, estimateWidth } from './estimateWidth';
+import { inferUnitId } from './inferUnitId';
+import { GUARD_FIGURE_COUNT, printIntermediate } from './printQuantity';
+
+/** In the unit of estimateWidth. It fits the result card of a 360-point phone with large text. */
+const MAX_WIDTH = 33;
+
+/** An expression with the printed and the numeric value of each operand. */
+type Substitution = {
+  node: ExpressionNode;
+  labels: Labels;
+  scope: Scope;
+  /** The expression in the equation's symbols behind each operand that a split introduced. */
+  definitions?: Record<string, ExpressionNode>;
+};
+
+type Split = {
+  subexpression: ExpressionNode;
+  /** `subexpression` in the equation's symbols. */
+  definition: ExpressionNode;
+  value: Label;
+  /** The substitution with `value` in place of `subexpression`. */
+  remainder: Substitution;
+};
+
+const getExcessWidth = (node: ExpressionNode, labels: Labels) =>
+  Math.max(0, estimateBrokenWidth(node, labels) - MAX_WIDTH);
+
+/** Omits the partial sums of a sum and the partial products of a product. */
+function listSubexpressions(node: ExpressionNode): ExpressionNode[] {
+  return listChildren(node).flatMap((child) => {
+    const isPartial =
+      (hasOperator(node, '*') && hasOperator(child, '*')) ||
+      (hasOperator(node, '+', '-') && hasOperator(child, '+', '-') && child === node.left);
+    return [...(isAtomic(child) || isPartial ? [] : [child]), ...listSubexpressions(child)];
+  });
+}
+
+/** Returns null if `subexpression` has no printable value, or if rounding it changes the result. */
+function createSplit(
+  subexpression: ExpressionNode,
+  { node, labels, scope, definitions = {} }: Substitution,
+  step: SolveStep,
+  sigFigs: number,
+): Split | null {
+  if (listSymbols(subexpression).includes(step.variable.symbol)) return null;
+  const definition = substituteSymbols(subexpression, definitions);
+  const unitId = inferUnitId(definition, step);
+  const siValue = evaluateExpression(definition, scope);
+  if (!unitId || !Number.isFinite(siValue)) return null;
+
+  const tex = printTex(subexpression);
+  const name = `subexpression${Object.keys(definitions).length}`;
+  const value = printIntermediate(siValue, unitId, sigFigs);
+  const remainder: Substitution = {
+    node: mapNodes(node, (child) => (printTex(child) === tex ? { type: 'variable', name } : child)),
+    labels: { ...labels, [name]: value },
+    scope: { ...scope, [name]: roundToSigFigs(siValue, sigFigs + GUARD_FIGURE_COUNT) },
+    definitions: { ...definitions, [name]: definition },
+  };
+  const expected = evaluateExpression(node, scope);
+  const error = Math.abs(evaluateExpression(remainder.node, remainder.scope) - expected);
+  const tolerance = (Math.abs(expected) * 10 ** -sigFigs) / 2;
+  return error <= tolerance ? { subexpression, definition, value, remainder } : null;
+}
+
+/** Prefers the split whose two lines exceed MAX_WIDTH least, and then the widest subexpression. */
+function findSplit(substitution: Substitution, step: SolveStep, sigFigs: number) {
+  const { node, labels } = substitution;
+  if (getExcessWidth(node, labels) === 0) return undefined;
+  const getWidth = ({ subexpression }: Split) => estimateWidth(subexpression, labels);
+  const getCost = ({ subexpression, remainder }: Split) =>
+    getExcessWidth(subexpression, labels) + getExcessWidth(remainder.node, remainder.labels);
+  return listSubexpressions(node)
+    .flatMap((subexpression) => createSplit(subexpression, substitution, step, sigFigs) ?? [])
+    .filter((split) => getWidth(split) > split.value.plain.length)
+    .sort((first, second) => getCost(first) - getCost(second) || getWidth(second) - getWidth(first))
+    .at(0);
+}
+
+/**
+ * Prints `substitution`. A fraction, radical or bracket cannot break across lines, so while one is
+ * too wide, a subexpression is evaluated beforehand in one of `subexpressionLines`.
+ */
+export function splitSubstitution(
+  substitution: Substitution,
+  step: SolveStep,
+  sigFigs: number,
+): { subexpressionLines: MathText[]; text: MathText } {
+  const split = findSplit(substitution, step, sigFigs);
+  if (!split) {
+    return {
+      subexpressionLines: [],
+      text: printExpression(substitution.node, substitution.labels),
+    };
+  }
+  const inner = splitSubstitution({ ...substitution, node: split.subexpression }, step, sigFigs);
+  const outer = splitSubstitution(split.remainder, step, sigFigs);
+  const symbols = printExpression(split.definition, createSymbolLabels(step.equation.variables));
+  const line = joinWithEquals(symbols, inner.text, split.value);
+  return {
+    subexpressionLines: [...inner.subexpressionLines, line, ...outer.subexpressionLines],
+    text: outer.text,
+  };
+}
