@@ -54,6 +54,9 @@ export function useQuantityKeyboard(
   const inputProps = {
     value: text,
     keyboardType: isShowingLetters ? 'default' : 'decimal-pad',
+    // On iOS, React Native 0.86 reloads an open keyboard after a change of keyboardType only for an
+    // input with an accessory view id. No view has this id.
+    inputAccessoryViewID: 'quantity-keyboard',
     onChangeText,
     onFocus: () => setIsFocused(true),
     onBlur: () => setIsFocused(false),
