@@ -1,20 +1,18 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { ScrollView, TextInput } from 'react-native';
 
-import { chooseFormula, enterValues, renderSolver } from '@test/actions/solverActions';
+import {
+  chooseFormula,
+  enterValues,
+  FREE_FALL_VALUES,
+  renderSolver,
+  solveFreeFall,
+} from '@test/actions/solverActions';
 import { enterText, openTab, pressButton, pressControl } from '@test/actions/userActions';
 import { buildSolveRecord } from '@test/builders/records';
 import { advanceTime, renderApp, restartApp } from '@test/rendering/renderApp';
 
-const FREE_FALL_VALUES = { 'Initial velocity': '0', Acceleration: '9.8', Time: '2.0' };
 const FREE_FALL_RESULT = 'Before rounding: 19.6 m/s';
-
-async function solveFreeFall() {
-  const app = await renderSolver();
-  await enterValues(FREE_FALL_VALUES);
-  await pressButton('Solve');
-  return app;
-}
 
 describe('solving', () => {
   it('acceptance check 2: v = u + at gives 20 m/s with a checked dimension line', async () => {
@@ -124,10 +122,10 @@ describe('entering values', () => {
     expect(screen.getByLabelText('Gravitational acceleration')).toHaveDisplayValue('1.62');
   });
 
-  it('solves the example', async () => {
+  it("solves the example from its unknown's Find button", async () => {
     await renderSolver();
     await pressButton('Try an example');
-    await pressButton('Solve');
+    await pressControl('radio', 'Find Acceleration');
     expect(screen.getByLabelText('a equals 1.50 meters per second squared')).toBeOnTheScreen();
   });
 
@@ -137,6 +135,19 @@ describe('entering values', () => {
     await chooseFormula('Period of a simple pendulum');
     await pressButton('Undo');
     expect(screen.getByLabelText('Time')).toHaveDisplayValue('7.25');
+  });
+
+  it('offers Undo each time that solved values are cleared', async () => {
+    await solveFreeFall();
+    for (const label of ['Clear values', 'Undo', 'Clear values', 'Undo']) await pressButton(label);
+    expect(screen.getByLabelText('Time')).toHaveDisplayValue('2.0');
+  });
+
+  it('moves the unknown to a blank variable when its field is pressed', async () => {
+    await renderSolver();
+    await enterText('Time', '2.0');
+    await pressButton('Final velocity is the unknown');
+    expect(screen.getByRole('radio', { name: 'Find Acceleration' })).toBeChecked();
   });
 
   it('opens on the formula and values that a lab hands over', async () => {
@@ -161,6 +172,13 @@ describe('history', () => {
     expect(screen.getByLabelText('Time')).toHaveDisplayValue('2.0');
     expect(screen.getByText(FREE_FALL_RESULT)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Saved to history' })).toBeDisabled();
+  });
+
+  it('does not save an unchanged problem twice', async () => {
+    await solveFreeFall();
+    await pressButton('Save to history');
+    await pressButton('Solve');
+    expect(screen.getByLabelText('Saved to history')).toBeDisabled();
   });
 
   it('restores a deleted entry with Undo', async () => {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useScaledFontSize } from '@/components/math/useScaledFontSize';
 import { Chip } from '@/components/ui/Chip';
 import { FieldError } from '@/components/ui/FieldError';
 import { Text } from '@/components/ui/Text';
@@ -12,6 +13,9 @@ import type { Variable } from '@/domain/units/variable';
 import { useQuantityKeyboard } from '@/hooks/quantity/useQuantityKeyboard';
 
 import { UnitPicker } from './UnitPicker';
+
+/** In points before text scaling. A unit that would leave the text less wraps below it. */
+const MIN_INPUT_WIDTH = 72;
 
 type QuantityFieldProps = Pick<TextInputProps, 'ref' | 'placeholder' | 'autoFocus'> & {
   variable: Variable;
@@ -25,7 +29,6 @@ type QuantityFieldProps = Pick<TextInputProps, 'ref' | 'placeholder' | 'autoFocu
   /** Drawn beside the frame. */
   trailing?: ReactNode;
   onSubmit?: () => void;
-  onBlur?: () => void;
 };
 
 export function QuantityField({
@@ -37,7 +40,6 @@ export function QuantityField({
   hasWarning = false,
   trailing,
   onSubmit,
-  onBlur,
   ...textInputProps
 }: QuantityFieldProps) {
   // Edited text sets its own figure count, so a carried one is dropped.
@@ -45,6 +47,7 @@ export function QuantityField({
   const { isFocused, inputProps } = useQuantityKeyboard(variable.symbol, value.text, changeText);
   const quantity = isFocused || value.text.trim() === '' ? null : parseQuantity(value, variable);
   const visibleError = error ?? (quantity && !quantity.ok ? quantity.error : null);
+  const minInputWidth = useScaledFontSize(MIN_INPUT_WIDTH);
   const neutralBorderClass = isFocused ? 'border-link' : 'border-outline';
   const validBorderClass = hasWarning ? 'border-yellow' : neutralBorderClass;
 
@@ -52,22 +55,20 @@ export function QuantityField({
     <View className="gap-1.5">
       <View className="flex-row gap-2">
         <View
-          className={`flex-1 flex-row items-center gap-2 rounded-field border py-px pl-4 pr-1.5 ${visibleError ? 'border-coral' : validBorderClass}`}
+          className={`flex-1 flex-row flex-wrap items-center justify-end gap-x-2 rounded-field border py-px pl-4 pr-1.5 ${visibleError ? 'border-coral' : validBorderClass}`}
         >
-          <TextInput
-            {...textInputProps}
-            {...inputProps}
-            label={label}
-            autoCapitalize="none"
-            autoComplete="off"
-            autoCorrect={false}
-            spellCheck={false}
-            onSubmitEditing={() => onSubmit?.()}
-            onBlur={() => {
-              inputProps.onBlur();
-              onBlur?.();
-            }}
-          />
+          <View className="grow flex-row" style={{ width: minInputWidth }}>
+            <TextInput
+              {...textInputProps}
+              {...inputProps}
+              label={label}
+              autoCapitalize="none"
+              autoComplete="off"
+              autoCorrect={false}
+              spellCheck={false}
+              onSubmitEditing={() => onSubmit?.()}
+            />
+          </View>
           <UnitPicker
             label={`${label} unit`}
             unitIds={variable.allowedUnits}

@@ -1,6 +1,6 @@
 import { Keyboard, View } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
+import { RichText } from '@/components/math/RichText';
 import { Touchable } from '@/components/ui/Touchable';
 import { insertPowerOfTen, toggleSign } from '@/domain/units/editQuantityInput';
 import { useFocusedQuantityField } from '@/hooks/quantity/useQuantityKeyboard';
@@ -13,7 +13,7 @@ function ToolbarKey({ text, isAction = false, ...props }: ToolbarKeyProps) {
       className={`min-h-touch flex-1 items-center justify-center rounded-field ${isAction ? '' : 'bg-panel'}`}
       {...props}
     >
-      <Text
+      <RichText
         variant={text.length === 1 ? 'subtitle' : 'body'}
         font="medium"
         color={isAction ? 'link' : 'foreground'}
@@ -21,7 +21,7 @@ function ToolbarKey({ text, isAction = false, ...props }: ToolbarKeyProps) {
         adjustsFontSizeToFit
       >
         {text}
-      </Text>
+      </RichText>
     </Touchable>
   );
 }
@@ -29,12 +29,12 @@ function ToolbarKey({ text, isAction = false, ...props }: ToolbarKeyProps) {
 type QuantityToolbarProps = {
   /** Receives the symbol of the focused field. */
   onNext?: (symbol: string) => void;
-  /** Replaces Done, for a form whose action the keyboard would cover. */
-  submitKey?: { label: string; onPress: () => void };
+  /** Turns Done into Solve, for a form whose own button the keyboard covers. */
+  onSolve?: () => void;
 };
 
 /** The keys that a phone's decimal keypad lacks. Renders nothing until a QuantityField has focus. */
-export function QuantityToolbar({ onNext, submitKey }: QuantityToolbarProps) {
+export function QuantityToolbar({ onNext, onSolve }: QuantityToolbarProps) {
   const field = useFocusedQuantityField();
   if (!field) return null;
   return (
@@ -61,11 +61,11 @@ export function QuantityToolbar({ onNext, submitKey }: QuantityToolbarProps) {
       )}
       <ToolbarKey
         isAction
-        text={submitKey?.label ?? 'Done'}
-        label={submitKey ? `Hide keyboard and ${submitKey.label.toLowerCase()}` : 'Hide keyboard'}
+        text={onSolve ? 'Solve' : 'Done'}
+        label={onSolve ? 'Hide keyboard and solve' : 'Hide keyboard'}
         onPress={() => {
           Keyboard.dismiss();
-          submitKey?.onPress();
+          onSolve?.();
         }}
       />
     </View>

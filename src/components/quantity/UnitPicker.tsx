@@ -1,11 +1,11 @@
-import { useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { RichText } from '@/components/math/RichText';
 import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
 import { Touchable } from '@/components/ui/Touchable';
 import { formatUnit, formatUnitSpeech } from '@/domain/units/formatUnit';
+import { usePickerSheet } from '@/hooks/quantity/usePickerSheet';
 
 import { OptionRow } from './OptionRow';
 
@@ -27,7 +27,7 @@ export function UnitPicker({
   onChange,
   color = 'foreground',
 }: UnitPickerProps) {
-  const [isOpen, setIsOpen] = useState(false);
+  const { isOpen, openSheet, closeSheet } = usePickerSheet();
   const options = unitIds.includes(value) ? unitIds : [value, ...unitIds];
   if (options.length === 1 && formatUnit(value) === '') return null;
 
@@ -36,10 +36,7 @@ export function UnitPicker({
       <Touchable
         label={`${label}: ${formatUnitSpeech(value) || NO_UNIT_TEXT}`}
         className="min-h-touch min-w-touch justify-center"
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsOpen(true);
-        }}
+        onPress={openSheet}
       >
         <View
           className={`min-h-9 flex-row items-center justify-center gap-1 rounded-[10px] px-2.5 ${color === 'onBrand' ? 'bg-onBrand/20' : 'bg-panel'}`}
@@ -50,7 +47,7 @@ export function UnitPicker({
           <Icon name="chevron-down" size={14} color={color} />
         </View>
       </Touchable>
-      <Sheet isOpen={isOpen} title={label} onClose={() => setIsOpen(false)}>
+      <Sheet isOpen={isOpen} title={label} onClose={closeSheet}>
         <View role="radiogroup" aria-label="Units">
           {options.map((unitId) => (
             <OptionRow
@@ -60,7 +57,7 @@ export function UnitPicker({
               label={formatUnitSpeech(unitId) || NO_UNIT_TEXT}
               isSelected={unitId === value}
               onPress={() => {
-                setIsOpen(false);
+                closeSheet();
                 onChange(unitId);
               }}
             />

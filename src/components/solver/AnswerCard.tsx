@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { MathView } from '@/components/math/MathView';
@@ -6,13 +5,37 @@ import { RichText } from '@/components/math/RichText';
 import { UnitPicker } from '@/components/quantity/UnitPicker';
 import { GradientCard } from '@/components/ui/GradientCard';
 import { Text } from '@/components/ui/Text';
-import type { WorkedSolution } from '@/domain/solver/worked/workedSolution';
+import type { WorkedResult, WorkedSolution } from '@/domain/solver/worked/workedSolution';
 import { preventLineBreaks } from '@/domain/text/preventLineBreaks';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 const ANSWER_FONT_SIZE = 32;
-// In characters. A longer answer needs the full width, so the unit picker moves to the line below.
-const MAX_SHORT_ANSWER_LENGTH = 12;
+
+function Answer({ result: { equation, unrounded, notes } }: { result: WorkedResult }) {
+  return (
+    <View className="gap-2 border-b border-onBrand/20 pb-3">
+      <MathView
+        tex={equation.tex}
+        label={equation.speech}
+        fontSize={ANSWER_FONT_SIZE}
+        color="onBrand"
+        align="left"
+      />
+      {notes.map((note) => (
+        <RichText key={note.plain} variant="caption" font="medium" color="onBrand">
+          {note.rich}
+        </RichText>
+      ))}
+      <RichText
+        variant="caption"
+        color="onBrand"
+        aria-label={`Before rounding: ${unrounded.speech}`}
+      >
+        {`Before rounding: ${preventLineBreaks(unrounded.plain)}`}
+      </RichText>
+    </View>
+  );
+}
 
 type AnswerCardProps = { workedSolution: WorkedSolution; onUnitChange: (unitId: string) => void };
 
@@ -22,61 +45,33 @@ export function AnswerCard({ workedSolution, onUnitChange }: AnswerCardProps) {
     `${unknown.name}: ${results.map((result) => result.quantity.speech).join(' or ')}`,
   );
 
-  // Fixed for the card's lifetime: moving the picker would unmount its closing sheet.
-  const [isShort] = useState(results[0].equation.plain.length <= MAX_SHORT_ANSWER_LENGTH);
-  const unitPicker = (
-    <UnitPicker
-      label="Result unit"
-      unitIds={unknown.allowedUnits}
-      value={unitId}
-      onChange={onUnitChange}
-      color="onBrand"
-    />
-  );
-
   return (
-    <GradientCard className="gap-2.5">
-      <View className="flex-row flex-wrap justify-between gap-x-3">
-        <RichText role="heading" variant="caption" color="onBrand">
+    <GradientCard className="gap-3">
+      <View className="flex-row items-center gap-3">
+        <RichText role="heading" font="medium" color="onBrand" className="flex-1">
           {results.length > 1 ? `${unknown.name}: ${results.length} answers` : unknown.name}
         </RichText>
-        <Text variant="caption" color="onBrand">
+        <View className="-my-2">
+          <UnitPicker
+            label="Result unit"
+            unitIds={unknown.allowedUnits}
+            value={unitId}
+            onChange={onUnitChange}
+            color="onBrand"
+          />
+        </View>
+      </View>
+      {results.map((result) => (
+        <Answer key={result.siValue} result={result} />
+      ))}
+      <View>
+        <Text variant="caption" font="semibold" color="onBrand">
           {sigFigsLabel}
         </Text>
+        <RichText variant="caption" color="onBrand">
+          {sigFigsReason.rich}
+        </RichText>
       </View>
-      {results.map(({ siValue, equation, unrounded, notes }, index) => (
-        <View key={siValue} className="gap-1.5 border-b border-onBrand/20 pb-3">
-          <View className="min-h-touch flex-row flex-wrap items-center justify-between gap-x-2">
-            <MathView
-              tex={equation.tex}
-              label={equation.speech}
-              fontSize={ANSWER_FONT_SIZE}
-              color="onBrand"
-              align="left"
-            />
-            {index === 0 && isShort && unitPicker}
-          </View>
-          {notes.map((note) => (
-            <RichText key={note.plain} variant="caption" font="medium" color="onBrand">
-              {note.rich}
-            </RichText>
-          ))}
-          <View className="flex-row flex-wrap items-center justify-between gap-2">
-            <RichText
-              variant="caption"
-              color="onBrand"
-              className="shrink"
-              aria-label={`Before rounding: ${unrounded.speech}`}
-            >
-              {`Before rounding: ${preventLineBreaks(unrounded.plain)}`}
-            </RichText>
-            {index === 0 && !isShort && unitPicker}
-          </View>
-        </View>
-      ))}
-      <RichText variant="caption" color="onBrand">
-        {sigFigsReason.rich}
-      </RichText>
     </GradientCard>
   );
 }

@@ -18,44 +18,47 @@ import { SearchableList } from './SearchableList';
 
 export type CarryRequest = { title: string; result: CarriedResult };
 
-type CarrySheetProps = { request: CarryRequest | null; onSelect: OpenFormula; onClose: () => void };
+type CarrySheetProps = {
+  isOpen: boolean;
+  request: CarryRequest;
+  onSelect: OpenFormula;
+  onClose: () => void;
+};
 
-export function CarrySheet({ request, onSelect, onClose }: CarrySheetProps) {
+export function CarrySheet({
+  isOpen,
+  request: { title, result },
+  onSelect,
+  onClose,
+}: CarrySheetProps) {
   const stage = useAppStore((state) => state.settings.stage);
 
   const listItems = useCallback(
-    (query: string) => {
-      if (!request) return [];
-      return listCarryTargets(
-        query === '' ? listFormulasByStage(stage) : searchFormulas(query),
-        request.result,
-      );
-    },
-    [request, stage],
+    (query: string) =>
+      listCarryTargets(query === '' ? listFormulasByStage(stage) : searchFormulas(query), result),
+    [result, stage],
   );
 
   function selectTarget({ formula, variable }: CarryTarget) {
     onClose();
-    if (request) onSelect(formula, { inputs: { [variable.symbol]: request.result.input } });
+    onSelect(formula, { inputs: { [variable.symbol]: result.input } });
   }
 
   return (
-    <Sheet isFullHeight isOpen={request !== null} title={request?.title ?? ''} onClose={onClose}>
-      {request && (
-        <SearchableList<CarryTarget>
-          noun="formulas"
-          hint="Only formulas that can take this value are listed. Try another word."
-          listItems={listItems}
-          onSearchFocus={buildCatalogIndex}
-          renderItem={(target) => (
-            <FormulaRow
-              formula={target.formula}
-              note={createProse('As ', describeVariable(target.variable))}
-              onPress={() => selectTarget(target)}
-            />
-          )}
-        />
-      )}
+    <Sheet isFullHeight isOpen={isOpen} title={title} onClose={onClose}>
+      <SearchableList<CarryTarget>
+        noun="formulas"
+        hint="Only formulas that can take this value are listed. Try another word."
+        listItems={listItems}
+        onSearchFocus={buildCatalogIndex}
+        renderItem={(target) => (
+          <FormulaRow
+            formula={target.formula}
+            note={createProse('As ', describeVariable(target.variable))}
+            onPress={() => selectTarget(target)}
+          />
+        )}
+      />
     </Sheet>
   );
 }

@@ -1,15 +1,16 @@
 import { useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
-import { RichText } from '@/components/math/RichText';
 import { OptionRow } from '@/components/quantity/OptionRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { Touchable } from '@/components/ui/Touchable';
 import { printQuantity } from '@/domain/solver/worked/printQuantity';
 import type { CommonValue } from '@/domain/units/commonValues';
 import { parseQuantity, type QuantityInput } from '@/domain/units/parseQuantity';
 import { DEFAULT_SIG_FIGS } from '@/domain/units/significantFigures';
 import type { Variable } from '@/domain/units/variable';
+import { usePickerSheet } from '@/hooks/quantity/usePickerSheet';
+
+import { FieldLink } from './FieldLink';
 
 type CommonValuePickerProps = {
   variable: Variable;
@@ -22,7 +23,7 @@ const isSameInput = (first: QuantityInput, second: QuantityInput) =>
   first.text === second.text && first.unitId === second.unitId;
 
 export function CommonValuePicker({ variable, options, value, onChange }: CommonValuePickerProps) {
-  const [isOpen, setIsOpen] = useState(false);
+  const { isOpen, openSheet, closeSheet } = usePickerSheet();
   // Two options can share a value, as Venus and Uranus share their gravity.
   const [pickedOptions, setPickedOptions] = useState<CommonValue[]>([]);
   const selectedOption = [...pickedOptions, ...options].find((option) =>
@@ -45,7 +46,7 @@ export function CommonValuePicker({ variable, options, value, onChange }: Common
         label={`${option.label}, ${speech}`}
         isSelected={option === selectedOption}
         onPress={() => {
-          setIsOpen(false);
+          closeSheet();
           setPickedOptions([option]);
           onChange({ text: option.text, unitId: option.unitId });
         }}
@@ -55,19 +56,12 @@ export function CommonValuePicker({ variable, options, value, onChange }: Common
 
   return (
     <>
-      <Touchable
+      <FieldLink
+        text={selectedOption?.label ?? 'Common values'}
         label={`Common values for ${variable.name}${selectedOption ? `: ${selectedOption.label}` : ''}`}
-        className="-mb-1.5 -mt-3.5 min-h-touch min-w-touch max-w-[45%] items-end justify-center pt-2"
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsOpen(true);
-        }}
-      >
-        <RichText variant="caption" font="medium" color="link" className="text-right">
-          {selectedOption?.label ?? 'Common values'}
-        </RichText>
-      </Touchable>
-      <Sheet isOpen={isOpen} title={variable.name} onClose={() => setIsOpen(false)}>
+        onPress={openSheet}
+      />
+      <Sheet isOpen={isOpen} title={variable.name} onClose={closeSheet}>
         <View role="radiogroup" aria-label="Common values">
           {options.map(renderOption)}
         </View>

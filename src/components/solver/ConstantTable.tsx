@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { MathView } from '@/components/math/MathView';
 import { RichText } from '@/components/math/RichText';
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { searchConstants } from '@/content/solver/searchConstants';
@@ -28,7 +29,7 @@ function ConstantRow({ constant }: { constant: PhysicalConstant }) {
       onPress={() => copyText(plain)}
       className="flex-row items-center gap-3 border-b border-divider py-3"
     >
-      <View className="min-h-button min-w-button items-center justify-center rounded-field bg-panel px-1">
+      <View className="min-h-touch min-w-touch items-center justify-center rounded-field bg-panel px-1">
         <MathView tex={constant.tex} fontSize={19} color="link" />
       </View>
       <View className="flex-1">
@@ -38,6 +39,7 @@ function ConstantRow({ constant }: { constant: PhysicalConstant }) {
           {SOURCE_LABELS[constant.source]}
         </Text>
       </View>
+      <Icon name="copy-outline" size={16} color="muted" />
     </Touchable>
   );
 }

@@ -19,9 +19,9 @@ export function ConversionList({ conversions }: { conversions: ConvertedQuantity
           label={formatQuantitySpeech(value, unitId)}
           accessibilityHint="Copies the value"
           onPress={() => copyText(formatQuantity(value, unitId))}
-          className={`min-h-button flex-row items-center gap-3 border-divider py-2 ${index > 0 ? 'border-t' : ''}`}
+          className={`min-h-button flex-row items-center gap-3 border-divider py-1.5 ${index > 0 ? 'border-t' : ''}`}
         >
-          <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+          <View className="flex-1">
             <RichText font="medium">{formatQuantity(value, unitId)}</RichText>
             <Text variant="caption" color="muted">
               {formatUnitSpeech(unitId)}

@@ -1,15 +1,13 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { QuantityField } from '@/components/quantity/QuantityField';
 import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { quantityKinds } from '@/domain/units/quantityKinds';
+import { usePickerSheet } from '@/hooks/quantity/usePickerSheet';
 import type { Converter } from '@/hooks/solver/useConverter';
 
-import { ConstantTable } from './ConstantTable';
 import { ConversionList } from './ConversionList';
 import { QuantityGroupList } from './QuantityGroupList';
 import { SelectionCard } from './SelectionCard';
@@ -18,23 +16,11 @@ const EXAMPLE_TEXTS = ['60 mph', '98.6 °F', '1 kWh', '5 ft 10 in'];
 
 export function ConvertPanel({ converter }: { converter: Converter }) {
   const { variable, input, conversions, changeInput, selectKind } = converter;
-  const [openSheet, setOpenSheet] = useState<'quantities' | 'constants' | null>(null);
-  const closeSheet = () => setOpenSheet(null);
+  const { isOpen, openSheet, closeSheet } = usePickerSheet();
 
   return (
     <>
-      <ListRow
-        variant="outlined"
-        icon="planet-outline"
-        title="Physical constants"
-        subtitle="Look up and copy a value"
-        onPress={() => setOpenSheet('constants')}
-      />
-      <SelectionCard
-        title={variable.name}
-        noun="quantity"
-        onChange={() => setOpenSheet('quantities')}
-      >
+      <SelectionCard title={variable.name} noun="quantity" onChange={openSheet}>
         <QuantityField
           label="Value to convert"
           placeholder="Number and unit"
@@ -59,12 +45,7 @@ export function ConvertPanel({ converter }: { converter: Converter }) {
           </View>
         </View>
       )}
-      <Sheet
-        isFullHeight
-        isOpen={openSheet === 'quantities'}
-        title="Choose a quantity"
-        onClose={closeSheet}
-      >
+      <Sheet isFullHeight isOpen={isOpen} title="Choose a quantity" onClose={closeSheet}>
         <QuantityGroupList
           isListed={(group) => quantityKinds[group.id].allowedUnits.length > 1}
           onSelect={(kind) => {
@@ -72,14 +53,6 @@ export function ConvertPanel({ converter }: { converter: Converter }) {
             selectKind(kind);
           }}
         />
-      </Sheet>
-      <Sheet
-        isFullHeight
-        isOpen={openSheet === 'constants'}
-        title="Physical constants"
-        onClose={closeSheet}
-      >
-        <ConstantTable />
       </Sheet>
     </>
   );

@@ -2,7 +2,6 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
 import { listFormulasByStage } from '@/content/solver/listFormulaSections';
@@ -12,12 +11,13 @@ import {
   type FormulaMatch,
 } from '@/domain/problems/findFormulasByQuantities';
 import { createProse, describeVariable, joinProse } from '@/domain/solver/prose';
-import { quantityKinds, type QuantityKindId } from '@/domain/units/quantityKinds';
+import type { QuantityKindId } from '@/domain/units/quantityKinds';
 import type { OpenFormula } from '@/hooks/solver/useSolver';
 
 import { FormulaRow } from './FormulaRow';
 import { PickerList } from './PickerList';
 import { QuantityGroupList } from './QuantityGroupList';
+import { QuantityQueryChips, type QuantityQuery, type QuerySlot } from './QuantityQueryChips';
 
 function describeMatch({ unknown, missingVariables }: FormulaMatch) {
   const ending =
@@ -27,32 +27,24 @@ function describeMatch({ unknown, missingVariables }: FormulaMatch) {
   return createProse('Finds ', describeVariable(unknown), ...ending);
 }
 
-function QuantityChip({ groupId, onRemove }: { groupId: QuantityKindId; onRemove: () => void }) {
-  const { label } = quantityKinds[groupId];
-  return (
-    <Chip
-      isSelected
-      label={label}
-      spokenLabel={`Remove ${label}`}
-      trailingIcon="close"
-      onPress={onRemove}
-    />
-  );
-}
+type FormulaFinderProps = {
+  query: QuantityQuery;
+  onQueryChange: (query: QuantityQuery) => void;
+  onSelect: OpenFormula;
+};
 
-export function FormulaFinder({ onSelect }: { onSelect: OpenFormula }) {
+export function FormulaFinder({ query, onQueryChange, onSelect }: FormulaFinderProps) {
+  const { knownIds, targetId } = query;
   const stage = useAppStore((state) => state.settings.stage);
-  const [knownIds, setKnownIds] = useState<QuantityKindId[]>([]);
-  const [targetId, setTargetId] = useState<QuantityKindId | null>(null);
-  const [pendingSlot, setPendingSlot] = useState<'known' | 'target' | null>(null);
+  const [pendingSlot, setPendingSlot] = useState<QuerySlot | null>(null);
   const matches = useMemo(
-    () => findFormulasByQuantities(listFormulasByStage(stage), { knownIds, targetId }),
-    [stage, knownIds, targetId],
+    () => findFormulasByQuantities(listFormulasByStage(stage), query),
+    [stage, query],
   );
 
   function fillPendingSlot(groupId: QuantityKindId) {
-    if (pendingSlot === 'known') setKnownIds([...knownIds, groupId]);
-    else setTargetId(groupId);
+    if (pendingSlot === 'known') onQueryChange({ targetId, knownIds: [...knownIds, groupId] });
+    else onQueryChange({ knownIds, targetId: groupId });
     setPendingSlot(null);
   }
 
@@ -73,44 +65,6 @@ export function FormulaFinder({ onSelect }: { onSelect: OpenFormula }) {
     );
   }
 
-  const header = (
-    <View className="gap-2.5 pb-block">
-      <View className="flex-row flex-wrap items-center gap-2">
-        <Text font="semibold" className="min-w-14">
-          I have
-        </Text>
-        {knownIds.map((groupId, index) => (
-          <QuantityChip
-            key={index}
-            groupId={groupId}
-            onRemove={() => setKnownIds(knownIds.filter((_, other) => other !== index))}
-          />
-        ))}
-        <Chip
-          label="Add"
-          spokenLabel="Add a quantity you have"
-          trailingIcon="add"
-          onPress={() => setPendingSlot('known')}
-        />
-      </View>
-      <View className="flex-row flex-wrap items-center gap-2">
-        <Text font="semibold" className="min-w-14">
-          I want
-        </Text>
-        {targetId ? (
-          <QuantityChip groupId={targetId} onRemove={() => setTargetId(null)} />
-        ) : (
-          <Chip
-            label="Choose"
-            spokenLabel="Choose the quantity you want"
-            trailingIcon="chevron-down"
-            onPress={() => setPendingSlot('target')}
-          />
-        )}
-      </View>
-    </View>
-  );
-
   const emptyState =
     targetId || knownIds.length > 0 ? (
       <EmptyState
@@ -129,7 +83,7 @@ export function FormulaFinder({ onSelect }: { onSelect: OpenFormula }) {
   return (
     <PickerList
       items={matches}
-      header={header}
+      header={<QuantityQueryChips query={query} onChange={onQueryChange} onAdd={setPendingSlot} />}
       emptyState={emptyState}
       renderItem={(match) => (
         <FormulaRow

@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
 
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Sheet } from '@/components/ui/Sheet';
 import { buildCatalogIndex } from '@/content/search/searchCatalog';
 import { searchFormulas } from '@/content/search/searchFormulas';
 import { listFormulaSections } from '@/content/solver/listFormulaSections';
@@ -10,6 +11,7 @@ import type { OpenFormula } from '@/hooks/solver/useSolver';
 
 import { FormulaFinder } from './FormulaFinder';
 import { FormulaRow } from './FormulaRow';
+import type { QuantityQuery } from './QuantityQueryChips';
 import { SearchableList } from './SearchableList';
 
 const METHODS = [
@@ -17,11 +19,21 @@ const METHODS = [
   { value: 'quantities', label: 'By quantities' },
 ] as const;
 
-type FormulaPickerProps = { recentFormulas: Formula[]; onSelect: OpenFormula };
+type FormulaPickerProps = {
+  isOpen: boolean;
+  recentFormulas: Formula[];
+  onSelect: OpenFormula;
+  onClose: () => void;
+};
 
-export function FormulaPicker({ recentFormulas, onSelect }: FormulaPickerProps) {
+/** The method and the quantities outlive the sheet, so that a learner can try the next match. */
+export function FormulaPicker({ isOpen, recentFormulas, onSelect, onClose }: FormulaPickerProps) {
   const stage = useAppStore((state) => state.settings.stage);
   const [method, setMethod] = useState<(typeof METHODS)[number]['value']>('name');
+  const [quantityQuery, setQuantityQuery] = useState<QuantityQuery>({
+    knownIds: [],
+    targetId: null,
+  });
 
   const listItems = useCallback(
     (query: string) => {
@@ -33,8 +45,13 @@ export function FormulaPicker({ recentFormulas, onSelect }: FormulaPickerProps) 
     [recentFormulas, stage],
   );
 
+  const selectFormula: OpenFormula = (formula, values) => {
+    onClose();
+    onSelect(formula, values);
+  };
+
   return (
-    <>
+    <Sheet isFullHeight isOpen={isOpen} title="Choose a formula" onClose={onClose}>
       <SegmentedControl
         label="Find a formula"
         options={METHODS}
@@ -48,12 +65,16 @@ export function FormulaPicker({ recentFormulas, onSelect }: FormulaPickerProps) 
           listItems={listItems}
           onSearchFocus={buildCatalogIndex}
           renderItem={(formula) => (
-            <FormulaRow formula={formula} onPress={() => onSelect(formula)} />
+            <FormulaRow formula={formula} onPress={() => selectFormula(formula)} />
           )}
         />
       ) : (
-        <FormulaFinder onSelect={onSelect} />
+        <FormulaFinder
+          query={quantityQuery}
+          onQueryChange={setQuantityQuery}
+          onSelect={selectFormula}
+        />
       )}
-    </>
+    </Sheet>
   );
 }

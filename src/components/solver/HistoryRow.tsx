@@ -64,18 +64,18 @@ export const HistoryRow = memo(function HistoryRow({
           onAccessibilityAction={deleteEntry}
           // The row follows the pointer, so releasing a swipe would count as a press.
           onPress={isSwiping ? undefined : () => onOpen(entry)}
-          className={`flex-1 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1.5 py-3 pl-4 ${hasDeleteButton ? '' : 'pr-4'}`}
+          className={`flex-1 gap-1 py-3 pl-4 ${hasDeleteButton ? '' : 'pr-4'}`}
         >
-          <View className="grow basis-36">
-            <Text font="semibold">{model.name}</Text>
-            <Text variant="caption" color="muted">
+          <Text font="semibold">{model.name}</Text>
+          <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+            <View className="max-w-full gap-1.5">
+              {results.map(({ tex, speech }, index) => (
+                <MathView key={index} tex={tex} label={speech} fontSize={17} align="left" />
+              ))}
+            </View>
+            <Text variant="footnote" color="muted">
               {time}
             </Text>
-          </View>
-          <View className="max-w-full gap-1">
-            {results.map(({ tex, speech }, index) => (
-              <MathView key={index} tex={tex} label={speech} fontSize={17} align="left" />
-            ))}
           </View>
         </Touchable>
         {hasDeleteButton && (

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -6,6 +5,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import type { HistoryEntry } from '@/content/solver/listHistoryEntries';
+import { usePickerSheet } from '@/hooks/quantity/usePickerSheet';
 import { useToday } from '@/hooks/useToday';
 
 import { HistoryRow } from './HistoryRow';
@@ -26,10 +26,10 @@ type HistorySectionProps = { entries: HistoryEntry[]; onOpen: (entry: HistoryEnt
 
 export function HistorySection({ entries, onOpen }: HistorySectionProps) {
   const today = useToday();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { isOpen, openSheet, closeSheet } = usePickerSheet();
 
   function openFromSheet(entry: HistoryEntry) {
-    setIsSheetOpen(false);
+    closeSheet();
     onOpen(entry);
   }
 
@@ -40,23 +40,14 @@ export function HistorySection({ entries, onOpen }: HistorySectionProps) {
           History
         </Text>
         {entries.length > 0 && (
-          <Button
-            variant="link"
-            label={`See all (${entries.length})`}
-            onPress={() => setIsSheetOpen(true)}
-          />
+          <Button variant="link" label={`See all (${entries.length})`} onPress={openSheet} />
         )}
       </View>
       {entries.length === 0 && emptyState}
       {entries.slice(0, INLINE_ENTRY_COUNT).map((entry) => (
         <HistoryRow key={entry.record.id} entry={entry} today={today} onOpen={onOpen} />
       ))}
-      <Sheet
-        isFullHeight
-        isOpen={isSheetOpen}
-        title="All history"
-        onClose={() => setIsSheetOpen(false)}
-      >
+      <Sheet isFullHeight isOpen={isOpen} title="All history" onClose={closeSheet}>
         <PickerList
           items={entries}
           emptyState={emptyState}

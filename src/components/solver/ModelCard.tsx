@@ -14,7 +14,7 @@ function SituationDetails({ equationSet }: { equationSet: EquationSet }) {
   return (
     <View className="gap-2.5">
       <Diagram diagramId={equationSet.diagramId} />
-      <RichText>{equationSet.summary}</RichText>
+      <RichText variant="caption">{equationSet.summary}</RichText>
       <AssumptionList items={equationSet.assumptions} />
     </View>
   );

@@ -1,7 +1,10 @@
 import { View } from 'react-native';
 
-import type { SolverModel } from '@/domain/problems/problem';
+import { RichText } from '@/components/math/RichText';
+import { Notice } from '@/components/ui/Notice';
+import { isFormula, type SolverModel } from '@/domain/problems/problem';
 import type { SolverForm } from '@/hooks/solver/useSolverForm';
+import type { RevealBlock } from '@/hooks/solver/useSolverScroll';
 
 import type { CarryRequest } from './CarrySheet';
 import { ModelCard } from './ModelCard';
@@ -10,43 +13,53 @@ import { SolveButtons } from './SolveButtons';
 import { SolveErrorNotice } from './SolveErrorNotice';
 import { VariableRows } from './VariableRows';
 
-export type ProblemPanelProps<Model extends SolverModel> = {
-  form: SolverForm<Model>;
+type ProblemPanelProps = {
+  model: SolverModel;
+  form: SolverForm;
   hasSolveButtons: boolean;
+  onChangeModel: () => void;
   onCarry: (request: CarryRequest) => void;
-  onOutcomeLayout: (outcomeId: string, offset: number) => void;
+  onBlockLayout: RevealBlock;
 };
 
-/** Returns a fragment, so that the outcome's layout offset is its offset in the scroll content. */
-export function ProblemPanel<Model extends SolverModel>({
+/** Returns a fragment, so that a block's layout offset is its offset in the scroll content. */
+export function ProblemPanel({
+  model,
   form,
   hasSolveButtons,
-  onCarry,
-  onOutcomeLayout,
   onChangeModel,
-}: ProblemPanelProps<Model> & { onChangeModel: () => void }) {
-  const { model, outcome } = form;
-  if (!model) return null;
+  onCarry,
+  onBlockLayout,
+}: ProblemPanelProps) {
+  const { exampleId, outcome } = form;
   return (
     <>
       <ModelCard model={model} onChange={onChangeModel} />
+      {exampleId !== null && (
+        <View
+          key={exampleId}
+          // A situation's card fills the screen, so its example would appear out of view.
+          onLayout={isFormula(model) ? undefined : (event) => onBlockLayout(exampleId, event)}
+        >
+          <Notice tone="info" icon="bulb">
+            <RichText>{model.example.situation}</RichText>
+          </Notice>
+        </View>
+      )}
       <VariableRows key={model.id} model={model} form={form} />
       {hasSolveButtons && <SolveButtons form={form} />}
       {outcome && (
-        <View
-          key={outcome.id}
-          onLayout={({ nativeEvent }) => onOutcomeLayout(outcome.id, nativeEvent.layout.y)}
-        >
+        <View key={outcome.id} onLayout={(event) => onBlockLayout(outcome.id, event)}>
           {outcome.result.ok ? (
             <ResultCard
               model={model}
               outcome={outcome}
               solution={outcome.result}
-              control={form.control}
+              form={form}
               onCarry={onCarry}
             />
           ) : (
-            <SolveErrorNotice error={outcome.result.error} />
+            <SolveErrorNotice error={outcome.result.error} onEditVariable={form.focusInput} />
           )}
         </View>
       )}

@@ -1,4 +1,4 @@
-import { useController, type Control } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { ModelIgnores } from '@/components/formula/ModelIgnores';
@@ -6,10 +6,10 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { carryResult } from '@/domain/problems/carriedResult';
-import type { Problem, SolverModel } from '@/domain/problems/problem';
+import type { SolverModel } from '@/domain/problems/problem';
 import type { Solution } from '@/domain/solver/solution';
 import { LEARNING_AID_DISCLAIMER } from '@/domain/solver/worked/formatSolutionText';
-import type { SolveOutcome } from '@/hooks/solver/useSolverForm';
+import type { SolveOutcome, SolverForm } from '@/hooks/solver/useSolverForm';
 import { useWorkedSolution } from '@/hooks/solver/useWorkedSolution';
 
 import { AnswerCard } from './AnswerCard';
@@ -21,12 +21,12 @@ type ResultCardProps = {
   model: SolverModel;
   outcome: SolveOutcome;
   solution: Solution;
-  control: Control<Problem>;
+  form: SolverForm;
   onCarry: (request: CarryRequest) => void;
 };
 
-export function ResultCard({ model, outcome, solution, control, onCarry }: ResultCardProps) {
-  const { field: resultUnit } = useController({ control, name: 'resultUnitId' });
+export function ResultCard({ model, outcome, solution, form, onCarry }: ResultCardProps) {
+  const { field: resultUnit } = useController({ control: form.control, name: 'resultUnitId' });
   const { workedSolution, isSaved, saveSolution, copySolution } = useWorkedSolution(
     model,
     outcome,
@@ -41,7 +41,7 @@ export function ResultCard({ model, outcome, solution, control, onCarry }: Resul
       <Card>
         <WorkedSteps steps={steps} />
       </Card>
-      <OtherQuantities quantities={otherQuantities} />
+      <OtherQuantities quantities={otherQuantities} onSelect={form.solveForSymbol} />
       <ModelIgnores title={assumptionsTitle} items={assumptions} />
       <View className="flex-row flex-wrap gap-2.5">
         <Button

@@ -14,13 +14,9 @@ function findSituationIcon({ branch, equations }: EquationSet) {
   return 'git-branch-outline';
 }
 
-export function SituationRow({
-  equationSet,
-  onPress,
-}: {
-  equationSet: EquationSet;
-  onPress: () => void;
-}) {
+type SituationRowProps = { equationSet: EquationSet; onPress: () => void };
+
+export function SituationRow({ equationSet, onPress }: SituationRowProps) {
   return (
     <ListRow
       variant="outlined"

@@ -3,11 +3,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import type { SolverForm } from '@/hooks/solver/useSolverForm';
 
-export function SolveButtons({
-  form,
-}: {
-  form: Pick<SolverForm, 'submitProblem' | 'clearValues'>;
-}) {
+export function SolveButtons({ form }: { form: SolverForm }) {
   return (
     <View className="flex-row gap-2">
       <Button label="Solve" onPress={form.submitProblem} className="flex-1" />

@@ -3,29 +3,26 @@ import { View } from 'react-native';
 
 import { UnitPicker } from '@/components/quantity/UnitPicker';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import type { Problem } from '@/domain/problems/problem';
 import type { Variable } from '@/domain/units/variable';
 
-export function UnknownField({
-  variable,
-  control,
-}: {
-  variable: Variable;
-  control: Control<Problem>;
-}) {
+type UnknownFieldProps = { variable: Variable; control: Control<Problem>; onPress: () => void };
+
+export function UnknownField({ variable, control, onPress }: UnknownFieldProps) {
   const {
     field: { value, onChange },
   } = useController({ control, name: 'resultUnitId' });
   return (
-    <View className="min-h-12 flex-1 flex-row items-center gap-2 rounded-field border border-dashed border-link pl-4 pr-1.5">
-      <Text
-        color="link"
-        numberOfLines={1}
-        className="flex-1"
-        aria-label={`${variable.name} is the unknown`}
+    <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-2 rounded-field border border-dashed border-link py-px pl-4 pr-1.5">
+      <Touchable
+        label={`${variable.name} is the unknown`}
+        accessibilityHint="Lets you type its value instead"
+        className="min-h-touch min-w-touch grow justify-center"
+        onPress={onPress}
       >
-        Unknown
-      </Text>
+        <Text color="link">Unknown</Text>
+      </Touchable>
       <UnitPicker
         label={`${variable.name} unit`}
         unitIds={variable.allowedUnits}

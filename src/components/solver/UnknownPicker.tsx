@@ -1,5 +1,4 @@
-import { useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { OptionRow } from '@/components/quantity/OptionRow';
 import { Icon } from '@/components/ui/Icon';
@@ -8,6 +7,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { printVariable } from '@/domain/expression/printSymbol';
 import { createProse } from '@/domain/solver/prose';
 import type { Variable } from '@/domain/units/variable';
+import { usePickerSheet } from '@/hooks/quantity/usePickerSheet';
 
 type UnknownPickerProps = {
   variables: Variable[];
@@ -17,11 +17,11 @@ type UnknownPickerProps = {
 
 /** Names and changes the unknown of a form that is too long to show the unknown's row. */
 export function UnknownPicker({ variables, value, onChange }: UnknownPickerProps) {
-  const [isOpen, setIsOpen] = useState(false);
+  const { isOpen, openSheet, closeSheet } = usePickerSheet();
   const unknown = variables.find(({ symbol }) => symbol === value);
 
   function selectUnknown(symbol: string) {
-    setIsOpen(false);
+    closeSheet();
     onChange(symbol);
   }
 
@@ -32,12 +32,9 @@ export function UnknownPicker({ variables, value, onChange }: UnknownPickerProps
         title={`Find: ${unknown?.name ?? ''}`}
         accessibilityHint="Changes the unknown"
         trailing={<Icon name="chevron-down" color="link" />}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsOpen(true);
-        }}
+        onPress={openSheet}
       />
-      <Sheet isOpen={isOpen} title="What do you want to find?" onClose={() => setIsOpen(false)}>
+      <Sheet isOpen={isOpen} title="What do you want to find?" onClose={closeSheet}>
         <View role="radiogroup" aria-label="Unknown">
           {variables.map((variable) => (
             <OptionRow

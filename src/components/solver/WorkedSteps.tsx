@@ -1,21 +1,30 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { MathView } from '@/components/math/MathView';
 import { RichText } from '@/components/math/RichText';
+import { useScaledFontSize } from '@/components/math/useScaledFontSize';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { WorkedLine, WorkedStep } from '@/domain/solver/worked/workedSolution';
 
 const LINE_FONT_SIZE = 18;
+const DIMENSION_FONT_SIZE = 16;
+/** In a narrower window, the lines also take the width under the step number. */
+const MIN_INDENTED_WINDOW_EM = 21;
 
-function StepLine({ line }: { line: WorkedLine }) {
-  const math = (
-    <MathView tex={line.tex} label={line.speech} fontSize={LINE_FONT_SIZE} align="left" />
-  );
-  if (line.role !== 'dimensionCheck') return math;
+function StepLine({ line: { role, tex, speech } }: { line: WorkedLine }) {
+  if (role !== 'dimensionCheck') {
+    return <MathView tex={tex} label={speech} fontSize={LINE_FONT_SIZE} align="left" />;
+  }
   return (
     <View className="flex-row items-center gap-2">
-      {math}
+      <MathView
+        tex={tex}
+        label={speech}
+        fontSize={DIMENSION_FONT_SIZE}
+        color="muted"
+        align="left"
+      />
       <View accessible role="img" aria-label="Dimensions match">
         <Icon name="checkmark" color="teal" />
       </View>
@@ -24,25 +33,29 @@ function StepLine({ line }: { line: WorkedLine }) {
 }
 
 export function WorkedSteps({ steps }: { steps: readonly WorkedStep[] }) {
+  const { width } = useWindowDimensions();
+  const isIndented = width / useScaledFontSize(LINE_FONT_SIZE) >= MIN_INDENTED_WINDOW_EM;
   return (
     <View className="gap-4">
-      {steps.map((step, stepIndex) => (
-        <View key={stepIndex} className="flex-row items-start gap-3">
-          <View className="min-h-7 min-w-7 items-center justify-center rounded-full bg-panel">
-            <Text
-              variant="caption"
-              font="semibold"
-              color="link"
-              aria-label={`Step ${stepIndex + 1}`}
-            >
-              {stepIndex + 1}
-            </Text>
-          </View>
-          <View className="flex-1 gap-2 pt-1">
-            <RichText variant="caption" color="muted">
-              {step.title.rich}
+      {steps.map(({ title, lines }, stepIndex) => (
+        <View key={stepIndex} className="gap-1.5">
+          <View className="flex-row items-start gap-3">
+            <View className="min-h-7 min-w-7 items-center justify-center rounded-full bg-panel">
+              <Text
+                variant="caption"
+                font="semibold"
+                color="link"
+                aria-label={`Step ${stepIndex + 1}`}
+              >
+                {stepIndex + 1}
+              </Text>
+            </View>
+            <RichText variant="caption" color="muted" className="flex-1 self-center">
+              {title.rich}
             </RichText>
-            {step.lines.map((line, lineIndex) => (
+          </View>
+          <View className={`gap-3 ${isIndented ? 'pl-10' : 'pl-0'}`}>
+            {lines.map((line, lineIndex) => (
               <StepLine key={lineIndex} line={line} />
             ))}
           </View>

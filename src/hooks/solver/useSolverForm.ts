@@ -5,6 +5,7 @@ import { useToast, useToastState } from '@/contexts/ToastContext';
 import {
   createExampleProblem,
   createProblem,
+  isFormula,
   solveProblem,
   type Problem,
   type SolverModel,
@@ -15,6 +16,8 @@ import type { SolveResult } from '@/domain/solver/solution';
 import { createId } from '@/services/createId';
 import { playHaptic } from '@/services/playHaptic';
 
+import { createFocusActions } from './createFocusActions';
+
 export type SolveOutcome = {
   /** Differs for every press of Solve. */
   id: string;
@@ -24,34 +27,36 @@ export type SolveOutcome = {
   result: SolveResult;
 };
 
-export type SolverForm<Model extends SolverModel = SolverModel> = ReturnType<
-  typeof useSolverForm<Model>
->;
+export type SolverForm = ReturnType<typeof useSolverForm>;
 
 /** The model, values and latest outcome of one solver mode. Any edit discards the outcome. */
-export function useSolverForm<Model extends SolverModel>(getInitialModel: () => Model | null) {
+export function useSolverForm(getInitialModel: () => SolverModel | null) {
   const { showToast } = useToast();
   const hideToast = useToastState((state) => state.hideToast);
   const [model, setModel] = useState(getInitialModel);
   const [outcome, setOutcome] = useState<SolveOutcome | null>(null);
-  const [isExample, setIsExample] = useState(false);
-  const hasUnsolvedEditsRef = useRef(false);
+  // Set while the example's text is shown, and different for every load.
+  const [exampleId, setExampleId] = useState<string | null>(null);
+  const hasTypedValuesRef = useRef(false);
   const form = useForm<Problem>({ defaultValues: model ? createProblem(model) : undefined });
+  const { focusInput, focusNextInput } = createFocusActions(form, model?.variables ?? []);
 
-  function replaceProblem(nextModel: Model, problem: Problem) {
-    hasUnsolvedEditsRef.current = false;
+  function replaceProblem(nextModel: SolverModel, problem: Problem, hasTypedValues = false) {
+    hasTypedValuesRef.current = hasTypedValues;
     form.reset(problem, { keepFieldsRef: nextModel === model });
     setModel(nextModel);
     setOutcome(null);
-    setIsExample(false);
+    setExampleId(null);
   }
 
-  function loadProblem(nextModel: Model, values?: Partial<Problem>) {
-    if (model && hasUnsolvedEditsRef.current) {
+  /** Offers Undo for typed values, unless the learner is leaving a solved problem's model. */
+  function loadProblem(nextModel: SolverModel, values?: Partial<Problem>) {
+    const isFinished = outcome?.result.ok && nextModel !== model;
+    if (model && hasTypedValuesRef.current && !isFinished) {
       const previousProblem = createProblem(model, form.getValues());
       showToast({
-        message: 'Your values were replaced',
-        action: { label: 'Undo', onPress: () => replaceProblem(model, previousProblem) },
+        message: values?.inputs ? 'Values replaced' : 'Values cleared',
+        action: { label: 'Undo', onPress: () => replaceProblem(model, previousProblem, true) },
       });
     }
     replaceProblem(nextModel, createProblem(nextModel, values));
@@ -64,25 +69,20 @@ export function useSolverForm<Model extends SolverModel>(getInitialModel: () => 
   function loadExample() {
     if (!model) return;
     loadProblem(model, createExampleProblem(model));
-    setIsExample(true);
+    setExampleId(createId());
   }
 
-  function reopenRecord(recordModel: Model, record: SolveRecord) {
+  function reopenRecord(recordModel: SolverModel, record: SolveRecord) {
     const problem = restoreProblem(recordModel, record);
+    const result = solveProblem(recordModel, problem);
     loadProblem(recordModel, problem);
-    setOutcome({
-      id: createId(),
-      recordId: record.id,
-      problem,
-      result: solveProblem(recordModel, problem),
-    });
+    setOutcome({ id: createId(), recordId: record.id, problem, result });
   }
 
   function handleInputEdit(symbol: string) {
-    hasUnsolvedEditsRef.current = true;
+    hasTypedValuesRef.current = true;
     form.clearErrors(`inputs.${symbol}`);
     setOutcome(null);
-    setIsExample(false);
   }
 
   function markUnknown(symbol: string) {
@@ -91,16 +91,22 @@ export function useSolverForm<Model extends SolverModel>(getInitialModel: () => 
     form.setValue('resultUnitId', form.getValues('inputs')[symbol].unitId);
     form.clearErrors(`inputs.${symbol}`);
     setOutcome(null);
-    setIsExample(false);
   }
 
-  /** Skips the unknown, and wraps from the last field to the first. */
-  function focusNextInput(symbol: string) {
-    const unknown = form.getValues('unknown');
-    const inputVariables = model?.variables.filter((variable) => variable.symbol !== unknown) ?? [];
-    const index = inputVariables.findIndex((variable) => variable.symbol === symbol);
-    const nextVariable = inputVariables[index + 1] ?? inputVariables[0];
-    if (nextVariable) form.setFocus(`inputs.${nextVariable.symbol}`);
+  /** Opens the unknown's field for typing. In a formula, the last blank variable takes its role. */
+  function editUnknown() {
+    const { unknown, inputs } = form.getValues();
+    const variables = model && isFormula(model) ? model.variables : [];
+    const blankVariable = variables.findLast(
+      ({ symbol }) => symbol !== unknown && inputs[symbol].text.trim() === '',
+    );
+    if (!blankVariable) {
+      showToast({ message: 'To type here, first tap Find beside another quantity' });
+      return;
+    }
+    markUnknown(blankVariable.symbol);
+    // The field mounts in the render that this press causes.
+    setTimeout(() => focusInput(unknown));
   }
 
   function submitProblem() {
@@ -113,26 +119,37 @@ export function useSolverForm<Model extends SolverModel>(getInitialModel: () => 
       );
       return;
     }
-    if (result.ok) hasUnsolvedEditsRef.current = false;
     const id = createId();
-    setOutcome({ id, recordId: id, problem, result });
+    // Solving an unchanged problem again must not let it be saved twice.
+    const recordId = outcome?.problem.unknown === problem.unknown ? outcome.recordId : id;
+    setOutcome({ id, recordId, problem, result });
+    // Removing the example's text at the first edit would move the field being typed in.
+    if (hasTypedValuesRef.current) setExampleId(null);
     // A toast would cover the top of the result.
     hideToast();
     playHaptic();
+  }
+
+  function solveForSymbol(symbol: string) {
+    markUnknown(symbol);
+    submitProblem();
   }
 
   return {
     model,
     control: form.control,
     outcome,
-    isExample,
+    exampleId,
     loadProblem,
     clearValues,
     loadExample,
     reopenRecord,
     handleInputEdit,
     markUnknown,
+    editUnknown,
+    focusInput,
     focusNextInput,
     submitProblem,
+    solveForSymbol,
   };
 }

@@ -1,22 +1,25 @@
 import { useRef } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { useScreenScroll } from '@/hooks/useScreenScroll';
 
-const OUTCOME_TOP_MARGIN = 12;
+const BLOCK_TOP_MARGIN = 12;
+
+/** Scrolls to a direct child of the Screen, once for each `blockId` however often it is laid out. */
+export type RevealBlock = (blockId: string, event: LayoutChangeEvent) => void;
 
 export function useSolverScroll() {
   const { scrollRef, scrollToOffset, resetScroll } = useScreenScroll();
-  const revealedOutcomeIdsRef = useRef(new Set<string>());
+  const revealedBlockIdsRef = useRef(new Set<string>());
 
-  /** Scrolls once for each outcome, however often it is laid out. */
-  async function revealOutcome(outcomeId: string, offset: number) {
-    if (revealedOutcomeIdsRef.current.has(outcomeId)) return;
-    revealedOutcomeIdsRef.current.add(outcomeId);
+  const revealBlock: RevealBlock = async (blockId, { nativeEvent }) => {
+    if (revealedBlockIdsRef.current.has(blockId)) return;
+    revealedBlockIdsRef.current.add(blockId);
     // The closing keyboard moves the scroll view itself, which would cancel an earlier scroll.
     await KeyboardController.dismiss();
-    scrollToOffset(offset - OUTCOME_TOP_MARGIN);
-  }
+    scrollToOffset(nativeEvent.layout.y - BLOCK_TOP_MARGIN);
+  };
 
-  return { scrollRef, resetScroll, revealOutcome };
+  return { scrollRef, resetScroll, revealBlock };
 }

@@ -3,89 +3,88 @@ import { useState } from 'react';
 import { QuantityToolbar } from '@/components/quantity/QuantityToolbar';
 import { CarrySheet, type CarryRequest } from '@/components/solver/CarrySheet';
 import { ConvertPanel } from '@/components/solver/ConvertPanel';
-import { FormulaPanel } from '@/components/solver/FormulaPanel';
+import { FormulaPicker } from '@/components/solver/FormulaPicker';
 import { HistorySection } from '@/components/solver/HistorySection';
-import { MultiStepPanel } from '@/components/solver/MultiStepPanel';
+import { MultiStepIntro } from '@/components/solver/MultiStepIntro';
+import { ProblemPanel } from '@/components/solver/ProblemPanel';
+import { SituationPicker } from '@/components/solver/SituationPicker';
 import { SolveButtons } from '@/components/solver/SolveButtons';
-import { Button } from '@/components/ui/Button';
+import { SolverHeader } from '@/components/solver/SolverHeader';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenTitle } from '@/components/ui/ScreenTitle';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { usePickerSheet } from '@/hooks/quantity/usePickerSheet';
 import { useIsQuantityFieldFocused } from '@/hooks/quantity/useQuantityKeyboard';
 import { useConverter } from '@/hooks/solver/useConverter';
 import { useSolver } from '@/hooks/solver/useSolver';
 import { useSolverScroll } from '@/hooks/solver/useSolverScroll';
 import type { ScreenProps } from '@/navigation/routes';
 
-const MODES = [
-  { value: 'formula', label: 'Formula' },
-  { value: 'multiStep', label: 'Multi-step' },
-  { value: 'convert', label: 'Convert' },
-] as const;
-
 export function SolverScreen({ route }: ScreenProps<'Solver'>) {
-  const { scrollRef, resetScroll, revealOutcome } = useSolverScroll();
-  const solver = useSolver(route.params, resetScroll);
+  const { scrollRef, resetScroll, revealBlock } = useSolverScroll();
+  const { mode, form, ...solver } = useSolver(route.params, resetScroll);
   const converter = useConverter();
   const isFieldFocused = useIsQuantityFieldFocused();
+  const modelSheet = usePickerSheet();
+  const carrySheet = usePickerSheet();
   const [carryRequest, setCarryRequest] = useState<CarryRequest | null>(null);
 
-  const { mode, formulaForm, multiStepForm } = solver;
-  const activeForm = { formula: formulaForm, multiStep: multiStepForm, convert: null }[mode];
+  function openCarrySheet(request: CarryRequest) {
+    setCarryRequest(request);
+    carrySheet.openSheet();
+  }
+
   // A situation has too many rows to scroll to a button below them.
-  const isSolvePinned =
-    mode === 'multiStep' && multiStepForm.model !== null && !multiStepForm.outcome;
-  const panelProps = {
-    hasSolveButtons: !isSolvePinned,
-    onCarry: setCarryRequest,
-    onOutcomeLayout: revealOutcome,
-  };
-  const hasHistory =
-    activeForm !== null && (activeForm.model !== null || solver.historyEntries.length > 0);
-  const submitKey = activeForm ? { label: 'Solve', onPress: activeForm.submitProblem } : undefined;
+  const isSolvePinned = mode === 'multiStep' && Boolean(form?.model) && !form?.outcome;
   const footer = isFieldFocused ? (
-    <QuantityToolbar onNext={activeForm?.focusNextInput} submitKey={submitKey} />
+    <QuantityToolbar onNext={form?.focusNextInput} onSolve={form?.submitProblem} />
   ) : (
-    isSolvePinned && <SolveButtons form={multiStepForm} />
+    form && isSolvePinned && <SolveButtons form={form} />
   );
 
   return (
-    <Screen scrollRef={scrollRef} footer={footer}>
-      <ScreenTitle
-        title="Solver"
-        trailing={
-          activeForm?.model && (
-            <Button
-              variant="link"
-              icon="bulb-outline"
-              label="Try an example"
-              onPress={activeForm.loadExample}
-            />
-          )
-        }
+    <>
+      <Screen scrollRef={scrollRef} footer={footer}>
+        <SolverHeader
+          mode={mode}
+          onModeChange={solver.setMode}
+          onLoadExample={form?.model ? form.loadExample : undefined}
+        />
+        {!form && <ConvertPanel converter={converter} />}
+        {form && !form.model && (
+          <MultiStepIntro onBrowse={modelSheet.openSheet} onSelect={solver.openEquationSet} />
+        )}
+        {form?.model && (
+          <ProblemPanel
+            key={mode}
+            model={form.model}
+            form={form}
+            hasSolveButtons={!isSolvePinned}
+            onChangeModel={modelSheet.openSheet}
+            onCarry={openCarrySheet}
+            onBlockLayout={revealBlock}
+          />
+        )}
+        {form && <HistorySection entries={solver.historyEntries} onOpen={solver.reopenEntry} />}
+      </Screen>
+      <FormulaPicker
+        isOpen={modelSheet.isOpen && mode === 'formula'}
+        recentFormulas={solver.recentFormulas}
+        onSelect={solver.openFormula}
+        onClose={modelSheet.closeSheet}
       />
-      <SegmentedControl
-        label="Solver mode"
-        options={MODES}
-        value={mode}
-        onChange={solver.setMode}
+      <SituationPicker
+        isOpen={modelSheet.isOpen && mode === 'multiStep'}
+        recentEquationSets={solver.recentEquationSets}
+        onSelect={solver.openEquationSet}
+        onClose={modelSheet.closeSheet}
       />
-      {mode === 'formula' && (
-        <FormulaPanel
-          {...panelProps}
-          form={formulaForm}
-          recentFormulas={solver.recentFormulas}
+      {carryRequest && (
+        <CarrySheet
+          isOpen={carrySheet.isOpen}
+          request={carryRequest}
           onSelect={solver.openFormula}
+          onClose={carrySheet.closeSheet}
         />
       )}
-      {mode === 'multiStep' && <MultiStepPanel {...panelProps} form={multiStepForm} />}
-      {mode === 'convert' && <ConvertPanel converter={converter} />}
-      {hasHistory && <HistorySection entries={solver.historyEntries} onOpen={solver.reopenEntry} />}
-      <CarrySheet
-        request={carryRequest}
-        onSelect={solver.openFormula}
-        onClose={() => setCarryRequest(null)}
-      />
-    </Screen>
+    </>
   );
 }

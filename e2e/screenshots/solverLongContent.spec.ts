@@ -1,0 +1,54 @@
+import type { Locator, Page } from '@playwright/test';
+
+import { expect, test } from '../fixtures';
+import { getField, pressButton } from '../pageActions';
+import { chooseFormula, chooseSituation, openSolver } from './solverActions';
+
+const scrollToElement = (locator: Locator) =>
+  locator.first().evaluate((element) => {
+    element.style.scrollMarginTop = '48px';
+    element.scrollIntoView();
+  });
+
+async function solveProblem(page: Page) {
+  await pressButton(page, 'Solve');
+  await expect(page.getByText('Before rounding').first()).toBeInViewport();
+}
+
+test('solver long formulas', async ({ page, openApp, saveScreenshot }) => {
+  await openApp({ hasAd: true });
+  await openSolver(page);
+  await chooseFormula(page, 'Cooling a drink with ice');
+  await pressButton(page, 'Try an example');
+  await scrollToElement(page.getByRole('textbox'));
+  await saveScreenshot('solver-long-form');
+
+  await chooseFormula(page, 'Heat conduction');
+  await pressButton(page, 'Try an example');
+  await pressButton(page, /^Thermal conductivity unit/);
+  await page.getByRole('dialog').getByRole('radio').last().click();
+  await scrollToElement(getField(page, 'Thermal conductivity'));
+  await saveScreenshot('solver-long-unit');
+
+  await chooseFormula(page, "Planck's radiation law");
+  await pressButton(page, 'Try an example');
+  await solveProblem(page);
+  await saveScreenshot('solver-long-answer');
+  await scrollToElement(page.getByText('Substitute'));
+  await saveScreenshot('solver-long-substitution');
+});
+
+test('solver long situations', async ({ page, openApp, saveScreenshot }) => {
+  await openApp({ hasAd: true });
+  await openSolver(page, 'Multi-step');
+  await chooseSituation(page, 'Resolving two distant points');
+  await scrollToElement(page.getByRole('textbox'));
+  await saveScreenshot('solver-long-names');
+
+  await chooseSituation(page, 'Glancing collision');
+  await pressButton(page, 'Try an example');
+  await solveProblem(page);
+  await saveScreenshot('solver-long-chain-answer');
+  await scrollToElement(page.getByLabel('Step 3'));
+  await saveScreenshot('solver-long-chain');
+});
