@@ -8,14 +8,14 @@ import {
   Capacitor,
   CheckMark,
   Circle,
-  cosDegrees,
-  createGrid,
   createPlot,
+  createRange,
   CrossMark,
   Curve,
   Dot,
   Dots,
   Flow,
+  getCosineOscillation,
   getOscillation,
   getPingPong,
   getProgress,
@@ -24,7 +24,6 @@ import {
   Label,
   Line,
   movePoint,
-  Path,
   PlotArea,
   PlotCurve,
   PlotPoint,
@@ -37,12 +36,22 @@ import {
   toDegrees,
 } from '@/components/diagrams/kit';
 
+import { createRectangularLoop } from '../shared/createRectangularLoop';
+import { WirePair } from '../shared/WirePair';
+
 /** The rms voltages of the worked example, in volts. */
 const RESISTOR_VOLTAGE = 20;
 const INDUCTOR_VOLTAGE = 30;
 const CAPACITOR_VOLTAGE = 15;
 const SOURCE_VOLTAGE = Math.hypot(RESISTOR_VOLTAGE, INDUCTOR_VOLTAGE - CAPACITOR_VOLTAGE);
 const PHASE_ANGLE = toDegrees(Math.acos(RESISTOR_VOLTAGE / SOURCE_VOLTAGE));
+
+/** The rms current of the worked example, in amperes. */
+const SERIES_CURRENT = 0.5;
+
+/** In volts. */
+const OUTLET_RMS_VOLTAGE = 120;
+const OUTLET_PEAK_VOLTAGE = 170;
 
 const PHASORS = [
   { voltage: RESISTOR_VOLTAGE, angle: 0, color: 'coral', label: '$V_R$' },
@@ -57,30 +66,55 @@ const WAVEFORMS = [
   { lead: -90, color: 'blue', label: 'Capacitor voltage: late' },
 ] as const;
 
+/** `displacement` is clockwise: rightward in the upper wire and leftward in the lower one. */
+function OscillatingCharges({ displacement }: { displacement: number }) {
+  const createRow = (offset: number, y: number) =>
+    createRange(144, 216, 4).map((x): Point => [x + offset, y]);
+  return (
+    <Dots
+      points={[...createRow(displacement, 22), ...createRow(-displacement, 84)]}
+      color="teal"
+      radius={3.5}
+    />
+  );
+}
+
 export const acCircuitsDiagrams: Scenes = {
   rms: {
     description:
       'The outlet voltage is a sine wave that peaks at 170 volts, with a line at its rms value of 120. A resistor above it gives off heat on both the positive and the negative swing.',
     animation: { duration: 6, staticPhase: 0.125 },
     draw: () => {
-      const plot = createPlot({ x: [0, 720], y: [-170, 170], left: 68, top: 108, bottom: 248 });
-      const getVoltage = (angle: number) => 170 * sinDegrees(angle);
+      const plot = createPlot({
+        x: [0, 720],
+        y: [-OUTLET_PEAK_VOLTAGE, OUTLET_PEAK_VOLTAGE],
+        left: 68,
+        top: 108,
+        bottom: 248,
+      });
+      const getVoltage = (angle: number) => OUTLET_PEAK_VOLTAGE * sinDegrees(angle);
       return (
         <>
           <Axes
             plot={plot}
             xLabel="$t$"
             yTicks={[
-              [170, '170 V'],
-              [120, '120 V'],
-              [-170, '−170 V'],
+              [OUTLET_PEAK_VOLTAGE, '170 V'],
+              [OUTLET_RMS_VOLTAGE, '120 V'],
+              [-OUTLET_PEAK_VOLTAGE, '−170 V'],
             ]}
           />
-          <PlotCurve plot={plot} getY={() => 120} color="yellow" dash="dashed" strokeWidth={2} />
+          <PlotCurve
+            plot={plot}
+            getY={() => OUTLET_RMS_VOLTAGE}
+            color="yellow"
+            dash="dashed"
+            strokeWidth={2}
+          />
           <Label at={plot.toCanvas(660, 120)} side="above" text="rms" color="yellow" />
           <PlotCurve plot={plot} getY={getVoltage} />
           <AcSource from={[120, 84]} to={[120, 22]} color="link" label="Outlet" />
-          <Path d="M120 22H240M120 84H240" strokeWidth={2.5} />
+          <WirePair from={[120, 22]} to={[240, 84]} />
           <Animate>
             {(phase) => (
               <>
@@ -90,14 +124,7 @@ export const acCircuitsDiagrams: Scenes = {
                   color="coral"
                   opacity={0.35 * getOscillation(phase, 2) ** 2}
                 />
-                <Dots
-                  points={createGrid([144, 22], [216, 84], 4, 2).map(([x, y]) => [
-                    x + Math.sign(y - 53) * 14 * cosDegrees(720 * phase),
-                    y,
-                  ])}
-                  color="teal"
-                  radius={3.5}
-                />
+                <OscillatingCharges displacement={-14 * getCosineOscillation(phase, 2)} />
                 <PlotPoint
                   plot={plot}
                   x={720 * phase}
@@ -204,13 +231,7 @@ export const acCircuitsDiagrams: Scenes = {
         <Animate>
           {(phase) => (
             <Flow
-              points={[
-                [76, 58],
-                [276, 58],
-                [276, 206],
-                [76, 206],
-                [76, 58],
-              ]}
+              points={createRectangularLoop([76, 58], [276, 206])}
               gaps={[
                 [76, 132],
                 [176, 58],
@@ -294,7 +315,7 @@ export const acCircuitsDiagrams: Scenes = {
     draw: () => {
       const plot = createPlot({ x: [0, 400], y: [-4, 24], bottom: 226, right: 280 });
       const getPower = (angle: number) =>
-        2 * SOURCE_VOLTAGE * 0.5 * sinDegrees(angle + PHASE_ANGLE) * sinDegrees(angle);
+        2 * SOURCE_VOLTAGE * SERIES_CURRENT * sinDegrees(angle + PHASE_ANGLE) * sinDegrees(angle);
       return (
         <>
           <PlotArea plot={plot} getY={(angle) => Math.max(getPower(angle), 0)} color="coral" />
@@ -327,6 +348,7 @@ export const acCircuitsDiagrams: Scenes = {
     draw: () => {
       const plot = createPlot({ x: [0, 2.8], y: [0, 5.2], left: 32 });
       // frequency is in units of f₀, and resistance in units of the reactance at resonance.
+      const [smallResistance, largeResistance] = [0.2, 0.7];
       const getCurrent = (frequency: number, resistance: number) =>
         1 / Math.hypot(resistance, frequency - 1 / frequency);
       return (
@@ -334,14 +356,14 @@ export const acCircuitsDiagrams: Scenes = {
           <Axes plot={plot} xLabel="Frequency" yLabel="Current" xTicks={[[1, '$f_0$']]} />
           <PlotCurve
             plot={plot}
-            getY={(frequency) => getCurrent(frequency, 0.7)}
+            getY={(frequency) => getCurrent(frequency, largeResistance)}
             color="muted"
             dash="dashed"
             strokeWidth={2}
           />
           <PlotCurve
             plot={plot}
-            getY={(frequency) => getCurrent(frequency, 0.2)}
+            getY={(frequency) => getCurrent(frequency, smallResistance)}
             color="teal"
             sampleCount={141}
           />
@@ -352,7 +374,7 @@ export const acCircuitsDiagrams: Scenes = {
               const frequency = 2 ** (2 * getPingPong(phase) - 1);
               return (
                 <>
-                  <PlotPoint plot={plot} x={frequency} y={getCurrent(frequency, 0.2)} />
+                  <PlotPoint plot={plot} x={frequency} y={getCurrent(frequency, smallResistance)} />
                   <Bars
                     from={[240, 34]}
                     to={[326, 126]}
@@ -376,14 +398,16 @@ export const acCircuitsDiagrams: Scenes = {
       'The voltage is a smooth sine wave, but the current of a simple charger flows only in narrow pulses just before each voltage peak.',
     draw: () => {
       const plot = createPlot({ x: [0, 540], y: [-1, 1], left: 30, top: 46, bottom: 248 });
+      // The rectifier conducts only above conductionThreshold, a fraction of the peak voltage.
+      const [conductionThreshold, leadAngle] = [0.96, 8];
       function getCurrent(angle: number): number {
-        const drive = sinDegrees(angle + 8);
-        return Math.sign(drive) * 0.8 * getProgress(Math.abs(drive), 0.96, 1);
+        const drive = sinDegrees(angle + leadAngle);
+        return Math.sign(drive) * 0.8 * getProgress(Math.abs(drive), conductionThreshold, 1);
       }
       return (
         <>
           <Axes plot={plot} xLabel="$t$" />
-          <PlotCurve plot={plot} getY={(angle) => sinDegrees(angle)} strokeWidth={2} />
+          <PlotCurve plot={plot} getY={sinDegrees} strokeWidth={2} />
           <PlotArea plot={plot} getY={getCurrent} color="teal" sampleCount={271} />
           <PlotCurve plot={plot} getY={getCurrent} color="teal" sampleCount={271} />
           <Label at={plot.toCanvas(90, 1)} side="above" text="Voltage" color="link" />

@@ -38,22 +38,27 @@ import {
   toDegrees,
 } from '@/components/diagrams/kit';
 
+import { Incline } from '../shared/Incline';
+
+const FRICTION_COEFFICIENT = 0.3;
+/** The elevation of the orthographic view of the gyroscope, in degrees. */
+const VIEW_ELEVATION = 20;
+
+/** `shapeFactor` is I/MR². The fastest shape is first. */
 const SHAPES = [
   { name: 'Ball', shapeFactor: 2 / 5 },
   { name: 'Cylinder', shapeFactor: 1 / 2 },
   { name: 'Hoop', shapeFactor: 1 },
 ];
 
+/** The acceleration down a slope, relative to that of the fastest shape. */
+const getRelativeAcceleration = (shapeFactor: number) =>
+  (1 + SHAPES[0].shapeFactor) / (1 + shapeFactor);
+
+type RollerProps = { distance: number; radius: number; isHollow?: boolean };
+
 /** A body that has rolled `distance` to the right along the x axis from the origin. */
-function Roller({
-  distance,
-  radius,
-  isHollow = false,
-}: {
-  distance: number;
-  radius: number;
-  isHollow?: boolean;
-}) {
+function Roller({ distance, radius, isHollow = false }: RollerProps) {
   return (
     <Group at={[distance, -radius - 1]} angle={-toDegrees(distance / radius)}>
       <Circle
@@ -65,6 +70,36 @@ function Roller({
       />
       <Dot at={[0, radius - 3]} radius={Math.sqrt(radius) - 1} color="yellow" />
     </Group>
+  );
+}
+
+/** Coordinates are relative to the gyroscope's pivot, and `depth` points away from the viewer. */
+const projectPoint = (x: number, depth: number, height = 0): Point => [
+  175 + x,
+  116 - sinDegrees(VIEW_ELEVATION) * depth - cosDegrees(VIEW_ELEVATION) * height,
+];
+
+/** The wheel and its axle, with arrows for its weight, its angular momentum and the torque. */
+function Gyroscope({ azimuth, spinAngle }: { azimuth: number; spinAngle: number }) {
+  const [cosine, sine] = [cosDegrees(azimuth), sinDegrees(azimuth)];
+  const getPoint = (along: number, across = 0, height = 0) =>
+    projectPoint(along * cosine - across * sine, along * sine + across * cosine, height);
+  const getRimPoint = (angle: number) =>
+    getPoint(66, 42 * cosDegrees(angle), 42 * sinDegrees(angle));
+  return (
+    <>
+      <Arrow from={getPoint(66)} length={80} angle={-90} color="coral" />
+      <Line from={getPoint(0)} to={getPoint(66)} color="muted" strokeWidth={4} />
+      <Polygon
+        points={samplePoints(getRimPoint, [0, 350], 36)}
+        tint="brand"
+        color="brand"
+        strokeWidth={6}
+      />
+      <Dot at={getRimPoint(spinAngle)} radius={4} />
+      <Arrow from={getPoint(66)} to={getPoint(134)} color="link" />
+      <Arrow from={getPoint(134)} to={getPoint(134, 62)} color="yellow" />
+    </>
   );
 }
 
@@ -80,7 +115,8 @@ export const angularMomentumRollingDiagrams: Scenes = {
         <Animate>
           {(phase) => {
             const spinRate = 0.5 + getPingPong(phase);
-            const angle = 1080 * (phase - getOscillation(phase) / (4 * Math.PI));
+            // The integral of spinRate, scaled to three turns a loop.
+            const angle = 3 * 360 * (phase - getOscillation(phase) / (4 * Math.PI));
             // I = 1/spinRate, of which the torso contributes 0.4 and the weights up to 1.6.
             const reach = 88 * Math.sqrt((1 / spinRate - 0.4) / 1.6);
             return (
@@ -170,58 +206,26 @@ export const angularMomentumRollingDiagrams: Scenes = {
     description:
       'A spinning wheel is held up at one end of its level axle. Its weight pulls down, but its angular momentum arrow sweeps around in a horizontal circle.',
     animation: { duration: 7, staticPhase: 0.91 },
-    draw: () => {
-      /** An orthographic view from 20° above the horizontal; `depth` points away from the viewer. */
-      const projectPoint = (x: number, depth: number, height = 0): Point => [
-        175 + x,
-        116 - sinDegrees(20) * depth - cosDegrees(20) * height,
-      ];
-      return (
-        <>
-          <Label at={[66, 28]} text="Weight $Mg$" color="coral" />
-          <Label at={[175, 28]} text="Spin $L$" color="link" />
-          <Label at={[284, 28]} text="Torque $\tau$" color="yellow" />
-          <Ellipse at={[175, 236]} radiusX={46} radiusY={15} fill="canvas" color="outline" />
-          <Line from={[175, 236]} to={projectPoint(0, 0)} strokeWidth={5} />
-          <Ellipse
-            at={projectPoint(0, 0)}
-            radiusX={134}
-            radiusY={134 * sinDegrees(20)}
-            dash="dashed"
-            strokeWidth={1.2}
-          />
-          <Animate>
-            {(phase) => {
-              const [cosine, sine] = [cosDegrees(360 * phase), sinDegrees(360 * phase)];
-              const getPoint = (along: number, across = 0, height = 0) =>
-                projectPoint(
-                  along * cosine - across * sine,
-                  along * sine + across * cosine,
-                  height,
-                );
-              const getRimPoint = (angle: number) =>
-                getPoint(66, 42 * cosDegrees(angle), 42 * sinDegrees(angle));
-              return (
-                <>
-                  <Arrow from={getPoint(66)} length={80} angle={-90} color="coral" />
-                  <Line from={getPoint(0)} to={getPoint(66)} color="muted" strokeWidth={4} />
-                  <Polygon
-                    points={samplePoints(getRimPoint, [0, 350], 36)}
-                    tint="brand"
-                    color="brand"
-                    strokeWidth={6}
-                  />
-                  <Dot at={getRimPoint(2880 * phase)} radius={4} />
-                  <Arrow from={getPoint(66)} to={getPoint(134)} color="link" />
-                  <Arrow from={getPoint(134)} to={getPoint(134, 62)} color="yellow" />
-                </>
-              );
-            }}
-          </Animate>
-          <Dot at={projectPoint(0, 0)} radius={5} />
-        </>
-      );
-    },
+    draw: () => (
+      <>
+        <Label at={[66, 28]} text="Weight $Mg$" color="coral" />
+        <Label at={[175, 28]} text="Spin $L$" color="link" />
+        <Label at={[284, 28]} text="Torque $\tau$" color="yellow" />
+        <Ellipse at={[175, 236]} radiusX={46} radiusY={15} fill="canvas" color="outline" />
+        <Line from={[175, 236]} to={projectPoint(0, 0)} strokeWidth={5} />
+        <Ellipse
+          at={projectPoint(0, 0)}
+          radiusX={134}
+          radiusY={134 * sinDegrees(VIEW_ELEVATION)}
+          dash="dashed"
+          strokeWidth={1.2}
+        />
+        <Animate>
+          {(phase) => <Gyroscope azimuth={360 * phase} spinAngle={8 * 360 * phase} />}
+        </Animate>
+        <Dot at={projectPoint(0, 0)} radius={5} />
+      </>
+    ),
   },
 
   rolling: {
@@ -230,6 +234,9 @@ export const angularMomentumRollingDiagrams: Scenes = {
     animation: { duration: 5, staticPhase: 0.7 },
     draw: () => {
       const radius = 76;
+      const contact: Point = [0, 0];
+      const axle: Point = [0, -radius];
+      const top: Point = [0, -2 * radius];
       return (
         <Group at={[160, 214]}>
           <Ground from={[-144, 0]} to={[174, 0]} />
@@ -240,16 +247,9 @@ export const angularMomentumRollingDiagrams: Scenes = {
                 <Group opacity={getLoopOpacity(phase)}>
                   <Roller distance={distance} radius={radius} isHollow />
                   <Group at={[distance, -1]}>
-                    <Polygon
-                      points={[
-                        [0, 0],
-                        [0, -2 * radius],
-                        [84, -2 * radius],
-                      ]}
-                      tint="teal"
-                    />
+                    <Polygon points={[contact, top, [84, -2 * radius]]} tint="teal" />
                     <Arrow
-                      from={[0, -2 * radius]}
+                      from={top}
                       length={84}
                       angle={0}
                       color="teal"
@@ -257,7 +257,7 @@ export const angularMomentumRollingDiagrams: Scenes = {
                       labelAt={0.7}
                     />
                     <Arrow
-                      from={[0, -radius]}
+                      from={axle}
                       length={42}
                       angle={0}
                       color="teal"
@@ -265,21 +265,13 @@ export const angularMomentumRollingDiagrams: Scenes = {
                       labelAt={0.5}
                     />
                     <CurvedArrow
-                      at={[0, -radius]}
+                      at={axle}
                       radius={radius + 14}
                       angles={[140, 100]}
                       color="link"
                       label="$\omega$"
                     />
-                    <Dots
-                      points={[
-                        [0, 0],
-                        [0, -radius],
-                        [0, -2 * radius],
-                      ]}
-                      color="teal"
-                      radius={4}
-                    />
+                    <Dots points={[contact, axle, top]} color="teal" radius={4} />
                     <Label at={[0, 24]} text="At rest" color="teal" />
                   </Group>
                 </Group>
@@ -306,11 +298,7 @@ export const angularMomentumRollingDiagrams: Scenes = {
       'A wheel on a slope. The downhill part of its weight acts at the center, a distance R from the surface. Friction acts along the surface, on a line through the fixed point O.',
     draw: () => (
       <>
-        <Polygon
-          points={[[20, 134], movePoint([20, 134], 332, -20), [20, 134 + 332 * sinDegrees(20)]]}
-          fill="canvas"
-          color="outline"
-        />
+        <Incline foot={movePoint([20, 134], 332, -20)} top={[20, 134]} />
         <Group at={[20, 134]} angle={-20}>
           <Circle at={[120, -59]} radius={56} tint="brand" color="brand" strokeWidth={5} />
           <Line from={[120, -59]} to={[120, 0]} color="link" strokeWidth={3} />
@@ -370,8 +358,7 @@ export const angularMomentumRollingDiagrams: Scenes = {
                 <Group at={[18, 0]} opacity={getLoopOpacity(phase)}>
                   <Roller
                     distance={
-                      (218 * (1 + SHAPES[0].shapeFactor) * getProgress(phase, 0.1, 0.7) ** 2) /
-                      (1 + shapeFactor)
+                      218 * getRelativeAcceleration(shapeFactor) * getProgress(phase, 0.1, 0.7) ** 2
                     }
                     radius={17}
                     isHollow={shapeFactor === 1}
@@ -418,22 +405,23 @@ export const angularMomentumRollingDiagrams: Scenes = {
       'As a slope steepens, the friction that a hoop needs rises and the friction available falls. With a coefficient of 0.30 they cross at 31 degrees, where it starts to slip.',
     draw: () => {
       const plot = createPlot({ x: [0, 60], y: [0, 0.45] });
-      const getRequired = (angle: number) => sinDegrees(angle) / 2;
-      const getAvailable = (angle: number) => 0.3 * cosDegrees(angle);
-      const slipAngle = toDegrees(Math.atan(0.6));
+      // The friction on a hoop, in units of Mg.
+      const getRequiredFriction = (angle: number) => sinDegrees(angle) / 2;
+      const getMaximumFriction = (angle: number) => FRICTION_COEFFICIENT * cosDegrees(angle);
+      const slipAngle = toDegrees(Math.atan(2 * FRICTION_COEFFICIENT));
       return (
         <>
           <PlotArea
             plot={plot}
-            getY={getAvailable}
-            getBaseY={getRequired}
+            getY={getMaximumFriction}
+            getBaseY={getRequiredFriction}
             range={[0, slipAngle]}
             color="blue"
           />
           <PlotArea
             plot={plot}
-            getY={getAvailable}
-            getBaseY={getRequired}
+            getY={getMaximumFriction}
+            getBaseY={getRequiredFriction}
             range={[slipAngle, 60]}
             color="coral"
           />
@@ -447,9 +435,9 @@ export const angularMomentumRollingDiagrams: Scenes = {
             ]}
             yTicks={[0.2, 0.4]}
           />
-          <PlotCurve plot={plot} getY={getRequired} color="coral" />
-          <PlotCurve plot={plot} getY={getAvailable} color="blue" />
-          <PlotPoint plot={plot} x={slipAngle} y={getRequired(slipAngle)} />
+          <PlotCurve plot={plot} getY={getRequiredFriction} color="coral" />
+          <PlotCurve plot={plot} getY={getMaximumFriction} color="blue" />
+          <PlotPoint plot={plot} x={slipAngle} y={getRequiredFriction(slipAngle)} />
           <Label at={plot.toCanvas(11, 0.335)} text="Available" color="blue" />
           <Label at={plot.toCanvas(42, 0.41)} text="Needed" color="coral" />
           <Label at={plot.toCanvas(10, 0.2)} text="Rolls" color="foreground" />

@@ -27,10 +27,15 @@ import {
   type Scenes,
   Star,
 } from '@/components/diagrams/kit';
+import { SURFACE_GRAVITY } from '@/domain/labs/gravity';
 
-/** The stage of the worked example, in km/s and metric tons. */
+/** The stage of the worked example, in km/s, metric tons and seconds. */
 const EXHAUST_SPEED = 3.4;
 const INITIAL_MASS = 20;
+const PROPELLANT_MASS = 16;
+const BURN_TIME = 160;
+/** In km/s². */
+const GRAVITY = SURFACE_GRAVITY.earth / 1000;
 
 const getSpeedGain = (burnedMass: number) =>
   EXHAUST_SPEED * Math.log(INITIAL_MASS / (INITIAL_MASS - burnedMass));
@@ -162,13 +167,13 @@ export const centerOfMassRocketsDiagrams: Scenes = {
             xLabel="Mass of the rocket"
             yLabel="Speed gained per kilogram"
             xTicks={[
-              [4, '$m_f$'],
+              [INITIAL_MASS - PROPELLANT_MASS, '$m_f$'],
               [INITIAL_MASS, '$m_0$'],
             ]}
           />
           <Animate>
             {(phase) => {
-              const mass = INITIAL_MASS - 16 * getProgress(phase, 0, 0.75);
+              const mass = INITIAL_MASS - PROPELLANT_MASS * getProgress(phase, 0, 0.75);
               return (
                 <Group opacity={getLoopOpacity(phase)}>
                   <PlotArea
@@ -205,20 +210,18 @@ export const centerOfMassRocketsDiagrams: Scenes = {
       'Speed against propellant burned curves upward. It reaches 1.7 kilometers per second after 8 tons and 5.5 after all 16 tons.',
     draw: () => {
       const plot = createPlot({ x: [0, 17], y: [0, 6] });
+      const markedMasses = [PROPELLANT_MASS / 2, PROPELLANT_MASS];
       return (
         <>
           <Axes
             plot={plot}
             xLabel="Propellant burned (t)"
             yLabel="Speed gained (km/s)"
-            xTicks={[0, 8, 16]}
-            yTicks={[
-              [getSpeedGain(8), '1.7'],
-              [getSpeedGain(16), '5.5'],
-            ]}
+            xTicks={[0, ...markedMasses]}
+            yTicks={markedMasses.map(getSpeedGain).map((speed) => [speed, speed.toFixed(1)])}
           />
-          <PlotCurve plot={plot} getY={getSpeedGain} range={[0, 16]} color="teal" />
-          {[8, 16].map((mass) => (
+          <PlotCurve plot={plot} getY={getSpeedGain} range={[0, PROPELLANT_MASS]} color="teal" />
+          {markedMasses.map((mass) => (
             <PlotPoint
               key={mass}
               plot={plot}
@@ -241,11 +244,15 @@ export const centerOfMassRocketsDiagrams: Scenes = {
       <>
         <Label at={[82, 26]} text="Exhaust" color="coral" />
         <Label at={[200, 26]} text="Rocket" color="teal" />
-        {[0.3, 1, 1.6].map((speedRatio, index) => (
+        {[
+          { speedRatio: 0.3, exhaustLabel: 'Backward' },
+          { speedRatio: 1, exhaustLabel: 'At rest' },
+          { speedRatio: 1.6, exhaustLabel: 'Forward' },
+        ].map(({ speedRatio, exhaustLabel }, index) => (
           <Group key={speedRatio} at={[82, 74 + 74 * index]}>
             <Arrow from={[0, 0]} length={66 * (speedRatio - 1)} angle={0} color="coral" />
             <Star at={[0, 0]} radius={8} color="coral" />
-            <Label at={[0, 25]} text={['Backward', 'At rest', 'Forward'][index]} size={12} />
+            <Label at={[0, 25]} text={exhaustLabel} size={12} />
             <Rocket at={[104, 0]} angle={0} thrust={0.8} />
             <Arrow from={[142, 0]} length={66 * speedRatio} angle={0} color="teal" />
             <Label
@@ -266,9 +273,9 @@ export const centerOfMassRocketsDiagrams: Scenes = {
       'Speed against time for a 160 second burn. Climbing straight up, the curve falls ever further below the one for deep space, ending 1.6 kilometers per second lower.',
     draw: () => {
       const plot = createPlot({ x: [0, 170], y: [0, 6], right: 300 });
-      const getIdealSpeed = (time: number) => getSpeedGain(time / 10);
-      const getClimbSpeed = (time: number) => getIdealSpeed(time) - 0.00981 * time;
-      const range: Interval = [0, 160];
+      const getIdealSpeed = (time: number) => getSpeedGain((PROPELLANT_MASS * time) / BURN_TIME);
+      const getClimbSpeed = (time: number) => getIdealSpeed(time) - GRAVITY * time;
+      const range: Interval = [0, BURN_TIME];
       return (
         <>
           <PlotArea
@@ -282,14 +289,14 @@ export const centerOfMassRocketsDiagrams: Scenes = {
             plot={plot}
             xLabel="Time (s)"
             yLabel="Speed gained (km/s)"
-            xTicks={[80, 160]}
+            xTicks={[BURN_TIME / 2, BURN_TIME]}
             yTicks={[2, 4, 6]}
           />
           <PlotCurve plot={plot} getY={getIdealSpeed} range={range} color="teal" />
           <PlotCurve plot={plot} getY={getClimbSpeed} range={range} />
           <Dimension
-            from={plot.toCanvas(160, getIdealSpeed(160))}
-            to={plot.toCanvas(160, getClimbSpeed(160))}
+            from={plot.toCanvas(BURN_TIME, getIdealSpeed(BURN_TIME))}
+            to={plot.toCanvas(BURN_TIME, getClimbSpeed(BURN_TIME))}
             offset={10}
             color="coral"
             label="$gt$"

@@ -12,7 +12,6 @@ import {
   getLoopOpacity,
   getProgress,
   Group,
-  interpolateNumber,
   Label,
   Line,
   movePoint,
@@ -29,30 +28,21 @@ import {
   type Scenes,
 } from '@/components/diagrams/kit';
 
-/** In m/s². */
-const GRAVITY = 9.81;
-/** Terminal speeds of the worked example, in m/s. */
-const FREE_FALL_SPEED = 54;
-const CANOPY_SPEED = 5.1;
+import { simulateParachuteJump } from '../shared/simulateParachuteJump';
 
-/** Samples (time, speed) every 0.1 s. The canopy's diameter grows linearly from 18 s to 24 s. */
-function simulateJump() {
-  let speed = 0;
-  return createRange(0, 30, 301).map((time): Point => {
-    const sample: Point = [time, speed];
-    const dragFactor = interpolateNumber(
-      FREE_FALL_SPEED ** -2,
-      CANOPY_SPEED ** -2,
-      getProgress(time, 18, 24) ** 2,
-    );
-    speed += 0.1 * GRAVITY * (1 - dragFactor * speed ** 2);
-    return sample;
-  });
-}
+/** The worked example, in m/s and seconds. */
+const JUMP = {
+  freeFallSpeed: 54,
+  canopySpeed: 5.1,
+  openingInterval: [18, 24],
+  duration: 30,
+} as const;
+
+const getStokesDragCoefficient = (reynolds: number) => 24 / reynolds;
 
 /** White's fit for a smooth sphere, valid below a Reynolds number of 200000. */
 const getSphereDragCoefficient = (reynolds: number) =>
-  24 / reynolds + 6 / (1 + Math.sqrt(reynolds)) + 0.4;
+  getStokesDragCoefficient(reynolds) + 6 / (1 + Math.sqrt(reynolds)) + 0.4;
 
 /** `at` is at the jumper's shoulders. */
 function Parachutist({ at, scale = 1 }: { at: Point; scale?: number }) {
@@ -162,10 +152,12 @@ export const dragTerminalSpeedDiagrams: Scenes = {
           <Animate>
             {(phase) => {
               const diskX = 66 + 220 * phase;
+              // Swept particles keep their order, in a thin layer ahead of the disk.
+              const getSweptX = (x: number) => diskX + 14 + x / 14;
               return (
                 <Group opacity={getLoopOpacity(phase)}>
                   <Dots
-                    points={particles.map(([x, y]): Point => [Math.max(x, diskX + 14 + x / 14), y])}
+                    points={particles.map(([x, y]): Point => [Math.max(x, getSweptX(x)), y])}
                     color="blue"
                     radius={2.5}
                   />
@@ -265,14 +257,23 @@ export const dragTerminalSpeedDiagrams: Scenes = {
     description:
       'A skydiver’s speed levels off at 54 meters per second. When the canopy opens it drops quickly to a new plateau of 5.1 meters per second.',
     draw: () => {
-      const plot = createPlot({ x: [0, 30], y: [0, 62], left: 40 });
-      const points = simulateJump().map(([time, speed]) => plot.toCanvas(time, speed));
+      const plot = createPlot({ x: [0, JUMP.duration], y: [0, 62], left: 40 });
+      const points = simulateParachuteJump(JUMP).map(([time, speed]) => plot.toCanvas(time, speed));
       return (
         <>
-          <Polygon points={[...points, plot.toCanvas(30, 0)]} tint="teal" opacity={0.6} />
+          <Polygon
+            points={[...points, plot.toCanvas(JUMP.duration, 0)]}
+            tint="teal"
+            opacity={0.6}
+          />
           <Axes plot={plot} xLabel="Time (s)" yLabel="Speed" xTicks={[10, 20, 30]} />
           <Polyline points={points} color="teal" strokeWidth={3} />
-          <Label at={plot.toCanvas(15, 54)} text="54 m/s" side="above" color="teal" />
+          <Label
+            at={plot.toCanvas(15, JUMP.freeFallSpeed)}
+            text="54 m/s"
+            side="above"
+            color="teal"
+          />
           <Label at={plot.toCanvas(28, 7)} text="5.1 m/s" side="above" color="teal" />
           <Person at={[112, 146]} angle={-90} stride={1} armAngle={150} />
           <Parachutist at={[288, 134]} scale={0.6} />
@@ -300,9 +301,12 @@ export const dragTerminalSpeedDiagrams: Scenes = {
     description:
       'A logarithmic graph of a sphere’s drag coefficient against Reynolds number. It follows Stokes’ falling line for a fog droplet and flattens near one half for a raindrop and a hailstone.',
     draw: () => {
+      // Each axis counts decades from its minimum, so that the axes cross at the bottom left.
+      const [minReynolds, minCoefficient] = [0.01, 0.1];
       const plot = createPlot({ x: [0, 7], y: [0, 4.6] });
-      // The axes are log10(Re) + 2 and log10(C) + 1.
-      const getHeight = (x: number) => Math.log10(getSphereDragCoefficient(10 ** (x - 2))) + 1;
+      const createLogGraph = (getCoefficient: (reynolds: number) => number) => (x: number) =>
+        Math.log10(getCoefficient(minReynolds * 10 ** x) / minCoefficient);
+      const getSphereY = createLogGraph(getSphereDragCoefficient);
       return (
         <>
           <Axes
@@ -322,10 +326,10 @@ export const dragTerminalSpeedDiagrams: Scenes = {
               [4, '1000'],
             ]}
           />
-          <PlotCurve plot={plot} getY={getHeight} color="blue" />
+          <PlotCurve plot={plot} getY={getSphereY} color="blue" />
           <PlotCurve
             plot={plot}
-            getY={(x) => Math.log10(24) + 3 - x}
+            getY={createLogGraph(getStokesDragCoefficient)}
             color="yellow"
             dash="dashed"
             strokeWidth={2}
@@ -334,13 +338,13 @@ export const dragTerminalSpeedDiagrams: Scenes = {
           <PlotPoint
             plot={plot}
             x={0.4}
-            y={getHeight(0.4)}
+            y={getSphereY(0.4)}
             label="Fog droplet"
             labelSide="right"
             labelGap={14}
           />
-          <PlotPoint plot={plot} x={5} y={getHeight(5)} color="blue" label="Rain" />
-          <PlotPoint plot={plot} x={6.5} y={getHeight(6.5)} color="blue" label="Hail" />
+          <PlotPoint plot={plot} x={5} y={getSphereY(5)} color="blue" label="Rain" />
+          <PlotPoint plot={plot} x={6.5} y={getSphereY(6.5)} color="blue" label="Hail" />
         </>
       );
     },

@@ -3,7 +3,6 @@ import {
   Animate,
   Arrow,
   Circle,
-  type ColorToken,
   cosDegrees,
   createGrid,
   createRange,
@@ -11,7 +10,6 @@ import {
   Dots,
   Ellipse,
   getLoopOpacity,
-  getOscillation,
   getPingPong,
   getProgress,
   Group,
@@ -22,8 +20,6 @@ import {
   OutOfPage,
   Photon,
   type Point,
-  Polygon,
-  Polyline,
   Ray,
   Rect,
   RightAngle,
@@ -32,34 +28,19 @@ import {
   Wave,
 } from '@/components/diagrams/kit';
 
-const WATER_INDEX = 1.33;
+import { DoubleArrow } from '../shared/DoubleArrow';
+import { FieldWave } from '../shared/FieldWave';
+import { RefractingMedium } from '../shared/RefractingMedium';
+import { WATER_REFRACTIVE_INDEX } from '../shared/waterRefractiveIndex';
+
 /** In W/m². */
 const SOURCE_INTENSITY = 800;
 
-type FieldWaveProps = { phase: number; angle: number; amplitude: number; color: ColorToken };
+const WAVE_GEOMETRY = { from: [48, 135], length: 248, wavelength: 165 } as const;
 
-/** `angle` is the direction of the field on screen, in oblique projection. */
-function FieldWave({ phase, angle, amplitude, color }: FieldWaveProps) {
-  const vectors = createRange(48, 296, 63).map((x): Point[] => [
-    [x, 135],
-    movePoint([x, 135], amplitude * getOscillation((x - 48) / 165 - phase), angle),
-  ]);
-  const tips = vectors.map(([, tip]) => tip);
-  return (
-    <>
-      <Polygon points={[[48, 135], ...tips, [296, 135]]} tint={color} />
-      <Lines
-        lines={vectors.filter((_, index) => index % 2 === 0)}
-        color={color}
-        strokeWidth={1}
-        opacity={0.6}
-      />
-      <Polyline points={tips} color={color} strokeWidth={3} />
-    </>
-  );
-}
-
-/** A disc at the origin, ruled along its transmission axis, `tilt` degrees clockwise from vertical. */
+/**
+ * A disc at the origin, ruled along its transmission axis, `tilt` degrees clockwise from vertical.
+ */
 function Polarizer({ radius, tilt }: { radius: number; tilt: number }) {
   const rulings = createRange(-0.8, 0.8, 9).map((offset) =>
     [-1, 1].map((side): Point => [radius * offset, side * radius * Math.sqrt(1 - offset ** 2)]),
@@ -72,73 +53,130 @@ function Polarizer({ radius, tilt }: { radius: number; tilt: number }) {
   );
 }
 
-function OscillatingField({
-  length,
-  tilt,
-  color,
-}: {
-  length: number;
-  tilt: number;
-  color: ColorToken;
-}) {
-  return [90, 270].map((angle) => (
-    <Arrow
-      key={angle}
-      from={[0, 0]}
-      length={length}
-      angle={angle - tilt}
-      color={color}
-      strokeWidth={2.5}
-    />
-  ));
+/** The fraction of unpolarized light that ideal polarizers at `tilts` transmit, by Malus's law. */
+function getTransmission(tilts: number[]): number {
+  let transmission = 1 / 2;
+  for (let index = 1; index < tilts.length; index++) {
+    transmission *= cosDegrees(tilts[index] - tilts[index - 1]) ** 2;
+  }
+  return transmission;
+}
+
+function IntensityBar({ x, transmission }: { x: number; transmission: number }) {
+  const topY = -84 * transmission;
+  return (
+    <Group at={[x, 250]}>
+      <Rect from={[-22, topY]} to={[22, 0]} fill="yellow" cornerRadius={3} />
+      <Label
+        at={[0, topY]}
+        text={`${Math.round(SOURCE_INTENSITY * transmission)} W/m²`}
+        side="above"
+        color="yellow"
+      />
+    </Group>
+  );
 }
 
 /** Unpolarized light through ideal polarizers, each drawn face on with the field that leaves it. */
 function PolarizerSequence({ tilts }: { tilts: number[] }) {
   const spacing = 246 / tilts.length;
   const radius = Math.min(0.43 * spacing, 48);
-  const fractions = tilts.map((tilt, index) =>
-    index === 0 ? 0.5 : cosDegrees(tilt - tilts[index - 1]) ** 2,
-  );
-  const getTransmission = (count: number) =>
-    fractions.slice(0, count).reduce((product, fraction) => product * fraction, 1);
+  const stages = tilts.map((tilt, index) => ({
+    tilt,
+    x: 92 + spacing * (index + 0.5),
+    transmission: getTransmission(tilts.slice(0, index + 1)),
+  }));
   return (
     <>
       <Line from={[48, 92]} to={[300, 92]} color="yellow" strokeWidth={10} opacity={0.3} />
-      <Group at={[48, 92]}>
-        {[0, 45, 90, 135].map((tilt) => (
-          <OscillatingField key={tilt} length={30} tilt={tilt} color="coral" />
-        ))}
-      </Group>
-      {tilts.map((tilt, index) => (
-        <Group key={tilt} at={[92 + spacing * (index + 0.5), 92]}>
+      {[90, 45, 0, -45].map((angle) => (
+        <DoubleArrow
+          key={angle}
+          at={[48, 92]}
+          length={30}
+          angle={angle}
+          color="coral"
+          strokeWidth={2.5}
+        />
+      ))}
+      {stages.map(({ tilt, x, transmission }) => (
+        <Group key={tilt} at={[x, 92]}>
           <Polarizer radius={radius} tilt={tilt} />
-          <OscillatingField
-            length={1.3 * radius * Math.sqrt(getTransmission(index + 1))}
-            tilt={tilt}
+          <DoubleArrow
+            at={[0, 0]}
+            length={1.3 * radius * Math.sqrt(transmission)}
+            angle={90 - tilt}
             color="teal"
+            strokeWidth={2.5}
           />
           <Label at={[0, -radius]} text={`${tilt}°`} side="above" color="link" size={15} />
         </Group>
       ))}
-      {createRange(0, tilts.length, tilts.length + 1).map((count) => (
-        <Group key={count} at={[count === 0 ? 48 : 92 + spacing * (count - 0.5), 250]}>
-          <Rect
-            from={[-22, -84 * getTransmission(count)]}
-            to={[22, 0]}
-            fill="yellow"
-            cornerRadius={3}
-          />
-          <Label
-            at={[0, -84 * getTransmission(count)]}
-            text={`${Math.round(SOURCE_INTENSITY * getTransmission(count))} W/m²`}
-            side="above"
-            color="yellow"
-          />
-        </Group>
+      <IntensityBar x={48} transmission={1} />
+      {stages.map(({ x, transmission }) => (
+        <IntensityBar key={x} x={x} transmission={transmission} />
       ))}
       <Line from={[18, 250]} to={[332, 250]} strokeWidth={1.5} />
     </>
+  );
+}
+
+/**
+ * A pulse of light strikes a plate at phase 0.5. A mirror reflects it, and gains twice the
+ * momentum.
+ */
+function IlluminatedPlate({ y, isMirror = false }: { y: number; isMirror?: boolean }) {
+  const color = isMirror ? 'blue' : 'link';
+  const momentumRatio = isMirror ? 2 : 1;
+  return (
+    <Group at={[200, y]}>
+      <Label
+        at={[-180, -44]}
+        text={isMirror ? 'Reflected' : 'Absorbed'}
+        side="right"
+        gap={0}
+        color={color}
+        size={14}
+      />
+      <Arrow
+        from={[-70, -28]}
+        to={[-8, -28]}
+        color="yellow"
+        strokeWidth={2}
+        label="$U$"
+        labelAt={0.45}
+      />
+      <Rect from={[-180, -19]} to={[0, 19]} tint="yellow" opacity={0.6} cornerRadius={0} />
+      <Animate>
+        {(phase) => {
+          const impactProgress = getProgress(phase, 0.46, 0.54);
+          return (
+            <Group opacity={getLoopOpacity(phase)}>
+              <Group at={[-110 * (1 - getProgress(phase, 0, 0.5)), 0]} opacity={1 - impactProgress}>
+                <Photon from={[-70, 0]} to={[0, 0]} amplitude={16} wavelength={14} />
+              </Group>
+              {isMirror && (
+                <Group at={[-110 * getProgress(phase, 0.5, 1), 0]} opacity={impactProgress}>
+                  <Photon from={[0, 0]} to={[-70, 0]} amplitude={16} wavelength={14} />
+                </Group>
+              )}
+              <Arrow
+                from={[16, 0]}
+                length={54 * momentumRatio}
+                angle={0}
+                color={color}
+                strokeWidth={4}
+                label={isMirror ? '$2U/c$' : '$U/c$'}
+                labelAt={0.55}
+                labelGap={12}
+                opacity={impactProgress}
+              />
+            </Group>
+          );
+        }}
+      </Animate>
+      <Rect from={[0, -48]} to={[14, 48]} fill={isMirror ? 'blue' : 'scrim'} color={color} />
+    </Group>
   );
 }
 
@@ -169,8 +207,8 @@ export const electromagneticWavesPolarizationDiagrams: Scenes = {
         <Animate>
           {(phase) => (
             <>
-              <FieldWave phase={phase} angle={235} amplitude={50} color="blue" />
-              <FieldWave phase={phase} angle={90} amplitude={84} color="coral" />
+              <FieldWave {...WAVE_GEOMETRY} phase={phase} angle={235} amplitude={50} color="blue" />
+              <FieldWave {...WAVE_GEOMETRY} phase={phase} angle={90} amplitude={84} color="coral" />
             </>
           )}
         </Animate>
@@ -293,68 +331,8 @@ export const electromagneticWavesPolarizationDiagrams: Scenes = {
     animation: { duration: 4, staticPhase: 0.8 },
     draw: () => (
       <>
-        {[1, 2].map((momentumRatio) => {
-          const isMirror = momentumRatio === 2;
-          const color = isMirror ? 'blue' : 'link';
-          return (
-            <Group key={momentumRatio} at={[200, 124 * momentumRatio - 46]}>
-              <Label
-                at={[-180, -44]}
-                text={isMirror ? 'Reflected' : 'Absorbed'}
-                side="right"
-                gap={0}
-                color={color}
-                size={14}
-              />
-              <Arrow
-                from={[-70, -28]}
-                to={[-8, -28]}
-                color="yellow"
-                strokeWidth={2}
-                label="$U$"
-                labelAt={0.45}
-              />
-              <Rect from={[-180, -19]} to={[0, 19]} tint="yellow" opacity={0.6} cornerRadius={0} />
-              <Animate>
-                {(phase) => (
-                  <Group opacity={getLoopOpacity(phase)}>
-                    <Group
-                      at={[-110 * (1 - getProgress(phase, 0, 0.5)), 0]}
-                      opacity={1 - getProgress(phase, 0.46, 0.54)}
-                    >
-                      <Photon from={[-70, 0]} to={[0, 0]} amplitude={16} wavelength={14} />
-                    </Group>
-                    {isMirror && (
-                      <Group
-                        at={[-110 * getProgress(phase, 0.5, 1), 0]}
-                        opacity={getProgress(phase, 0.46, 0.54)}
-                      >
-                        <Photon from={[0, 0]} to={[-70, 0]} amplitude={16} wavelength={14} />
-                      </Group>
-                    )}
-                    <Arrow
-                      from={[16, 0]}
-                      length={54 * momentumRatio}
-                      angle={0}
-                      color={color}
-                      strokeWidth={4}
-                      label={isMirror ? '$2U/c$' : '$U/c$'}
-                      labelAt={0.55}
-                      labelGap={12}
-                      opacity={getProgress(phase, 0.46, 0.54)}
-                    />
-                  </Group>
-                )}
-              </Animate>
-              <Rect
-                from={[0, -48]}
-                to={[14, 48]}
-                fill={isMirror ? 'blue' : 'scrim'}
-                color={color}
-              />
-            </Group>
-          );
-        })}
+        <IlluminatedPlate y={78} />
+        <IlluminatedPlate y={202} isMirror />
       </>
     ),
   },
@@ -428,14 +406,13 @@ export const electromagneticWavesPolarizationDiagrams: Scenes = {
       'Unpolarized light meets water at 53 degrees. The reflected and refracted rays are at right angles, and the reflected field only points out of the page, parallel to the surface.',
     draw: () => {
       const center: Point = [175, 140];
-      const incidence = toDegrees(Math.atan(WATER_INDEX));
+      const incidence = toDegrees(Math.atan(WATER_REFRACTIVE_INDEX));
       const [incoming, reflected, refracted] = [90 + incidence, 90 - incidence, -incidence];
       const getMarkers = (angle: number) =>
         [64, 86, 108].map((distance) => movePoint(center, distance, angle));
       return (
         <>
-          <Rect from={[18, 140]} to={[332, 254]} tint="blue" />
-          <Line from={[18, 140]} to={[332, 140]} color="blue" />
+          <RefractingMedium surfaceY={center[1]} bottomY={254} />
           <Line from={[175, 34]} to={[175, 244]} dash="dashed" color="muted" strokeWidth={1.5} />
           <AngleArc
             at={center}

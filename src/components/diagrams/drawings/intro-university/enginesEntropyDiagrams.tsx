@@ -6,6 +6,7 @@ import {
   Circle,
   type ColorToken,
   createPlot,
+  createRange,
   createRing,
   Dimension,
   Dot,
@@ -13,10 +14,10 @@ import {
   Flow,
   getLoopOpacity,
   getMidpoint,
-  getProgress,
+  getStageIndex,
+  getTriangleWave,
   Ground,
   Group,
-  interpolateNumber,
   Label,
   Line,
   Lines,
@@ -29,7 +30,6 @@ import {
   Polyline,
   Ray,
   Rect,
-  samplePoints,
   scaleVector,
   scatterPoints,
   type Scenes,
@@ -38,39 +38,46 @@ import {
 
 import { countCombinations } from '../shared/countCombinations';
 import { GasCylinder } from '../shared/GasCylinder';
-import { getTriangleWave } from '../shared/getTriangleWave';
 
 /** The power station's reservoir temperatures, in K. */
 const HOT_TEMPERATURE = 800;
 const COLD_TEMPERATURE = 300;
 const CARNOT_EFFICIENCY = 1 - COLD_TEMPERATURE / HOT_TEMPERATURE;
+/** In MW. */
+const HEAT_INPUT = 1000;
+
 const MOLECULE_COUNT = 20;
 
-/** Reduced [volume, temperature] states of a monatomic gas; V T^1.5 is constant on each adiabat. */
-const CARNOT_STATES: Point[] = [
-  [1, 1],
-  [2, 1],
-  [2 * 0.62 ** -1.5, 0.62],
-  [0.62 ** -1.5, 0.62],
-];
+/** The drawn cycle's cold temperature, relative to its hot one. */
+const TEMPERATURE_RATIO = 0.62;
+/** V T^1.5 is constant on an adiabat of a monatomic gas. */
+const ADIABATIC_VOLUME_RATIO = TEMPERATURE_RATIO ** -1.5;
+/** The state at the start of each stroke, relative to the first. */
+const CARNOT_STROKES = [
+  { volume: 1, temperature: 1, color: 'coral' },
+  { volume: 2, temperature: 1, color: 'link' },
+  { volume: 2 * ADIABATIC_VOLUME_RATIO, temperature: TEMPERATURE_RATIO, color: 'blue' },
+  { volume: ADIABATIC_VOLUME_RATIO, temperature: TEMPERATURE_RATIO, color: 'link' },
+] as const;
+
+/** Isotherms and adiabats are power laws, so geometric interpolation follows them exactly. */
+function getCarnotState(strokeIndex: number, fraction: number) {
+  const start = CARNOT_STROKES[strokeIndex];
+  const end = CARNOT_STROKES[(strokeIndex + 1) % CARNOT_STROKES.length];
+  const volume = start.volume * (end.volume / start.volume) ** fraction;
+  const temperature = start.temperature * (end.temperature / start.temperature) ** fraction;
+  return { volume, pressure: temperature / volume };
+}
 
 /** Power of an engine limited only by heat conduction to its reservoirs, in arbitrary units. */
 const getOutputPower = (efficiency: number) =>
   efficiency * (HOT_TEMPERATURE - COLD_TEMPERATURE / (1 - efficiency));
 
+type EnergyFlowProps = { from: Point; to: Point; width: number; color: ColorToken };
+
 /** `width` is proportional to the energy transferred. */
-function EnergyFlow({
-  from,
-  to,
-  width,
-  color,
-}: {
-  from: Point;
-  to: Point;
-  width: number;
-  color: ColorToken;
-}) {
-  const half = width / 2;
+function EnergyFlow({ from, to, width, color }: EnergyFlowProps) {
+  const halfWidth = width / 2;
   const laneCount = Math.round(width / 18);
   return (
     <Span from={from} to={to}>
@@ -78,13 +85,13 @@ function EnergyFlow({
         <>
           <Polygon
             points={[
-              [0, -half],
-              [length - 16, -half],
-              [length - 16, -half - 7],
+              [0, -halfWidth],
+              [length - 16, -halfWidth],
+              [length - 16, -halfWidth - 7],
               [length, 0],
-              [length - 16, half + 7],
-              [length - 16, half],
-              [0, half],
+              [length - 16, halfWidth + 7],
+              [length - 16, halfWidth],
+              [0, halfWidth],
             ]}
             tint={color}
             color={color}
@@ -116,17 +123,9 @@ function EnergyFlow({
   );
 }
 
-function LabeledRect({
-  from,
-  to,
-  label,
-  color,
-}: {
-  from: Point;
-  to: Point;
-  label: string;
-  color: ColorToken;
-}) {
+type LabeledRectProps = { from: Point; to: Point; label: string; color: ColorToken };
+
+function LabeledRect({ from, to, label, color }: LabeledRectProps) {
   return (
     <>
       <Rect from={from} to={to} fill={color} cornerRadius={10} />
@@ -135,15 +134,9 @@ function LabeledRect({
   );
 }
 
-function HeatEngine({
-  hotLabel,
-  coldLabel,
-  isReversed = false,
-}: {
-  hotLabel: string;
-  coldLabel: string;
-  isReversed?: boolean;
-}) {
+type HeatEngineProps = { hotLabel: string; coldLabel: string; isReversed?: boolean };
+
+function HeatEngine({ hotLabel, coldLabel, isReversed = false }: HeatEngineProps) {
   const orientFlow = (from: Point, to: Point) =>
     isReversed ? { from: to, to: from } : { from, to };
   return (
@@ -168,6 +161,45 @@ function HeatEngine({
       <Label at={[100, 76]} text="$Q_h$" side="left" color="coral" />
       <Label at={[108, 192]} text="$Q_c$" side="left" color="blue" />
       <Label at={[298, 135]} text="$W$" side="right" color="teal" />
+    </>
+  );
+}
+
+function PowerStation() {
+  return (
+    <>
+      <Dots
+        points={[
+          [268, 42],
+          [286, 36],
+          [302, 30],
+        ]}
+        radius={15}
+        color="muted"
+        opacity={0.3}
+      />
+      <Ray
+        points={[
+          [104, 92],
+          [150, 92],
+        ]}
+        color="coral"
+        strokeWidth={3}
+      />
+      <Ray
+        points={[
+          [198, 92],
+          [248, 92],
+        ]}
+        color="blue"
+        strokeWidth={3}
+      />
+      <Path d="M30 132V72H40L43 26H57L60 72H104V132Z" fill="coral" />
+      <Path d="M150 80L198 64V120L182 115V132H166V109L150 104Z" fill="brand" />
+      <Path d="M232 132Q254 86 248 54H296Q290 86 312 132Z" fill="blue" />
+      <Ground from={[20, 133]} to={[330, 133]} />
+      <Label at={[67, 108]} text={`${HOT_TEMPERATURE} K`} color="canvas" size={14} />
+      <Label at={[272, 108]} text={`${COLD_TEMPERATURE} K`} color="canvas" size={14} />
     </>
   );
 }
@@ -220,6 +252,7 @@ export const enginesEntropyDiagrams: Scenes = {
         plot.toCanvas(count, 0),
         plot.toCanvas(count, countCombinations(MOLECULE_COUNT, count)),
       ];
+      // getTriangleWave folds these x offsets into the left half of the box.
       const offsets = scatterPoints([0.27, 0], [0.73, 1], MOLECULE_COUNT, 2);
       const velocities = scatterPoints([-2.6, -4], [2.6, 4], MOLECULE_COUNT, 7);
       return (
@@ -330,35 +363,27 @@ export const enginesEntropyDiagrams: Scenes = {
     animation: { duration: 8, staticPhase: 0.15 },
     draw: () => {
       const plot = createPlot({ x: [0.7, 4.2], y: [0.05, 1.02], left: 36, top: 50, bottom: 232 });
-      const colors = ['coral', 'link', 'blue', 'link'] as const;
-      // Isotherms and adiabats are power laws, so geometric interpolation follows them exactly.
-      const getStatePoint = (strokeIndex: number, fraction: number) => {
-        const [volume, temperature] = CARNOT_STATES[strokeIndex].map(
-          (start, axis) => start * (CARNOT_STATES[(strokeIndex + 1) % 4][axis] / start) ** fraction,
-        );
-        return plot.toCanvas(volume, temperature / volume);
-      };
-      const strokes = colors.map((_, index) =>
-        samplePoints((fraction) => getStatePoint(index, fraction), [0, 1], 25),
+      const strokes = CARNOT_STROKES.map((_, strokeIndex) =>
+        createRange(0, 1, 25).map((fraction) => {
+          const { volume, pressure } = getCarnotState(strokeIndex, fraction);
+          return plot.toCanvas(volume, pressure);
+        }),
       );
       return (
         <>
           <Axes plot={plot} xLabel="Volume" yLabel="Pressure" />
           <Polygon points={strokes.flat()} tint="teal" />
           {strokes.map((points, index) => (
-            <Ray key={index} points={points} color={colors[index]} strokeWidth={3} />
+            <Ray key={index} points={points} color={CARNOT_STROKES[index].color} strokeWidth={3} />
           ))}
           <Label at={[116, 100]} text="$T_h$" color="coral" />
           <Label at={[170, 216]} text="$T_c$" color="blue" />
           <Label at={[242, 176]} text="Insulated" color="link" />
           <Animate>
             {(phase) => {
-              const strokeIndex = Math.min(3, Math.floor(4 * phase));
-              const at = getStatePoint(strokeIndex, 4 * phase - strokeIndex);
-              const volume = interpolateNumber(
-                ...plot.x,
-                getProgress(at[0], plot.box.left, plot.box.right),
-              );
+              const strokeIndex = getStageIndex(phase, strokes.length);
+              const fraction = strokes.length * phase - strokeIndex;
+              const { volume, pressure } = getCarnotState(strokeIndex, fraction);
               return (
                 <>
                   <GasCylinder
@@ -366,10 +391,10 @@ export const enginesEntropyDiagrams: Scenes = {
                     length={148}
                     radius={32}
                     gasLength={31 * volume}
-                    color={colors[strokeIndex]}
+                    color={CARNOT_STROKES[strokeIndex].color}
                     phase={2 * phase}
                   />
-                  <Dot at={at} radius={6} color="yellow" />
+                  <Dot at={plot.toCanvas(volume, pressure)} radius={6} color="yellow" />
                 </>
               );
             }}
@@ -384,38 +409,7 @@ export const enginesEntropyDiagrams: Scenes = {
       'A power station has a boiler at 800 kelvins and a cooling tower at 300. Of 1000 megawatts of heat, bars show at most 625 becoming work, and 400 in a real plant.',
     draw: () => (
       <>
-        <Dots
-          points={[
-            [268, 42],
-            [286, 36],
-            [302, 30],
-          ]}
-          radius={15}
-          color="muted"
-          opacity={0.3}
-        />
-        <Ray
-          points={[
-            [104, 92],
-            [150, 92],
-          ]}
-          color="coral"
-          strokeWidth={3}
-        />
-        <Ray
-          points={[
-            [198, 92],
-            [248, 92],
-          ]}
-          color="blue"
-          strokeWidth={3}
-        />
-        <Path d="M30 132V72H40L43 26H57L60 72H104V132Z" fill="coral" />
-        <Path d="M150 80L198 64V120L182 115V132H166V109L150 104Z" fill="brand" />
-        <Path d="M232 132Q254 86 248 54H296Q290 86 312 132Z" fill="blue" />
-        <Ground from={[20, 133]} to={[330, 133]} />
-        <Label at={[67, 108]} text="800 K" color="canvas" size={14} />
-        <Label at={[272, 108]} text="300 K" color="canvas" size={14} />
+        <PowerStation />
         <Label at={[76, 162]} text="Work" side="right" color="teal" />
         <Label at={[333, 162]} text="Waste heat" side="left" color="blue" />
         {[
@@ -427,13 +421,13 @@ export const enginesEntropyDiagrams: Scenes = {
             <LabeledRect
               from={[0, 0]}
               to={[244 * efficiency - 1, 32]}
-              label={`${1000 * efficiency} MW`}
+              label={`${HEAT_INPUT * efficiency} MW`}
               color="teal"
             />
             <LabeledRect
               from={[244 * efficiency + 1, 0]}
               to={[244, 32]}
-              label={`${1000 - 1000 * efficiency} MW`}
+              label={`${HEAT_INPUT * (1 - efficiency)} MW`}
               color="blue"
             />
           </Group>

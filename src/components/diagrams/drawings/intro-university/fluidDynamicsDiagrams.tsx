@@ -9,8 +9,8 @@ import {
   Dimension,
   Dot,
   Dots,
+  getEasedProgress,
   getLoopOpacity,
-  getPingPong,
   getProgress,
   Group,
   interpolateNumber,
@@ -33,9 +33,7 @@ import {
 type PipeShape = { getCenterY: (x: number) => number; getRadius: (x: number) => number };
 
 const PIPE_RANGE: Interval = [20, 330];
-
-const getSmoothStep = (x: number, start: number, end: number) =>
-  getPingPong(getProgress(x, start, end) / 2);
+const HOSE_RADIUS = 13;
 
 /** `offset` runs from -1 at the upper wall to 1 at the lower wall. */
 const getPipePoint = (shape: PipeShape, x: number, offset: number): Point => [
@@ -49,35 +47,36 @@ const sampleWalls = (shape: PipeShape, range: Interval) =>
 const createVenturi = (centerY: number, throatRadius: number): PipeShape => ({
   getCenterY: () => centerY,
   getRadius: (x) =>
-    interpolateNumber(40, throatRadius, getSmoothStep(x, 88, 164) - getSmoothStep(x, 216, 300)),
+    interpolateNumber(
+      40,
+      throatRadius,
+      getEasedProgress(x, 88, 164) - getEasedProgress(x, 216, 300),
+    ),
 });
+
+/** ½ρv², relative to its value at the inlet. The speed is inversely proportional to the area. */
+const getDynamicPressure = ({ getRadius }: PipeShape, x: number) =>
+  (getRadius(PIPE_RANGE[0]) / getRadius(x)) ** 4;
 
 /** Maps a fraction of the transit time to x. In steady flow, equal times sweep equal volumes. */
 function createTrajectory({ getRadius }: PipeShape): (fraction: number) => number {
+  const [start, end] = PIPE_RANGE;
+  // volumes[index] is proportional to the volume upstream of x = start + index.
   const volumes = [0];
-  for (let x = PIPE_RANGE[0]; x < PIPE_RANGE[1]; x++)
-    volumes.push(volumes[volumes.length - 1] + getRadius(x) ** 2);
+  for (let x = start; x < end; x++) volumes.push(volumes[volumes.length - 1] + getRadius(x) ** 2);
   return (fraction) => {
     const volume = fraction * volumes[volumes.length - 1];
     const index = Math.max(
       1,
       volumes.findIndex((value) => value >= volume),
     );
-    return PIPE_RANGE[0] + index - 1 + getProgress(volume, volumes[index - 1], volumes[index]);
+    return start + index - 1 + getProgress(volume, volumes[index - 1], volumes[index]);
   };
 }
 
-function FluidSegment({
-  shape,
-  range,
-  color,
-  opacity,
-}: {
-  shape: PipeShape;
-  range: Interval;
-  color: ColorToken;
-  opacity?: number;
-}) {
+type FluidSegmentProps = { shape: PipeShape; range: Interval; color: ColorToken; opacity?: number };
+
+function FluidSegment({ shape, range, color, opacity }: FluidSegmentProps) {
   const [upperWall, lowerWall] = sampleWalls(shape, range);
   return <Polygon points={[...upperWall, ...lowerWall.reverse()]} fill={color} opacity={opacity} />;
 }
@@ -95,9 +94,9 @@ function Pipe({ shape, range = PIPE_RANGE }: { shape: PipeShape; range?: Interva
 function Hose({ y, outletRadius }: { y: number; outletRadius: number }) {
   const shape: PipeShape = {
     getCenterY: () => y,
-    getRadius: (x) => interpolateNumber(13, outletRadius, getSmoothStep(x, 54, 90)),
+    getRadius: (x) => interpolateNumber(HOSE_RADIUS, outletRadius, getEasedProgress(x, 54, 90)),
   };
-  const reach = 36 * (13 / outletRadius) ** 2;
+  const reach = 36 * (HOSE_RADIUS / outletRadius) ** 2;
   const getJetPoint = (time: number): Point => [90 + reach * time, y + 62 * time ** 2];
   return (
     <>
@@ -116,6 +115,36 @@ function Hose({ y, outletRadius }: { y: number; outletRadius: number }) {
   );
 }
 
+function Standpipe({ shape, x, surfaceY }: { shape: PipeShape; x: number; surfaceY: number }) {
+  const wallY = getPipePoint(shape, x, -1)[1];
+  return (
+    <Group at={[x, 0]}>
+      <Rect from={[-9, surfaceY]} to={[9, wallY + 2]} fill="blue" cornerRadius={0} />
+      <Lines
+        lines={[-9, 9].map((wallX): Point[] => [
+          [wallX, 24],
+          [wallX, wallY],
+        ])}
+        color="muted"
+        strokeWidth={2.5}
+      />
+    </Group>
+  );
+}
+
+/**
+ * A point of the dye thread at `offset`, displaced by a large and a small eddy that grow
+ * downstream.
+ */
+function getTurbulentPoint(x: number, offset: number, phase: number): Point {
+  const amplitude = getEasedProgress(x, 50, 230);
+  const center: Point = [x, 208 + offset * (16 - 10 * amplitude)];
+  const largeEddyAngle = (3.4 + 0.7 * offset) * x - 2 * 360 * phase;
+  const smallEddyAngle = (offset - 10) * x + 5 * 360 * phase;
+  const smallEddyCenter = movePoint(center, 16 * amplitude, largeEddyAngle);
+  return movePoint(smallEddyCenter, 10 * amplitude, smallEddyAngle);
+}
+
 export const fluidDynamicsDiagrams: Scenes = {
   hose: {
     description:
@@ -123,8 +152,8 @@ export const fluidDynamicsDiagrams: Scenes = {
     animation: { duration: 2, staticPhase: 0.05 },
     draw: () => (
       <>
-        <Hose y={54} outletRadius={13} />
-        <Hose y={180} outletRadius={5.2} />
+        <Hose y={54} outletRadius={HOSE_RADIUS} />
+        <Hose y={180} outletRadius={0.4 * HOSE_RADIUS} />
         <Label at={[50, 86]} text="Open" />
         <Label at={[50, 212]} text="Nozzle" />
         <Label at={[248, 76]} text="Same flow rate $Q$" color="foreground" size={14} />
@@ -139,7 +168,7 @@ export const fluidDynamicsDiagrams: Scenes = {
     draw: () => {
       const shape: PipeShape = {
         getCenterY: () => 138,
-        getRadius: (x) => 64 - 32 * getSmoothStep(x, 112, 196),
+        getRadius: (x) => 64 - 32 * getEasedProgress(x, 112, 196),
       };
       const getX = createTrajectory(shape);
       return (
@@ -178,8 +207,8 @@ export const fluidDynamicsDiagrams: Scenes = {
       'A tube rises and narrows. Pressure pushes a short, wide slice in at the bottom, while a longer, thinner slice of equal volume leaves against the pressure at the top.',
     draw: () => {
       const shape: PipeShape = {
-        getCenterY: (x) => 186 - 98 * getSmoothStep(x, 108, 238),
-        getRadius: (x) => 36 - 12 * getSmoothStep(x, 150, 238),
+        getCenterY: (x) => 186 - 98 * getEasedProgress(x, 108, 238),
+        getRadius: (x) => 36 - 12 * getEasedProgress(x, 150, 238),
       };
       return (
         <>
@@ -213,8 +242,8 @@ export const fluidDynamicsDiagrams: Scenes = {
       'A pipe first climbs and then narrows. Below it, three stacked bands keep a constant total: pressure gives way first to potential energy and then to kinetic energy.',
     draw: () => {
       const shape: PipeShape = {
-        getCenterY: (x) => 78 - 36 * getSmoothStep(x, 70, 160),
-        getRadius: (x) => 21 - 7 * getSmoothStep(x, 200, 254),
+        getCenterY: (x) => 78 - 36 * getEasedProgress(x, 70, 160),
+        getRadius: (x) => 21 - 7 * getEasedProgress(x, 200, 254),
       };
       const plot = createPlot({
         x: PIPE_RANGE,
@@ -224,8 +253,9 @@ export const fluidDynamicsDiagrams: Scenes = {
         top: 120,
         bottom: 248,
       });
-      const getPotential = (x: number) => (88 - shape.getCenterY(x)) / 150;
-      const getMechanical = (x: number) => getPotential(x) + 0.08 * (21 / shape.getRadius(x)) ** 4;
+      const getPotentialEnergy = (x: number) => (88 - shape.getCenterY(x)) / 150;
+      const getMechanicalEnergy = (x: number) =>
+        getPotentialEnergy(x) + 0.08 * getDynamicPressure(shape, x);
       return (
         <>
           <Pipe shape={shape} />
@@ -235,11 +265,16 @@ export const fluidDynamicsDiagrams: Scenes = {
             color="teal"
             strokeWidth={1.5}
           />
-          <PlotArea plot={plot} getY={getPotential} color="coral" />
-          <PlotArea plot={plot} getY={getMechanical} getBaseY={getPotential} color="teal" />
-          <PlotArea plot={plot} getY={() => 1} getBaseY={getMechanical} color="blue" />
-          <PlotCurve plot={plot} getY={getPotential} color="coral" />
-          <PlotCurve plot={plot} getY={getMechanical} color="teal" />
+          <PlotArea plot={plot} getY={getPotentialEnergy} color="coral" />
+          <PlotArea
+            plot={plot}
+            getY={getMechanicalEnergy}
+            getBaseY={getPotentialEnergy}
+            color="teal"
+          />
+          <PlotArea plot={plot} getY={() => 1} getBaseY={getMechanicalEnergy} color="blue" />
+          <PlotCurve plot={plot} getY={getPotentialEnergy} color="coral" />
+          <PlotCurve plot={plot} getY={getMechanicalEnergy} color="teal" />
           <PlotCurve plot={plot} getY={() => 1} color="blue" />
           <Label at={[80, 166]} text="$P$" color="blue" />
           <Label at={[288, 184]} text="$\tfrac12\rho v^2$" color="teal" />
@@ -258,25 +293,8 @@ export const fluidDynamicsDiagrams: Scenes = {
       return (
         <>
           <Pipe shape={shape} />
-          {[
-            [58, 48],
-            [190, 128],
-          ].map(([x, surfaceY]) => {
-            const wallY = getPipePoint(shape, x, -1)[1];
-            return (
-              <Group key={x} at={[x, 0]}>
-                <Rect from={[-9, surfaceY]} to={[9, wallY + 2]} fill="blue" cornerRadius={0} />
-                <Lines
-                  lines={[-9, 9].map((wallX): Point[] => [
-                    [wallX, 24],
-                    [wallX, wallY],
-                  ])}
-                  color="muted"
-                  strokeWidth={2.5}
-                />
-              </Group>
-            );
-          })}
+          <Standpipe shape={shape} x={58} surfaceY={48} />
+          <Standpipe shape={shape} x={190} surfaceY={128} />
           <Line from={[70, 48]} to={[216, 48]} dash="dashed" strokeWidth={1.2} />
           <Dimension
             from={[216, 48]}
@@ -308,7 +326,7 @@ export const fluidDynamicsDiagrams: Scenes = {
         top: 152,
         bottom: 248,
       });
-      const getPressure = (x: number) => 7 - (40 / shape.getRadius(x)) ** 4;
+      const getPressure = (x: number) => 7 - getDynamicPressure(shape, x);
       return (
         <>
           <Pipe shape={shape} />
@@ -424,20 +442,7 @@ export const fluidDynamicsDiagrams: Scenes = {
             <Lines
               color="link"
               lines={[-1, 0, 1].map((offset) =>
-                samplePoints(
-                  (x) => {
-                    const amplitude = getSmoothStep(x, 50, 230);
-                    const center: Point = [x, 208 + offset * (16 - 10 * amplitude)];
-                    const eddyCenter = movePoint(
-                      center,
-                      16 * amplitude,
-                      (3.4 + 0.7 * offset) * x - 720 * phase,
-                    );
-                    return movePoint(eddyCenter, 10 * amplitude, (offset - 10) * x + 1800 * phase);
-                  },
-                  [24, 306],
-                  121,
-                ),
+                samplePoints((x) => getTurbulentPoint(x, offset, phase), [24, 306], 121),
               )}
             />
           )}

@@ -21,7 +21,6 @@ import {
   Line,
   Lines,
   movePoint,
-  Path,
   PlotCurve,
   PlotPoint,
   type Point,
@@ -33,10 +32,29 @@ import {
   sinDegrees,
 } from '@/components/diagrams/kit';
 
+import { Cylinder } from '../shared/Cylinder';
+import { DoubleArrow } from '../shared/DoubleArrow';
 import { GOLDEN_ANGLE } from '../shared/goldenAngle';
 
 const CENTER: Point = [175, 135];
 const LINE_ANGLES = createRange(15, 345, 12);
+
+/** The charged ball of the worked example, in cm and kN/C. */
+const BALL_RADIUS = 10;
+const GAUSSIAN_RADIUS = 5;
+const SURFACE_FIELD = 18;
+
+function getBallField(radius: number): number {
+  const radiusRatio = radius / BALL_RADIUS;
+  return SURFACE_FIELD * (radiusRatio < 1 ? radiusRatio : radiusRatio ** -2);
+}
+
+/** An irregular closed surface, in polar coordinates, that deforms with `phase`. */
+const getSurfaceRadius = (angle: number, phase: number) =>
+  88 +
+  20 * cosDegrees(2 * angle) +
+  18 * sinDegrees(3 * angle + 360 * phase) +
+  14 * cosDegrees(angle - 360 * phase);
 
 function PointChargeField({ at, angles = LINE_ANGLES }: { at: Point; angles?: number[] }) {
   return (
@@ -157,14 +175,7 @@ export const gaussLawDiagrams: Scenes = {
         <Animate>
           {(phase) => {
             const getPoint = (angle: number) =>
-              movePoint(
-                CENTER,
-                88 +
-                  20 * cosDegrees(2 * angle) +
-                  18 * sinDegrees(3 * angle + 360 * phase) +
-                  14 * cosDegrees(angle - 360 * phase),
-                angle,
-              );
+              movePoint(CENTER, getSurfaceRadius(angle, phase), angle);
             return (
               <>
                 <Polygon points={samplePoints(getPoint, [0, 355], 72)} tint="teal" color="teal" />
@@ -184,8 +195,7 @@ export const gaussLawDiagrams: Scenes = {
     draw: () => (
       <Group at={[175, 122]}>
         <Line from={[-156, 0]} to={[156, 0]} color="coral" strokeWidth={6} />
-        <Path d="M-90 -52H90A20 52 0 0 1 90 52H-90A20 52 0 0 1 -90 -52Z" tint="teal" color="teal" />
-        <Ellipse at={[90, 0]} radiusX={20} radiusY={52} tint="teal" color="teal" />
+        <Cylinder from={[90, 0]} to={[-90, 0]} radius={52} color="teal" />
         {createRange(-140, 140, 8).map((x) => (
           <Charge key={x} at={[x, 0]} sign="+" radius={7} />
         ))}
@@ -206,18 +216,9 @@ export const gaussLawDiagrams: Scenes = {
     draw: () => (
       <>
         <Rect from={[186, 50]} to={[262, 220]} fill="canvas" />
-        {[111, 159].flatMap((y) =>
-          [0, 180].map((angle) => (
-            <Arrow
-              key={`${y} ${angle}`}
-              from={[92, y]}
-              length={70}
-              angle={angle}
-              color="link"
-              strokeWidth={2}
-            />
-          )),
-        )}
+        {[111, 159].map((y) => (
+          <DoubleArrow key={y} at={[92, y]} length={70} color="link" />
+        ))}
         {createRange(99, 171, 4).map((y) => (
           <Arrow key={y} from={[262, y]} length={70} angle={0} color="yellow" strokeWidth={2} />
         ))}
@@ -237,18 +238,19 @@ export const gaussLawDiagrams: Scenes = {
       'A sphere of half the radius lies inside a charged ball. The graph below shows the field rising in a straight line to 18 kilonewtons per coulomb at the surface, then falling as an inverse square.',
     draw: () => {
       const center: Point = [86, 76];
+      // The ball and the x axis share their origin and their scale.
+      const unitsPerCm = 5.8;
       const plot = createPlot({
         x: [0, 38],
-        y: [0, 18],
-        left: 86,
-        right: 306.4,
+        y: [0, SURFACE_FIELD],
+        left: center[0],
+        right: center[0] + 38 * unitsPerCm,
         top: 160,
         bottom: 230,
       });
-      const getField = (radius: number) => 18 * (radius < 10 ? radius / 10 : (10 / radius) ** 2);
       return (
         <>
-          <Circle at={center} radius={58} tint="coral" color="coral" />
+          <Circle at={center} radius={unitsPerCm * BALL_RADIUS} tint="coral" color="coral" />
           <Dots
             points={createRange(0.5, 63.5, 64).map((index) =>
               movePoint(center, 6.8 * Math.sqrt(index), GOLDEN_ANGLE * index),
@@ -256,11 +258,17 @@ export const gaussLawDiagrams: Scenes = {
             color="coral"
             radius={1.8}
           />
-          <Circle at={center} radius={29} tint="teal" color="teal" strokeWidth={2.5} />
+          <Circle
+            at={center}
+            radius={unitsPerCm * GAUSSIAN_RADIUS}
+            tint="teal"
+            color="teal"
+            strokeWidth={2.5}
+          />
           <Lines
-            lines={[5, 10].map((radius) => [
-              movePoint(center, 5.8 * radius, 0),
-              plot.toCanvas(radius, getField(radius)),
+            lines={[GAUSSIAN_RADIUS, BALL_RADIUS].map((radius) => [
+              movePoint(center, unitsPerCm * radius, 0),
+              plot.toCanvas(radius, getBallField(radius)),
             ])}
             dash="dotted"
             strokeWidth={1.5}
@@ -275,8 +283,14 @@ export const gaussLawDiagrams: Scenes = {
               [18, '18 kN/C'],
             ]}
           />
-          <PlotCurve plot={plot} getY={getField} sampleCount={77} />
-          <PlotPoint plot={plot} x={5} y={9} color="teal" hasGuides />
+          <PlotCurve plot={plot} getY={getBallField} sampleCount={77} />
+          <PlotPoint
+            plot={plot}
+            x={GAUSSIAN_RADIUS}
+            y={getBallField(GAUSSIAN_RADIUS)}
+            color="teal"
+            hasGuides
+          />
           <Label at={plot.toCanvas(25, 11)} text="$E \propto 1/r^2$" color="link" />
         </>
       );
@@ -289,22 +303,21 @@ export const gaussLawDiagrams: Scenes = {
     draw: () => {
       const source: Point = [80, 135];
       const [distance, radius] = [146, 72];
-      const getCrossings = (side: number) =>
-        createRange(-22.5, 22.5, 4).map((angle) =>
-          movePoint(
-            source,
-            distance * cosDegrees(angle) +
-              side * Math.sqrt(radius ** 2 - (distance * sinDegrees(angle)) ** 2),
-            angle,
-          ),
-        );
+      const chords = createRange(-22.5, 22.5, 4).map((angle) => {
+        const midpoint = movePoint(source, distance * cosDegrees(angle), angle);
+        const halfLength = Math.sqrt(radius ** 2 - (distance * sinDegrees(angle)) ** 2);
+        return {
+          entry: movePoint(midpoint, -halfLength, angle),
+          exit: movePoint(midpoint, halfLength, angle),
+        };
+      });
       return (
         <>
           <Circle at={movePoint(source, distance, 0)} radius={radius} tint="teal" color="teal" />
           <PointChargeField at={source} angles={createRange(7.5, 352.5, 24)} />
           <Charge at={source} sign="+" radius={15} />
-          <Dots points={getCrossings(-1)} radius={5.5} color="blue" />
-          <Dots points={getCrossings(1)} radius={5.5} color="yellow" />
+          <Dots points={chords.map(({ entry }) => entry)} radius={5.5} color="blue" />
+          <Dots points={chords.map(({ exit }) => exit)} radius={5.5} color="yellow" />
           <Label at={[184, 135]} text="4 in" color="blue" size={15} />
           <Label at={[268, 135]} text="4 out" color="yellow" size={15} />
         </>

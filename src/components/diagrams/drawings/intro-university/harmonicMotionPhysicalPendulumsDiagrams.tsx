@@ -5,7 +5,6 @@ import {
   Axes,
   Ball,
   CheckMark,
-  cosDegrees,
   createPlot,
   createRange,
   CrossMark,
@@ -14,6 +13,7 @@ import {
   Dimension,
   Dot,
   Dots,
+  getCosineOscillation,
   getLoopOpacity,
   getMidpoint,
   Ground,
@@ -33,27 +33,27 @@ import {
   sinDegrees,
   toRadians,
 } from '@/components/diagrams/kit';
+import { SURFACE_GRAVITY } from '@/domain/labs/gravity';
 
 import { integrateSwing } from '../shared/integrateSwing';
 
-/** In m/s². */
-const GRAVITY = 9.81;
 /** The drawn length of the one-meter stick. */
 const STICK_LENGTH = 190;
+/** The length, in meters, of the simple pendulum that has the stick's period. */
+const EQUIVALENT_LENGTH = 2 / 3;
+/** Two periods of the stick, in real time. */
+const COMPARISON_ANIMATION = { duration: 3.28, staticPhase: 0.5 };
 
 /** The period, in seconds, of a simple pendulum whose `length` is in meters. */
-const getSimplePeriod = (length: number) => 2 * Math.PI * Math.sqrt(length / GRAVITY);
+const getSimplePeriod = (length: number) => 2 * Math.PI * Math.sqrt(length / SURFACE_GRAVITY.earth);
+
+/** The period of the stick on a pivot `distance` meters from its center, where I/m is 1/12 m². */
+const getStickPeriod = (distance: number) => getSimplePeriod((1 / 12 + distance ** 2) / distance);
+
+type StickProps = { at: Point; angle: number; length?: number };
 
 /** Hangs from `at`; `angle` is measured from straight down. */
-function Stick({
-  at,
-  angle,
-  length = STICK_LENGTH,
-}: {
-  at: Point;
-  angle: number;
-  length?: number;
-}) {
+function Stick({ at, angle, length = STICK_LENGTH }: StickProps) {
   return (
     <Group at={at} angle={angle}>
       <Rect from={[-8, -5]} to={[8, length]} fill="brand" />
@@ -71,7 +71,9 @@ function Stick({
 }
 
 /** The stick beside a simple pendulum `stringLength` meters long, over two periods of the stick. */
-function Comparison({ stringLength, label }: { stringLength: number; label: string }) {
+function PendulumComparison({ stringLength, label }: { stringLength: number; label: string }) {
+  const amplitude = 15;
+  const bobCycleCount = 2 * Math.sqrt(EQUIVALENT_LENGTH / stringLength);
   return (
     <>
       <Ground from={[320, 28]} to={[30, 28]} />
@@ -80,14 +82,11 @@ function Comparison({ stringLength, label }: { stringLength: number; label: stri
       <Path d="M100 34V232M250 34V232" dash="dotted" strokeWidth={1.2} />
       <Animate>
         {(phase) => {
-          const bob = movePoint(
-            [250, 34],
-            STICK_LENGTH * stringLength,
-            15 * cosDegrees(720 * phase * Math.sqrt(2 / 3 / stringLength)) - 90,
-          );
+          const bobAngle = amplitude * getCosineOscillation(phase, bobCycleCount);
+          const bob = movePoint([250, 34], STICK_LENGTH * stringLength, bobAngle - 90);
           return (
             <Group opacity={getLoopOpacity(phase)}>
-              <Stick at={[100, 34]} angle={15 * cosDegrees(720 * phase)} />
+              <Stick at={[100, 34]} angle={amplitude * getCosineOscillation(phase, 2)} />
               <Polyline points={[[250, 28], [250, 34], bob]} color="muted" />
               <Ball at={bob} color="teal" />
             </Group>
@@ -102,8 +101,8 @@ export const harmonicMotionPhysicalPendulumsDiagrams: Scenes = {
   race: {
     description:
       'A meter stick and a ball on a one-meter string are released together. The stick swings back and forth more quickly.',
-    animation: { duration: 3.28, staticPhase: 0.5 },
-    draw: () => <Comparison stringLength={1} label="1 m of string" />,
+    animation: COMPARISON_ANIMATION,
+    draw: () => <PendulumComparison stringLength={1} label="1 m of string" />,
   },
 
   torque: {
@@ -166,7 +165,8 @@ export const harmonicMotionPhysicalPendulumsDiagrams: Scenes = {
       'A swinging stick draws on a strip of paper that moves steadily downward. The trace is a cosine wave, and one period T is marked from crest to crest.',
     animation: { duration: 2.5, staticPhase: 0 },
     draw: () => {
-      const getTipX = (time: number) => 160 + 110 * sinDegrees(22 * cosDegrees(360 * time));
+      const getSwingAngle = (time: number) => 22 * getCosineOscillation(time);
+      const getTipX = (time: number) => 160 + 110 * sinDegrees(getSwingAngle(time));
       return (
         <>
           <Rect from={[90, 116]} to={[230, 256]} cornerRadius={8} fill="canvas" />
@@ -190,7 +190,7 @@ export const harmonicMotionPhysicalPendulumsDiagrams: Scenes = {
                   color="yellow"
                   sampleCount={49}
                 />
-                <Stick at={[160, 22]} angle={22 * cosDegrees(360 * phase)} length={112} />
+                <Stick at={[160, 22]} angle={getSwingAngle(phase)} length={112} />
               </>
             )}
           </Animate>
@@ -231,8 +231,8 @@ export const harmonicMotionPhysicalPendulumsDiagrams: Scenes = {
   example: {
     description:
       'The meter stick swings in perfect step with a ball on a string two thirds of a meter long.',
-    animation: { duration: 3.28, staticPhase: 0.5 },
-    draw: () => <Comparison stringLength={2 / 3} label="0.67 m of string" />,
+    animation: COMPARISON_ANIMATION,
+    draw: () => <PendulumComparison stringLength={EQUIVALENT_LENGTH} label="0.67 m of string" />,
   },
 
   mistake: {
@@ -240,7 +240,6 @@ export const harmonicMotionPhysicalPendulumsDiagrams: Scenes = {
       'Period against the distance from pivot to center. A point mass’s period falls to zero, but the stick’s passes a minimum of 1.5 seconds and then climbs without limit.',
     draw: () => {
       const plot = createPlot({ x: [0, 0.5], y: [0, 4] });
-      const getStickPeriod = (distance: number) => getSimplePeriod(distance + 1 / (12 * distance));
       return (
         <>
           <Axes
@@ -280,7 +279,7 @@ export const harmonicMotionPhysicalPendulumsDiagrams: Scenes = {
         <Animate>
           {(phase) => (
             <Group opacity={getLoopOpacity(phase)}>
-              <Group at={[175, 72]} angle={90 * cosDegrees(720 * phase)}>
+              <Group at={[175, 72]} angle={90 * getCosineOscillation(phase, 2)}>
                 <Rect
                   from={[-8, -5]}
                   to={[8, 146]}

@@ -1,4 +1,5 @@
 import {
+  addVectors,
   Animate,
   Arrow,
   Axes,
@@ -34,21 +35,42 @@ import {
   Thermometer,
 } from '@/components/diagrams/kit';
 
+import { BrickWall } from '../shared/BrickWall';
+import { getPlanckRadiance } from '../shared/getPlanckRadiance';
+import { TIME_CONSTANT_TICKS } from '../shared/timeConstantTicks';
+
+const SLAB_MODE_COUNT = 12;
+
+/** In °C. Each drop is proportional to the thermal resistance of its layer. */
+const ROOM_TEMPERATURE = 22;
+const WINDOW_DROPS = { innerFilm: 17.76, glass: 0.56, outerFilm: 5.68 };
+
+const GLASS_LEFT = 162;
+const GLASS_RIGHT = 202;
+
 /**
  * The Fourier series for a slab whose face at `depth` 0 is raised from 0 to 1 at `time` 0.
  * `time` is in units of the slowest mode's time constant.
  */
-const getSlabTemperature = (depth: number, time: number) =>
-  createRange(1, 12, 12).reduce(
-    (sum, mode) =>
-      sum -
-      (2 / (mode * Math.PI)) * Math.sin(mode * Math.PI * depth) * Math.exp(-(mode ** 2) * time),
-    1 - depth,
-  );
+function getSlabTemperature(depth: number, time: number): number {
+  const getTerm = (mode: number) =>
+    (2 / (mode * Math.PI)) * Math.sin(mode * Math.PI * depth) * Math.exp(-(mode ** 2) * time);
+  const modes = createRange(1, SLAB_MODE_COUNT, SLAB_MODE_COUNT);
+  const transient = modes.reduce((sum, mode) => sum + getTerm(mode), 0);
+  return 1 - depth - transient;
+}
 
-/** Planck's law in reduced units; `frequency` must be positive. */
-const getRadiance = (frequency: number, temperature: number) =>
-  frequency ** 3 / Math.expm1(frequency / temperature);
+/** In °C. It falls linearly in the glass, and exponentially in the air film on each side. */
+function getWindowTemperature(x: number): number {
+  const innerDistance = Math.max(0, GLASS_LEFT - x);
+  const outerDistance = Math.max(0, x - GLASS_RIGHT);
+  return (
+    ROOM_TEMPERATURE -
+    WINDOW_DROPS.innerFilm * Math.exp(-innerDistance / 17) -
+    WINDOW_DROPS.glass * getProgress(x, GLASS_LEFT, GLASS_RIGHT) -
+    WINDOW_DROPS.outerFilm * (1 - Math.exp(-outerDistance / 6))
+  );
+}
 
 /** `at` is the center of the base. */
 function Mug({ at, scale = 1 }: { at: Point; scale?: number }) {
@@ -105,6 +127,49 @@ function BoundaryLayer({ y, speed, label }: { y: number; speed: number; label: s
   );
 }
 
+/** An upward arrow with fixed ends, along which a ripple travels. */
+function RisingAir({ from, phase }: { from: Point; phase: number }) {
+  function getPoint(fraction: number): Point {
+    const amplitude = 6 * Math.sin(Math.PI * fraction) ** 2;
+    return addVectors(from, [amplitude * getOscillation(1.5 * fraction - phase), -68 * fraction]);
+  }
+  return <PathArrow points={samplePoints(getPoint, [0, 1], 25)} color="teal" />;
+}
+
+/** `eigenvalue` grows with the Biot number, from 0 toward π. */
+function CoolingSphere({ name, x, eigenvalue }: { name: string; x: number; eigenvalue: number }) {
+  // The slowest cooling mode of a sphere; `radius` is a nonzero fraction of the outer radius.
+  const getTemperature = (radius: number) => Math.sin(eigenvalue * radius) / (eigenvalue * radius);
+  const plot = createPlot({
+    x: [-1, 1],
+    y: [0, 1],
+    left: -60,
+    right: 60,
+    top: 184,
+    bottom: 246,
+  });
+  return (
+    <Group at={[x, 0]}>
+      <Label at={[0, 26]} text={name} color="foreground" size={14} />
+      {createRange(0.05, 0.95, 10).map((radius) => (
+        <Circle
+          key={radius}
+          at={[0, 104]}
+          radius={60 * radius}
+          color="coral"
+          strokeWidth={6}
+          opacity={getTemperature(radius) ** 2}
+        />
+      ))}
+      <Circle at={[0, 104]} radius={60} color="outline" />
+      <PlotArea plot={plot} getY={getTemperature} sampleCount={40} color="yellow" />
+      <PlotCurve plot={plot} getY={getTemperature} sampleCount={40} color="yellow" />
+      <Label at={[-14, 206]} text="$T$" color="yellow" />
+      <Dimension from={[0, 246]} to={[60, 246]} color="link" label="$r$" />
+    </Group>
+  );
+}
+
 export const heatTransferDiagrams: Scenes = {
   mug: {
     description:
@@ -121,21 +186,7 @@ export const heatTransferDiagrams: Scenes = {
           {(phase) =>
             [-1, 0, 1].map((offset) => (
               <Group key={offset}>
-                <PathArrow
-                  points={samplePoints(
-                    (fraction) => [
-                      196 +
-                        26 * offset +
-                        6 *
-                          Math.sin(Math.PI * fraction) ** 2 *
-                          getOscillation(1.5 * fraction - phase),
-                      92 - 68 * fraction,
-                    ],
-                    [0, 1],
-                    25,
-                  )}
-                  color="teal"
-                />
+                <RisingAir from={[196 + 26 * offset, 92]} phase={phase} />
                 <Group
                   at={movePoint([146, 146 - 20 * offset], 26 * phase, 180 - 10 * offset)}
                   angle={180 - 10 * offset}
@@ -220,20 +271,7 @@ export const heatTransferDiagrams: Scenes = {
       ];
       return (
         <>
-          {createRange(0, 6, 7).flatMap((row) => {
-            const edges = row % 2 ? [70, 110, 190, 230] : [70, 150, 230];
-            return edges
-              .slice(1)
-              .map((right, index) => (
-                <Rect
-                  key={`${row}/${index}`}
-                  from={[edges[index] + 1, 44 + 26 * row]}
-                  to={[right - 1, 68 + 26 * row]}
-                  tint="coral"
-                  cornerRadius={2}
-                />
-              ));
-          })}
+          <BrickWall from={[70, 43]} to={[230, 225]} brickWidth={80} rowCount={7} tint="coral" />
           <Rect from={[230, 44]} to={[286, 224]} tint="link" cornerRadius={2} />
           <Dots points={scatterPoints([235, 49], [281, 219], 70)} radius={1.8} opacity={0.4} />
           <Polyline points={profile} color="yellow" strokeWidth={3} />
@@ -274,19 +312,20 @@ export const heatTransferDiagrams: Scenes = {
         top: 66,
         bottom: 214,
       });
-      const getTemperature = (x: number) =>
-        22 -
-        17.76 * Math.exp(Math.min(0, x - 162) / 17) -
-        0.56 * getProgress(x, 162, 202) +
-        5.68 * Math.expm1(Math.min(0, 202 - x) / 6);
       return (
         <>
-          <Rect from={[108, 44]} to={[162, 226]} tint="teal" cornerRadius={0} />
-          <Rect from={[202, 44]} to={[222, 226]} tint="teal" cornerRadius={0} />
-          <Rect from={[162, 44]} to={[202, 226]} tint="blue" color="blue" cornerRadius={2} />
+          <Rect from={[108, 44]} to={[GLASS_LEFT, 226]} tint="teal" cornerRadius={0} />
+          <Rect from={[GLASS_RIGHT, 44]} to={[222, 226]} tint="teal" cornerRadius={0} />
+          <Rect
+            from={[GLASS_LEFT, 44]}
+            to={[GLASS_RIGHT, 226]}
+            tint="blue"
+            color="blue"
+            cornerRadius={2}
+          />
           <Path d="M172 78L192 58M176 90L192 74" color="blue" strokeWidth={1.5} />
           <Curve
-            getPoint={(x) => plot.toCanvas(x, getTemperature(x))}
+            getPoint={(x) => plot.toCanvas(x, getWindowTemperature(x))}
             range={plot.x}
             sampleCount={152}
             color="yellow"
@@ -308,15 +347,16 @@ export const heatTransferDiagrams: Scenes = {
       'The spectrum of a surface at 450 kelvins towers over that of its surroundings at 300 kelvins, with five times the area. The area between them is the net loss.',
     draw: () => {
       const plot = createPlot({ x: [0.01, 16], y: [0, 5], left: 38 });
-      const getEmitted = (frequency: number) => getRadiance(frequency, 1.5);
-      const getAbsorbed = (frequency: number) => getRadiance(frequency, 1);
+      // Temperatures are in units of the surroundings' 300 K.
+      const getEmission = (frequency: number) => getPlanckRadiance(frequency, 1.5);
+      const getAbsorption = (frequency: number) => getPlanckRadiance(frequency, 1);
       return (
         <>
-          <PlotArea plot={plot} getY={getEmitted} getBaseY={getAbsorbed} color="yellow" />
-          <PlotArea plot={plot} getY={getAbsorbed} color="blue" />
+          <PlotArea plot={plot} getY={getEmission} getBaseY={getAbsorption} color="yellow" />
+          <PlotArea plot={plot} getY={getAbsorption} color="blue" />
           <Axes plot={plot} xLabel="Frequency" yLabel="Power per unit frequency" />
-          <PlotCurve plot={plot} getY={getAbsorbed} color="blue" />
-          <PlotCurve plot={plot} getY={getEmitted} color="yellow" />
+          <PlotCurve plot={plot} getY={getAbsorption} color="blue" />
+          <PlotCurve plot={plot} getY={getEmission} color="yellow" />
           <Label at={plot.toCanvas(7, 4.4)} text="450 K" side="right" color="yellow" />
           <Label at={plot.toCanvas(7, 3.85)} text="5 times the power" side="right" color="yellow" />
           <Label at={plot.toCanvas(3.1, 0.55)} text="300 K" color="foreground" />
@@ -332,24 +372,28 @@ export const heatTransferDiagrams: Scenes = {
     animation: { duration: 6, staticPhase: 1 / 3 },
     draw: () => {
       const plot = createPlot({ x: [0, 3], y: [0, 1.25], left: 60 });
-      const getTemperature = (time: number) => 0.2 + Math.exp(-time);
+      // The initial excess over ambientLevel is 1, and time is in time constants.
+      const ambientLevel = 0.2;
+      const getTemperature = (time: number) => ambientLevel + Math.exp(-time);
       return (
         <>
           <Axes
             plot={plot}
             xLabel="Time"
             yLabel="Temperature"
-            xTicks={[
-              [1, '$\\tau$'],
-              [2, '$2\\tau$'],
-              [3, '$3\\tau$'],
-            ]}
+            xTicks={TIME_CONSTANT_TICKS}
             yTicks={[
-              [0.2, '$T_\\text{env}$'],
-              [1.2, '$T_0$'],
+              [ambientLevel, '$T_\\text{env}$'],
+              [getTemperature(0), '$T_0$'],
             ]}
           />
-          <PlotCurve plot={plot} getY={() => 0.2} color="blue" dash="dashed" strokeWidth={1.5} />
+          <PlotCurve
+            plot={plot}
+            getY={() => ambientLevel}
+            color="blue"
+            dash="dashed"
+            strokeWidth={1.5}
+          />
           <PlotCurve plot={plot} getY={getTemperature} color="yellow" />
           <Mug at={[222, 132]} scale={0.65} />
           <Animate>
@@ -359,7 +403,7 @@ export const heatTransferDiagrams: Scenes = {
                 <Group opacity={getLoopOpacity(phase)}>
                   <Thermometer at={[298, 122]} height={84} level={Math.exp(-time)} />
                   <Line
-                    from={plot.toCanvas(time, 0.2)}
+                    from={plot.toCanvas(time, ambientLevel)}
                     to={plot.toCanvas(time, getTemperature(time))}
                     color="coral"
                     strokeWidth={4}
@@ -379,42 +423,8 @@ export const heatTransferDiagrams: Scenes = {
       'A cooling copper ball is equally warm throughout, with a flat temperature profile. A cooling potato is hot in the center and much cooler at the skin.',
     draw: () => (
       <>
-        {[
-          { name: 'Copper', x: 92, eigenvalue: 0.1 },
-          { name: 'Potato', x: 258, eigenvalue: 2.2 },
-        ].map(({ name, x, eigenvalue }) => {
-          // The slowest cooling mode of a sphere; `radius` is a nonzero fraction of the outer radius.
-          const getTemperature = (radius: number) =>
-            Math.sin(eigenvalue * radius) / (eigenvalue * radius);
-          const plot = createPlot({
-            x: [-1, 1],
-            y: [0, 1],
-            left: -60,
-            right: 60,
-            top: 184,
-            bottom: 246,
-          });
-          return (
-            <Group key={name} at={[x, 0]}>
-              <Label at={[0, 26]} text={name} color="foreground" size={14} />
-              {createRange(0.05, 0.95, 10).map((radius) => (
-                <Circle
-                  key={radius}
-                  at={[0, 104]}
-                  radius={60 * radius}
-                  color="coral"
-                  strokeWidth={6}
-                  opacity={getTemperature(radius) ** 2}
-                />
-              ))}
-              <Circle at={[0, 104]} radius={60} color="outline" />
-              <PlotArea plot={plot} getY={getTemperature} sampleCount={40} color="yellow" />
-              <PlotCurve plot={plot} getY={getTemperature} sampleCount={40} color="yellow" />
-              <Label at={[-14, 206]} text="$T$" color="yellow" />
-              <Dimension from={[0, 246]} to={[60, 246]} color="link" label="$r$" />
-            </Group>
-          );
-        })}
+        <CoolingSphere name="Copper" x={92} eigenvalue={0.1} />
+        <CoolingSphere name="Potato" x={258} eigenvalue={2.2} />
       </>
     ),
   },

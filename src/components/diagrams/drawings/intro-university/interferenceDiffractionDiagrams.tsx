@@ -3,13 +3,15 @@ import {
   AngleArc,
   Animate,
   Arrow,
+  asinDegrees,
   Axes,
+  Circle,
+  cosDegrees,
   createPlot,
   createRange,
-  Curve,
   Dimension,
   Dots,
-  getLength,
+  getDistance,
   getLoopOpacity,
   getPingPong,
   Group,
@@ -31,35 +33,22 @@ import {
   samplePoints,
   type Scenes,
   sinDegrees,
-  toDegrees,
 } from '@/components/diagrams/kit';
 
+import { getAiryIntensity } from '../shared/getAiryIntensity';
+import { getFresnelIntensity } from '../shared/getFresnelIntensity';
 import { getSincSquared } from '../shared/getSincSquared';
 
 const AXIS_Y = 135;
+const BARRIER_TOP = 24;
+const BARRIER_BOTTOM = 246;
 /** The first zero of the Bessel function J1. */
 const AIRY_RADIUS = 3.832;
 
-/** (2 J1(x) / x)², summed over strips of a circular aperture. */
-const getAiryIntensity = (x: number) =>
-  createRange(-0.975, 0.975, 40).reduce(
-    (sum, offset) => sum + (0.1 / Math.PI) * Math.sqrt(1 - offset ** 2) * Math.cos(x * offset),
-    0,
-  ) ** 2;
-
-/** The Fresnel integral of a slit. `position` is in slit widths, and `fresnelNumber` is a² / (λL). */
-function getFresnelIntensity(position: number, fresnelNumber: number) {
-  const phasorSum = createRange(-0.495, 0.495, 100).reduce<Point>(
-    (sum, source) => movePoint(sum, 0.01, 180 * fresnelNumber * (position - source) ** 2),
-    [0, 0],
-  );
-  return fresnelNumber * getLength(phasorSum) ** 2;
-}
-
 /** `slits` holds the y of each opening's center, from top to bottom. */
 function Barrier({ x, slits, width = 10 }: { x: number; slits: number[]; width?: number }) {
-  const tops = [24, ...slits.map((y) => y + width / 2)];
-  const bottoms = [...slits.map((y) => y - width / 2), 246];
+  const tops = [BARRIER_TOP, ...slits.map((y) => y + width / 2)];
+  const bottoms = [...slits.map((y) => y - width / 2), BARRIER_BOTTOM];
   return tops.map((top, index) => (
     <Rect
       key={index}
@@ -72,7 +61,7 @@ function Barrier({ x, slits, width = 10 }: { x: number; slits: number[]; width?:
 }
 
 /** Intensity drawn sideways from a screen at `x`; `getWidth` takes the distance from the axis. */
-function Profile({ x, getWidth }: { x: number; getWidth: (offset: number) => number }) {
+function IntensityProfile({ x, getWidth }: { x: number; getWidth: (offset: number) => number }) {
   const points = samplePoints(
     (offset) => [x + getWidth(offset), AXIS_Y + offset],
     [-100, 100],
@@ -96,10 +85,13 @@ function IntensityGraph(props: { plot: Plot; getY: (x: number) => number; sample
   );
 }
 
-/** The part of a wavefront that lies right of `center`, between y = 24 and 246. */
+/** The part of a wavefront that lies right of `center`, within the height of the barrier. */
 function sampleWavefront(center: Point, radius: number) {
-  const getLimit = (height: number) => toDegrees(Math.asin(Math.min(1, height / radius)));
-  return sampleArc(center, radius, [-getLimit(246 - center[1]), getLimit(center[1] - 24)]);
+  const getLimit = (height: number) => asinDegrees(Math.min(1, height / radius));
+  return sampleArc(center, radius, [
+    -getLimit(BARRIER_BOTTOM - center[1]),
+    getLimit(center[1] - BARRIER_TOP),
+  ]);
 }
 
 export const interferenceDiffractionDiagrams: Scenes = {
@@ -108,9 +100,11 @@ export const interferenceDiffractionDiagrams: Scenes = {
       'Circular waves spread from two slits and overlap. On a screen beyond them, the intensity rises and falls in a row of fringes.',
     animation: { duration: 1.2, staticPhase: 0.5 },
     draw: () => {
-      const wavelength = 18;
+      const [wavelength, slitOffset, screenDistance] = [18, 36, 220];
+      const slits = [AXIS_Y - slitOffset, AXIS_Y + slitOffset];
       const getPathDifference = (offset: number) =>
-        Math.hypot(220, offset + 36) - Math.hypot(220, offset - 36);
+        Math.hypot(screenDistance, offset + slitOffset) -
+        Math.hypot(screenDistance, offset - slitOffset);
       return (
         <>
           <Animate>
@@ -126,7 +120,7 @@ export const interferenceDiffractionDiagrams: Scenes = {
                   <Lines
                     key={color}
                     lines={createRange(0, 11, 12).map((index) =>
-                      sampleWavefront([56, 99 + 72 * slitIndex], wavelength * (index + phase)),
+                      sampleWavefront([56, slits[slitIndex]], wavelength * (index + phase)),
                     )}
                     color={color}
                     strokeWidth={2}
@@ -136,9 +130,9 @@ export const interferenceDiffractionDiagrams: Scenes = {
               </>
             )}
           </Animate>
-          <Barrier x={56} slits={[99, 171]} />
-          <Profile
-            x={276}
+          <Barrier x={56} slits={slits} />
+          <IntensityProfile
+            x={56 + screenDistance}
             getWidth={(offset) =>
               54 * Math.cos((Math.PI * getPathDifference(offset)) / wavelength) ** 2
             }
@@ -155,7 +149,7 @@ export const interferenceDiffractionDiagrams: Scenes = {
       const angle = 24;
       const upper: Point = [84, 110];
       const lower: Point = [84, 222];
-      const foot = movePoint(lower, 112 * sinDegrees(angle), angle);
+      const foot = movePoint(lower, getDistance(upper, lower) * sinDegrees(angle), angle);
       return (
         <>
           <Barrier x={84} slits={[upper[1], lower[1]]} />
@@ -187,17 +181,12 @@ export const interferenceDiffractionDiagrams: Scenes = {
     animation: { duration: 7, staticPhase: 0.2 },
     draw: () => {
       const plot = createPlot({ x: [0, 720], y: [0, 4.01], left: 56, top: 170, bottom: 232 });
-      const getIntensity = (angle: number) => 4 * sinDegrees(90 - angle / 2) ** 2;
+      const getIntensity = (angle: number) => 4 * cosDegrees(angle / 2) ** 2;
       const joint: Point = [190, 86];
       const tail = addVectors(joint, [-68, 0]);
       return (
         <>
-          <Curve
-            getPoint={(fraction) => movePoint(joint, 68, 360 * fraction)}
-            color="outline"
-            dash="dotted"
-            strokeWidth={1.5}
-          />
+          <Circle at={joint} radius={68} dash="dotted" strokeWidth={1.5} />
           <Axes
             plot={plot}
             xTicks={[
@@ -254,7 +243,10 @@ export const interferenceDiffractionDiagrams: Scenes = {
           opacity={0.6}
         />
         <Barrier x={80} slits={[129, 141]} width={5} />
-        <Profile x={236} getWidth={(offset) => 30 * Math.cos((Math.PI * offset) / 40) ** 2} />
+        <IntensityProfile
+          x={236}
+          getWidth={(offset) => 30 * Math.cos((Math.PI * offset) / 40) ** 2}
+        />
         <Dimension from={[274, 95]} to={[274, 135]} color="coral" label="5.1 mm" />
         <Dots
           points={[
@@ -310,7 +302,7 @@ export const interferenceDiffractionDiagrams: Scenes = {
                   color="coral"
                   radius={2.2}
                 />
-                <Profile
+                <IntensityProfile
                   x={236}
                   getWidth={(offset) => 94 * getSincSquared((Math.PI * offset) / firstMinimum)}
                 />
@@ -344,7 +336,9 @@ export const interferenceDiffractionDiagrams: Scenes = {
         top: 34,
         bottom: 216,
       });
-      const getEnvelope = (order: number) => getSincSquared((Math.PI * order) / 4);
+      // The ratio of the slit spacing to the slit width.
+      const missingOrder = 4;
+      const getEnvelope = (order: number) => getSincSquared((Math.PI * order) / missingOrder);
       return (
         <>
           <IntensityGraph
@@ -368,8 +362,8 @@ export const interferenceDiffractionDiagrams: Scenes = {
           <Label at={[74, 88]} text="envelope" color="coral" />
           <Label at={[280, 50]} text="$d = 4a$" color="foreground" />
           <Arrow
-            from={plot.toCanvas(4, 0.34)}
-            to={plot.toCanvas(4, 0.04)}
+            from={plot.toCanvas(missingOrder, 0.34)}
+            to={plot.toCanvas(missingOrder, 0.04)}
             color="link"
             strokeWidth={2}
             label="Missing"
@@ -446,7 +440,7 @@ export const interferenceDiffractionDiagrams: Scenes = {
           { x: 258, fresnelNumber: 0.9, caption: 'Far' },
         ].map(({ x, fresnelNumber, caption }) => (
           <Group key={caption}>
-            <Profile
+            <IntensityProfile
               x={x}
               getWidth={(offset) => 48 * getFresnelIntensity(offset / 60, fresnelNumber)}
             />

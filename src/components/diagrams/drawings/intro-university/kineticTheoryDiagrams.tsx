@@ -14,6 +14,7 @@ import {
   getLoopOpacity,
   getMidpoint,
   getPoseAlong,
+  getTriangleWave,
   Group,
   Label,
   Line,
@@ -32,46 +33,42 @@ import {
   Thermometer,
 } from '@/components/diagrams/kit';
 
-import { getTriangleWave } from '../shared/getTriangleWave';
+import { DoubleArrow } from '../shared/DoubleArrow';
+import { getHydrogenHeatCapacity } from '../shared/getHydrogenHeatCapacity';
 
 /** Nitrogen at 220 K, in m/s. */
 const MOST_PROBABLE_SPEED = 361;
 const RMS_SPEED = 443;
-/** Hydrogen's characteristic temperatures, in K. */
-const ROTATION_TEMPERATURE = 85.4;
-const VIBRATION_TEMPERATURE = 6000;
+const MARKED_SPEEDS = [
+  { speed: MOST_PROBABLE_SPEED, name: 'Most probable', color: 'teal', side: 'above' },
+  { speed: RMS_SPEED, name: 'rms', color: 'yellow', side: 'right' },
+] as const;
+
+const ARGON_TO_HELIUM_MASS_RATIO = 10;
+
+const WALK_PATH: Point[] = [
+  [140, 140],
+  [94, 84],
+  [168, 42],
+  [150, 98],
+  [48, 132],
+  [104, 168],
+  [70, 228],
+  [172, 196],
+  [158, 238],
+  [292, 208],
+  [222, 176],
+  [308, 126],
+  [262, 44],
+  [206, 86],
+  [272, 98],
+  [218, 134],
+];
 
 /** The Maxwell speed distribution, normalized to a peak of 1. */
 function getSpeedDensity(speed: number): number {
   const energy = (speed / MOST_PROBABLE_SPEED) ** 2;
   return energy * Math.exp(1 - energy);
-}
-
-/** In units of R: the energy variance of a rigid rotor restricted to `levels`. */
-function getRotationalCapacity(temperature: number, levels: number[]): number {
-  const [weight, firstMoment, secondMoment] = [0, 1, 2].map((order) =>
-    levels.reduce((sum, level) => {
-      const energy = (level * (level + 1) * ROTATION_TEMPERATURE) / temperature;
-      return sum + (2 * level + 1) * Math.exp(-energy) * energy ** order;
-    }, 0),
-  );
-  return secondMoment / weight - (firstMoment / weight) ** 2;
-}
-
-/** In units of R, for a 1:3 mixture of parahydrogen and orthohydrogen. */
-function getHydrogenCapacity(temperature: number): number {
-  const halfQuantum = VIBRATION_TEMPERATURE / (2 * temperature);
-  const evenLevels = createRange(0, 30, 16);
-  return (
-    1.5 +
-    0.25 * getRotationalCapacity(temperature, evenLevels) +
-    0.75 *
-      getRotationalCapacity(
-        temperature,
-        evenLevels.map((level) => level + 1),
-      ) +
-    (halfQuantum / Math.sinh(halfQuantum)) ** 2
-  );
 }
 
 function GasBox({ from, to }: { from: Point; to: Point }) {
@@ -99,6 +96,7 @@ export const kineticTheoryDiagrams: Scenes = {
         offsetY,
         tripCount: 1 + (index % 3),
       }));
+      // A molecule strikes the wall once per round trip, with an impulse proportional to its speed.
       const spikes = molecules.flatMap(({ offsetX, tripCount }) =>
         Array.from({ length: tripCount }, (_, tripIndex): Point[] => {
           const x = 30 + (228 * (tripIndex + 1 - offsetX)) / tripCount;
@@ -251,8 +249,11 @@ export const kineticTheoryDiagrams: Scenes = {
     animation: { duration: 6, staticPhase: 0.2 },
     draw: () => (
       <>
-        {[1, 2].map((speed) => (
-          <Group key={speed} at={[0, 22 + 122 * (speed - 1)]}>
+        {[
+          { y: 22, speed: 1, temperatureLabel: '$T$', speedLabel: '$v_\\text{rms}$' },
+          { y: 144, speed: 2, temperatureLabel: '$4T$', speedLabel: '$2v_\\text{rms}$' },
+        ].map(({ y, speed, temperatureLabel, speedLabel }) => (
+          <Group key={speed} at={[0, y]}>
             <GasBox from={[104, 0]} to={[246, 104]} />
             <Animate>
               {(phase) => (
@@ -267,14 +268,9 @@ export const kineticTheoryDiagrams: Scenes = {
               )}
             </Animate>
             <Thermometer at={[72, 92]} height={92} level={speed ** 2 / 4} />
-            <Label at={[60, 52]} text={speed === 1 ? '$T$' : '$4T$'} side="left" color="coral" />
+            <Label at={[60, 52]} text={temperatureLabel} side="left" color="coral" />
             <Arrow from={[260, 62]} length={34 * speed} angle={0} color="teal" />
-            <Label
-              at={[253, 40]}
-              text={speed === 1 ? '$v_\\text{rms}$' : '$2v_\\text{rms}$'}
-              side="right"
-              color="teal"
-            />
+            <Label at={[253, 40]} text={speedLabel} side="right" color="teal" />
           </Group>
         ))}
       </>
@@ -296,12 +292,7 @@ export const kineticTheoryDiagrams: Scenes = {
             xTicks={[0, 400, 800, 1200]}
           />
           <PlotCurve plot={plot} getY={getSpeedDensity} />
-          {(
-            [
-              { speed: MOST_PROBABLE_SPEED, name: 'Most probable', color: 'teal', side: 'above' },
-              { speed: RMS_SPEED, name: 'rms', color: 'yellow', side: 'right' },
-            ] as const
-          ).map(({ speed, name, color, side }) => (
+          {MARKED_SPEEDS.map(({ speed, name, color, side }) => (
             <Group key={name}>
               <Line
                 from={plot.toCanvas(speed, 0)}
@@ -353,7 +344,7 @@ export const kineticTheoryDiagrams: Scenes = {
         <Label at={[84, 242]} text="Argon" side="left" color="link" />
         <Arrow
           from={[88, 242]}
-          length={152 / Math.sqrt(10)}
+          length={152 / Math.sqrt(ARGON_TO_HELIUM_MASS_RATIO)}
           angle={0}
           color="link"
           label="430 m/s"
@@ -367,28 +358,10 @@ export const kineticTheoryDiagrams: Scenes = {
       'A molecule zigzags from one collision to the next. After a long, tangled path, a straight arrow shows that it has ended up close to where it began.',
     animation: { duration: 8, staticPhase: 0.92 },
     draw: () => {
-      const path: Point[] = [
-        [140, 140],
-        [94, 84],
-        [168, 42],
-        [150, 98],
-        [48, 132],
-        [104, 168],
-        [70, 228],
-        [172, 196],
-        [158, 238],
-        [292, 208],
-        [222, 176],
-        [308, 126],
-        [262, 44],
-        [206, 86],
-        [272, 98],
-        [218, 134],
-      ];
       const neighbors = scatterPoints([22, 22], [328, 248], 46, 6);
       // Each collision partner lies opposite the change in velocity.
-      const partners = path.slice(1, -1).map((vertex, index) => {
-        const [before, after] = [path[index], path[index + 2]].map((point) =>
+      const partners = WALK_PATH.slice(1, -1).map((vertex, index) => {
+        const [before, after] = [WALK_PATH[index], WALK_PATH[index + 2]].map((point) =>
           movePoint(vertex, 1, getAngle(vertex, point)),
         );
         return movePoint(vertex, 9, getAngle(getMidpoint(before, after), vertex));
@@ -397,10 +370,10 @@ export const kineticTheoryDiagrams: Scenes = {
         <>
           <Dots points={neighbors} radius={6} opacity={0.18} />
           <Dots points={partners} radius={6} />
-          <Polyline points={path} color="teal" strokeWidth={1.8} />
+          <Polyline points={WALK_PATH} color="teal" strokeWidth={1.8} />
           <Arrow
-            from={path[0]}
-            to={path[path.length - 1]}
+            from={WALK_PATH[0]}
+            to={WALK_PATH[WALK_PATH.length - 1]}
             color="yellow"
             strokeWidth={3.5}
             label="Net travel"
@@ -412,7 +385,7 @@ export const kineticTheoryDiagrams: Scenes = {
           <Animate>
             {(phase) => (
               <Dot
-                at={getPoseAlong(path, phase).at}
+                at={getPoseAlong(WALK_PATH, phase).at}
                 radius={6}
                 color="teal"
                 opacity={getLoopOpacity(phase)}
@@ -446,7 +419,7 @@ export const kineticTheoryDiagrams: Scenes = {
           />
           <PlotCurve plot={plot} getY={() => 3.5} color="muted" dash="dashed" strokeWidth={1.2} />
           <Label at={plot.toCanvas(2.6, 3.5)} text="Classical prediction" side="above" />
-          <PlotCurve plot={plot} getY={(exponent) => getHydrogenCapacity(10 ** exponent)} />
+          <PlotCurve plot={plot} getY={(exponent) => getHydrogenHeatCapacity(10 ** exponent)} />
           <DiatomicMolecule at={[84, 176]} angle={40} />
           <Arrow from={[100, 176]} length={22} angle={0} color="yellow" strokeWidth={2} />
           <Label at={[96, 202]} text="Travels" />
@@ -460,16 +433,7 @@ export const kineticTheoryDiagrams: Scenes = {
           />
           <Label at={[196, 182]} text="Also spins" />
           <DiatomicMolecule at={[288, 126]} angle={0} />
-          {[0, 180].map((angle) => (
-            <Arrow
-              key={angle}
-              from={movePoint([288, 126], 18, angle)}
-              length={16}
-              angle={angle}
-              color="yellow"
-              strokeWidth={2}
-            />
-          ))}
+          <DoubleArrow at={[288, 126]} gap={18} length={16} color="yellow" />
           <Label at={[288, 150]} text="Also vibrates" />
         </>
       );

@@ -10,10 +10,12 @@ import {
   Dimension,
   Dot,
   Dots,
+  getDistance,
   getLoopOpacity,
   getPingPong,
   getProgress,
   Group,
+  interpolateNumber,
   Label,
   Line,
   Lines,
@@ -36,7 +38,38 @@ const RYDBERG_ENERGY = 13.6;
 /** The series limit, in nm. */
 const BALMER_LIMIT = 364.6;
 
+/** `labelOffset` separates the labels of lines that lie close together. */
+const BALMER_LINES = [
+  { upperLevel: 3, color: 'coral', labelOffset: 0 },
+  { upperLevel: 4, color: 'teal', labelOffset: -2 },
+  { upperLevel: 5, color: 'blue', labelOffset: 0 },
+  { upperLevel: 6, color: 'link', labelOffset: 10 },
+] as const;
+
+const getBalmerWavelength = (upperLevel: number) => BALMER_LIMIT / (1 - (2 / upperLevel) ** 2);
 const getLevelEnergy = (level: number) => -RYDBERG_ENERGY / level ** 2;
+
+/** Rejection sampling of the two-slit intensity under a single-slit envelope. */
+function sampleScreenHits(): Point[] {
+  const candidateCount = 700;
+  const getIntensity = (offset: number) =>
+    (Math.cos((Math.PI * offset) / 48) * Math.cos(offset / 130)) ** 2;
+  const thresholds = scatterPoints([0, 0], [1, 1], candidateCount, 2).map(([x]) => x);
+  return scatterPoints([244, 24], [326, 246], candidateCount, 9).filter(
+    ([, y], index) => thresholds[index] < getIntensity(y - CENTER[1]),
+  );
+}
+
+/**
+ * The radial density r²·exp(−2r/a₀) around CENTER is that of a sum of three exponential variates.
+ */
+function sampleGroundState(bohrRadius: number): Point[] {
+  const [firstPairs, secondPairs] = [3, 8].map((seed) => scatterPoints([0, 0], [1, 1], 900, seed));
+  return firstPairs.map(([first, second], index) => {
+    const [third, turn] = secondPairs[index];
+    return movePoint(CENTER, (-bohrRadius / 2) * Math.log(first * second * third), 360 * turn);
+  });
+}
 
 function Electron({ at }: { at: Point }) {
   return <Charge at={at} sign="-" radius={7} color="teal" />;
@@ -56,15 +89,15 @@ export const matterWavesBohrAtomDiagrams: Scenes = {
           <Label at={[20, 114]} text="Hydrogen" side="right" gap={0} />
           <Ray points={[[56, 214], grating]} color="muted" />
           <Rect from={[270, 18]} to={[298, 232]} fill="canvas" />
-          {(['coral', 'teal', 'blue', 'link'] as const).map((color, index) => {
-            const wavelength = BALMER_LIMIT / (1 - 4 / (index + 3) ** 2);
+          {BALMER_LINES.map(({ upperLevel, color, labelOffset }) => {
+            const wavelength = getBalmerWavelength(upperLevel);
             const y = grating[1] - 164 * Math.tan(Math.asin(wavelength / slitSpacingNm));
             return (
               <Group key={color}>
                 <Line from={grating} to={[270, y]} color={color} strokeWidth={1.5} />
                 <Line from={[271, y]} to={[297, y]} color={color} strokeWidth={4} />
                 <Label
-                  at={[298, y + [0, -2, 0, 10][index]]}
+                  at={[298, y + labelOffset]}
                   text={wavelength.toFixed(0)}
                   side="right"
                   color={color}
@@ -93,13 +126,7 @@ export const matterWavesBohrAtomDiagrams: Scenes = {
     draw: () => {
       const wavelength = 16;
       const slitYs = [113, 157];
-      const thresholds = scatterPoints([0, 0], [1, 1], 700, 2);
-      // Rejection sampling of the two-slit intensity under a single-slit envelope.
-      const hits = scatterPoints([244, 24], [326, 246], 700, 9).filter(
-        ([, y], index) =>
-          thresholds[index][0] <
-          (Math.cos((Math.PI * (y - 135)) / 48) * Math.cos((y - 135) / 130)) ** 2,
-      );
+      const hits = sampleScreenHits();
       return (
         <>
           <Lines
@@ -235,9 +262,9 @@ export const matterWavesBohrAtomDiagrams: Scenes = {
           <Animate>
             {(phase) => {
               // Angular speed is proportional to 1/n³.
-              const getAngle = (level: number) => 110 + (8 * 360 * phase) / level ** 3;
+              const getOrbitAngle = (level: number) => 110 + (8 * 360 * phase) / level ** 3;
               const getPosition = (level: number) =>
-                movePoint(center, getRadius(level), getAngle(level));
+                movePoint(center, getRadius(level), getOrbitAngle(level));
               return (
                 <>
                   <Dot at={getPosition(1)} radius={4.5} color="teal" />
@@ -246,7 +273,7 @@ export const matterWavesBohrAtomDiagrams: Scenes = {
                     <Arrow
                       from={getPosition(3)}
                       length={48}
-                      angle={getAngle(3) + 180}
+                      angle={getOrbitAngle(3) + 180}
                       color="coral"
                       label="$F$"
                       labelAt={0.65}
@@ -254,7 +281,7 @@ export const matterWavesBohrAtomDiagrams: Scenes = {
                     <Arrow
                       from={getPosition(3)}
                       length={42}
-                      angle={getAngle(3) + 90}
+                      angle={getOrbitAngle(3) + 90}
                       color="teal"
                       label="$v$"
                     />
@@ -293,11 +320,13 @@ export const matterWavesBohrAtomDiagrams: Scenes = {
           <Label at={[260, 32]} text="0: free" side="right" />
           {[1, 2, 3, 4, 5, 6].map((level) => {
             const energy = getLevelEnergy(level);
+            // Each level ends at its classical turning points, or at the edge of the plot.
             const radius = Math.min(2 * level ** 2, 20);
             const [, y] = plot.toCanvas(0, energy);
+            const isLabeled = level <= 3;
             return (
               <Group key={level}>
-                {level <= 3 && (
+                {isLabeled && (
                   <>
                     <Line from={[72, y]} to={[256, y]} dash="dotted" strokeWidth={1} />
                     <Label at={[72, y]} text={`$n = ${level}$`} side="left" size={16} />
@@ -313,7 +342,7 @@ export const matterWavesBohrAtomDiagrams: Scenes = {
                   from={plot.toCanvas(-radius, energy)}
                   to={plot.toCanvas(radius, energy)}
                   color="teal"
-                  strokeWidth={level <= 3 ? 3 : 1}
+                  strokeWidth={isLabeled ? 3 : 1}
                 />
               </Group>
             );
@@ -331,19 +360,21 @@ export const matterWavesBohrAtomDiagrams: Scenes = {
     animation: { duration: 4.5, staticPhase: 0.9 },
     draw: () => {
       const center: Point = [40, 216];
-      const [innerRadius, outerRadius] = [84, 189];
+      const getRadius = (level: number) => 21 * level ** 2;
+      const [innerRadius, outerRadius] = [2, 3].map(getRadius);
+      const getJumpPoint = (radius: number) => movePoint(center, radius, 52);
       return (
         <>
           {[2, 3].map((level) => (
             <Group key={level}>
-              <Arc at={center} radius={21 * level ** 2} angles={[-3, 94]} color="link" />
+              <Arc at={center} radius={getRadius(level)} angles={[-3, 94]} color="link" />
               <Label
-                at={[center[0] + 21 * level ** 2, 242]}
+                at={[center[0] + getRadius(level), 242]}
                 text={`−${(-getLevelEnergy(level)).toFixed(2)} eV`}
                 color="link"
               />
               <Label
-                at={[52, center[1] - 21 * level ** 2 + 22]}
+                at={[52, center[1] - getRadius(level) + 22]}
                 text={`$n = ${level}$`}
                 color="link"
               />
@@ -351,15 +382,15 @@ export const matterWavesBohrAtomDiagrams: Scenes = {
           ))}
           <Charge at={center} sign="+" />
           <Circle
-            at={movePoint(center, outerRadius, 52)}
+            at={getJumpPoint(outerRadius)}
             radius={7}
             fill="panel"
             color="teal"
             strokeWidth={1.5}
           />
           <Arrow
-            from={movePoint(center, outerRadius - 9, 52)}
-            to={movePoint(center, innerRadius + 9, 52)}
+            from={getJumpPoint(outerRadius - 9)}
+            to={getJumpPoint(innerRadius + 9)}
             color="yellow"
             label="1.89 eV"
             labelAt={0.4}
@@ -369,10 +400,8 @@ export const matterWavesBohrAtomDiagrams: Scenes = {
             {(phase) => (
               <Group opacity={getLoopOpacity(phase)}>
                 <Electron
-                  at={movePoint(
-                    center,
-                    outerRadius - (outerRadius - innerRadius) * getProgress(phase, 0.25, 0.35),
-                    52,
+                  at={getJumpPoint(
+                    interpolateNumber(outerRadius, innerRadius, getProgress(phase, 0.25, 0.35)),
                   )}
                 />
                 <Group
@@ -437,15 +466,9 @@ export const matterWavesBohrAtomDiagrams: Scenes = {
       'Hundreds of possible electron positions form a fuzzy cloud around the nucleus. Bohr’s first orbit, a dashed circle, runs through the cloud but does not contain it.',
     draw: () => {
       const bohrRadius = 42;
-      const [firstSamples, secondSamples] = [3, 8].map((seed) =>
-        scatterPoints([0, 0], [1, 1], 900, seed),
+      const points = sampleGroundState(bohrRadius).filter(
+        (point) => getDistance(CENTER, point) < 120,
       );
-      // The radial density r²·exp(−2r/a₀) is that of a sum of three exponential variates.
-      const points = firstSamples.flatMap(([first, second], index) => {
-        const [third, turn] = secondSamples[index];
-        const radius = (-bohrRadius / 2) * Math.log(first * second * third);
-        return radius < 120 ? [movePoint(CENTER, radius, 360 * turn)] : [];
-      });
       return (
         <>
           <Dots points={points} radius={1.6} color="teal" opacity={0.8} />

@@ -17,6 +17,7 @@ import {
   getPingPong,
   Ground,
   Group,
+  interpolateNumber,
   Label,
   Line,
   movePoint,
@@ -30,28 +31,27 @@ import {
   samplePoints,
   type Scenes,
 } from '@/components/diagrams/kit';
+import { SURFACE_GRAVITY } from '@/domain/labs/gravity';
 
 import { getGaussian } from '../shared/getGaussian';
 import { GOLDEN_ANGLE } from '../shared/goldenAngle';
 
-/** 25 readings in bins 0.04 s wide: their mean is 1.79 s and their standard deviation 0.055 s. */
+/** In seconds. */
+const MEAN_PERIOD = 1.79;
+const STANDARD_DEVIATION = 0.055;
+/** The readings that have this mean and deviation, in bins 0.04 s wide. */
 const BIN_COUNTS = [1, 2, 6, 7, 6, 2, 1];
 const READING_COUNT = 25;
 
-function Target({
-  at,
-  bias,
-  spread,
-  color,
-  label,
-}: {
-  at: Point;
-  bias: Point;
-  spread: number;
-  color: ColorToken;
-  label: string;
-}) {
-  // Rayleigh quantiles at multiples of the golden angle sample a two-dimensional normal distribution.
+/** The result of the worked example, in m/s². */
+const MEASURED_GRAVITY = 9.86;
+const GRAVITY_UNCERTAINTY = 0.13;
+
+type TargetProps = { at: Point; bias: Point; spread: number; color: ColorToken; label: string };
+
+function Target({ at, bias, spread, color, label }: TargetProps) {
+  // Rayleigh quantiles at multiples of the golden angle sample a two-dimensional normal
+  // distribution.
   const readings = createRange(0.04, 0.94, 15).map((quantile, index) =>
     movePoint(bias, spread * Math.sqrt(-2 * Math.log(1 - quantile)), GOLDEN_ANGLE * index),
   );
@@ -74,14 +74,73 @@ function Target({
   );
 }
 
+type QuadratureTriangleProps = {
+  base: number;
+  height: number;
+  baseLabel: string;
+  heightLabel: string;
+  sumLabel: string;
+};
+
+/**
+ * Two independent uncertainties and their combination, as a right triangle that starts at the
+ * origin.
+ */
+function QuadratureTriangle({
+  base,
+  height,
+  baseLabel,
+  heightLabel,
+  sumLabel,
+}: QuadratureTriangleProps) {
+  const start: Point = [0, 0];
+  const corner: Point = [base, 0];
+  const end: Point = [base, -height];
+  return (
+    <>
+      <Polygon points={[start, corner, end]} tint="link" opacity={0.6} />
+      <RightAngle at={corner} angle={90} />
+      <Arrow
+        from={start}
+        to={corner}
+        color="teal"
+        label={baseLabel}
+        labelAt={0.5}
+        labelSide="below"
+      />
+      <Arrow
+        from={corner}
+        to={end}
+        color="blue"
+        label={heightLabel}
+        labelAt={0.3}
+        labelSide="right"
+      />
+      <Arrow
+        from={start}
+        to={end}
+        color="yellow"
+        label={sumLabel}
+        labelAt={0.6}
+        labelSide="above-left"
+      />
+    </>
+  );
+}
+
 export const measurementUncertaintyDiagrams: Scenes = {
   scatter: {
     description:
       'A pendulum swings while 25 timings of its period pile up in columns. They form a mound around 1.79 seconds, with a spread marked s.',
     animation: { duration: 7.2, staticPhase: 0.8 },
     draw: () => {
-      const readings = BIN_COUNTS.flatMap((count, bin) =>
-        Array.from({ length: count }, (_, row): Point => [146 + 27 * bin, 206 - 19 * row]),
+      // Rows fill from the bottom, each in a tenth of the loop, and in a scattered order of bins.
+      const binDelays = [0.8, 0.2, 0.6, 0.1, 0.4, 0.9, 0.5];
+      const readings = BIN_COUNTS.flatMap((count, binIndex) =>
+        Array.from({ length: count }, (_, rowIndex) => ({
+          at: [146 + 27 * binIndex, 206 - 19 * rowIndex] as const,
+          arrivalPhase: (rowIndex + binDelays[binIndex]) / 10,
+        })),
       );
       return (
         <>
@@ -101,9 +160,9 @@ export const measurementUncertaintyDiagrams: Scenes = {
                   <Line from={[65, 42]} to={bob} />
                   <Ball at={bob} color="brand" radius={14} />
                   <Dots
-                    points={readings}
+                    points={readings.map(({ at }) => at)}
                     radius={8}
-                    isVisible={([x, y]) => 206 - y + ((7 * x) % 19) < 190 * phase}
+                    isVisible={(_, index) => phase > readings[index].arrivalPhase}
                     opacity={getLoopOpacity(phase)}
                   />
                 </>
@@ -132,7 +191,7 @@ export const measurementUncertaintyDiagrams: Scenes = {
                 [center - 0.12, center + 0.12],
                 5,
               );
-              const [start, end] = [edge[0], edge[4]];
+              const [start, , middle, , end] = edge;
               const [left, bottom] = plot.origin;
               return (
                 <>
@@ -148,8 +207,8 @@ export const measurementUncertaintyDiagrams: Scenes = {
                     color="yellow"
                     strokeWidth={1}
                   />
-                  <Label at={[edge[2][0], bottom]} text="$\Delta x$" side="below" color="teal" />
-                  <Label at={[left, edge[2][1]]} text="$\Delta z$" side="left" color="yellow" />
+                  <Label at={[middle[0], bottom]} text="$\Delta x$" side="below" color="teal" />
+                  <Label at={[left, middle[1]]} text="$\Delta z$" side="left" color="yellow" />
                 </>
               );
             }}
@@ -165,41 +224,14 @@ export const measurementUncertaintyDiagrams: Scenes = {
       'Uncertainties of 4 and 3 millimeters form the legs of a right triangle. Its hypotenuse, 5 millimeters, is shorter than the 7 of the two laid end to end.',
     draw: () => (
       <Group at={[35, 166]}>
-        <Polygon
-          points={[
-            [0, 0],
-            [160, 0],
-            [160, -120],
-          ]}
-          tint="link"
-          opacity={0.6}
-        />
-        <RightAngle at={[160, 0]} angle={90} />
         <Arc at={[160, 0]} radius={120} angles={[0, 90]} dash="dotted" strokeWidth={1.5} />
         <Line from={[160, 0]} to={[280, 0]} color="blue" dash="dashed" />
-        <Arrow
-          from={[0, 0]}
-          to={[160, 0]}
-          color="teal"
-          label="$\Delta x$ = 4 mm"
-          labelAt={0.5}
-          labelSide="below"
-        />
-        <Arrow
-          from={[160, 0]}
-          to={[160, -120]}
-          color="blue"
-          label="$\Delta y$ = 3 mm"
-          labelAt={0.3}
-          labelSide="right"
-        />
-        <Arrow
-          from={[0, 0]}
-          to={[160, -120]}
-          color="yellow"
-          label="$\Delta z$ = 5 mm"
-          labelAt={0.6}
-          labelSide="above-left"
+        <QuadratureTriangle
+          base={160}
+          height={120}
+          baseLabel="$\Delta x$ = 4 mm"
+          heightLabel="$\Delta y$ = 3 mm"
+          sumLabel="$\Delta z$ = 5 mm"
         />
         <Dimension from={[0, 0]} to={[280, 0]} offset={-48} label="Plain sum: 7 mm" />
       </Group>
@@ -213,7 +245,7 @@ export const measurementUncertaintyDiagrams: Scenes = {
     draw: () => {
       const plot = createPlot({ x: [1.63, 1.95], y: [0, 5], left: 32 });
       const getDensity = (period: number, count: number) =>
-        Math.sqrt(count) * getGaussian(period - 1.79, 0.055 / Math.sqrt(count));
+        Math.sqrt(count) * getGaussian(period - MEAN_PERIOD, STANDARD_DEVIATION / Math.sqrt(count));
       return (
         <>
           <PlotArea plot={plot} getY={(period) => getDensity(period, 1)} color="yellow" />
@@ -228,8 +260,9 @@ export const measurementUncertaintyDiagrams: Scenes = {
           <Label at={[256, 76]} text="Mean of" color="teal" />
           <Animate>
             {(phase) => {
+              // count steps through the perfect squares.
               const count =
-                (1 + Math.round((Math.sqrt(READING_COUNT) - 1) * getPingPong(phase))) ** 2;
+                Math.round(interpolateNumber(1, Math.sqrt(READING_COUNT), getPingPong(phase))) ** 2;
               return (
                 <>
                   <PlotCurve
@@ -252,53 +285,48 @@ export const measurementUncertaintyDiagrams: Scenes = {
     description:
       'A right triangle combines 1.2 percent from the period and 0.5 percent from the length into 1.3 percent. Below, the error bar of 9.86 plus or minus 0.13 covers the accepted 9.81.',
     draw: () => {
-      const getPosition = (gravity: number): Point => [175 + 900 * (gravity - 9.86), 204];
+      const getPosition = (gravity: number): Point => [
+        175 + 900 * (gravity - MEASURED_GRAVITY),
+        204,
+      ];
+      const lowerLimit = MEASURED_GRAVITY - GRAVITY_UNCERTAINTY;
+      const upperLimit = MEASURED_GRAVITY + GRAVITY_UNCERTAINTY;
       return (
         <>
           <Group at={[42, 112]}>
-            <Polygon
-              points={[
-                [0, 0],
-                [192, 0],
-                [192, -80],
-              ]}
-              tint="link"
-              opacity={0.6}
+            <QuadratureTriangle
+              base={192}
+              height={80}
+              baseLabel="Period: 2 × 0.6%"
+              heightLabel="Length: 0.5%"
+              sumLabel="1.3%"
             />
-            <Arrow
-              from={[0, 0]}
-              to={[192, 0]}
-              color="teal"
-              label="Period: 2 × 0.6%"
-              labelAt={0.5}
-              labelSide="below"
-            />
-            <Arrow
-              from={[192, 0]}
-              to={[192, -80]}
-              color="blue"
-              label="Length: 0.5%"
-              labelAt={0.5}
-              labelSide="right"
-            />
-            <Arrow from={[0, 0]} to={[192, -80]} color="yellow" label="1.3%" labelAt={0.5} />
           </Group>
-          <Rect from={[getPosition(9.73)[0], 190]} to={[getPosition(9.99)[0], 218]} tint="yellow" />
-          <Dimension from={getPosition(9.73)} to={getPosition(9.99)} color="yellow" />
-          <Dot at={getPosition(9.86)} radius={7} color="yellow" />
-          {[9.73, 9.86, 9.99].map((gravity) => (
+          <Rect
+            from={[getPosition(lowerLimit)[0], 190]}
+            to={[getPosition(upperLimit)[0], 218]}
+            tint="yellow"
+          />
+          <Dimension from={getPosition(lowerLimit)} to={getPosition(upperLimit)} color="yellow" />
+          <Dot at={getPosition(MEASURED_GRAVITY)} radius={7} color="yellow" />
+          {[lowerLimit, MEASURED_GRAVITY, upperLimit].map((gravity) => (
             <Label
               key={gravity}
               at={getPosition(gravity)}
-              text={String(gravity)}
+              text={gravity.toFixed(2)}
               side="below"
               gap={24}
               color="yellow"
             />
           ))}
-          <Path at={getPosition(9.81)} d="M0 -22V22" color="foreground" dash="dashed" />
+          <Path
+            at={getPosition(SURFACE_GRAVITY.earth)}
+            d="M0 -22V22"
+            color="foreground"
+            dash="dashed"
+          />
           <Label
-            at={getPosition(9.81)}
+            at={getPosition(SURFACE_GRAVITY.earth)}
             text="Accepted: 9.81"
             side="above"
             gap={28}

@@ -15,6 +15,7 @@ import {
   getAngle,
   getLength,
   getLoopOpacity,
+  getMidpoint,
   getProgress,
   Group,
   type Interval,
@@ -48,8 +49,11 @@ import {
 const ORIGIN: Point = [0, 0];
 const COMET_ORBIT = createEllipticOrbit(140, 0.7);
 const COMET_FOCUS: Point = [271, 135];
+/** The time in which the comet sweeps each wedge, in periods. */
+const SWEEP_DURATION = 0.1;
+const MARS_ORBIT_RADIUS_AU = 1.524;
 
-function Track({
+function OrbitEllipse({
   orbit: { semiLatusRectum, eccentricity },
   ...paint
 }: Paint & { orbit: KeplerOrbit }) {
@@ -65,11 +69,11 @@ function Track({
   );
 }
 
-/** The area that the comet sweeps in a tenth of its period, centered on `time`. */
+/** The area that the comet sweeps in SWEEP_DURATION, centered on `time`. */
 function SweptArea({ time, color }: { time: number; color: ColorToken }) {
   const edge = samplePoints(
     (sampleTime) => getPositionAtTime(COMET_ORBIT, sampleTime),
-    [time - 0.05, time + 0.05],
+    [time - SWEEP_DURATION / 2, time + SWEEP_DURATION / 2],
     21,
   );
   return <Polygon points={[ORIGIN, ...edge]} tint={color} color={color} strokeWidth={1.5} />;
@@ -82,7 +86,7 @@ export const orbitsKeplersLawsDiagrams: Scenes = {
     animation: { duration: 8, staticPhase: 0.1 },
     draw: () => (
       <Group at={COMET_FOCUS}>
-        <Track orbit={COMET_ORBIT} />
+        <OrbitEllipse orbit={COMET_ORBIT} />
         <Dots points={samplePoints((time) => getPositionAtTime(COMET_ORBIT, time), [0, 1], 21)} />
         <Star at={ORIGIN} radius={14} />
         <Label at={[-98, 119]} text="Marks at equal times" />
@@ -110,28 +114,33 @@ export const orbitsKeplersLawsDiagrams: Scenes = {
   ellipse: {
     description:
       'An ellipse with the Sun at one focus, a distance a times e from the center. The closest and farthest distances together span the major axis, which is twice a.',
-    draw: () => (
-      <Group at={[273, 118]}>
-        <Track orbit={COMET_ORBIT} color="outline" fill="canvas" />
-        <Lines
-          lines={[-238, 0, 42].map((x): Point[] => [
-            [x, 0],
-            [x, 112],
-          ])}
-          dash="dotted"
-          strokeWidth={1.2}
-        />
-        <Dimension from={[-238, 0]} to={[-98, 0]} color="link" label="$a$" />
-        <Dimension from={[-98, 0]} to={ORIGIN} color="yellow" label="$ae$" />
-        <Dimension from={[-238, 0]} to={ORIGIN} offset={-112} color="blue" label="$r_a$" />
-        <Dimension from={ORIGIN} to={[42, 0]} offset={-112} color="coral" label="$r_p$" />
-        <Dot at={[-98, 0]} />
-        <Label at={[-98, 18]} text="Center" />
-        <Star at={ORIGIN} radius={12} />
-        <Dot at={[-238, 0]} radius={6} color="blue" />
-        <Dot at={[42, 0]} radius={6} color="coral" />
-      </Group>
-    ),
+    draw: () => {
+      const perihelion = getOrbitPoint(COMET_ORBIT, 0);
+      const aphelion = getOrbitPoint(COMET_ORBIT, 180);
+      const center = getMidpoint(perihelion, aphelion);
+      return (
+        <Group at={[273, 118]}>
+          <OrbitEllipse orbit={COMET_ORBIT} color="outline" fill="canvas" />
+          <Lines
+            lines={[aphelion, ORIGIN, perihelion].map(([x]): Point[] => [
+              [x, 0],
+              [x, 112],
+            ])}
+            dash="dotted"
+            strokeWidth={1.2}
+          />
+          <Dimension from={aphelion} to={center} color="link" label="$a$" />
+          <Dimension from={center} to={ORIGIN} color="yellow" label="$ae$" />
+          <Dimension from={aphelion} to={ORIGIN} offset={-112} color="blue" label="$r_a$" />
+          <Dimension from={ORIGIN} to={perihelion} offset={-112} color="coral" label="$r_p$" />
+          <Dot at={center} />
+          <Label at={[center[0], 18]} text="Center" />
+          <Star at={ORIGIN} radius={12} />
+          <Dot at={aphelion} radius={6} color="blue" />
+          <Dot at={perihelion} radius={6} color="coral" />
+        </Group>
+      );
+    },
   },
 
   areas: {
@@ -140,14 +149,18 @@ export const orbitsKeplersLawsDiagrams: Scenes = {
     animation: { duration: 8, staticPhase: 0.2 },
     draw: () => (
       <Group at={COMET_FOCUS}>
-        <Track orbit={COMET_ORBIT} />
+        <OrbitEllipse orbit={COMET_ORBIT} />
         <SweptArea time={0} color="coral" />
         <SweptArea time={0.5} color="blue" />
         <Animate>
           {(phase) => (
             <>
               <SweptArea time={phase} color="teal" />
-              <Dot at={getPositionAtTime(COMET_ORBIT, phase + 0.05)} radius={6} color="teal" />
+              <Dot
+                at={getPositionAtTime(COMET_ORBIT, phase + SWEEP_DURATION / 2)}
+                radius={6}
+                color="teal"
+              />
             </>
           )}
         </Animate>
@@ -166,17 +179,18 @@ export const orbitsKeplersLawsDiagrams: Scenes = {
       const orbit = createEllipticOrbit(1, 0.55);
       const plot = createPlot({ x: [0, 2], y: [-2.5, 0], left: 40, top: 58, bottom: 250 });
       const getPotential = (distance: number) => -1 / distance;
-      const range: Interval = [0.45, 1.55];
+      const totalEnergy = -1 / 2;
+      const range: Interval = [1 - orbit.eccentricity, 1 + orbit.eccentricity];
       return (
         <>
           <PlotArea
             plot={plot}
-            getY={() => -0.5}
+            getY={() => totalEnergy}
             getBaseY={getPotential}
             range={range}
             color="teal"
           />
-          <Axes plot={plot} xLabel="$r$" yLabel="Energy" yTicks={[0, [-0.5, '$E$']]} />
+          <Axes plot={plot} xLabel="$r$" yLabel="Energy" yTicks={[0, [totalEnergy, '$E$']]} />
           {range.map((distance, index) => (
             <Group key={distance}>
               <Line
@@ -193,7 +207,7 @@ export const orbitsKeplersLawsDiagrams: Scenes = {
             </Group>
           ))}
           <PlotCurve plot={plot} getY={getPotential} range={[0.3, 2]} color="blue" />
-          <PlotCurve plot={plot} getY={() => -0.5} range={[0, 1.55]} />
+          <PlotCurve plot={plot} getY={() => totalEnergy} range={[0, range[1]]} />
           <Label at={plot.toCanvas(1.3, -1.3)} text="Potential" color="blue" />
           <Label at={plot.toCanvas(1.35, -2.1)} text="The gap is kinetic energy" color="teal" />
           <Animate>
@@ -202,7 +216,7 @@ export const orbitsKeplersLawsDiagrams: Scenes = {
               return (
                 <Arrow
                   from={plot.toCanvas(distance, getPotential(distance))}
-                  to={plot.toCanvas(distance, -0.5)}
+                  to={plot.toCanvas(distance, totalEnergy)}
                   color="teal"
                 />
               );
@@ -224,7 +238,7 @@ export const orbitsKeplersLawsDiagrams: Scenes = {
           const orbit = createEllipticOrbit(100, 0.38 * index);
           return (
             <Group key={color}>
-              <Track orbit={orbit} color={color} />
+              <OrbitEllipse orbit={orbit} color={color} />
               <Animate>
                 {(phase) => <Dot at={getPositionAtTime(orbit, phase)} radius={7} color={color} />}
               </Animate>
@@ -250,10 +264,12 @@ export const orbitsKeplersLawsDiagrams: Scenes = {
       'A probe leaves Earth and coasts along half an ellipse. Mars starts 44 degrees ahead, and both reach the far side of the Sun together.',
     animation: { duration: 6, staticPhase: 0.42 },
     draw: () => {
-      const [earthRadius, marsRadius] = [74, 74 * 1.524];
+      const [earthRadius, marsRadius] = [74, 74 * MARS_ORBIT_RADIUS_AU];
       const semiMajorAxis = (earthRadius + marsRadius) / 2;
       const orbit = createEllipticOrbit(semiMajorAxis, 1 - earthRadius / semiMajorAxis);
-      const getSweep = (radius: number) => 180 * (semiMajorAxis / radius) ** 1.5;
+      // The angle that a planet covers in half a period of the transfer orbit, by Kepler's third
+      // law.
+      const getSweptAngle = (radius: number) => 180 * (semiMajorAxis / radius) ** 1.5;
       return (
         <Group at={[185, 137]}>
           <Circle at={ORIGIN} radius={earthRadius} color="blue" strokeWidth={1.2} />
@@ -270,11 +286,15 @@ export const orbitsKeplersLawsDiagrams: Scenes = {
               return (
                 <Group opacity={getLoopOpacity(phase)}>
                   <Planet
-                    at={movePoint(ORIGIN, earthRadius, getSweep(earthRadius) * progress)}
+                    at={movePoint(ORIGIN, earthRadius, getSweptAngle(earthRadius) * progress)}
                     radius={10}
                   />
                   <Planet
-                    at={movePoint(ORIGIN, marsRadius, 180 - getSweep(marsRadius) * (1 - progress))}
+                    at={movePoint(
+                      ORIGIN,
+                      marsRadius,
+                      180 - getSweptAngle(marsRadius) * (1 - progress),
+                    )}
                     radius={9}
                     color="coral"
                   />
@@ -293,13 +313,15 @@ export const orbitsKeplersLawsDiagrams: Scenes = {
       'A craft beside a station fires forward and rises onto a larger ellipse. When the station has completed one lap, the craft is still far behind.',
     animation: { duration: 7, staticPhase: 0.9 },
     draw: () => {
-      // A 7% boost from a circle of radius 82 multiplies the semi-latus rectum by 1.07².
-      const eccentricity = 1.07 ** 2 - 1;
-      const orbit = createEllipticOrbit(82 / (1 - eccentricity), eccentricity);
+      // A boost from a circle multiplies the semi-latus rectum by the square of speedRatio.
+      const [stationRadius, speedRatio] = [82, 1.07];
+      const eccentricity = speedRatio ** 2 - 1;
+      const periodRatio = (1 - eccentricity) ** -1.5;
+      const orbit = createEllipticOrbit(stationRadius / (1 - eccentricity), eccentricity);
       return (
         <Group at={[160, 135]}>
-          <Circle at={ORIGIN} radius={82} color="link" strokeWidth={1.8} />
-          <Track orbit={orbit} color="teal" dash="dashed" />
+          <Circle at={ORIGIN} radius={stationRadius} color="link" strokeWidth={1.8} />
+          <OrbitEllipse orbit={orbit} color="teal" dash="dashed" />
           <Planet at={ORIGIN} radius={56} />
           <Arrow
             from={[98, 8]}
@@ -315,10 +337,10 @@ export const orbitsKeplersLawsDiagrams: Scenes = {
           <Animate>
             {(phase) => {
               const lap = getProgress(phase, 0.06, 0.84);
-              const anomaly = getTrueAnomaly(orbit, lap * (1 - eccentricity) ** 1.5);
+              const anomaly = getTrueAnomaly(orbit, lap / periodRatio);
               return (
                 <Group opacity={getLoopOpacity(phase)}>
-                  <Dot at={movePoint(ORIGIN, 82, 360 * lap)} radius={8} color="link" />
+                  <Dot at={movePoint(ORIGIN, stationRadius, 360 * lap)} radius={8} color="link" />
                   <Rocket
                     at={getOrbitPoint(orbit, anomaly)}
                     angle={getAngle(ORIGIN, getOrbitVelocity(orbit, anomaly))}

@@ -37,17 +37,32 @@ import {
   Wire,
 } from '@/components/diagrams/kit';
 
+import { createRectangularLoop } from '../shared/createRectangularLoop';
+import { TIME_CONSTANT_TICKS } from '../shared/timeConstantTicks';
+
 /** `time` is in time constants. */
 const getRise = (time: number) => 1 - Math.exp(-time);
 
-/** A clockwise loop through the corners of a rectangle. */
-const createLoop = ([left, top]: Point, [right, bottom]: Point): Point[] => [
-  [left, top],
-  [right, top],
-  [right, bottom],
-  [left, bottom],
-  [left, top],
-];
+/** The integral of getRise from 0 to `time`. */
+const integrateRise = (time: number) => time - getRise(time);
+
+/**
+ * The field lines of two rows of opposite currents, traced both ways from the middle of the coil.
+ */
+function traceCoilField(): Point[][] {
+  const field = createWireField(
+    createGrid([120, 88], [230, 148], 12, 2).map((at) => ({
+      at,
+      strength: at[1] < 118 ? 1 : -1,
+    })),
+  );
+  const bounds = { left: 20, top: 18, right: 330, bottom: 204 };
+  return [-20, -13, -5, 5, 13, 20].flatMap((offset) =>
+    [1, -1].map((sign) =>
+      traceFieldLine((point) => scaleVector(field(point), sign), [175, 118 + offset], bounds),
+    ),
+  );
+}
 
 export const rcRlCircuitsDiagrams: Scenes = {
   discharge: {
@@ -120,7 +135,7 @@ export const rcRlCircuitsDiagrams: Scenes = {
             return (
               <>
                 <Flow
-                  points={createLoop([54, 60], [210, 226])}
+                  points={createRectangularLoop([54, 60], [210, 226])}
                   gaps={[
                     [54, 143],
                     [132, 60],
@@ -152,11 +167,7 @@ export const rcRlCircuitsDiagrams: Scenes = {
             plot={plot}
             xLabel="Time"
             yLabel="Capacitor voltage"
-            xTicks={[
-              [1, '$\\tau$'],
-              [2, '$2\\tau$'],
-              [3, '$3\\tau$'],
-            ]}
+            xTicks={TIME_CONSTANT_TICKS}
             yTicks={[[1, '$\\mathcal{E}$']]}
           />
           <PlotCurve plot={plot} getY={() => 1} color="muted" dash="dotted" strokeWidth={1.5} />
@@ -177,10 +188,12 @@ export const rcRlCircuitsDiagrams: Scenes = {
       'A capacitor voltage climbs toward 9 volts. It crosses the 6 volt trigger after 5.2 seconds, with a gap of 3 volts left, and a bell rings.',
     animation: { duration: 7, staticPhase: 0.9 },
     draw: () => {
+      // In seconds and volts.
       const timeConstant = 4.7;
-      const triggerTime = timeConstant * Math.log(3);
-      const plot = createPlot({ x: [0, 8], y: [0, 9] });
-      const getVoltage = (time: number) => 9 * getRise(time / timeConstant);
+      const [emf, triggerVoltage] = [9, 6];
+      const triggerTime = timeConstant * Math.log(emf / (emf - triggerVoltage));
+      const plot = createPlot({ x: [0, 8], y: [0, emf] });
+      const getVoltage = (time: number) => emf * getRise(time / timeConstant);
       return (
         <>
           <Axes
@@ -188,11 +201,11 @@ export const rcRlCircuitsDiagrams: Scenes = {
             xLabel="Time (s)"
             yLabel="Voltage (V)"
             xTicks={[0, 5.2]}
-            yTicks={[6, 9]}
+            yTicks={[triggerVoltage, emf]}
             hasGrid
           />
           <PlotCurve plot={plot} getY={getVoltage} color="blue" />
-          <PlotPoint plot={plot} x={triggerTime} y={6} hasGuides />
+          <PlotPoint plot={plot} x={triggerTime} y={triggerVoltage} hasGuides />
           <Animate>
             {(phase) => {
               const time = Math.min(7 * phase, triggerTime);
@@ -202,7 +215,7 @@ export const rcRlCircuitsDiagrams: Scenes = {
                 <>
                   <Dimension
                     from={at}
-                    to={plot.toCanvas(time, 9)}
+                    to={plot.toCanvas(time, emf)}
                     color="coral"
                     label={isRinging ? '3 V to go' : ''}
                   />
@@ -230,7 +243,6 @@ export const rcRlCircuitsDiagrams: Scenes = {
     draw: () => (
       <>
         <Label at={[326, 50]} side="left" text="Voltage still left" color="foreground" size={14} />
-
         <Bars
           from={[25, 50]}
           to={[325, 226]}
@@ -251,18 +263,7 @@ export const rcRlCircuitsDiagrams: Scenes = {
       'The current in a coil grows and shrinks, and its magnetic field with it. The induced emf points against the current while it grows and along it while it shrinks.',
     animation: { duration: 7, staticPhase: 0.33 },
     draw: () => {
-      const field = createWireField(
-        createGrid([120, 88], [230, 148], 12, 2).map((at) => ({
-          at,
-          strength: at[1] < 118 ? 1 : -1,
-        })),
-      );
-      const bounds = { left: 20, top: 18, right: 330, bottom: 204 };
-      const lines = [-20, -13, -5, 5, 13, 20].flatMap((offset) =>
-        [1, -1].map((sign) =>
-          traceFieldLine((point) => scaleVector(field(point), sign), [175, 118 + offset], bounds),
-        ),
-      );
+      const lines = traceCoilField();
       return (
         <>
           <Animate>
@@ -318,19 +319,20 @@ export const rcRlCircuitsDiagrams: Scenes = {
         <Animate>
           {(phase) => {
             const time = 5 * getProgress(phase, 0.15, 1);
+            const isClosed = time > 0;
             return (
               <>
-                <Switch from={[42, 54]} to={[160, 54]} isClosed={time > 0} />
-                <Bulb from={[160, 54]} to={[160, 232]} brightness={time > 0 ? 1 : 0} />
+                <Switch from={[42, 54]} to={[160, 54]} isClosed={isClosed} />
+                <Bulb from={[160, 54]} to={[160, 232]} brightness={isClosed ? 1 : 0} />
                 <Bulb from={[296, 54]} to={[296, 232]} brightness={getRise(time) ** 2} />
-                <Group opacity={time > 0 ? 1 : 0}>
+                <Group opacity={isClosed ? 1 : 0}>
                   <Flow
-                    points={createLoop([160, 232], [42, 54]).slice(0, 4)}
+                    points={createRectangularLoop([160, 232], [42, 54]).slice(0, 4)}
                     gaps={[
                       [42, 143],
                       [101, 54],
                     ]}
-                    shift={2 * (2 * time - getRise(time))}
+                    shift={2 * (time + integrateRise(time))}
                   />
                   <Flow
                     points={[
@@ -341,12 +343,12 @@ export const rcRlCircuitsDiagrams: Scenes = {
                     shift={2 * time}
                   />
                   <Flow
-                    points={createLoop([160, 54], [296, 232]).slice(0, 4)}
+                    points={createRectangularLoop([160, 54], [296, 232]).slice(0, 4)}
                     gaps={[
                       [228, 54],
                       [296, 143],
                     ]}
-                    shift={2 * (time - getRise(time))}
+                    shift={2 * integrateRise(time)}
                   />
                 </Group>
               </>
@@ -362,11 +364,15 @@ export const rcRlCircuitsDiagrams: Scenes = {
       'A coil has a small stray capacitance across it. When its switch opens, the voltage leaps far beyond the supply level and rings in a decaying oscillation.',
     draw: () => {
       const plot = createPlot({ x: [0, 10], y: [-1, 0.9], left: 32, bottom: 246 });
+      // In the plot's arbitrary units.
+      const [supplyVoltage, spikeVoltage] = [0.12, -1.1];
+      const [openingTime, decayRate, angularFrequency] = [2.4, 0.45, 4.5];
       function getVoltage(time: number): number {
-        const elapsed = Math.max(time - 2.4, 0);
+        const elapsed = Math.max(time - openingTime, 0);
+        const angle = angularFrequency * elapsed;
         return (
-          Math.exp(-0.45 * elapsed) *
-          (0.12 * Math.cos(4.5 * elapsed) - 1.1 * Math.sin(4.5 * elapsed))
+          Math.exp(-decayRate * elapsed) *
+          (supplyVoltage * Math.cos(angle) + spikeVoltage * Math.sin(angle))
         );
       }
       return (
@@ -379,7 +385,12 @@ export const rcRlCircuitsDiagrams: Scenes = {
             color="yellow"
             strokeWidth={2.5}
           />
-          <Label at={plot.toCanvas(1.2, 0.12)} side="above" text="Supply" color="yellow" />
+          <Label
+            at={plot.toCanvas(openingTime / 2, supplyVoltage)}
+            side="above"
+            text="Supply"
+            color="yellow"
+          />
           <Label at={plot.toCanvas(3, -0.92)} side="right" text="Spike as the switch opens" />
           <Inductor from={[220, 36]} to={[316, 36]} color="link" />
           <Capacitor from={[220, 70]} to={[316, 70]} color="blue" label="Stray" labelSide="below" />

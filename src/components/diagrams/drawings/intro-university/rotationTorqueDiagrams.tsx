@@ -24,16 +24,20 @@ import {
   Lines,
   movePoint,
   Path,
-  PathArrow,
   type Point,
   Polygon,
   Rect,
-  samplePoints,
   type Scenes,
   Sector,
   sinDegrees,
   toDegrees,
 } from '@/components/diagrams/kit';
+
+import { SpinArrow } from '../shared/SpinArrow';
+import { Wrench } from '../shared/Wrench';
+
+/** The merry-go-round of the worked example, in rad/s². */
+const ANGULAR_ACCELERATION = 0.5;
 
 function Wheel({ at, radius, angle }: { at: Point; radius: number; angle: number }) {
   return (
@@ -49,6 +53,71 @@ function Wheel({ at, radius, angle }: { at: Point; radius: number; angle: number
   );
 }
 
+/**
+ * A door seen from above, hinged at `x`. Its angular acceleration is proportional to `armRatio`.
+ */
+function PushedDoor({ x, armRatio, label }: { x: number; armRatio: number; label: string }) {
+  const pushX = 40 * armRatio;
+  return (
+    <Group at={[x, 196]}>
+      <Label at={[66, 54]} text={label} />
+      <Animate>
+        {(phase) => {
+          const angle = 25 * armRatio * getProgress(phase, 0.1, 0.8) ** 2;
+          return (
+            <Group opacity={getLoopOpacity(phase)}>
+              <Sector at={[0, 0]} radius={132} angles={[0, angle]} tint="yellow" />
+              <Group angle={angle}>
+                <Rect from={[0, -5]} to={[132, 5]} fill="brand" />
+                <Dimension from={[0, 0]} to={[pushX, 0]} offset={15} color="link" label="$r$" />
+                <Arrow
+                  from={[pushX, 42]}
+                  to={[pushX, 6]}
+                  color="blue"
+                  label="$F$"
+                  labelAt={0.2}
+                  labelSide={180}
+                  labelGap={10}
+                />
+              </Group>
+            </Group>
+          );
+        }}
+      </Animate>
+      <Dot at={[0, 0]} radius={7} color="muted" />
+    </Group>
+  );
+}
+
+type LoadedRodProps = { x: number; radiusRatio: number; label: string; accelerationLabel: string };
+
+/**
+ * A rod with two masses, whose moment of inertia is proportional to the square of `radiusRatio`.
+ */
+function LoadedRod({ x, radiusRatio, label, accelerationLabel }: LoadedRodProps) {
+  return (
+    <Group at={[x, 136]}>
+      <Label at={[0, 96]} text={label} color="link" />
+      <Label at={[0, 116]} text={accelerationLabel} color="yellow" />
+      <Animate>
+        {(phase) => {
+          const angle = (160 * getProgress(phase, 0.1, 0.8) ** 2) / radiusRatio ** 2;
+          return (
+            <Group opacity={getLoopOpacity(phase)}>
+              <AngleArc at={[0, 0]} radius={68} angles={[0, angle]} />
+              <Group angle={angle}>
+                <Line from={[-68, 0]} to={[68, 0]} color="muted" strokeWidth={4} />
+                <Dots points={createRing([0, 0], 34 * radiusRatio, 2)} radius={14} />
+              </Group>
+            </Group>
+          );
+        }}
+      </Animate>
+      <Dot at={[0, 0]} radius={5} />
+    </Group>
+  );
+}
+
 export const rotationTorqueDiagrams: Scenes = {
   doors: {
     description:
@@ -56,41 +125,8 @@ export const rotationTorqueDiagrams: Scenes = {
     animation: { duration: 3.5, staticPhase: 0.85 },
     draw: () => (
       <>
-        {[1, 3].map((arm, index) => (
-          <Group key={arm} at={[32 + 162 * index, 196]}>
-            <Label at={[66, 54]} text={index === 0 ? 'Near the hinge' : 'At the handle'} />
-            <Animate>
-              {(phase) => {
-                const angle = 25 * arm * getProgress(phase, 0.1, 0.8) ** 2;
-                return (
-                  <Group opacity={getLoopOpacity(phase)}>
-                    <Sector at={[0, 0]} radius={132} angles={[0, angle]} tint="yellow" />
-                    <Group angle={angle}>
-                      <Rect from={[0, -5]} to={[132, 5]} fill="brand" />
-                      <Dimension
-                        from={[0, 0]}
-                        to={[40 * arm, 0]}
-                        offset={15}
-                        color="link"
-                        label="$r$"
-                      />
-                      <Arrow
-                        from={[40 * arm, 42]}
-                        to={[40 * arm, 6]}
-                        color="blue"
-                        label="$F$"
-                        labelAt={0.2}
-                        labelSide={180}
-                        labelGap={10}
-                      />
-                    </Group>
-                  </Group>
-                );
-              }}
-            </Animate>
-            <Dot at={[0, 0]} radius={7} color="muted" />
-          </Group>
-        ))}
+        <PushedDoor x={32} armRatio={1} label="Near the hinge" />
+        <PushedDoor x={194} armRatio={3} label="At the handle" />
         <Label at={[175, 32]} text="Same push, same time" color="foreground" />
       </>
     ),
@@ -138,16 +174,14 @@ export const rotationTorqueDiagrams: Scenes = {
     description:
       'A force pulls on the end of a wrench at an angle theta to the handle. Only its component at right angles to the handle, F sine theta, turns the nut.',
     draw: () => {
+      const bolt: Point = [66, 180];
       const grip: Point = [228, 180];
       const tip = movePoint(grip, 150, 56);
       return (
         <>
-          <Rect from={[66, 170]} to={[240, 190]} cornerRadius={10} fill="brand" />
-          <Dot at={[66, 180]} radius={28} color="brand" />
-          <Polygon points={createRing([66, 180], 17, 6)} fill="canvas" />
-          <Dot at={[66, 180]} radius={6} color="muted" />
-          <CurvedArrow at={[66, 180]} radius={46} angles={[50, 160]} color="link" label="$\tau$" />
-          <Dimension from={[66, 180]} to={grip} offset={-44} color="link" label="$r$" />
+          <Wrench at={bolt} length={174} headRadius={28} />
+          <CurvedArrow at={bolt} radius={46} angles={[50, 160]} color="link" label="$\tau$" />
+          <Dimension from={bolt} to={grip} offset={-44} color="link" label="$r$" />
           <Line from={grip} to={[322, 180]} dash="dashed" strokeWidth={1.5} />
           <Line from={tip} to={[grip[0], tip[1]]} dash="dotted" strokeWidth={1.5} />
           <AngleArc at={grip} angles={[0, 56]} radius={42} label="$\theta$" />
@@ -173,35 +207,13 @@ export const rotationTorqueDiagrams: Scenes = {
     draw: () => (
       <>
         <Label at={[175, 26]} text="Same mass, same torque" color="foreground" />
-        {[1, 2].map((radiusRatio) => (
-          <Group key={radiusRatio} at={[166 * radiusRatio - 78, 136]}>
-            <Label
-              at={[0, 96]}
-              text={radiusRatio === 1 ? 'Close in' : 'Twice as far out'}
-              color="link"
-            />
-            <Label
-              at={[0, 116]}
-              text={radiusRatio === 1 ? '$\\alpha$' : '$\\alpha/4$'}
-              color="yellow"
-            />
-            <Animate>
-              {(phase) => {
-                const angle = (160 * getProgress(phase, 0.1, 0.8) ** 2) / radiusRatio ** 2;
-                return (
-                  <Group opacity={getLoopOpacity(phase)}>
-                    <AngleArc at={[0, 0]} radius={68} angles={[0, angle]} />
-                    <Group angle={angle}>
-                      <Line from={[-68, 0]} to={[68, 0]} color="muted" strokeWidth={4} />
-                      <Dots points={createRing([0, 0], 34 * radiusRatio, 2)} radius={14} />
-                    </Group>
-                  </Group>
-                );
-              }}
-            </Animate>
-            <Dot at={[0, 0]} radius={5} />
-          </Group>
-        ))}
+        <LoadedRod x={88} radiusRatio={1} label="Close in" accelerationLabel="$\alpha$" />
+        <LoadedRod
+          x={254}
+          radiusRatio={2}
+          label="Twice as far out"
+          accelerationLabel="$\alpha/4$"
+        />
       </>
     ),
   },
@@ -212,7 +224,7 @@ export const rotationTorqueDiagrams: Scenes = {
     animation: { duration: 5, staticPhase: 0.9 },
     draw: () => {
       const center: Point = [175, 138];
-      const getRotation = (time: number) => toDegrees(0.25 * time ** 2);
+      const getRotation = (time: number) => toDegrees((ANGULAR_ACCELERATION * time ** 2) / 2);
       return (
         <>
           <Animate>
@@ -315,33 +327,24 @@ export const rotationTorqueDiagrams: Scenes = {
         <>
           <Ground from={[110, 246]} to={[240, 246]} />
           <Line from={[175, 24]} to={[175, 246]} color="muted" strokeWidth={5} />
-          <PathArrow
-            points={samplePoints(
-              (angle) => [175 + 32 * cosDegrees(angle), 34 - 9 * sinDegrees(angle)],
-              [110, 320],
-              30,
-            )}
-            color="teal"
-            strokeWidth={2}
-          />
+          <SpinArrow at={[175, 34]} radius={32} angles={[110, 320]} />
           <Label at={[222, 32]} text="$\omega$" color="teal" />
           <Animate>
             {(phase) => {
               const spread = 22 + 36 * getPingPong(phase);
-              const [radius, height] = [
-                156 * sinDegrees(spread),
-                hinge[1] + 156 * cosDegrees(spread),
-              ];
-              // The spin rate of a conical pendulum goes as 1/sqrt(cos(spread)): it varies by 14% about its mean.
-              const azimuth = 1080 * phase - 24 * getOscillation(phase);
+              const radius = 156 * sinDegrees(spread);
+              const centerY = hinge[1] + 156 * cosDegrees(spread);
+              // The spin rate of a conical pendulum is proportional to 1/sqrt(cos(spread)): it
+              // varies by 14% about its mean.
+              const azimuth = 3 * 360 * phase - 24 * getOscillation(phase);
               const weights = [azimuth, azimuth + 180].map((angle): Point => [
                 175 + radius * cosDegrees(angle),
-                height - 0.2 * radius * sinDegrees(angle),
+                centerY - 0.2 * radius * sinDegrees(angle),
               ]);
               return (
                 <>
                   <Ellipse
-                    at={[175, height]}
+                    at={[175, centerY]}
                     radiusX={radius}
                     radiusY={0.2 * radius}
                     color="link"

@@ -32,8 +32,8 @@ import {
   PlotPoint,
   type Point,
   Polygon,
-  Polyline,
   Ray,
+  type RayProps,
   Rect,
   sampleArc,
   samplePoints,
@@ -42,17 +42,15 @@ import {
   sinDegrees,
 } from '@/components/diagrams/kit';
 
-const CENTER: Point = [175, 135];
+import { UniformField } from '../shared/UniformField';
 
-function WireSection({
-  at,
-  isOutward = true,
-  radius = 13,
-}: {
-  at: Point;
-  isOutward?: boolean;
-  radius?: number;
-}) {
+const CENTER: Point = [175, 135];
+/** Points north, and sets the unit of the wire's field at the compasses. */
+const EARTH_FIELD: Point = [0, -1];
+
+type WireSectionProps = { at: Point; isOutward?: boolean; radius?: number };
+
+function WireSection({ at, isOutward = true, radius = 13 }: WireSectionProps) {
   return (
     <>
       <Dot at={at} radius={radius} color="canvas" />
@@ -84,6 +82,13 @@ function Cables({ separation }: { separation: number }) {
   ));
 }
 
+/** The field lines of a current that comes out of the page at CENTER. */
+function CircularField({ radii, ...rayProps }: Omit<RayProps, 'points'> & { radii: number[] }) {
+  return radii.map((radius) => (
+    <Ray key={radius} points={sampleArc(CENTER, radius, [0, 360])} color="link" {...rayProps} />
+  ));
+}
+
 export const sourcesOfMagneticFieldsDiagrams: Scenes = {
   compasses: {
     description:
@@ -94,18 +99,14 @@ export const sourcesOfMagneticFieldsDiagrams: Scenes = {
       return (
         <>
           <Animate>
-            {(phase) =>
-              [34, 56, 92].map((radius) => (
-                <Ray
-                  key={radius}
-                  points={sampleArc(CENTER, radius, [0, 360])}
-                  color="link"
-                  strokeWidth={1.5}
-                  arrowsAt={[0.25, 0.75]}
-                  opacity={getPingPong(phase)}
-                />
-              ))
-            }
+            {(phase) => (
+              <CircularField
+                radii={[34, 56, 92]}
+                strokeWidth={1.5}
+                arrowsAt={[0.25, 0.75]}
+                opacity={getPingPong(phase)}
+              />
+            )}
           </Animate>
           {compasses.map((at, index) => (
             <Circle key={index} at={at} radius={22} fill="canvas" color="outline" />
@@ -125,7 +126,11 @@ export const sourcesOfMagneticFieldsDiagrams: Scenes = {
                 { at: CENTER, strength: 1200 * getPingPong(phase) ** 2 },
               ]);
               return compasses.map((at, index) => (
-                <Group key={index} at={at} angle={getAngle([0, 0], addVectors(field(at), [0, -1]))}>
+                <Group
+                  key={index}
+                  at={at}
+                  angle={getAngle([0, 0], addVectors(field(at), EARTH_FIELD))}
+                >
                   <Path d="M0 -5L18 0L0 5Z" fill="coral" />
                   <Path d="M0 -5L-18 0L0 5Z" fill="muted" />
                 </Group>
@@ -196,6 +201,7 @@ export const sourcesOfMagneticFieldsDiagrams: Scenes = {
         top: 140,
         bottom: 228,
       });
+      // The Biot–Savart integrand, with x in units of the distance from the wire to the probe.
       const getContribution = (x: number) => (1 + x ** 2) ** -1.5;
       return (
         <>
@@ -212,8 +218,9 @@ export const sourcesOfMagneticFieldsDiagrams: Scenes = {
               return (
                 <Group opacity={getLoopOpacity(phase)}>
                   <PlotArea plot={plot} getY={getContribution} range={[-2.4, x]} sampleCount={41} />
-                  <Polyline
-                    points={[probe, [marker[0], 103]]}
+                  <Line
+                    from={probe}
+                    to={[marker[0], 103]}
                     color="muted"
                     dash="dashed"
                     strokeWidth={1.5}
@@ -243,16 +250,12 @@ export const sourcesOfMagneticFieldsDiagrams: Scenes = {
       const field = createWireField([{ at: CENTER, strength: 4800 }]);
       return (
         <>
-          {[34, 62, 112].map((radius) => (
-            <Ray
-              key={radius}
-              points={sampleArc(CENTER, radius, [0, 360])}
-              color="link"
-              strokeWidth={1.2}
-              arrowsAt={[0.5, 0.75]}
-              opacity={0.5}
-            />
-          ))}
+          <CircularField
+            radii={[34, 62, 112]}
+            strokeWidth={1.2}
+            arrowsAt={[0.5, 0.75]}
+            opacity={0.5}
+          />
           <Ray
             points={samplePoints(getPoint, [0, 360], 91)}
             strokeWidth={2.5}
@@ -285,18 +288,13 @@ export const sourcesOfMagneticFieldsDiagrams: Scenes = {
     draw: () => (
       <>
         <Rect from={[20, 104]} to={[330, 228]} tint="link" opacity={0.5} />
-        {[126, 153, 180, 207].map((y) => (
-          <Ray
-            key={y}
-            points={[
-              [20, y],
-              [330, y],
-            ]}
-            color="link"
-            strokeWidth={1.5}
-            arrowsAt={[0.13, 0.87]}
-          />
-        ))}
+        <UniformField
+          from={[20, 126]}
+          to={[330, 207]}
+          lineCount={4}
+          strokeWidth={1.5}
+          arrowsAt={[0.13, 0.87]}
+        />
         <SolenoidSection from={[31, 104]} to={[319, 228]} turnCount={13} />
         <Ray
           points={[
@@ -400,10 +398,10 @@ export const sourcesOfMagneticFieldsDiagrams: Scenes = {
         top: 128,
         bottom: 226,
       });
-      const getEndTerm = (distance: number) => distance / Math.hypot(distance, radius);
-      const getField = (x: number) =>
-        (getEndTerm(x - 128 + halfLength) - getEndTerm(x - 128 - halfLength)) / 2;
       const ends = [128 - halfLength, 128 + halfLength];
+      // On the axis, B is half the difference of the cosines of the angles to the two rims.
+      const getCosine = (distance: number) => distance / Math.hypot(distance, radius);
+      const getField = (x: number) => (getCosine(x - ends[0]) - getCosine(x - ends[1])) / 2;
       return (
         <>
           <Lines

@@ -1,8 +1,11 @@
+import type { ReactNode } from 'react';
+
 import {
   Animate,
   Arrow,
   Axes,
   Circle,
+  type ColorToken,
   createPlot,
   createRange,
   Dimension,
@@ -11,8 +14,10 @@ import {
   getLoopOpacity,
   getPingPong,
   getProgress,
+  getTriangleWave,
   Ground,
   Group,
+  interpolateNumber,
   Label,
   Line,
   Lines,
@@ -34,6 +39,15 @@ import { getLorentzFactor } from '../shared/getLorentzFactor';
 
 /** v/c for the ship, the moving clock and the traveling twin. */
 const SPEED_RATIO = 0.6;
+/** v/c at a Lorentz factor of 2. */
+const MAX_SPEED_RATIO = 0.866;
+
+const ATMOSPHERE_TOP = 52;
+const ATMOSPHERE_DEPTH = 182;
+const GROUND_Y = ATMOSPHERE_TOP + ATMOSPHERE_DEPTH;
+const MUON_LORENTZ_FACTOR = 10;
+/** The rank of each muon's lifetime, from left to right. */
+const MUON_RANKS = [0, 4, 8, 1, 5, 9, 2, 6, 10, 3, 7];
 
 /** `at` is the center of the lower mirror. */
 function LightClock({ at, height, opacity }: { at: Point; height: number; opacity?: number }) {
@@ -65,6 +79,64 @@ function TrainCar({ at, halfLength }: { at: Point; halfLength: number }) {
   );
 }
 
+type ContractedBodyProps = { at: Point; speedRatio: number; children: ReactNode };
+
+/** Shortens its children along x by the Lorentz factor of `speedRatio`. */
+function ContractedBody({ at, speedRatio, children }: ContractedBodyProps) {
+  return (
+    <Group at={at} scale={[1 / getLorentzFactor(speedRatio), 1]}>
+      {children}
+    </Group>
+  );
+}
+
+/** The lamp is at the origin. */
+function Beacon() {
+  return (
+    <>
+      <Polygon
+        points={[
+          [0, 0],
+          [10, 32],
+          [-10, 32],
+        ]}
+        fill="blue"
+        cornerRadius={2}
+      />
+      <Dot at={[0, 0]} radius={6} color="yellow" />
+    </>
+  );
+}
+
+type MuonShowerProps = { left: number; decayLength: number; distance: number; color: ColorToken };
+
+/** `decayLength` is the mean length of a track, and the surviving muons have fallen `distance`. */
+function MuonShower({ left, decayLength, distance, color }: MuonShowerProps) {
+  // Evenly spaced quantiles of the exponential distribution.
+  const trackLengths = MUON_RANKS.map(
+    (rank) => -decayLength * Math.log((rank + 0.5) / MUON_RANKS.length),
+  );
+  const tips = trackLengths.map((length, index): Point => [
+    left + 12 * index,
+    ATMOSPHERE_TOP + Math.min(distance, length),
+  ]);
+  return (
+    <>
+      <Lines
+        lines={tips.map((tip) => [[tip[0], ATMOSPHERE_TOP], tip])}
+        color={color}
+        strokeWidth={1.5}
+      />
+      <Dots
+        points={tips}
+        radius={4.5}
+        color={color}
+        isVisible={(_, index) => trackLengths[index] > distance}
+      />
+    </>
+  );
+}
+
 export const specialRelativityDiagrams: Scenes = {
   flash: {
     description:
@@ -73,12 +145,12 @@ export const specialRelativityDiagrams: Scenes = {
     draw: () => (
       <>
         {[
-          { x: 90, title: 'For the keeper', frameSpeed: 0, radius: '$r = ct$' },
-          { x: 260, title: 'For the pilot', frameSpeed: SPEED_RATIO, radius: "$r' = ct'$" },
-        ].map(({ x, title, frameSpeed, radius }) => (
+          { x: 90, title: 'For the keeper', frameSpeed: 0, radiusLabel: '$r = ct$' },
+          { x: 260, title: 'For the pilot', frameSpeed: SPEED_RATIO, radiusLabel: "$r' = ct'$" },
+        ].map(({ x, title, frameSpeed, radiusLabel }) => (
           <Group key={x} at={[x, 136]}>
             <Label at={[0, -102]} text={title} color="foreground" />
-            <Label at={[0, 102]} text={radius} color="yellow" />
+            <Label at={[0, 102]} text={radiusLabel} color="yellow" />
             <Animate>
               {(phase) => {
                 const distance = 80 * phase;
@@ -86,27 +158,12 @@ export const specialRelativityDiagrams: Scenes = {
                 return (
                   <Group opacity={getLoopOpacity(phase)}>
                     <Circle at={[0, 0]} radius={distance} tint="yellow" color="yellow" />
-                    <Group
-                      at={[-frameSpeed * distance, 0]}
-                      scale={[1 / getLorentzFactor(frameSpeed), 1]}
-                    >
-                      <Polygon
-                        points={[
-                          [0, 0],
-                          [10, 32],
-                          [-10, 32],
-                        ]}
-                        fill="blue"
-                        cornerRadius={2}
-                      />
-                      <Dot at={[0, 0]} radius={6} color="yellow" />
-                    </Group>
-                    <Group
-                      at={[shipSpeed * distance, 0]}
-                      scale={[1 / getLorentzFactor(shipSpeed), 1]}
-                    >
+                    <ContractedBody at={[-frameSpeed * distance, 0]} speedRatio={frameSpeed}>
+                      <Beacon />
+                    </ContractedBody>
+                    <ContractedBody at={[shipSpeed * distance, 0]} speedRatio={shipSpeed}>
                       <Rocket at={[0, 0]} angle={0} scale={0.7} thrust={0} />
-                    </Group>
+                    </ContractedBody>
                   </Group>
                 );
               }}
@@ -124,7 +181,7 @@ export const specialRelativityDiagrams: Scenes = {
     draw: () => {
       const height = 128;
       const gamma = getLorentzFactor(SPEED_RATIO);
-      const getPulseY = (tickCount: number) => 196 - height * (1 - Math.abs((tickCount % 2) - 1));
+      const getPulseY = (tickCount: number) => 196 - height * (1 - getTriangleWave(tickCount / 2));
       const getMovingPulse = (tickCount: number): Point => [
         114 + SPEED_RATIO * gamma * height * tickCount,
         getPulseY(tickCount),
@@ -227,70 +284,58 @@ export const specialRelativityDiagrams: Scenes = {
     description:
       'Two showers of muons fall from 6.6 kilometers. Without time dilation they would all decay near the top. With it, over a third reach the ground.',
     animation: { duration: 5, staticPhase: 0.85 },
-    draw: () => {
-      const [top, depth] = [52, 182];
-      // Evenly spaced quantiles of the exponential distribution, in mean lifetimes, in shuffled order.
-      const lifetimes = createRange(0, 10, 11).map(
-        (index) => -Math.log((((index * 4) % 11) + 0.5) / 11),
-      );
-      return (
-        <>
-          <Rect
-            from={[18, top]}
-            to={[332, top + depth]}
-            tint="blue"
-            opacity={0.5}
-            cornerRadius={0}
-          />
-          <Polygon
-            points={[
-              [18, 234],
-              [62, 168],
-              [84, 196],
-              [104, 180],
-              [150, 234],
-            ]}
-            fill="outline"
-            cornerRadius={3}
-          />
-          <Ground from={[18, top + depth]} to={[332, top + depth]} />
-          <Dimension from={[178, top + depth]} to={[178, top]} label="6.6 km" labelSide="left" />
-          <Label at={[90, 32]} text="Without dilation" color="coral" />
-          <Label at={[258, 32]} text="As observed" color="teal" />
-          <Animate>
-            {(phase) =>
-              (
-                [
-                  { left: 32, range: depth / 10, color: 'coral' },
-                  { left: 198, range: depth, color: 'teal' },
-                ] as const
-              ).map(({ left, range, color }) => {
-                const distance = depth * getProgress(phase, 0.05, 0.8);
-                const tips = lifetimes.map((lifetime, index): Point => [
-                  left + 12 * index,
-                  top + Math.min(distance, lifetime * range),
-                ]);
-                return (
-                  <Group key={color} opacity={getLoopOpacity(phase)}>
-                    <Lines
-                      lines={tips.map((tip) => [[tip[0], top], tip])}
-                      color={color}
-                      strokeWidth={1.5}
-                    />
-                    <Dots
-                      points={tips}
-                      radius={4.5}
-                      color={color}
-                      isVisible={(_, index) => lifetimes[index] * range > distance}
-                    />
-                  </Group>
-                );
-              })
-            }
-          </Animate>
-        </>
-      );
-    },
+    draw: () => (
+      <>
+        <Rect
+          from={[18, ATMOSPHERE_TOP]}
+          to={[332, GROUND_Y]}
+          tint="blue"
+          opacity={0.5}
+          cornerRadius={0}
+        />
+        <Polygon
+          points={[
+            [18, GROUND_Y],
+            [62, 168],
+            [84, 196],
+            [104, 180],
+            [150, GROUND_Y],
+          ]}
+          fill="outline"
+          cornerRadius={3}
+        />
+        <Ground from={[18, GROUND_Y]} to={[332, GROUND_Y]} />
+        <Dimension
+          from={[178, GROUND_Y]}
+          to={[178, ATMOSPHERE_TOP]}
+          label="6.6 km"
+          labelSide="left"
+        />
+        <Label at={[90, 32]} text="Without dilation" color="coral" />
+        <Label at={[258, 32]} text="As observed" color="teal" />
+        <Animate>
+          {(phase) => {
+            const distance = ATMOSPHERE_DEPTH * getProgress(phase, 0.05, 0.8);
+            return (
+              <Group opacity={getLoopOpacity(phase)}>
+                <MuonShower
+                  left={32}
+                  decayLength={ATMOSPHERE_DEPTH / MUON_LORENTZ_FACTOR}
+                  distance={distance}
+                  color="coral"
+                />
+                <MuonShower
+                  left={198}
+                  decayLength={ATMOSPHERE_DEPTH}
+                  distance={distance}
+                  color="teal"
+                />
+              </Group>
+            );
+          }}
+        </Animate>
+      </>
+    ),
   },
 
   contraction: {
@@ -311,23 +356,23 @@ export const specialRelativityDiagrams: Scenes = {
         <Dimension from={[80, 36]} to={[220, 36]} color="blue" label="$L_0$" labelGap={4} />
         <Animate>
           {(phase) => {
-            const speed = 0.2 + 0.666 * getPingPong(phase);
-            const ratio = 1 / getLorentzFactor(speed);
+            const speed = interpolateNumber(0.2, MAX_SPEED_RATIO, getPingPong(phase));
+            const halfLength = 70 / getLorentzFactor(speed);
             return (
               <Group at={[150, 180]}>
-                <Group scale={[ratio, 1]}>
+                <ContractedBody at={[0, 0]} speedRatio={speed}>
                   <Rocket at={[0, 0]} angle={0} scale={2.2} thrust={0} />
-                </Group>
+                </ContractedBody>
                 <Arrow
-                  from={[70 * ratio + 10, 0]}
+                  from={[halfLength + 10, 0]}
                   length={120 * speed}
                   angle={0}
                   color="teal"
                   label="$v$"
                 />
                 <Dimension
-                  from={[-70 * ratio, 50]}
-                  to={[70 * ratio, 50]}
+                  from={[-halfLength, 50]}
+                  to={[halfLength, 50]}
                   color="yellow"
                   label="$L$"
                   labelSide="below"
@@ -406,9 +451,10 @@ export const specialRelativityDiagrams: Scenes = {
       'Distance from Earth against Earth time, with a dot for each birthday. The twin at home counts ten years along a straight path. The traveler counts eight along a path that goes out three light-years and back.',
     animation: { duration: 8, staticPhase: 0.31 },
     draw: () => {
-      const plot = createPlot({ x: [0, 10], y: [0, 3.3], left: 50, bottom: 204 });
-      const getTraveler = (time: number) =>
-        plot.toCanvas(time, SPEED_RATIO * (5 - Math.abs(time - 5)));
+      const tripYears = 10;
+      const plot = createPlot({ x: [0, tripYears], y: [0, 3.3], left: 50, bottom: 204 });
+      const getTravelerPoint = (time: number) =>
+        plot.toCanvas(time, SPEED_RATIO * Math.min(time, tripYears - time));
       return (
         <>
           <Axes
@@ -418,21 +464,31 @@ export const specialRelativityDiagrams: Scenes = {
             xTicks={[5, 10]}
             yTicks={[1, 2, 3]}
           />
-          <Line from={plot.origin} to={plot.toCanvas(10, 0)} color="blue" strokeWidth={3} />
-          <Polyline points={[0, 5, 10].map(getTraveler)} color="teal" strokeWidth={3} />
+          <Line from={plot.origin} to={plot.toCanvas(tripYears, 0)} color="blue" strokeWidth={3} />
+          <Polyline
+            points={[0, tripYears / 2, tripYears].map(getTravelerPoint)}
+            color="teal"
+            strokeWidth={3}
+          />
           <Dots
-            points={createRange(1, 10, 10).map((year) => plot.toCanvas(year, 0))}
+            points={createRange(1, tripYears, tripYears).map((year) => plot.toCanvas(year, 0))}
             radius={5}
             color="blue"
           />
           <Dots
             points={createRange(1, 8, 8).map((year) =>
-              getTraveler(year * getLorentzFactor(SPEED_RATIO)),
+              getTravelerPoint(year * getLorentzFactor(SPEED_RATIO)),
             )}
             radius={5}
             color="teal"
           />
-          <Label at={getTraveler(5)} text="Traveler: 8 years" side="above" gap={18} color="teal" />
+          <Label
+            at={getTravelerPoint(tripYears / 2)}
+            text="Traveler: 8 years"
+            side="above"
+            gap={18}
+            color="teal"
+          />
           <Label
             at={plot.toCanvas(5, 0)}
             text="At home: 10 years"
@@ -443,7 +499,7 @@ export const specialRelativityDiagrams: Scenes = {
           <Animate>
             {(phase) => (
               <Rocket
-                at={getTraveler(10 * phase)}
+                at={getTravelerPoint(tripYears * phase)}
                 angle={46 - 92 * getProgress(phase, 0.47, 0.53)}
                 scale={0.5}
                 thrust={0}

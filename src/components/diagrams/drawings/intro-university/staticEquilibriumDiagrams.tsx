@@ -5,7 +5,6 @@ import {
   Axes,
   Block,
   type ColorToken,
-  cosDegrees,
   createPlot,
   CurvedArrow,
   Dimension,
@@ -31,15 +30,23 @@ import {
   type Scenes,
   sinDegrees,
   Spring,
+  tanDegrees,
 } from '@/components/diagrams/kit';
+import { SURFACE_GRAVITY } from '@/domain/labs/gravity';
 
 /** The worked example, in kilograms and meters. */
 const PAINTER_MASS = 70;
 const PLANK_MASS = 20;
+const TOTAL_MASS = PAINTER_MASS + PLANK_MASS;
 const SPAN = 3;
+const MIDSPAN = SPAN / 2;
+const PAINTER_POSITION = 2;
+
 const PLANK_Y = 124;
 /** Arrow length per kilogram of weight. */
 const FORCE_SCALE = 1.1;
+/** The drawn compression of a spring per kilogram. */
+const SPRING_COMPLIANCE = 0.3;
 
 /** `position` is in meters from support A. */
 const getPlankPoint = (position: number, offsetY = 0): Point => [
@@ -48,7 +55,7 @@ const getPlankPoint = (position: number, offsetY = 0): Point => [
 ];
 /** The share of the total mass that a support carries, in kilograms. */
 const getLoadB = (position: number) => (PAINTER_MASS * position) / SPAN + PLANK_MASS / 2;
-const getLoadA = (position: number) => PAINTER_MASS + PLANK_MASS - getLoadB(position);
+const getLoadA = (position: number) => TOTAL_MASS - getLoadB(position);
 
 function Plank() {
   return <Rect from={getPlankPoint(-0.9, -10)} to={getPlankPoint(SPAN + 0.9)} fill="brand" />;
@@ -60,18 +67,10 @@ function Supports() {
   ));
 }
 
+type ReactionProps = { position: number; load: number; color: ColorToken; label?: string };
+
 /** An upward force whose tip touches the base of the support at `position`. */
-function Reaction({
-  position,
-  load,
-  color,
-  label,
-}: {
-  position: number;
-  load: number;
-  color: ColorToken;
-  label: string;
-}) {
+function Reaction({ position, load, color, label }: ReactionProps) {
   return (
     <Arrow
       from={getPlankPoint(position, 32 + FORCE_SCALE * load)}
@@ -155,28 +154,28 @@ export const staticEquilibriumDiagrams: Scenes = {
         <Plank />
         <Arrow
           from={getPlankPoint(0, -10)}
-          length={FORCE_SCALE * getLoadA(2)}
+          length={FORCE_SCALE * getLoadA(PAINTER_POSITION)}
           angle={90}
           color="teal"
           label="$F_A$"
         />
         <Arrow
           from={getPlankPoint(SPAN, -10)}
-          length={FORCE_SCALE * getLoadB(2)}
+          length={FORCE_SCALE * getLoadB(PAINTER_POSITION)}
           angle={90}
           color="blue"
           label="$F_B$"
         />
         <Arrow
-          from={getPlankPoint(2, -11 - FORCE_SCALE * PAINTER_MASS)}
-          to={getPlankPoint(2, -11)}
+          from={getPlankPoint(PAINTER_POSITION, -11 - FORCE_SCALE * PAINTER_MASS)}
+          to={getPlankPoint(PAINTER_POSITION, -11)}
           color="coral"
           label="$mg$"
           labelAt={0.1}
         />
         <Arrow
-          from={getPlankPoint(1.5, -11 - FORCE_SCALE * PLANK_MASS)}
-          to={getPlankPoint(1.5, -11)}
+          from={getPlankPoint(MIDSPAN, -11 - FORCE_SCALE * PLANK_MASS)}
+          to={getPlankPoint(MIDSPAN, -11)}
           color="link"
           label="$Mg$"
           labelAt={0}
@@ -191,14 +190,14 @@ export const staticEquilibriumDiagrams: Scenes = {
         />
         <Dimension
           from={getPlankPoint(0, 38)}
-          to={getPlankPoint(1.5, 38)}
+          to={getPlankPoint(MIDSPAN, 38)}
           color="link"
           label="$L/2$"
           labelGap={5}
         />
         <Dimension
           from={getPlankPoint(0, 74)}
-          to={getPlankPoint(2, 74)}
+          to={getPlankPoint(PAINTER_POSITION, 74)}
           color="coral"
           label="$x$"
         />
@@ -209,7 +208,7 @@ export const staticEquilibriumDiagrams: Scenes = {
           label="$L$"
         />
         <Lines
-          lines={[1.5, 2, SPAN].map((position, index) => [
+          lines={[MIDSPAN, PAINTER_POSITION, SPAN].map((position, index) => [
             getPlankPoint(position, 3),
             getPlankPoint(position, 38 + 36 * index),
           ])}
@@ -227,6 +226,8 @@ export const staticEquilibriumDiagrams: Scenes = {
       'The two support forces against the painter’s position are straight lines that cross at the middle. At 2 meters, support B gives 556 newtons and support A 327.',
     draw: () => {
       const plot = createPlot({ x: [0, SPAN], y: [0, 95], right: 290 });
+      const loadA = getLoadA(PAINTER_POSITION);
+      const loadB = getLoadB(PAINTER_POSITION);
       return (
         <>
           <Axes
@@ -234,16 +235,21 @@ export const staticEquilibriumDiagrams: Scenes = {
             xLabel="Distance from A (m)"
             yLabel="Force (N)"
             xTicks={[0, 1, 2, 3]}
-            yTicks={[getLoadA(2), getLoadB(2), 90].map(
-              (load) => [load, (9.81 * load).toFixed(0)] as const,
+            yTicks={[loadA, loadB, TOTAL_MASS].map(
+              (load) => [load, (SURFACE_GRAVITY.earth * load).toFixed(0)] as const,
             )}
           />
-          <PlotCurve plot={plot} getY={() => 90} color="coral" strokeWidth={2} />
-          <Label at={plot.toCanvas(2.4, 90)} text="Total weight" side="above" color="coral" />
+          <PlotCurve plot={plot} getY={() => TOTAL_MASS} color="coral" strokeWidth={2} />
+          <Label
+            at={plot.toCanvas(2.4, TOTAL_MASS)}
+            text="Total weight"
+            side="above"
+            color="coral"
+          />
           <PlotCurve plot={plot} getY={getLoadA} color="teal" />
           <PlotCurve plot={plot} getY={getLoadB} color="blue" />
-          <PlotPoint plot={plot} x={2} y={getLoadB(2)} color="blue" hasGuides />
-          <PlotPoint plot={plot} x={2} y={getLoadA(2)} color="teal" hasGuides />
+          <PlotPoint plot={plot} x={PAINTER_POSITION} y={loadB} color="blue" hasGuides />
+          <PlotPoint plot={plot} x={PAINTER_POSITION} y={loadA} color="teal" hasGuides />
           <Label at={plot.toCanvas(SPAN, getLoadA(SPAN))} text="$F_A$" side="right" color="teal" />
           <Label at={plot.toCanvas(SPAN, getLoadB(SPAN))} text="$F_B$" side="right" color="blue" />
         </>
@@ -276,7 +282,7 @@ export const staticEquilibriumDiagrams: Scenes = {
                       stride={0.7 * Math.sin(6 * position)}
                     />
                   </Group>
-                  <Reaction position={0} load={getLoadA(position)} color="teal" label="" />
+                  <Reaction position={0} load={getLoadA(position)} color="teal" />
                   <Label
                     at={getPlankPoint(0.2, 46)}
                     text={phase < 0.6 ? '$F_A$' : '$F_A = 0$'}
@@ -284,7 +290,7 @@ export const staticEquilibriumDiagrams: Scenes = {
                     gap={0}
                     color="teal"
                   />
-                  <Reaction position={SPAN} load={getLoadB(position)} color="blue" label="" />
+                  <Reaction position={SPAN} load={getLoadB(position)} color="blue" />
                   <Label
                     at={getPlankPoint(SPAN, 80)}
                     text="$F_B$"
@@ -306,20 +312,23 @@ export const staticEquilibriumDiagrams: Scenes = {
       'A cable holds a level boom with a sign at its tip. The cable’s lever arm runs from the hinge to meet the cable at a right angle, and is much shorter than the boom.',
     draw: () => {
       const hinge: Point = [44, 176];
-      const tip: Point = [294, 176];
-      const foot = movePoint(hinge, 250 * sinDegrees(30), 60);
+      const [boomLength, cableAngle] = [250, 30];
+      const cableDirection = 180 - cableAngle;
+      const tip = movePoint(hinge, boomLength, 0);
+      const anchor = movePoint(hinge, boomLength * tanDegrees(cableAngle), 90);
+      const foot = movePoint(hinge, boomLength * sinDegrees(cableAngle), 90 - cableAngle);
       return (
         <>
           <Ground from={[44, 18]} to={[44, 252]} />
-          <Line from={tip} to={movePoint(tip, 250 / cosDegrees(30), 150)} color="muted" />
+          <Line from={tip} to={anchor} color="muted" />
           <Line from={tip} to={[294, 212]} color="muted" />
           <Block at={[294, 228]} label="$m$" />
-          <AngleArc at={tip} angles={[150, 180]} radius={58} label="$\theta$" />
+          <AngleArc at={tip} angles={[cableDirection, 180]} radius={58} label="$\theta$" />
           <Line from={hinge} to={tip} color="brand" strokeWidth={9} />
           <Arrow
             from={tip}
             length={110}
-            angle={150}
+            angle={cableDirection}
             color="blue"
             label="$T$"
             labelAt={0.7}
@@ -349,43 +358,39 @@ export const staticEquilibriumDiagrams: Scenes = {
       <Animate>
         {(phase) => {
           const middleLoad = 26 + 30 * getPingPong(phase);
-          const outerLoad = (PAINTER_MASS + PLANK_MASS - middleLoad) / 2;
-          // Each spring shortens by 0.3 per kilogram, and the two outer bases are fixed.
-          const plankOffset = 0.3 * outerLoad - 24;
+          const outerLoad = (TOTAL_MASS - middleLoad) / 2;
+          // The two outer bases are fixed.
+          const plankOffset = SPRING_COMPLIANCE * outerLoad - 24;
+          const supports = [
+            { position: 0, load: outerLoad, color: 'teal', label: '$F_A$' },
+            { position: MIDSPAN, load: middleLoad, color: 'yellow', label: '$F_C$' },
+            { position: SPAN, load: outerLoad, color: 'blue', label: '$F_B$' },
+          ] as const;
           return (
             <>
               <Group at={[0, plankOffset]}>
                 <Plank />
                 <Block
-                  at={getPlankPoint(1.5, -40)}
+                  at={getPlankPoint(MIDSPAN, -40)}
                   width={80}
                   height={58}
                   fill="link"
                   label="$m$"
                 />
               </Group>
-              {[outerLoad, middleLoad, outerLoad].map((load, index) => {
-                const base = getPlankPoint(1.5 * index, plankOffset + 48 - 0.3 * load);
+              {supports.map((support) => {
+                const top = getPlankPoint(support.position, plankOffset);
+                const base = movePoint(top, 48 - SPRING_COMPLIANCE * support.load, -90);
                 return (
-                  <Group key={index}>
-                    <Spring
-                      from={getPlankPoint(1.5 * index, plankOffset)}
-                      to={base}
-                      turnCount={3}
-                      radius={11}
-                    />
+                  <Group key={support.label}>
+                    <Spring from={top} to={base} turnCount={3} radius={11} />
                     <Rect
                       from={[base[0] - 18, base[1]]}
                       to={[base[0] + 18, PLANK_Y + 29]}
                       cornerRadius={2}
                       fill="outline"
                     />
-                    <Reaction
-                      position={1.5 * index}
-                      load={load}
-                      color={(['teal', 'yellow', 'blue'] as const)[index]}
-                      label={`$F_${'ACB'[index]}$`}
-                    />
+                    <Reaction {...support} />
                   </Group>
                 );
               })}

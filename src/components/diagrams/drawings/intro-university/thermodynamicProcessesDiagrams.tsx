@@ -5,12 +5,14 @@ import {
   Axes,
   Block,
   Callout,
+  type ColorToken,
   createPlot,
   createRange,
   Dots,
   Flame,
   getLoopOpacity,
   getProgress,
+  getTriangleWave,
   Group,
   interpolateNumber,
   Label,
@@ -29,10 +31,12 @@ import {
   Thermometer,
 } from '@/components/diagrams/kit';
 
+import { createRectangularLoop } from '../shared/createRectangularLoop';
 import { GasCylinder, PISTON_THICKNESS } from '../shared/GasCylinder';
-import { getTriangleWave } from '../shared/getTriangleWave';
 
 const MONATOMIC_GAMMA = 5 / 3;
+/** The fire piston's initial volume over its final volume. */
+const COMPRESSION_RATIO = 20;
 /** Volumes and pressures are relative to the initial state. */
 const FINAL_VOLUME = 2.8;
 const EXPANSION_PLOT = createPlot({ x: [0, 3.2], y: [0, 1.1], left: 62, top: 128, bottom: 234 });
@@ -42,8 +46,11 @@ const getVolume = (phase: number) =>
   interpolateNumber(1, FINAL_VOLUME, getProgress(phase, 0.08, 0.8));
 
 /** Integrates `getRate(volume)` from phase 0 to `phase`. */
-const integrateRate = (getRate: (volume: number) => number, phase: number) =>
-  createRange(0, phase, 20).reduce((sum, time) => sum + (getRate(getVolume(time)) * phase) / 20, 0);
+function integrateRate(getRate: (volume: number) => number, phase: number): number {
+  const sampleCount = 20;
+  const rates = createRange(0, phase, sampleCount).map((time) => getRate(getVolume(time)));
+  return (phase * rates.reduce((sum, rate) => sum + rate)) / sampleCount;
+}
 
 /** A cylinder whose piston is aligned with the volume axis of the plot below it. */
 function Expansion({ getPressure }: { getPressure: (volume: number) => number }) {
@@ -114,6 +121,35 @@ function Insulation({ points }: { points: Point[] }) {
   return <Polyline points={points} color="outline" strokeWidth={12} opacity={0.6} />;
 }
 
+type CompressedGasProps = { title: string; gasLength: number; color: ColorToken };
+
+/** An upright cylinder on x = 0, with an arrow for the work done on its piston. */
+function CompressedGas({ title, gasLength, color }: CompressedGasProps) {
+  return (
+    <>
+      <Label at={[12, 26]} text={title} color="foreground" size={14} />
+      <GasCylinder
+        at={[0, 200]}
+        angle={90}
+        length={112}
+        radius={40}
+        gasLength={gasLength}
+        color={color}
+      />
+      <Arrow
+        from={[0, 138 - gasLength]}
+        length={48}
+        angle={-90}
+        color="teal"
+        strokeWidth={4}
+        label="100 J"
+        labelAt={0.1}
+        labelSide="right"
+      />
+    </>
+  );
+}
+
 export const thermodynamicProcessesDiagrams: Scenes = {
   'first-law': {
     description:
@@ -139,6 +175,8 @@ export const thermodynamicProcessesDiagrams: Scenes = {
           {(phase) => {
             const gasLength = 80 + 62 * phase;
             const pistonY = 216 - gasLength - PISTON_THICKNESS;
+            // The integral of the molecular speed, which grows by a third as the gas warms.
+            const moleculePhase = phase + 0.17 * phase ** 2;
             return (
               <Group opacity={getLoopOpacity(phase)}>
                 <GasCylinder
@@ -147,7 +185,7 @@ export const thermodynamicProcessesDiagrams: Scenes = {
                   length={176}
                   radius={62}
                   gasLength={gasLength}
-                  phase={phase + 0.17 * phase ** 2}
+                  phase={moleculePhase}
                 />
                 <Block at={[175, pistonY - 15]} height={28} fill="muted" />
                 <Arrow
@@ -263,7 +301,13 @@ export const thermodynamicProcessesDiagrams: Scenes = {
         <GasCylinder at={[28, 84]} length={262} radius={26} gasLength={240} color="blue" />
         <Path d="M280 84H326" color="brand" strokeWidth={10} />
         <Label at={[21, 38]} text="Before: 285 K" side="right" color="blue" size={14} />
-        <GasCylinder at={[28, 192]} length={262} radius={26} gasLength={240 / 20} color="coral" />
+        <GasCylinder
+          at={[28, 192]}
+          length={262}
+          radius={26}
+          gasLength={240 / COMPRESSION_RATIO}
+          color="coral"
+        />
         <Path d="M50 192H310M310 168V216" color="brand" strokeWidth={10} />
         <Flame at={[38, 160]} />
         <Label at={[52, 146]} text="After: 945 K" side="right" color="coral" size={14} />
@@ -277,64 +321,34 @@ export const thermodynamicProcessesDiagrams: Scenes = {
       'Two cylinders each receive 100 joules of work. The bare one sheds 100 joules of heat and its thermometer stays low. The insulated one keeps the energy, and its thermometer is high.',
     draw: () => (
       <>
-        {[false, true].map((isInsulated) => (
-          <Group key={String(isInsulated)} at={[isInsulated ? 238 : 68, 0]}>
-            <Label
-              at={[12, 26]}
-              text={isInsulated ? 'Adiabatic' : 'Isothermal'}
-              color="foreground"
-              size={14}
-            />
-            {isInsulated && (
-              <Insulation
-                points={[
-                  [-47, 94],
-                  [-47, 207],
-                  [47, 207],
-                  [47, 94],
-                ]}
-              />
-            )}
-            <GasCylinder
-              at={[0, 200]}
-              angle={90}
-              length={112}
-              radius={40}
-              gasLength={isInsulated ? 76 : 68}
-              color={isInsulated ? 'coral' : 'link'}
-            />
-            <Arrow
-              from={[0, isInsulated ? 62 : 70]}
-              length={48}
-              angle={-90}
-              color="teal"
-              strokeWidth={4}
-              label="100 J"
-              labelAt={0.1}
-              labelSide="right"
-            />
-            {isInsulated ? (
-              <Label at={[0, 234]} text="No heat leaves" />
-            ) : (
-              <Arrow
-                from={[0, 204]}
-                length={48}
-                angle={-90}
-                color="coral"
-                strokeWidth={4}
-                label="100 J"
-                labelAt={0.55}
-                labelSide="right"
-                labelGap={12}
-              />
-            )}
-            <Thermometer
-              at={[isInsulated ? 74 : 64, 192]}
-              height={104}
-              level={isInsulated ? 0.85 : 0.25}
-            />
-          </Group>
-        ))}
+        <Group at={[68, 0]}>
+          <CompressedGas title="Isothermal" gasLength={68} color="link" />
+          <Arrow
+            from={[0, 204]}
+            length={48}
+            angle={-90}
+            color="coral"
+            strokeWidth={4}
+            label="100 J"
+            labelAt={0.55}
+            labelSide="right"
+            labelGap={12}
+          />
+          <Thermometer at={[64, 192]} height={104} level={0.25} />
+        </Group>
+        <Group at={[238, 0]}>
+          <Insulation
+            points={[
+              [-47, 94],
+              [-47, 207],
+              [47, 207],
+              [47, 94],
+            ]}
+          />
+          <CompressedGas title="Adiabatic" gasLength={76} color="coral" />
+          <Label at={[0, 234]} text="No heat leaves" />
+          <Thermometer at={[74, 192]} height={104} level={0.85} />
+        </Group>
       </>
     ),
   },
@@ -345,21 +359,14 @@ export const thermodynamicProcessesDiagrams: Scenes = {
     animation: { duration: 7, staticPhase: 0.36 },
     draw: () => {
       const releasePhase = 0.25;
+      // Folds a free path into the interval from 0 to width, as elastic walls do.
       const reflectCoordinate = (value: number, width: number) =>
         width * (1 - getTriangleWave(value / (2 * width)));
       const positions = scatterPoints([0, 0], [132, 148], 40, 2);
       const velocities = scatterPoints([-900, -700], [900, 700], 40, 7);
       return (
         <>
-          <Insulation
-            points={[
-              [28, 30],
-              [322, 30],
-              [322, 202],
-              [28, 202],
-              [28, 30],
-            ]}
-          />
+          <Insulation points={createRectangularLoop([28, 30], [322, 202])} />
           <Rect from={[34, 36]} to={[316, 196]} fill="canvas" color="muted" />
           <Line from={[175, 38]} to={[175, 194]} dash="dashed" strokeWidth={1.2} />
           <Animate>

@@ -9,24 +9,25 @@ import {
   Dimension,
   Dot,
   Dots,
+  getCosineOscillation,
   getOscillation,
   Ground,
   Group,
   Label,
   Line,
-  Lines,
   movePoint,
   PlotArea,
   PlotCurve,
   type Point,
-  Polygon,
   Polyline,
   Rect,
   type Scenes,
-  Star,
   toDegrees,
   Wave,
 } from '@/components/diagrams/kit';
+
+import { InverseSquareBeam } from '../shared/InverseSquareBeam';
+import { jitterPoints } from '../shared/jitterPoints';
 
 const LEFT = 44;
 const RIGHT = 324;
@@ -64,20 +65,6 @@ function Shaker({ tipY }: { tipY: number }) {
   );
 }
 
-/** A point of a square patch that subtends a fixed solid angle, in oblique projection. */
-const projectPatchPoint = (distance: number, depth: number, height: number): Point => [
-  34 + distance * (82 + 15 * depth),
-  124 - distance * (24 * height + 9 * depth),
-];
-
-const getPatchCorners = (distance: number) =>
-  [
-    [-1, -1],
-    [1, -1],
-    [1, 1],
-    [-1, 1],
-  ].map(([depth, height]) => projectPatchPoint(distance, depth, height));
-
 export const waveEnergyIntensityDiagrams: Scenes = {
   'traveling-wave': {
     description:
@@ -86,14 +73,24 @@ export const waveEnergyIntensityDiagrams: Scenes = {
     draw: () => (
       <>
         <Arrow from={[130, 48]} to={[240, 48]} color="teal" label="$v = \omega/k$" labelAt={0.5} />
-        <Line from={[204, 82]} to={[204, 178]} dash="dashed" color="yellow" strokeWidth={1.5} />
-        <Label at={[204, 196]} text="$y(x, t)$" color="yellow" />
+        <Line
+          from={[LEFT + WAVELENGTH, 82]}
+          to={[LEFT + WAVELENGTH, 178]}
+          dash="dashed"
+          color="yellow"
+          strokeWidth={1.5}
+        />
+        <Label at={[LEFT + WAVELENGTH, 196]} text="$y(x, t)$" color="yellow" />
         <Animate>
           {(phase) => (
             <>
               <Shaker tipY={130 + 46 * getOscillation(phase)} />
               <DrivenString y={130} amplitude={46} phase={phase} />
-              <Dot at={[204, 130 + 46 * getOscillation(phase)]} radius={7} color="yellow" />
+              <Dot
+                at={[LEFT + WAVELENGTH, 130 + 46 * getOscillation(phase)]}
+                radius={7}
+                color="yellow"
+              />
             </>
           )}
         </Animate>
@@ -229,7 +226,7 @@ export const waveEnergyIntensityDiagrams: Scenes = {
             <Group key={fraction} at={getPoint(fraction)}>
               <Arrow
                 from={[0, 0]}
-                to={[0, Math.round(42 * Math.cos(2 * Math.PI * fraction))]}
+                to={[0, Math.round(42 * getCosineOscillation(fraction))]}
                 color="teal"
                 strokeWidth={2}
               />
@@ -257,46 +254,40 @@ export const waveEnergyIntensityDiagrams: Scenes = {
     description:
       'Bands of compressed air move along a duct. Below, the curves of excess pressure and of air velocity rise and fall together.',
     animation: { duration: 3, staticPhase: 0.5 },
-    draw: () => (
-      <>
-        <Rect from={[20, 26]} to={[334, 116]} fill="canvas" cornerRadius={10} />
-        <Line from={[LEFT, 176]} to={[RIGHT, 176]} strokeWidth={1.2} />
-        <Animate>
-          {(phase) => (
-            <>
-              <Dots
-                points={createGrid([42, 40], [312, 102], 29, 6).map(([x, y], index) => [
-                  x - 16 * Math.sin(getWavePhase(x, phase)),
-                  y + 3 * Math.sin(2.4 * index),
-                ])}
-                radius={2.2}
-                color="blue"
-              />
-              <Wave
-                from={[LEFT, 176]}
-                to={[RIGHT, 176]}
-                amplitude={44}
-                wavelength={WAVELENGTH}
-                shift={phase - 0.25}
-                color="blue"
-                strokeWidth={3}
-              />
-              <Wave
-                from={[LEFT, 176]}
-                to={[RIGHT, 176]}
-                amplitude={24}
-                wavelength={WAVELENGTH}
-                shift={phase - 0.25}
-                color="teal"
-                strokeWidth={3}
-              />
-            </>
-          )}
-        </Animate>
-        <Label at={[104, 244]} text="Excess pressure $p$" color="blue" />
-        <Label at={[256, 244]} text="Air velocity $u$" color="teal" />
-      </>
-    ),
+    draw: () => {
+      const restPoints = jitterPoints(createGrid([42, 40], [312, 102], 29, 6), [0, 4]);
+      // In a traveling wave, the pressure and the velocity are in phase.
+      const wave = {
+        from: [LEFT, 176],
+        to: [RIGHT, 176],
+        wavelength: WAVELENGTH,
+        strokeWidth: 3,
+      } as const;
+      return (
+        <>
+          <Rect from={[20, 26]} to={[334, 116]} fill="canvas" cornerRadius={10} />
+          <Line from={wave.from} to={wave.to} strokeWidth={1.2} />
+          <Animate>
+            {(phase) => (
+              <>
+                <Dots
+                  points={restPoints.map(([x, y]) => [
+                    x - 16 * Math.sin(getWavePhase(x, phase)),
+                    y,
+                  ])}
+                  radius={2.2}
+                  color="blue"
+                />
+                <Wave {...wave} amplitude={44} shift={phase - 0.25} color="blue" />
+                <Wave {...wave} amplitude={24} shift={phase - 0.25} color="teal" />
+              </>
+            )}
+          </Animate>
+          <Label at={[104, 244]} text="Excess pressure $p$" color="blue" />
+          <Label at={[256, 244]} text="Air velocity $u$" color="teal" />
+        </>
+      );
+    },
   },
 
   'inverse-square': {
@@ -304,37 +295,13 @@ export const waveEnergyIntensityDiagrams: Scenes = {
       'A beam from a small source covers one square at distance r, four squares at twice the distance and nine at three times the distance.',
     draw: () => (
       <>
-        <Lines
-          lines={getPatchCorners(3).map((corner) => [projectPatchPoint(0, 0, 0), corner])}
-          strokeWidth={1.2}
+        <InverseSquareBeam
+          intensitySymbol="I"
+          intensityColor="coral"
+          distanceSymbol="r"
+          distanceColor="teal"
         />
-        {[3, 2, 1].map((distance) => (
-          <Group key={distance}>
-            <Polygon points={getPatchCorners(distance)} fill="coral" opacity={1 / distance ** 2} />
-            <Lines
-              lines={createRange(-1, 1, distance + 1).flatMap((offset) => [
-                [-1, 1].map((edge) => projectPatchPoint(distance, offset, edge)),
-                [-1, 1].map((edge) => projectPatchPoint(distance, edge, offset)),
-              ])}
-              color="coral"
-              strokeWidth={1.6}
-            />
-            <Label
-              at={[34 + 82 * distance, 116 - 28 * distance]}
-              text={distance === 1 ? '$I$' : `$I/${distance ** 2}$`}
-              side={150}
-              gap={4}
-              color="coral"
-            />
-            <Label
-              at={[34 + 82 * distance, 244]}
-              text={distance === 1 ? '$r$' : `$${distance}r$`}
-              color="teal"
-            />
-          </Group>
-        ))}
-        <Star at={projectPatchPoint(0, 0, 0)} radius={10} />
-        <Label at={[34, 156]} text="$P$" color="yellow" />
+        <Label at={[34, 166]} text="$P$" color="yellow" />
       </>
     ),
   },

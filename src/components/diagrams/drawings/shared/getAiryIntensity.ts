@@ -3,7 +3,9 @@ import { createRange } from '@/components/diagrams/kit';
 const STRIP_COUNT = 40;
 const STRIP_WIDTH = 2 / STRIP_COUNT;
 
-/** The diffraction pattern (2 J₁(x) / x)² of a circular aperture, summed over strips of a unit disk. */
+/**
+ * The diffraction pattern (2 J₁(x) / x)² of a circular aperture, summed over strips of a unit disk.
+ */
 export function getAiryIntensity(x: number): number {
   const outerOffset = 1 - STRIP_WIDTH / 2;
   const amplitude = createRange(-outerOffset, outerOffset, STRIP_COUNT).reduce((sum, offset) => {

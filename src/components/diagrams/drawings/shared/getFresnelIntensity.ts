@@ -4,8 +4,8 @@ const STRIP_COUNT = 100;
 const STRIP_WIDTH = 1 / STRIP_COUNT;
 
 /**
- * The intensity behind a slit, relative to the incident one, as a sum of phasors from strips of the slit.
- * `position` is in slit widths from the axis, and `fresnelNumber` is a² / (λL).
+ * The intensity behind a slit, relative to the incident one, as a sum of phasors from strips of the
+ * slit. `position` is in slit widths from the axis, and `fresnelNumber` is a² / (λL).
  */
 export function getFresnelIntensity(position: number, fresnelNumber: number): number {
   const outerOffset = (1 - STRIP_WIDTH) / 2;
