@@ -3,9 +3,11 @@ import type { Page } from '@playwright/test';
 import { generateCatalogQuestion } from '@/content/generateCatalogQuestion';
 import type { DailySet } from '@/domain/records/dailySet';
 import { formatDateKey } from '@/domain/records/formatDateKey';
+import { speakRichText } from '@/domain/text/speakTex';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/hooks/practice/useDoubleTapGuard';
 
 import { test } from '../fixtures';
-import { openTab, pressButton } from '../pageActions';
+import { getButton, openTab, pressButton } from '../pageActions';
 
 const dailySet: DailySet = {
   date: formatDateKey(new Date()),
@@ -21,6 +23,16 @@ const dailySet: DailySet = {
   ],
 };
 
+/** Waits on the page's own timer queue, which lags on a busy machine. */
+async function pressGuardedButton(page: Page, name: string | RegExp) {
+  await getButton(page, name).waitFor();
+  await page.evaluate(
+    (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)),
+    DOUBLE_TAP_INTERVAL_MS,
+  );
+  await pressButton(page, name);
+}
+
 /** Enters the answer, or with `ruleIndex` the wrong answer of that hint rule. */
 async function enterAnswer(page: Page, questionIndex: number, ruleIndex = -1) {
   const question = generateCatalogQuestion(dailySet.questionIds[questionIndex], dailySet.seed);
@@ -35,7 +47,7 @@ async function enterAnswer(page: Page, questionIndex: number, ruleIndex = -1) {
 
 async function submitAnswer(page: Page, questionIndex: number, ruleIndex?: number) {
   await enterAnswer(page, questionIndex, ruleIndex);
-  await pressButton(page, 'Check answer');
+  await pressGuardedButton(page, 'Check answer');
 }
 
 test('a new learner', async ({ page, openApp, saveScreenshot }) => {
@@ -55,35 +67,37 @@ test('a daily set', async ({ page, openApp, saveScreenshot }) => {
   await pressButton(page, /^Continue/);
   await saveScreenshot('question-numeric');
   await page.getByRole('textbox').fill('120 km');
-  await pressButton(page, 'Check answer');
+  await pressGuardedButton(page, 'Check answer');
   await saveScreenshot('question-invalid');
   await submitAnswer(page, 0, 0);
   await saveScreenshot('question-hint');
   await submitAnswer(page, 0);
   await saveScreenshot('question-correct');
+  await pressButton(page, 'Show solution');
+  await saveScreenshot('question-correct-solution');
 
-  await pressButton(page, 'Next question');
+  await pressGuardedButton(page, 'Next question');
   await submitAnswer(page, 1, 0);
   await submitAnswer(page, 1, 1);
   await saveScreenshot('question-solution');
   await page.getByRole('button', { name: /^Review the lesson/ }).scrollIntoViewIfNeeded();
   await saveScreenshot('question-solution-end');
 
-  await pressButton(page, 'Next question');
+  await pressGuardedButton(page, 'Next question');
   await submitAnswer(page, 2, 0);
   await enterAnswer(page, 2);
   await saveScreenshot('question-choice-hint');
-  await pressButton(page, 'Check answer');
+  await pressGuardedButton(page, 'Check answer');
   await saveScreenshot('question-choice-correct');
 
-  await pressButton(page, 'Next question');
+  await pressGuardedButton(page, 'Next question');
   await saveScreenshot('question-diagram');
   await submitAnswer(page, 3);
-  await pressButton(page, 'Next question');
+  await pressGuardedButton(page, 'Next question');
   await submitAnswer(page, 4);
-  await pressButton(page, 'See summary');
+  await pressGuardedButton(page, 'See summary');
   await saveScreenshot('practice-summary');
-  await pressButton(page, 'See progress');
+  await pressGuardedButton(page, 'See progress');
   await saveScreenshot('progress-not-enough-data');
   await openTab(page, 'Practice');
   await saveScreenshot('practice-done');
@@ -106,11 +120,11 @@ test('eight weeks of practice', async ({ page, openApp, saveScreenshot }) => {
   await saveScreenshot('progress-mistakes');
 });
 
-test('long and wide questions', async ({ page, openApp, saveScreenshot }) => {
+test('long and wide questions above the ad', async ({ page, openApp, saveScreenshot }) => {
   const questionIds = [
     'nuclear-binding-reactions/dismantle-a-nucleus',
     'lagrangian-mechanics/cyclic-angle',
-    'relativistic-dynamics/time-of-flight',
+    'blackbody-radiation/high-frequency-cutoff',
     'maxwells-equations-radiation/cyclotron-emission',
     'density/gold-bar',
   ];
@@ -121,19 +135,22 @@ test('long and wide questions', async ({ page, openApp, saveScreenshot }) => {
     const name = `question-${questionId.split('/')[1]}`;
     const question = generateCatalogQuestion(questionId, dailySet.seed);
     await saveScreenshot(name);
-    for (const state of ['hint', 'solution']) {
+    for (const [ruleIndex, state] of ['hint', 'solution'].entries()) {
       if (question.type === 'numeric') {
-        await pressButton(page, /^(I don’t know|Give up)/);
-      } else if (await page.getByRole('radio').count()) {
-        await page.getByRole('radio').last().click();
-        await pressButton(page, 'Check answer');
+        await pressGuardedButton(page, /^(I don’t know|Give up)/);
+      } else {
+        const choiceName = speakRichText(question.hintRules[ruleIndex].pattern);
+        await page.getByRole('radio', { name: choiceName, exact: true }).click();
+        await pressGuardedButton(page, 'Check answer');
       }
       await saveScreenshot(`${name}-${state}`);
     }
-    await page.mouse.move(180, 300);
-    await page.mouse.wheel(0, 330);
-    await saveScreenshot(`${name}-steps`);
-    await pressButton(page, /^(Next question|See summary)$/);
+    if (question.type === 'numeric') {
+      await page.mouse.move(180, 300);
+      await page.mouse.wheel(0, 330);
+      await saveScreenshot(`${name}-steps`);
+    }
+    await pressGuardedButton(page, /^(Next question|See summary)$/);
   }
   await page.getByRole('button', { name: /^Retry/ }).scrollIntoViewIfNeeded();
   await saveScreenshot('practice-summary-missed');

@@ -3,7 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { generateCatalogQuestion } from '@/content/generateCatalogQuestion';
 import type { PracticeSession } from '@/domain/practice/sessions/practiceSession';
 import { speakRichText } from '@/domain/text/speakTex';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/hooks/practice/useDoubleTapGuard';
 
+import { advanceTime } from '../rendering/renderApp';
 import { enterText, openTab, pressButton, pressControl } from './userActions';
 
 type RenderedNode = ReturnType<typeof screen.getByRole> | string;
@@ -13,6 +15,12 @@ const getText = (node: RenderedNode): string =>
 
 export const readPrompt = () => getText(screen.getAllByRole('heading')[0]);
 
+/** Waits until a press no longer counts as the second half of a double tap. */
+export async function pressGuardedButton(name: string | RegExp) {
+  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
+  await pressButton(name);
+}
+
 export async function openDailySet() {
   await openTab('Practice');
   await pressButton(/today’s set$/);
@@ -20,12 +28,12 @@ export async function openDailySet() {
 
 export async function submitText(text: string) {
   await enterText('Your answer', text);
-  await pressButton('Check answer');
+  await pressGuardedButton('Check answer');
 }
 
 export async function submitChoice(name: string | RegExp) {
   await pressControl('radio', name);
-  await pressButton('Check answer');
+  await pressGuardedButton('Check answer');
 }
 
 async function submitCorrectAnswer(questionId: string, seed: string) {
@@ -37,6 +45,6 @@ async function submitCorrectAnswer(questionId: string, seed: string) {
 export async function finishSession({ seed, questionIds }: PracticeSession) {
   for (const questionId of questionIds) {
     await submitCorrectAnswer(questionId, seed);
-    await pressButton(/^(Next question|See summary)$/);
+    await pressGuardedButton(/^(Next question|See summary)$/);
   }
 }

@@ -1,10 +1,11 @@
 import { Button } from '@/components/ui/Button';
 import { GradientCard } from '@/components/ui/GradientCard';
 import { STAGE_LABELS } from '@/domain/catalog/stages';
-import { isQuestionFinished } from '@/domain/practice/sessions/practiceSession';
+import { isQuestionCorrect, isQuestionFinished } from '@/domain/practice/sessions/practiceSession';
 import type { DailySetState } from '@/domain/records/dailySet';
 import { formatCount } from '@/domain/text/formatCount';
 import { formatDay } from '@/domain/text/formatDay';
+import { preventLineBreaks } from '@/domain/text/preventLineBreaks';
 import { useDailySet } from '@/hooks/practice/useDailySet';
 import { useSessionProgress } from '@/hooks/practice/useSessionProgress';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -25,10 +26,10 @@ export function DailySetSection() {
   const dailySet = useDailySet(today);
   const progress = useSessionProgress(dailySet);
   const finishedCount = progress.filter(isQuestionFinished).length;
-  const detail =
+  const details =
     dailySet.state === 'done'
-      ? 'Done. A new set comes tomorrow.'
-      : `${formatCount(progress.length, 'question')} · ${STAGE_LABELS[dailySet.stage]}`;
+      ? [`${progress.filter(isQuestionCorrect).length} correct`, 'New set tomorrow']
+      : [formatCount(progress.length, 'question'), STAGE_LABELS[dailySet.stage]];
 
   return (
     <>
@@ -36,7 +37,7 @@ export function DailySetSection() {
         <ScoreHeader
           caption={formatDay(today, today)}
           title="Today’s set"
-          detail={detail}
+          detail={details.map(preventLineBreaks).join(' · ')}
           count={finishedCount}
           totalCount={progress.length}
           countLabel="questions finished"

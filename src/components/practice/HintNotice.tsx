@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { MathView } from '@/components/math/MathView';
@@ -20,7 +21,10 @@ function getHintText(question: Question, { answerGiven, misconceptionId }: Attem
   return findMisconception(misconceptionId ?? '')?.hintText ?? GENERIC_HINT_TEXT;
 }
 
-export function HintNotice({ question, attempt }: { question: Question; attempt: Attempt }) {
+type HintNoticeProps = { question: Question; attempt: Attempt };
+
+// The page renders on each keystroke of the second attempt.
+export const HintNotice = memo(function HintNotice({ question, attempt }: HintNoticeProps) {
   const title = attempt.answerGiven ? 'Not quite. Try once more' : 'Try it with a hint';
   const hintText = getHintText(question, attempt);
   const steps = question.type === 'numeric' ? question.steps : [];
@@ -38,4 +42,4 @@ export function HintNotice({ question, attempt }: { question: Question; attempt:
       ))}
     </Notice>
   );
-}
+});

@@ -1,8 +1,14 @@
 import { Button } from '@/components/ui/Button';
+import { QUESTIONS_PER_SESSION } from '@/domain/practice/sessions/practiceSession';
 import { formatCount } from '@/domain/text/formatCount';
 import { useMistakeCount } from '@/hooks/practice/useMistakeCount';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { PracticeSessionParams } from '@/navigation/routes';
+
+function describeRetry(mistakeCount: number): string {
+  const prefix = mistakeCount > QUESTIONS_PER_SESSION ? `${QUESTIONS_PER_SESSION} of ` : '';
+  return `Retry ${prefix}${formatCount(mistakeCount, 'mistake')}`;
+}
 
 /** Offers more of the topic after topic practice, and otherwise the remaining mistakes. */
 export function NextSessionButton({ params }: { params: PracticeSessionParams }) {
@@ -18,7 +24,7 @@ export function NextSessionButton({ params }: { params: PracticeSessionParams })
     <Button
       variant="secondary"
       icon="refresh"
-      label={isTopicSession ? 'Practice more' : `Retry ${formatCount(mistakeCount, 'mistake')}`}
+      label={isTopicSession ? 'Practice more' : describeRetry(mistakeCount)}
       onPress={() => navigation.replace('PracticeSession', nextParams)}
     />
   );

@@ -4,6 +4,7 @@ import { QuantityField } from '@/components/quantity/QuantityField';
 import { Text } from '@/components/ui/Text';
 import type { NumericQuestion } from '@/domain/practice/question';
 import {
+  isQuestionCorrect,
   isQuestionFinished,
   type QuestionProgress,
 } from '@/domain/practice/sessions/practiceSession';
@@ -24,16 +25,17 @@ type NumericAnswerProps = {
 };
 
 export function NumericAnswer({ question, progress, ...fieldProps }: NumericAnswerProps) {
-  const finalAttempt = isQuestionFinished(progress) ? progress.attempts.at(-1) : undefined;
+  // Giving up adds a blank attempt, which must not hide the answer before it.
+  const lastAnswer = progress.attempts.filter((attempt) => attempt.answerGiven).at(-1)?.answerGiven;
   return (
     <View className="gap-1.5">
       <Text variant="caption" color="muted" aria-hidden>
         {LABEL}
       </Text>
-      {finalAttempt ? (
+      {isQuestionFinished(progress) ? (
         <AnswerRow
-          text={finalAttempt.answerGiven || 'No answer'}
-          state={finalAttempt.correct ? 'correct' : 'wrong'}
+          text={lastAnswer ?? 'No answer'}
+          state={isQuestionCorrect(progress) ? 'correct' : 'wrong'}
         />
       ) : (
         <QuantityField

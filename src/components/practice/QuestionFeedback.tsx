@@ -1,4 +1,3 @@
-import { memo, useState } from 'react';
 import { View } from 'react-native';
 
 import { WorkedSteps } from '@/components/solver/WorkedSteps';
@@ -14,15 +13,21 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { HintNotice } from './HintNotice';
 import { ResultNotice } from './ResultNotice';
 
-type QuestionFeedbackProps = { question: Question; progress: QuestionProgress };
+type QuestionFeedbackProps = {
+  question: Question;
+  /** Has at least one attempt. */
+  progress: QuestionProgress;
+  isSolutionRequested: boolean;
+  onRequestSolution: () => void;
+};
 
-/** `progress` has at least one attempt. */
-export const QuestionFeedback = memo(function QuestionFeedback({
+export function QuestionFeedback({
   question,
   progress,
+  isSolutionRequested,
+  onRequestSolution,
 }: QuestionFeedbackProps) {
   const navigation = useAppNavigation();
-  const [isSolutionRequested, setIsSolutionRequested] = useState(false);
   if (progress.status === 'hinted') {
     return <HintNotice question={question} attempt={progress.attempts[0]} />;
   }
@@ -43,7 +48,7 @@ export const QuestionFeedback = memo(function QuestionFeedback({
             variant="secondary"
             icon="list"
             label="Show solution"
-            onPress={() => setIsSolutionRequested(true)}
+            onPress={onRequestSolution}
           />
         ))}
       {isSolutionShown && topic && (
@@ -57,4 +62,4 @@ export const QuestionFeedback = memo(function QuestionFeedback({
       )}
     </View>
   );
-});
+}

@@ -1,6 +1,5 @@
-import { useMemo, useRef, type ReactNode } from 'react';
-import { View, type LayoutChangeEvent } from 'react-native';
-import { KeyboardController } from 'react-native-keyboard-controller';
+import { useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { QuantityToolbar } from '@/components/quantity/QuantityToolbar';
 import { Button } from '@/components/ui/Button';
@@ -13,15 +12,13 @@ import {
   type QuestionProgress,
 } from '@/domain/practice/sessions/practiceSession';
 import { useAnswerForm } from '@/hooks/practice/useAnswerForm';
-import { useScreenScroll } from '@/hooks/useScreenScroll';
+import { useDoubleTapGuard } from '@/hooks/practice/useDoubleTapGuard';
+import { useFeedbackScroll } from '@/hooks/practice/useFeedbackScroll';
 
 import { ChoiceList } from './ChoiceList';
 import { NumericAnswer } from './NumericAnswer';
 import { QuestionFeedback } from './QuestionFeedback';
 import { QuestionPrompt } from './QuestionPrompt';
-
-/** Points kept visible above new feedback, enough for the answer that it refers to. */
-const FEEDBACK_TOP_MARGIN = 110;
 
 type QuestionPageProps = {
   seed: string;
@@ -35,24 +32,20 @@ type QuestionPageProps = {
 export function QuestionPage({ seed, progress, header, nextAction, onGraded }: QuestionPageProps) {
   const { questionId, attempts } = progress;
   const question = useMemo(() => generateCatalogQuestion(questionId, seed), [questionId, seed]);
-  const { scrollRef, scrollToOffset } = useScreenScroll();
-  // Set from a submission until its feedback is laid out.
-  const keyboardDismissal = useRef<Promise<void> | null>(null);
+  const [isSolutionRequested, setIsSolutionRequested] = useState(false);
   const form = useAnswerForm(question, attempts, submitGrade);
+  const runUnlessDoubleTap = useDoubleTapGuard(attempts.length);
+  const { scrollRef, requestFeedbackScroll, handleAnswerLayout, handleFeedbackLayout } =
+    useFeedbackScroll(form.error !== null);
 
   function submitGrade(grade: Grade) {
-    keyboardDismissal.current = KeyboardController.dismiss();
+    requestFeedbackScroll();
     onGraded(question, grade);
   }
 
-  function scrollIntoView(top: number) {
-    scrollToOffset(Math.max(0, top - FEEDBACK_TOP_MARGIN));
-  }
-
-  // The scroll view restores its offset on every frame of a closing keyboard, so this waits for it.
-  function scrollToNewFeedback({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    void keyboardDismissal.current?.then(() => scrollIntoView(layout.y));
-    keyboardDismissal.current = null;
+  function showSolution() {
+    requestFeedbackScroll();
+    setIsSolutionRequested(true);
   }
 
   const action = isQuestionFinished(progress)
@@ -61,22 +54,22 @@ export function QuestionPage({ seed, progress, header, nextAction, onGraded }: Q
   const footer = (
     <>
       <QuantityToolbar />
-      <Button {...action} />
+      <Button {...action} onPress={() => runUnlessDoubleTap(action.onPress)} />
     </>
   );
 
   return (
     <Screen header={header} footer={footer} scrollRef={scrollRef}>
       <QuestionPrompt question={question} />
-      {question.type === 'choice' ? (
-        <ChoiceList
-          question={question}
-          progress={progress}
-          value={form.choice}
-          onChange={form.selectChoice}
-        />
-      ) : (
-        <View onLayout={(event) => form.error && scrollIntoView(event.nativeEvent.layout.y)}>
+      <View onLayout={handleAnswerLayout}>
+        {question.type === 'choice' ? (
+          <ChoiceList
+            question={question}
+            progress={progress}
+            value={form.choice}
+            onChange={form.selectChoice}
+          />
+        ) : (
           <NumericAnswer
             question={question}
             progress={progress}
@@ -85,19 +78,24 @@ export function QuestionPage({ seed, progress, header, nextAction, onGraded }: Q
             onChange={form.changeInput}
             onSubmit={form.submitAnswer}
           />
-        </View>
-      )}
+        )}
+      </View>
       {attempts.length > 0 && (
-        <View key={attempts.length} onLayout={scrollToNewFeedback}>
-          <QuestionFeedback question={question} progress={progress} />
+        <View key={attempts.length} onLayout={handleFeedbackLayout}>
+          <QuestionFeedback
+            question={question}
+            progress={progress}
+            isSolutionRequested={isSolutionRequested}
+            onRequestSolution={showSolution}
+          />
         </View>
       )}
       {question.type === 'numeric' && !isQuestionFinished(progress) && (
         <Button
           variant="link"
           label={attempts.length === 0 ? 'I don’t know' : 'Give up and see the solution'}
-          className="self-start"
-          onPress={() => submitGrade(BLANK_GRADE)}
+          className="max-w-full self-start"
+          onPress={() => runUnlessDoubleTap(() => submitGrade(BLANK_GRADE))}
         />
       )}
     </Screen>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Diagram } from '@/components/diagrams/Diagram';
 import { RichText } from '@/components/math/RichText';
+import { useScaledFontSize } from '@/components/math/useScaledFontSize';
 import { Badge } from '@/components/ui/Badge';
 import { findTopic } from '@/content/topicCatalog';
 import type { Question } from '@/domain/practice/question';
@@ -11,12 +12,14 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { ReferenceValues } from './ReferenceValues';
 
-/** In characters. At heading size, a longer prompt would fill a small screen by itself. */
+/** In characters of unscaled text. As a heading, a longer prompt would fill a small screen. */
 const MAX_HEADING_PROMPT_LENGTH = 160;
 
 export const QuestionPrompt = memo(function QuestionPrompt({ question }: { question: Question }) {
   const topic = findTopic(question.topicId);
-  const variant = question.prompt.length > MAX_HEADING_PROMPT_LENGTH ? 'body' : 'heading';
+  // The area of a text grows with the square of its scale.
+  const scaledLength = question.prompt.length * useScaledFontSize(1) ** 2;
+  const variant = scaledLength > MAX_HEADING_PROMPT_LENGTH ? 'body' : 'heading';
   useAnnouncement(speakRichText(question.prompt));
 
   return (

@@ -9,6 +9,7 @@ import {
   isQuestionCorrect,
   type QuestionProgress,
 } from '@/domain/practice/sessions/practiceSession';
+import { useDoubleTapGuard } from '@/hooks/practice/useDoubleTapGuard';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { PracticeSessionParams } from '@/navigation/routes';
@@ -44,6 +45,7 @@ export function SessionSummary({
   onSelectQuestion,
 }: SessionSummaryProps) {
   const navigation = useAppNavigation();
+  const runUnlessDoubleTap = useDoubleTapGuard();
   const correctCount = progress.filter(isQuestionCorrect).length;
   useAnnouncement(`Set complete. ${correctCount} of ${progress.length} correct.`);
 
@@ -58,9 +60,13 @@ export function SessionSummary({
         label="Done"
         variant="secondary"
         className="min-w-28"
-        onPress={() => navigation.goBack()}
+        onPress={() => runUnlessDoubleTap(() => navigation.goBack())}
       />
-      <Button label="See progress" className="flex-1" onPress={openProgress} />
+      <Button
+        label="See progress"
+        className="flex-1"
+        onPress={() => runUnlessDoubleTap(openProgress)}
+      />
     </View>
   );
 
@@ -76,6 +82,7 @@ export function SessionSummary({
           countLabel="correct"
         />
       </GradientCard>
+      <NextSessionButton params={params} />
       <View>
         <View className="flex-row flex-wrap items-center justify-between gap-x-3 pb-1">
           <SectionHeader title="Your answers" />
@@ -90,7 +97,6 @@ export function SessionSummary({
           />
         ))}
       </View>
-      <NextSessionButton params={params} />
     </Screen>
   );
 }

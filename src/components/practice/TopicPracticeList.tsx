@@ -5,7 +5,6 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { topics } from '@/content/topicCatalog';
 import { useAppStore } from '@/contexts/StoreContext';
-import { STAGE_LABELS } from '@/domain/catalog/stages';
 import type { Topic } from '@/domain/catalog/topic';
 import { NOT_ENOUGH_DATA } from '@/domain/progress/describeProgress';
 import { listTopicProgress, type TopicProgress } from '@/domain/progress/listTopicProgress';
@@ -38,7 +37,7 @@ export function TopicPracticeList() {
 
   return (
     <View>
-      <SectionHeader title="Practice a topic" detail={STAGE_LABELS[stage]} />
+      <SectionHeader title="Practice a topic" />
       {topics
         .filter((topic) => topic.stage === stage)
         .map((topic) => (

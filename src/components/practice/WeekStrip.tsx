@@ -12,6 +12,8 @@ import { useAppStore } from '@/contexts/StoreContext';
 import { formatDateKey } from '@/domain/records/formatDateKey';
 
 const MARKER_SIZE = 28;
+const TODAY_TEXT = { font: 'bold', color: 'link' } as const;
+const OTHER_DAY_TEXT = { color: 'muted' } as const;
 
 type WeekStripProps = {
   today: string;
@@ -39,7 +41,7 @@ export function WeekStrip({ today, todayProgress }: WeekStripProps) {
     >
       {days.map(({ date, isDone, name }) => (
         <View key={date} className="flex-1 items-center gap-2">
-          <Text variant="footnote" color={date === today ? 'foreground' : 'muted'}>
+          <Text variant="footnote" {...(date === today ? TODAY_TEXT : OTHER_DAY_TEXT)}>
             {name[0]}
           </Text>
           {isDone ? (
@@ -54,7 +56,9 @@ export function WeekStrip({ today, todayProgress }: WeekStripProps) {
               progress={date === today ? todayProgress : 0}
               size={MARKER_SIZE}
               color={date === today ? 'link' : 'outline'}
-            />
+            >
+              {date === today && <View className="h-2 w-2 rounded-full bg-link" />}
+            </ProgressRing>
           )}
         </View>
       ))}

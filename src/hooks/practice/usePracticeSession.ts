@@ -46,6 +46,7 @@ export function usePracticeSession(params: PracticeSessionParams) {
   const { seed } = session;
   const progress = useSessionProgress(session);
   const [questionIndex, setQuestionIndex] = useState(() => findOpenQuestionIndex(progress));
+  const [isQuestionReopened, setIsQuestionReopened] = useState(false);
 
   function recordGrade(question: Question, grade: Grade) {
     const { upsertRecords } = store.getState();
@@ -73,13 +74,26 @@ export function usePracticeSession(params: PracticeSessionParams) {
     }
   }
 
+  function reopenQuestion(index: number) {
+    setQuestionIndex(index);
+    setIsQuestionReopened(true);
+  }
+
+  /** Shows the summary when every question is finished. */
+  function showNextQuestion() {
+    setQuestionIndex(findOpenQuestionIndex(progress));
+    setIsQuestionReopened(false);
+  }
+
   return {
     seed,
     progress,
     /** Equals `progress.length` while the summary is shown. */
     questionIndex,
+    /** True while a question is open from the summary. */
+    isQuestionReopened,
     recordGrade,
-    showQuestion: setQuestionIndex,
-    showNextQuestion: () => setQuestionIndex(findOpenQuestionIndex(progress)),
+    reopenQuestion,
+    showNextQuestion,
   };
 }

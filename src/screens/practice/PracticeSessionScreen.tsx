@@ -1,3 +1,5 @@
+import { usePreventRemove } from '@react-navigation/native';
+
 import { EmptySession } from '@/components/practice/EmptySession';
 import { QuestionPage } from '@/components/practice/QuestionPage';
 import { SessionSummary } from '@/components/practice/SessionSummary';
@@ -23,8 +25,17 @@ function getStepStatus(progress: QuestionProgress, isCurrent: boolean): StepStat
 
 export function PracticeSessionScreen({ route, navigation }: ScreenProps<'PracticeSession'>) {
   const { params } = route;
-  const { seed, progress, questionIndex, recordGrade, showQuestion, showNextQuestion } =
-    usePracticeSession(params);
+  const {
+    seed,
+    progress,
+    questionIndex,
+    isQuestionReopened,
+    recordGrade,
+    reopenQuestion,
+    showNextQuestion,
+  } = usePracticeSession(params);
+  // The close button and the system's Back return from a reopened question to the summary.
+  usePreventRemove(isQuestionReopened, showNextQuestion);
 
   if (progress.length === 0) {
     return <EmptySession title={getSessionTitle(params)} isReview={params.mode === 'mistakes'} />;
@@ -36,7 +47,7 @@ export function PracticeSessionScreen({ route, navigation }: ScreenProps<'Practi
         params={params}
         seed={seed}
         progress={progress}
-        onSelectQuestion={showQuestion}
+        onSelectQuestion={reopenQuestion}
       />
     );
   }
@@ -46,7 +57,7 @@ export function PracticeSessionScreen({ route, navigation }: ScreenProps<'Practi
       statuses={progress.map((question, index) => getStepStatus(question, index === questionIndex))}
       currentIndex={questionIndex}
       itemName="Question"
-      closeLabel="Close practice"
+      closeLabel={isQuestionReopened ? 'Close question' : 'Close practice'}
       onClose={() => navigation.goBack()}
     />
   );

@@ -96,8 +96,12 @@ describe('a numeric answer', () => {
     },
   );
 
-  it('is stored with its figures and its unit', () => {
-    expect(gradeText(energyQuestion, '2,50').answerGiven).toBe('2.50 kJ');
+  it.each([
+    ['2,50', '2.50 kJ'],
+    ['-135 000 J', '−135000 J'],
+    ['1.35e5 J', '1.35 × 10⁵ J'],
+  ])('typed as "%s" is stored as "%s"', (text, expectedText) => {
+    expect(gradeText(energyQuestion, text).answerGiven).toBe(expectedText);
   });
 
   it.each([

@@ -1,4 +1,5 @@
 import { convertFromSi, convertToSi } from '@/domain/units/convertUnit';
+import { formatNumber } from '@/domain/units/formatNumber';
 import { formatQuantity } from '@/domain/units/formatQuantity';
 import {
   parseQuantity,
@@ -70,13 +71,21 @@ function findMisconceptionId(response: ParsedQuantity, question: NumericQuestion
   return rule?.misconceptionId ?? findGeneralMisconception(response, question)?.id ?? null;
 }
 
+/** A whole number that was typed in full stays so: 275000 Pa, not 2.75000 × 10⁵ Pa. */
+function formatResponse({ value, unitId, sigFigs }: ParsedQuantity): string {
+  const text = formatQuantity(value, unitId, sigFigs ?? undefined);
+  const magnitude = Math.abs(value);
+  const isTypedInFull = Number.isSafeInteger(value) && String(magnitude).length === sigFigs;
+  return isTypedInFull ? text.replace(formatNumber(magnitude, sigFigs), String(magnitude)) : text;
+}
+
 export function gradeNumericAnswer(question: NumericQuestion, input: QuantityInput): GradeResult {
   const response = parseQuantity(input, question.variable);
   if (!response.ok) return response;
   const correct = matchesTarget(response, question.answer, question);
   const grade = {
     correct,
-    answerGiven: formatQuantity(response.value, response.unitId, response.sigFigs ?? undefined),
+    answerGiven: formatResponse(response),
     misconceptionId: correct ? null : findMisconceptionId(response, question),
   };
   return { ok: true, grade };

@@ -135,6 +135,17 @@ it.each([
   expect(line.split(' = ').at(-1)).toBe(expectedAnswer);
 });
 
+it('evaluates a part of a wide fraction on its own line', () => {
+  const lines = printCalculation({
+    parameters: { q: '1.60e-19 C', v: '6.00e6 m/s', B: '2.00e-4 T', m: '9.60e-31 kg' },
+    steps: [createStep('q*v*B/m', 'acceleration')],
+  });
+  expect(lines.map((line) => line.split(' = ').at(-1))).toEqual([
+    '1.92 × 10⁻¹⁶ kg·m/s²',
+    '2.00 × 10¹⁴ m/s²',
+  ]);
+});
+
 it('drops the terms of a value that is zero', () => {
   const question = buildNumericQuestion({
     parameters: { s: '9.0 m', t: '3.0 s' },

@@ -16,7 +16,7 @@ import type { Variable } from '@/domain/units/variable';
 import type { NumericQuestion } from '../question';
 import { getUnitChoice, listOperands, type UnitPlan } from './planUnits';
 import { prepareSolution, type PreparedStep } from './prepareSolution';
-import { printRoundedAnswer, printSolutionValue } from './printSolutionValue';
+import { printRoundedAnswer, printSolutionValue, usesPlainNotation } from './printSolutionValue';
 
 /** A given keeps the figures that the prompt shows, and an exact one is not padded. */
 function printInUnit(
@@ -66,6 +66,14 @@ function printResults({ variable, siValue }: SolveStep, plan: UnitPlan, question
   return [printInUnit(variable, siValue, sourceUnitId, question), result];
 }
 
+/** A split prints its subexpressions in SI units and in scientific notation. */
+function canSplitSubstitution({ step, units }: PreparedStep, question: NumericQuestion): boolean {
+  return (
+    !usesPlainNotation(question) &&
+    step.equation.variables.every(({ symbol, siUnit }) => [siUnit, 'deg'].includes(units[symbol]))
+  );
+}
+
 /** Prints the solver's steps under the template's sentences, converting only what they need. */
 export function buildQuestionSolution(question: NumericQuestion): WorkedStep[] {
   const { plan, preparedSteps } = prepareSolution(question);
@@ -76,7 +84,12 @@ export function buildQuestionSolution(question: NumericQuestion): WorkedStep[] {
   const workedSteps = preparedSteps.map((preparedStep) => {
     const { step, adaptedStep } = preparedStep;
     const labels = createOperandLabels(preparedStep, question);
-    const substitution = printSubstitution(adaptedStep, labels, printResults(step, plan, question));
+    const substitution = printSubstitution(
+      adaptedStep,
+      labels,
+      printResults(step, plan, question),
+      canSplitSubstitution(preparedStep, question) ? question.sigFigs : undefined,
+    );
     return {
       title: createProse(step.text),
       lines: [...buildFormulaLines([step]), ...createLines('substitution', substitution)],

@@ -24,3 +24,8 @@ it('states only the rounded answer from four figures up', () => {
   const question = buildNumericQuestion({ parameters: { m: '2.000 kg', v: '1.111 m/s' } });
   expect(describeAnswer(question).plain).toBe('The answer is 1.234 J.');
 });
+
+it('states at most five figures', () => {
+  const question = buildNumericQuestion({ parameters: { m: '2.000000 kg', v: '1.111111 m/s' } });
+  expect(describeAnswer(question).plain).toBe('The answer is 1.2346 J.');
+});

@@ -9,6 +9,8 @@ import type { NumericQuestion } from '../question';
 
 const MIN_GROUPED_VALUE = 10_000;
 const MAX_GROUPED_VALUE = 9_999_999;
+/** Givens with more figures, such as atomic masses, lose them in a subtraction. */
+const MAX_ANSWER_SIG_FIGS = 5;
 
 /** Middle school solutions omit significant figures, and group digits up to MAX_GROUPED_VALUE. */
 export function usesPlainNotation({ stage }: NumericQuestion): boolean {
@@ -41,7 +43,8 @@ export function printSolutionValue(
 
 /** In plain notation, 588.6 N to two figures is 590 N and not 5.9 × 10² N. */
 export function printRoundedAnswer(question: NumericQuestion): MathText {
-  const { answer, steps, unitId, sigFigs } = question;
+  const { answer, steps, unitId } = question;
+  const sigFigs = Math.min(question.sigFigs, MAX_ANSWER_SIG_FIGS);
   const { siValue, variable } = steps[steps.length - 1];
   return usesPlainNotation(question) && !variable.isInteger
     ? printSolutionValue(roundToSigFigs(answer, sigFigs), unitId, question)

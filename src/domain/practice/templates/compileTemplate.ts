@@ -37,6 +37,7 @@ const UNRESTRICTED: VariableOptions = {
   min: null,
   max: null,
   isInteger: false,
+  canBeInfinite: false,
   defaultText: undefined,
   commonValues: undefined,
 };

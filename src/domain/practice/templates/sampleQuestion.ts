@@ -1,6 +1,6 @@
 import { satisfiesConstraint } from '@/domain/expression/constraint';
 import { evaluateExpression } from '@/domain/expression/evaluateExpression';
-import { resolvePrecision } from '@/domain/solver/parseKnowns';
+import { resolvePrecision } from '@/domain/solver/resolvePrecision';
 import type { Known } from '@/domain/solver/solution';
 import { preventLineBreaks } from '@/domain/text/preventLineBreaks';
 import { convertFromSi } from '@/domain/units/convertUnit';
