@@ -48,7 +48,7 @@ it('acceptance check 8: a topic shows "Not enough data" at 9 attempts and its ac
   });
   expect(
     screen.getByRole('button', {
-      name: 'Friction and inclined planes, Not enough data, 1 more answer to see your accuracy',
+      name: 'Friction and inclined planes, Not enough data, 1 more answer needed',
     }),
   ).toBeOnTheScreen();
   expect(screen.getByLabelText('Accuracy: Not enough data')).toBeOnTheScreen();
@@ -116,7 +116,7 @@ it('ranks the known misconceptions and shows the hint of one on request', async 
     ],
   });
   await pressControl('tab', 'Mistakes');
-  expect(screen.getByText('Behind 4 of your 9 wrong answers')).toBeOnTheScreen();
+  expect(screen.getByText('The cause of 4 of your 9 wrong answers')).toBeOnTheScreen();
   expect(screen.getAllByRole('button', { name: /\d times?$/ })[0]).toHaveAccessibleName(
     'Using mass as a force, 3 times',
   );

@@ -20,7 +20,7 @@ export function AccuracyChart({ summary, today }: ProgressChartProps) {
   if (points.length === 0) {
     return (
       <>
-        <ChartHeader title={TITLE} summary={`Shown from ${MIN_ATTEMPTS_FOR_ACCURACY} answers`} />
+        <ChartHeader title={TITLE} summary={`Appears after ${MIN_ATTEMPTS_FOR_ACCURACY} answers`} />
         <EmptyState
           icon="trending-up"
           title={NOT_ENOUGH_DATA}
@@ -30,20 +30,21 @@ export function AccuracyChart({ summary, today }: ProgressChartProps) {
     );
   }
 
-  const dateLabels = points.map((point) => formatShortDate(parseISO(point.startDate), today));
+  const formatDate = (date: string) => formatShortDate(parseISO(date), today);
   const spokenPoints = points.map(
-    (point, index) => `${point.accuracyPct}% from ${dateLabels[index]}`,
+    ({ accuracyPct, startDate }) => `${accuracyPct}% from ${formatDate(startDate)}`,
   );
+  const axisDates = new Set([points[0].startDate, points[points.length - 1].endDate]);
   return (
     <>
       <ChartHeader title={TITLE} summary={describeAccuracyTrend(points, today)} />
       <PercentLineChart
         label={`Accuracy chart: ${spokenPoints.join('; ')}`}
-        points={points.map((point) => ({
-          x: parseISO(point.startDate).getTime(),
-          percent: point.accuracyPct,
+        points={points.map(({ startDate, endDate, accuracyPct }) => ({
+          x: (parseISO(startDate).getTime() + parseISO(endDate).getTime()) / 2,
+          percent: accuracyPct,
         }))}
-        xLabels={[...new Set([dateLabels[0], dateLabels[dateLabels.length - 1]])]}
+        xLabels={[...axisDates].map(formatDate)}
       />
     </>
   );

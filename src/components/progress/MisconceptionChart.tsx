@@ -38,7 +38,7 @@ export function MisconceptionChart({ summary }: ProgressChartProps) {
     <>
       <ChartHeader
         title={TITLE}
-        summary={`Behind ${explainedCount} of your ${formatCount(wrongCount, 'wrong answer')}`}
+        summary={`The cause of ${explainedCount} of your ${formatCount(wrongCount, 'wrong answer')}`}
       />
       <View role="group" aria-label="Mistakes chart">
         {rows.map((row) => (

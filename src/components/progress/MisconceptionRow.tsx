@@ -28,7 +28,7 @@ export function MisconceptionRow({
   const topicTitle = topicId ? findTopic(topicId)?.title : 'Any topic';
 
   return (
-    <View>
+    <View className={isExpanded ? 'pb-2' : ''}>
       <Touchable
         label={`${title}, ${formatCount(attemptCount, 'time')}`}
         aria-expanded={isExpanded}

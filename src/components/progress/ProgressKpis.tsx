@@ -1,14 +1,16 @@
 import { View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
 import { KpiRow } from '@/components/ui/KpiRow';
-import { ProgressRing } from '@/components/ui/ProgressRing';
+import { useTheme } from '@/contexts/ThemeContext';
 import { NOT_ENOUGH_DATA } from '@/domain/progress/describeProgress';
 import type { ProgressSummary } from '@/domain/progress/summarizeProgress';
 import { useStreak } from '@/hooks/progress/useStreak';
 
+import { AccuracyRing } from './AccuracyRing';
+
 export function ProgressKpis({ summary }: { summary: ProgressSummary }) {
   const streak = useStreak();
+  const isLargeText = useTheme().textScale > 1;
   const { attemptCount, accuracyPct } = summary;
   const accuracy =
     accuracyPct === null
@@ -26,13 +28,8 @@ export function ProgressKpis({ summary }: { summary: ProgressSummary }) {
           ]}
         />
       </View>
-      <ProgressRing progress={(accuracyPct ?? 0) / 100} size={48} color="teal">
-        {accuracyPct === null ? (
-          <Icon name="hourglass-outline" size={18} color="muted" />
-        ) : (
-          <Icon name="checkmark" color="teal" />
-        )}
-      </ProgressRing>
+      {/* The ring repeats the figures, which need its width in large text. */}
+      {!isLargeText && <AccuracyRing summary={summary} />}
     </View>
   );
 }

@@ -29,16 +29,15 @@ export function TopicAccuracyRow({ progress }: { progress: TopicProgress }) {
     >
       <View className="flex-row items-center gap-3">
         <Text className="flex-1">{topic.title}</Text>
-        {accuracyPct === null ? (
-          <Badge label={NOT_ENOUGH_DATA} />
-        ) : (
-          <Text font="semibold">{accuracyPct}%</Text>
-        )}
+        {accuracyPct !== null && <Text font="semibold">{accuracyPct}%</Text>}
       </View>
       {accuracyPct === null ? (
-        <Text variant="caption" color="muted">
-          {describeMissingAttempts(progress)}
-        </Text>
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+          <Badge label={NOT_ENOUGH_DATA} />
+          <Text variant="caption" color="muted">
+            {describeMissingAttempts(progress)}
+          </Text>
+        </View>
       ) : (
         <HorizontalBar fraction={accuracyPct / 100} color={BRANCH_COLORS[topic.branch]} />
       )}

@@ -1,5 +1,7 @@
 import type { Attempt } from '@/domain/records/attempt';
 
+import { calculatePercent } from './calculatePercent';
+
 /** No accuracy figure rests on fewer attempts: per topic, overall, or as a point of the chart. */
 export const MIN_ATTEMPTS_FOR_ACCURACY = 10;
 
@@ -15,9 +17,7 @@ export function countAttempts(attempts: readonly Attempt[]): AttemptCounts {
 /** Returns the whole percentage of correct attempts, or null below MIN_ATTEMPTS_FOR_ACCURACY. */
 export function calculateAccuracyPct({ attemptCount, correctCount }: AttemptCounts): number | null {
   if (attemptCount < MIN_ATTEMPTS_FOR_ACCURACY) return null;
-  const accuracyPct = Math.round((100 * correctCount) / attemptCount);
-  // Rounding must not report 100 % when an attempt was wrong.
-  return correctCount < attemptCount ? Math.min(accuracyPct, 99) : accuracyPct;
+  return calculatePercent(correctCount, attemptCount);
 }
 
 export function countMissingAttempts({ attemptCount }: AttemptCounts): number {

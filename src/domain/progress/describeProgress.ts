@@ -3,6 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 
 import { formatCount } from '@/domain/text/formatCount';
 import { formatShortDate } from '@/domain/text/formatShortDate';
+import { preventLineBreaks } from '@/domain/text/preventLineBreaks';
 
 import { countMissingAttempts, type AttemptCounts } from './accuracy';
 import type { AccuracyPoint } from './listAccuracyPoints';
@@ -10,7 +11,7 @@ import type { AccuracyPoint } from './listAccuracyPoints';
 export const NOT_ENOUGH_DATA = 'Not enough data';
 
 export function describeMissingAttempts(counts: AttemptCounts): string {
-  return `${formatCount(countMissingAttempts(counts), 'more answer')} to see your accuracy`;
+  return `${formatCount(countMissingAttempts(counts), 'more answer')} needed`;
 }
 
 /** `points` must not be empty. */
@@ -20,12 +21,13 @@ export function describeAccuracyTrend(points: readonly AccuracyPoint[], today: s
   if (first === last) {
     return `${first.accuracyPct}% over ${first.attemptCount} answers. Practice on more days to see a trend.`;
   }
-  const since = `since ${formatShortDate(parseISO(first.startDate), today)}`;
+  const since = `since ${preventLineBreaks(formatShortDate(parseISO(first.startDate), today))}`;
   if (points.every((point) => point.accuracyPct === first.accuracyPct)) {
     return `Steady at ${first.accuracyPct}% ${since}`;
   }
-  if (last.accuracyPct === first.accuracyPct)
+  if (last.accuracyPct === first.accuracyPct) {
     return `Back at ${last.accuracyPct}%, where you began`;
+  }
   const direction = last.accuracyPct > first.accuracyPct ? 'Up' : 'Down';
   return `${direction} from ${first.accuracyPct}% to ${last.accuracyPct}% ${since}`;
 }

@@ -2,7 +2,7 @@ import { MIN_ATTEMPTS_FOR_ACCURACY, calculateAccuracyPct, type AttemptCounts } f
 
 const MAX_ACCURACY_POINTS = 12;
 
-type DateRangeCounts = AttemptCounts & { startDate: string };
+type DateRangeCounts = AttemptCounts & { startDate: string; endDate: string };
 export type AccuracyPoint = DateRangeCounts & { accuracyPct: number };
 
 /**
@@ -19,10 +19,11 @@ export function listAccuracyPoints(
   for (const { date, attemptCount, correctCount } of days) {
     const range = ranges.at(-1);
     if (range && (range.attemptCount < targetCount || remainingCount < MIN_ATTEMPTS_FOR_ACCURACY)) {
+      range.endDate = date;
       range.attemptCount += attemptCount;
       range.correctCount += correctCount;
     } else {
-      ranges.push({ startDate: date, attemptCount, correctCount });
+      ranges.push({ startDate: date, endDate: date, attemptCount, correctCount });
     }
     remainingCount -= attemptCount;
   }
