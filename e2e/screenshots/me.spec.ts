@@ -1,8 +1,14 @@
 import type { Page } from '@playwright/test';
+import { subDays } from 'date-fns/subDays';
 import { readFileSync } from 'node:fs';
 
+import { topics } from '@/content/topicCatalog';
+import { formatJsonExport } from '@/domain/export/formatJsonExport';
+import { formatDateKey } from '@/domain/records/formatDateKey';
+import { buildAttempt, buildDailySet, buildUserData } from '@test/builders/records';
+
 import { test } from '../fixtures';
-import { openTab, pressButton } from '../pageActions';
+import { getButton, openTab, pressButton } from '../pageActions';
 
 const formatOneExport = JSON.parse(readFileSync('test/fixtures/format-1/export.json', 'utf8'));
 
@@ -61,7 +67,7 @@ test('import', async ({ page, openApp, saveScreenshot, largeText }) => {
   await saveScreenshot('import-preview');
   await pressButton(page, 'Import');
   await saveScreenshot('import-complete');
-  await pressButton(page, 'Dismiss message');
+  await page.getByRole('alert').waitFor({ state: 'hidden' });
   await chooseFile(page, /^Import JSON/, 'fulcrum-2027-03-01.json', exportText);
   await saveScreenshot('import-nothing-new');
 });
@@ -79,4 +85,60 @@ test('the sponsor banner', async ({ page, openApp, saveScreenshot }) => {
   await openTab(page, 'Me');
   await page.getByRole('link', { name: /^Ad:/ }).waitFor();
   await saveScreenshot('me-sponsor-banner');
+});
+
+test('a long streak', async ({ page, openApp, saveScreenshot, largeText }) => {
+  const days = Array.from({ length: 1024 }, (_, index) => subDays(new Date(), index));
+  const attempts = Array.from({ length: 10 * days.length }, (_, index) =>
+    buildAttempt({
+      id: `attempt-${index}`,
+      topicId: topics[index % topics.length].id,
+      correct: index % 7 > index / 3000,
+      createdAt: days[Math.floor(index / 10)].toISOString(),
+    }),
+  );
+  const dailySets = days.slice(1).map((day) => buildDailySet({ date: formatDateKey(day) }));
+  const settings = { stage: 'advanced-university', largeText } as const;
+  // These records exceed the length limit of the preview's URL, so they are imported.
+  const exportText = formatJsonExport(buildUserData({ attempts, dailySets, settings }), new Date());
+  await openApp({ hasAd: true });
+  await openSettings(page);
+  await chooseFile(page, /^Import JSON/, 'fulcrum.json', exportText);
+  await pressButton(page, 'Import');
+  await page.getByText('Import complete').waitFor();
+  await pressButton(page, 'Go back');
+  await getButton(page, /^Change stage/).scrollIntoViewIfNeeded();
+  await saveScreenshot('me-long-streak');
+  await pressButton(page, /^Progress/);
+  await saveScreenshot('progress-long-streak');
+  await openTab(page, 'Practice');
+  await saveScreenshot('practice-long-streak');
+  await getButton(page, /% correct$/)
+    .last()
+    .scrollIntoViewIfNeeded();
+  await saveScreenshot('practice-topics');
+});
+
+test('a failed save and a rendering error', async ({ page, openApp, saveScreenshot }) => {
+  await openApp();
+  await openSettings(page);
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new Error('Injected storage failure');
+    };
+  });
+  await page.getByRole('switch', { name: 'Reduce motion' }).click();
+  await page.getByText(/^Couldn.t save/).waitFor();
+  await saveScreenshot('settings-save-failed');
+  await page.getByRole('alert').waitFor({ state: 'hidden' });
+
+  // The Practice screen calls Math.imul while rendering, to hash the seed of the daily set.
+  await page.evaluate(() => {
+    Math.imul = () => {
+      throw new Error('Injected rendering failure');
+    };
+  });
+  await openTab(page, 'Practice');
+  await page.getByText('Something went wrong').waitFor();
+  await saveScreenshot('error-screen');
 });

@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
+import { act, screen } from '@testing-library/react-native';
+import { KeyboardController, KeyboardEvents } from 'react-native-keyboard-controller';
 
 import { returnToForeground } from '@test/actions/returnToForeground';
 import { openSettings } from '@test/actions/settingsActions';
@@ -36,7 +36,7 @@ describe('Me', () => {
   });
 
   it.each([
-    ['2027-03-11', 'Next exam: Mechanics test, 10 days left'],
+    ['2027-03-11', 'Next exam: Mechanics test, 10 days left, Done for today'],
     ['2027-02-28', 'Plan for a test'],
   ])('with a test on %s offers "%s"', async (testDate, expectedName) => {
     await renderApp({ data: { examPlans: [buildExamPlan({ testDate })] } });
@@ -163,28 +163,29 @@ describe('ad banner', () => {
   const renderWithAd = () =>
     renderApp({ services: createTestServices({ adSlot: placeholderAdSlot }) });
 
-  function setKeyboardVisible(isVisible: boolean) {
-    const state = { ...KeyboardController.state(), isVisible };
-    jest
-      .mocked(useKeyboardState)
-      .mockImplementation((selector) => (selector ? selector(state) : state));
+  function emitKeyboardEvent(eventName: 'keyboardWillShow' | 'keyboardWillHide') {
+    for (const [name, listener] of jest.mocked(KeyboardEvents.addListener).mock.calls) {
+      if (name === eventName) act(() => listener(KeyboardController.state()));
+    }
   }
-  afterEach(() => setKeyboardVisible(false));
 
   it('is mounted in every tab except Labs', async () => {
     await renderWithAd();
     const tabsWithAd = [];
     for (const tab of ['Learn', 'Solver', 'Labs', 'Practice', 'Me'] as const) {
       await openTab(tab);
-      if (screen.queryByText('Ad placeholder', { includeHiddenElements: true }))
+      if (screen.queryByText('Ad placeholder', { includeHiddenElements: true })) {
         tabsWithAd.push(tab);
+      }
     }
     expect(tabsWithAd).toEqual(['Learn', 'Solver', 'Practice', 'Me']);
   });
 
-  it('is hidden while the keyboard is open', async () => {
-    setKeyboardVisible(true);
+  it('is hidden from when the keyboard opens until it starts to close', async () => {
     await renderWithAd();
+    emitKeyboardEvent('keyboardWillShow');
     expect(screen.queryByText('Ad placeholder')).toBeNull();
+    emitKeyboardEvent('keyboardWillHide');
+    expect(screen.getByText('Ad placeholder')).toBeVisible();
   });
 });

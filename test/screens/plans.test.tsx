@@ -14,30 +14,9 @@ const plan = buildExamPlan({
   dailyMinutes: 15,
 });
 const planTasks = [
-  buildPlanTask({
-    id: 'missed',
-    planId: plan.id,
-    topicId,
-    date: '2027-02-27',
-    kind: 'practice',
-    done: false,
-  }),
-  buildPlanTask({
-    id: 'today',
-    planId: plan.id,
-    topicId,
-    date: '2027-03-01',
-    kind: 'lesson',
-    done: false,
-  }),
-  buildPlanTask({
-    id: 'later',
-    planId: plan.id,
-    topicId,
-    date: '2027-03-09',
-    kind: 'review',
-    done: false,
-  }),
+  buildPlanTask({ id: 'missed', topicId, date: '2027-02-27', kind: 'practice' }),
+  buildPlanTask({ id: 'today', topicId, date: '2027-03-01', kind: 'lesson' }),
+  buildPlanTask({ id: 'later', topicId, date: '2027-03-09', kind: 'review' }),
 ];
 
 async function openPlanList() {
@@ -45,8 +24,8 @@ async function openPlanList() {
   await pressButton(/^Exam plans/);
 }
 
-async function renderPlanDetail(testDate = plan.testDate) {
-  const app = await renderApp({ data: { examPlans: [{ ...plan, testDate }], planTasks } });
+async function renderPlanDetail({ testDate = plan.testDate, tasks = planTasks } = {}) {
+  const app = await renderApp({ data: { examPlans: [{ ...plan, testDate }], planTasks: tasks } });
   await openPlanList();
   await pressButton(/^Midterm/);
   return app;
@@ -125,7 +104,7 @@ describe('plan detail', () => {
     await pressControl('checkbox', LESSON_TASK_NAME);
     await restartApp(services);
     await openTab('Me');
-    await pressButton('Next exam: Midterm, 10 days left');
+    await pressButton('Next exam: Midterm, 10 days left, Done for today');
     expect(screen.getByRole('checkbox', { name: LESSON_TASK_NAME })).toBeChecked();
   });
 
@@ -137,22 +116,34 @@ describe('plan detail', () => {
     expect(screen.getByRole('checkbox', { name: LESSON_TASK_NAME })).toBeChecked();
   });
 
-  it('lists a missed task with its date', async () => {
+  it('keeps the row of a missed task after it is ticked', async () => {
+    const name = /^Practice: .*, Feb 27$/;
     await renderPlanDetail();
-    expect(screen.getByText('Practice · Feb 27')).toBeOnTheScreen();
+    await pressControl('checkbox', name);
+    expect(screen.getByRole('checkbox', { name })).toBeChecked();
   });
 
-  it('shows the tasks of a day picked in the calendar', async () => {
+  it('collapses a long list of tasks', async () => {
+    const tasks = Array.from({ length: 6 }, (_, index) => buildPlanTask({ id: `task-${index}` }));
+    await renderPlanDetail({ tasks });
+    expect(screen.getAllByLabelText(/^Start Lesson/)).toHaveLength(4);
+    await pressButton(/^Show 2 more/);
+    expect(screen.getAllByLabelText(/^Start Lesson/)).toHaveLength(6);
+  });
+
+  it('starts a task from a day of the calendar, and closes the sheet of that day', async () => {
     await renderPlanDetail();
     await pressButton(/March 9,/);
-    expect(screen.getByRole('checkbox', { name: /^Review: Friction/ })).toBeOnTheScreen();
+    await pressButton(/^Start Review: Friction/);
+    await pressButton('Close practice');
+    expect(screen.queryByText('Tuesday, March 9')).toBeNull();
   });
 
   it.each([
     ['2027-03-01', 'Test day'],
     ['2027-02-28', 'Finished'],
   ])('shows a test on %s as "%s"', async (testDate, expectedText) => {
-    await renderPlanDetail(testDate);
+    await renderPlanDetail({ testDate });
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 

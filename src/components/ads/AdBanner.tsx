@@ -1,10 +1,15 @@
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { View } from 'react-native';
 
 import { useServices } from '@/contexts/ServicesContext';
+import { useIsKeyboardOpen } from '@/hooks/ads/useIsKeyboardOpen';
 
-/** The ad row above the tab bar. It is unmounted while the keyboard is open. */
+/**
+ * The ad row above the tab bar. The keyboard hides it without unmounting it, so that it is back
+ * before the keyboard is gone. A later ad would take the position of the screen's footer button.
+ */
 export function AdBanner() {
   const { adSlot } = useServices();
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  return adSlot.isAvailable && !isKeyboardVisible ? adSlot.render() : null;
+  const isKeyboardOpen = useIsKeyboardOpen();
+  if (!adSlot.isAvailable) return null;
+  return <View style={{ display: isKeyboardOpen ? 'none' : 'flex' }}>{adSlot.render()}</View>;
 }

@@ -12,7 +12,7 @@ import type { SponsorAdLoader } from '@/services/ads/createSponsorAdLoader';
 export function SponsorAdRow({ loadAd }: { loadAd: SponsorAdLoader }) {
   const ad = useSponsorAd(loadAd);
   const { showToast } = useToast();
-  const [hasImageFailed, setHasImageFailed] = useState(false);
+  const [failedImageUrl, setFailedImageUrl] = useState<string | null>();
   if (!ad) return null;
 
   const openLink = () =>
@@ -28,10 +28,10 @@ export function SponsorAdRow({ loadAd }: { loadAd: SponsorAdLoader }) {
       onPress={openLink}
       className="min-h-14 flex-row items-center gap-3 border-t border-divider px-screen py-2"
     >
-      {ad.image && !hasImageFailed ? (
+      {ad.image && ad.image !== failedImageUrl ? (
         <Image
           source={{ uri: ad.image }}
-          onError={() => setHasImageFailed(true)}
+          onError={() => setFailedImageUrl(ad.image)}
           className="h-10 w-10 rounded-xl bg-panel"
         />
       ) : null}

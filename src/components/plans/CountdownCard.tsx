@@ -1,30 +1,38 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { GradientCard } from '@/components/ui/GradientCard';
 import { Text } from '@/components/ui/Text';
+import { useTheme } from '@/contexts/ThemeContext';
 import { formatCountdown } from '@/domain/plans/formatCountdown';
-import type { ExamPlan } from '@/domain/records/examPlan';
 import { formatDay } from '@/domain/text/formatDay';
-import { useToday } from '@/hooks/useToday';
 
 import { PlanProgressRing } from './PlanProgressRing';
+import type { ScheduleProps } from './scheduleProps';
 
-export function CountdownCard({ plan, caption }: { plan: ExamPlan; caption: string }) {
-  const today = useToday();
+type CountdownCardProps = ScheduleProps & { planName?: string; footer: ReactNode };
+
+export function CountdownCard({ tasks, testDate, today, planName, footer }: CountdownCardProps) {
+  const isLargeText = useTheme().textScale > 1;
   return (
-    <GradientCard className="flex-row items-center gap-3">
-      <View className="flex-1">
-        <Text variant="caption" color="onBrand" numberOfLines={2}>
-          {caption}
-        </Text>
-        <Text variant="title" color="onBrand">
-          {formatCountdown(plan.testDate, today)}
-        </Text>
-        <Text variant="caption" color="onBrand">
-          {formatDay(plan.testDate, today)}
-        </Text>
+    <GradientCard className="gap-3">
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">
+          {planName ? (
+            <Text variant="caption" color="onBrand">
+              {planName}
+            </Text>
+          ) : null}
+          <Text variant={isLargeText ? 'subtitle' : 'title'} color="onBrand">
+            {formatCountdown(testDate, today)}
+          </Text>
+          <Text variant="caption" color="onBrand">
+            {formatDay(testDate, today)}
+          </Text>
+        </View>
+        <PlanProgressRing tasks={tasks} variant="card" />
       </View>
-      <PlanProgressRing planId={plan.id} variant="card" />
+      <View className="-mb-1.5 border-t border-onBrand/20 pt-3">{footer}</View>
     </GradientCard>
   );
 }

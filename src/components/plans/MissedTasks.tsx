@@ -1,36 +1,26 @@
-import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 
-import { Button } from '@/components/ui/Button';
-import { SectionHeader } from '@/components/ui/SectionHeader';
-import type { PlanTask } from '@/domain/records/planTask';
-import { formatCount } from '@/domain/text/formatCount';
+import { formatShortDate } from '@/domain/text/formatShortDate';
 
-import { PlanTaskRow } from './PlanTaskRow';
+import type { ScheduleProps } from './scheduleProps';
+import { TaskSection } from './TaskSection';
 
-const INITIAL_ROW_COUNT = 3;
-const PAGE_SIZE = 10;
-
-export function MissedTasks({ tasks, today }: { tasks: PlanTask[]; today: string }) {
-  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
-  const missedTasks = tasks.filter((task) => !task.done && task.date < today);
+/** A task that is ticked after mounting keeps its row, so that the tick can be undone. */
+export function MissedTasks({ tasks, today }: Omit<ScheduleProps, 'testDate'>) {
+  const [initiallyDoneIds] = useState(
+    () => new Set(tasks.filter((task) => task.done).map((task) => task.id)),
+  );
+  const missedTasks = tasks.filter(
+    (task) => task.date < today && !(task.done && initiallyDoneIds.has(task.id)),
+  );
   if (missedTasks.length === 0) return null;
 
   return (
-    <>
-      <SectionHeader title="Missed" detail={formatCount(missedTasks.length, 'task')} />
-      {missedTasks.slice(0, rowCount).map((task) => (
-        <PlanTaskRow key={task.id} task={task} detail={format(parseISO(task.date), 'MMM d')} />
-      ))}
-      {missedTasks.length > rowCount && (
-        <Button
-          label="Show more"
-          spokenLabel="Show more missed tasks"
-          variant="link"
-          onPress={() => setRowCount(rowCount + PAGE_SIZE)}
-        />
-      )}
-    </>
+    <TaskSection
+      title="Missed"
+      tasks={missedTasks}
+      getDetail={(task) => formatShortDate(parseISO(task.date), today)}
+    />
   );
 }

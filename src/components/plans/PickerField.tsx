@@ -31,7 +31,7 @@ export function PickerField({ label, placeholder, icon, value, error, onPress }:
         onPress={openPicker}
         className={`flex-row items-center gap-3 rounded-field border px-4 py-[13px] ${error ? 'border-coral' : 'border-outline'}`}
       >
-        <Text color={value ? 'foreground' : 'muted'} numberOfLines={4} className="flex-1">
+        <Text color={value ? 'foreground' : 'muted'} className="flex-1">
           {value || placeholder}
         </Text>
         <Icon name={icon} color="link" />

@@ -1,83 +1,61 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 
+import { Card } from '@/components/ui/Card';
+import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { getDayStatus } from '@/domain/plans/getDayStatus';
-import type { PlanTask } from '@/domain/records/planTask';
 import { formatDay } from '@/domain/text/formatDay';
 
-import { CalendarCard } from './CalendarCard';
-import { CalendarDay, DAY_STYLES } from './CalendarDay';
+import { CalendarDay } from './CalendarDay';
+import { CalendarLegend } from './CalendarLegend';
+import { MonthCalendar } from './MonthCalendar';
 import { PlanTaskRow } from './PlanTaskRow';
+import type { ScheduleProps } from './scheduleProps';
 
-type PlanCalendarProps = {
-  tasks: PlanTask[];
-  testDate: string;
-  today: string;
-  /** Called once the selected day's tasks are laid out, so that they can be scrolled into view. */
-  onDayLayout: () => void;
-};
-
-export function PlanCalendar({ tasks, testDate, today, onDayLayout }: PlanCalendarProps) {
-  const [selectedDate, setSelectedDate] = useState<string | null>(null);
+export function PlanCalendar({ tasks, testDate, today }: ScheduleProps) {
+  // `sheetDate` outlives `isSheetOpen`, so that the sheet keeps its content while it closes.
+  const [sheetDate, setSheetDate] = useState(testDate);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const dates = [...new Set([testDate, ...tasks.map((task) => task.date)])].sort();
-  const listDayTasks = (date: string | null) => tasks.filter((task) => task.date === date);
-  const selectedTasks = listDayTasks(selectedDate);
+  const listDayTasks = (date: string) => tasks.filter((task) => task.date === date);
 
-  const renderDay = (date: string) => (
-    <CalendarDay
-      date={date}
-      today={today}
-      status={getDayStatus({ date, tasks: listDayTasks(date) }, testDate, today)}
-      isSelected={date === (selectedDate ?? today)}
-      onPress={setSelectedDate}
-    />
-  );
+  const openSheet = (date: string) => {
+    setSheetDate(date);
+    setIsSheetOpen(true);
+  };
+  const closeSheet = () => setIsSheetOpen(false);
+  const renderDay = (date: string) => {
+    const status = getDayStatus({ date, tasks: listDayTasks(date) }, testDate, today);
+    return (
+      <CalendarDay
+        date={date}
+        today={today}
+        status={status}
+        disabled={status === 'free'}
+        onPress={openSheet}
+      />
+    );
+  };
 
   return (
-    <View className="gap-block">
-      <CalendarCard
+    <Card className="gap-3">
+      <MonthCalendar
+        // An edited test date can leave the displayed month out of range.
+        key={testDate}
         initialDate={today < testDate ? today : testDate}
         minDate={dates[0]}
         maxDate={dates[dates.length - 1]}
         renderDay={renderDay}
-      >
-        <CalendarLegend />
-      </CalendarCard>
-      {selectedDate !== null && (
-        <View key={selectedDate} className="gap-block" onLayout={onDayLayout}>
-          <Text role="heading" variant="heading">
-            {formatDay(selectedDate, today)}
-          </Text>
-          {selectedTasks.map((task) => (
-            <PlanTaskRow key={task.id} task={task} />
-          ))}
-          {selectedTasks.length === 0 && (
-            <Text color="muted">
-              {selectedDate === testDate
-                ? 'This is the day of your test.'
-                : 'Nothing is planned for this day.'}
-            </Text>
-          )}
-        </View>
-      )}
-    </View>
-  );
-}
-
-function CalendarLegend() {
-  return (
-    <View aria-hidden className="flex-row flex-wrap justify-center gap-x-2.5 gap-y-1">
-      {Object.values(DAY_STYLES)
-        .filter(({ label }) => label !== '')
-        .map(({ label, className }) => (
-          <View key={label} className="flex-row items-center gap-1">
-            <View className={`h-3 w-3 rounded ${className}`} />
-            <Text variant="footnote" font="regular" color="muted">
-              {label}
-            </Text>
-          </View>
+        // The negative margin keeps a day 44 points wide on a 360-point screen.
+        gridClassName="-mx-[15px]"
+      />
+      <CalendarLegend />
+      <Sheet isOpen={isSheetOpen} title={formatDay(sheetDate, today)} onClose={closeSheet}>
+        {sheetDate === testDate && <Text color="muted">This is the day of your test.</Text>}
+        {listDayTasks(sheetDate).map((task) => (
+          <PlanTaskRow key={task.id} task={task} onStart={closeSheet} />
         ))}
-    </View>
+      </Sheet>
+    </Card>
   );
 }

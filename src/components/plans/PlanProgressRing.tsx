@@ -1,30 +1,29 @@
 import { ProgressRing } from '@/components/ui/ProgressRing';
 import { Text } from '@/components/ui/Text';
-import { usePlanTasks } from '@/hooks/plans/usePlanTasks';
+import { countDoneTasks } from '@/domain/plans/countDoneTasks';
+import { calculatePercent } from '@/domain/progress/calculatePercent';
+import type { PlanTask } from '@/domain/records/planTask';
 
 const VARIANTS = {
   card: { size: 76, ringColor: 'onBrand', textColor: 'onBrand', textVariant: 'body' },
   row: { size: 54, ringColor: 'link', textColor: 'foreground', textVariant: 'footnote' },
 } as const;
 
-export function PlanProgressRing({
-  planId,
-  variant,
-}: {
-  planId: string;
-  variant: keyof typeof VARIANTS;
-}) {
-  const { tasks, doneCount, progress } = usePlanTasks(planId);
+type PlanProgressRingProps = { tasks: PlanTask[]; variant: keyof typeof VARIANTS };
+
+export function PlanProgressRing({ tasks, variant }: PlanProgressRingProps) {
+  const doneCount = countDoneTasks(tasks);
+  const percent = calculatePercent(doneCount, tasks.length);
   const { size, ringColor, textColor, textVariant } = VARIANTS[variant];
   return (
     <ProgressRing
-      progress={progress}
+      progress={percent / 100}
       size={size}
       color={ringColor}
       label={`${doneCount} of ${tasks.length} tasks done`}
     >
       <Text variant={textVariant} font="semibold" color={textColor} maxFontSizeMultiplier={1}>
-        {Math.round(progress * 100)}%
+        {percent}%
       </Text>
     </ProgressRing>
   );

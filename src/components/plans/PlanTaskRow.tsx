@@ -15,13 +15,13 @@ const KIND_LABELS: Record<PlanTaskKind, string> = {
   review: 'Review',
 };
 
+type PlanTaskRowProps = { task: PlanTask; detail?: string; onStart?: () => void };
+
 export function PlanTaskRow({
   task,
   detail = `${MINUTES_PER_TASK} min`,
-}: {
-  task: PlanTask;
-  detail?: string;
-}) {
+  onStart,
+}: PlanTaskRowProps) {
   const navigation = useAppNavigation();
   const upsertRecords = useAppStore((state) => state.upsertRecords);
   const { id: planTaskId, topicId } = task;
@@ -29,6 +29,7 @@ export function PlanTaskRow({
   const label = `${KIND_LABELS[task.kind]}: ${title}`;
 
   const startTask = () => {
+    onStart?.();
     if (task.kind === 'lesson') navigation.navigate('Lesson', { lessonId: topicId });
     else navigation.navigate('PracticeSession', { mode: 'topic', topicId, planTaskId });
   };

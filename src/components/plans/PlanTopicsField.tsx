@@ -8,11 +8,15 @@ import type { PlanFormControl } from '@/hooks/plans/usePlanForm';
 import { PickerField } from './PickerField';
 import { TopicPickerSheet } from './TopicPickerSheet';
 
-/** Starts a list with its length, because the field shows only its first lines. */
+const MAX_LINE_COUNT = 3;
+
+/** Puts each title on its own line. The last line counts the titles that do not fit. */
 function formatTopicList(topicIds: string[]): string {
   const titles = topicIds.flatMap((topicId) => findTopic(topicId)?.title ?? []);
-  const prefix = titles.length > 1 ? `${formatCount(titles.length, 'topic')}: ` : '';
-  return prefix + titles.join(' · ');
+  if (titles.length <= MAX_LINE_COUNT) return titles.join('\n');
+  const listedTitles = titles.slice(0, MAX_LINE_COUNT - 1);
+  const remainder = `and ${formatCount(titles.length - listedTitles.length, 'more topic')}`;
+  return [...listedTitles, remainder].join('\n');
 }
 
 export function PlanTopicsField({ control }: { control: PlanFormControl }) {

@@ -7,8 +7,8 @@ import { formatDay } from '@/domain/text/formatDay';
 import type { PlanFormControl } from '@/hooks/plans/usePlanForm';
 import { useToday } from '@/hooks/useToday';
 
-import { CalendarCard } from './CalendarCard';
 import { CalendarDay } from './CalendarDay';
+import { MonthCalendar } from './MonthCalendar';
 import { PickerField } from './PickerField';
 
 export function TestDateField({ control }: { control: PlanFormControl }) {
@@ -47,7 +47,7 @@ export function TestDateField({ control }: { control: PlanFormControl }) {
         onPress={() => setIsOpen(true)}
       />
       <Sheet isOpen={isOpen} title="When is your test?" onClose={() => setIsOpen(false)}>
-        <CalendarCard
+        <MonthCalendar
           initialDate={field.value > minDate ? field.value : minDate}
           minDate={minDate}
           maxDate={maxDate}

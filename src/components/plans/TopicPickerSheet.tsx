@@ -7,6 +7,7 @@ import { Checkbox } from '@/components/ui/Checkbox';
 import { ListRow } from '@/components/ui/ListRow';
 import { ScreenList } from '@/components/ui/ScreenList';
 import { Sheet } from '@/components/ui/Sheet';
+import { BRANCH_LABELS } from '@/domain/catalog/branches';
 import { STAGE_LABELS } from '@/domain/catalog/stages';
 import type { Topic } from '@/domain/catalog/topic';
 import { useTopicFilter } from '@/hooks/learn/useTopicFilter';
@@ -35,7 +36,7 @@ export function TopicPickerSheet({ isOpen, topicIds, onChange, onClose }: TopicP
       role="checkbox"
       aria-checked={topicIds.includes(topic.id)}
       title={topic.title}
-      subtitle={STAGE_LABELS[topic.stage]}
+      subtitle={filter.isAllStages ? STAGE_LABELS[topic.stage] : BRANCH_LABELS[topic.branch]}
       icon={topic.icon}
       iconColor={BRANCH_COLORS[topic.branch]}
       trailing={<Checkbox isChecked={topicIds.includes(topic.id)} />}

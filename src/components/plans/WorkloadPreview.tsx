@@ -1,6 +1,5 @@
 import { Card } from '@/components/ui/Card';
 import { KpiRow } from '@/components/ui/KpiRow';
-import { Notice } from '@/components/ui/Notice';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { MINUTES_PER_TASK } from '@/domain/plans/planRules';
@@ -8,13 +7,9 @@ import type { Schedule } from '@/domain/plans/schedulePlan';
 import type { PlanTaskKind } from '@/domain/records/planTask';
 import { formatCount } from '@/domain/text/formatCount';
 
-export function WorkloadPreview({
-  schedule,
-  isEditing,
-}: {
-  schedule: Schedule | undefined;
-  isEditing: boolean;
-}) {
+type WorkloadPreviewProps = { schedule: Schedule | undefined; isEditing: boolean };
+
+export function WorkloadPreview({ schedule, isEditing }: WorkloadPreviewProps) {
   return (
     <Card className="gap-3">
       <SectionHeader title="Your workload" />
@@ -33,20 +28,12 @@ export function WorkloadPreview({
 }
 
 function ScheduleSummary({ schedule }: { schedule: Schedule }) {
-  const { addedTasks, tasksPerDay, isOverBudget, skippedLessonCount } = schedule;
+  const { addedTasks, skippedLessonCount } = schedule;
   const dayCount = new Set(addedTasks.map((task) => task.date)).size;
   const formatTaskCount = (kind: PlanTaskKind) =>
     String(addedTasks.filter((task) => task.kind === kind).length);
   return (
     <>
-      {isOverBudget && (
-        <Notice tone="warning">
-          <Text>
-            Covering every topic takes up to {tasksPerDay * MINUTES_PER_TASK} minutes a day. Choose
-            fewer topics for a lighter plan.
-          </Text>
-        </Notice>
-      )}
       <Text color="muted">
         {dayCount > 0
           ? `${formatCount(addedTasks.length, 'task')} of ${MINUTES_PER_TASK} minutes over ${formatCount(dayCount, 'day')}.`

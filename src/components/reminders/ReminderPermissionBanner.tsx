@@ -21,7 +21,7 @@ export function ReminderPermissionBanner() {
       <Text variant="caption">
         Fulcrum can’t remind you until you allow them. Everything else still works.
       </Text>
-      <Button {...action} variant="link" className="max-w-full self-start" />
+      <Button {...action} variant="link" className="-mb-2.5 max-w-full self-start" />
     </Notice>
   );
 }

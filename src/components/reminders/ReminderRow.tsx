@@ -16,11 +16,17 @@ import { TimePicker } from './TimePicker';
 
 const DEFAULT_TIME: TimeOfDay = { hour: 18, minute: 0 };
 
+function describeReminder(time: TimeOfDay | null, isDenied: boolean): string {
+  if (!time) return 'Off';
+  const timeText = formatTimeOfDay(time);
+  return isDenied ? `${timeText}, but not allowed` : `Every day at ${timeText}`;
+}
+
 /** Shows the daily reminder's time and opens the sheet that sets or clears it. */
 export function ReminderRow() {
   const reminderTime = useAppStore((state) => state.settings.reminderTime);
   const updateSettings = useAppStore((state) => state.updateSettings);
-  const { requestPermission } = useReminderPermission();
+  const { permission, requestPermission } = useReminderPermission();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [draftTime, setDraftTime] = useState(DEFAULT_TIME);
   const savedTime = reminderTime === null ? null : parseReminderTime(reminderTime);
@@ -53,7 +59,7 @@ export function ReminderRow() {
     <>
       <ListRow
         title="Daily reminder"
-        subtitle={savedTime ? `Every day at ${formatTimeOfDay(savedTime)}` : 'Off'}
+        subtitle={describeReminder(savedTime, permission === 'denied')}
         icon="notifications"
         iconColor="yellow"
         onPress={openSheet}

@@ -12,15 +12,15 @@ export function ExportRows() {
     <>
       <ListRow
         title="Export JSON"
-        subtitle={hasData ? 'A full backup that you can import' : EMPTY_SUBTITLE}
-        icon="archive"
+        subtitle={hasData ? 'A backup of everything' : EMPTY_SUBTITLE}
+        icon="document-text"
         trailing={shareIcon}
         disabled={!hasData || isSharing}
         onPress={() => exportData('json')}
       />
       <ListRow
         title="Export CSV"
-        subtitle={hasAttempts ? 'Your answers, for a spreadsheet' : EMPTY_SUBTITLE}
+        subtitle={hasAttempts ? 'Answers for a spreadsheet' : EMPTY_SUBTITLE}
         icon="grid"
         iconColor="teal"
         trailing={shareIcon}

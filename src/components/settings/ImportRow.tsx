@@ -9,7 +9,7 @@ export function ImportRow() {
     <>
       <ListRow
         title="Import JSON"
-        subtitle={dataImport.isReading ? 'Opening the file…' : 'Bring progress from another phone'}
+        subtitle={dataImport.isReading ? 'Opening the file…' : 'Restore from a backup'}
         icon="download"
         iconColor="blue"
         disabled={dataImport.isReading}

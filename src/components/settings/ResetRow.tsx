@@ -12,7 +12,7 @@ export function ResetRow() {
     <>
       <ListRow
         title="Reset all data"
-        subtitle="Delete everything and start over"
+        subtitle="Delete it and start over"
         icon="trash"
         iconColor="coral"
         onPress={() => setIsSheetOpen(true)}

@@ -1,6 +1,6 @@
+import { buildPlanTask } from '@test/builders/records';
 import fc from 'fast-check';
 
-import type { PlanTask } from '../records/planTask';
 import { schedulePlan, type TaskDraft } from './schedulePlan';
 
 type Request = Parameters<typeof schedulePlan>[0];
@@ -91,40 +91,12 @@ describe('a new plan', () => {
 });
 
 describe('an edited plan', () => {
-  const existingTasks: PlanTask[] = [
-    {
-      id: 'past-done',
-      planId: 'plan',
-      date: '2027-03-01',
-      topicId: 'a',
-      kind: 'lesson',
-      done: true,
-    },
-    {
-      id: 'past-missed',
-      planId: 'plan',
-      date: '2027-03-02',
-      topicId: 'b',
-      kind: 'lesson',
-      done: false,
-    },
-    { id: 'today', planId: 'plan', date: '2027-03-03', topicId: 'c', kind: 'lesson', done: false },
-    {
-      id: 'future-undone',
-      planId: 'plan',
-      date: '2027-03-04',
-      topicId: 'b',
-      kind: 'practice',
-      done: false,
-    },
-    {
-      id: 'future-done',
-      planId: 'plan',
-      date: '2027-03-05',
-      topicId: 'a',
-      kind: 'practice',
-      done: true,
-    },
+  const existingTasks = [
+    buildPlanTask({ date: '2027-03-01', topicId: 'a', kind: 'lesson', done: true }),
+    buildPlanTask({ date: '2027-03-02', topicId: 'b', kind: 'lesson' }),
+    buildPlanTask({ date: '2027-03-03', topicId: 'c', kind: 'lesson' }),
+    buildPlanTask({ date: '2027-03-04', topicId: 'b', kind: 'practice', id: 'future-undone' }),
+    buildPlanTask({ date: '2027-03-05', topicId: 'a', kind: 'practice', done: true }),
   ];
   const editPlan = (plan: Partial<Request['plan']>) =>
     createSchedule(plan, { today: '2027-03-03', existingTasks });

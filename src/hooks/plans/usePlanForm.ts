@@ -10,10 +10,9 @@ import {
   type PlanFormOutput,
 } from '@/domain/plans/createPlanFormSchema';
 import { schedulePlan } from '@/domain/plans/schedulePlan';
+import { useFinishedLessonIds } from '@/hooks/learn/useFinishedLessonIds';
+import { useToday } from '@/hooks/useToday';
 import { createId } from '@/services/createId';
-
-import { useFinishedLessonIds } from '../learn/useFinishedLessonIds';
-import { useToday } from '../useToday';
 
 const DEFAULT_DAILY_MINUTES = 30;
 

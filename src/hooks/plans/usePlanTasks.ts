@@ -3,12 +3,11 @@ import { useMemo } from 'react';
 import { findTopic } from '@/content/topicCatalog';
 import { useAppStore } from '@/contexts/StoreContext';
 
-/** Returns the plan's tasks whose topic is in the catalog, and the share of them that is done. */
-export function usePlanTasks(planId: string | undefined) {
+/** Returns the plan's tasks whose topic is in the catalog. */
+export function usePlanTasks(planId: string) {
   const planTasks = useAppStore((state) => state.planTasks);
-  return useMemo(() => {
-    const tasks = planTasks.filter((task) => task.planId === planId && findTopic(task.topicId));
-    const doneCount = tasks.filter((task) => task.done).length;
-    return { tasks, doneCount, progress: doneCount / Math.max(1, tasks.length) };
-  }, [planTasks, planId]);
+  return useMemo(
+    () => planTasks.filter((task) => task.planId === planId && findTopic(task.topicId)),
+    [planTasks, planId],
+  );
 }

@@ -7,24 +7,24 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { useAppStore } from '@/contexts/StoreContext';
+import { sortPlans } from '@/domain/plans/sortPlans';
 import { useToday } from '@/hooks/useToday';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function MeScreen({ navigation }: ScreenProps<'Me'>) {
   const today = useToday();
-  const hasUpcomingExam = useAppStore((state) =>
-    state.examPlans.some((plan) => plan.testDate >= today),
-  );
+  const plans = useAppStore((state) => state.examPlans);
+  const nextPlan = sortPlans(plans, today).find(({ testDate }) => testDate >= today);
 
   return (
     <Screen>
       <ScreenTitle title="Me" />
       <LearnerCard />
-      {hasUpcomingExam ? <NextExamCard /> : <PlanPromptCard />}
+      {nextPlan ? <NextExamCard plan={nextPlan} today={today} /> : <PlanPromptCard />}
       <View>
         <ListRow
           title="Progress"
-          subtitle="Accuracy by topic and over time"
+          subtitle="Accuracy and mistakes"
           icon="stats-chart"
           iconColor="teal"
           onPress={() => navigation.navigate('Progress')}
@@ -38,13 +38,13 @@ export function MeScreen({ navigation }: ScreenProps<'Me'>) {
         />
         <ListRow
           title="Settings"
-          subtitle="Appearance, reminder, your data"
+          subtitle="Theme, reminder, backup"
           icon="settings"
           onPress={() => navigation.navigate('Settings')}
         />
         <ListRow
           title="About"
-          subtitle="Verified formulas and privacy"
+          subtitle="Privacy and credits"
           icon="information-circle"
           iconColor="blue"
           onPress={() => navigation.navigate('About')}

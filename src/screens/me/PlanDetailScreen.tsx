@@ -1,36 +1,37 @@
-import { useRef } from 'react';
-import { View } from 'react-native';
-
 import { CountdownCard } from '@/components/plans/CountdownCard';
 import { DeletePlanButton } from '@/components/plans/DeletePlanButton';
 import { MissedTasks } from '@/components/plans/MissedTasks';
 import { PlanCalendar } from '@/components/plans/PlanCalendar';
-import { TodayTasks } from '@/components/plans/TodayTasks';
+import { PlanEndNotice } from '@/components/plans/PlanEndNotice';
+import { TaskSection } from '@/components/plans/TaskSection';
 import { ReminderPermissionBanner } from '@/components/reminders/ReminderPermissionBanner';
 import { ReminderRow } from '@/components/reminders/ReminderRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { Text } from '@/components/ui/Text';
 import { useAppStore } from '@/contexts/StoreContext';
+import { describeDailyLoad } from '@/domain/plans/describeDailyLoad';
 import { formatCount } from '@/domain/text/formatCount';
 import { usePlanTasks } from '@/hooks/plans/usePlanTasks';
-import { useScreenScroll } from '@/hooks/useScreenScroll';
 import { useToday } from '@/hooks/useToday';
 import type { ScreenProps } from '@/navigation/routes';
+
+/** In characters. The header could truncate a longer name, so the card shows that instead. */
+const MAX_HEADER_NAME_LENGTH = 24;
 
 export function PlanDetailScreen({ route, navigation }: ScreenProps<'PlanDetail'>) {
   const { planId } = route.params;
   const plan = useAppStore((state) => state.examPlans.find(({ id }) => id === planId));
-  const { tasks } = usePlanTasks(planId);
+  const tasks = usePlanTasks(planId);
   const today = useToday();
-  const { scrollRef, scrollToOffset } = useScreenScroll();
-  const calendarTop = useRef(0);
 
   // A deleted plan's screen stays mounted until its transition ends.
   if (!plan) return null;
 
-  const scheduleProps = { tasks, today, testDate: plan.testDate };
-  const isUpcoming = plan.testDate > today;
+  const { name, testDate, topicIds, dailyMinutes } = plan;
+  const schedule = { tasks, testDate, today };
+  const hasLongName = name.length > MAX_HEADER_NAME_LENGTH;
   const editButton = (
     <IconButton
       icon="create-outline"
@@ -38,21 +39,32 @@ export function PlanDetailScreen({ route, navigation }: ScreenProps<'PlanDetail'
       onPress={() => navigation.navigate('PlanForm', { planId })}
     />
   );
-  const scrollToCalendar = () => scrollToOffset(calendarTop.current);
+  const workload = (
+    <Text variant="caption" color="onBrand">
+      {formatCount(topicIds.length, 'topic')} ·{' '}
+      {describeDailyLoad(
+        dailyMinutes,
+        tasks.filter((task) => task.date >= today),
+      )}
+    </Text>
+  );
 
   return (
-    <Screen header={<ScreenHeader title={plan.name} trailing={editButton} />} scrollRef={scrollRef}>
-      <CountdownCard
-        plan={plan}
-        caption={`${formatCount(plan.topicIds.length, 'topic')} · ${plan.dailyMinutes} min a day`}
-      />
-      {isUpcoming && <ReminderPermissionBanner />}
-      <TodayTasks {...scheduleProps} />
-      {isUpcoming && <MissedTasks tasks={tasks} today={today} />}
-      <View onLayout={(event) => (calendarTop.current = event.nativeEvent.layout.y)}>
-        <PlanCalendar {...scheduleProps} onDayLayout={scrollToCalendar} />
-      </View>
-      {isUpcoming && <ReminderRow />}
+    <Screen
+      header={<ScreenHeader title={hasLongName ? 'Exam plan' : name} trailing={editButton} />}
+    >
+      <CountdownCard {...schedule} planName={hasLongName ? name : undefined} footer={workload} />
+      {today < testDate ? (
+        <>
+          <ReminderPermissionBanner />
+          <TaskSection title="Today" tasks={tasks.filter((task) => task.date === today)} />
+        </>
+      ) : (
+        <PlanEndNotice {...schedule} />
+      )}
+      {today <= testDate && <MissedTasks key={today} tasks={tasks} today={today} />}
+      <PlanCalendar {...schedule} />
+      {today < testDate && <ReminderRow />}
       <DeletePlanButton plan={plan} />
     </Screen>
   );

@@ -6,6 +6,7 @@ import { PlanNameField } from '@/components/plans/PlanNameField';
 import { PlanTopicsField } from '@/components/plans/PlanTopicsField';
 import { TestDateField } from '@/components/plans/TestDateField';
 import { WorkloadPreview } from '@/components/plans/WorkloadPreview';
+import { WorkloadWarning } from '@/components/plans/WorkloadWarning';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Screen } from '@/components/ui/Screen';
@@ -39,13 +40,19 @@ export function PlanFormScreen({ route, navigation }: ScreenProps<'PlanForm'>) {
     (values) => setSavedPlanId(savePlan(values)),
     scrollToFirstError,
   );
+  const footer = (
+    <>
+      {previewSchedule?.isOverBudget && (
+        <WorkloadWarning tasksPerDay={previewSchedule.tasksPerDay} />
+      )}
+      <Button label="Save plan" disabled={savedPlanId !== null} onPress={() => submitForm()} />
+    </>
+  );
 
   return (
     <Screen
       header={<ScreenHeader title={isEditing ? 'Edit plan' : 'New plan'} />}
-      footer={
-        <Button label="Save plan" disabled={savedPlanId !== null} onPress={() => submitForm()} />
-      }
+      footer={footer}
       scrollRef={scrollRef}
     >
       <View ref={formRef} className="gap-block">

@@ -1,13 +1,10 @@
-import { PlanProgressRing } from '@/components/plans/PlanProgressRing';
+import { PlanRow } from '@/components/plans/PlanRow';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useAppStore } from '@/contexts/StoreContext';
-import { formatCountdown } from '@/domain/plans/formatCountdown';
 import { sortPlans } from '@/domain/plans/sortPlans';
-import { formatDay } from '@/domain/text/formatDay';
 import { useToday } from '@/hooks/useToday';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -29,14 +26,7 @@ export function PlanListScreen({ navigation }: ScreenProps<'PlanList'>) {
         />
       )}
       {sortPlans(plans, today).map((plan) => (
-        <ListRow
-          key={plan.id}
-          variant="outlined"
-          title={plan.name}
-          subtitle={`${formatCountdown(plan.testDate, today)} · ${formatDay(plan.testDate, today)}`}
-          trailing={<PlanProgressRing planId={plan.id} variant="row" />}
-          onPress={() => navigation.navigate('PlanDetail', { planId: plan.id })}
-        />
+        <PlanRow key={plan.id} plan={plan} today={today} />
       ))}
     </Screen>
   );

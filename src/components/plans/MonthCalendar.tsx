@@ -2,47 +2,44 @@ import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
 import { MonthGrid } from '@/components/ui/MonthGrid';
 import { MonthNavigator } from '@/components/ui/MonthNavigator';
 import { formatDateKey } from '@/domain/records/formatDateKey';
 
 /** Dates are local date keys. */
-type CalendarCardProps = {
+type MonthCalendarProps = {
   initialDate: string;
   minDate: string;
   maxDate: string;
   renderDay: (date: string) => ReactNode;
   hasFixedHeight?: boolean;
-  children?: ReactNode;
+  gridClassName?: string;
 };
 
-export function CalendarCard({
+export function MonthCalendar({
   initialDate,
   minDate,
   maxDate,
   renderDay,
   hasFixedHeight,
-  children,
-}: CalendarCardProps) {
+  gridClassName,
+}: MonthCalendarProps) {
   const [month, setMonth] = useState(() => parseISO(initialDate));
   return (
-    <Card className="gap-3">
+    <View className="gap-3">
       <MonthNavigator
         month={month}
         minMonth={parseISO(minDate)}
         maxMonth={parseISO(maxDate)}
         onChange={setMonth}
       />
-      {/* The negative margin keeps a day 44 points wide on a 360-point screen. */}
-      <View className="-mx-[15px]">
+      <View className={gridClassName}>
         <MonthGrid
           month={month}
           hasFixedHeight={hasFixedHeight}
           renderDay={(day) => renderDay(formatDateKey(day))}
         />
       </View>
-      {children}
-    </Card>
+    </View>
   );
 }
