@@ -17,6 +17,7 @@ import {
   Flow,
   getLoopOpacity,
   getProgress,
+  getStageIndex,
   Group,
   Label,
   Line,
@@ -34,32 +35,46 @@ import {
   Wire,
 } from '@/components/diagrams/kit';
 
+import { createRectangularLoop } from '../shared/createRectangularLoop';
+import { GOLDEN_ANGLE } from '../shared/goldenAngle';
+
+const PLATE_THICKNESS = 16;
+const FLASH_PHASE = 0.8;
+/** The reciprocals of the two RC time constants, per unit of phase. */
+const CHARGE_RATE = 5;
+const DISCHARGE_RATE = 22;
+/** In volts. */
+const BATTERY_VOLTAGES = [3, 6, 9];
+/** Below 1, because thermal motion keeps molecules from aligning fully. */
+const MAX_ALIGNMENT = 0.93;
+
 type PlatesProps = { at: Point; width: number; gap: number; chargeCount: number };
 
 /** Horizontal plates with the positive one on top, and one field line for each charge. */
 function Plates({ at, width, gap, chargeCount }: PlatesProps) {
-  const xs = Array.from(
-    { length: chargeCount },
-    (_, index) => width * ((index + 0.5) / chargeCount - 0.5),
-  );
+  const halfWidth = width / 2;
+  const halfGap = gap / 2;
+  const signY = halfGap + PLATE_THICKNESS / 2;
+  const outermostX = halfWidth - halfWidth / chargeCount;
+  const chargeXs = createRange(-outermostX, outermostX, chargeCount);
+  const getSignsPath = (x: number) => `M${x - 4} ${-signY}h8m-4 -4v8M${x - 4} ${signY}h8`;
+  const getFieldLinePath = (x: number) =>
+    `M${x} ${2 - halfGap}v${gap - 4}M${x - 3.5} -2l3.5 5l3.5 -5`;
   return (
     <Group at={at}>
-      <Rect from={[-width / 2, -gap / 2 - 16]} to={[width / 2, -gap / 2]} fill="coral" />
-      <Rect from={[-width / 2, gap / 2]} to={[width / 2, gap / 2 + 16]} fill="blue" />
-      <Path
-        d={xs.map((x) => `M${x - 4} ${-gap / 2 - 8}h8m-4 -4v8M${x - 4} ${gap / 2 + 8}h8`).join('')}
-        color="canvas"
+      <Rect
+        from={[-halfWidth, -halfGap - PLATE_THICKNESS]}
+        to={[halfWidth, -halfGap]}
+        fill="coral"
       />
-      <Path
-        d={xs.map((x) => `M${x} ${2 - gap / 2}v${gap - 4}M${x - 3.5} -2l3.5 5l3.5 -5`).join('')}
-        color="link"
-        strokeWidth={1.5}
-      />
+      <Rect from={[-halfWidth, halfGap]} to={[halfWidth, halfGap + PLATE_THICKNESS]} fill="blue" />
+      <Path d={chargeXs.map(getSignsPath).join('')} color="canvas" />
+      <Path d={chargeXs.map(getFieldLinePath).join('')} color="link" strokeWidth={1.5} />
     </Group>
   );
 }
 
-function Molecule({ at, angle }: { at: Point; angle: number }) {
+function PolarMolecule({ at, angle }: { at: Point; angle: number }) {
   return (
     <Group at={at} angle={angle}>
       <Dot at={[7, 0]} radius={7.5} color="coral" />
@@ -68,6 +83,9 @@ function Molecule({ at, angle }: { at: Point; angle: number }) {
     </Group>
   );
 }
+
+/** From -180 to 180 degrees, without a visible pattern across indexes. */
+const getInitialTilt = (index: number) => ((index * GOLDEN_ANGLE) % 360) - 180;
 
 export const capacitorsDiagrams: Scenes = {
   flash: {
@@ -94,9 +112,10 @@ export const capacitorsDiagrams: Scenes = {
         <Label at={[175, 245]} text="Energy in the capacitor" color="yellow" />
         <Animate>
           {(phase) => {
-            const isFiring = phase > 0.8;
-            const remainingFraction = Math.exp(-22 * Math.max(phase - 0.8, 0));
-            const charge = (1 - Math.exp(-5 * Math.min(phase, 0.8))) * remainingFraction;
+            const isFiring = phase > FLASH_PHASE;
+            const chargedFraction = 1 - Math.exp(-CHARGE_RATE * Math.min(phase, FLASH_PHASE));
+            const remainingFraction = Math.exp(-DISCHARGE_RATE * Math.max(phase - FLASH_PHASE, 0));
+            const charge = chargedFraction * remainingFraction;
             return (
               <>
                 <Switch from={[44, 52]} to={[172, 52]} isClosed={!isFiring} />
@@ -108,13 +127,7 @@ export const capacitorsDiagrams: Scenes = {
                 />
                 {!isFiring && (
                   <Flow
-                    points={[
-                      [44, 52],
-                      [172, 52],
-                      [172, 186],
-                      [44, 186],
-                      [44, 52],
-                    ]}
+                    points={createRectangularLoop([44, 52], [172, 186])}
                     gaps={[
                       [44, 119],
                       [108, 52],
@@ -144,12 +157,12 @@ export const capacitorsDiagrams: Scenes = {
         <Label at={[294, 187]} side="right" text="$-Q$" color="blue" />
         <Animate>
           {(phase) => {
-            const voltage = 3 * Math.min(1 + Math.floor(3 * phase), 3);
+            const voltage = BATTERY_VOLTAGES[getStageIndex(phase, BATTERY_VOLTAGES.length)];
             return (
-              <Group key={voltage}>
+              <>
                 <Plates at={[206, 135]} width={172} gap={88} chargeCount={voltage} />
                 <Label at={[36, 135]} text={`${voltage} V`} color="teal" size={16} />
-              </Group>
+              </>
             );
           }}
         </Animate>
@@ -167,15 +180,16 @@ export const capacitorsDiagrams: Scenes = {
         [328, y - 76],
         [134, y - 76],
       ];
+      const fieldLineStarts = [
+        ...createGrid([70, 132], [244, 132], 6, 1),
+        movePoint([244, 132], 48, 44),
+        movePoint([244, 132], 96, 44),
+      ];
       return (
         <>
           <Line from={[192, 206]} to={[192, 248]} strokeWidth={2.5} />
           <Polygon points={getCorners(206)} tint="blue" color="blue" cornerRadius={4} />
-          {[
-            ...createRange(70, 244, 6).map((x): Point => [x, 132]),
-            movePoint([244, 132], 48, 44),
-            movePoint([244, 132], 96, 44),
-          ].map((from, index) => (
+          {fieldLineStarts.map((from, index) => (
             <Arrow key={index} from={from} length={68} angle={-90} color="link" strokeWidth={1.6} />
           ))}
           <Polygon points={getCorners(136)} fill="panel" />
@@ -201,13 +215,14 @@ export const capacitorsDiagrams: Scenes = {
         <Animate>
           {(phase) => {
             const alignment = 1 - Math.exp(-6 * getProgress(phase, 0.15, 1));
+            const disorder = 1 - MAX_ALIGNMENT * alignment;
             return (
               <Group opacity={getLoopOpacity(phase)}>
                 {createGrid([112, 90], [238, 180], 4, 3).map((at, index) => (
-                  <Molecule
+                  <PolarMolecule
                     key={index}
                     at={at}
-                    angle={-90 + (1 - 0.93 * alignment) * (((index * 137) % 360) - 180)}
+                    angle={-90 + disorder * getInitialTilt(index)}
                   />
                 ))}
                 <Arrow from={[310, 172]} length={70 * alignment} angle={90} color="yellow" />
@@ -328,22 +343,14 @@ export const capacitorsDiagrams: Scenes = {
         ]),
       );
       const starts = [30, 60, 82, 268, 290, 320].map((x): Point => [x, 135]);
+      const sparkPath = 'M175 97L168 119L182 127L169 147L180 153L175 173';
       return (
         <>
           <FieldLines field={field} starts={starts} arrowsAt={[0.02]} />
           <FieldLines field={field} starts={starts} arrowsAt={[]} isReversed />
           <Plates at={[175, 135]} width={164} gap={78} chargeCount={6} />
-          <Path
-            d="M175 97L168 119L182 127L169 147L180 153L175 173"
-            color="yellow"
-            strokeWidth={11}
-            opacity={0.25}
-          />
-          <Path
-            d="M175 97L168 119L182 127L169 147L180 153L175 173"
-            color="yellow"
-            strokeWidth={3}
-          />
+          <Path d={sparkPath} color="yellow" strokeWidth={11} opacity={0.25} />
+          <Path d={sparkPath} color="yellow" strokeWidth={3} />
           <Label at={[175, 34]} text="The field spills past the edges" color="link" />
           <Label at={[175, 238]} text="Too strong a field makes a spark" color="yellow" />
         </>

@@ -11,7 +11,6 @@ import {
   CurvedArrow,
   Dimension,
   Dot,
-  Dots,
   getLoopOpacity,
   getMidpoint,
   getProgress,
@@ -31,16 +30,15 @@ import {
   toRadians,
 } from '@/components/diagrams/kit';
 
+import { CoasterCar } from '../shared/CoasterCar';
+import { Incline } from '../shared/Incline';
+
 const CENTER: Point = [175, 135];
 
-function CircularPath({ at, radius }: { at: Point; radius: number }) {
-  return (
-    <>
-      <Circle at={at} radius={radius} strokeWidth={1.5} opacity={0.6} />
-      <Dot at={at} color="muted" />
-    </>
-  );
-}
+const SPEED_CASES = [
+  { x: 90, speedRatio: 1, speedLabel: 'Speed $v$', forceLabel: 'Force $F$' },
+  { x: 252, speedRatio: 2, speedLabel: 'Speed $2v$', forceLabel: 'Force $4F$' },
+];
 
 /** A top view, with the hood toward the top of the canvas. */
 function OverheadCar() {
@@ -48,6 +46,29 @@ function OverheadCar() {
     <>
       <Block at={[0, 0]} width={26} height={50} />
       <Path d="M-10 -12Q0 -17 10 -12L8 -4H-8ZM-8 13H8L9 18H-9Z" fill="onBrand" opacity={0.75} />
+    </>
+  );
+}
+
+/** A rear view, whose tires touch the road 26 below the origin. */
+function CarRear() {
+  const bodyCorners: Point[] = [
+    [-35, 15],
+    [-35, -9],
+    [-23, -29],
+    [23, -29],
+    [35, -9],
+    [35, 15],
+  ];
+  return (
+    <>
+      <Path d="M-24 12V20M24 12V20" color="muted" strokeWidth={11} />
+      <Polygon points={bodyCorners} cornerRadius={6} fill="brand" />
+      <Path
+        d="M-25 -11L-18 -23H18L25 -11ZM-30 0H-19V5H-30ZM19 0H30V5H19Z"
+        fill="onBrand"
+        opacity={0.4}
+      />
     </>
   );
 }
@@ -64,13 +85,15 @@ export const circularMotionDiagrams: Scenes = {
       const releasePhase = 0.8;
       return (
         <>
-          <CircularPath at={center} radius={radius} />
+          <Circle at={center} radius={radius} strokeWidth={1.5} opacity={0.6} />
+          <Dot at={center} color="muted" />
           <Animate>
             {(phase) => {
               const turnCount = phase / releasePhase;
               const angle = 90 - 360 * Math.min(turnCount, 1);
               const stringEnd = movePoint(center, radius, angle);
-              const at = movePoint(stringEnd, 2 * Math.PI * radius * Math.max(turnCount - 1, 0), 0);
+              const flightDistance = 2 * Math.PI * radius * Math.max(turnCount - 1, 0);
+              const at = movePoint(stringEnd, flightDistance, 0);
               const fade = getProgress(phase, releasePhase, releasePhase + 0.03);
               return (
                 <Group opacity={getLoopOpacity(phase)}>
@@ -211,26 +234,16 @@ export const circularMotionDiagrams: Scenes = {
     animation: { duration: 7, staticPhase: 0.125 },
     draw: () => (
       <>
-        {[1, 2].map((speed) => (
-          <Group key={speed} at={[speed === 1 ? 90 : 252, 116]}>
+        {SPEED_CASES.map(({ x, speedRatio, speedLabel, forceLabel }) => (
+          <Group key={x} at={[x, 116]}>
             <Circle at={[0, 0]} radius={66} strokeWidth={1.5} fill="canvas" color="outline" />
-            <Label
-              at={[0, 102]}
-              text={speed === 1 ? 'Speed $v$' : 'Speed $2v$'}
-              color="teal"
-              size={15}
-            />
-            <Label
-              at={[0, 126]}
-              text={speed === 1 ? 'Force $F$' : 'Force $4F$'}
-              color="blue"
-              size={15}
-            />
+            <Label at={[0, 102]} text={speedLabel} color="teal" size={15} />
+            <Label at={[0, 126]} text={forceLabel} color="blue" size={15} />
             <Animate>
               {(phase) => (
-                <Group angle={360 * speed * phase}>
-                  <Arrow from={[66, 0]} length={29 * speed} angle={90} color="teal" />
-                  <Arrow from={[57, 0]} length={14 * speed ** 2} angle={180} color="blue" />
+                <Group angle={360 * speedRatio * phase}>
+                  <Arrow from={[66, 0]} length={29 * speedRatio} angle={90} color="teal" />
+                  <Arrow from={[57, 0]} length={14 * speedRatio ** 2} angle={180} color="blue" />
                   <Dot at={[66, 0]} radius={9} color="link" />
                 </Group>
               )}
@@ -301,27 +314,10 @@ export const circularMotionDiagrams: Scenes = {
       const corner = movePoint(center, weightLength, 90);
       return (
         <>
-          <Polygon points={[foot, top, [top[0], foot[1]]]} fill="canvas" color="outline" />
+          <Incline foot={foot} top={top} />
           <AngleArc at={foot} angles={[0, bankAngle]} radius={54} label="$\theta$" />
           <Group at={center} angle={bankAngle}>
-            <Path d="M-24 12V20M24 12V20" color="muted" strokeWidth={11} />
-            <Polygon
-              points={[
-                [-35, 15],
-                [-35, -9],
-                [-23, -29],
-                [23, -29],
-                [35, -9],
-                [35, 15],
-              ]}
-              cornerRadius={6}
-              fill="brand"
-            />
-            <Path
-              d="M-25 -11L-18 -23H18L25 -11ZM-30 0H-19V5H-30ZM19 0H30V5H19Z"
-              fill="onBrand"
-              opacity={0.4}
-            />
+            <CarRear />
           </Group>
           <Line from={center} to={corner} color="muted" dash="dotted" />
           <Arrow
@@ -385,22 +381,7 @@ export const circularMotionDiagrams: Scenes = {
           labelAt={0.7}
           labelGap={11}
         />
-        <Dots
-          points={[
-            [168, 71],
-            [182, 71],
-          ]}
-          radius={5.5}
-        />
-        <Block at={[175, 55]} width={58} height={22} />
-        <Dots
-          points={[
-            [158, 43],
-            [192, 43],
-          ]}
-          radius={5}
-          color="foreground"
-        />
+        <CoasterCar at={[175, 36]} angle={180} scale={1.6} />
         <CrossMark at={[175, 178]} />
         <Label at={[175, 204]} text="No third force" color="foreground" />
       </>

@@ -7,8 +7,8 @@ import {
   createPlot,
   Dimension,
   Dot,
+  getEasedProgress,
   getLoopOpacity,
-  getPingPong,
   getProgress,
   Ground,
   Group,
@@ -25,8 +25,18 @@ import {
   Rect,
   type Scenes,
 } from '@/components/diagrams/kit';
+import { SURFACE_GRAVITY } from '@/domain/labs/gravity';
 
-const GRAVITY = 9.81;
+import { getFallWithDrag } from '../shared/getFallWithDrag';
+
+/** In m/s². */
+const CAR_ACCELERATION = 3;
+const CAR_DECELERATION = 6;
+/** In seconds. The braking scene runs in real time. */
+const BRAKING_SCENE_DURATION = 5.5;
+/** A skydiver's, in m/s. */
+const TERMINAL_SPEED = 55;
+
 /** The graphed motion, in plot units. */
 const INITIAL_VELOCITY = 2;
 const DURATION = 4;
@@ -59,12 +69,12 @@ function VelocityGraph({ plot }: { plot: Plot }) {
   );
 }
 
-/** A car that brakes from `speed`, in m/s, at 6 m/s². Distances are measured at its front bumper. */
+/** A car that brakes from `speed`, in m/s. Distances are measured at its front bumper. */
 function BrakingLane({ roadY, speed }: { roadY: number; speed: number }) {
-  const deceleration = 6;
-  const stopTime = speed / deceleration;
-  const getDisplacement = (time: number) => speed * time - (deceleration * time ** 2) / 2;
-  const getBumper = (time: number): Point => [88 + 4.9 * getDisplacement(time), roadY];
+  const lengthPerMeter = 4.9;
+  const stopTime = speed / CAR_DECELERATION;
+  const getDisplacement = (time: number) => speed * time - (CAR_DECELERATION * time ** 2) / 2;
+  const getBumper = (time: number): Point => [88 + lengthPerMeter * getDisplacement(time), roadY];
   return (
     <>
       <Label
@@ -85,13 +95,13 @@ function BrakingLane({ roadY, speed }: { roadY: number; speed: number }) {
       <Car at={movePoint(getBumper(0), -36, 0)} opacity={0.2} />
       <Animate>
         {(phase) => {
-          const time = Math.min(5.5 * phase, stopTime);
+          const time = Math.min(BRAKING_SCENE_DURATION * phase, stopTime);
           return (
             <Group at={getBumper(time)} opacity={getLoopOpacity(phase)}>
               <Car at={[-36, 0]} />
               <Arrow
                 from={[-40, -43]}
-                length={4 * (speed - deceleration * time)}
+                length={4 * (speed - CAR_DECELERATION * time)}
                 angle={0}
                 color="teal"
               />
@@ -125,7 +135,7 @@ export const constantAccelerationDiagrams: Scenes = {
                     <Arrow from={[x + 31, -11]} length={21 * time} angle={0} color="teal" />
                     <Label
                       at={[x + 33, -29]}
-                      text={`${3 * snapshotTime} m/s`}
+                      text={`${CAR_ACCELERATION * snapshotTime} m/s`}
                       side="right"
                       gap={0}
                       color="teal"
@@ -148,6 +158,7 @@ export const constantAccelerationDiagrams: Scenes = {
       const plot = createVelocityPlot();
       return (
         <>
+          <Label at={plot.toCanvas(0.5, INITIAL_VELOCITY)} text="1 s" side="below" />
           {[1, 2, 3, 4].map((time) => {
             const corner = plot.toCanvas(time, getVelocity(time - 1));
             return (
@@ -156,11 +167,6 @@ export const constantAccelerationDiagrams: Scenes = {
                   from={plot.toCanvas(time - 1, getVelocity(time - 1))}
                   to={corner}
                   dash="dotted"
-                />
-                <Label
-                  at={plot.toCanvas(time - 0.5, getVelocity(time - 1))}
-                  text={time === 1 ? '1 s' : ''}
-                  side="below"
                 />
                 <Arrow
                   from={corner}
@@ -257,7 +263,7 @@ export const constantAccelerationDiagrams: Scenes = {
             {(phase) => (
               <Group
                 pivot={midpoint}
-                angle={-180 * getPingPong(getProgress(phase, 0.15, 0.65) / 2)}
+                angle={-180 * getEasedProgress(phase, 0.15, 0.65)}
                 opacity={getLoopOpacity(phase)}
               >
                 <Polygon points={triangle} tint="link" color="link" />
@@ -276,7 +282,7 @@ export const constantAccelerationDiagrams: Scenes = {
   braking: {
     description:
       'Two cars brake equally hard. The one that starts at 24 meters per second needs 48 meters to stop, and the one at half that speed needs only 12.',
-    animation: { duration: 5.5, staticPhase: 0.8 },
+    animation: { duration: BRAKING_SCENE_DURATION, staticPhase: 0.8 },
     draw: () => (
       <>
         <BrakingLane roadY={92} speed={24} />
@@ -292,6 +298,7 @@ export const constantAccelerationDiagrams: Scenes = {
     draw: () => {
       const plot = createPlot({ x: [0, 1], y: [-1, 1], left: 150, bottom: 236 });
       const getUpwardVelocity = (time: number) => 1 - 2 * time;
+      const getHeightFraction = (time: number) => 4 * time * (1 - time);
       return (
         <>
           <Line from={[66, 44]} to={[66, 200]} dash="dotted" strokeWidth={1.5} />
@@ -308,7 +315,7 @@ export const constantAccelerationDiagrams: Scenes = {
           />
           <Animate>
             {(phase) => {
-              const y = 196 - 608 * phase * (1 - phase);
+              const y = 196 - 152 * getHeightFraction(phase);
               return (
                 <Group opacity={getLoopOpacity(phase)}>
                   <Arrow
@@ -340,7 +347,6 @@ export const constantAccelerationDiagrams: Scenes = {
     description:
       'A skydiver’s real speed follows the straight line of constant acceleration for about two seconds, then bends away and levels off near 55 meters per second.',
     draw: () => {
-      const terminalSpeed = 55;
       const plot = createPlot({ x: [0, 14], y: [0, 90], bottom: 212 });
       return (
         <>
@@ -349,22 +355,22 @@ export const constantAccelerationDiagrams: Scenes = {
             xLabel="Time (s)"
             yLabel="Speed (m/s)"
             xTicks={[2, 6, 10, 14]}
-            yTicks={[20, 55, 80]}
+            yTicks={[20, TERMINAL_SPEED, 80]}
           />
           <Line
-            from={plot.toCanvas(0, terminalSpeed)}
-            to={plot.toCanvas(14, terminalSpeed)}
+            from={plot.toCanvas(0, TERMINAL_SPEED)}
+            to={plot.toCanvas(14, TERMINAL_SPEED)}
             dash="dotted"
             strokeWidth={1.5}
           />
           <PlotCurve
             plot={plot}
-            getY={(time) => terminalSpeed * Math.tanh((GRAVITY * time) / terminalSpeed)}
+            getY={(time) => getFallWithDrag(time, TERMINAL_SPEED).speed}
             color="teal"
           />
           <PlotCurve
             plot={plot}
-            getY={(time) => GRAVITY * time}
+            getY={(time) => SURFACE_GRAVITY.earth * time}
             color="yellow"
             dash="dashed"
             strokeWidth={2}

@@ -6,19 +6,18 @@ import {
   Bulb,
   createGrid,
   createPlot,
+  createRange,
   Dimension,
   Dot,
   Dots,
   Ellipse,
   Flow,
-  getOscillation,
   getPoseAlong,
   getProgress,
   Group,
   interpolateNumber,
   Label,
   Meter,
-  movePoint,
   Path,
   PlotArea,
   PlotCurve,
@@ -34,22 +33,59 @@ import {
   wrapPhase,
 } from '@/components/diagrams/kit';
 
+import { createRectangularLoop } from '../shared/createRectangularLoop';
+import { vibratePoints } from '../shared/vibratePoints';
+
+/** In volts. */
 const CAR_EMF = 12;
+/** In ohms. */
 const CAR_INTERNAL_RESISTANCE = 0.02;
+/** In amperes. */
+const STARTER_CURRENT = 150;
+
+/** In volts. */
+const DIVIDER_VOLTAGE = 12;
+/** Of each resistor and of the lamp, in ohms. */
+const DIVIDER_RESISTANCE = 10;
+
+/** `current` is in amperes. */
+const JUNCTION_BRANCHES = [
+  { y: 68, current: 2, color: 'yellow' },
+  { y: 202, current: 1, color: 'link' },
+] as const;
+const JUNCTION_CURRENT = 3;
+
+const EXAMPLE_CURRENT_ARROWS = [
+  { from: [150, 230], to: [96, 230], label: '1.5 A', labelSide: 'below' },
+  { from: [190, 178], to: [190, 214], label: '1.0 A', labelSide: 'right' },
+  { from: [280, 187], to: [280, 205], label: '0.5 A', labelSide: 'right' },
+] as const;
+
+/** `crossingCount` is the number of times that the electron crosses the metal in one loop. */
+const LATTICES = [
+  {
+    top: 44,
+    label: 'Cool: few collisions',
+    color: 'blue',
+    amplitude: 1.5,
+    collisionCount: 5,
+    crossingCount: 2,
+  },
+  {
+    top: 166,
+    label: 'Hot: many collisions',
+    color: 'coral',
+    amplitude: 5,
+    collisionCount: 17,
+    crossingCount: 1,
+  },
+] as const;
 
 const getTerminalVoltage = (current: number) => CAR_EMF - current * CAR_INTERNAL_RESISTANCE;
 
-function WireSample({
-  y,
-  length,
-  radius,
-  label,
-}: {
-  y: number;
-  length: number;
-  radius: number;
-  label: string;
-}) {
+type WireSampleProps = { y: number; length: number; radius: number; label: string };
+
+function WireSample({ y, length, radius, label }: WireSampleProps) {
   return (
     <Group at={[84, y]}>
       <Ellipse at={[0, 0]} radiusX={0.45 * radius} radiusY={radius} fill="brand" />
@@ -60,68 +96,53 @@ function WireSample({
   );
 }
 
-function Divider({ x, hasLoad }: { x: number; hasLoad: boolean }) {
-  const lowerResistance = hasLoad ? 5 : 10;
-  const fraction = lowerResistance / (10 + lowerResistance);
-  const splitY = interpolateNumber(224, 48, fraction);
+function VoltageDivider({ x, hasLoad }: { x: number; hasLoad: boolean }) {
+  const lowerResistance = hasLoad ? DIVIDER_RESISTANCE / 2 : DIVIDER_RESISTANCE;
+  const lowerVoltage = (DIVIDER_VOLTAGE * lowerResistance) / (DIVIDER_RESISTANCE + lowerResistance);
+  const upperVoltage = DIVIDER_VOLTAGE - lowerVoltage;
+  const splitY = interpolateNumber(224, 48, lowerVoltage / DIVIDER_VOLTAGE);
+  const label = `${DIVIDER_RESISTANCE} Ω`;
   return (
     <Group at={[x, 0]}>
       <Rect from={[-54, 48]} to={[-22, splitY - 1]} tint="coral" />
       <Rect from={[-54, splitY + 1]} to={[-22, 224]} tint="yellow" />
-      <Label
-        at={[-38, (48 + splitY) / 2]}
-        text={`${Math.round(12 * (1 - fraction))} V`}
-        color="coral"
-      />
-      <Label
-        at={[-38, (224 + splitY) / 2]}
-        text={`${Math.round(12 * fraction)} V`}
-        color="yellow"
-      />
-      <Resistor from={[0, 48]} to={[0, 136]} color="coral" label="10 Ω" labelSide="right" />
-      <Resistor from={[0, 136]} to={[0, 224]} color="yellow" label="10 Ω" labelSide="right" />
+      <Label at={[-38, (48 + splitY) / 2]} text={`${upperVoltage} V`} color="coral" />
+      <Label at={[-38, (224 + splitY) / 2]} text={`${lowerVoltage} V`} color="yellow" />
+      <Resistor from={[0, 48]} to={[0, 136]} color="coral" label={label} labelSide="right" />
+      <Resistor from={[0, 136]} to={[0, 224]} color="yellow" label={label} labelSide="right" />
       {hasLoad && <Path d="M0 136H74M0 224H74" strokeWidth={2.5} />}
       {hasLoad && <Bulb from={[74, 136]} to={[74, 224]} brightness={0.35} />}
-      <Dots points={createGrid([0, 48], [0, 224], 2, 3)} radius={4} color="foreground" />
-      <Label at={[0, 30]} text="12 V" color="link" />
+      <Dots points={createGrid([0, 48], [0, 224], 1, 3)} radius={4} color="foreground" />
+      <Label at={[0, 30]} text={`${DIVIDER_VOLTAGE} V`} color="link" />
       <Label at={[0, 243]} text="0 V" color="link" />
     </Group>
   );
 }
 
-function Lattice({ top, isHot }: { top: number; isHot: boolean }) {
-  const color = isHot ? 'coral' : 'blue';
+function Lattice({
+  top,
+  label,
+  color,
+  amplitude,
+  collisionCount,
+  crossingCount,
+}: (typeof LATTICES)[number]) {
   const ions = createGrid([44, top + 16], [306, top + 68], 9, 3);
-  const collisionCount = isHot ? 17 : 5;
-  const path = scatterPoints([-9, top + 12], [9, top + 72], collisionCount, 4).map(
-    ([x, y], index): Point => [x + 42 + (266 * index) / (collisionCount - 1), y],
+  const collisionXs = createRange(42, 308, collisionCount);
+  const electronPath = scatterPoints([-9, top + 12], [9, top + 72], collisionCount, 4).map(
+    ([offsetX, y], index): Point => [collisionXs[index] + offsetX, y],
   );
   return (
     <>
-      <Label
-        at={[20, top - 14]}
-        side="right"
-        text={isHot ? 'Hot: many collisions' : 'Cool: few collisions'}
-        color={color}
-      />
+      <Label at={[20, top - 14]} side="right" text={label} color={color} />
       <Rect from={[22, top]} to={[328, top + 84]} cornerRadius={12} fill="canvas" />
-      <Polyline points={path} color="teal" strokeWidth={1.5} />
+      <Polyline points={electronPath} color="teal" strokeWidth={1.5} />
       <Animate>
         {(phase) => (
           <>
-            <Dots
-              points={ions.map((ion, index) =>
-                movePoint(
-                  ion,
-                  (isHot ? 5 : 1.5) * getOscillation(phase + 0.37 * index, 8),
-                  137 * index,
-                ),
-              )}
-              radius={6}
-              color={color}
-            />
+            <Dots points={vibratePoints(ions, amplitude, phase)} radius={6} color={color} />
             <Dot
-              at={getPoseAlong(path, wrapPhase((isHot ? 1 : 2) * phase)).at}
+              at={getPoseAlong(electronPath, wrapPhase(crossingCount * phase)).at}
               color="teal"
               radius={5}
             />
@@ -151,19 +172,13 @@ export const dcCircuitsDiagrams: Scenes = {
                 <Bulb from={[180, 64]} to={[180, 220]} brightness={isCranking ? 0.35 : 1} />
                 <Label
                   at={[180, 242]}
-                  text={`Headlight: ${getTerminalVoltage(isCranking ? 150 : 0)} V`}
+                  text={`Headlight: ${getTerminalVoltage(isCranking ? STARTER_CURRENT : 0)} V`}
                   color="yellow"
                   size={14}
                 />
                 {isCranking && (
                   <Flow
-                    points={[
-                      [50, 64],
-                      [300, 64],
-                      [300, 220],
-                      [50, 220],
-                      [50, 64],
-                    ]}
+                    points={createRectangularLoop([50, 64], [300, 220])}
                     gaps={[
                       [50, 142],
                       [240, 64],
@@ -172,7 +187,14 @@ export const dcCircuitsDiagrams: Scenes = {
                     shift={14 * phase}
                   />
                 )}
-                {isCranking && <Arrow from={[76, 42]} to={[140, 42]} color="teal" label="150 A" />}
+                {isCranking && (
+                  <Arrow
+                    from={[76, 42]}
+                    to={[140, 42]}
+                    color="teal"
+                    label={`${STARTER_CURRENT} A`}
+                  />
+                )}
               </>
             );
           }}
@@ -205,11 +227,11 @@ export const dcCircuitsDiagrams: Scenes = {
                     [x, 135],
                     [x + 70, 135],
                   ]}
-                  shift={6 * phase}
+                  shift={2 * JUNCTION_CURRENT * phase}
                   radius={4.5}
                 />
               ))}
-              {[68, 202].map((y, index) => (
+              {JUNCTION_BRANCHES.map(({ y, current, color }) => (
                 <Flow
                   key={y}
                   points={[
@@ -219,8 +241,8 @@ export const dcCircuitsDiagrams: Scenes = {
                     [260, 135],
                   ]}
                   gaps={[[175, y]]}
-                  shift={(index === 0 ? 4 : 2) * phase}
-                  color={index === 0 ? 'yellow' : 'link'}
+                  shift={2 * current * phase}
+                  color={color}
                   radius={4.5}
                 />
               ))}
@@ -252,15 +274,10 @@ export const dcCircuitsDiagrams: Scenes = {
         top: 36,
         bottom: 150,
       });
+      // The potential changes only across the x range of the battery and of each resistor.
       const getPotential = (x: number) =>
         3 * getProgress(x, 68, 82) - getProgress(x, 144, 186) - 2 * getProgress(x, 239, 281);
-      const loop: Point[] = [
-        [24, 196],
-        [326, 196],
-        [326, 242],
-        [24, 242],
-        [24, 196],
-      ];
+      const loop = createRectangularLoop([24, 196], [326, 242]);
       return (
         <>
           <PlotArea plot={plot} getY={getPotential} color="blue" sampleCount={152} />
@@ -293,9 +310,10 @@ export const dcCircuitsDiagrams: Scenes = {
           <Animate>
             {(phase) => {
               const [x, y] = getPoseAlong(loop, phase).at;
+              const isOnReturnWire = y > 197;
               return (
                 <Dots
-                  points={[[x, y], plot.toCanvas(x, y > 197 ? 0 : getPotential(x))]}
+                  points={[[x, y], plot.toCanvas(x, isOnReturnWire ? 0 : getPotential(x))]}
                   radius={6}
                   color="teal"
                 />
@@ -312,6 +330,7 @@ export const dcCircuitsDiagrams: Scenes = {
       'A battery is drawn as an emf in series with a small resistor. Its terminal voltage falls along a straight line from 12 volts at no current to 9 volts at 150 amperes.',
     draw: () => {
       const plot = createPlot({ x: [0, 250], y: [0, 12.5] });
+      const crankingVoltage = getTerminalVoltage(STARTER_CURRENT);
       return (
         <>
           <PlotArea plot={plot} getY={() => CAR_EMF} getBaseY={getTerminalVoltage} color="coral" />
@@ -319,12 +338,12 @@ export const dcCircuitsDiagrams: Scenes = {
             plot={plot}
             xLabel="Current (A)"
             yLabel="Terminal voltage (V)"
-            xTicks={[0, 150]}
-            yTicks={[9, 12]}
+            xTicks={[0, STARTER_CURRENT]}
+            yTicks={[crankingVoltage, CAR_EMF]}
           />
           <PlotCurve plot={plot} getY={() => CAR_EMF} dash="dashed" strokeWidth={2} />
           <PlotCurve plot={plot} getY={getTerminalVoltage} color="yellow" />
-          <PlotPoint plot={plot} x={150} y={getTerminalVoltage(150)} hasGuides />
+          <PlotPoint plot={plot} x={STARTER_CURRENT} y={crankingVoltage} hasGuides />
           <Label at={plot.toCanvas(200, 10.4)} text="Lost: $Ir$" color="coral" />
           <Label at={plot.toCanvas(240, 12)} side="above" text="$\mathcal{E}$" color="link" />
           <Rect from={[74, 126]} to={[186, 198]} cornerRadius={10} fill="canvas" color="outline" />
@@ -373,30 +392,9 @@ export const dcCircuitsDiagrams: Scenes = {
         <Resistor from={[190, 56]} to={[190, 230]} label="6 Ω" labelSide="left" />
         <Resistor from={[280, 56]} to={[280, 230]} label="12 Ω" labelSide="left" />
         <Path d="M50 84V56M200 56H280M50 210V230H280" strokeWidth={2.5} />
-        <Arrow
-          from={[150, 230]}
-          to={[96, 230]}
-          color="teal"
-          label="1.5 A"
-          labelAt={0.5}
-          labelSide="below"
-        />
-        <Arrow
-          from={[190, 178]}
-          to={[190, 214]}
-          color="teal"
-          label="1.0 A"
-          labelAt={0.5}
-          labelSide="right"
-        />
-        <Arrow
-          from={[280, 187]}
-          to={[280, 205]}
-          color="teal"
-          label="0.5 A"
-          labelAt={0.5}
-          labelSide="right"
-        />
+        {EXAMPLE_CURRENT_ARROWS.map((arrow) => (
+          <Arrow key={arrow.label} {...arrow} color="teal" labelAt={0.5} />
+        ))}
         <Dots
           points={[
             [190, 56],
@@ -414,8 +412,8 @@ export const dcCircuitsDiagrams: Scenes = {
       'Two equal resistors split 12 volts into 6 and 6. With a lamp across the lower resistor, the split becomes 8 and 4.',
     draw: () => (
       <>
-        <Divider x={74} hasLoad={false} />
-        <Divider x={236} hasLoad />
+        <VoltageDivider x={74} hasLoad={false} />
+        <VoltageDivider x={236} hasLoad />
       </>
     ),
   },
@@ -424,11 +422,6 @@ export const dcCircuitsDiagrams: Scenes = {
     description:
       'An electron crosses a cool metal with few collisions. In a hot metal the ions shake widely, and the electron zigzags and takes longer.',
     animation: { duration: 6, staticPhase: 0.35 },
-    draw: () => (
-      <>
-        <Lattice top={44} isHot={false} />
-        <Lattice top={166} isHot />
-      </>
-    ),
+    draw: () => LATTICES.map((lattice) => <Lattice key={lattice.label} {...lattice} />),
   },
 };

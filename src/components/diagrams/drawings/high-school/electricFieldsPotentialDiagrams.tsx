@@ -31,7 +31,6 @@ import {
   PlotPoint,
   type Point,
   Polyline,
-  Ray,
   Rect,
   samplePoints,
   scaleVector,
@@ -39,8 +38,22 @@ import {
   sinDegrees,
 } from '@/components/diagrams/kit';
 
+import { UniformField } from '../shared/UniformField';
+
 const PLATE_LEFT = 56;
 const PLATE_RIGHT = 280;
+/** In volts. */
+const PLATE_VOLTAGE = 200;
+
+/** `potential` is in volts. */
+const EQUIPOTENTIALS = [
+  { potential: 100, labelY: 240 },
+  { potential: 200, labelY: 205 },
+  { potential: 300, labelY: 157 },
+];
+
+/** The acceleration at a radius of 1, in canvas units per time step squared. */
+const REPULSION_STRENGTH = 48;
 
 /** The canvas y of the potential surface at `radius`; its height is proportional to 1/radius. */
 const getSurfaceY = (radius: number) => 242 - 3600 / radius;
@@ -50,7 +63,7 @@ function integrateRepulsion(startRadius: number, stepCount: number): number[] {
   const radii = [startRadius];
   let speed = 0;
   for (let index = 0; index < stepCount; index++) {
-    speed += 48 / radii[index] ** 2;
+    speed += REPULSION_STRENGTH / radii[index] ** 2;
     radii.push(radii[index] + speed);
   }
   return radii;
@@ -103,22 +116,19 @@ export const electricFieldsPotentialDiagrams: Scenes = {
           <Animate>
             {(phase) => {
               const distance = 1 + getPingPong(phase);
-              const [left, right] = [-1, 1].map((side): Point => [175 + side * 50 * distance, 78]);
+              const left: Point = [175 - 50 * distance, 78];
+              const right: Point = [175 + 50 * distance, 78];
+              const length = 84 / distance ** 2;
               return (
                 <>
                   <Dimension from={left} to={right} offset={32} label="$r$" color="link" />
                   <Arrow
                     from={movePoint(left, 18, 180)}
-                    length={84 / distance ** 2}
+                    length={length}
                     angle={180}
                     color="yellow"
                   />
-                  <Arrow
-                    from={movePoint(right, 18, 0)}
-                    length={84 / distance ** 2}
-                    angle={0}
-                    color="yellow"
-                  />
+                  <Arrow from={movePoint(right, 18, 0)} length={length} angle={0} color="yellow" />
                   <Charge at={left} sign="+" radius={17} />
                   <Charge at={right} sign="+" radius={17} />
                   <PlotPoint plot={plot} x={distance} y={distance ** -2} color="link" />
@@ -138,6 +148,7 @@ export const electricFieldsPotentialDiagrams: Scenes = {
     draw: () => {
       const positive: Point = [115, 135];
       const negative: Point = [235, 135];
+      const lengthPerFieldUnit = 125000;
       const field = createChargeField([
         { at: positive, strength: 1 },
         { at: negative, strength: -1 },
@@ -169,7 +180,7 @@ export const electricFieldsPotentialDiagrams: Scenes = {
                 <>
                   <Arrow
                     from={at}
-                    to={addVectors(at, scaleVector(field(at), 125000))}
+                    to={addVectors(at, scaleVector(field(at), lengthPerFieldUnit))}
                     color="yellow"
                     strokeWidth={3.5}
                   />
@@ -188,7 +199,8 @@ export const electricFieldsPotentialDiagrams: Scenes = {
       'The potential around a positive charge is drawn as a steep peak with a wide skirt. A small positive charge released on it speeds up as it slides away.',
     animation: { duration: 4, staticPhase: 0.42 },
     draw: () => {
-      const radii = integrateRepulsion(26, 100);
+      const stepCount = 100;
+      const radii = integrateRepulsion(26, stepCount);
       return (
         <>
           {createRange(1, 7, 7).map((level) => {
@@ -224,7 +236,7 @@ export const electricFieldsPotentialDiagrams: Scenes = {
           />
           <Animate>
             {(phase) => {
-              const radius = radii[Math.round(100 * phase)];
+              const radius = radii[Math.round(stepCount * phase)];
               return (
                 <Charge
                   at={[181 + radius, getSurfaceY(radius) - 6]}
@@ -253,27 +265,24 @@ export const electricFieldsPotentialDiagrams: Scenes = {
       const [start, end] = [100, 300].map((potential) =>
         movePoint(center, getRadius(potential), 180),
       );
-      const detour = samplePoints(
-        (fraction) =>
-          movePoint(
-            center,
-            interpolateNumber(getRadius(100), getRadius(300), fraction),
-            180 - 150 * sinDegrees(180 * fraction),
-          ),
-        [0, 1],
-        81,
+      const detour = samplePoints((fraction) =>
+        movePoint(
+          center,
+          interpolateNumber(getRadius(100), getRadius(300), fraction),
+          180 - 150 * sinDegrees(180 * fraction),
+        ),
       );
       return (
         <>
-          {[100, 200, 300].map((potential) => (
+          {EQUIPOTENTIALS.map(({ potential }) => (
             <Group key={potential}>
               <Circle at={center} radius={getRadius(potential)} tint="blue" opacity={0.5} />
               <Circle at={center} radius={getRadius(potential)} color="blue" strokeWidth={1.4} />
             </Group>
           ))}
-          <Label at={[175, 240]} text="100 V" color="blue" />
-          <Label at={[175, 205]} text="200 V" color="blue" />
-          <Label at={[175, 157]} text="300 V" color="blue" />
+          {EQUIPOTENTIALS.map(({ potential, labelY }) => (
+            <Label key={potential} at={[175, labelY]} text={`${potential} V`} color="blue" />
+          ))}
           <Charge at={center} sign="+" />
           {[[start, end], detour].map((points, index) => (
             <Group key={index}>
@@ -303,25 +312,21 @@ export const electricFieldsPotentialDiagrams: Scenes = {
       'Evenly spaced field lines cross from a positive plate to a negative one. Dashed lines mark the potential falling from 200 volts to zero in equal steps.',
     draw: () => {
       const ys = createRange(72, 192, 5);
+      const potentials = createRange(0, PLATE_VOLTAGE, 5);
       return (
         <>
-          {createRange(PLATE_LEFT + 10, PLATE_RIGHT - 10, 5).map((x, index) => (
+          {createRange(PLATE_LEFT + 10, PLATE_RIGHT - 10, potentials.length).map((x, index) => (
             <Group key={x}>
               <Line from={[x, 50]} to={[x, 206]} color="blue" dash="dashed" strokeWidth={1.3} />
-              <Label at={[x, 36]} text={`${50 * index} V`} color="blue" />
+              <Label at={[x, 36]} text={`${potentials[index]} V`} color="blue" />
             </Group>
           ))}
-          {ys.map((y) => (
-            <Ray
-              key={y}
-              points={[
-                [PLATE_RIGHT - 10, y],
-                [PLATE_LEFT + 10, y],
-              ]}
-              color="link"
-              arrowsAt={[0.375, 0.875]}
-            />
-          ))}
+          <UniformField
+            from={[PLATE_RIGHT - 10, 72]}
+            to={[PLATE_LEFT + 10, 192]}
+            lineCount={ys.length}
+            arrowsAt={[0.375, 0.875]}
+          />
           <Plate x={PLATE_LEFT} sign="-" ys={ys} />
           <Plate x={PLATE_RIGHT} sign="+" ys={ys} />
           <Label at={[142, 117]} text="$E$" color="link" />
@@ -363,7 +368,7 @@ export const electricFieldsPotentialDiagrams: Scenes = {
             />
           ))}
           <Label at={[PLATE_LEFT, 38]} text="0 V" color="blue" size={15} />
-          <Label at={[PLATE_RIGHT, 38]} text="200 V" color="blue" size={15} />
+          <Label at={[PLATE_RIGHT, 38]} text={`${PLATE_VOLTAGE} V`} color="blue" size={15} />
           <Dots points={createRange(0, 1, 8).map(getPosition)} color="muted" radius={2.5} />
           <Animate>
             {(phase) => (
@@ -424,6 +429,8 @@ export const electricFieldsPotentialDiagrams: Scenes = {
       const source: Point = [84, 135];
       const center: Point = [220, 135];
       const radius = 58;
+      const nearSideAngles = [152, 180, 208];
+      const farSideAngles = [-55, 0, 55];
       // Two image charges make the surface an equipotential with no net charge.
       const ratio = radius / getDistance(source, center);
       const field = createChargeField([
@@ -436,13 +443,13 @@ export const electricFieldsPotentialDiagrams: Scenes = {
           <FieldLines field={field} starts={createRing(source, 15, 15)} arrowsAt={[0.4]} />
           <FieldLines
             field={field}
-            starts={[-55, 0, 55].map((angle) => movePoint(center, radius, angle))}
+            starts={farSideAngles.map((angle) => movePoint(center, radius, angle))}
           />
           <Circle at={center} radius={radius} fill="canvas" color="outline" />
-          {[152, 180, 208].map((angle) => (
+          {nearSideAngles.map((angle) => (
             <Charge key={angle} at={movePoint(center, radius - 10, angle)} sign="-" radius={7} />
           ))}
-          {[-55, 0, 55].map((angle) => (
+          {farSideAngles.map((angle) => (
             <Charge key={angle} at={movePoint(center, radius - 10, angle)} sign="+" radius={7} />
           ))}
           <Charge at={source} sign="+" radius={16} />

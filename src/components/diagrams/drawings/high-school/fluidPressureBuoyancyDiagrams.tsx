@@ -15,27 +15,52 @@ import {
   Group,
   Label,
   Line,
-  Lines,
   movePoint,
+  Path,
   type Point,
   Polygon,
   Rect,
   type Scenes,
   Sector,
 } from '@/components/diagrams/kit';
+import { SURFACE_GRAVITY } from '@/domain/labs/gravity';
 
 const FLOOR_Y = 252;
+const DEEP_TANK_SURFACE_Y = 30;
+
+const BEACH_BALL_FILLS = ['coral', 'onBrand', 'brand', 'onBrand', 'teal', 'onBrand'] as const;
+
+/** `angle` is the direction of the outward normal. */
+const TOP_AND_SIDE_FACES = [
+  { angle: 90, color: 'link' },
+  { angle: 0, color: 'muted' },
+  { angle: 180, color: 'muted' },
+] as const;
+const BOTTOM_FACE = { angle: 270, color: 'blue' } as const;
+
+/** In newtons. */
+const ROCK_WEIGHT = 49;
+const ROCK_BUOYANCY = 19.6;
+
+const LENGTH_PER_NEWTON = 1.9;
+
+/** `density` is in kg/L, so it is also the submerged fraction of a block that floats. */
+const FLOATING_BLOCKS = [
+  { name: 'Cork', density: 0.24, x: 77 },
+  { name: 'Pine', density: 0.5, x: 175 },
+  { name: 'Ice', density: 0.92, x: 273 },
+];
+
+/** `mass` is in kg, and each block displaces 1 kg of water. */
+const SUBMERGED_BLOCKS = [
+  { name: 'Pine', mass: 0.5, x: 96 },
+  { name: 'Aluminum', mass: 2.7, x: 240 },
+];
+
+type TankProps = { surfaceY: number; right?: number; rimHeight?: number };
 
 /** The water is fainter than a filled Container's, so that labels on it keep their contrast. */
-function Tank({
-  surfaceY,
-  right = 330,
-  rimHeight = 12,
-}: {
-  surfaceY: number;
-  right?: number;
-  rimHeight?: number;
-}) {
+function Tank({ surfaceY, right = 330, rimHeight = 12 }: TankProps) {
   return (
     <>
       <Rect
@@ -51,30 +76,43 @@ function Tank({
   );
 }
 
-/** Each arrow's length is proportional to the depth of its tip below y = 30. */
-function PressedBlock({ at: [x, y], isSealed = false }: { at: Point; isSealed?: boolean }) {
-  const faces = [
-    { angle: 90, color: 'link' },
-    { angle: 0, color: 'muted' },
-    { angle: 180, color: 'muted' },
-    { angle: 270, color: 'blue' },
-  ] as const;
+/** Each arrow's length is proportional to the depth of its tip below DEEP_TANK_SURFACE_Y. */
+function PressedBlock({ at, isSealed = false }: { at: Point; isSealed?: boolean }) {
+  const wetFaces = isSealed ? TOP_AND_SIDE_FACES : [...TOP_AND_SIDE_FACES, BOTTOM_FACE];
   return (
     <>
-      <Block at={[x, y]} width={76} height={76} />
-      {faces.slice(0, isSealed ? 3 : 4).flatMap(({ angle, color }) =>
+      <Block at={at} width={76} height={76} />
+      {wetFaces.flatMap(({ angle, color }) =>
         [-26, 0, 26].map((offset) => {
-          const tip = movePoint(movePoint([x, y], 40, angle), offset, angle + 90);
+          const tip = movePoint(movePoint(at, 40, angle), offset, angle + 90);
           return (
             <Arrow
               key={`${angle}/${offset}`}
-              from={movePoint(tip, 0.31 * (tip[1] - 30), angle)}
+              from={movePoint(tip, 0.31 * (tip[1] - DEEP_TANK_SURFACE_Y), angle)}
               to={tip}
               color={color}
             />
           );
         }),
       )}
+    </>
+  );
+}
+
+function BeachBall({ radius }: { radius: number }) {
+  return (
+    <>
+      {BEACH_BALL_FILLS.map((fill, index) => (
+        <Sector
+          key={index}
+          at={[0, 0]}
+          radius={radius}
+          angles={[60 * index + 15, 60 * index + 75]}
+          fill={fill}
+        />
+      ))}
+      <Circle at={[0, 0]} radius={radius} color="outline" strokeWidth={1.5} />
+      <Dot at={[0, 0]} radius={7} color="onBrand" />
     </>
   );
 }
@@ -96,19 +134,7 @@ export const fluidPressureBuoyancyDiagrams: Scenes = {
             const force = 76 * depthFraction ** 2 * (3 - 2 * depthFraction);
             return (
               <Group at={[160, y]}>
-                {(['coral', 'onBrand', 'brand', 'onBrand', 'teal', 'onBrand'] as const).map(
-                  (fill, index) => (
-                    <Sector
-                      key={index}
-                      at={[0, 0]}
-                      radius={radius}
-                      angles={[60 * index + 15, 60 * index + 75]}
-                      fill={fill}
-                    />
-                  ),
-                )}
-                <Circle at={[0, 0]} radius={radius} color="outline" strokeWidth={1.5} />
-                <Dot at={[0, 0]} radius={7} color="onBrand" />
+                <BeachBall radius={radius} />
                 <Arrow from={[0, -radius - force]} to={[0, -radius]} color="link" />
                 <Label at={[-8, -radius - force - 12]} text="Your push" side="left" color="link" />
                 <Arrow from={[58, radius]} length={force} angle={90} color="blue" />
@@ -184,7 +210,7 @@ export const fluidPressureBuoyancyDiagrams: Scenes = {
     animation: { duration: 6, staticPhase: 0.45 },
     draw: () => (
       <>
-        <Tank surfaceY={30} />
+        <Tank surfaceY={DEEP_TANK_SURFACE_Y} />
         <Animate>
           {(phase) => {
             const y = 108 + 46 * getPingPong(phase);
@@ -253,20 +279,7 @@ export const fluidPressureBuoyancyDiagrams: Scenes = {
             );
           }}
         </Animate>
-        <Lines
-          lines={[
-            [
-              [20, 120],
-              [20, 96],
-            ],
-            [
-              [184, 120],
-              [228, 130],
-            ],
-          ]}
-          color="muted"
-          strokeWidth={2.5}
-        />
+        <Path d="M20 120V96M184 120L228 130" color="muted" strokeWidth={2.5} />
         <Container from={[243, 172]} to={[317, FLOOR_Y]} level={0} />
         <Label at={[270, 98]} text="Displaced water" color="teal" />
       </>
@@ -296,7 +309,7 @@ export const fluidPressureBuoyancyDiagrams: Scenes = {
         <Label at={[176, 132]} text="2.0 L" color="onBrand" />
         <Arrow
           from={[175, 110]}
-          length={1.9 * 29.4}
+          length={LENGTH_PER_NEWTON * (ROCK_WEIGHT - ROCK_BUOYANCY)}
           angle={90}
           color="teal"
           label="Rope 29 N"
@@ -306,7 +319,7 @@ export const fluidPressureBuoyancyDiagrams: Scenes = {
         />
         <Arrow
           from={[204, 116]}
-          length={1.9 * 19.6}
+          length={LENGTH_PER_NEWTON * ROCK_BUOYANCY}
           angle={90}
           color="blue"
           label="Water 20 N"
@@ -316,7 +329,7 @@ export const fluidPressureBuoyancyDiagrams: Scenes = {
         />
         <Arrow
           from={[175, 148]}
-          length={1.9 * 49}
+          length={LENGTH_PER_NEWTON * ROCK_WEIGHT}
           angle={-90}
           color="coral"
           label="Weight 49 N"
@@ -334,23 +347,24 @@ export const fluidPressureBuoyancyDiagrams: Scenes = {
     draw: () => (
       <>
         <Tank surfaceY={122} />
-        {[
-          { name: 'Cork', fraction: 0.24 },
-          { name: 'Pine', fraction: 0.5 },
-          { name: 'Ice', fraction: 0.92 },
-        ].map(({ name, fraction }, index) => (
-          <Group key={name} at={[77 + 98 * index, 122]}>
-            <Rect from={[-36, 84 * (fraction - 1)]} to={[36, 0]} fill="brand" cornerRadius={0} />
-            <Rect from={[-36, 0]} to={[36, 84 * fraction]} fill="teal" cornerRadius={0} />
-            <Label at={[0, 84 * (fraction - 1)]} text={name} side="above" color="foreground" />
-            <Label
-              at={[0, 84 * fraction + 3]}
-              text={`${Math.round(100 * fraction)}% under`}
-              side="below"
-              color="foreground"
-            />
-          </Group>
-        ))}
+        {FLOATING_BLOCKS.map(({ name, density, x }) => {
+          const height = 84;
+          const bottom = height * density;
+          const top = bottom - height;
+          return (
+            <Group key={name} at={[x, 122]}>
+              <Rect from={[-36, top]} to={[36, 0]} fill="brand" cornerRadius={0} />
+              <Rect from={[-36, 0]} to={[36, bottom]} fill="teal" cornerRadius={0} />
+              <Label at={[0, top]} text={name} side="above" color="foreground" />
+              <Label
+                at={[0, bottom + 3]}
+                text={`${Math.round(100 * density)}% under`}
+                side="below"
+                color="foreground"
+              />
+            </Group>
+          );
+        })}
       </>
     ),
   },
@@ -361,10 +375,7 @@ export const fluidPressureBuoyancyDiagrams: Scenes = {
     draw: () => (
       <>
         <Tank surfaceY={28} />
-        {[
-          { name: 'Pine', density: 0.5, x: 96 },
-          { name: 'Aluminum', density: 2.7, x: 240 },
-        ].map(({ name, density, x }) => (
+        {SUBMERGED_BLOCKS.map(({ name, mass, x }) => (
           <Group key={name} at={[x, 112]}>
             <Block at={[0, 0]} width={88} height={56} label={name} />
             <Arrow
@@ -379,10 +390,10 @@ export const fluidPressureBuoyancyDiagrams: Scenes = {
             />
             <Arrow
               from={[0, 28]}
-              length={38 * density}
+              length={38 * mass}
               angle={-90}
               color="coral"
-              label={`${(9.81 * density).toFixed(1)} N`}
+              label={`${(mass * SURFACE_GRAVITY.earth).toFixed(1)} N`}
               labelAt={0.8}
               labelSide="right"
               labelGap={12}
@@ -398,7 +409,7 @@ export const fluidPressureBuoyancyDiagrams: Scenes = {
       'A block is sealed to the floor of a tank. Water presses on its top and sides, but nothing presses up from underneath.',
     draw: () => (
       <>
-        <Tank surfaceY={30} />
+        <Tank surfaceY={DEEP_TANK_SURFACE_Y} />
         <PressedBlock at={[175, 211]} isSealed />
         <Line from={[135, 250]} to={[215, 250]} color="yellow" strokeWidth={6} />
         <Label at={[175, 232]} text="Sealed" color="onBrand" />

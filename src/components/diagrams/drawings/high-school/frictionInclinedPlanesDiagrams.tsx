@@ -22,14 +22,16 @@ import {
   PlotCurve,
   PlotPoint,
   type Point,
-  Polygon,
   Polyline,
   Rect,
   type Scenes,
   sinDegrees,
 } from '@/components/diagrams/kit';
 
+import { Incline } from '../shared/Incline';
+
 const FOOT: Point = [28, 238];
+/** In degrees. */
 const SLOPE = 30;
 const KINETIC_COEFFICIENT = 0.3;
 /** Within a scene, all force arrows share one scale. */
@@ -42,10 +44,9 @@ const getBlockCenter = (distance: number, slope = SLOPE) =>
 const CENTER = getBlockCenter(196);
 
 function Ramp() {
-  const top = movePoint(FOOT, 340, SLOPE);
   return (
     <>
-      <Polygon points={[FOOT, top, [top[0], FOOT[1]]]} fill="canvas" color="outline" />
+      <Incline foot={FOOT} top={movePoint(FOOT, 340, SLOPE)} />
       <AngleArc at={FOOT} angles={[0, SLOPE]} radius={46} label="$\theta$" />
     </>
   );

@@ -6,9 +6,7 @@ import {
   Axes,
   Ball,
   Circle,
-  cosDegrees,
   createPlot,
-  createRange,
   createRing,
   Dimension,
   Dot,
@@ -20,7 +18,6 @@ import {
   Line,
   Lines,
   movePoint,
-  Path,
   Person,
   Planet,
   PlotCurve,
@@ -28,36 +25,35 @@ import {
   Polygon,
   Polyline,
   Rect,
+  rotatePoint,
   sampleArc,
   samplePoints,
-  scaleVector,
   type Scenes,
   toDegrees,
 } from '@/components/diagrams/kit';
 
+import { InverseSquareBeam } from '../shared/InverseSquareBeam';
+import { getOrbitPoint } from '../shared/keplerOrbit';
+import { Satellite } from '../shared/Satellite';
+
 const CENTER: Point = [175, 135];
-/** The altitude of the space station, in Earth radii. */
-const STATION_ALTITUDE = 400 / 6371;
+/** In km. */
+const EARTH_RADIUS = 6371;
+const STATION_ALTITUDE = 400;
 
-function Satellite({ at, scale }: { at: Point; scale?: number }) {
-  return (
-    <Group at={at} scale={scale}>
-      <Path d="M-18 -5H-7V5H-18ZM7 -5H18V5H7ZM-7 -1H7V1H-7Z" fill="link" />
-      <Rect from={[-4.5, -6]} to={[4.5, 6]} cornerRadius={2} fill="foreground" />
-    </Group>
-  );
-}
-
-/** The elliptical arc from a horizontal launch at `speedRatio` times the circular speed down to the surface. */
+/**
+ * The elliptical arc down to the surface from a horizontal launch above CENTER, at `speedRatio`
+ * times the circular speed. The launch is at the apoapsis, so the periapsis lies below CENTER.
+ */
 function sampleFall(launchRadius: number, surfaceRadius: number, speedRatio: number) {
   const eccentricity = 1 - speedRatio ** 2;
   const semiLatusRectum = launchRadius * speedRatio ** 2;
-  const impactAngle = toDegrees(Math.acos((1 - semiLatusRectum / surfaceRadius) / eccentricity));
-  return samplePoints(
-    (angle) =>
-      movePoint(CENTER, semiLatusRectum / (1 - eccentricity * cosDegrees(angle)), 90 - angle),
-    [0, impactAngle],
+  const impactAnomaly = toDegrees(Math.acos((semiLatusRectum / surfaceRadius - 1) / eccentricity));
+  const points = samplePoints(
+    (anomaly) => getOrbitPoint({ semiLatusRectum, eccentricity }, anomaly),
+    [180, impactAnomaly],
   );
+  return points.map((point) => addVectors(CENTER, rotatePoint(point, -90)));
 }
 
 export const gravitationDiagrams: Scenes = {
@@ -66,7 +62,8 @@ export const gravitationDiagrams: Scenes = {
       'Balls are thrown sideways from a very tall tower on Earth. Each faster one lands farther around the globe, and the fastest falls all the way around without landing.',
     animation: { duration: 7, staticPhase: 0.82 },
     draw: () => {
-      const [earthRadius, launchRadius] = [68, 110];
+      const earthRadius = 68;
+      const launchRadius = 110;
       return (
         <>
           <Circle at={CENTER} radius={launchRadius} color="teal" />
@@ -147,48 +144,15 @@ export const gravitationDiagrams: Scenes = {
   spreading: {
     description:
       'Lines spread out from Earth. They pass through one tile at distance r, four tiles at twice the distance and nine at three times, where the force is a quarter and a ninth as strong.',
-    draw: () => {
-      const source: Point = [36, 128];
-      /** An oblique projection of a square at `distance`; `across` and `up` run from -1 to 1. */
-      const projectPoint = (distance: number, across: number, up: number) =>
-        addVectors(source, scaleVector([84 + 13 * across, -6 * across - 21 * up], distance));
-      const getCorners = (distance: number) =>
-        [
-          [-1, -1],
-          [1, -1],
-          [1, 1],
-          [-1, 1],
-        ].map(([across, up]) => projectPoint(distance, across, up));
-      return (
-        <>
-          <Lines lines={getCorners(3).map((corner) => [source, corner])} strokeWidth={1.2} />
-          <Planet at={source} radius={18} />
-          {[1, 2, 3].map((distance) => {
-            const [x] = projectPoint(distance, 0, 0);
-            const gridLines = createRange(-1, 1, distance + 1).flatMap((offset) => [
-              [projectPoint(distance, offset, -1), projectPoint(distance, offset, 1)],
-              [projectPoint(distance, -1, offset), projectPoint(distance, 1, offset)],
-            ]);
-            return (
-              <Group key={distance}>
-                <Polygon points={getCorners(distance)} fill="coral" opacity={1 / distance ** 2} />
-                <Lines lines={gridLines} color="coral" strokeWidth={1.5} />
-                <Label
-                  at={[x, 28]}
-                  text={distance === 1 ? '$F$' : `$F/${distance ** 2}$`}
-                  color="coral"
-                />
-                <Label
-                  at={[x, 236]}
-                  text={distance === 1 ? '$r$' : `$${distance}r$`}
-                  color="yellow"
-                />
-              </Group>
-            );
-          })}
-        </>
-      );
-    },
+    draw: () => (
+      <InverseSquareBeam
+        source={<Planet at={[0, 0]} radius={18} />}
+        intensitySymbol="F"
+        intensityColor="coral"
+        distanceSymbol="r"
+        distanceColor="yellow"
+      />
+    ),
   },
 
   field: {
@@ -223,11 +187,13 @@ export const gravitationDiagrams: Scenes = {
       <>
         <Planet at={CENTER} radius={26} />
         {[1, 2].map((orbitCount) => {
+          // Kepler's third law, for a period of 1 / orbitCount.
           const radiusRatio = orbitCount ** (-2 / 3);
-          const at: Point = [0, -112 * radiusRatio];
+          const radius = 112 * radiusRatio;
+          const at: Point = [0, -radius];
           return (
             <Group key={orbitCount} at={CENTER}>
-              <Circle at={[0, 0]} radius={-at[1]} strokeWidth={1.5} opacity={0.7} />
+              <Circle at={[0, 0]} radius={radius} strokeWidth={1.5} opacity={0.7} />
               <Animate>
                 {(phase) => (
                   <Group angle={orbitCount * (360 * phase + 100) - 180}>
@@ -260,7 +226,7 @@ export const gravitationDiagrams: Scenes = {
     draw: () => {
       const center: Point = [128, 146];
       const earthRadius = 98;
-      const orbitRadius = earthRadius * (1 + STATION_ALTITUDE);
+      const orbitRadius = earthRadius * (1 + STATION_ALTITUDE / EARTH_RADIUS);
       const station = movePoint(center, orbitRadius, 90);
       const surface = movePoint(center, earthRadius, 90);
       return (
@@ -275,8 +241,20 @@ export const gravitationDiagrams: Scenes = {
             dash="dotted"
             strokeWidth={1.2}
           />
-          <Dimension from={center} to={surface} offset={-126} color="blue" label="6371 km" />
-          <Dimension from={surface} to={station} offset={-126} color="yellow" label="400 km" />
+          <Dimension
+            from={center}
+            to={surface}
+            offset={-126}
+            color="blue"
+            label={`${EARTH_RADIUS} km`}
+          />
+          <Dimension
+            from={surface}
+            to={station}
+            offset={-126}
+            color="yellow"
+            label={`${STATION_ALTITUDE} km`}
+          />
           <Dot at={center} color="scrim" />
           <Arrow
             from={station}

@@ -1,10 +1,10 @@
 import {
-  addVectors,
   Animate,
   Axes,
   Block,
   Callout,
   Circle,
+  type ColorToken,
   Container,
   createGrid,
   createPlot,
@@ -15,7 +15,6 @@ import {
   Dots,
   Flame,
   getLoopOpacity,
-  getOscillation,
   getPingPong,
   getProgress,
   Group,
@@ -25,41 +24,75 @@ import {
   Lines,
   Path,
   type Plot,
-  PlotArea,
   PlotCurve,
   PlotPoint,
   type Point,
   Polygon,
   Rect,
-  scatterPoints,
   type Scenes,
   Sun,
   Thermometer,
 } from '@/components/diagrams/kit';
 
-/** Displaces each point by up to `amplitude`, with a different phase offset for each index. */
-function vibratePoints(points: Point[], amplitude: number, phase: number): Point[] {
-  return points.map(([x, y], index) => [
-    x + amplitude * getOscillation(phase + 0.137 * index ** 2, 4),
-    y + amplitude * getOscillation(phase + 0.291 * index ** 2, 5),
-  ]);
+import { jitterPoints } from '../shared/jitterPoints';
+import { vibratePoints } from '../shared/vibratePoints';
+
+/** The heat added, in kJ, and the temperature, in °C. */
+type ThermalState = readonly [heat: number, temperature: number];
+
+/** For 1 kg, from ice to steam. */
+const WATER_STATES: ThermalState[] = [
+  [0, -40],
+  [84, 0],
+  [418, 0],
+  [837, 100],
+  [3097, 100],
+  [3177, 140],
+];
+
+/** For 0.5 kg, from snow to water. */
+const SNOW_STATES: ThermalState[] = [
+  [0, -20],
+  [21, 0],
+  [188, 0],
+  [230, 20],
+];
+
+/** In °C. */
+const MAX_DENSITY_TEMPERATURE = 3.98;
+
+const CRYSTALS = [
+  { name: 'Cold', x: 82, halfWidth: 48, amplitude: 1.5, color: 'blue' },
+  { name: 'Hot', x: 248, halfWidth: 66, amplitude: 6, color: 'coral' },
+] as const;
+
+/** The canvas segments between successive `states`: blue for a phase change, coral for warming. */
+function getHeatingSegments(plot: Plot, states: ThermalState[]) {
+  return states.slice(1).map(([heat, temperature], index) => {
+    const [startHeat, startTemperature] = states[index];
+    const color: ColorToken = temperature === startTemperature ? 'blue' : 'coral';
+    return {
+      from: plot.toCanvas(startHeat, startTemperature),
+      to: plot.toCanvas(heat, temperature),
+      color,
+    };
+  });
 }
 
-/** Each of `states` is [heat in kJ, temperature in °C]. */
-function HeatingCurve({ plot, states }: { plot: Plot; states: Point[] }) {
-  return (
-    <>
-      {states.slice(1).map((state, index) => (
-        <Line
-          key={index}
-          from={plot.toCanvas(...states[index])}
-          to={plot.toCanvas(...state)}
-          color={state[1] === states[index][1] ? 'blue' : 'coral'}
-          strokeWidth={3.5}
-        />
-      ))}
-    </>
-  );
+function HeatingCurve({ plot, states }: { plot: Plot; states: ThermalState[] }) {
+  return getHeatingSegments(plot, states).map((segment, index) => (
+    <Line key={index} {...segment} strokeWidth={3.5} />
+  ));
+}
+
+/** Staggered rows of five that fill from the bottom right, with random offsets. */
+function createLiquidSites(count: number): Point[] {
+  const sites = Array.from({ length: count }, (_, index): Point => {
+    const row = Math.floor(index / 5);
+    const column = index % 5;
+    return [240 - 19 * column - 8 * (row % 2), 196 - 17 * row];
+  });
+  return jitterPoints(sites, [3, 3]);
 }
 
 /** Moves the origin of `plot` to its bottom left corner, so the x axis clears the 0 °C plateau. */
@@ -68,9 +101,10 @@ const moveOriginToCorner = (plot: Plot): Plot => ({
   origin: [plot.box.left, plot.box.bottom],
 });
 
-/** Volume above the minimum in mL per 1000 kg, for `temperature` from 0 to 10 °C. */
+/** A cubic fit to the volume above the minimum, in mL per 1000 kg of water, from 0 to 10 °C. */
 const getExcessVolume = (temperature: number) =>
-  7.96 * (temperature - 3.98) ** 2 - 0.08 * (temperature - 3.98) ** 3;
+  7.96 * (temperature - MAX_DENSITY_TEMPERATURE) ** 2 -
+  0.08 * (temperature - MAX_DENSITY_TEMPERATURE) ** 3;
 
 export const heatExpansionPhaseChangeDiagrams: Scenes = {
   bridge: {
@@ -125,12 +159,7 @@ export const heatExpansionPhaseChangeDiagrams: Scenes = {
     animation: { duration: 4, staticPhase: 0.2 },
     draw: () => (
       <>
-        {(
-          [
-            { name: 'Cold', x: 82, halfWidth: 48, amplitude: 1.5, color: 'blue' },
-            { name: 'Hot', x: 248, halfWidth: 66, amplitude: 6, color: 'coral' },
-          ] as const
-        ).map(({ name, x, halfWidth, amplitude, color }) => (
+        {CRYSTALS.map(({ name, x, halfWidth, amplitude, color }) => (
           <Group key={name} at={[x, 122]}>
             <Animate>
               {(phase) => {
@@ -199,12 +228,7 @@ export const heatExpansionPhaseChangeDiagrams: Scenes = {
     animation: { duration: 8, staticPhase: 0.32 },
     draw: () => {
       const crystal = createGrid([46, 88], [134, 198], 5, 6);
-      const liquid = scatterPoints([-3, -3], [3, 3], 30, 4).map((offset, index) =>
-        addVectors(offset, [
-          240 - 19 * (index % 5) - 8 * (Math.floor(index / 5) % 2),
-          196 - 17 * Math.floor(index / 5),
-        ]),
-      );
+      const liquid = createLiquidSites(crystal.length);
       return (
         <>
           <Container from={[28, 40]} to={[256, 212]} level={0} />
@@ -262,17 +286,7 @@ export const heatExpansionPhaseChangeDiagrams: Scenes = {
             xTicks={[1000, 2000, 3000]}
             yTicks={[-40, 0, 100]}
           />
-          <HeatingCurve
-            plot={plot}
-            states={[
-              [0, -40],
-              [84, 0],
-              [418, 0],
-              [837, 100],
-              [3097, 100],
-              [3177, 140],
-            ]}
-          />
+          <HeatingCurve plot={plot} states={WATER_STATES} />
           <Label
             at={plot.toCanvas(130, -16)}
             text="Melting: 334 kJ"
@@ -294,26 +308,13 @@ export const heatExpansionPhaseChangeDiagrams: Scenes = {
       const plot = moveOriginToCorner(createPlot({ x: [0, 230], y: [-20, 20] }));
       return (
         <>
-          <Rect
-            from={plot.toCanvas(21, 0)}
-            to={plot.toCanvas(188, -20)}
-            tint="blue"
-            cornerRadius={0}
-          />
-          <PlotArea
-            plot={plot}
-            getY={(heat) => (heat - 21) / 1.05}
-            getBaseY={() => -20}
-            range={[0, 21]}
-            color="coral"
-          />
-          <PlotArea
-            plot={plot}
-            getY={(heat) => (heat - 188) / 2.1}
-            getBaseY={() => -20}
-            range={[188, 230]}
-            color="coral"
-          />
+          {getHeatingSegments(plot, SNOW_STATES).map(({ from, to, color }, index) => (
+            <Polygon
+              key={index}
+              points={[from, to, [to[0], plot.box.bottom], [from[0], plot.box.bottom]]}
+              tint={color}
+            />
+          ))}
           <Axes
             plot={plot}
             xLabel="Heat added (kJ)"
@@ -321,15 +322,7 @@ export const heatExpansionPhaseChangeDiagrams: Scenes = {
             xTicks={[21, 188, 230]}
             yTicks={[-20, 0, 20]}
           />
-          <HeatingCurve
-            plot={plot}
-            states={[
-              [0, -20],
-              [21, 0],
-              [188, 0],
-              [230, 20],
-            ]}
-          />
+          <HeatingCurve plot={plot} states={SNOW_STATES} />
           <Label at={plot.toCanvas(105, -10)} text="Melting: 167 kJ" color="foreground" />
           {[-12, 8, 24].map((angle, index) => (
             <Block

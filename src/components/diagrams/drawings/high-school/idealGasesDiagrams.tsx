@@ -18,7 +18,6 @@ import {
   interpolatePoint,
   Label,
   Line,
-  Lines,
   Particles,
   Path,
   PlotArea,
@@ -32,12 +31,38 @@ import {
 import { GasCylinder, PISTON_THICKNESS } from '../shared/GasCylinder';
 import { PressureGauge } from '../shared/PressureGauge';
 
-/** Reduced van der Waals coexistence values at 0.9 times the critical temperature. */
+/** In °C, rounded as in the lesson. */
+const ABSOLUTE_ZERO = -273;
+
+const TANKS = [
+  { x: 94, amountRatio: 1, amountLabel: '$n$', pressureLabel: '$P$' },
+  { x: 256, amountRatio: 2, amountLabel: '$2n$', pressureLabel: '$2P$' },
+];
+
+const THERMOMETERS = [
+  { celsius: 20, y: 104, color: 'blue' },
+  { celsius: 40, y: 180, color: 'coral' },
+] as const;
+
+/** `pressure` is in kPa and `temperature` in K. */
+type AirState = { pressure: number; temperature: number };
+
+const GROUND_AIR: AirState = { pressure: 100, temperature: 290 };
+const STRATOSPHERE_AIR: AirState = { pressure: 10, temperature: 217 };
+
+/** The van der Waals isotherm is in reduced units: each quantity over its critical value. */
+const REDUCED_TEMPERATURE = 0.9;
+/** The coexistence values at REDUCED_TEMPERATURE. */
 const SATURATION = { pressure: 0.647, liquidVolume: 0.6034, vaporVolume: 2.349 };
+
+const toKelvin = (celsius: number) => celsius - ABSOLUTE_ZERO;
+
+const getIdealPressure = (volume: number) => (8 * REDUCED_TEMPERATURE) / (3 * volume);
 
 function getRealPressure(volume: number): number {
   const isCondensing = volume > SATURATION.liquidVolume && volume < SATURATION.vaporVolume;
-  return isCondensing ? SATURATION.pressure : 7.2 / (3 * volume - 1) - 3 / volume ** 2;
+  if (isCondensing) return SATURATION.pressure;
+  return (8 * REDUCED_TEMPERATURE) / (3 * volume - 1) - 3 / volume ** 2;
 }
 
 /**
@@ -50,7 +75,14 @@ const getAxialPhase = (phase: number, lengthRatio: number) =>
 
 /** `fraction` is the altitude divided by 16 km. */
 function WeatherBalloon({ fraction, opacity }: { fraction: number; opacity: number }) {
-  const volumeRatio = (10 ** fraction * interpolateNumber(290, 217, fraction)) / 290;
+  // Pressure falls exponentially with altitude, and temperature linearly.
+  const pressureRatio = (STRATOSPHERE_AIR.pressure / GROUND_AIR.pressure) ** fraction;
+  const temperatureRatio = interpolateNumber(
+    1,
+    STRATOSPHERE_AIR.temperature / GROUND_AIR.temperature,
+    fraction,
+  );
+  const volumeRatio = temperatureRatio / pressureRatio;
   const radius = 25 * Math.cbrt(volumeRatio);
   return (
     <Group at={interpolatePoint([128, 194], [264, 72], fraction)} opacity={opacity}>
@@ -61,20 +93,13 @@ function WeatherBalloon({ fraction, opacity }: { fraction: number; opacity: numb
   );
 }
 
-function GasState({ at: [x, y], values }: { at: Point; values: [string, string, string] }) {
+function GasState({ at, volumeLabel, air }: { at: Point; volumeLabel: string; air: AirState }) {
   return (
-    <>
-      {(['link', 'yellow', 'coral'] as const).map((color, index) => (
-        <Label
-          key={color}
-          at={[x, y + 18 * index]}
-          text={values[index]}
-          side="right"
-          color={color}
-          size={14}
-        />
-      ))}
-    </>
+    <Group at={at}>
+      <Label at={[0, 0]} text={volumeLabel} side="right" color="link" size={14} />
+      <Label at={[0, 18]} text={`${air.pressure} kPa`} side="right" color="yellow" size={14} />
+      <Label at={[0, 36]} text={`${air.temperature} K`} side="right" color="coral" size={14} />
+    </Group>
   );
 }
 
@@ -98,20 +123,7 @@ export const idealGasesDiagrams: Scenes = {
                 phase={phase}
                 axialPhase={2 * getAxialPhase(phase, 100 / 176)}
               />
-              <Lines
-                lines={[
-                  [
-                    [rodX, 135],
-                    [rodX + 114, 135],
-                  ],
-                  [
-                    [rodX + 114, 100],
-                    [rodX + 114, 170],
-                  ],
-                ]}
-                color="brand"
-                strokeWidth={11}
-              />
+              <Path at={[rodX, 135]} d="M0 0H114M114 -35V35" color="brand" strokeWidth={11} />
               <Arrow
                 from={[rodX, 100]}
                 length={8400 / gasLength}
@@ -183,16 +195,16 @@ export const idealGasesDiagrams: Scenes = {
             plot={plot}
             xLabel="Temperature (°C)"
             yLabel="Pressure"
-            xTicks={[-273, -100, 0, 100]}
+            xTicks={[ABSOLUTE_ZERO, -100, 0, 100]}
           />
           {[0.36, 0.66, 1].map((slope) => {
-            const getPressure = (celsius: number) => slope * (celsius + 273);
+            const getPressure = (celsius: number) => slope * toKelvin(celsius);
             return (
               <Group key={slope}>
                 <PlotCurve
                   plot={plot}
                   getY={getPressure}
-                  range={[-273, -40]}
+                  range={[ABSOLUTE_ZERO, -40]}
                   color="yellow"
                   dash="dashed"
                   strokeWidth={1.5}
@@ -209,12 +221,12 @@ export const idealGasesDiagrams: Scenes = {
             );
           })}
           <Callout
-            from={plot.toCanvas(-273, 170)}
-            to={plot.toCanvas(-273, 0)}
+            from={plot.toCanvas(ABSOLUTE_ZERO, 170)}
+            to={plot.toCanvas(ABSOLUTE_ZERO, 0)}
             label="0 K"
             color="coral"
           />
-          <PlotPoint plot={plot} x={-273} y={0} color="coral" />
+          <PlotPoint plot={plot} x={ABSOLUTE_ZERO} y={0} color="coral" />
         </>
       );
     },
@@ -226,13 +238,9 @@ export const idealGasesDiagrams: Scenes = {
     animation: { duration: 6, staticPhase: 0.2 },
     draw: () => (
       <>
-        {['', '2'].map((prefix, index) => (
-          <Group key={index} at={[94 + 162 * index, 82]}>
-            <PressureGauge
-              at={[0, 0]}
-              label={`$${prefix}P$`}
-              needleAngle={210 - 80 * (index + 1)}
-            />
+        {TANKS.map(({ x, amountRatio, amountLabel, pressureLabel }) => (
+          <Group key={x} at={[x, 82]}>
+            <PressureGauge at={[0, 0]} label={pressureLabel} needleAngle={210 - 80 * amountRatio} />
             <Rect
               from={[-70, 0]}
               to={[70, 140]}
@@ -246,14 +254,14 @@ export const idealGasesDiagrams: Scenes = {
                 <Particles
                   from={[-67, 3]}
                   to={[67, 137]}
-                  count={14 * (index + 1)}
+                  count={14 * amountRatio}
                   phase={phase}
                   radius={4}
                   color="teal"
                 />
               )}
             </Animate>
-            <Label at={[0, 160]} text={`$${prefix}n$`} color="teal" />
+            <Label at={[0, 160]} text={amountLabel} color="teal" />
           </Group>
         ))}
       </>
@@ -269,8 +277,8 @@ export const idealGasesDiagrams: Scenes = {
         <Ground from={[20, 248]} to={[330, 248]} />
         <WeatherBalloon fraction={0} opacity={0.4} />
         <WeatherBalloon fraction={1} opacity={0.2} />
-        <GasState at={[22, 180]} values={['3.0 m³', '100 kPa', '290 K']} />
-        <GasState at={[126, 32]} values={['22 m³', '10 kPa', '217 K']} />
+        <GasState at={[22, 180]} volumeLabel="3.0 m³" air={GROUND_AIR} />
+        <GasState at={[126, 32]} volumeLabel="22 m³" air={STRATOSPHERE_AIR} />
         <Dimension from={[264, 158]} to={[264, 242]} label="16 km" labelSide="right" />
         <Animate>
           {(phase) => (
@@ -291,12 +299,7 @@ export const idealGasesDiagrams: Scenes = {
       const getX = (kelvin: number) => 58 + 0.8 * kelvin;
       return (
         <>
-          {(
-            [
-              { celsius: 20, y: 104, color: 'blue' },
-              { celsius: 40, y: 180, color: 'coral' },
-            ] as const
-          ).map(({ celsius, y, color }) => (
+          {THERMOMETERS.map(({ celsius, y, color }) => (
             <Group key={celsius} at={[0, y]}>
               <Path
                 d="M52 -11H320a11 11 0 0 1 0 22H52A18 18 0 1 1 52 -11Z"
@@ -304,10 +307,15 @@ export const idealGasesDiagrams: Scenes = {
                 color="muted"
               />
               <Dot at={[38, 0]} radius={13} color={color} />
-              <Rect from={[38, -6]} to={[getX(celsius + 273), 6]} fill={color} cornerRadius={2} />
+              <Rect
+                from={[38, -6]}
+                to={[getX(toKelvin(celsius)), 6]}
+                fill={color}
+                cornerRadius={2}
+              />
               <Label
                 at={[166, -26]}
-                text={`${celsius} °C = ${celsius + 273} K`}
+                text={`${celsius} °C = ${toKelvin(celsius)} K`}
                 color={color}
                 size={15}
               />
@@ -350,7 +358,7 @@ export const idealGasesDiagrams: Scenes = {
           <Axes plot={plot} xLabel="Volume" yLabel="Pressure" />
           <PlotCurve
             plot={plot}
-            getY={(volume) => 2.4 / volume}
+            getY={getIdealPressure}
             range={[1, 7]}
             color="yellow"
             dash="dashed"

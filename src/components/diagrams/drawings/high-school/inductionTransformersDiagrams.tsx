@@ -37,12 +37,13 @@ import {
   PlotCurve,
   type Point,
   Polyline,
-  Ray,
   Rect,
   type Scenes,
   sinDegrees,
-  toRadians,
+  tanDegrees,
 } from '@/components/diagrams/kit';
+
+import { UniformField } from '../shared/UniformField';
 
 /** A wire loop seen edge on; `angle` is the direction of its normal. */
 function EdgeOnLoop({ at, radius, angle }: { at: Point; radius: number; angle: number }) {
@@ -55,39 +56,44 @@ function EdgeOnLoop({ at, radius, angle }: { at: Point; radius: number; angle: n
   );
 }
 
+const TURN_PITCH = 11;
+
 type WindingProps = { x: number; leadX: number; turnCount: number; color: ColorToken };
 
 function Winding({ x, leadX, turnCount, color }: WindingProps) {
-  const halfHeight = 5.5 * turnCount;
+  const halfHeight = (TURN_PITCH * turnCount) / 2;
   const side = Math.sign(leadX - x);
-  const ys = createRange(130 - halfHeight, 119 + halfHeight, turnCount);
+  const top = 130 - halfHeight;
+  const bottom = 130 + halfHeight;
+  const getTurnPath = (y: number) => `M${x + 20 * side} ${y}q${-20 * side} 7 ${-40 * side} 5`;
+  const turnsPath = createRange(top, bottom - TURN_PITCH, turnCount)
+    .map(getTurnPath)
+    .join('');
+  const leadsPath = `M${x + 20 * side} ${top}H${leadX}M${x + 19 * side} ${bottom}H${leadX}`;
   return (
     <>
-      <Path
-        d={ys.map((y) => `M${x + 20 * side} ${y}q${-20 * side} 7 ${-40 * side} 5`).join('')}
-        color={color}
-        strokeWidth={4}
-      />
-      <Path
-        d={`M${x + 20 * side} ${130 - halfHeight}H${leadX}M${x + 19 * side} ${130 + halfHeight}H${leadX}`}
-        color={color}
-        strokeWidth={2.5}
-      />
+      <Path d={turnsPath} color={color} strokeWidth={4} />
+      <Path d={leadsPath} color={color} strokeWidth={2.5} />
     </>
   );
 }
 
-function CoreSection({
-  left,
-  sheetCount,
-  label,
-}: {
-  left: number;
-  sheetCount: number;
-  label: string;
-}) {
+/** A current loop that runs `inset` inside the edges of a sheet. */
+type Eddy = { inset: number; strokeWidth: number; cornerRadius: number; headSize: number };
+
+const STRONG_EDDIES = [12, 30, 48].map((inset): Eddy => ({
+  inset,
+  strokeWidth: 5 - inset / 16,
+  cornerRadius: 20,
+  headSize: 12,
+}));
+const WEAK_EDDIES: Eddy[] = [{ inset: 7, strokeWidth: 1, cornerRadius: 9, headSize: 6 }];
+
+type CoreSectionProps = { left: number; sheetCount: number; eddies: Eddy[]; label: string };
+
+/** The flux out of the page grows, so the eddies run clockwise. */
+function CoreSection({ left, sheetCount, eddies, label }: CoreSectionProps) {
   const width = 136 / sheetCount;
-  const insets = sheetCount === 1 ? [12, 30, 48] : [7];
   return (
     <Group at={[left, 58]}>
       <Label at={[68, -22]} text={label} color="foreground" size={14} />
@@ -100,21 +106,15 @@ function CoreSection({
             color="outline"
             strokeWidth={1.2}
           />
-          {insets.map((inset) => (
+          {eddies.map(({ inset, headSize, ...loop }) => (
             <Group key={inset}>
               <Rect
                 from={[inset, inset]}
                 to={[width - inset, 146 - inset]}
-                cornerRadius={sheetCount === 1 ? 20 : 9}
                 color="coral"
-                strokeWidth={sheetCount === 1 ? 5 - inset / 16 : 1}
+                {...loop}
               />
-              <Arrowhead
-                at={[inset, 48 + inset / 3]}
-                angle={90}
-                color="coral"
-                size={sheetCount === 1 ? 12 : 6}
-              />
+              <Arrowhead at={[inset, 48 + inset / 3]} angle={90} color="coral" size={headSize} />
             </Group>
           ))}
           <OutOfPage at={[width / 2, 73]} radius={6} color="link" />
@@ -122,6 +122,12 @@ function CoreSection({
       ))}
     </Group>
   );
+}
+
+/** `velocity` runs from -1 to 1, and is positive toward the coil. */
+function describeMagnetMotion(velocity: number): string {
+  if (Math.abs(velocity) < 0.2) return 'Still';
+  return velocity > 0 ? 'Moving in' : 'Moving out';
 }
 
 export const inductionTransformersDiagrams: Scenes = {
@@ -162,9 +168,7 @@ export const inductionTransformersDiagrams: Scenes = {
                   />
                   <Label
                     at={[92, 132]}
-                    text={
-                      Math.abs(velocity) < 0.2 ? 'Still' : velocity > 0 ? 'Moving in' : 'Moving out'
-                    }
+                    text={describeMagnetMotion(velocity)}
                     color="teal"
                     size={15}
                   />
@@ -192,41 +196,40 @@ export const inductionTransformersDiagrams: Scenes = {
     animation: { duration: 7, staticPhase: 0.27 },
     draw: () => {
       const center: Point = [170, 135];
+      const radius = 104;
       const ys = createRange(36, 234, 10);
       return (
         <>
-          {ys.map((y) => (
-            <Ray
-              key={y}
-              points={[
-                [20, y],
-                [308, y],
-              ]}
-              color="link"
-              strokeWidth={1.2}
-              arrowsAt={[0.97]}
-              opacity={0.4}
-            />
-          ))}
+          <UniformField
+            from={[20, 36]}
+            to={[308, 234]}
+            lineCount={ys.length}
+            strokeWidth={1.2}
+            arrowsAt={[0.97]}
+            opacity={0.4}
+          />
           <Label at={[324, 135]} text="$B$" color="link" />
           <Animate>
             {(phase) => {
               const angle = 2 + 86 * getPingPong(phase);
               return (
                 <>
-                  {ys.map((y) => (
-                    <Line
-                      key={y}
-                      from={[20, y]}
-                      to={[
-                        center[0] + clampNumber((y - 135) * Math.tan(toRadians(angle)), -104, 104),
-                        y,
-                      ]}
-                      color="link"
-                      strokeWidth={3}
-                      opacity={getProgress(104 * cosDegrees(angle) - Math.abs(y - 135), 0, 2)}
-                    />
-                  ))}
+                  {ys.map((y) => {
+                    // A field line is highlighted up to the plane of the loop, if it threads the loop.
+                    const offsetY = y - center[1];
+                    const offsetX = clampNumber(offsetY * tanDegrees(angle), -radius, radius);
+                    const clearance = radius * cosDegrees(angle) - Math.abs(offsetY);
+                    return (
+                      <Line
+                        key={y}
+                        from={[20, y]}
+                        to={[center[0] + offsetX, y]}
+                        color="link"
+                        strokeWidth={3}
+                        opacity={getProgress(clearance, 0, 2)}
+                      />
+                    );
+                  })}
                   <AngleArc at={center} angles={[0, angle]} radius={44} color="teal" />
                   {angle > 28 && (
                     <Label
@@ -244,7 +247,7 @@ export const inductionTransformersDiagrams: Scenes = {
                     color="teal"
                     backdrop="panel"
                   />
-                  <EdgeOnLoop at={center} radius={104} angle={angle} />
+                  <EdgeOnLoop at={center} radius={radius} angle={angle} />
                 </>
               );
             }}
@@ -264,24 +267,19 @@ export const inductionTransformersDiagrams: Scenes = {
       );
       return (
         <>
-          {createRange(87, 183, 5).map((y) => (
-            <Ray
-              key={y}
-              points={[
-                [18, y],
-                [122, y],
-              ]}
-              color="link"
-              strokeWidth={1.2}
-              arrowsAt={[0.95]}
-            />
-          ))}
+          <UniformField
+            from={[18, 87]}
+            to={[122, 183]}
+            lineCount={5}
+            strokeWidth={1.2}
+            arrowsAt={[0.95]}
+          />
           <Circle at={[66, 135]} radius={40} dash="dotted" />
           <CurvedArrow at={[66, 135]} radius={68} angles={[60, 120]} color="teal" />
           <Axes plot={fluxPlot} yLabel="Flux" xLabel="$t$" />
           <Axes plot={emfPlot} yLabel="Emf" xLabel="$t$" />
-          <PlotCurve plot={fluxPlot} getY={(angle) => cosDegrees(angle)} />
-          <PlotCurve plot={emfPlot} getY={(angle) => sinDegrees(angle)} color="yellow" />
+          <PlotCurve plot={fluxPlot} getY={cosDegrees} />
+          <PlotCurve plot={emfPlot} getY={sinDegrees} color="yellow" />
           <Animate>
             {(phase) => {
               const angle = 360 * phase;
@@ -455,8 +453,8 @@ export const inductionTransformersDiagrams: Scenes = {
       'Two cores are cut across a growing flux. Strong currents swirl around the solid one. In the one made of thin sheets, only weak, narrow loops fit.',
     draw: () => (
       <>
-        <CoreSection left={24} sheetCount={1} label="Solid iron" />
-        <CoreSection left={190} sheetCount={4} label="Insulated sheets" />
+        <CoreSection left={24} sheetCount={1} eddies={STRONG_EDDIES} label="Solid iron" />
+        <CoreSection left={190} sheetCount={4} eddies={WEAK_EDDIES} label="Insulated sheets" />
         <Label at={[92, 230]} text="Strong eddies" color="coral" />
         <Label at={[258, 230]} text="Weak eddies" color="coral" />
       </>

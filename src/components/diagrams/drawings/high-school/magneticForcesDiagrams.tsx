@@ -15,6 +15,7 @@ import {
   Dimension,
   Dot,
   Dots,
+  getCosineOscillation,
   getLoopOpacity,
   getOscillation,
   getPingPong,
@@ -38,7 +39,16 @@ import {
   subtractVectors,
 } from '@/components/diagrams/kit';
 
+import { UniformField } from '../shared/UniformField';
+
 const CENTER: Point = [175, 135];
+
+const IONS = [
+  { name: 'Proton', massNumber: 1, color: 'coral' },
+  { name: 'Deuteron', massNumber: 2, color: 'yellow' },
+] as const;
+/** In cm. The radius and the period are both proportional to the mass number. */
+const PROTON_ORBIT_RADIUS = 4.2;
 
 type FieldRegionProps = {
   from: Point;
@@ -72,6 +82,54 @@ const getArcPoint = ([x, y]: Point, radius: number, distance: number): Point => 
   y - radius * (1 - Math.cos(distance / radius)),
 ];
 
+/** In the magnetic bottle, B is proportional to 1 + (z / BOTTLE_SCALE)², with z along its axis. */
+const BOTTLE_SCALE = 80;
+const TURNING_POINT_Z = 118;
+const GYRATIONS_PER_BOUNCE = 18;
+
+/** Field lines and the gyration radius both scale as 1/sqrt(B). */
+const getRadiusFactor = (z: number) => 1 / Math.hypot(1, z / BOTTLE_SCALE);
+
+/** The bounce is harmonic, with one round trip per unit of `phase`. The gyration rate follows B. */
+function getTrappedPosition(phase: number): Point {
+  const z = -TURNING_POINT_Z * getCosineOscillation(phase);
+  const rateModulation = TURNING_POINT_Z ** 2 / (2 * BOTTLE_SCALE ** 2 + TURNING_POINT_Z ** 2);
+  const gyrationPhase = phase + (rateModulation * getOscillation(phase, 2)) / (4 * Math.PI);
+  const angle = 360 * GYRATIONS_PER_BOUNCE * gyrationPhase;
+  const radius = 46 * getRadiusFactor(z);
+  return addVectors(CENTER, [z + 0.5 * radius * cosDegrees(angle), radius * sinDegrees(angle)]);
+}
+
+const STROBE_INTERVAL = 1 / 6;
+
+type StrobedPathProps = { getPoint: (time: number) => Point; endTime: number; dotCount: number };
+
+/** A trajectory with a dot at each of its first `dotCount` multiples of STROBE_INTERVAL. */
+function StrobedPath({ getPoint, endTime, dotCount }: StrobedPathProps) {
+  const dots = samplePoints(getPoint, [0, STROBE_INTERVAL * (dotCount - 1)], dotCount);
+  return (
+    <>
+      <PathArrow points={samplePoints(getPoint, [0, endTime], 40)} color="teal" strokeWidth={1.5} />
+      <Dots points={dots} color="teal" radius={4.5} />
+    </>
+  );
+}
+
+/** A side of a motor's loop and its force. The commutator keeps the right side's current outward. */
+function LoopSide({ at }: { at: Point }) {
+  const isOutward = at[0] > CENTER[0];
+  // Separate elements switch at a keyframe, whereas one element would be interpolated.
+  return (
+    <Group at={at}>
+      <Dot at={[0, 0]} radius={13} color="canvas" />
+      {isOutward && <OutOfPage at={[0, 0]} radius={13} color="teal" />}
+      {!isOutward && <IntoPage at={[0, 0]} radius={13} color="teal" />}
+      {isOutward && <Arrow from={[0, -15]} to={[0, -58]} color="yellow" />}
+      {!isOutward && <Arrow from={[0, 15]} to={[0, 58]} color="yellow" />}
+    </Group>
+  );
+}
+
 export const magneticForcesDiagrams: Scenes = {
   deflection: {
     description:
@@ -79,19 +137,15 @@ export const magneticForcesDiagrams: Scenes = {
     animation: { duration: 3.5, staticPhase: 0.75 },
     draw: () => {
       const start: Point = [30, 135];
+      const pathLength = 222;
+      const radius = 300;
+      const getPositivePosition = (time: number) => getArcPoint(start, radius, pathLength * time);
+      const getNegativePosition = (time: number) => getArcPoint(start, -radius, pathLength * time);
       return (
         <>
           <FieldRegion from={[18, 18]} to={[252, 252]} columnCount={4} rowCount={4} />
-          <Curve
-            getPoint={(distance) => getArcPoint(start, 300, distance)}
-            range={[0, 222]}
-            color="coral"
-          />
-          <Curve
-            getPoint={(distance) => getArcPoint(start, -300, distance)}
-            range={[0, 222]}
-            color="blue"
-          />
+          <Curve getPoint={getPositivePosition} color="coral" />
+          <Curve getPoint={getNegativePosition} color="blue" />
           <Line from={start} to={[252, 135]} color="muted" dash="dashed" />
           <Label at={[260, 56]} side="right" text="Positive" color="coral" />
           <Label at={[260, 135]} side="right" text="Neutral" />
@@ -99,9 +153,9 @@ export const magneticForcesDiagrams: Scenes = {
           <Animate>
             {(phase) => (
               <Group opacity={getLoopOpacity(phase)}>
-                <Dot at={movePoint(start, 222 * phase, 0)} radius={9} color="muted" />
-                <Charge at={getArcPoint(start, 300, 222 * phase)} sign="+" />
-                <Charge at={getArcPoint(start, -300, 222 * phase)} sign="-" />
+                <Dot at={movePoint(start, pathLength * phase, 0)} radius={9} color="muted" />
+                <Charge at={getPositivePosition(phase)} sign="+" />
+                <Charge at={getNegativePosition(phase)} sign="-" />
               </Group>
             )}
           </Animate>
@@ -132,7 +186,6 @@ export const magneticForcesDiagrams: Scenes = {
             />
           ))}
           <Label at={[248, 224]} text="$B$" color="link" />
-
           <Rect from={[286, 64]} to={[320, 204]} fill="canvas" />
           <Label at={[303, 222]} text="Force" color="yellow" />
           <Animate>
@@ -239,7 +292,6 @@ export const magneticForcesDiagrams: Scenes = {
       <>
         <FieldRegion from={[18, 16]} to={[332, 254]} columnCount={6} rowCount={4} opacity={0.3} />
         <Circle at={CENTER} radius={88} color="muted" dash="dashed" strokeWidth={1.5} />
-
         <Animate>
           {(phase) => (
             <Group at={CENTER} angle={360 * phase}>
@@ -272,12 +324,7 @@ export const magneticForcesDiagrams: Scenes = {
         <FieldRegion from={[18, 22]} to={[332, 196]} columnCount={6} rowCount={3} opacity={0.45} />
         <Path d="M18 198H292M316 198H332" strokeWidth={5} />
         <Arrow from={[304, 250]} to={[304, 206]} color="teal" label="$v$" labelAt={0.4} />
-        {(
-          [
-            { name: 'Proton', massNumber: 1, color: 'coral' },
-            { name: 'Deuteron', massNumber: 2, color: 'yellow' },
-          ] as const
-        ).map(({ name, massNumber, color }) => {
+        {IONS.map(({ name, massNumber, color }) => {
           const radius = 62 * massNumber;
           const center: Point = [304 - radius, 196];
           return (
@@ -286,7 +333,7 @@ export const magneticForcesDiagrams: Scenes = {
               <Label at={[304 - 2 * radius, 222]} text={name} color={color} />
               <Label
                 at={[304 - 2 * radius, 242]}
-                text={`$r$ = ${4.2 * massNumber} cm`}
+                text={`$r$ = ${PROTON_ORBIT_RADIUS * massNumber} cm`}
                 color={color}
               />
               <Animate>
@@ -313,18 +360,13 @@ export const magneticForcesDiagrams: Scenes = {
     animation: { duration: 6, staticPhase: 0.06 },
     draw: () => (
       <>
-        {createRange(75, 195, 4).map((y) => (
-          <Ray
-            key={y}
-            points={[
-              [64, y],
-              [286, y],
-            ]}
-            color="link"
-            strokeWidth={1.3}
-            arrowsAt={[0.1, 0.9]}
-          />
-        ))}
+        <UniformField
+          from={[64, 75]}
+          to={[286, 195]}
+          lineCount={4}
+          strokeWidth={1.3}
+          arrowsAt={[0.1, 0.9]}
+        />
         <Rect from={[18, 56]} to={[64, 214]} cornerRadius={8} fill="coral" />
         <Rect from={[286, 56]} to={[332, 214]} cornerRadius={8} fill="blue" />
         <Label at={[41, 135]} text="N" color="canvas" size={20} />
@@ -339,18 +381,9 @@ export const magneticForcesDiagrams: Scenes = {
             return (
               <>
                 <Polyline points={sides} color="muted" strokeWidth={5} />
-                {sides.map((at, index) => {
-                  const isOutward = at[0] > CENTER[0];
-                  return (
-                    <Group key={index} at={at}>
-                      <Dot at={[0, 0]} radius={13} color="canvas" />
-                      {isOutward && <OutOfPage at={[0, 0]} radius={13} color="teal" />}
-                      {!isOutward && <IntoPage at={[0, 0]} radius={13} color="teal" />}
-                      {isOutward && <Arrow from={[0, -15]} to={[0, -58]} color="yellow" />}
-                      {!isOutward && <Arrow from={[0, 15]} to={[0, 58]} color="yellow" />}
-                    </Group>
-                  );
-                })}
+                {sides.map((at, index) => (
+                  <LoopSide key={index} at={at} />
+                ))}
               </>
             );
           }}
@@ -364,10 +397,8 @@ export const magneticForcesDiagrams: Scenes = {
     description:
       'Dots mark a positive charge at equal times. In an electric field they spread apart as it speeds up. In a magnetic field the path bends, but the dots stay evenly spaced.',
     draw: () => {
-      const paths = [
-        (time: number): Point => [32 + 100 * time, 200 - 112 * time ** 2],
-        (time: number) => getArcPoint([222, 186], 70, 100 * time),
-      ];
+      const getElectricPosition = (time: number): Point => [32 + 100 * time, 200 - 112 * time ** 2];
+      const getMagneticPosition = (time: number) => getArcPoint([222, 186], 70, 100 * time);
       return (
         <>
           <Rect from={[18, 44]} to={[168, 224]} cornerRadius={14} fill="canvas" />
@@ -385,24 +416,8 @@ export const magneticForcesDiagrams: Scenes = {
             />
           ))}
           <FieldRegion from={[182, 44]} to={[332, 224]} columnCount={3} rowCount={4} />
-          {paths.map((getPoint, index) => (
-            <Group key={index}>
-              <PathArrow
-                points={samplePoints(getPoint, [0, index === 0 ? 1.14 : 1.85], 40)}
-                color="teal"
-                strokeWidth={1.5}
-              />
-              <Dots
-                points={
-                  index === 0
-                    ? samplePoints(getPoint, [0, 1], 7)
-                    : samplePoints(getPoint, [0, 10 / 6], 11)
-                }
-                color="teal"
-                radius={4.5}
-              />
-            </Group>
-          ))}
+          <StrobedPath getPoint={getElectricPosition} endTime={1.14} dotCount={7} />
+          <StrobedPath getPoint={getMagneticPosition} endTime={1.85} dotCount={11} />
           <Label at={[93, 28]} text="Electric field" color="coral" />
           <Label at={[257, 28]} text="Magnetic field" color="link" />
           <Label at={[93, 242]} text="Speeds up" color="foreground" />
@@ -416,52 +431,42 @@ export const magneticForcesDiagrams: Scenes = {
     description:
       'A particle spirals along field lines that squeeze together at both ends. Where the field is strong, its loops tighten and its forward motion stops.',
     animation: { duration: 8, staticPhase: 0.3 },
-    draw: () => {
-      // With B proportional to 1 + (z/scale)², the bounce is harmonic and the radius scales as 1/sqrt(B).
-      const getRadiusFactor = (z: number) => 1 / Math.hypot(1, z / 80);
-      function getPosition(phase: number): Point {
-        const z = -118 * cosDegrees(360 * phase);
-        const angle = 6480 * (phase + (0.52 * getOscillation(phase, 2)) / (4 * Math.PI));
-        const radius = 46 * getRadiusFactor(z);
-        return [175 + z + 0.5 * radius * cosDegrees(angle), 135 + radius * sinDegrees(angle)];
-      }
-      return (
-        <>
-          {[-96, -60, 0, 60, 96].map((offset) => (
-            <Ray
-              key={offset}
-              points={samplePoints(
-                (z) => [175 + z, 135 + offset * getRadiusFactor(z)],
-                [-156, 156],
-                50,
-              )}
-              color="link"
-              strokeWidth={1.3}
-            />
-          ))}
-          <Curve
-            getPoint={getPosition}
-            range={[0, 0.5]}
-            sampleCount={360}
-            color="teal"
-            strokeWidth={2}
-          />
-          <Animate>
-            {(phase) => (
-              <Charge
-                at={getPosition(phase / 2)}
-                sign="+"
-                radius={8}
-                opacity={getLoopOpacity(phase)}
-              />
+    draw: () => (
+      <>
+        {[-96, -60, 0, 60, 96].map((offset) => (
+          <Ray
+            key={offset}
+            points={samplePoints(
+              (z) => [175 + z, 135 + offset * getRadiusFactor(z)],
+              [-156, 156],
+              50,
             )}
-          </Animate>
-          <Label at={[175, 247]} text="Weak field" />
-          {[44, 306].map((x) => (
-            <Label key={x} at={[x, 214]} text="Strong" />
-          ))}
-        </>
-      );
-    },
+            color="link"
+            strokeWidth={1.3}
+          />
+        ))}
+        <Curve
+          getPoint={getTrappedPosition}
+          range={[0, 0.5]}
+          sampleCount={360}
+          color="teal"
+          strokeWidth={2}
+        />
+        <Animate>
+          {(phase) => (
+            <Charge
+              at={getTrappedPosition(phase / 2)}
+              sign="+"
+              radius={8}
+              opacity={getLoopOpacity(phase)}
+            />
+          )}
+        </Animate>
+        <Label at={[175, 247]} text="Weak field" />
+        {[44, 306].map((x) => (
+          <Label key={x} at={[x, 214]} text="Strong" />
+        ))}
+      </>
+    ),
   },
 };

@@ -43,12 +43,19 @@ const MATERIALS = [
 ] as const;
 
 /** Both `strain` and the returned stress are relative to their values at the elastic limit. */
-const getLoadingStress = (strain: number) =>
-  strain < 1 ? strain : 1.4 - 0.4 * Math.exp((1 - strain) / 0.4) + 0.012 * (strain - 1) ** 2;
+function getLoadingStress(strain: number): number {
+  if (strain < 1) return strain;
+  // A schematic ductile metal: the slope is continuous at the limit, and work hardening follows.
+  const excessStrain = strain - 1;
+  return 1 + 0.4 * (1 - Math.exp(-excessStrain / 0.4)) + 0.012 * excessStrain ** 2;
+}
 
 /** A rod of `sideCount` by `sideCount` atom chains, whose force arrows have a fixed total length. */
 function CutRod({ x, sideCount, label }: { x: number; sideCount: number; label: string }) {
-  const projectPoint = (u: number, v: number): Point => [x + 40 * u + 22 * v, 166 - 20 * v];
+  const projectPoint = (across: number, depth: number): Point => [
+    x + 40 * across + 22 * depth,
+    166 - 20 * depth,
+  ];
   const half = sideCount / 2;
   const face = [
     projectPoint(-half, -half),
@@ -62,8 +69,8 @@ function CutRod({ x, sideCount, label }: { x: number; sideCount: number; label: 
     movePoint(end, 62, -90),
     movePoint(start, 62, -90),
   ];
-  const offsets = Array.from({ length: sideCount }, (_, index) => index + 0.5 - half);
-  const chains = offsets.flatMap((u) => offsets.map((v) => projectPoint(u, v)));
+  const offsets = createRange(0.5 - half, half - 0.5, sideCount);
+  const chains = offsets.flatMap((across) => offsets.map((depth) => projectPoint(across, depth)));
   return (
     <>
       <Polygon points={createSide(face[0], face[1])} fill="brand" />
@@ -84,18 +91,13 @@ function CutRod({ x, sideCount, label }: { x: number; sideCount: number; label: 
   );
 }
 
-function StrainedRod({
-  y,
-  sectionCount,
-  strain,
-}: {
-  y: number;
-  sectionCount: number;
-  strain: number;
-}) {
+type StrainedRodProps = { y: number; lengthRatio: number; strain: number };
+
+function StrainedRod({ y, lengthRatio, strain }: StrainedRodProps) {
+  const sectionCount = 3 * lengthRatio;
   const length = 38 * sectionCount;
   const stretchedLength = length * (1 + strain);
-  const factor = sectionCount === 3 ? '' : '2';
+  const coefficient = lengthRatio === 1 ? '' : lengthRatio;
   return (
     <Group at={[30, y]}>
       <Rect from={[0, -15]} to={[stretchedLength, 15]} fill="brand" />
@@ -114,14 +116,14 @@ function StrainedRod({
         to={[length, -15]}
         offset={10}
         color="link"
-        label={`$${factor}L_0$`}
+        label={`$${coefficient}L_0$`}
       />
       <Dimension
         from={[length, 15]}
         to={[stretchedLength, 15]}
         offset={-10}
         color="yellow"
-        label={`$${factor}\\Delta L$`}
+        label={`$${coefficient}\\Delta L$`}
       />
       <Arrow from={[stretchedLength, 0]} length={150 * strain} angle={0} color="blue" />
     </Group>
@@ -208,8 +210,8 @@ export const materialsElasticityDiagrams: Scenes = {
             const strain = 0.02 + 0.18 * getPingPong(phase);
             return (
               <>
-                <StrainedRod y={76} sectionCount={3} strain={strain} />
-                <StrainedRod y={194} sectionCount={6} strain={strain} />
+                <StrainedRod y={76} lengthRatio={1} strain={strain} />
+                <StrainedRod y={194} lengthRatio={2} strain={strain} />
               </>
             );
           }}

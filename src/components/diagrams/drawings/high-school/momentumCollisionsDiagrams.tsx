@@ -11,8 +11,8 @@ import {
   Curve,
   Dot,
   Dots,
+  getEasedProgress,
   getLoopOpacity,
-  getPingPong,
   Ground,
   Group,
   type Interval,
@@ -41,14 +41,64 @@ const SHARED_VELOCITY = TOTAL_MOMENTUM / (HEAVY_CART.mass + LIGHT_CART.mass);
 const ELASTIC_IMPULSE = 2 * LIGHT_CART.mass * SHARED_VELOCITY;
 const TOUCHING_DISTANCE = (HEAVY_CART.width + LIGHT_CART.width) / 2;
 
+/** The contact scene's phase at first touch, and the share of its loop that the contact lasts. */
+const CONTACT_START = 0.35;
+const CONTACT_DURATION = 0.4;
+
+const OUTCOMES = [
+  { name: 'Elastic', impulse: ELASTIC_IMPULSE, trackY: 96, heavyX: 150, separation: 130 },
+  {
+    name: 'Stuck',
+    impulse: ELASTIC_IMPULSE / 2,
+    trackY: 222,
+    heavyX: 170,
+    separation: TOUCHING_DISTANCE,
+  },
+];
+
+const BOUNCE_VELOCITIES = [
+  { x: 63, text: '−5 m/s', color: 'blue' },
+  { x: 175, text: '0', color: 'muted' },
+  { x: 287, text: '+5 m/s', color: 'teal' },
+] as const;
+
 /** The momentum that a spring bumper has transferred by `time`, where contact lasts from 0 to 1. */
-const getTransfer = (time: number) => ELASTIC_IMPULSE * getPingPong(clampNumber(time, 0, 1) / 2);
+const getTransfer = (time: number) => ELASTIC_IMPULSE * getEasedProgress(time, 0, 1);
 
 /** The integral of `getTransfer` up to `time`. */
 function integrateTransfer(time: number) {
   const contactTime = clampNumber(time, 0, 1);
   const duringContact = (contactTime - Math.sin(Math.PI * contactTime) / Math.PI) / 2;
   return ELASTIC_IMPULSE * (duringContact + Math.max(time - 1, 0));
+}
+
+/** The bumper force at `time`, relative to its peak. */
+const getContactForce = (time: number) => Math.sin(Math.PI * clampNumber(time, 0, 1));
+
+function BowlingBall({ at }: { at: Point }) {
+  const holes: Point[] = [
+    [4, -17],
+    [16, -10],
+    [2, 1],
+  ];
+  return (
+    <Group at={at}>
+      <Dot at={[0, 0]} radius={32} color="brand" />
+      <Dots points={holes} radius={3.8} color="onBrand" opacity={0.8} />
+    </Group>
+  );
+}
+
+function SoccerBall({ at }: { at: Point }) {
+  return (
+    <>
+      <Circle at={at} radius={32} fill="onBrand" color="outline" />
+      <Polygon points={createRing(at, 12, 5, 90)} fill="brand" />
+      {createRing(at, 24, 5, 90).map((center, index) => (
+        <Polygon key={index} points={createRing(center, 8, 5, 270 + 72 * index)} fill="brand" />
+      ))}
+    </>
+  );
 }
 
 function Track({ y }: { y: number }) {
@@ -77,23 +127,9 @@ export const momentumCollisionsDiagrams: Scenes = {
     draw: () => (
       <>
         <Ground from={[16, 116]} to={[334, 116]} />
-        <Dot at={[118, 83]} radius={32} color="brand" />
-        <Dots
-          points={[
-            [122, 66],
-            [134, 73],
-            [120, 84],
-          ]}
-          radius={3.8}
-          color="onBrand"
-          opacity={0.8}
-        />
+        <BowlingBall at={[118, 83]} />
         <Path d="M74 70H79M70 83H76M74 96H79" color="teal" />
-        <Circle at={[118, 210]} radius={32} fill="onBrand" color="outline" />
-        <Polygon points={createRing([118, 210], 12, 5, 90)} fill="brand" />
-        {createRing([118, 210], 24, 5, 90).map((at, index) => (
-          <Polygon key={index} points={createRing(at, 8, 5, 270 + 72 * index)} fill="brand" />
-        ))}
+        <SoccerBall at={[118, 210]} />
         <Path d="M28 197H79M18 210H76M28 223H79" color="teal" />
         {[
           { y: 83, caption: '6 kg at 1 m/s' },
@@ -162,7 +198,7 @@ export const momentumCollisionsDiagrams: Scenes = {
         <Ground from={[16, 110]} to={[334, 110]} />
         <Animate>
           {(phase) => {
-            const time = (phase - 0.35) / 0.4;
+            const time = (phase - CONTACT_START) / CONTACT_DURATION;
             const lengthPerMeter = 17;
             const shift = lengthPerMeter * integrateTransfer(time);
             const heavyX =
@@ -170,7 +206,7 @@ export const momentumCollisionsDiagrams: Scenes = {
             const bumperLength = 40;
             const lightX = 108 + TOUCHING_DISTANCE + bumperLength + shift / LIGHT_CART.mass;
             const bumperX = heavyX + HEAVY_CART.width / 2;
-            const force = Math.sin(Math.PI * clampNumber(time, 0, 1));
+            const force = getContactForce(time);
             return (
               <Group opacity={getLoopOpacity(phase)}>
                 <Spring
@@ -211,9 +247,12 @@ export const momentumCollisionsDiagrams: Scenes = {
           { sign: 1, color: LIGHT_CART.color, label: '$\\Delta p_2$' },
           { sign: -1, color: HEAVY_CART.color, label: '$\\Delta p_1$' },
         ].map(({ sign, color, label }) => (
-          <Group key={color} at={[30 + 290 * 0.35, 196]}>
+          <Group key={color} at={[30 + 290 * CONTACT_START, 196]}>
             <Curve
-              getPoint={(time) => [116 * time, -52 * sign * Math.sin(Math.PI * time)]}
+              getPoint={(time) => [
+                290 * CONTACT_DURATION * time,
+                -52 * sign * getContactForce(time),
+              ]}
               color={color}
               tint={color}
             />
@@ -265,7 +304,8 @@ export const momentumCollisionsDiagrams: Scenes = {
       'A 3 kilogram cart at 4 meters per second hits a resting 1 kilogram cart. They stick and roll on together at 3 meters per second.',
     animation: { duration: 4.5, staticPhase: 0.8 },
     draw: () => {
-      const [startX, targetX] = [56, 200];
+      const startX = 56;
+      const targetX = 200;
       const impactX = targetX - TOUCHING_DISTANCE;
       const impactPhase = 0.36;
       const lengthPerMeter = (impactX - startX) / (APPROACH_VELOCITY * impactPhase);
@@ -308,28 +348,22 @@ export const momentumCollisionsDiagrams: Scenes = {
       'Two endings of the same collision. After a perfect bounce the carts move at 2 and 6 meters per second and keep all 24 joules. Stuck together at 3, they keep only 18.',
     draw: () => (
       <>
-        {[
-          { name: 'Elastic', impulse: ELASTIC_IMPULSE, positions: [150, 280] },
-          {
-            name: 'Stuck',
-            impulse: ELASTIC_IMPULSE / 2,
-            positions: [170, 170 + TOUCHING_DISTANCE],
-          },
-        ].map(({ name, impulse, positions }, index) => {
+        {OUTCOMES.map(({ name, impulse, trackY, heavyX, separation }) => {
+          const lightX = heavyX + separation;
           const heavyVelocity = (TOTAL_MOMENTUM - impulse) / HEAVY_CART.mass;
           const lightVelocity = impulse / LIGHT_CART.mass;
           const energy =
             (HEAVY_CART.mass * heavyVelocity ** 2 + LIGHT_CART.mass * lightVelocity ** 2) / 2;
           const initialEnergy = (TOTAL_MOMENTUM * APPROACH_VELOCITY) / 2;
           return (
-            <Group key={name} at={[0, 96 + 126 * index]}>
+            <Group key={name} at={[0, trackY]}>
               <Track y={0} />
               <Label at={[18, -22]} text={name} side="right" gap={0} color="foreground" size={15} />
-              <Cart at={[positions[0], 0]} {...HEAVY_CART} />
-              <Cart at={[positions[1], 0]} {...LIGHT_CART} />
-              <VelocityArrow at={[positions[0], -51]} velocity={heavyVelocity} />
+              <Cart at={[heavyX, 0]} {...HEAVY_CART} />
+              <Cart at={[lightX, 0]} {...LIGHT_CART} />
+              <VelocityArrow at={[heavyX, -51]} velocity={heavyVelocity} />
               {lightVelocity > heavyVelocity && (
-                <VelocityArrow at={[positions[1], -51]} velocity={lightVelocity} />
+                <VelocityArrow at={[lightX, -51]} velocity={lightVelocity} />
               )}
               <Rect from={[16, 9]} to={[334, 31]} tint="yellow" />
               <Rect from={[16, 9]} to={[16 + (318 * energy) / initialEnergy, 31]} fill="yellow" />
@@ -373,13 +407,7 @@ export const momentumCollisionsDiagrams: Scenes = {
           )}
         </Animate>
         <Line from={[28, 220]} to={[322, 220]} strokeWidth={1.5} />
-        {(
-          [
-            [63, '−5 m/s', 'blue'],
-            [175, '0', 'muted'],
-            [287, '+5 m/s', 'teal'],
-          ] as const
-        ).map(([x, text, color]) => (
+        {BOUNCE_VELOCITIES.map(({ x, text, color }) => (
           <Group key={x} at={[x, 220]}>
             <Dot at={[0, 0]} radius={5} color={color} />
             <Label at={[0, 0]} text={text} side="below" gap={12} color={color} />

@@ -9,6 +9,7 @@ import {
   Dots,
   getLoopOpacity,
   getProgress,
+  getStageIndex,
   Ground,
   Group,
   Label,
@@ -21,8 +22,25 @@ import {
   type Scenes,
   toDegrees,
 } from '@/components/diagrams/kit';
+import { SURFACE_GRAVITY } from '@/domain/labs/gravity';
 
-const GRAVITY = 9.81;
+/** `deceleration` is in initial speeds per loop. */
+const SURFACES = [
+  { surface: 'Carpet', deceleration: 2.6 },
+  { surface: 'Wood', deceleration: 0.9 },
+  { surface: 'No friction', deceleration: 0 },
+];
+
+const PULLED_BLOCKS = [
+  { force: 1, mass: 1, forceLabel: '$F$', massLabel: '$m$', accelerationLabel: '$a$' },
+  { force: 2, mass: 1, forceLabel: '$2F$', massLabel: '$m$', accelerationLabel: '$2a$' },
+  { force: 1, mass: 2, forceLabel: '$F$', massLabel: '$2m$', accelerationLabel: '$a/2$' },
+];
+
+/** In kg. */
+const ADULT_MASS = 80;
+const CHILD_MASS = 40;
+const RIDER_MASS = 60;
 
 /** One leg of an upward elevator ride. `acceleration` is in m/s². */
 const RIDE_STAGES = [
@@ -34,7 +52,8 @@ const RIDE_STAGES = [
 /** The fraction of the ride's height at `time`, where each stage lasts 1. */
 function getRideFraction(time: number) {
   if (time < 1) return time ** 2 / 4;
-  return time < 2 ? (2 * time - 1) / 4 : 1 - (3 - time) ** 2 / 4;
+  if (time < 2) return (2 * time - 1) / 4;
+  return 1 - (3 - time) ** 2 / 4;
 }
 
 /** `at` is the center of the base. */
@@ -47,6 +66,27 @@ function Crate({ at, size }: { at: Point; size: number }) {
   );
 }
 
+/** A cutaway side view that faces right. The origin is at the rear, 22 above the road. */
+function Bus() {
+  return (
+    <>
+      <Path
+        d="M12 -112H196Q212 -112 216 -96L226 -50V-8Q226 4 214 4H12Q0 4 0 -8V-100Q0 -112 12 -112Z"
+        fill="canvas"
+        color="link"
+        strokeWidth={2.5}
+      />
+      {[14, 64, 114, 164].map((x) => (
+        <Rect key={x} from={[x, -98]} to={[x + 40, -64]} cornerRadius={6} tint="link" />
+      ))}
+      <Line from={[2, -14]} to={[224, -14]} color="link" />
+      {[46, 180].map((x) => (
+        <Circle key={x} at={[x, 6]} radius={13} fill="canvas" color="muted" strokeWidth={5} />
+      ))}
+    </>
+  );
+}
+
 export const newtonsLawsDiagrams: Scenes = {
   inertia: {
     description:
@@ -54,16 +94,13 @@ export const newtonsLawsDiagrams: Scenes = {
     animation: { duration: 4, staticPhase: 0.8 },
     draw: () => (
       <>
-        {[
-          { surface: 'Carpet', deceleration: 2.6 },
-          { surface: 'Wood', deceleration: 0.9 },
-          { surface: 'No friction', deceleration: 0 },
-        ].map(({ surface, deceleration }, index) => {
+        {SURFACES.map(({ surface, deceleration }, index) => {
+          const stopTime = deceleration > 0 ? 1 / deceleration : Infinity;
           const getSpeed = (time: number) => Math.max(1 - deceleration * time, 0);
-          const getCenter = (time: number): Point => [
-            42 + 108 * (1 + getSpeed(time)) * Math.min(time, 1 / deceleration),
-            -12,
-          ];
+          function getCenter(time: number): Point {
+            const meanSpeed = (1 + getSpeed(time)) / 2;
+            return [42 + 216 * meanSpeed * Math.min(time, stopTime), -12];
+          }
           return (
             <Group key={surface} at={[0, 62 + 80 * index]}>
               {deceleration > 0 ? (
@@ -94,12 +131,8 @@ export const newtonsLawsDiagrams: Scenes = {
     animation: { duration: 4, staticPhase: 0.88 },
     draw: () => (
       <>
-        {[
-          { force: 1, mass: 1, label: '$a$' },
-          { force: 2, mass: 1, label: '$2a$' },
-          { force: 1, mass: 2, label: '$a/2$' },
-        ].map(({ force, mass, label }, index) => (
-          <Group key={label} at={[0, 80 + 84 * index]}>
+        {PULLED_BLOCKS.map(({ force, mass, forceLabel, massLabel, accelerationLabel }, index) => (
+          <Group key={index} at={[0, 80 + 84 * index]}>
             <Line from={[16, 0]} to={[334, 0]} />
             <Block at={[98 - 20 * mass, -17]} width={40 * mass} height={32} tint="link" />
             <Animate>
@@ -113,21 +146,16 @@ export const newtonsLawsDiagrams: Scenes = {
                     length={34 * force}
                     angle={0}
                     color="blue"
-                    label={force === 1 ? '$F$' : '$2F$'}
+                    label={forceLabel}
                   />
-                  <Block
-                    at={[-20 * mass, 0]}
-                    width={40 * mass}
-                    height={32}
-                    label={mass === 1 ? '$m$' : '$2m$'}
-                  />
+                  <Block at={[-20 * mass, 0]} width={40 * mass} height={32} label={massLabel} />
                   <Arrow
                     from={[-20 * mass - 18, -30]}
                     length={(38 * force) / mass}
                     angle={0}
                     color="yellow"
                     strokeWidth={2}
-                    label={label}
+                    label={accelerationLabel}
                   />
                 </Group>
               )}
@@ -169,9 +197,11 @@ export const newtonsLawsDiagrams: Scenes = {
           {(phase) => {
             const releasePhase = 0.36;
             const pushTime = getProgress(phase, 0, releasePhase);
-            const distance = 8 * (pushTime ** 2 + 2 * Math.max(phase / releasePhase - 1, 0));
+            const glideTime = Math.max(phase / releasePhase - 1, 0);
+            const distance = 8 * (pushTime ** 2 + 2 * glideTime);
             const armAngle = 56 - 54 * pushTime ** 2;
-            const [adultX, childX] = [137 - distance, 187 + 2 * distance];
+            const adultX = 137 - distance;
+            const childX = 187 + (ADULT_MASS / CHILD_MASS) * distance;
             return (
               <Group opacity={getLoopOpacity(phase)}>
                 <Person
@@ -187,8 +217,8 @@ export const newtonsLawsDiagrams: Scenes = {
                   facing="left"
                   armAngle={14 - 0.75 * armAngle}
                 />
-                <Label at={[adultX, 244]} text="80 kg" color="blue" />
-                <Label at={[childX, 244]} text="40 kg" color="coral" />
+                <Label at={[adultX, 244]} text={`${ADULT_MASS} kg`} color="blue" />
+                <Label at={[childX, 244]} text={`${CHILD_MASS} kg`} color="coral" />
                 <Group opacity={1 - getProgress(phase, releasePhase, releasePhase + 0.05)}>
                   <Arrow
                     from={[adultX, 66]}
@@ -224,7 +254,7 @@ export const newtonsLawsDiagrams: Scenes = {
       'A person rides up in an elevator on a scale. The scale pushes with 709 newtons while speeding up, 589 at a steady speed and 469 while slowing. The weight never changes.',
     animation: { duration: 7.5, staticPhase: 0.3 },
     draw: () => {
-      const mass = 60;
+      const weight = RIDER_MASS * SURFACE_GRAVITY.earth;
       const lengthPerNewton = 0.135;
       const center: Point = [206, 164];
       return (
@@ -232,18 +262,18 @@ export const newtonsLawsDiagrams: Scenes = {
           <Path d="M24 18V254M144 18V254" strokeWidth={1.5} opacity={0.5} />
           <Arrow
             from={center}
-            length={lengthPerNewton * mass * GRAVITY}
+            length={lengthPerNewton * weight}
             angle={-90}
             color="coral"
-            label="$mg$ = 589 N"
+            label={`$mg$ = ${Math.round(weight)} N`}
             labelAt={0.6}
             labelGap={12}
           />
           <Animate>
             {(phase) => {
-              const { name, acceleration } = RIDE_STAGES[Math.min(Math.floor(3 * phase), 2)];
-              const normalForce = mass * (GRAVITY + acceleration);
-              const floorY = 250 - 96 * getRideFraction(3 * phase);
+              const { name, acceleration } = RIDE_STAGES[getStageIndex(phase, RIDE_STAGES.length)];
+              const normalForce = weight + RIDER_MASS * acceleration;
+              const floorY = 250 - 96 * getRideFraction(RIDE_STAGES.length * phase);
               return (
                 <Group opacity={getLoopOpacity(phase)}>
                   <Line from={[84, 18]} to={[84, floorY - 124]} color="muted" />
@@ -425,26 +455,7 @@ export const newtonsLawsDiagrams: Scenes = {
           {(phase) => (
             <Group opacity={getLoopOpacity(phase)}>
               <Group at={[18 + 170 * (phase - phase ** 2 / 2), 196]}>
-                <Path
-                  d="M12 -112H196Q212 -112 216 -96L226 -50V-8Q226 4 214 4H12Q0 4 0 -8V-100Q0 -112 12 -112Z"
-                  fill="canvas"
-                  color="link"
-                  strokeWidth={2.5}
-                />
-                {[14, 64, 114, 164].map((x) => (
-                  <Rect key={x} from={[x, -98]} to={[x + 40, -64]} cornerRadius={6} tint="link" />
-                ))}
-                <Line from={[2, -14]} to={[224, -14]} color="link" />
-                {[46, 180].map((x) => (
-                  <Circle
-                    key={x}
-                    at={[x, 6]}
-                    radius={13}
-                    fill="canvas"
-                    color="muted"
-                    strokeWidth={5}
-                  />
-                ))}
+                <Bus />
                 <Label at={[96, -136]} text="Bus" side="left" color="link" />
                 <Arrow from={[96, -136]} length={76 * (1 - phase)} angle={0} color="link" />
               </Group>

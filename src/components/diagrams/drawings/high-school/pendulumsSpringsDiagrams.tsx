@@ -13,6 +13,7 @@ import {
   Dot,
   Dots,
   Flame,
+  getCosineOscillation,
   getLoopOpacity,
   getMidpoint,
   getOscillation,
@@ -34,10 +35,13 @@ import {
 import { integrateSwing } from '../shared/integrateSwing';
 
 const CEILING_Y = 26;
+/** In seconds. The clocks run in real time. */
+const CLOCK_SCENE_DURATION = 2;
 
-/** Displacement over amplitude for a release from rest at phase 0. */
-const getDisplacement = (phase: number, cycleCount = 1) =>
-  Math.cos(2 * Math.PI * cycleCount * phase);
+const TRACED_SPRINGS = [
+  { x: 40, amplitude: 2, color: 'yellow' },
+  { x: 84, amplitude: 1, color: 'link' },
+] as const;
 
 /** `angle` is in degrees from the vertical, positive to the right. */
 const getBobCenter = (pivot: Point, length: number, angle: number) =>
@@ -87,9 +91,63 @@ function SwingingPendulum({ cycleCount, ...pendulum }: PendulumProps & { cycleCo
         opacity={0.5}
       />
       <Animate>
-        {(phase) => <Pendulum {...pendulum} angle={angle * getDisplacement(phase, cycleCount)} />}
+        {(phase) => (
+          <Pendulum {...pendulum} angle={angle * getCosineOscillation(phase, cycleCount)} />
+        )}
       </Animate>
     </>
+  );
+}
+
+function Fireplace() {
+  return (
+    <>
+      <Path
+        d="M206 153H306V252H286V212Q286 184 256 184Q226 184 226 212V252H206Z"
+        tint="muted"
+        color="outline"
+      />
+      <Rect from={[194, 145]} to={[318, 154]} fill="muted" />
+      <Flame at={[256, 251]} scale={1.5} />
+    </>
+  );
+}
+
+type PendulumClockProps = { pivot: Point; period: number; lengthLabel: string };
+
+/** `period` is in seconds. */
+function PendulumClock({ pivot, period, lengthLabel }: PendulumClockProps) {
+  const length = 36 * period ** 2;
+  const halfWidth = 20 + 13 * period;
+  return (
+    <Group at={pivot}>
+      <Rect
+        from={[-halfWidth, -66]}
+        to={[halfWidth, length + 24]}
+        cornerRadius={18}
+        fill="canvas"
+        color="link"
+      />
+      <Circle at={[0, -34]} radius={23} fill="brand" />
+      <Dots points={createRing([0, -34], 18, 12)} radius={1} color="onBrand" />
+      <Path d="M-8 -40L0 -34L11 -43" color="onBrand" />
+      <SwingingPendulum
+        pivot={[0, 0]}
+        length={length}
+        angle={10}
+        color="yellow"
+        radius={4 + 4 * period}
+        cycleCount={CLOCK_SCENE_DURATION / period}
+      />
+      <Dimension
+        from={[0, 0]}
+        to={[0, length]}
+        offset={halfWidth + 10}
+        color="yellow"
+        label={lengthLabel}
+      />
+      <Label at={[halfWidth + 2, -34]} text={`$T$ = ${period} s`} side="right" color="teal" />
+    </Group>
   );
 }
 
@@ -123,7 +181,7 @@ export const pendulumsSpringsDiagrams: Scenes = {
           <Label at={[restX, 244]} text="Equilibrium" />
           <Animate>
             {(phase) => {
-              const displacement = getDisplacement(phase);
+              const displacement = getCosineOscillation(phase);
               const velocity = -getOscillation(phase);
               const x = restX + 92 * displacement;
               return (
@@ -192,13 +250,8 @@ export const pendulumsSpringsDiagrams: Scenes = {
             color="yellow"
             label="$A$"
           />
-          {(
-            [
-              { x: 40, amplitude: 2, color: 'yellow' },
-              { x: 84, amplitude: 1, color: 'link' },
-            ] as const
-          ).map(({ x, amplitude, color }) => {
-            const getHeight = (phase: number) => amplitude * getDisplacement(phase, 2);
+          {TRACED_SPRINGS.map(({ x, amplitude, color }) => {
+            const getHeight = (phase: number) => amplitude * getCosineOscillation(phase, 2);
             return (
               <Group key={color}>
                 <PlotCurve plot={plot} getY={getHeight} color={color} strokeWidth={2.5} />
@@ -245,6 +298,7 @@ export const pendulumsSpringsDiagrams: Scenes = {
           { floorY: 246, mass: 1, stiffness: 4, period: '$T/2$' },
         ].map(({ floorY, mass, stiffness, period }) => {
           const size = 34 * Math.sqrt(mass);
+          const cycleCount = 2 * Math.sqrt(stiffness / mass);
           return (
             <Group key={floorY} at={[26, floorY]}>
               <Line from={[0, 0]} to={[306, 0]} />
@@ -252,7 +306,7 @@ export const pendulumsSpringsDiagrams: Scenes = {
               <Label at={[286, -20]} text={period} color="teal" />
               <Animate>
                 {(phase) => {
-                  const x = 144 + 42 * getDisplacement(phase, 2 * Math.sqrt(stiffness / mass));
+                  const x = 144 + 42 * getCosineOscillation(phase, cycleCount);
                   return (
                     <>
                       <Spring
@@ -286,7 +340,9 @@ export const pendulumsSpringsDiagrams: Scenes = {
       'A pendulum of length L is pulled a distance x along its arc. Part of its weight, m g sine theta, points back along the arc toward the lowest point.',
     draw: () => {
       const pivot: Point = [140, CEILING_Y];
-      const [length, angle, weightLength] = [164, 34, 88];
+      const length = 164;
+      const angle = 34;
+      const weightLength = 88;
       const bob = getBobCenter(pivot, length, angle);
       const weightTip = movePoint(bob, weightLength, -90);
       const restoringTip = movePoint(bob, weightLength * sinDegrees(angle), 180 + angle);
@@ -317,59 +373,13 @@ export const pendulumsSpringsDiagrams: Scenes = {
   clock: {
     description:
       'A tall clock with a pendulum 0.99 meters long has a period of 2 seconds. Beside it, a small clock with a quarter of that length has a period of 1 second.',
-    animation: { duration: 2, staticPhase: 0 },
+    animation: { duration: CLOCK_SCENE_DURATION, staticPhase: 0 },
     draw: () => (
       <>
-        <Path
-          d="M206 153H306V252H286V212Q286 184 256 184Q226 184 226 212V252H206Z"
-          tint="muted"
-          color="outline"
-        />
-        <Rect from={[194, 145]} to={[318, 154]} fill="muted" />
-        <Flame at={[256, 251]} scale={1.5} />
+        <Fireplace />
         <Line from={[18, 252]} to={[332, 252]} />
-        {[
-          { x: 72, period: 2, caption: '0.99 m' },
-          { x: 234, period: 1, caption: '0.25 m' },
-        ].map(({ x, period, caption }) => {
-          const length = 36 * period ** 2;
-          const halfWidth = 20 + 13 * period;
-          return (
-            <Group key={x} at={[x, 84]}>
-              <Rect
-                from={[-halfWidth, -66]}
-                to={[halfWidth, length + 24]}
-                cornerRadius={18}
-                fill="canvas"
-                color="link"
-              />
-              <Circle at={[0, -34]} radius={23} fill="brand" />
-              <Dots points={createRing([0, -34], 18, 12)} radius={1} color="onBrand" />
-              <Path d="M-8 -40L0 -34L11 -43" color="onBrand" />
-              <SwingingPendulum
-                pivot={[0, 0]}
-                length={length}
-                angle={10}
-                color="yellow"
-                radius={4 + 4 * period}
-                cycleCount={2 / period}
-              />
-              <Dimension
-                from={[0, 0]}
-                to={[0, length]}
-                offset={halfWidth + 10}
-                color="yellow"
-                label={caption}
-              />
-              <Label
-                at={[halfWidth + 2, -34]}
-                text={`$T$ = ${period} s`}
-                side="right"
-                color="teal"
-              />
-            </Group>
-          );
-        })}
+        <PendulumClock pivot={[72, 84]} period={2} lengthLabel="0.99 m" />
+        <PendulumClock pivot={[234, 84]} period={1} lengthLabel="0.25 m" />
       </>
     ),
   },
@@ -408,7 +418,9 @@ export const pendulumsSpringsDiagrams: Scenes = {
     animation: { duration: 7, staticPhase: 0.65 },
     draw: () => {
       const pivot: Point = [175, 56];
-      const [length, amplitude, cycleCount] = [144, 80, 2];
+      const length = 144;
+      const amplitude = 80;
+      const cycleCount = 2;
       return (
         <>
           <Ground from={[215, pivot[1]]} to={[135, pivot[1]]} />
@@ -418,7 +430,7 @@ export const pendulumsSpringsDiagrams: Scenes = {
             angles={[-90 - amplitude, -90 + amplitude]}
             dash="dotted"
           />
-          <Label at={[175, 28]} text="Released from 80°" color="foreground" size={14} />
+          <Label at={[175, 28]} text={`Released from ${amplitude}°`} color="foreground" size={14} />
           <Label at={[96, 240]} text="The formula" color="link" />
           <Label at={[244, 240]} text="A real pendulum" color="yellow" />
           <Animate>
@@ -428,7 +440,7 @@ export const pendulumsSpringsDiagrams: Scenes = {
                   <Pendulum
                     pivot={pivot}
                     length={length}
-                    angle={amplitude * getDisplacement(phase, cycleCount)}
+                    angle={amplitude * getCosineOscillation(phase, cycleCount)}
                     color="link"
                   />
                 </Group>

@@ -40,10 +40,24 @@ const PLANCK_CONSTANT = 0.4136;
 /** In eV. */
 const POTASSIUM_WORK_FUNCTION = 2.3;
 const ZINC_WORK_FUNCTION = 4.3;
+
+const METALS = [
+  { metal: 'Potassium', workFunction: POTASSIUM_WORK_FUNCTION, color: 'teal' },
+  { metal: 'Zinc', workFunction: ZINC_WORK_FUNCTION, color: 'blue' },
+] as const;
+
+/** `wavelength` is in nm. */
+const RED_LIGHT = { wavelength: 700, color: 'coral', name: 'Red' } as const;
+const GREEN_LIGHT = { wavelength: 530, color: 'teal', name: 'Green' } as const;
+const VIOLET_LIGHT = { wavelength: 400, color: 'link', name: 'Violet' } as const;
+
 const PHOTON_LENGTH = 48;
 const VACUUM_LEVEL_Y = 108;
 const FERMI_LEVEL_Y = 176;
 const PHOTON_ENERGY_HEIGHT = 126;
+
+/** In eV, for a `wavelength` in nm. */
+const getPhotonEnergy = (wavelength: number) => ENERGY_WAVELENGTH_PRODUCT / wavelength;
 
 type MovingPhotonProps = {
   from: Point;
@@ -65,7 +79,9 @@ function MovingPhoton({ from, to, phase, ...style }: MovingPhotonProps) {
   );
 }
 
-function IlluminatedPlate({ color, label }: { color: ColorToken; label: string }) {
+type IlluminatedPlateProps = { color: ColorToken; brightness: number; label: string };
+
+function IlluminatedPlate({ color, brightness, label }: IlluminatedPlateProps) {
   return (
     <>
       <Polygon
@@ -76,7 +92,7 @@ function IlluminatedPlate({ color, label }: { color: ColorToken; label: string }
           [26, 204],
         ]}
         tint={color}
-        opacity={color === 'coral' ? 1 : 0.45}
+        opacity={brightness}
       />
       <Group at={[45, 52]} angle={13}>
         <Polygon
@@ -132,9 +148,9 @@ export const photonsPhotoelectricEffectDiagrams: Scenes = {
     animation: { duration: 2.4, staticPhase: 0.7 },
     draw: () => (
       <>
-        <IlluminatedPlate color="coral" label="Bright red" />
+        <IlluminatedPlate color="coral" brightness={1} label="Bright red" />
         <Group at={[176, 0]}>
-          <IlluminatedPlate color="link" label="Dim violet" />
+          <IlluminatedPlate color="link" brightness={0.45} label="Dim violet" />
         </Group>
         <Animate>
           {(phase) => (
@@ -172,14 +188,8 @@ export const photonsPhotoelectricEffectDiagrams: Scenes = {
       'Red, green and violet wave packets with ever shorter wavelengths. Beside each, a bar shows its energy: 1.77, 2.34 and 3.10 electronvolts.',
     draw: () => (
       <>
-        {(
-          [
-            { wavelength: 700, color: 'coral', name: 'Red' },
-            { wavelength: 530, color: 'teal', name: 'Green' },
-            { wavelength: 400, color: 'link', name: 'Violet' },
-          ] as const
-        ).map(({ wavelength, color, name }, index) => {
-          const energy = ENERGY_WAVELENGTH_PRODUCT / wavelength;
+        {[RED_LIGHT, GREEN_LIGHT, VIOLET_LIGHT].map(({ wavelength, color, name }, index) => {
+          const energy = getPhotonEnergy(wavelength);
           return (
             <Group key={name} at={[0, 54 + 80 * index]}>
               <Wave
@@ -282,12 +292,7 @@ export const photonsPhotoelectricEffectDiagrams: Scenes = {
             xTicks={[5, 10, 15]}
             yTicks={[2, 4]}
           />
-          {(
-            [
-              { metal: 'Potassium', workFunction: POTASSIUM_WORK_FUNCTION, color: 'teal' },
-              { metal: 'Zinc', workFunction: ZINC_WORK_FUNCTION, color: 'blue' },
-            ] as const
-          ).map(({ metal, workFunction, color }) => {
+          {METALS.map(({ metal, workFunction, color }) => {
             const threshold = workFunction / PLANCK_CONSTANT;
             const getEnergy = (frequency: number) => PLANCK_CONSTANT * frequency - workFunction;
             return (
@@ -366,6 +371,7 @@ export const photonsPhotoelectricEffectDiagrams: Scenes = {
     draw: () => {
       const getY = (energy: number) => 226 - 60 * energy;
       const thresholdY = getY(POTASSIUM_WORK_FUNCTION);
+      const violetEnergy = getPhotonEnergy(VIOLET_LIGHT.wavelength);
       return (
         <>
           <Rect
@@ -375,15 +381,10 @@ export const photonsPhotoelectricEffectDiagrams: Scenes = {
             cornerRadius={0}
             opacity={0.6}
           />
-          {(
-            [
-              { x: 118, wavelength: 700, color: 'coral' },
-              { x: 230, wavelength: 400, color: 'link' },
-            ] as const
-          ).map(({ x, wavelength, color }) => {
-            const energy = ENERGY_WAVELENGTH_PRODUCT / wavelength;
+          {[RED_LIGHT, VIOLET_LIGHT].map(({ wavelength, color }, index) => {
+            const energy = getPhotonEnergy(wavelength);
             return (
-              <Group key={x} at={[x, 0]}>
+              <Group key={wavelength} at={[118 + 112 * index, 0]}>
                 <Rect from={[-26, getY(energy)]} to={[26, 226]} fill="canvas" color={color} />
                 <Photon
                   from={[0, 220]}
@@ -411,9 +412,9 @@ export const photonsPhotoelectricEffectDiagrams: Scenes = {
           />
           <Dimension
             from={[268, thresholdY]}
-            to={[268, getY(3.1)]}
+            to={[268, getY(violetEnergy)]}
             color="teal"
-            label="0.80 eV"
+            label={`${(violetEnergy - POTASSIUM_WORK_FUNCTION).toFixed(2)} eV`}
             labelSide="right"
           />
         </>
@@ -427,6 +428,7 @@ export const photonsPhotoelectricEffectDiagrams: Scenes = {
     animation: { duration: 5, staticPhase: 0.5 },
     draw: () => {
       const plot = createPlot({ x: [-1.6, 3], y: [0, 2.2], left: 24 });
+      // A schematic saturation curve, with voltage in units of the stopping potential.
       const getCurrent = (voltage: number) => 1 - Math.exp(-0.7 * (voltage + 1) ** 2);
       return (
         <>

@@ -29,36 +29,42 @@ import {
   scaleVector,
   type Scenes,
   sinDegrees,
-  toRadians,
+  tanDegrees,
 } from '@/components/diagrams/kit';
+import { SURFACE_GRAVITY } from '@/domain/labs/gravity';
 
-const GRAVITY = 9.81;
+const GRAVITY = SURFACE_GRAVITY.earth;
+/** In m/s. */
+const BASEBALL_TERMINAL_SPEED = 38;
+/** In seconds. */
+const TIME_STEP = 0.02;
 
 /** A parabola that returns to the height of `start` after `range`, at `fraction` = 1 of the flight time. */
 function createTrajectory(start: Point, range: number, angle: number) {
   return (fraction: number): Point => [
     start[0] + range * fraction,
-    start[1] - range * Math.tan(toRadians(angle)) * fraction * (1 - fraction),
+    start[1] - range * tanDegrees(angle) * fraction * (1 - fraction),
   ];
 }
 
 /** Positions in meters of a baseball under quadratic drag, until it lands. */
 function simulateDragFlight(speed: number, angle: number): Point[] {
-  const terminalSpeed = 38;
-  const timeStep = 0.02;
   const positions: Point[] = [];
   let position: Point = [0, 0];
   let velocity: Point = [speed * cosDegrees(angle), speed * sinDegrees(angle)];
   while (position[1] >= 0) {
     positions.push(position);
-    const drag = scaleVector(velocity, (-GRAVITY * getLength(velocity)) / terminalSpeed ** 2);
-    velocity = addVectors(velocity, scaleVector([drag[0], drag[1] - GRAVITY], timeStep));
-    position = addVectors(position, scaleVector(velocity, timeStep));
+    const drag = scaleVector(
+      velocity,
+      (-GRAVITY * getLength(velocity)) / BASEBALL_TERMINAL_SPEED ** 2,
+    );
+    velocity = addVectors(velocity, scaleVector([drag[0], drag[1] - GRAVITY], TIME_STEP));
+    position = addVectors(position, scaleVector(velocity, TIME_STEP));
   }
   return positions;
 }
 
-function Field({ y }: { y: number }) {
+function LevelGround({ y }: { y: number }) {
   return <Ground from={[16, y]} to={[334, y]} />;
 }
 
@@ -72,31 +78,32 @@ export const projectileMotionDiagrams: Scenes = {
       'One ball drops from a table as another is launched sideways from it. They stay level with each other all the way down and land together.',
     animation: { duration: 3.5, staticPhase: 0.66 },
     draw: () => {
-      const getDropped = (time: number): Point => [96, 42 + 190 * time ** 2];
-      const getLaunched = (time: number) => movePoint(getDropped(time), 216 * time, 0);
+      const getDroppedPosition = (time: number): Point => [96, 42 + 190 * time ** 2];
+      const getLaunchedPosition = (time: number) =>
+        movePoint(getDroppedPosition(time), 216 * time, 0);
       const times = createRange(0, 1, 6);
       return (
         <>
-          <Field y={240} />
+          <LevelGround y={240} />
           <Rect from={[18, 50]} to={[86, 60]} fill="muted" />
           <Path d="M28 62V238M70 62V238" strokeWidth={5} />
           <Lines
-            lines={times.map((time) => [getDropped(time), getLaunched(time)])}
+            lines={times.map((time) => [getDroppedPosition(time), getLaunchedPosition(time)])}
             color="coral"
             dash="dotted"
             strokeWidth={1.5}
           />
-          <Curve getPoint={getLaunched} strokeWidth={1.5} opacity={0.6} />
-          <Dots points={times.map(getDropped)} radius={6} color="coral" opacity={0.35} />
-          <Dots points={times.map(getLaunched)} radius={6} opacity={0.35} />
+          <Curve getPoint={getLaunchedPosition} strokeWidth={1.5} opacity={0.6} />
+          <Dots points={times.map(getDroppedPosition)} radius={6} color="coral" opacity={0.35} />
+          <Dots points={times.map(getLaunchedPosition)} radius={6} opacity={0.35} />
           <Arrow from={[108, 28]} length={60} angle={0} color="teal" label="$v_0$" />
           <Animate>
             {(phase) => {
               const time = getProgress(phase, 0.1, 0.8);
               return (
                 <Group opacity={getLoopOpacity(phase)}>
-                  <Ball at={getDropped(time)} radius={8} color="coral" />
-                  <Projectile at={getLaunched(time)} />
+                  <Ball at={getDroppedPosition(time)} radius={8} color="coral" />
+                  <Projectile at={getLaunchedPosition(time)} />
                 </Group>
               );
             }}
@@ -220,7 +227,7 @@ export const projectileMotionDiagrams: Scenes = {
               <Arrow from={[0, 0]} length={horizontalLength} angle={0} color="blue" />
               <Arrow
                 from={[0, 0]}
-                length={horizontalLength * Math.tan(toRadians(angle)) * (1 - 2 * fraction)}
+                length={horizontalLength * tanDegrees(angle) * (1 - 2 * fraction)}
                 angle={90}
                 color="coral"
               />
@@ -248,7 +255,7 @@ export const projectileMotionDiagrams: Scenes = {
       ] as const;
       return (
         <>
-          <Field y={start[1]} />
+          <LevelGround y={start[1]} />
           <Dimension
             from={start}
             to={movePoint(start, 300, 0)}
@@ -295,7 +302,7 @@ export const projectileMotionDiagrams: Scenes = {
       const getPosition = createTrajectory(start, 288, 55);
       return (
         <>
-          <Field y={start[1]} />
+          <LevelGround y={start[1]} />
           <AngleArc at={start} angles={[0, 55]} radius={32} label="55°" />
           <Curve getPoint={getPosition} dash="dashed" strokeWidth={2} />
           <Arrow
@@ -352,7 +359,7 @@ export const projectileMotionDiagrams: Scenes = {
             color="outline"
             cornerRadius={2}
           />
-          <Field y={landing[1]} />
+          <LevelGround y={landing[1]} />
           <Person at={[52, start[1]]} scale={0.8} stride={1} />
           <Dimension
             from={start}
@@ -390,9 +397,14 @@ export const projectileMotionDiagrams: Scenes = {
       const toCanvas = ([x, y]: Point) => addVectors(start, scaleVector([x, -y], lengthPerMeter));
       return (
         <>
-          <Label at={[175, 36]} text="A baseball hit at 40 m/s" color="foreground" size={14} />
+          <Label
+            at={[175, 36]}
+            text={`A baseball hit at ${speed} m/s`}
+            color="foreground"
+            size={14}
+          />
           <Polygon points={positions.map(toCanvas)} tint="teal" opacity={0.6} />
-          <Field y={start[1]} />
+          <LevelGround y={start[1]} />
           <Curve
             getPoint={createTrajectory(start, idealRange * lengthPerMeter, angle)}
             dash="dashed"

@@ -4,31 +4,46 @@ import {
   Axes,
   CheckMark,
   Circle,
+  type ColorToken,
   createGrid,
   createPlot,
-  createRange,
   CrossMark,
   Dots,
   Flame,
   getLoopOpacity,
   getProgress,
   Group,
+  interpolatePoint,
   Label,
   Line,
-  Lines,
   movePoint,
+  Path,
   PlotArea,
   PlotCurve,
   PlotPoint,
   type Point,
   Polyline,
   Rect,
+  samplePoints,
   scatterPoints,
   type Scenes,
   Sector,
 } from '@/components/diagrams/kit';
 
+import { jitterPoints } from '../shared/jitterPoints';
 import { Nucleus } from '../shared/Nucleus';
+
+/** In thousands of years. */
+const CARBON_14_HALF_LIFE = 5.73;
+const SAMPLE_CARBON_14_PERCENTAGE = 18;
+/** The time for which a decayed nucleus stays lit, in half-lives. */
+const FLASH_DURATION = 0.12;
+
+const RUN_LEGEND = [
+  { text: 'One run', color: 'link' },
+  { text: 'Another', color: 'yellow' },
+  { text: 'Average', color: 'teal' },
+] as const;
 
 const getRemainingFraction = (halfLifeCount: number) => 0.5 ** halfLifeCount;
 
@@ -36,15 +51,9 @@ const getRemainingFraction = (halfLifeCount: number) => 0.5 ** halfLifeCount;
 const sampleDecayTimes = (count: number, seed: number) =>
   scatterPoints([0, 0], [1, 1], count, seed).map(([fraction]) => -Math.log2(1 - fraction));
 
-function FractionRow({
-  y,
-  fractions,
-  color,
-}: {
-  y: number;
-  fractions: number[];
-  color: 'teal' | 'coral';
-}) {
+type FractionRowProps = { y: number; fractions: number[]; color: ColorToken };
+
+function FractionRow({ y, fractions, color }: FractionRowProps) {
   return (
     <>
       {fractions.map((fraction, index) => (
@@ -67,6 +76,7 @@ export const radioactivityDiagrams: Scenes = {
     animation: { duration: 4.5, staticPhase: 0.85 },
     draw: () => {
       const center: Point = [112, 152];
+      const angle = 26;
       return (
         <>
           <Nucleus at={[246, 214]} protonCount={1} neutronCount={0} />
@@ -79,11 +89,11 @@ export const radioactivityDiagrams: Scenes = {
               return (
                 <Group opacity={getLoopOpacity(phase)}>
                   <Nucleus
-                    at={movePoint(center, -5 * flight, 26)}
+                    at={movePoint(center, -5 * flight, angle)}
                     protonCount={37}
                     neutronCount={54}
                   />
-                  <Group at={movePoint(center, 80 + 100 * flight, 26)}>
+                  <Group at={movePoint(center, 80 + 100 * flight, angle)}>
                     <Group opacity={getProgress(flight, 0.25, 0.45)}>
                       <Circle
                         at={[0, 0]}
@@ -93,9 +103,9 @@ export const radioactivityDiagrams: Scenes = {
                         strokeWidth={1.5}
                       />
                       <Arrow
-                        from={movePoint([0, 0], 23, 26)}
+                        from={movePoint([0, 0], 23, angle)}
                         length={36}
-                        angle={26}
+                        angle={angle}
                         color="yellow"
                       />
                       <Label at={[0, -30]} text="Alpha particle" side="above" color="yellow" />
@@ -141,7 +151,7 @@ export const radioactivityDiagrams: Scenes = {
                     radius={9}
                     color="yellow"
                     isVisible={(_, index) =>
-                      decayTimes[index] <= time && decayTimes[index] > time - 0.12
+                      decayTimes[index] <= time && decayTimes[index] > time - FLASH_DURATION
                     }
                   />
                   <Line
@@ -247,8 +257,9 @@ export const radioactivityDiagrams: Scenes = {
     animation: { duration: 5, staticPhase: 0.85 },
     draw: () => {
       const plot = createPlot({ x: [0, 22], y: [0, 100], left: 62, bottom: 208 });
-      const getPercentage = (millennia: number) => 100 * getRemainingFraction(millennia / 5.73);
-      const age = 5.73 * Math.log2(1 / 0.18);
+      const getPercentage = (millennia: number) =>
+        100 * getRemainingFraction(millennia / CARBON_14_HALF_LIFE);
+      const age = CARBON_14_HALF_LIFE * Math.log2(100 / SAMPLE_CARBON_14_PERCENTAGE);
       return (
         <>
           <PlotArea plot={plot} getY={getPercentage} color="teal" />
@@ -257,26 +268,10 @@ export const radioactivityDiagrams: Scenes = {
             xLabel="Thousands of years"
             yLabel="Carbon-14 left"
             xTicks={[5, 10, 15, 20]}
-            yTicks={[
-              [18, '18%'],
-              [50, '50%'],
-              [100, '100%'],
-            ]}
+            yTicks={[SAMPLE_CARBON_14_PERCENTAGE, 50, 100].map((value) => [value, `${value}%`])}
           />
           <PlotCurve plot={plot} getY={getPercentage} color="teal" />
-          <Lines
-            lines={[
-              [
-                [226, 116],
-                [294, 102],
-              ],
-              [
-                [226, 102],
-                [294, 116],
-              ],
-            ]}
-            strokeWidth={9}
-          />
+          <Path d="M226 116L294 102M226 102L294 116" strokeWidth={9} />
           <Flame at={[260, 102]} scale={2.2} />
           <Animate>
             {(phase) => {
@@ -285,7 +280,7 @@ export const radioactivityDiagrams: Scenes = {
                 <Group opacity={getLoopOpacity(phase)}>
                   <PlotPoint plot={plot} x={time} y={getPercentage(time)} hasGuides />
                   <Label
-                    at={plot.toCanvas(age, 18)}
+                    at={plot.toCanvas(age, SAMPLE_CARBON_14_PERCENTAGE)}
                     text="14,200 years"
                     side="above-right"
                     gap={10}
@@ -320,41 +315,52 @@ export const radioactivityDiagrams: Scenes = {
   dose: {
     description:
       'Two patches of cells absorb the same energy. An alpha particle leaves one short, dense track through two cells. Beta or gamma radiation leaves as many hits, scattered thinly over all of them.',
-    draw: () => (
-      <>
-        {[
-          { y: 46, name: 'Alpha: one dense track', factor: 20 },
-          { y: 170, name: 'Beta or gamma: spread out', factor: 1 },
-        ].map(({ y, name, factor }) => (
-          <Group key={y} at={[22, y]}>
-            <Label at={[0, -16]} text={name} side="right" gap={0} color="foreground" />
-            <Label at={[306, -16]} text={`$w_R = ${factor}$`} side="left" gap={0} color="yellow" />
-            {createGrid([24, 19], [282, 61], 6, 2).map((center, index) => (
-              <Group key={index} at={center}>
-                <Rect
-                  from={[-24, -19]}
-                  to={[24, 19]}
-                  cornerRadius={14}
-                  fill="canvas"
-                  color="outline"
-                  strokeWidth={1}
-                />
-                <Circle at={[0, 0]} radius={9} tint="link" />
-              </Group>
-            ))}
-          </Group>
-        ))}
-        <Dots
-          points={createRange(0, 1, 30).map((fraction, index) => [
-            24 + 94 * fraction,
-            60 + 8 * fraction + 3 * Math.sin(2.4 * index),
-          ])}
-          radius={2.5}
-          color="yellow"
-        />
-        <Dots points={scatterPoints([28, 176], [322, 244], 30, 6)} radius={2.5} color="yellow" />
-      </>
-    ),
+    draw: () => {
+      const hitCount = 30;
+      const alphaTrack = samplePoints(
+        (fraction) => interpolatePoint([24, 60], [118, 68], fraction),
+        [0, 1],
+        hitCount,
+      );
+      return (
+        <>
+          {[
+            { y: 46, name: 'Alpha: one dense track', factor: 20 },
+            { y: 170, name: 'Beta or gamma: spread out', factor: 1 },
+          ].map(({ y, name, factor }) => (
+            <Group key={y} at={[22, y]}>
+              <Label at={[0, -16]} text={name} side="right" gap={0} color="foreground" />
+              <Label
+                at={[306, -16]}
+                text={`$w_R = ${factor}$`}
+                side="left"
+                gap={0}
+                color="yellow"
+              />
+              {createGrid([24, 19], [282, 61], 6, 2).map((center, index) => (
+                <Group key={index} at={center}>
+                  <Rect
+                    from={[-24, -19]}
+                    to={[24, 19]}
+                    cornerRadius={14}
+                    fill="canvas"
+                    color="outline"
+                    strokeWidth={1}
+                  />
+                  <Circle at={[0, 0]} radius={9} tint="link" />
+                </Group>
+              ))}
+            </Group>
+          ))}
+          <Dots points={jitterPoints(alphaTrack, [0, 3])} radius={2.5} color="yellow" />
+          <Dots
+            points={scatterPoints([28, 176], [322, 244], hitCount, 6)}
+            radius={2.5}
+            color="yellow"
+          />
+        </>
+      );
+    },
   },
 
   limits: {
@@ -362,14 +368,15 @@ export const radioactivityDiagrams: Scenes = {
       'Two runs with twelve nuclei each fall in uneven steps, straying above and below the smooth average curve.',
     draw: () => {
       const count = 12;
-      const plot = createPlot({ x: [0, 4], y: [0, count], bottom: 208 });
+      const endTime = 4;
+      const plot = createPlot({ x: [0, endTime], y: [0, count], bottom: 208 });
       const getStaircase = (seed: number) => {
         const times = sampleDecayTimes(count, seed)
-          .filter((time) => time < 4)
+          .filter((time) => time < endTime)
           .sort((first, second) => first - second);
         return [0, ...times].flatMap((time, index) => [
           plot.toCanvas(time, count - index),
-          plot.toCanvas(times[index] ?? 4, count - index),
+          plot.toCanvas(times[index] ?? endTime, count - index),
         ]);
       };
       return (
@@ -390,13 +397,7 @@ export const radioactivityDiagrams: Scenes = {
             color="teal"
             strokeWidth={3.5}
           />
-          {(
-            [
-              ['One run', 'link'],
-              ['Another', 'yellow'],
-              ['Average', 'teal'],
-            ] as const
-          ).map(([text, color], index) => (
+          {RUN_LEGEND.map(({ text, color }, index) => (
             <Label
               key={text}
               at={[252, 64 + 19 * index]}

@@ -2,6 +2,7 @@ import {
   AngleArc,
   Animate,
   Arrow,
+  asinDegrees,
   cosDegrees,
   createRange,
   Dimension,
@@ -24,10 +25,11 @@ import {
   sampleArc,
   type Scenes,
   Star,
-  toDegrees,
 } from '@/components/diagrams/kit';
 
+import { getImageDistance } from '../shared/getImageDistance';
 import { getRefractedAngle } from '../shared/getRefractedAngle';
+import { RefractingMedium } from '../shared/RefractingMedium';
 
 const GLASS_INDEX = 1.5;
 const AXIS_Y = 130;
@@ -39,18 +41,19 @@ const extendLine = (from: Point, through: Point, x: number) =>
 
 /** The Fresnel reflectance of unpolarized light that meets air from inside the glass. */
 function getReflectance(incidence: number) {
-  const inside = cosDegrees(incidence);
-  const outside = cosDegrees(getRefractedAngle(incidence, GLASS_INDEX));
-  const getPart = (first: number, second: number) =>
-    ((GLASS_INDEX * first - second) / (GLASS_INDEX * first + second)) ** 2;
-  return (getPart(inside, outside) + getPart(outside, inside)) / 2;
+  const insideCosine = cosDegrees(incidence);
+  const outsideCosine = cosDegrees(getRefractedAngle(incidence, GLASS_INDEX));
+  const perpendicularAmplitude =
+    (GLASS_INDEX * insideCosine - outsideCosine) / (GLASS_INDEX * insideCosine + outsideCosine);
+  const parallelAmplitude =
+    (GLASS_INDEX * outsideCosine - insideCosine) / (GLASS_INDEX * outsideCosine + insideCosine);
+  return (perpendicularAmplitude ** 2 + parallelAmplitude ** 2) / 2;
 }
 
 function Boundary() {
   return (
     <>
-      <Rect from={[18, 135]} to={[332, 254]} tint="blue" />
-      <Line from={[18, 135]} to={[332, 135]} color="blue" />
+      <RefractingMedium surfaceY={135} bottomY={254} />
       <Line from={[175, 26]} to={[175, 244]} dash="dashed" color="muted" strokeWidth={1.5} />
       <Label at={[22, 118]} text="Air, $n$ = 1.00" side="right" />
       <Label at={[22, 152]} text="Glass, $n$ = 1.50" side="right" color="blue" />
@@ -83,7 +86,7 @@ function RayDiagram({
   objectHeight,
   rayLength,
 }: RayDiagramProps) {
-  const imageDistance = 1 / (1 / focalLength - 1 / objectDistance);
+  const imageDistance = getImageDistance(focalLength, objectDistance);
   const objectTip: Point = [lensX - objectDistance, AXIS_Y - objectHeight];
   const imageTip: Point = [
     lensX + imageDistance,
@@ -253,40 +256,50 @@ export const refractionLensesMirrorsDiagrams: Scenes = {
     description:
       'Two rays from the tip of an object cross beyond a lens and form an inverted image. As the object nears the focal point, the image moves away and grows.',
     animation: { duration: 7, staticPhase: 0.1 },
-    draw: () => (
-      <>
-        <Dimension from={[170, 38]} to={[224, 38]} color="link" label="$f$" labelSide="below" />
-        <Animate>
-          {(phase) => {
-            const objectDistance = 146 - 62 * getPingPong(phase);
-            return (
-              <>
-                <RayDiagram
-                  lensX={170}
-                  focalLength={54}
-                  objectDistance={objectDistance}
-                  objectHeight={48}
-                />
-                <Dimension
-                  from={[170 - objectDistance, 228]}
-                  to={[170, 228]}
-                  color="coral"
-                  label="$d_o$"
-                  labelSide="below"
-                />
-                <Dimension
-                  from={[170, 228]}
-                  to={[170 + 1 / (1 / 54 - 1 / objectDistance), 228]}
-                  color="teal"
-                  label="$d_i$"
-                  labelSide="below"
-                />
-              </>
-            );
-          }}
-        </Animate>
-      </>
-    ),
+    draw: () => {
+      const lensX = 170;
+      const focalLength = 54;
+      return (
+        <>
+          <Dimension
+            from={[lensX, 38]}
+            to={[lensX + focalLength, 38]}
+            color="link"
+            label="$f$"
+            labelSide="below"
+          />
+          <Animate>
+            {(phase) => {
+              const objectDistance = 146 - 62 * getPingPong(phase);
+              return (
+                <>
+                  <RayDiagram
+                    lensX={lensX}
+                    focalLength={focalLength}
+                    objectDistance={objectDistance}
+                    objectHeight={48}
+                  />
+                  <Dimension
+                    from={[lensX - objectDistance, 228]}
+                    to={[lensX, 228]}
+                    color="coral"
+                    label="$d_o$"
+                    labelSide="below"
+                  />
+                  <Dimension
+                    from={[lensX, 228]}
+                    to={[lensX + getImageDistance(focalLength, objectDistance), 228]}
+                    color="teal"
+                    label="$d_i$"
+                    labelSide="below"
+                  />
+                </>
+              );
+            }}
+          </Animate>
+        </>
+      );
+    },
   },
 
   example: {
@@ -334,14 +347,17 @@ export const refractionLensesMirrorsDiagrams: Scenes = {
       'Two rays from an object reflect off a concave mirror and cross in front of it, forming a smaller, inverted image.',
     draw: () => {
       const vertex: Point = [314, AXIS_Y];
-      const objectTip: Point = [40, AXIS_Y - 68];
-      // The mirror is a parabola, 12 deep at 95 from the axis.
-      const hit: Point = [vertex[0] - 12 * (68 / 95) ** 2, objectTip[1]];
-      const imageTip = intersectLines(hit, [214, AXIS_Y], vertex, [objectTip[0], AXIS_Y + 68]);
+      const focalLength = 100;
+      const objectHeight = 68;
+      const focus = movePoint(vertex, focalLength, 180);
+      const objectTip: Point = [40, AXIS_Y - objectHeight];
+      // The ray parallel to the axis meets the parabola here, and is reflected through the focus.
+      const hit: Point = [vertex[0] - objectHeight ** 2 / (4 * focalLength), objectTip[1]];
+      const imageTip = intersectLines(hit, focus, vertex, [objectTip[0], AXIS_Y + objectHeight]);
       return (
         <>
-          <OpticalAxis foci={[214]} />
-          <Mirror at={vertex} kind="concave" height={190} />
+          <OpticalAxis foci={[focus[0]]} />
+          <Mirror at={vertex} kind="concave" focalLength={focalLength} height={190} />
           {[hit, vertex].map((point, index) => (
             <Ray
               key={index}
@@ -365,7 +381,7 @@ export const refractionLensesMirrorsDiagrams: Scenes = {
             labelAt={0.4}
             labelSide="left"
           />
-          <Dimension from={[214, 238]} to={[314, 238]} color="link" label="$f$" />
+          <Dimension from={[focus[0], 238]} to={[vertex[0], 238]} color="link" label="$f$" />
         </>
       );
     },
@@ -382,7 +398,7 @@ export const refractionLensesMirrorsDiagrams: Scenes = {
           <OpticalAxis foci={[]} />
           <Polygon points={sampleArc(center, radius, [-50, 50])} tint="blue" color="blue" />
           {[-66, -52, -24, -10, 10, 24, 52, 66].map((height) => {
-            const normal = toDegrees(Math.asin(height / radius));
+            const normal = asinDegrees(height / radius);
             const exit = movePoint(center, radius, normal);
             const direction = normal - getRefractedAngle(normal, GLASS_INDEX);
             const isMarginal = Math.abs(height) > 30;

@@ -1,22 +1,27 @@
 import {
   AngleArc,
   Animate,
+  Arc,
   Arrow,
+  asinDegrees,
   Axes,
   Car,
   Circle,
   clampNumber,
+  cosDegrees,
   createPlot,
   createRange,
   Dimension,
   Dot,
+  getAngle,
   getLoopOpacity,
+  getOscillation,
   getProgress,
   Ground,
   Group,
+  type Interval,
   Label,
   Line,
-  Lines,
   movePoint,
   Path,
   Person,
@@ -28,10 +33,10 @@ import {
   RightAngle,
   type Scenes,
   Sector,
-  Arc,
-  toDegrees,
   Wave,
 } from '@/components/diagrams/kit';
+
+import { Wavefronts } from '../shared/Wavefronts';
 
 /** In m/s. */
 const SOUND_SPEED = 343;
@@ -39,28 +44,38 @@ const CAR_SPEED = 30;
 /** In Hz. */
 const SIREN_FREQUENCY = 700;
 
-type WavefrontsProps = {
-  source: Point;
-  spacing: number;
-  count: number;
-  machNumber?: number;
-  phase?: number;
-};
+/** `direction` is 1 for a listener ahead of the car, and -1 for one behind it. */
+const LISTENERS = [
+  { direction: 1, groundY: 116, color: 'yellow', facing: 'left' },
+  { direction: -1, groundY: 244, color: 'link', facing: 'right' },
+] as const;
 
-/** Each wavefront is centered where the source, which moves right, was at its emission. */
-function Wavefronts({ source, spacing, count, machNumber = 0, phase }: WavefrontsProps) {
-  return Array.from({ length: count }, (_, index) => {
-    const age = Math.max(0, index + (phase ?? 1));
-    return (
-      <Circle
-        key={index}
-        at={[source[0] - machNumber * spacing * age, source[1]]}
-        radius={spacing * age}
-        color="blue"
-        opacity={phase === undefined ? 1 : 1 - getProgress(age, count - 0.6, count)}
+/** In dB at `distance` meters, for a siren that gives 90 dB at 10 m. */
+const getSoundLevel = (distance: number) => 90 - 20 * Math.log10(distance / 10);
+
+/** Relative to the wavelength of a siren at rest. `approachSpeed` is in m/s. */
+const getWavelengthRatio = (approachSpeed: number) => 1 - approachSpeed / SOUND_SPEED;
+
+/** The wedge of sound out to `distance` meters from `source`, with its level and its scale tick. */
+function SoundWedge({ source, distance }: { source: Point; distance: number }) {
+  const radius = 6.8 * distance;
+  const angles: Interval = [-18, 18];
+  return (
+    <Group at={source}>
+      <Sector at={[0, 0]} radius={radius} angles={angles} tint="blue" />
+      <Arc at={[0, 0]} radius={radius} angles={angles} color="blue" strokeWidth={60 / distance} />
+      <Label
+        at={movePoint([0, 0], radius, angles[1])}
+        text={`${Math.round(getSoundLevel(distance))} dB`}
+        side="above"
+        gap={12}
+        color="yellow"
+        size={15}
       />
-    );
-  });
+      <Line from={[radius, 97]} to={[radius, 107]} color="teal" />
+      <Label at={[radius, 119]} text={`${distance} m`} color="teal" />
+    </Group>
+  );
 }
 
 /** `at` is the siren on the roof. */
@@ -99,26 +114,7 @@ export const soundDopplerEffectDiagrams: Scenes = {
     draw: () => (
       <>
         {[10, 20, 40].map((distance) => (
-          <Group key={distance} at={[46, 128]}>
-            <Sector at={[0, 0]} radius={6.8 * distance} angles={[-18, 18]} tint="blue" />
-            <Arc
-              at={[0, 0]}
-              radius={6.8 * distance}
-              angles={[-18, 18]}
-              color="blue"
-              strokeWidth={60 / distance}
-            />
-            <Label
-              at={movePoint([0, 0], 6.8 * distance, 18)}
-              text={`${Math.round(90 - 20 * Math.log10(distance / 10))} dB`}
-              side="above"
-              gap={12}
-              color="yellow"
-              size={15}
-            />
-            <Line from={[6.8 * distance, 97]} to={[6.8 * distance, 107]} color="teal" />
-            <Label at={[6.8 * distance, 119]} text={`${distance} m`} color="teal" />
-          </Group>
+          <SoundWedge key={distance} source={[46, 128]} distance={distance} />
         ))}
         <Line from={[46, 230]} to={[318, 230]} color="teal" />
         <Label at={[46, 230]} text="$r$" side="left" color="teal" />
@@ -167,24 +163,7 @@ export const soundDopplerEffectDiagrams: Scenes = {
       <>
         <Arc at={[50, 140]} radius={260} angles={[-25, 25]} color="blue" strokeWidth={3.5} />
         <Circle at={[170, 140]} radius={11} color="blue" strokeWidth={3.5} />
-        <Lines
-          lines={[
-            [
-              [50, 74],
-              [50, 206],
-            ],
-            [
-              [170, 140],
-              [170, 206],
-            ],
-            [
-              [310, 74],
-              [310, 206],
-            ],
-          ]}
-          dash="dotted"
-          strokeWidth={1.5}
-        />
+        <Path d="M50 74V206M170 140V206M310 74V206" dash="dotted" strokeWidth={1.5} />
         <Group opacity={0.4}>
           <PatrolCar at={[50, 140]} />
         </Group>
@@ -215,11 +194,10 @@ export const soundDopplerEffectDiagrams: Scenes = {
       'A car with a 700 hertz siren drives at 30 meters per second. Shorter waves reach the listener ahead at 767 hertz, and longer waves reach the one behind at 644 hertz.',
     draw: () => (
       <>
-        {([1, -1] as const).map((direction) => {
-          const wavelengthRatio = 1 - (direction * CAR_SPEED) / SOUND_SPEED;
-          const color = direction > 0 ? 'yellow' : 'link';
+        {LISTENERS.map(({ direction, groundY, color, facing }) => {
+          const wavelengthRatio = getWavelengthRatio(direction * CAR_SPEED);
           return (
-            <Group key={direction} at={[175, 180 - 64 * direction]}>
+            <Group key={direction} at={[175, groundY]}>
               <Ground from={[-157, 0]} to={[157, 0]} />
               <PatrolCar at={[-118 * direction, -27]} />
               <Arrow
@@ -237,11 +215,7 @@ export const soundDopplerEffectDiagrams: Scenes = {
                 amplitude={11}
                 color={color}
               />
-              <Person
-                at={[134 * direction, 0]}
-                color={color}
-                facing={direction > 0 ? 'left' : 'right'}
-              />
+              <Person at={[134 * direction, 0]} color={color} facing={facing} />
               <Label
                 at={[50 * direction, -78]}
                 text={`${Math.round(SIREN_FREQUENCY / wavelengthRatio)} Hz`}
@@ -261,9 +235,10 @@ export const soundDopplerEffectDiagrams: Scenes = {
     animation: { duration: 5, staticPhase: 0.27 },
     draw: () => {
       const plot = createPlot({ x: [0, 120], y: [620, 780], left: 58, top: 48, bottom: 168 });
-      // The listener is at x = 60 m, 5 m from the lane.
-      const getFrequency = (x: number) =>
-        SIREN_FREQUENCY / (1 - ((CAR_SPEED / SOUND_SPEED) * (60 - x)) / Math.hypot(60 - x, 5));
+      // In meters, with the lane along the x axis.
+      const listener: Point = [60, 5];
+      const getApproachSpeed = (x: number) => CAR_SPEED * cosDegrees(getAngle([x, 0], listener));
+      const getFrequency = (x: number) => SIREN_FREQUENCY / getWavelengthRatio(getApproachSpeed(x));
       return (
         <>
           <Axes
@@ -340,7 +315,7 @@ export const soundDopplerEffectDiagrams: Scenes = {
                 color="teal"
                 facing="left"
                 scale={1.15}
-                stride={Math.sin(8 * Math.PI * phase)}
+                stride={getOscillation(phase, 4)}
                 opacity={getLoopOpacity(phase)}
               />
             </>
@@ -358,7 +333,7 @@ export const soundDopplerEffectDiagrams: Scenes = {
     draw: () => {
       const nose: Point = [316, 135];
       const machNumber = 2;
-      const halfAngle = toDegrees(Math.asin(1 / machNumber));
+      const halfAngle = asinDegrees(1 / machNumber);
       const cone = [
         movePoint(nose, 232, 180 - halfAngle),
         nose,

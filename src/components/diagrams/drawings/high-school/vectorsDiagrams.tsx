@@ -10,6 +10,7 @@ import {
   Dot,
   getAngle,
   getDistance,
+  getEasedProgress,
   getLoopOpacity,
   getPingPong,
   getProgress,
@@ -30,17 +31,18 @@ import {
   type Scenes,
 } from '@/components/diagrams/kit';
 
+import { Boat } from '../shared/Boat';
+
 const ORIGIN: Point = [45, 220];
 
-/** A top view, with the bow toward the top of the canvas. */
-function Boat({ at }: { at: Point }) {
-  return (
-    <Group at={at}>
-      <Path d="M0 -22Q14 -6 9 18H-9Q-14 -6 0 -22Z" fill="brand" color="link" strokeWidth={1.5} />
-      <Path d="M-6 9H6" color="onBrand" opacity={0.7} />
-    </Group>
-  );
-}
+const RIPPLE_STARTS: Point[] = [
+  [20, 46],
+  [22, 176],
+  [34, 224],
+  [206, 226],
+  [208, 60],
+  [208, 150],
+];
 
 export const vectorsDiagrams: Scenes = {
   river: {
@@ -60,17 +62,9 @@ export const vectorsDiagrams: Scenes = {
           <Animate>
             {(phase) => {
               const at = getPosition(1.45 * phase);
-              const ripples: Point[] = [
-                [20, 46],
-                [22, 176],
-                [34, 224],
-                [206, 226],
-                [208, 60],
-                [208, 150],
-              ];
               return (
                 <Group opacity={getLoopOpacity(phase)}>
-                  {ripples.map(([x, y]) => (
+                  {RIPPLE_STARTS.map(([x, y]) => (
                     <Path
                       key={y}
                       at={[x + at[0] - start[0], y]}
@@ -134,11 +128,7 @@ export const vectorsDiagrams: Scenes = {
           />
           <Animate>
             {(phase) => {
-              const tail = interpolatePoint(
-                ORIGIN,
-                firstTip,
-                getPingPong(getProgress(phase, 0.12, 0.5) / 2),
-              );
+              const tail = interpolatePoint(ORIGIN, firstTip, getEasedProgress(phase, 0.12, 0.5));
               const growth = getProgress(phase, 0.52, 0.7);
               return (
                 <Group opacity={getLoopOpacity(phase)}>

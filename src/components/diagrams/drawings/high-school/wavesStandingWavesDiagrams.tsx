@@ -11,11 +11,14 @@ import {
   Dimension,
   Dot,
   Dots,
+  getCosineOscillation,
   getOscillation,
+  getTriangleWave,
   Group,
   Label,
   Line,
   Lines,
+  movePoint,
   Path,
   Polygon,
   Polyline,
@@ -25,11 +28,16 @@ import {
   Wave,
 } from '@/components/diagrams/kit';
 
-import { getTriangleWave } from '../shared/getTriangleWave';
+import { getGaussian } from '../shared/getGaussian';
 
 const LEFT = 35;
 const RIGHT = 315;
 const LENGTH = RIGHT - LEFT;
+const FRETS_PER_OCTAVE = 12;
+/** In Hz. */
+const FUNDAMENTAL_FREQUENCY = 110;
+/** The distance of the pluck from the nearer end, as a fraction of the length. */
+const PLUCK_FRACTION = 1 / 8;
 
 type ModeProps = {
   left?: number;
@@ -41,7 +49,13 @@ type ModeProps = {
   color?: ColorToken;
 };
 
-/** `startAngle` is in radians: 0 puts a node at `left`, and pi/2 an antinode. */
+/**
+ * The relative displacement at `fraction` of the length. `startAngle` is in radians: 0 puts a node
+ * at the left end, and pi/2 an antinode.
+ */
+const getModeShape = (fraction: number, loopCount: number, startAngle: number) =>
+  Math.sin(startAngle + Math.PI * loopCount * fraction);
+
 function sampleMode({
   left = LEFT,
   right = RIGHT,
@@ -53,7 +67,7 @@ function sampleMode({
   return samplePoints(
     (fraction) => [
       left + (right - left) * fraction,
-      y - amplitude * Math.sin(startAngle + Math.PI * loopCount * fraction),
+      y - amplitude * getModeShape(fraction, loopCount, startAngle),
     ],
     [0, 1],
     61,
@@ -76,6 +90,11 @@ function Supports({ y, left = LEFT }: { y: number; left?: number }) {
   ));
 }
 
+function Nodes({ y, loopCount }: { y: number; loopCount: number }) {
+  const points = createGrid([LEFT, y], [RIGHT, y], loopCount + 1, 1);
+  return <Dots points={points} radius={5} color="foreground" />;
+}
+
 function VibratingString({ cycleCount, ...mode }: ModeProps & { cycleCount: number }) {
   return (
     <>
@@ -85,7 +104,7 @@ function VibratingString({ cycleCount, ...mode }: ModeProps & { cycleCount: numb
           <Polyline
             points={sampleMode({
               ...mode,
-              amplitude: mode.amplitude * Math.cos(2 * Math.PI * cycleCount * phase),
+              amplitude: mode.amplitude * getCosineOscillation(phase, cycleCount),
             })}
             color="link"
             strokeWidth={3}
@@ -98,7 +117,7 @@ function VibratingString({ cycleCount, ...mode }: ModeProps & { cycleCount: numb
 
 /** A Gaussian pulse plus its inverted images in both fixed ends; `distance` runs up to 2 * LENGTH. */
 function getPulseHeight(x: number, distance: number) {
-  const getProfile = (center: number) => 62 * Math.exp(-(((x - center) / 22) ** 2));
+  const getProfile = (center: number) => 62 * getGaussian(x - center, 22 / Math.SQRT2);
   return (
     getProfile(distance) -
     getProfile(-distance) -
@@ -125,6 +144,25 @@ const PIPES = [
     walls: 'M315 -34H35V34H315',
   },
 ] as const;
+
+function Pipe({ caption, y, walls, loopCount, startAngle, color }: (typeof PIPES)[number]) {
+  const restPositions = createGrid([LEFT + 7, -21], [RIGHT - 7, 21], 19, 4);
+  const getParticles = (phase: number) =>
+    restPositions.map((position) => {
+      const amplitude = 16 * getModeShape((position[0] - LEFT) / LENGTH, loopCount, startAngle);
+      return movePoint(position, amplitude * getOscillation(phase, 2 * loopCount), 0);
+    });
+  return (
+    <Group at={[0, y]}>
+      <Label at={[175, -52]} text={caption} color={color} />
+      <Envelope y={0} amplitude={29} loopCount={loopCount} startAngle={startAngle} color={color} />
+      <Path d={walls} color="muted" strokeWidth={4} />
+      <Animate>
+        {(phase) => <Dots points={getParticles(phase)} radius={2.2} color={color} />}
+      </Animate>
+    </Group>
+  );
+}
 
 export const wavesStandingWavesDiagrams: Scenes = {
   pulse: {
@@ -208,11 +246,7 @@ export const wavesStandingWavesDiagrams: Scenes = {
           )}
         </Animate>
         <VibratingString y={176} amplitude={48} loopCount={4} cycleCount={1} />
-        <Dots
-          points={createRange(LEFT, RIGHT, 5).map((x) => [x, 176])}
-          radius={5}
-          color="foreground"
-        />
+        <Nodes y={176} loopCount={4} />
         <Label at={[105, 242]} text="Node" color="foreground" />
         <Label at={[210, 242]} text="Antinode" color="link" />
       </>
@@ -253,7 +287,7 @@ export const wavesStandingWavesDiagrams: Scenes = {
           const left = RIGHT - LENGTH / frequencyRatio;
           const isOpen = frequencyRatio === 1;
           const fretPositions = createRange(1, 14, 14).map(
-            (fret) => RIGHT - LENGTH * 2 ** (-fret / 12),
+            (fret) => RIGHT - LENGTH * 2 ** (-fret / FRETS_PER_OCTAVE),
           );
           return (
             <Group key={frequencyRatio} at={[0, 122 * frequencyRatio - 50]}>
@@ -310,29 +344,29 @@ export const wavesStandingWavesDiagrams: Scenes = {
         <Polyline
           points={[
             [LEFT, 52],
-            [RIGHT - LENGTH / 8, 26],
+            [RIGHT - LENGTH * PLUCK_FRACTION, 26],
             [RIGHT, 52],
           ]}
           color="link"
           strokeWidth={3}
         />
         <Path
-          at={[RIGHT - LENGTH / 8, 29]}
+          at={[RIGHT - LENGTH * PLUCK_FRACTION, 29]}
           d="M0 0Q-13 17 -7 21Q0 25 7 21Q13 17 0 0Z"
           fill="coral"
         />
         <Supports y={52} />
         <Dimension from={[LEFT, 82]} to={[RIGHT, 82]} color="blue" label="0.65 m" />
         <Label at={[RIGHT, 128]} text="Amplitude of each harmonic" side="left" gap={0} />
-        {/* Fourier amplitudes of a string plucked at one eighth of its length. */}
+        {/* Fourier amplitudes of the triangular shape at the release. */}
         <Bars
           from={[LEFT, 116]}
           to={[RIGHT, 228]}
-          maximum={Math.sin(Math.PI / 8)}
+          maximum={Math.sin(Math.PI * PLUCK_FRACTION)}
           bars={[1, 2, 3, 4].map((harmonic) => ({
-            value: Math.sin((harmonic * Math.PI) / 8) / harmonic ** 2,
+            value: Math.sin(harmonic * Math.PI * PLUCK_FRACTION) / harmonic ** 2,
             color: harmonic === 1 ? 'yellow' : 'link',
-            label: `${110 * harmonic} Hz`,
+            label: `${FUNDAMENTAL_FREQUENCY * harmonic} Hz`,
           }))}
         />
       </>
@@ -361,11 +395,7 @@ export const wavesStandingWavesDiagrams: Scenes = {
           strokeWidth={4}
         />
         <Supports y={135} />
-        <Dots
-          points={createRange(LEFT, RIGHT, 4).map((x) => [x, 135])}
-          radius={5}
-          color="foreground"
-        />
+        <Nodes y={135} loopCount={3} />
         <Dimension from={[LEFT, 66]} to={[LEFT + LENGTH / 3, 66]} color="coral" />
         <CrossMark at={[46, 42]} />
         <Label at={[58, 42]} text="Not a wavelength" side="right" color="coral" />
@@ -380,34 +410,7 @@ export const wavesStandingWavesDiagrams: Scenes = {
     description:
       'Air particles slosh along two pipes, and shading shows how far they move. The open pipe has a node in the middle. The closed pipe has a node at its closed end and vibrates half as often.',
     animation: { duration: 2.4, staticPhase: 0.1 },
-    draw: () => (
-      <>
-        {PIPES.map(({ caption, y, walls, ...mode }) => (
-          <Group key={caption} at={[0, y]}>
-            <Label at={[175, -52]} text={caption} color={mode.color} />
-            <Envelope {...mode} y={0} amplitude={29} />
-            <Path d={walls} color="muted" strokeWidth={4} />
-            <Animate>
-              {(phase) => (
-                <Dots
-                  points={createGrid([LEFT + 7, -21], [RIGHT - 7, 21], 19, 4).map(([x, rowY]) => [
-                    x +
-                      16 *
-                        Math.sin(
-                          mode.startAngle + (Math.PI * mode.loopCount * (x - LEFT)) / LENGTH,
-                        ) *
-                        getOscillation(phase, 2 * mode.loopCount),
-                    rowY,
-                  ])}
-                  radius={2.2}
-                  color={mode.color}
-                />
-              )}
-            </Animate>
-          </Group>
-        ))}
-      </>
-    ),
+    draw: () => PIPES.map((pipe) => <Pipe key={pipe.caption} {...pipe} />),
   },
 
   'end-correction': {

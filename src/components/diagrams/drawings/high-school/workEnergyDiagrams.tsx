@@ -4,19 +4,21 @@ import {
   Arrow,
   Axes,
   Block,
+  CANVAS_WIDTH,
   Car,
   type ColorToken,
   createPlot,
   createRange,
   Curve,
   Dimension,
-  Dots,
+  getEasedProgress,
   getLoopOpacity,
   getMidpoint,
   getPingPong,
   getProgress,
   Ground,
   Group,
+  type Interval,
   Label,
   Line,
   Lines,
@@ -30,41 +32,23 @@ import {
   toDegrees,
 } from '@/components/diagrams/kit';
 
-type Track = (x: number) => number;
-type RideSample = { x: number; kineticEnergy: number };
-
-const SAMPLE_COUNT = 600;
-
-const getSlope = (getHeight: Track, x: number) => getHeight(x + 0.5) - getHeight(x - 0.5);
-
-/**
- * Integrates a slide from rest at `startX`, in canvas units with g = 1, so that energies are heights.
- * `damping` is the deceleration per unit of speed. Returns a lookup by animation phase.
- */
-function simulateRide(getHeight: Track, startX: number, duration: number, damping = 0) {
-  const timeStep = duration / SAMPLE_COUNT;
-  const samples: RideSample[] = [];
-  let x = startX;
-  let velocity = 0;
-  while (samples.length <= SAMPLE_COUNT) {
-    samples.push({ x, kineticEnergy: velocity ** 2 / 2 });
-    const incline = Math.atan(getSlope(getHeight, x));
-    velocity -= (Math.sin(incline) + damping * velocity) * timeStep;
-    x += velocity * Math.cos(incline) * timeStep;
-  }
-  return (phase: number) => samples[Math.round(phase * SAMPLE_COUNT)];
-}
+import { CoasterCar } from '../shared/CoasterCar';
+import { getInclination, type HeightProfile, simulateRide } from '../shared/simulateRide';
+import { StackedBar } from '../shared/StackedBar';
 
 const GROUND_Y = 244;
-const getTrackPoint = (getHeight: Track, x: number): Point => [x, GROUND_Y - getHeight(x)];
+/** The kinetic energy of a 1000 kg car at 10 m/s, in kJ. */
+const TILE_ENERGY = 50;
+
+const getTrackPoint = (getHeight: HeightProfile, x: number): Point => [x, GROUND_Y - getHeight(x)];
 
 /** At 8 units a meter: a 20 m crest at x = 36, a valley at x = 176 and an 8 m crest at x = 272. */
-const getCoasterHeight: Track = (x) =>
+const getCoasterHeight: HeightProfile = (x) =>
   x < 176 ? 160 - 146 * getPingPong((x - 36) / 280) : 14 + 50 * getPingPong((x - 176) / 192);
 
-const getBowlHeight: Track = (x) => 6 + (x - 175) ** 2 / 190;
+const getBowlHeight: HeightProfile = (x) => 6 + (x - 175) ** 2 / 190;
 
-function Rails({ getHeight }: { getHeight: Track }) {
+function Rails({ getHeight }: { getHeight: HeightProfile }) {
   const posts = createRange(24, 326, 14).map((x): Point[] => [
     getTrackPoint(getHeight, x),
     [x, GROUND_Y],
@@ -77,7 +61,7 @@ function Rails({ getHeight }: { getHeight: Track }) {
   );
 }
 
-function Slope({ getHeight }: { getHeight: Track }) {
+function Slope({ getHeight }: { getHeight: HeightProfile }) {
   return (
     <>
       <Ground from={[16, GROUND_Y]} to={[334, GROUND_Y]} />
@@ -91,52 +75,23 @@ function Slope({ getHeight }: { getHeight: Track }) {
   );
 }
 
-function CoasterCar({ getHeight, x, opacity }: { getHeight: Track; x: number; opacity?: number }) {
-  return (
-    <Group
-      at={getTrackPoint(getHeight, x)}
-      angle={toDegrees(Math.atan(getSlope(getHeight, x)))}
-      opacity={opacity}
-    >
-      <Dots
-        points={[
-          [-7, -25],
-          [6, -25],
-        ]}
-        radius={4}
-      />
-      <Block at={[0, -13]} width={34} height={15} />
-      <Dots
-        points={[
-          [-10, -5],
-          [10, -5],
-        ]}
-        radius={3.5}
-        color="foreground"
-      />
-    </Group>
-  );
+type CarOnTrackProps = { getHeight: HeightProfile; x: number; opacity?: number };
+
+function CarOnTrack({ getHeight, x, opacity }: CarOnTrackProps) {
+  const angle = toDegrees(getInclination(getHeight, x));
+  return <CoasterCar at={getTrackPoint(getHeight, x)} angle={angle} opacity={opacity} />;
 }
 
 type EnergyBarProps = { shares: { name: string; color: ColorToken; fraction: number }[] };
 
 /** One bar of fixed length, divided among `shares`, whose fractions add up to 1. */
 function EnergyBar({ shares }: EnergyBarProps) {
-  const getEdge = (count: number) =>
-    96 + 230 * shares.slice(0, count).reduce((sum, share) => sum + share.fraction, 0);
+  const labelXs = createRange(126, 300, shares.length);
   return (
     <>
+      <StackedBar from={[96, 44]} to={[326, 62]} shares={shares} />
       {shares.map(({ name, color }, index) => (
-        <Group key={name}>
-          <Rect
-            from={[getEdge(index), 44]}
-            to={[getEdge(index + 1), 62]}
-            cornerRadius={0}
-            fill={color}
-            color="panel"
-          />
-          <Label at={[126 + (174 * index) / (shares.length - 1), 30]} text={name} color={color} />
-        </Group>
+        <Label key={name} at={[labelXs[index], 30]} text={name} color={color} />
       ))}
     </>
   );
@@ -149,7 +104,7 @@ export const workEnergyDiagrams: Scenes = {
     animation: { duration: 5, staticPhase: 0.5 },
     draw: () => {
       const startX = 54;
-      const getSample = simulateRide(getCoasterHeight, startX, 36.5);
+      const getSample = simulateRide({ getHeight: getCoasterHeight, startX, duration: 36.5 });
       return (
         <>
           <Rails getHeight={getCoasterHeight} />
@@ -165,7 +120,7 @@ export const workEnergyDiagrams: Scenes = {
                       { name: 'Kinetic', color: 'teal', fraction: 1 - fraction },
                     ]}
                   />
-                  <CoasterCar getHeight={getCoasterHeight} x={x} opacity={getLoopOpacity(phase)} />
+                  <CarOnTrack getHeight={getCoasterHeight} x={x} opacity={getLoopOpacity(phase)} />
                 </>
               );
             }}
@@ -212,6 +167,11 @@ export const workEnergyDiagrams: Scenes = {
     draw: () => {
       const plot = createPlot({ x: [0, 1], y: [0, 4], left: 96, right: 262, top: 34, bottom: 160 });
       const getEnergy = (distance: number) => 1 + 3 * distance;
+      const getBar = (distance: number, [startEnergy, endEnergy]: Interval) => ({
+        from: plot.toCanvas(distance - 0.08, startEnergy),
+        to: plot.toCanvas(distance + 0.08, endEnergy),
+        cornerRadius: 0,
+      });
       return (
         <>
           <Ground from={[16, 218]} to={[334, 218]} />
@@ -232,14 +192,7 @@ export const workEnergyDiagrams: Scenes = {
             sampleCount={2}
           />
           <Line from={[76, 160]} to={[282, 160]} strokeWidth={1.5} />
-          <Rect
-            from={plot.toCanvas(-0.08, 0)}
-            to={plot.toCanvas(0.08, 1)}
-            cornerRadius={0}
-            tint="teal"
-            color="teal"
-            strokeWidth={1.2}
-          />
+          <Rect {...getBar(0, [0, 1])} tint="teal" color="teal" strokeWidth={1.2} />
           <Label at={plot.toCanvas(-0.08, 0.5)} text="$\tfrac12 mu^2$" side="left" color="teal" />
           <Label at={plot.toCanvas(1.08, 3.9)} text="$\tfrac12 mv^2$" side="right" color="teal" />
           <Animate>
@@ -250,20 +203,8 @@ export const workEnergyDiagrams: Scenes = {
               const [x] = plot.toCanvas(distance, 0);
               return (
                 <Group opacity={getLoopOpacity(phase)}>
-                  <Rect
-                    from={plot.toCanvas(distance - 0.08, 0)}
-                    to={plot.toCanvas(distance + 0.08, 1)}
-                    cornerRadius={0}
-                    fill="teal"
-                    color="panel"
-                  />
-                  <Rect
-                    from={plot.toCanvas(distance - 0.08, 1)}
-                    to={plot.toCanvas(distance + 0.08, getEnergy(distance))}
-                    cornerRadius={0}
-                    fill="blue"
-                    color="panel"
-                  />
+                  <Rect {...getBar(distance, [0, 1])} fill="teal" color="panel" />
+                  <Rect {...getBar(distance, [1, getEnergy(distance)])} fill="blue" color="panel" />
                   <Label
                     at={plot.toCanvas(distance, getEnergy(distance / 2))}
                     text="$W$"
@@ -292,7 +233,7 @@ export const workEnergyDiagrams: Scenes = {
     description:
       'A curved slide is traced by a staircase. Gravity does no work along the level treads, and the vertical drops add up to the full height h.',
     draw: () => {
-      const getHeight: Track = (x) => 186 * (1 - getPingPong(getProgress(x, 62, 330) / 2));
+      const getHeight: HeightProfile = (x) => 186 * (1 - getEasedProgress(x, 62, 330));
       const corners = createRange(62, 330, 8).map((x) => getTrackPoint(getHeight, x));
       return (
         <>
@@ -312,7 +253,7 @@ export const workEnergyDiagrams: Scenes = {
           <Label at={[52, 150]} text="$h$" side="left" gap={12} color="blue" />
           <Label at={[196, 52]} text="Across: no work" side="right" color="link" />
           <Label at={[196, 76]} text="Down: full work" side="right" color="blue" />
-          <CoasterCar getHeight={getHeight} x={46} />
+          <CarOnTrack getHeight={getHeight} x={46} />
         </>
       );
     },
@@ -337,8 +278,8 @@ export const workEnergyDiagrams: Scenes = {
           <Dimension from={start} to={[start[0], GROUND_Y]} label="20 m" />
           <Dimension from={end} to={[end[0], GROUND_Y]} label="8 m" />
           <Dimension from={[220, end[1]]} to={[220, start[1]]} color="blue" label="12 m" />
-          <CoasterCar getHeight={getCoasterHeight} x={start[0]} opacity={0.55} />
-          <CoasterCar getHeight={getCoasterHeight} x={end[0]} />
+          <CarOnTrack getHeight={getCoasterHeight} x={start[0]} opacity={0.55} />
+          <CarOnTrack getHeight={getCoasterHeight} x={end[0]} />
           <Label at={[18, 38]} text="At rest" side="right" gap={0} />
           <Arrow
             from={[254, 136]}
@@ -409,6 +350,7 @@ export const workEnergyDiagrams: Scenes = {
         <Ground from={[16, 218]} to={[334, 218]} />
         {[52, 150, 274].map((centerX, index) => {
           const sideCount = index + 1;
+          const addedTileCount = sideCount ** 2 - (sideCount - 1) ** 2;
           const tiles = Array.from({ length: sideCount ** 2 }, (_, tileIndex) => [
             tileIndex % sideCount,
             Math.floor(tileIndex / sideCount),
@@ -426,7 +368,7 @@ export const workEnergyDiagrams: Scenes = {
               ))}
               <Label
                 at={[0, -36 * index - 18]}
-                text={`+${50 * (2 * index + 1)} kJ`}
+                text={`+${TILE_ENERGY * addedTileCount} kJ`}
                 side="above"
                 color="yellow"
               />
@@ -446,13 +388,18 @@ export const workEnergyDiagrams: Scenes = {
     draw: () => {
       const startX = 40;
       const totalEnergy = getBowlHeight(startX);
-      const getSample = simulateRide(getBowlHeight, startX, 150, 0.017);
+      const getSample = simulateRide({
+        getHeight: getBowlHeight,
+        startX,
+        duration: 150,
+        damping: 0.017,
+      });
       return (
         <>
           <Rails getHeight={getBowlHeight} />
           <Line
             from={getTrackPoint(getBowlHeight, startX)}
-            to={getTrackPoint(getBowlHeight, 350 - startX)}
+            to={getTrackPoint(getBowlHeight, CANVAS_WIDTH - startX)}
             dash="dotted"
             strokeWidth={1.5}
           />
@@ -472,7 +419,7 @@ export const workEnergyDiagrams: Scenes = {
                       { name: 'Thermal', color: 'coral', fraction: 1 - potential - kinetic },
                     ]}
                   />
-                  <CoasterCar getHeight={getBowlHeight} x={x} opacity={getLoopOpacity(phase)} />
+                  <CarOnTrack getHeight={getBowlHeight} x={x} opacity={getLoopOpacity(phase)} />
                 </>
               );
             }}
