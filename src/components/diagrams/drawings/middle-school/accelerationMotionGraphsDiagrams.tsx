@@ -24,12 +24,26 @@ import {
   sinDegrees,
   Star,
 } from '@/components/diagrams/kit';
+import { SURFACE_GRAVITY } from '@/domain/labs/gravity';
 
-const GRAVITY = 9.81;
+import { getFallWithDrag } from '../shared/getFallWithDrag';
+
 /** The terminal speed of a table tennis ball, in m/s. */
 const TERMINAL_SPEED = 9;
+/** The car of the worked example, in m/s and m/s². */
+const INITIAL_VELOCITY = 4;
+const ACCELERATION = 2;
 
-const getCarVelocity = (time: number) => 4 + 2 * time;
+/** In seconds. These two scenes play in real time. */
+const DRIVE_DURATION = 4.2;
+const WALK_DURATION = 8;
+
+const FLAT_GRAPHS = [
+  { left: 30, yLabel: 'Position', caption: 'Parked', color: 'link' },
+  { left: 198, yLabel: 'Velocity', caption: 'Steady speed', color: 'teal' },
+] as const;
+
+const getCarVelocity = (time: number) => INITIAL_VELOCITY + ACCELERATION * time;
 const createVelocityPlot = () => createPlot({ x: [0, 7.4], y: [0, 17] });
 
 /** Meters after `time` seconds: a walk at 1 m/s, a stop, then a run at 4 m/s. */
@@ -51,27 +65,35 @@ function VelocityGraph({ plot }: { plot: Plot }) {
   );
 }
 
+function TrafficLight() {
+  return (
+    <>
+      <Line from={[104, 96]} to={[104, 196]} strokeWidth={4} />
+      <Rect from={[88, 22]} to={[120, 102]} cornerRadius={10} fill="canvas" color="outline" />
+      <Dots
+        points={[
+          [104, 39],
+          [104, 62],
+        ]}
+        radius={9}
+        color="outline"
+        opacity={0.4}
+      />
+      <Star at={[104, 85]} radius={9} color="teal" />
+    </>
+  );
+}
+
 export const accelerationMotionGraphsDiagrams: Scenes = {
   'green-light': {
     description:
       'A car pulls away from a green light. Its velocity arrow grows, and the marks that it passes each second lie farther and farther apart.',
-    animation: { duration: 4.2, staticPhase: 0.82 },
+    animation: { duration: DRIVE_DURATION, staticPhase: 0.82 },
     draw: () => {
       const getX = (time: number) => 56 + 13 * time ** 2;
       return (
         <>
-          <Line from={[104, 96]} to={[104, 196]} strokeWidth={4} />
-          <Rect from={[88, 22]} to={[120, 102]} cornerRadius={10} fill="canvas" color="outline" />
-          <Dots
-            points={[
-              [104, 39],
-              [104, 62],
-            ]}
-            radius={9}
-            color="outline"
-            opacity={0.4}
-          />
-          <Star at={[104, 85]} radius={9} color="teal" />
+          <TrafficLight />
           <Rect from={[16, 196]} to={[334, 210]} cornerRadius={7} fill="canvas" />
           {[0, 1, 2, 3, 4].map((time) => (
             <Group key={time} at={[getX(time), 203]}>
@@ -82,7 +104,7 @@ export const accelerationMotionGraphsDiagrams: Scenes = {
           <Label at={[175, 248]} text="Seconds since the light changed" color="muted" />
           <Animate>
             {(phase) => (
-              <Group at={[getX(4.2 * phase), 196]} opacity={getLoopOpacity(phase)}>
+              <Group at={[getX(DRIVE_DURATION * phase), 196]} opacity={getLoopOpacity(phase)}>
                 <Car at={[0, 0]} />
                 <Arrow from={[-34, -48]} length={84 * phase} angle={0} color="teal" />
               </Group>
@@ -123,7 +145,7 @@ export const accelerationMotionGraphsDiagrams: Scenes = {
   'position-graph': {
     description:
       'A position graph rises gently while a person walks, is flat while she waits and rises steeply while she runs. A dot follows her along it.',
-    animation: { duration: 8, staticPhase: 0.86 },
+    animation: { duration: WALK_DURATION, staticPhase: 0.86 },
     draw: () => {
       const plot = createPlot({ x: [0, 8], y: [0, 12], bottom: 172 });
       return (
@@ -136,10 +158,11 @@ export const accelerationMotionGraphsDiagrams: Scenes = {
           <Ground from={[36, 250]} to={[326, 250]} />
           <Animate>
             {(phase) => {
-              const position = getWalkerPosition(8 * phase);
+              const time = WALK_DURATION * phase;
+              const position = getWalkerPosition(time);
               return (
                 <Group opacity={getLoopOpacity(phase)}>
-                  <PlotPoint plot={plot} x={8 * phase} y={position} color="teal" />
+                  <PlotPoint plot={plot} x={time} y={position} color="teal" />
                   <Person
                     at={[52 + 21.5 * position, 249]}
                     scale={0.75}
@@ -227,12 +250,7 @@ export const accelerationMotionGraphsDiagrams: Scenes = {
     animation: { duration: 3, staticPhase: 0.6 },
     draw: () => (
       <>
-        {(
-          [
-            { left: 30, yLabel: 'Position', caption: 'Parked', color: 'link' },
-            { left: 198, yLabel: 'Velocity', caption: 'Steady speed', color: 'teal' },
-          ] as const
-        ).map(({ left, yLabel, caption, color }) => {
+        {FLAT_GRAPHS.map(({ left, yLabel, caption, color }) => {
           const plot = createPlot({ x: [0, 1], y: [0, 1], left, right: left + 114, bottom: 130 });
           return (
             <Group key={left}>
@@ -262,8 +280,8 @@ export const accelerationMotionGraphsDiagrams: Scenes = {
     animation: { duration: 4, staticPhase: 0.88 },
     draw: () => {
       const plot = createPlot({ x: [0, 2], y: [0, 20], left: 132 });
-      const getBallSpeed = (time: number) =>
-        TERMINAL_SPEED * Math.tanh((GRAVITY * time) / TERMINAL_SPEED);
+      const getStoneSpeed = (time: number) => SURFACE_GRAVITY.earth * time;
+      const getBallSpeed = (time: number) => getFallWithDrag(time, TERMINAL_SPEED).speed;
       return (
         <>
           <Rect from={[16, 20]} to={[88, 252]} cornerRadius={12} fill="canvas" />
@@ -274,22 +292,20 @@ export const accelerationMotionGraphsDiagrams: Scenes = {
             xTicks={[1, 2]}
             yTicks={[10, 20]}
           />
-          <PlotCurve plot={plot} getY={(time) => GRAVITY * time} color="yellow" />
+          <PlotCurve plot={plot} getY={getStoneSpeed} color="yellow" />
           <PlotCurve plot={plot} getY={getBallSpeed} />
           <Label at={plot.toCanvas(1.1, 16)} text="Stone" color="yellow" />
           <Label at={plot.toCanvas(1.5, 5)} text="Light ball" color="link" />
           <Animate>
             {(phase) => {
               const time = 2 * phase;
-              const stoneDrop = (GRAVITY * time ** 2) / 2;
-              const ballDrop =
-                (TERMINAL_SPEED ** 2 / GRAVITY) *
-                Math.log(Math.cosh((GRAVITY * time) / TERMINAL_SPEED));
+              const stoneDrop = (SURFACE_GRAVITY.earth * time ** 2) / 2;
+              const ballDrop = getFallWithDrag(time, TERMINAL_SPEED).distance;
               return (
                 <Group opacity={getLoopOpacity(phase)}>
                   <Ball at={[37, 38 + 10 * stoneDrop]} radius={10} />
                   <Ball at={[67, 38 + 10 * ballDrop]} radius={10} color="link" />
-                  <PlotPoint plot={plot} x={time} y={GRAVITY * time} />
+                  <PlotPoint plot={plot} x={time} y={getStoneSpeed(time)} />
                   <PlotPoint plot={plot} x={time} y={getBallSpeed(time)} color="link" />
                 </Group>
               );

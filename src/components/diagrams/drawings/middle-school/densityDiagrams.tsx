@@ -1,18 +1,22 @@
+import type { ReactNode } from 'react';
+
 import {
   Animate,
   Arrow,
   Block,
-  Circle,
   type ColorToken,
   Container,
   createGrid,
   createRange,
   Dimension,
+  Dot,
+  type DotStyle,
   getLoopOpacity,
   getPingPong,
   getProgress,
   Ground,
   Group,
+  interpolateNumber,
   Label,
   Line,
   Lines,
@@ -26,8 +30,20 @@ import {
   type Scenes,
 } from '@/components/diagrams/kit';
 
+import { vibratePoints } from '../shared/vibratePoints';
+
 /** The canvas offset, right and up, of one unit of depth in the oblique projection. */
 const DEPTH_FACTOR = 0.45;
+
+const TANK_SURFACE_Y = 100;
+
+/** Densities are in g/cm³. */
+const WATER_DENSITY = 1;
+const BLOCKS = [
+  { x: 74, name: 'Cork', density: 0.25, fill: 'yellow' },
+  { x: 172, name: 'Ice', density: 0.92, fill: 'teal' },
+  { x: 272, name: 'Aluminum', density: 2.7, fill: 'brand' },
+] as const;
 
 type GriddedCuboidProps = {
   at: Point;
@@ -79,6 +95,76 @@ function GriddedCuboid({
   );
 }
 
+function LoadedPan({ at, label, color }: { at: Point; label: string; color: ColorToken }) {
+  return (
+    <Group at={at}>
+      <Path d="M0 0V-30M-44 -30H44" color="muted" strokeWidth={4} />
+      <GriddedCuboid at={[-32, -33]} size={[1, 1, 1]} unit={44} color={color} />
+      <Label at={[0, -113]} text={label} color={color} />
+    </Group>
+  );
+}
+
+type SampleBoxProps = {
+  x: number;
+  name: string;
+  caption: string;
+  massLabel: string;
+  color: ColorToken;
+  /** Draws the particles around the origin. */
+  children: (phase: number) => ReactNode;
+};
+
+function SampleBox({ x, name, caption, massLabel, color, children }: SampleBoxProps) {
+  return (
+    <Group at={[x, 118]}>
+      <Rect from={[-49, -49]} to={[49, 49]} cornerRadius={10} fill="canvas" color="outline" />
+      <Label at={[0, -70]} text={name} color={color} size={15} />
+      <Label at={[0, 68]} text={caption} color="muted" />
+      <Label at={[0, 96]} text={massLabel} color="coral" size={17} />
+      <Animate>{children}</Animate>
+    </Group>
+  );
+}
+
+function VibratingLattice({ phase, ...style }: DotStyle & { phase: number }) {
+  const sites = createGrid([-33, -33], [33, 33], 4, 4);
+  return vibratePoints(sites, 1.2, phase).map((at, index) => (
+    <Dot key={index} at={at} radius={9} {...style} />
+  ));
+}
+
+function Stone({ at }: { at: Point }) {
+  return (
+    <Group at={at}>
+      <Polygon
+        points={[
+          [-42, 4],
+          [-26, -26],
+          [14, -32],
+          [42, -8],
+          [32, 28],
+          [-20, 32],
+        ]}
+        cornerRadius={12}
+        fill="brand"
+      />
+      <Label at={[0, 0]} text="52 g" color="onBrand" size={15} />
+    </Group>
+  );
+}
+
+function WaterTank() {
+  const [top, bottom] = [64, 244];
+  return (
+    <Container
+      from={[20, top]}
+      to={[330, bottom]}
+      level={(bottom - TANK_SURFACE_Y) / (bottom - top)}
+    />
+  );
+}
+
 export const densityDiagrams: Scenes = {
   balance: {
     description:
@@ -95,18 +181,8 @@ export const densityDiagrams: Scenes = {
             return (
               <Group opacity={getLoopOpacity(phase)}>
                 <Line from={getEnd(-108)} to={getEnd(108)} color="muted" strokeWidth={6} />
-                {(
-                  [
-                    { distance: -108, label: 'Wood: 60 g', color: 'yellow' },
-                    { distance: 108, label: 'Iron: 980 g', color: 'link' },
-                  ] as const
-                ).map(({ distance, label, color }) => (
-                  <Group key={label} at={getEnd(distance)}>
-                    <Path d="M0 0V-30M-44 -30H44" color="muted" strokeWidth={4} />
-                    <GriddedCuboid at={[-32, -33]} size={[1, 1, 1]} unit={44} color={color} />
-                    <Label at={[0, -113]} text={label} color={color} />
-                  </Group>
-                ))}
+                <LoadedPan at={getEnd(-108)} label="Wood: 60 g" color="yellow" />
+                <LoadedPan at={getEnd(108)} label="Iron: 980 g" color="link" />
               </Group>
             );
           }}
@@ -121,47 +197,25 @@ export const densityDiagrams: Scenes = {
     animation: { duration: 6, staticPhase: 0.2 },
     draw: () => (
       <>
-        {(
-          [
-            { name: 'Air', caption: 'Far apart', mass: '0.001 g', color: 'blue' },
-            { name: 'Aluminum', caption: 'Light atoms', mass: '2.7 g', color: 'link' },
-            { name: 'Gold', caption: 'Heavy atoms', mass: '19.3 g', color: 'yellow' },
-          ] as const
-        ).map(({ name, caption, mass, color }, index) => (
-          <Group key={name} at={[65 + 110 * index, 118]}>
-            <Rect from={[-49, -49]} to={[49, 49]} cornerRadius={10} fill="canvas" color="outline" />
-            <Label at={[0, -70]} text={name} color={color} size={15} />
-            <Label at={[0, 68]} text={caption} color="muted" />
-            <Label at={[0, 96]} text={mass} color="coral" size={17} />
-            <Animate>
-              {(phase) =>
-                name === 'Air' ? (
-                  <Particles
-                    from={[-47, -47]}
-                    to={[47, 47]}
-                    count={2}
-                    seed={52}
-                    radius={9}
-                    phase={phase}
-                    color={color}
-                  />
-                ) : (
-                  <>
-                    {createGrid([-33, -33], [33, 33], 4, 4).map((point, atomIndex) => (
-                      <Circle
-                        key={atomIndex}
-                        at={movePoint(point, 1.2, 1800 * phase + 137 * atomIndex)}
-                        radius={9}
-                        fill={color}
-                        opacity={name === 'Gold' ? 1 : 0.6}
-                      />
-                    ))}
-                  </>
-                )
-              }
-            </Animate>
-          </Group>
-        ))}
+        <SampleBox x={65} name="Air" caption="Far apart" massLabel="0.001 g" color="blue">
+          {(phase) => (
+            <Particles
+              from={[-47, -47]}
+              to={[47, 47]}
+              count={2}
+              seed={52}
+              radius={9}
+              phase={phase}
+              color="blue"
+            />
+          )}
+        </SampleBox>
+        <SampleBox x={175} name="Aluminum" caption="Light atoms" massLabel="2.7 g" color="link">
+          {(phase) => <VibratingLattice phase={phase} color="link" opacity={0.6} />}
+        </SampleBox>
+        <SampleBox x={285} name="Gold" caption="Heavy atoms" massLabel="19.3 g" color="yellow">
+          {(phase) => <VibratingLattice phase={phase} color="yellow" />}
+        </SampleBox>
         <Label at={[175, 243]} text="Mass of one cubic centimeter" color="muted" />
       </>
     ),
@@ -190,6 +244,8 @@ export const densityDiagrams: Scenes = {
       'A stone on a thread is lowered into a measuring jar. The water level rises from 50 to 70 milliliters.',
     animation: { duration: 6, staticPhase: 0.5 },
     draw: () => {
+      // Volumes are in mL.
+      const [initialVolume, finalVolume, capacity] = [50, 70, 86];
       const getY = (volume: number) => 250 - 2 * volume;
       return (
         <>
@@ -201,7 +257,7 @@ export const densityDiagrams: Scenes = {
             color="muted"
             strokeWidth={1.5}
           />
-          {[50, 70].map((volume) => (
+          {[initialVolume, finalVolume].map((volume) => (
             <Label
               key={volume}
               at={[106, getY(volume)]}
@@ -211,15 +267,15 @@ export const densityDiagrams: Scenes = {
             />
           ))}
           <Line
-            from={[110, getY(50)]}
-            to={[220, getY(50)]}
+            from={[110, getY(initialVolume)]}
+            to={[220, getY(initialVolume)]}
             dash="dashed"
             color="blue"
             strokeWidth={1.2}
           />
           <Dimension
-            from={[234, getY(70)]}
-            to={[234, getY(50)]}
+            from={[234, getY(finalVolume)]}
+            to={[234, getY(initialVolume)]}
             color="link"
             label="20 cm³"
             labelSide="right"
@@ -227,30 +283,22 @@ export const densityDiagrams: Scenes = {
           <Animate>
             {(phase) => {
               const centerY = 52 + 156 * getPingPong(phase);
-              const immersedFraction = getProgress(centerY, getY(50) - 30, getY(70) + 30);
+              const immersedFraction = getProgress(
+                centerY,
+                getY(initialVolume) - 30,
+                getY(finalVolume) + 30,
+              );
               return (
                 <>
                   <Container
-                    from={[110, getY(86)]}
+                    from={[110, getY(capacity)]}
                     to={[220, getY(0)]}
-                    level={(50 + 20 * immersedFraction) / 86}
+                    level={
+                      interpolateNumber(initialVolume, finalVolume, immersedFraction) / capacity
+                    }
                   />
                   <Line from={[167, 12]} to={[167, centerY - 28]} color="muted" strokeWidth={1.5} />
-                  <Group at={[167, centerY]}>
-                    <Polygon
-                      points={[
-                        [-42, 4],
-                        [-26, -26],
-                        [14, -32],
-                        [42, -8],
-                        [32, 28],
-                        [-20, 32],
-                      ]}
-                      cornerRadius={12}
-                      fill="brand"
-                    />
-                    <Label at={[0, 0]} text="52 g" color="onBrand" size={15} />
-                  </Group>
+                  <Stone at={[167, centerY]} />
                 </>
               );
             }}
@@ -264,19 +312,19 @@ export const densityDiagrams: Scenes = {
     description:
       'In a tank of water, cork floats with a quarter of its height under the surface, ice floats almost fully under, and aluminum lies on the bottom.',
     draw: () => {
-      const surfaceY = 100;
+      const height = 52;
+      const sunkenY = 216;
+      // The immersed fraction of a floating block is its density relative to water.
+      const getCenterY = (density: number) =>
+        density < WATER_DENSITY
+          ? TANK_SURFACE_Y + height * (density / WATER_DENSITY - 0.5)
+          : sunkenY;
       return (
         <>
-          <Container from={[20, 64]} to={[330, 244]} level={0.8} />
-          {(
-            [
-              { x: 74, name: 'Cork', density: 0.25, fill: 'yellow' },
-              { x: 172, name: 'Ice', density: 0.92, fill: 'teal' },
-              { x: 272, name: 'Aluminum', density: 2.7, fill: 'brand' },
-            ] as const
-          ).map(({ x, name, density, fill }) => (
-            <Group key={name} at={[x, density < 1 ? surfaceY + 52 * (density - 0.5) : 216]}>
-              <Block at={[0, 0]} width={68} height={52} fill={fill} label={`${density}`} />
+          <WaterTank />
+          {BLOCKS.map(({ x, name, density, fill }) => (
+            <Group key={name} at={[x, getCenterY(density)]}>
+              <Block at={[0, 0]} width={68} height={height} fill={fill} label={`${density}`} />
               <Label at={[0, -27]} text={name} side="above" color="foreground" />
             </Group>
           ))}
@@ -311,7 +359,7 @@ export const densityDiagrams: Scenes = {
       const hull = 'M128 56L146 132Q150 148 168 148H270Q288 148 292 132L310 56';
       return (
         <>
-          <Container from={[20, 64]} to={[330, 244]} level={0.8} />
+          <WaterTank />
           <Path d={hull} fill="panel" />
           <Path d={hull} color="link" strokeWidth={4} />
           <Line from={[128, 56]} to={[310, 56]} dash="dashed" color="link" strokeWidth={1.2} />

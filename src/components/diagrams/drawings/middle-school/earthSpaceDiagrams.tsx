@@ -22,7 +22,6 @@ import {
   Line,
   Lines,
   movePoint,
-  Path,
   Person,
   Photon,
   Planet,
@@ -39,22 +38,21 @@ import {
 } from '@/components/diagrams/kit';
 
 import { createEllipticOrbit, getPositionAtTime } from '../shared/keplerOrbit';
+import { Satellite } from '../shared/Satellite';
+import { StarField } from '../shared/StarField';
 
+/** In degrees. */
 const AXIAL_TILT = 23.4;
+
+const EARTH_RADIUS_KM = 6400;
+const STATION_ALTITUDE_KM = 400;
+const SUNLIGHT_DELAY_MINUTES = 8.3;
 const COMET_ECCENTRICITY = 0.7;
 
+type SunlitEarthProps = { at: Point; radius: number; sunAngle: number; spin?: number };
+
 /** Earth, with the hemisphere that faces away from the direction `sunAngle` in shadow. */
-function SunlitEarth({
-  at,
-  radius,
-  sunAngle,
-  spin = 0,
-}: {
-  at: Point;
-  radius: number;
-  sunAngle: number;
-  spin?: number;
-}) {
+function SunlitEarth({ at, radius, sunAngle, spin = 0 }: SunlitEarthProps) {
   return (
     <Group at={at}>
       <Group angle={spin}>
@@ -63,6 +61,51 @@ function SunlitEarth({
       <Group angle={sunAngle}>
         <Sector at={[0, 0]} radius={radius} angles={[90, 270]} fill="scrim" opacity={0.55} />
       </Group>
+    </Group>
+  );
+}
+
+type SolsticeEarthProps = { x: number; sunAngle: number; month: string; season: string };
+
+function SolsticeEarth({ x, sunAngle, month, season }: SolsticeEarthProps) {
+  const getAxisPoint = (distance: number) => movePoint([0, 0], distance, 90 - AXIAL_TILT);
+  return (
+    <Group at={[x, 128]}>
+      <Line from={getAxisPoint(-56)} to={getAxisPoint(64)} color="coral" strokeWidth={3} />
+      <SunlitEarth at={[0, 0]} radius={38} sunAngle={sunAngle} spin={-AXIAL_TILT} />
+      <Line
+        from={movePoint([0, 0], -38, -AXIAL_TILT)}
+        to={movePoint([0, 0], 38, -AXIAL_TILT)}
+        color="onBrand"
+        strokeWidth={1.2}
+      />
+      <Label at={getAxisPoint(76)} text="N" color="coral" />
+      <Arrow
+        from={movePoint([0, 0], 78, sunAngle)}
+        to={movePoint([0, 0], 47, sunAngle)}
+        color="yellow"
+      />
+      <Label at={movePoint([0, 84], 14, sunAngle)} text={month} color="foreground" size={15} />
+      <Label at={movePoint([0, 106], 14, sunAngle)} text={season} color="muted" />
+    </Group>
+  );
+}
+
+/** The tail points away from `sun`, and is longer closer to it. */
+function Comet({ at, sun }: { at: Point; sun: Point }) {
+  const tailLength = 220 / Math.sqrt(getDistance(sun, at));
+  return (
+    <Group at={at} angle={getAngle(sun, at)}>
+      <Polygon
+        points={[
+          [0, -6],
+          [tailLength, 0],
+          [0, 6],
+        ]}
+        fill="teal"
+        opacity={0.5}
+      />
+      <Dot at={[0, 0]} radius={6.5} color="teal" />
     </Group>
   );
 }
@@ -186,7 +229,7 @@ export const earthSpaceDiagrams: Scenes = {
     draw: () => {
       const center: Point = [138, 138];
       const earthRadius = 104;
-      const orbitRadius = (earthRadius * 6800) / 6400;
+      const orbitRadius = earthRadius * (1 + STATION_ALTITUDE_KM / EARTH_RADIUS_KM);
       const ground = movePoint(center, earthRadius, 0);
       const station = movePoint(center, orbitRadius, 52);
       return (
@@ -222,9 +265,7 @@ export const earthSpaceDiagrams: Scenes = {
             labelAt={0.5}
           />
           <Dot at={center} />
-          <Group at={station} angle={-38}>
-            <Path d="M-11 0H11M-11 -4V3M-7 -4V3M7 -4V3M11 -4V3M0 -2V2" color="foreground" />
-          </Group>
+          <Satellite at={station} angle={-38} scale={0.7} />
           <Label at={station} text="Space station" side={25} gap={20} color="foreground" />
         </>
       );
@@ -239,19 +280,17 @@ export const earthSpaceDiagrams: Scenes = {
       const getX = (minutes: number) => 98 + 24.5 * minutes;
       return (
         <>
-          <Dots
+          <StarField
             points={[
               ...scatterPoints([20, 20], [330, 62], 14, 3),
               ...scatterPoints([20, 222], [330, 252], 10, 5),
             ]}
-            radius={1.1}
-            color="outline"
           />
           <Star at={[64, 128]} radius={34} />
-          <SunlitEarth at={[getX(8.3) + 16, 128]} radius={16} sunAngle={180} />
+          <SunlitEarth at={[getX(SUNLIGHT_DELAY_MINUTES) + 16, 128]} radius={16} sunAngle={180} />
           <Dimension
             from={[getX(0), 96]}
-            to={[getX(8.3), 96]}
+            to={[getX(SUNLIGHT_DELAY_MINUTES), 96]}
             color="coral"
             label="150 million km"
           />
@@ -268,8 +307,8 @@ export const earthSpaceDiagrams: Scenes = {
           <Animate>
             {(phase) => (
               <Photon
-                from={[getX(8.3 * phase) - 44, 128]}
-                to={[getX(8.3 * phase), 128]}
+                from={[getX(SUNLIGHT_DELAY_MINUTES * phase) - 44, 128]}
+                to={[getX(SUNLIGHT_DELAY_MINUTES * phase), 128]}
                 color="yellow"
                 opacity={getLoopOpacity(phase)}
               />
@@ -335,39 +374,8 @@ export const earthSpaceDiagrams: Scenes = {
       <>
         <Ellipse at={[175, 128]} radiusX={114} radiusY={44} dash="dashed" strokeWidth={1.2} />
         <Star at={[175, 128]} radius={22} />
-        {[
-          { x: 61, sunAngle: 0, month: 'June', season: 'Northern summer' },
-          { x: 289, sunAngle: 180, month: 'December', season: 'Northern winter' },
-        ].map(({ x, sunAngle, month, season }) => (
-          <Group key={month} at={[x, 128]}>
-            <Line
-              from={movePoint([0, 0], -56, 90 - AXIAL_TILT)}
-              to={movePoint([0, 0], 64, 90 - AXIAL_TILT)}
-              color="coral"
-              strokeWidth={3}
-            />
-            <SunlitEarth at={[0, 0]} radius={38} sunAngle={sunAngle} spin={-AXIAL_TILT} />
-            <Line
-              from={movePoint([0, 0], -38, -AXIAL_TILT)}
-              to={movePoint([0, 0], 38, -AXIAL_TILT)}
-              color="onBrand"
-              strokeWidth={1.2}
-            />
-            <Label at={movePoint([0, 0], 76, 90 - AXIAL_TILT)} text="N" color="coral" />
-            <Arrow
-              from={movePoint([0, 0], 78, sunAngle)}
-              to={movePoint([0, 0], 47, sunAngle)}
-              color="yellow"
-            />
-            <Label
-              at={movePoint([0, 84], 14, sunAngle)}
-              text={month}
-              color="foreground"
-              size={15}
-            />
-            <Label at={movePoint([0, 106], 14, sunAngle)} text={season} color="muted" />
-          </Group>
-        ))}
+        <SolsticeEarth x={61} sunAngle={0} month="June" season="Northern summer" />
+        <SolsticeEarth x={289} sunAngle={180} month="December" season="Northern winter" />
       </>
     ),
   },
@@ -377,39 +385,20 @@ export const earthSpaceDiagrams: Scenes = {
       'A comet follows a long oval with the Sun near one end. It races past the Sun and crawls at the far end, where marks at equal times crowd together.',
     animation: { duration: 10, staticPhase: 0.06 },
     draw: () => {
-      const semimajorAxis = 138;
-      const semiminorAxis = semimajorAxis * Math.sqrt(1 - COMET_ECCENTRICITY ** 2);
+      const semiMajorAxis = 138;
+      const semiMinorAxis = semiMajorAxis * Math.sqrt(1 - COMET_ECCENTRICITY ** 2);
       const center: Point = [186, 135];
-      const sun = movePoint(center, semimajorAxis * COMET_ECCENTRICITY, 180);
-      const orbit = createEllipticOrbit(semimajorAxis, COMET_ECCENTRICITY);
+      const sun = movePoint(center, semiMajorAxis * COMET_ECCENTRICITY, 180);
+      const orbit = createEllipticOrbit(semiMajorAxis, COMET_ECCENTRICITY);
       const getPosition = (phase: number) => subtractVectors(sun, getPositionAtTime(orbit, phase));
       return (
         <>
-          <Ellipse at={center} radiusX={semimajorAxis} radiusY={semiminorAxis} strokeWidth={1.2} />
+          <Ellipse at={center} radiusX={semiMajorAxis} radiusY={semiMinorAxis} strokeWidth={1.2} />
           <Dots points={createRange(0, 1, 25).map(getPosition)} />
           <Star at={sun} radius={15} />
           <Label at={[132, 135]} text="Fast" color="teal" />
           <Label at={[292, 135]} text="Slow" color="link" />
-          <Animate>
-            {(phase) => {
-              const comet = getPosition(phase);
-              const tailLength = 220 / Math.sqrt(getDistance(sun, comet));
-              return (
-                <Group at={comet} angle={getAngle(sun, comet)}>
-                  <Polygon
-                    points={[
-                      [0, -6],
-                      [tailLength, 0],
-                      [0, 6],
-                    ]}
-                    fill="teal"
-                    opacity={0.5}
-                  />
-                  <Dot at={[0, 0]} radius={6.5} color="teal" />
-                </Group>
-              );
-            }}
-          </Animate>
+          <Animate>{(phase) => <Comet at={getPosition(phase)} sun={sun} />}</Animate>
         </>
       );
     },

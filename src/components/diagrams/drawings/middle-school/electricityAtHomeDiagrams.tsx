@@ -5,6 +5,7 @@ import {
   Axes,
   Bulb,
   Circle,
+  type ColorToken,
   createGrid,
   createPlot,
   createRange,
@@ -28,8 +29,18 @@ import {
   Wire,
 } from '@/components/diagrams/kit';
 
-const OUTLET_VOLTAGE = 120;
+/** In amperes, at 120 V. */
+const KETTLE_CURRENT = 12;
+const TOASTER_CURRENT = 7;
+const LAMP_CURRENT = 0.1;
 const BREAKER_RATING = 15;
+
+/** In ohms. */
+const WIRE_RESISTANCE = 0.2;
+
+/** In watts, while the compressor runs. */
+const REFRIGERATOR_POWER = 150;
+const REFRIGERATOR_DUTY_CYCLE = 1 / 3;
 
 type ApplianceProps = { at: Point; scale?: number; isOn?: boolean };
 
@@ -54,25 +65,61 @@ function Toaster({ isOn = true, ...placement }: ApplianceProps) {
   );
 }
 
-function HeatWaves({ from, width, count }: { from: Point; width: number; count: number }) {
-  return createRange(from[0], from[0] + width, count).map((x) => (
-    <Wave
-      key={x}
-      from={[x, from[1]]}
-      to={[x, from[1] - 30]}
-      amplitude={3}
-      wavelength={20}
-      color="coral"
-    />
+type HeatWavesProps = { at: Point; count: number; spacing: number };
+
+/** `at` is the middle of the row's base. */
+function HeatWaves({ at: [centerX, y], count, spacing }: HeatWavesProps) {
+  const halfWidth = (spacing * (count - 1)) / 2;
+  return createRange(centerX - halfWidth, centerX + halfWidth, count).map((x) => (
+    <Wave key={x} from={[x, y]} to={[x, y - 30]} amplitude={3} wavelength={20} color="coral" />
   ));
 }
 
+/** `current` is in amperes. */
+function HeatedWire({ y, current }: { y: number; current: number }) {
+  const power = Math.round(current ** 2 * WIRE_RESISTANCE);
+  const wattsPerWave = 10;
+  return (
+    <Group at={[0, y]}>
+      <HeatWaves at={[175, -22]} count={power / wattsPerWave} spacing={34} />
+      <Rect
+        from={[26, -14]}
+        to={[324, 14]}
+        cornerRadius={14}
+        fill="canvas"
+        color={current > BREAKER_RATING ? 'coral' : 'outline'}
+      />
+      <Animate>
+        {(phase) => (
+          <Flow
+            points={[
+              [38, 0],
+              [312, 0],
+            ]}
+            shift={0.4 * current * phase}
+            radius={5}
+          />
+        )}
+      </Animate>
+      <Label at={[26, 33]} side="right" text={`${current} A`} color="teal" size={15} />
+      <Label at={[324, 33]} side="left" text={`${power} W of heat`} color="coral" size={15} />
+    </Group>
+  );
+}
+
+function getCaption(isLive: boolean, isToasting: boolean): { text: string; color: ColorToken } {
+  if (!isLive) return { text: 'The breaker opens the circuit', color: 'coral' };
+  if (isToasting) return { text: 'Toaster on: too much current', color: 'yellow' };
+  return { text: 'A safe current', color: 'teal' };
+}
+
 function KitchenCircuit({ phase }: { phase: number }) {
-  const isLive = phase < 0.7;
-  const isToasting = isLive && phase > 0.3;
-  const toasterTime = Math.max(phase - 0.3, 0);
-  // The dots move at a speed proportional to the current: 12.1 A, plus 7 A for the toaster.
-  const shift = 12.1 * phase + 7 * toasterTime;
+  const [toasterStartPhase, tripPhase] = [0.3, 0.7];
+  const isLive = phase < tripPhase;
+  const isToasting = isLive && phase > toasterStartPhase;
+  const toasterTime = Math.max(phase - toasterStartPhase, 0);
+  // The dots move at a speed proportional to the current.
+  const shift = (KETTLE_CURRENT + LAMP_CURRENT) * phase + TOASTER_CURRENT * toasterTime;
   return (
     <>
       <Switch
@@ -99,15 +146,7 @@ function KitchenCircuit({ phase }: { phase: number }) {
           shift={shift}
         />
       )}
-      {isLive ? (
-        <Label
-          at={[175, 238]}
-          text={isToasting ? 'Toaster on: too much current' : 'A safe current'}
-          color="teal"
-        />
-      ) : (
-        <Label at={[175, 238]} text="The breaker opens the circuit" color="coral" />
-      )}
+      <Label at={[175, 238]} {...getCaption(isLive, isToasting)} />
     </>
   );
 }
@@ -160,7 +199,7 @@ export const electricityAtHomeDiagrams: Scenes = {
           }}
         </Animate>
         <Toaster at={[185, 140]} scale={2.2} />
-        <HeatWaves from={[155, 92]} width={60} count={4} />
+        <HeatWaves at={[185, 92]} count={4} spacing={20} />
         <Label at={[185, 40]} text="840 joules each second" color="coral" size={14} />
         <Label at={[68, 112]} text="120 joules" color="yellow" />
         <Label at={[68, 130]} text="per coulomb" color="yellow" />
@@ -182,18 +221,14 @@ export const electricityAtHomeDiagrams: Scenes = {
       'Bars for the currents of a kettle, a toaster and a lamp are laid end to end. They reach 19.1 amperes, past the breaker limit of 15.',
     draw: () => {
       const getX = (current: number) => 92 + 11.5 * current;
-      const kettleEnd = getX(1440 / OUTLET_VOLTAGE);
-      const toasterEnd = getX((1440 + 840) / OUTLET_VOLTAGE);
+      const kettleEnd = getX(KETTLE_CURRENT);
+      const toasterEnd = getX(KETTLE_CURRENT + TOASTER_CURRENT);
+      const limitX = getX(BREAKER_RATING);
       return (
         <>
-          <Rect from={[getX(BREAKER_RATING), 48]} to={[332, 246]} tint="coral" />
-          <Line
-            from={[getX(BREAKER_RATING), 48]}
-            to={[getX(BREAKER_RATING), 246]}
-            color="coral"
-            dash="dashed"
-          />
-          <Label at={[getX(BREAKER_RATING), 32]} text="15 A limit" color="coral" />
+          <Rect from={[limitX, 48]} to={[332, 246]} tint="coral" />
+          <Line from={[limitX, 48]} to={[limitX, 246]} color="coral" dash="dashed" />
+          <Label at={[limitX, 32]} text="15 A limit" color="coral" />
           <Line from={[getX(0), 48]} to={[getX(0), 246]} />
           <Kettle at={[48, 82]} />
           <Toaster at={[48, 146]} />
@@ -202,7 +237,7 @@ export const electricityAtHomeDiagrams: Scenes = {
           <Rect from={[kettleEnd, 135]} to={[toasterEnd, 165]} fill="teal" />
           <Line from={[toasterEnd, 201]} to={[toasterEnd, 231]} color="teal" />
           <Path d={`M${kettleEnd} 100V135M${toasterEnd} 165V201`} dash="dotted" />
-          <Label at={[getX(6), 85]} text="Kettle: 12 A" color="canvas" />
+          <Label at={[getX(KETTLE_CURRENT / 2), 85]} text="Kettle: 12 A" color="canvas" />
           <Label at={[kettleEnd, 150]} side="left" text="Toaster: 7 A" color="teal" />
           <Label at={[kettleEnd, 216]} side="left" text="Lamp: 0.1 A" color="teal" />
           <Arrow
@@ -222,51 +257,8 @@ export const electricityAtHomeDiagrams: Scenes = {
     animation: { duration: 4, staticPhase: 0.1 },
     draw: () => (
       <>
-        {[1, 2].map((factor) => {
-          const y = 120 * factor - 42;
-          return (
-            <Group key={factor}>
-              <HeatWaves
-                from={[175 - 17 * (2 * factor ** 2 - 1), y - 22]}
-                width={34 * (2 * factor ** 2 - 1)}
-                count={2 * factor ** 2}
-              />
-              <Rect
-                from={[26, y - 14]}
-                to={[324, y + 14]}
-                cornerRadius={14}
-                fill="canvas"
-                color={factor === 1 ? 'outline' : 'coral'}
-              />
-              <Animate>
-                {(phase) => (
-                  <Flow
-                    points={[
-                      [38, y],
-                      [312, y],
-                    ]}
-                    shift={4 * factor * phase}
-                    radius={5}
-                  />
-                )}
-              </Animate>
-              <Label
-                at={[26, y + 33]}
-                side="right"
-                text={`${10 * factor} A`}
-                color="teal"
-                size={15}
-              />
-              <Label
-                at={[324, y + 33]}
-                side="left"
-                text={`${20 * factor ** 2} W of heat`}
-                color="coral"
-                size={15}
-              />
-            </Group>
-          );
-        })}
+        <HeatedWire y={78} current={10} />
+        <HeatedWire y={198} current={20} />
       </>
     ),
   },
@@ -314,7 +306,7 @@ export const electricityAtHomeDiagrams: Scenes = {
       const clock: Point = [256, 84];
       return (
         <>
-          <HeatWaves from={[62, 54]} width={66} count={4} />
+          <HeatWaves at={[95, 54]} count={4} spacing={22} />
           <Rect from={[40, 62]} to={[150, 130]} cornerRadius={12} fill="brand" />
           <Path d="M56 80H134M56 96H134M56 112H134" color="onBrand" strokeWidth={4} />
           <Path d="M60 132V137M130 132V137" strokeWidth={5} />
@@ -377,21 +369,28 @@ export const electricityAtHomeDiagrams: Scenes = {
     draw: () => {
       const plot = createPlot({ x: [0, 3], y: [0, 160], top: 130, right: 270 });
       const hours = [0, 1, 2];
-      const temperatures = [0, 1 / 3, 1, 4 / 3, 2, 7 / 3, 3].map((time, index): Point => [
-        plot.toCanvas(time, 0)[0],
-        index % 2 === 0 ? 48 : 78,
+      const [warmY, coldY] = [48, 78];
+      const getX = (time: number) => plot.toCanvas(time, 0)[0];
+      const coolingRuns = hours.flatMap((hour): Point[] => [
+        [getX(hour), warmY],
+        [getX(hour + REFRIGERATOR_DUTY_CYCLE), coldY],
       ]);
+      const averagePower = REFRIGERATOR_POWER * REFRIGERATOR_DUTY_CYCLE;
       return (
         <>
           <Label at={[161, 28]} text="Temperature inside" color="blue" />
-          <Polyline points={temperatures} color="blue" strokeWidth={3} />
-          <Label at={[274, 48]} side="right" text="4 °C" color="blue" />
-          <Label at={[274, 78]} side="right" text="2 °C" color="blue" />
+          <Polyline
+            points={[...coolingRuns, [getX(hours.length), warmY]]}
+            color="blue"
+            strokeWidth={3}
+          />
+          <Label at={[274, warmY]} side="right" text="4 °C" color="blue" />
+          <Label at={[274, coldY]} side="right" text="2 °C" color="blue" />
           {hours.map((hour) => (
             <Rect
               key={hour}
-              from={plot.toCanvas(hour, 150)}
-              to={plot.toCanvas(hour + 1 / 3, 0)}
+              from={plot.toCanvas(hour, REFRIGERATOR_POWER)}
+              to={plot.toCanvas(hour + REFRIGERATOR_DUTY_CYCLE, 0)}
               cornerRadius={1}
               tint="coral"
               color="coral"
@@ -402,10 +401,10 @@ export const electricityAtHomeDiagrams: Scenes = {
             xLabel="Time (hours)"
             yLabel="Power (W)"
             xTicks={[1, 2, 3]}
-            yTicks={[50, 150]}
+            yTicks={[averagePower, REFRIGERATOR_POWER]}
           />
-          <PlotCurve plot={plot} getY={() => 50} color="yellow" dash="dashed" />
-          <Label at={plot.toCanvas(3, 50)} side="right" text="Average" color="yellow" />
+          <PlotCurve plot={plot} getY={() => averagePower} color="yellow" dash="dashed" />
+          <Label at={plot.toCanvas(3, averagePower)} side="right" text="Average" color="yellow" />
         </>
       );
     },

@@ -4,6 +4,7 @@ import {
   Ball,
   Block,
   Circle,
+  createGrid,
   Dots,
   getLoopOpacity,
   getProgress,
@@ -22,12 +23,26 @@ import {
   toDegrees,
 } from '@/components/diagrams/kit';
 
+import { StackedBar } from '../shared/StackedBar';
+
+/** The weight of a 2 kg box, in newtons. */
+const BOX_WEIGHT = 19.6;
+
 const RAMP_BOTTOM: Point = [175, 176];
-/** The ramp is a cycloid of this rolling radius, on which the arc length oscillates harmonically. */
+/**
+ * The ramp is a cycloid of this rolling radius, on which the arc length oscillates harmonically.
+ */
 const CYCLOID_RADIUS = 48;
 /** The release point, as a fraction of the arc from the bottom to a cusp. */
 const RELEASE_ARC = 0.86;
 
+const MECHANICAL_STORES = [
+  { kind: 'potential', label: 'Potential', color: 'blue' },
+  { kind: 'kinetic', label: 'Kinetic', color: 'teal' },
+] as const;
+const THERMAL_STORE = { kind: 'thermal', label: 'Thermal', color: 'coral' } as const;
+
+/** `arc` is the signed distance from the bottom, as a fraction of the arc to a cusp. */
 function getRampPose(arc: number) {
   const slope = Math.asin(arc);
   const at: Point = [
@@ -37,20 +52,44 @@ function getRampPose(arc: number) {
   return { at, angle: toDegrees(slope) };
 }
 
-/** `damping` is the decay rate of the amplitude per radian of oscillation. */
+/**
+ * The displacement and the energies of a damped oscillator, as fractions of their values at
+ * release. `angle` is in radians of oscillation, and `damping` is the decay rate of the amplitude
+ * per radian.
+ */
+function getSkaterState(angle: number, damping: number) {
+  const amplitude = Math.exp(-damping * angle);
+  const displacement = amplitude * (Math.cos(angle) + damping * Math.sin(angle));
+  const potential = displacement ** 2;
+  const kinetic = (1 + damping ** 2) * (amplitude * Math.sin(angle)) ** 2;
+  return { displacement, energies: { potential, kinetic, thermal: 1 - potential - kinetic } };
+}
+
+function Skater(pose: { at: Point; angle: number }) {
+  return (
+    <Group {...pose}>
+      <Dots
+        points={[
+          [-11, -5],
+          [11, -5],
+        ]}
+        color="foreground"
+      />
+      <Line from={[-18, -10]} to={[18, -10]} color="yellow" strokeWidth={4} />
+      <Person at={[0, -12]} stride={0.8} />
+    </Group>
+  );
+}
+
 function SkateRamp({ cycleCount, damping }: { cycleCount: number; damping: number }) {
   const surface = samplePoints((arc) => getRampPose(arc).at, [-0.93, 0.93]);
-  const stores = (
-    [
-      { label: 'Potential', color: 'blue' },
-      { label: 'Kinetic', color: 'teal' },
-      { label: 'Thermal', color: 'coral' },
-    ] as const
-  ).slice(0, damping > 0 ? 3 : 2);
+  const deckY = surface[0][1];
+  const hasFriction = damping > 0;
+  const stores = hasFriction ? [...MECHANICAL_STORES, THERMAL_STORE] : MECHANICAL_STORES;
   return (
     <>
       <Polygon
-        points={[[16, surface[0][1]], ...surface, [334, surface[0][1]], [334, 188], [16, 188]]}
+        points={[[16, deckY], ...surface, [334, deckY], [334, 188], [16, 188]]}
         fill="canvas"
         color="outline"
       />
@@ -63,7 +102,7 @@ function SkateRamp({ cycleCount, damping }: { cycleCount: number; damping: numbe
       />
       <Label
         at={[175, 34]}
-        text={damping > 0 ? 'With friction' : 'Without friction'}
+        text={hasFriction ? 'With friction' : 'Without friction'}
         color="muted"
         size={15}
       />
@@ -77,37 +116,18 @@ function SkateRamp({ cycleCount, damping }: { cycleCount: number; damping: numbe
       ))}
       <Animate>
         {(phase) => {
-          const angle = 2 * Math.PI * cycleCount * phase;
-          const amplitude = Math.exp(-damping * angle);
-          const displacement = amplitude * (Math.cos(angle) + damping * Math.sin(angle));
-          const potential = displacement ** 2;
-          const kinetic = (1 + damping ** 2) * (amplitude * Math.sin(angle)) ** 2;
-          const edges = [0, potential, potential + kinetic, 1].map(
-            (fraction) => 30 + 290 * fraction,
+          const { displacement, energies } = getSkaterState(
+            2 * Math.PI * cycleCount * phase,
+            damping,
           );
           return (
-            <Group opacity={damping > 0 ? getLoopOpacity(phase) : 1}>
-              <Group {...getRampPose(-RELEASE_ARC * displacement)}>
-                <Dots
-                  points={[
-                    [-11, -5],
-                    [11, -5],
-                  ]}
-                  color="foreground"
-                />
-                <Line from={[-18, -10]} to={[18, -10]} color="yellow" strokeWidth={4} />
-                <Person at={[0, -12]} stride={0.8} />
-              </Group>
-              {stores.map(({ color }, index) => (
-                <Rect
-                  key={color}
-                  from={[edges[index], 206]}
-                  to={[edges[index + 1], 230]}
-                  cornerRadius={0}
-                  fill={color}
-                  color="panel"
-                />
-              ))}
+            <Group opacity={hasFriction ? getLoopOpacity(phase) : 1}>
+              <Skater {...getRampPose(-RELEASE_ARC * displacement)} />
+              <StackedBar
+                from={[30, 206]}
+                to={[320, 230]}
+                shares={stores.map(({ kind, color }) => ({ fraction: energies[kind], color }))}
+              />
             </Group>
           );
         }}
@@ -178,7 +198,7 @@ export const energyEfficiencyDiagrams: Scenes = {
             <Rect from={[156, -28]} to={[156 + 44 * height, -6]} fill="blue" />
             <Label
               at={[156 + 44 * height, -17]}
-              text={`${(2 * 9.8 * height).toFixed(1)} J`}
+              text={`${(BOX_WEIGHT * height).toFixed(1)} J`}
               side="right"
               color="blue"
             />
@@ -202,15 +222,17 @@ export const energyEfficiencyDiagrams: Scenes = {
             <Arrow from={[30, 70]} length={23 * speed} angle={0} color="link" />
             <Ball at={[14, 70]} radius={16} />
             <Label at={[-6, 36]} text={`${speed} m/s`} side="right" color="link" size={15} />
-            {Array.from({ length: speed ** 2 }, (_, index) => (
-              <Block
-                key={index}
-                at={[16 + 34 * (index % speed), 202 - 34 * Math.floor(index / speed)]}
-                width={31}
-                height={31}
-                fill="teal"
-              />
-            ))}
+            {createGrid([0, 0], [speed - 1, speed - 1], speed, speed).map(
+              ([columnIndex, rowIndex], index) => (
+                <Block
+                  key={index}
+                  at={[16 + 34 * columnIndex, 202 - 34 * rowIndex]}
+                  width={31}
+                  height={31}
+                  fill="teal"
+                />
+              ),
+            )}
             <Label at={[17 * speed, 238]} text={`${speed ** 2} J`} color="teal" size={15} />
           </Group>
         ))}
@@ -223,6 +245,8 @@ export const energyEfficiencyDiagrams: Scenes = {
       'A ball falls 5 meters. Bars at each meter show its 98 joules changing from potential to kinetic energy, with the same total all the way down.',
     animation: { duration: 2.5, staticPhase: 0.68 },
     draw: () => {
+      // Heights are in meters.
+      const releaseHeight = 5;
       const getY = (height: number) => 230 - 38 * height;
       return (
         <>
@@ -231,28 +255,22 @@ export const energyEfficiencyDiagrams: Scenes = {
             <Group key={height} at={[0, getY(height)]}>
               <Label at={[36, 0]} text={`${height} m`} color="muted" />
               <Circle at={[86, 0]} radius={13} tint="yellow" />
-              <Rect
+              <StackedBar
                 from={[126, -12]}
-                to={[126 + 40 * height, 12]}
-                cornerRadius={0}
-                fill="blue"
-                color="panel"
-              />
-              <Rect
-                from={[126 + 40 * height, -12]}
                 to={[326, 12]}
-                cornerRadius={0}
-                fill="teal"
-                color="panel"
+                shares={[
+                  { fraction: height / releaseHeight, color: 'blue' },
+                  { fraction: 1 - height / releaseHeight, color: 'teal' },
+                ]}
               />
             </Group>
           ))}
-          <Label at={[226, getY(5)]} text="98 J potential" color="canvas" />
+          <Label at={[226, getY(releaseHeight)]} text="98 J potential" color="canvas" />
           <Label at={[226, getY(0)]} text="98 J kinetic" color="canvas" />
           <Animate>
             {(phase) => (
               <Ball
-                at={[86, getY(5 - 5 * getProgress(phase, 0.1, 0.85) ** 2)]}
+                at={[86, getY(releaseHeight * (1 - getProgress(phase, 0.1, 0.85) ** 2))]}
                 radius={13}
                 opacity={getLoopOpacity(phase)}
               />

@@ -19,25 +19,67 @@ import {
   type Scenes,
   Spring,
 } from '@/components/diagrams/kit';
+import { SURFACE_GRAVITY } from '@/domain/labs/gravity';
 
+/** In N/kg, rounded as in the lesson. */
 const GRAVITY = 9.8;
 const EARTH_RADIUS_KM = 6371;
+/** In kilograms and newtons. */
+const CRATE_MASS = 10;
+const BOX_MASS = 6;
+const PUSH_FORCE = 20;
+/** In N/cm. */
+const SPRING_CONSTANT = 0.5;
 
-/** `at` is on the floor, midway between the wheels. */
-function CrateCart({ at, crateCount }: { at: Point; crateCount: number }) {
+const WORLDS = [
+  { x: 122, name: 'Earth', gravity: GRAVITY, color: 'blue' },
+  { x: 288, name: 'Moon', gravity: SURFACE_GRAVITY.moon, color: 'muted' },
+] as const;
+
+const ALTITUDES = [
+  { heightKm: 0, angle: 0, caption: 'On the ground', labelSide: 'right', labelY: -9 },
+  { heightKm: 6400, angle: 28, caption: '6400 km up', labelSide: 'right', labelY: -9 },
+  { heightKm: 12800, angle: -18, caption: '12 800 km up', labelSide: 'left', labelY: 22 },
+] as const;
+
+/** The origin is on the floor, midway between the wheels. */
+function CartWheels({ wheelbase }: { wheelbase: number }) {
   return (
-    <Group at={at}>
-      {Array.from({ length: crateCount }, (_, index) => (
-        <Block key={index} at={[0, -27 - 30 * index]} width={60} height={28} label="10 kg" />
-      ))}
-      <Dots
-        points={[
-          [-18, -7],
-          [18, -7],
-        ]}
-        radius={6}
-        color="muted"
-      />
+    <Dots points={[-wheelbase / 2, wheelbase / 2].map((x) => [x, -7])} radius={6} color="muted" />
+  );
+}
+
+/** A cart that PUSH_FORCE accelerates from rest along a floor at `y`. */
+function PushedCart({ y, crateCount }: { y: number; crateCount: number }) {
+  const acceleration = PUSH_FORCE / (CRATE_MASS * crateCount);
+  return (
+    <Group at={[0, y]}>
+      <Ground from={[16, 0]} to={[334, 0]} />
+      <Label at={[175, 25]} text={`$a$ = ${acceleration} m/s²`} color="yellow" />
+      <Animate>
+        {(phase) => (
+          <Group at={[100 + 100 * acceleration * phase ** 2, 0]} opacity={getLoopOpacity(phase)}>
+            {Array.from({ length: crateCount }, (_, index) => (
+              <Block
+                key={index}
+                at={[0, -27 - 30 * index]}
+                width={60}
+                height={28}
+                label={`${CRATE_MASS} kg`}
+              />
+            ))}
+            <CartWheels wheelbase={36} />
+            <Arrow
+              from={[-82, -27]}
+              length={50}
+              angle={0}
+              color="blue"
+              label={`${PUSH_FORCE} N`}
+              labelAt={0.4}
+            />
+          </Group>
+        )}
+      </Animate>
     </Group>
   );
 }
@@ -64,14 +106,7 @@ export const forcesWeightDiagrams: Scenes = {
                 facing="left"
               />
               <Block at={[0, -42]} width={68} height={58} />
-              <Dots
-                points={[
-                  [-20, -7],
-                  [20, -7],
-                ]}
-                radius={6}
-                color="muted"
-              />
+              <CartWheels wheelbase={40} />
               <Arrow
                 from={[-4, -122]}
                 length={80}
@@ -112,30 +147,8 @@ export const forcesWeightDiagrams: Scenes = {
     animation: { duration: 3.5, staticPhase: 0.88 },
     draw: () => (
       <>
-        {[1, 2].map((crateCount) => (
-          <Group key={crateCount} at={[0, 134 * crateCount - 52]}>
-            <Ground from={[16, 0]} to={[334, 0]} />
-            <Label at={[175, 25]} text={`$a$ = ${2 / crateCount} m/s²`} color="yellow" />
-            <Animate>
-              {(phase) => (
-                <Group
-                  at={[100 + (200 * phase ** 2) / crateCount, 0]}
-                  opacity={getLoopOpacity(phase)}
-                >
-                  <CrateCart at={[0, 0]} crateCount={crateCount} />
-                  <Arrow
-                    from={[-82, -27]}
-                    length={50}
-                    angle={0}
-                    color="blue"
-                    label="20 N"
-                    labelAt={0.4}
-                  />
-                </Group>
-              )}
-            </Animate>
-          </Group>
-        ))}
+        <PushedCart y={82} crateCount={1} />
+        <PushedCart y={216} crateCount={2} />
       </>
     ),
   },
@@ -195,7 +208,7 @@ export const forcesWeightDiagrams: Scenes = {
                     from={[27, 100]}
                     to={[27, endY]}
                     color="link"
-                    label={`${2 * force} cm`}
+                    label={`${force / SPRING_CONSTANT} cm`}
                     labelSide="right"
                   />
                 </>
@@ -212,15 +225,23 @@ export const forcesWeightDiagrams: Scenes = {
       'A model rocket speeds upward. Beside it, a 12 newton thrust arrow points up and a 4.9 newton weight arrow points down, leaving 7.1 newtons upward.',
     animation: { duration: 3, staticPhase: 0.7 },
     draw: () => {
+      // Forces are in newtons.
+      const [thrust, weight] = [12, 4.9];
+      const netForce = thrust - weight;
       const getY = (force: number) => 226 - 15 * force;
       return (
         <>
           <Ground from={[18, 244]} to={[106, 244]} />
-          <Line from={[160, getY(12)]} to={[252, getY(12)]} dash="dotted" strokeWidth={1.2} />
+          <Line
+            from={[160, getY(thrust)]}
+            to={[252, getY(thrust)]}
+            dash="dotted"
+            strokeWidth={1.2}
+          />
           <Line from={[160, getY(0)]} to={[252, getY(0)]} dash="dotted" strokeWidth={1.2} />
           <Arrow
             from={[176, getY(0)]}
-            to={[176, getY(12)]}
+            to={[176, getY(thrust)]}
             color="blue"
             label="Thrust"
             labelAt={0.55}
@@ -228,8 +249,8 @@ export const forcesWeightDiagrams: Scenes = {
           />
           <Label at={[176, getY(5.3)]} text="12 N" side="left" color="blue" />
           <Arrow
-            from={[226, getY(12)]}
-            to={[226, getY(7.1)]}
+            from={[226, getY(thrust)]}
+            to={[226, getY(netForce)]}
             color="coral"
             label="Weight 4.9 N"
             labelAt={0.5}
@@ -237,7 +258,7 @@ export const forcesWeightDiagrams: Scenes = {
           />
           <Arrow
             from={[226, getY(0)]}
-            to={[226, getY(7.1)]}
+            to={[226, getY(netForce)]}
             color="yellow"
             label="Net 7.1 N"
             labelAt={0.5}
@@ -262,12 +283,7 @@ export const forcesWeightDiagrams: Scenes = {
       'The same 6 kilogram box hangs from a spring on Earth and on the Moon. It weighs 59 newtons on Earth and 10 on the Moon, where the spring barely stretches.',
     draw: () => (
       <>
-        {(
-          [
-            { x: 122, name: 'Earth', gravity: GRAVITY, color: 'blue' },
-            { x: 288, name: 'Moon', gravity: 1.62, color: 'muted' },
-          ] as const
-        ).map(({ x, name, gravity, color }) => {
+        {WORLDS.map(({ x, name, gravity, color }) => {
           const endY = 76 + 5.5 * gravity;
           return (
             <Group key={name} at={[x, 0]}>
@@ -280,11 +296,11 @@ export const forcesWeightDiagrams: Scenes = {
                 length={8 * gravity}
                 angle={-90}
                 color="coral"
-                label={`${Math.round(6 * gravity)} N`}
+                label={`${Math.round(BOX_MASS * gravity)} N`}
                 labelSide="left"
                 labelGap={11}
               />
-              <Block at={[0, endY + 20]} label="6 kg" />
+              <Block at={[0, endY + 20]} label={`${BOX_MASS} kg`} />
             </Group>
           );
         })}
@@ -301,16 +317,9 @@ export const forcesWeightDiagrams: Scenes = {
       return (
         <>
           <Planet at={center} radius={radius - 4} opacity={0.3} />
-          {[
-            { heightKm: 0, angle: 0, caption: 'On the ground' },
-            { heightKm: 6400, angle: 28, caption: '6400 km up' },
-            { heightKm: 12800, angle: -18, caption: '12 800 km up' },
-          ].map(({ heightKm, angle, caption }) => {
+          {ALTITUDES.map(({ heightKm, angle, caption, labelSide, labelY }) => {
             const distanceRatio = 1 + heightKm / EARTH_RADIUS_KM;
             const weight = GRAVITY / distanceRatio ** 2;
-            const isFarthest = distanceRatio > 3;
-            const side = isFarthest ? 'left' : 'right';
-            const labelY = isFarthest ? 22 : -9;
             return (
               <Group key={heightKm} at={movePoint(center, radius * distanceRatio, angle)}>
                 <Arrow
@@ -323,10 +332,10 @@ export const forcesWeightDiagrams: Scenes = {
                 <Label
                   at={[10, labelY]}
                   text={`${weight.toFixed(1)} N`}
-                  side={side}
+                  side={labelSide}
                   color="coral"
                 />
-                <Label at={[10, labelY + 18]} text={caption} side={side} color="muted" />
+                <Label at={[10, labelY + 18]} text={caption} side={labelSide} color="muted" />
               </Group>
             );
           })}

@@ -4,11 +4,11 @@ import {
   Block,
   CheckMark,
   cosDegrees,
-  createRing,
   CrossMark,
   CurvedArrow,
   Dimension,
   Dot,
+  getEasedProgress,
   getLoopOpacity,
   getPingPong,
   getProgress,
@@ -27,8 +27,15 @@ import {
   Rect,
   sampleArc,
   type Scenes,
+  type Side,
   toDegrees,
 } from '@/components/diagrams/kit';
+
+import { Incline } from '../shared/Incline';
+import { Wrench } from '../shared/Wrench';
+
+/** In newtons. */
+const WRENCH_FORCE = 50;
 
 const AXLE_X = 52;
 const LOAD_X = AXLE_X + 84;
@@ -38,18 +45,10 @@ function Beam({ left, right }: { left: number; right: number }) {
   return <Rect from={[left, -8]} to={[right, 0]} fill="muted" />;
 }
 
-/** `y` is the height of the axle. The arrows and the distances are both in the ratio 3. */
-function Wheelbarrow({
-  y,
-  loadLabel,
-  effortLabel,
-}: {
-  y: number;
-  loadLabel: string;
-  effortLabel: string;
-}) {
+/** The arrows and the distances are both in the ratio 3. */
+function Wheelbarrow({ loadLabel, effortLabel }: { loadLabel: string; effortLabel: string }) {
   return (
-    <Group at={[0, y]}>
+    <Group at={[0, 124]}>
       <Pulley at={[AXLE_X, 0]} radius={26} />
       <Polygon
         points={[
@@ -78,6 +77,44 @@ function Wheelbarrow({
       />
       <Arrow from={[HANDLE_X, -48]} length={34} angle={90} color="blue" label={effortLabel} />
       <Dot at={[AXLE_X, 0]} radius={6} color="yellow" />
+      <Line from={[AXLE_X, 8]} to={[AXLE_X, 102]} color="yellow" dash="dotted" strokeWidth={1.5} />
+    </Group>
+  );
+}
+
+type WrenchMomentProps = { y: number; arm: number; forceLabelSide: Side };
+
+/** WRENCH_FORCE on a wrench, `arm` meters from the bolt. */
+function WrenchMoment({ y, arm, forceLabelSide }: WrenchMomentProps) {
+  const moment = WRENCH_FORCE * arm;
+  const gripX = 1200 * arm;
+  return (
+    <Group at={[62, y]}>
+      <Wrench at={[0, 0]} length={gripX + 12} headRadius={23} />
+      <CurvedArrow
+        at={[0, 0]}
+        radius={35}
+        angles={[40 + 17 * moment, 40]}
+        color="yellow"
+        strokeWidth={1.5 + moment / 5}
+      />
+      <Label at={[30, -38]} text={`${moment} N·m`} side="right" color="yellow" />
+      <Arrow
+        from={[gripX, -52]}
+        length={42}
+        angle={-90}
+        color="blue"
+        label={`${WRENCH_FORCE} N`}
+        labelAt={0.3}
+        labelSide={forceLabelSide}
+      />
+      <Dimension
+        from={[0, 32]}
+        to={[gripX, 32]}
+        color="teal"
+        label={`${arm} m`}
+        labelSide="below"
+      />
     </Group>
   );
 }
@@ -149,37 +186,8 @@ export const leversSimpleMachinesDiagrams: Scenes = {
       'The same 50 newton force acts on two wrenches. At 0.1 meters from the nut its moment is 5 newton meters, and at 0.2 meters it is 10.',
     draw: () => (
       <>
-        {[1, 2].map((factor) => (
-          <Group key={factor} at={[62, 126 * factor - 52]}>
-            <Line from={[0, 0]} to={[120 * factor + 4, 0]} color="brand" strokeWidth={16} />
-            <Dot at={[0, 0]} radius={23} color="brand" />
-            <Polygon points={createRing([0, 0], 14, 6)} cornerRadius={2} fill="canvas" />
-            <CurvedArrow
-              at={[0, 0]}
-              radius={35}
-              angles={[40 + 85 * factor, 40]}
-              color="yellow"
-              strokeWidth={1.5 + factor}
-            />
-            <Label at={[30, -38]} text={`${5 * factor} N·m`} side="right" color="yellow" />
-            <Arrow
-              from={[120 * factor, -52]}
-              length={42}
-              angle={-90}
-              color="blue"
-              label="50 N"
-              labelAt={0.3}
-              labelSide={factor === 1 ? 'right' : 'left'}
-            />
-            <Dimension
-              from={[0, 32]}
-              to={[120 * factor, 32]}
-              color="teal"
-              label={`${factor / 10} m`}
-              labelSide="below"
-            />
-          </Group>
-        ))}
+        <WrenchMoment y={74} arm={0.1} forceLabelSide="right" />
+        <WrenchMoment y={200} arm={0.2} forceLabelSide="left" />
       </>
     ),
   },
@@ -190,13 +198,13 @@ export const leversSimpleMachinesDiagrams: Scenes = {
     animation: { duration: 6, staticPhase: 0.85 },
     draw: () => {
       const pivot: Point = [175, 160];
-      const meter = 68;
+      const unitsPerMeter = 68;
       return (
         <>
           <Ground from={[16, 192]} to={[334, 192]} />
           <Pivot at={pivot} fill="yellow" />
           <Dimension
-            from={[175 - meter, 218]}
+            from={[175 - unitsPerMeter, 218]}
             to={[175, 218]}
             color="coral"
             label="1 m"
@@ -204,7 +212,7 @@ export const leversSimpleMachinesDiagrams: Scenes = {
           />
           <Dimension
             from={[175, 218]}
-            to={[175 + 2 * meter, 218]}
+            to={[175 + 2 * unitsPerMeter, 218]}
             color="blue"
             label="2 m"
             labelSide="below"
@@ -212,15 +220,15 @@ export const leversSimpleMachinesDiagrams: Scenes = {
           <Animate>
             {(phase) => {
               const distance = 0.5 + 1.5 * getProgress(phase, 0.05, 0.45);
-              const angle = 12 * (1 - getPingPong(getProgress(phase, 0.45, 0.75) / 2));
+              const angle = 12 * (1 - getEasedProgress(phase, 0.45, 0.75));
               return (
                 <Group at={pivot} angle={angle} opacity={getLoopOpacity(phase)}>
                   <Beam left={-152} right={152} />
-                  <Group at={[-meter, -8]} angle={-angle}>
+                  <Group at={[-unitsPerMeter, -8]} angle={-angle}>
                     <Person at={[0, 0]} scale={1.55} color="coral" />
                     <Label at={[0, -110]} text="600 N" color="coral" />
                   </Group>
-                  <Group at={[meter * distance, -8]} angle={-angle}>
+                  <Group at={[unitsPerMeter * distance, -8]} angle={-angle}>
                     <Person
                       at={[0, 0]}
                       scale={1.1}
@@ -243,14 +251,7 @@ export const leversSimpleMachinesDiagrams: Scenes = {
       'A wheelbarrow carries 600 newtons at 0.4 meters from its axle. An upward force of 200 newtons at the handles, 1.2 meters from the axle, holds it.',
     draw: () => (
       <>
-        <Wheelbarrow y={124} loadLabel="600 N" effortLabel="200 N" />
-        <Line
-          from={[AXLE_X, 132]}
-          to={[AXLE_X, 226]}
-          color="yellow"
-          dash="dotted"
-          strokeWidth={1.5}
-        />
+        <Wheelbarrow loadLabel="600 N" effortLabel="200 N" />
         <Line from={[HANDLE_X, 88]} to={[HANDLE_X, 226]} dash="dotted" strokeWidth={1.5} />
         <Dimension
           from={[AXLE_X, 180]}
@@ -275,14 +276,7 @@ export const leversSimpleMachinesDiagrams: Scenes = {
       'Under the wheelbarrow, the distance from the load to the handles is marked wrong. The distance from the axle to the handles is marked right.',
     draw: () => (
       <>
-        <Wheelbarrow y={124} loadLabel="Load" effortLabel="Effort" />
-        <Line
-          from={[AXLE_X, 132]}
-          to={[AXLE_X, 226]}
-          color="yellow"
-          dash="dotted"
-          strokeWidth={1.5}
-        />
+        <Wheelbarrow loadLabel="Load" effortLabel="Effort" />
         <Dimension
           from={[LOAD_X, 180]}
           to={[HANDLE_X, 180]}
@@ -352,7 +346,7 @@ export const leversSimpleMachinesDiagrams: Scenes = {
       const corner: Point = [top[0], foot[1]];
       return (
         <>
-          <Polygon points={[foot, top, corner]} fill="canvas" color="outline" />
+          <Incline foot={foot} top={top} />
           <Dimension from={top} to={corner} offset={10} label="1 m" />
           <Group at={foot} angle={slope}>
             <Ground from={[30, 0]} to={[284, 0]} color="yellow" />

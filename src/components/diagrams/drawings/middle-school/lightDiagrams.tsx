@@ -1,6 +1,7 @@
 import {
   AngleArc,
   Animate,
+  asinDegrees,
   Ball,
   Circle,
   cosDegrees,
@@ -11,6 +12,7 @@ import {
   getPingPong,
   getProgress,
   Group,
+  interpolatePoint,
   intersectLines,
   Label,
   Line,
@@ -25,18 +27,23 @@ import {
   Polyline,
   Ray,
   Rect,
-  Dots,
   scatterPoints,
   type Scenes,
+  type Segment,
   sinDegrees,
   Star,
   Sun,
-  toDegrees,
 } from '@/components/diagrams/kit';
 
 import { getRefractedAngle } from '../shared/getRefractedAngle';
+import { RefractingMedium } from '../shared/RefractingMedium';
+import { StarField } from '../shared/StarField';
+import { WATER_REFRACTIVE_INDEX } from '../shared/waterRefractiveIndex';
 
-const WATER_INDEX = 1.33;
+/** Where the middle of a beam enters water, and its angle of incidence in degrees. */
+const BEAM_ENTRY: Point = [180, 136];
+const BEAM_INCIDENCE = 55;
+
 const MIRROR_CENTER: Point = [175, 216];
 /** The spread of the refractive indices is exaggerated so that the colors separate visibly. */
 const SPECTRUM = [
@@ -47,7 +54,9 @@ const SPECTRUM = [
   { color: 'link', refractiveIndex: 1.6 },
 ] as const;
 
-/** 150 high at `scale` 1, centered on `at`. */
+const TREE_HEIGHT = 150;
+
+/** TREE_HEIGHT high at `scale` 1, centered on `at`. */
 function Tree({ at, scale }: { at: Point; scale: number }) {
   return (
     <Group at={at} scale={scale}>
@@ -57,7 +66,10 @@ function Tree({ at, scale }: { at: Point; scale: number }) {
   );
 }
 
-function Reflection({ incidence, labels }: { incidence: number; labels: [string, string] }) {
+type ReflectionProps = { incidence: number; incidenceLabel: string; reflectionLabel: string };
+
+function Reflection({ incidence, incidenceLabel, reflectionLabel }: ReflectionProps) {
+  const source = movePoint(MIRROR_CENTER, 168, 90 + incidence);
   return (
     <>
       <AngleArc
@@ -65,43 +77,48 @@ function Reflection({ incidence, labels }: { incidence: number; labels: [string,
         angles={[90, 90 + incidence]}
         radius={78}
         color="coral"
-        label={labels[0]}
+        label={incidenceLabel}
       />
       <AngleArc
         at={MIRROR_CENTER}
         angles={[90 - incidence, 90]}
         radius={78}
         color="teal"
-        label={labels[1]}
+        label={reflectionLabel}
       />
       <Line from={MIRROR_CENTER} to={[175, 50]} dash="dashed" color="muted" />
       <Label at={[175, 50]} text="Normal" side="above" />
       <Mirror at={MIRROR_CENTER} kind="plane" height={300} angle={-90} />
       <Ray
-        points={[
-          movePoint(MIRROR_CENTER, 168, 90 + incidence),
-          MIRROR_CENTER,
-          movePoint(MIRROR_CENTER, 168, 90 - incidence),
-        ]}
+        points={[source, MIRROR_CENTER, movePoint(MIRROR_CENTER, 168, 90 - incidence)]}
         arrowsAt={[0.13, 0.88]}
         strokeWidth={3}
       />
-      <Star at={movePoint(MIRROR_CENTER, 168, 90 + incidence)} radius={9} />
+      <Star at={source} radius={9} />
       <Label at={[175, 242]} text="Mirror" color="blue" />
     </>
   );
 }
 
-/**
- * A point of a beam that enters water at 55 degrees. `offset` is where its ray meets the surface, and
- * `path` is the optical path beyond the wavefront that passes through the middle of the surface.
- */
+/** The optical path at which the ray `offset` to the right of BEAM_ENTRY meets the surface. */
+const getEntryPath = (offset: number) => offset * sinDegrees(BEAM_INCIDENCE);
+
+/** A point of that ray. `path` is the optical path beyond the wavefront through BEAM_ENTRY. */
 function getBeamPoint(offset: number, path: number): Point {
-  const entry: Point = [180 + offset, 136];
-  const remainder = path - offset * sinDegrees(55);
-  return remainder < 0
-    ? movePoint(entry, remainder, 55 - 90)
-    : movePoint(entry, remainder / WATER_INDEX, getRefractedAngle(55, 1 / WATER_INDEX) - 90);
+  const entry = movePoint(BEAM_ENTRY, offset, 0);
+  const pathInWater = path - getEntryPath(offset);
+  if (pathInWater < 0) return movePoint(entry, pathInWater, BEAM_INCIDENCE - 90);
+  const refractedAngle = getRefractedAngle(BEAM_INCIDENCE, 1 / WATER_REFRACTIVE_INDEX);
+  return movePoint(entry, pathInWater / WATER_REFRACTIVE_INDEX, refractedAngle - 90);
+}
+
+function Eye({ at }: { at: Point }) {
+  return (
+    <Group at={at}>
+      <Path d="M-20 0Q0 -20 20 0Q0 20 -20 0Z" fill="onBrand" color="outline" />
+      <Circle at={[0, 2]} radius={5} fill="scrim" color="brand" strokeWidth={3} />
+    </Group>
+  );
 }
 
 export const lightDiagrams: Scenes = {
@@ -118,7 +135,7 @@ export const lightDiagrams: Scenes = {
           <Animate>
             {(phase) => {
               const distance = 175 - 105 * getPingPong(phase);
-              const halfAngle = toDegrees(Math.asin(21 / distance));
+              const halfAngle = asinDegrees(21 / distance);
               const [upper, lower] = [halfAngle, -halfAngle].map((angle) => ({
                 tangent: movePoint(lamp, distance * cosDegrees(angle), angle),
                 wall: movePoint(lamp, 293 / cosDegrees(angle), angle),
@@ -146,49 +163,47 @@ export const lightDiagrams: Scenes = {
 
   pinhole: {
     description:
-      'Rays from the top and bottom of a tree cross at a pinhole and form a small, upside-down tree at the back of a box.',
-    draw: () => (
-      <>
-        <Rect from={[244, 78]} to={[326, 162]} fill="canvas" />
-        <Path d="M244 115V78H326V162H244V125" color="outline" strokeWidth={3} />
-        <Polygon
-          points={[
-            [55, 45],
-            [307, 145],
-            [307, 95],
-            [55, 195],
-          ]}
-          tint="yellow"
-          opacity={0.6}
-        />
-        <Tree at={[55, 120]} scale={1} />
-        <Tree at={[307, 120]} scale={-1 / 3} />
-        <Ray
-          points={[
-            [55, 45],
-            [307, 145],
-          ]}
-          arrowsAt={[0.4]}
-        />
-        <Ray
-          points={[
-            [55, 195],
-            [307, 95],
-          ]}
-          arrowsAt={[0.4]}
-        />
-        <Label at={[55, 42]} text="$h_o$" side="above" color="teal" />
-        <Label at={[307, 76]} text="$h_i$" side="above" color="teal" />
-        <Dimension from={[55, 220]} to={[244, 220]} color="link" label="$d_o$" labelSide="below" />
-        <Dimension
-          from={[244, 220]}
-          to={[307, 220]}
-          color="coral"
-          label="$d_i$"
-          labelSide="below"
-        />
-      </>
-    ),
+      'Rays from the top and bottom of a tree cross at a pinhole and form a small, upside-down tree on a screen inside a box.',
+    draw: () => {
+      const [treeX, pinholeX, imageX, axisY] = [55, 244, 307, 120];
+      const magnification = -(imageX - pinholeX) / (pinholeX - treeX);
+      const [top, bottom] = [-TREE_HEIGHT / 2, TREE_HEIGHT / 2].map((offset): Segment => ({
+        from: [treeX, axisY + offset],
+        to: [imageX, axisY + magnification * offset],
+      }));
+      return (
+        <>
+          <Rect from={[pinholeX, 78]} to={[326, 162]} fill="canvas" />
+          <Path at={[pinholeX, axisY]} d="M0 -5V-42H82V42H0V5" color="outline" strokeWidth={3} />
+          <Polygon
+            points={[top.from, top.to, bottom.to, bottom.from]}
+            tint="yellow"
+            opacity={0.6}
+          />
+          <Line from={[imageX, 78]} to={[imageX, 162]} />
+          <Tree at={[treeX, axisY]} scale={1} />
+          <Tree at={[imageX, axisY]} scale={magnification} />
+          <Ray points={[top.from, top.to]} arrowsAt={[0.4]} />
+          <Ray points={[bottom.from, bottom.to]} arrowsAt={[0.4]} />
+          <Label at={[treeX, 42]} text="$h_o$" side="above" color="teal" />
+          <Label at={[imageX, 76]} text="$h_i$" side="above" color="teal" />
+          <Dimension
+            from={[treeX, 220]}
+            to={[pinholeX, 220]}
+            color="link"
+            label="$d_o$"
+            labelSide="below"
+          />
+          <Dimension
+            from={[pinholeX, 220]}
+            to={[imageX, 220]}
+            color="coral"
+            label="$d_i$"
+            labelSide="below"
+          />
+        </>
+      );
+    },
   },
 
   'travel-time': {
@@ -197,11 +212,8 @@ export const lightDiagrams: Scenes = {
     animation: { duration: 5, staticPhase: 0.6 },
     draw: () => (
       <>
-        <Dots
-          points={scatterPoints([20, 18], [330, 252], 70, 4)}
-          isVisible={([, y]) => y < 46 || y > 222}
-          radius={1.1}
-          color="muted"
+        <StarField
+          points={scatterPoints([20, 18], [330, 252], 70, 4).filter(([, y]) => y < 46 || y > 222)}
         />
         <Sun at={[52, 130]} radius={25} />
         <Dimension from={[80, 78]} to={[295, 78]} color="link" label="240,000,000 km" />
@@ -253,7 +265,8 @@ export const lightDiagrams: Scenes = {
         {(phase) => (
           <Reflection
             incidence={24 + 36 * getPingPong(phase)}
-            labels={['$\\theta_i$', '$\\theta_r$']}
+            incidenceLabel="$\theta_i$"
+            reflectionLabel="$\theta_r$"
           />
         )}
       </Animate>
@@ -272,7 +285,7 @@ export const lightDiagrams: Scenes = {
           color="link"
           label="$30^\circ$"
         />
-        <Reflection incidence={60} labels={['$60^\\circ$', '$60^\\circ$']} />
+        <Reflection incidence={60} incidenceLabel="$60^\circ$" reflectionLabel="$60^\circ$" />
       </>
     ),
   },
@@ -283,12 +296,11 @@ export const lightDiagrams: Scenes = {
     animation: { duration: 1.2, staticPhase: 0.3 },
     draw: () => {
       const [left, right] = [-40, 40].map((offset) =>
-        [-150, offset * sinDegrees(55), 150].map((path) => getBeamPoint(offset, path)),
+        [-150, getEntryPath(offset), 150].map((path) => getBeamPoint(offset, path)),
       );
       return (
         <>
-          <Rect from={[18, 136]} to={[332, 252]} tint="blue" />
-          <Line from={[18, 136]} to={[332, 136]} color="blue" />
+          <RefractingMedium surfaceY={BEAM_ENTRY[1]} bottomY={252} />
           <Line from={[180, 40]} to={[180, 240]} dash="dashed" color="muted" strokeWidth={1.5} />
           <Ray points={left} arrowsAt={[0.2, 0.9]} />
           <Ray points={right} arrowsAt={[0.2, 0.9]} />
@@ -317,25 +329,20 @@ export const lightDiagrams: Scenes = {
       const coin: Point = [175, 240];
       const rays = [-10, 10].map((angle) => {
         const exit = movePoint(coin, 140 / cosDegrees(angle), 90 + angle);
-        return { exit, eye: movePoint(exit, 62, 90 + getRefractedAngle(angle, WATER_INDEX)) };
+        return {
+          exit,
+          eye: movePoint(exit, 62, 90 + getRefractedAngle(angle, WATER_REFRACTIVE_INDEX)),
+        };
       });
       const image = intersectLines(rays[0].exit, rays[0].eye, rays[1].exit, rays[1].eye);
       return (
         <>
-          <Rect from={[18, 100]} to={[332, 248]} tint="blue" />
-          <Line from={[18, 100]} to={[332, 100]} color="blue" />
+          <RefractingMedium surfaceY={100} bottomY={248} />
           <Polyline points={[rays[0].exit, image, rays[1].exit]} color="coral" dash="dashed" />
           {rays.map(({ exit, eye }, index) => (
             <Group key={index}>
               <Ray points={[coin, exit, eye]} arrowsAt={[0.82]} />
-              <Path at={eye} d="M-20 0Q0 -20 20 0Q0 20 -20 0Z" fill="onBrand" color="outline" />
-              <Circle
-                at={movePoint(eye, 2, -90)}
-                radius={5}
-                fill="scrim"
-                color="brand"
-                strokeWidth={3}
-              />
+              <Eye at={eye} />
             </Group>
           ))}
           <Ellipse at={coin} radiusX={18} radiusY={5} fill="yellow" />
@@ -353,24 +360,28 @@ export const lightDiagrams: Scenes = {
     description:
       'A white ray enters a glass prism and leaves as a fan of colors, with red bent least and violet most.',
     draw: () => {
-      const corners: Point[] = [
-        [160, 40],
-        movePoint([160, 40], 200, -60),
-        movePoint([160, 40], 200, -120),
-      ];
-      const entry = movePoint(corners[0], 88, -120);
+      // In degrees. Each face of the prism leans half of apexAngle from the vertical.
+      const [apexAngle, incidence] = [60, 50];
+      const faceTilt = apexAngle / 2;
+      const apex: Point = [160, 40];
+      const leftCorner = movePoint(apex, 200, -90 - faceTilt);
+      const rightCorner = movePoint(apex, 200, -90 + faceTilt);
+      const entry = interpolatePoint(apex, leftCorner, 0.44);
+      const source = movePoint(entry, -100, incidence - faceTilt);
       return (
         <>
-          <Polygon points={corners} fill="canvas" color="outline" cornerRadius={3} />
+          <Polygon
+            points={[apex, rightCorner, leftCorner]}
+            fill="canvas"
+            color="outline"
+            cornerRadius={3}
+          />
           {SPECTRUM.map(({ color, refractiveIndex }) => {
-            const inside = getRefractedAngle(50, 1 / refractiveIndex);
-            const exit = intersectLines(
-              entry,
-              movePoint(entry, 1, inside - 30),
-              corners[0],
-              corners[1],
-            );
-            const direction = 30 - getRefractedAngle(60 - inside, refractiveIndex);
+            const refractedAngle = getRefractedAngle(incidence, 1 / refractiveIndex);
+            const innerPoint = movePoint(entry, 1, refractedAngle - faceTilt);
+            const exit = intersectLines(entry, innerPoint, apex, rightCorner);
+            const direction =
+              faceTilt - getRefractedAngle(apexAngle - refractedAngle, refractiveIndex);
             return (
               <Polyline
                 key={color}
@@ -380,8 +391,8 @@ export const lightDiagrams: Scenes = {
               />
             );
           })}
-          <Line from={movePoint(entry, -100, 20)} to={entry} color="outline" strokeWidth={8} />
-          <Line from={movePoint(entry, -100, 20)} to={entry} color="onBrand" strokeWidth={5} />
+          <Line from={source} to={entry} color="outline" strokeWidth={8} />
+          <Line from={source} to={entry} color="onBrand" strokeWidth={5} />
           <Label at={[56, 106]} text="White light" color="foreground" />
           <Label at={[306, 120]} text="Red" color="coral" />
           <Label at={[300, 190]} text="Violet" color="link" />

@@ -12,9 +12,10 @@ import {
   createRing,
   Dimension,
   Ellipse,
+  getAngle,
+  getEasedProgress,
   getLoopOpacity,
   getPingPong,
-  getProgress,
   Group,
   Label,
   Line,
@@ -28,8 +29,20 @@ import {
   type Scenes,
 } from '@/components/diagrams/kit';
 
+/** In newtons. */
+const PERSON_WEIGHT = 600;
+const BRICK_WEIGHT = 20;
+
 const FOOTPRINT =
   'M56 135C56 100 96 102 126 114C156 126 176 92 216 88C256 84 264 128 250 156C236 186 176 176 130 170C90 168 56 170 56 135Z';
+
+const TOES = [
+  { radius: 17, angle: 26 },
+  { radius: 11, angle: -1 },
+  { radius: 10, angle: -20 },
+  { radius: 9, angle: -39 },
+  { radius: 8, angle: -58 },
+];
 
 /** A square of side `size`, ruled into 10 by 10 cells. `at` is its top left corner. */
 function HundredGrid({ at, size, color }: { at: Point; size: number; color: ColorToken }) {
@@ -51,6 +64,74 @@ function HundredGrid({ at, size, color }: { at: Point; size: number; color: Colo
   );
 }
 
+/** Sinks to a depth proportional to the pressure, and so inversely proportional to `soleWidth`. */
+function SinkingPerson({ x, soleWidth, label }: { x: number; soleWidth: number; label: string }) {
+  return (
+    <Group at={[x, 166]}>
+      <Label at={[0, 76]} text={label} color="teal" size={15} />
+      <Animate>
+        {(phase) => {
+          const depth = (900 / soleWidth) * getEasedProgress(phase, 0.1, 0.5);
+          return (
+            <Group opacity={getLoopOpacity(phase)}>
+              <Rect
+                from={[-soleWidth / 2 - 3, -2]}
+                to={[soleWidth / 2 + 3, depth]}
+                cornerRadius={0}
+                fill="panel"
+              />
+              <Person at={[0, depth - 4]} scale={2} stride={0.4} />
+              <Line
+                from={[-soleWidth / 2, depth - 3]}
+                to={[soleWidth / 2, depth - 3]}
+                color="teal"
+                strokeWidth={6}
+              />
+              <Arrow
+                from={[38, depth - 104]}
+                length={56}
+                angle={-90}
+                color="coral"
+                label="$F$"
+                labelAt={0.4}
+              />
+            </Group>
+          );
+        }}
+      </Animate>
+    </Group>
+  );
+}
+
+/** PERSON_WEIGHT shared among two rows of one-square-meter tiles, in oblique projection. */
+function LoadedTiles({ x, columnCount }: { x: number; columnCount: number }) {
+  const halfWidth = 22 * (columnCount - 1);
+  const rowCenters: Point[] = [
+    [10, 156],
+    [-10, 188],
+  ];
+  const centers = rowCenters.flatMap((rowCenter) =>
+    createRange(-halfWidth, halfWidth, columnCount).map((offset) =>
+      movePoint(rowCenter, offset, 0),
+    ),
+  );
+  const area = centers.length;
+  const pressure = PERSON_WEIGHT / area;
+  return (
+    <Group at={[x, 0]}>
+      <Label at={[0, 28]} text={`${PERSON_WEIGHT} N in all`} color="coral" size={15} />
+      {centers.map((center, index) => (
+        <Group key={index} at={center}>
+          <Path d="M-32 16H12L32 -16H-12Z" tint="teal" color="teal" strokeWidth={1.5} />
+          <Arrow from={[0, -pressure / 3]} to={[0, 0]} color="blue" />
+        </Group>
+      ))}
+      <Label at={[-10, 223]} text={`${area} m²`} color="teal" size={15} />
+      <Label at={[-10, 246]} text={`${pressure} N on each`} color="blue" />
+    </Group>
+  );
+}
+
 export const pressureDiagrams: Scenes = {
   snow: {
     description:
@@ -66,44 +147,8 @@ export const pressureDiagrams: Scenes = {
           color="outline"
           strokeWidth={1}
         />
-        {[
-          { x: 88, width: 28, label: 'Boots' },
-          { x: 244, width: 90, label: 'Snowshoes' },
-        ].map(({ x, width, label }) => (
-          <Group key={label} at={[x, 166]}>
-            <Label at={[0, 76]} text={label} color="teal" size={15} />
-            <Animate>
-              {(phase) => {
-                const depth = (900 / width) * getPingPong(getProgress(phase, 0.1, 0.5) / 2);
-                return (
-                  <Group opacity={getLoopOpacity(phase)}>
-                    <Rect
-                      from={[-width / 2 - 3, -2]}
-                      to={[width / 2 + 3, depth]}
-                      cornerRadius={0}
-                      fill="panel"
-                    />
-                    <Person at={[0, depth - 4]} scale={2} stride={0.4} />
-                    <Line
-                      from={[-width / 2, depth - 3]}
-                      to={[width / 2, depth - 3]}
-                      color="teal"
-                      strokeWidth={6}
-                    />
-                    <Arrow
-                      from={[38, depth - 104]}
-                      length={56}
-                      angle={-90}
-                      color="coral"
-                      label="$F$"
-                      labelAt={0.4}
-                    />
-                  </Group>
-                );
-              }}
-            </Animate>
-          </Group>
-        ))}
+        <SinkingPerson x={88} soleWidth={28} label="Boots" />
+        <SinkingPerson x={244} soleWidth={90} label="Snowshoes" />
       </>
     ),
   },
@@ -113,33 +158,8 @@ export const pressureDiagrams: Scenes = {
       'A force of 600 newtons is shared over six floor squares, giving each a short arrow, and over two squares, giving each an arrow three times as long.',
     draw: () => (
       <>
-        {[
-          { x: 100, columnCount: 3 },
-          { x: 276, columnCount: 1 },
-        ].map(({ x, columnCount }) => {
-          const area = 2 * columnCount;
-          const pressure = 600 / area;
-          const centers = Array.from({ length: area }, (_, index): Point => {
-            const rowIndex = Math.floor(index / columnCount);
-            return [
-              44 * ((index % columnCount) - (columnCount - 1) / 2) + 10 - 20 * rowIndex,
-              156 + 32 * rowIndex,
-            ];
-          });
-          return (
-            <Group key={x} at={[x, 0]}>
-              <Label at={[0, 28]} text="600 N in all" color="coral" size={15} />
-              {centers.map((center, index) => (
-                <Group key={index} at={center}>
-                  <Path d="M-32 16H12L32 -16H-12Z" tint="teal" color="teal" strokeWidth={1.5} />
-                  <Arrow from={[0, -pressure / 3]} to={[0, 0]} color="blue" />
-                </Group>
-              ))}
-              <Label at={[-10, 223]} text={`${area} m²`} color="teal" size={15} />
-              <Label at={[-10, 246]} text={`${pressure} N on each`} color="blue" />
-            </Group>
-          );
-        })}
+        <LoadedTiles x={100} columnCount={3} />
+        <LoadedTiles x={276} columnCount={1} />
       </>
     ),
   },
@@ -154,7 +174,7 @@ export const pressureDiagrams: Scenes = {
           { x: 110, width: 148, height: 37, area: 0.02 },
           { x: 270, width: 37, height: 148, area: 0.005 },
         ].map(({ x, width, height, area }) => {
-          const pressure = 20 / area;
+          const pressure = BRICK_WEIGHT / area;
           const depth = pressure / 140;
           const edge = width / 2;
           return (
@@ -231,7 +251,7 @@ export const pressureDiagrams: Scenes = {
                   {createRing(center, 25, 8).map((tip, index) => (
                     <Arrow
                       key={index}
-                      from={movePoint(tip, 0.25 * (tip[1] - surfaceY), 45 * index)}
+                      from={movePoint(tip, 0.25 * (tip[1] - surfaceY), getAngle(center, tip))}
                       to={tip}
                       color="coral"
                     />
@@ -310,10 +330,10 @@ export const pressureDiagrams: Scenes = {
     draw: () => (
       <>
         <Path d={FOOTPRINT} tint="teal" color="teal" />
-        {[17, 11, 10, 9, 8].map((radius, index) => (
+        {TOES.map(({ radius, angle }) => (
           <Circle
-            key={index}
-            at={movePoint([212, 128], 62 + radius / 2, index === 0 ? 26 : 18 - 19 * index)}
+            key={angle}
+            at={movePoint([212, 128], 62 + radius / 2, angle)}
             radius={radius}
             tint="teal"
             color="teal"

@@ -10,6 +10,7 @@ import {
   Dots,
   Ellipse,
   Flow,
+  getMidpoint,
   getProgress,
   Group,
   Label,
@@ -24,6 +25,8 @@ import {
   wrapPhase,
 } from '@/components/diagrams/kit';
 
+import { createRectangularLoop } from '../shared/createRectangularLoop';
+
 const TOP_LEFT: Point = [80, 62];
 const TOP_RIGHT: Point = [270, 62];
 const BOTTOM_RIGHT: Point = [270, 214];
@@ -37,42 +40,99 @@ const TOP_SIDE = { from: TOP_LEFT, to: TOP_RIGHT };
 const RIGHT_SIDE = { from: TOP_RIGHT, to: BOTTOM_RIGHT };
 const BOTTOM_SIDE = { from: BOTTOM_LEFT, to: BOTTOM_RIGHT };
 
-/** A 6 V loop, 110 wide and 120 high, whose dots move at a speed proportional to its current. */
-function ResistorLoop({ at, resistance }: { at: Point; resistance: number }) {
-  const current = 6 / resistance;
-  const corners: Point[] = [
-    [0, 0],
-    [110, 0],
-    [110, 120],
-    [0, 120],
-    [0, 0],
-  ];
+const BATTERY_CENTER = getMidpoint(BOTTOM_LEFT, TOP_LEFT);
+const TOP_CENTER = getMidpoint(TOP_LEFT, TOP_RIGHT);
+const LOAD_CENTER = getMidpoint(TOP_RIGHT, BOTTOM_RIGHT);
+const BOTTOM_CENTER = getMidpoint(BOTTOM_LEFT, BOTTOM_RIGHT);
+
+/**
+ * The charge in LOOP. `gaps` holds the centers of the parts other than the battery and the load.
+ */
+function LoopCurrent({ shift, gaps }: { shift: number; gaps: Point[] }) {
+  return <Flow points={LOOP} shift={shift} gaps={[BATTERY_CENTER, LOAD_CENTER, ...gaps]} />;
+}
+
+const CHARGE_LANE_YS = [111, 161, 136];
+
+/** In volts. */
+const CELL_VOLTAGE = 1.5;
+const BULB_RATED_VOLTAGE = 3;
+
+/** A bulb and `cellCount` cells in series, 110 wide and 120 high. */
+function BulbLoop({ at, cellCount, label }: { at: Point; cellCount: number; label: string }) {
+  const voltage = CELL_VOLTAGE * cellCount;
+  const cellLength = 60 / cellCount;
+  const currentLength = 20 * voltage;
   return (
     <Group at={at}>
-      <Resistor
-        from={corners[0]}
-        to={corners[1]}
-        color="coral"
-        label={`$${resistance}\\ \\Omega$`}
+      <Bulb
+        from={[0, 0]}
+        to={[110, 0]}
+        brightness={(voltage / BULB_RATED_VOLTAGE) ** 2}
+        label={label}
+        labelGap={12}
       />
-      <Wire points={corners.slice(1, 3)} />
+      <Wire
+        points={[
+          [0, 0],
+          [0, 120],
+          [25, 120],
+        ]}
+      />
+      <Wire
+        points={[
+          [110, 0],
+          [110, 120],
+          [85, 120],
+        ]}
+      />
+      {Array.from({ length: cellCount }, (_, index) => (
+        <Battery
+          key={index}
+          from={[85 - cellLength * index, 120]}
+          to={[85 - cellLength * (index + 1), 120]}
+          color="link"
+        />
+      ))}
+      <Label at={[55, 144]} text={`$${voltage}\\ \\mathrm{V}$`} side="below" gap={0} color="link" />
+      <Arrow
+        from={[18, 60 + currentLength / 2]}
+        length={currentLength}
+        angle={90}
+        color="teal"
+        label="$I$"
+        labelAt={0.5}
+        labelSide="right"
+      />
+    </Group>
+  );
+}
+
+type ResistorLoopProps = { at: Point; voltage: number; resistance: number };
+
+/** A loop, 110 wide and 120 high, whose dots move at a speed proportional to its current. */
+function ResistorLoop({ at, voltage, resistance }: ResistorLoopProps) {
+  const current = voltage / resistance;
+  const corners = createRectangularLoop([0, 0], [110, 120]);
+  const [topLeft, topRight, bottomRight, bottomLeft] = corners;
+  return (
+    <Group at={at}>
+      <Resistor from={topLeft} to={topRight} color="coral" label={`$${resistance}\\ \\Omega$`} />
+      <Wire points={[topRight, bottomRight]} />
       <Battery
-        from={corners[2]}
-        to={corners[3]}
+        from={bottomRight}
+        to={bottomLeft}
         color="link"
-        label="$6\ \mathrm{V}$"
+        label={`$${voltage}\\ \\mathrm{V}$`}
         labelSide="below"
       />
-      <Wire points={corners.slice(3)} />
+      <Wire points={[bottomLeft, topLeft]} />
       <Animate>
         {(phase) => (
           <Flow
             points={corners}
             shift={2 * current * phase}
-            gaps={[
-              [55, 0],
-              [55, 120],
-            ]}
+            gaps={[getMidpoint(topLeft, topRight), getMidpoint(bottomLeft, bottomRight)]}
           />
         )}
       </Animate>
@@ -81,22 +141,15 @@ function ResistorLoop({ at, resistance }: { at: Point; resistance: number }) {
   );
 }
 
-const BATTERY_CENTER: Point = [80, 138];
-const LOAD_CENTER: Point = [270, 138];
-
-function Current({ shift, gaps = [] }: { shift: number; gaps?: Point[] }) {
-  return <Flow points={LOOP} shift={shift} gaps={[BATTERY_CENTER, LOAD_CENTER, ...gaps]} />;
-}
-
 const TOP_JUNCTION: Point = [166, 57];
 const BOTTOM_JUNCTION: Point = [166, 213];
 const SUPPLY_PATH: Point[] = [BOTTOM_JUNCTION, [62, 213], [62, 57], TOP_JUNCTION];
 
-type ParallelBranchProps = { x: number; resistance: number; color: ColorToken };
+type ParallelBranchProps = { x: number; voltage: number; resistance: number; color: ColorToken };
 
-/** A branch with 9 V across it, whose dots move at a speed proportional to its current. */
-function ParallelBranch({ x, resistance, color }: ParallelBranchProps) {
-  const current = 9 / resistance;
+/** A branch whose dots move at a speed proportional to its current. */
+function ParallelBranch({ x, voltage, resistance, color }: ParallelBranchProps) {
+  const current = voltage / resistance;
   const top: Point = [x, TOP_JUNCTION[1]];
   const bottom: Point = [x, BOTTOM_JUNCTION[1]];
   return (
@@ -143,7 +196,7 @@ export const simpleCircuitsDiagrams: Scenes = {
                   labelSide="left"
                   labelGap={11}
                 />
-                <Current shift={6 * getProgress(phase, 0.25, 1)} gaps={[[175, 62]]} />
+                <LoopCurrent shift={6 * getProgress(phase, 0.25, 1)} gaps={[TOP_CENTER]} />
               </>
             );
           }}
@@ -172,10 +225,11 @@ export const simpleCircuitsDiagrams: Scenes = {
             Array.from({ length: 15 }, (_, index) => {
               const fraction = wrapPhase(phase + index / 15);
               const edgeOpacity = Math.min(1, 14 * fraction, 14 * (1 - fraction));
+              const laneY = CHARGE_LANE_YS[index % CHARGE_LANE_YS.length];
               return (
                 <Charge
                   key={index}
-                  at={[36 + 278 * fraction, 111 + 25 * ((2 * index) % 3)]}
+                  at={[36 + 278 * fraction, laneY]}
                   sign="+"
                   radius={8}
                   color="blue"
@@ -193,56 +247,12 @@ export const simpleCircuitsDiagrams: Scenes = {
   voltage: {
     description:
       'Two loops with the same bulb. One cell of 1.5 volts makes it glow dimly. Two cells, 3 volts, make it shine brightly.',
-    draw: () =>
-      [1, 2].map((cellCount) => (
-        <Group key={cellCount} at={[cellCount === 1 ? 40 : 200, 78]}>
-          <Bulb
-            from={[0, 0]}
-            to={[110, 0]}
-            brightness={cellCount ** 2 / 4}
-            label={cellCount === 1 ? 'Dim' : 'Bright'}
-            labelGap={12}
-          />
-          <Wire
-            points={[
-              [0, 0],
-              [0, 120],
-              [25, 120],
-            ]}
-          />
-          <Wire
-            points={[
-              [110, 0],
-              [110, 120],
-              [85, 120],
-            ]}
-          />
-          {Array.from({ length: cellCount }, (_, index) => (
-            <Battery
-              key={index}
-              from={[85 - (60 * index) / cellCount, 120]}
-              to={[85 - (60 * (index + 1)) / cellCount, 120]}
-              color="link"
-            />
-          ))}
-          <Label
-            at={[55, 144]}
-            text={`$${1.5 * cellCount}\\ \\mathrm{V}$`}
-            side="below"
-            gap={0}
-            color="link"
-          />
-          <Arrow
-            from={[18, 70 + 10 * cellCount]}
-            length={20 + 20 * cellCount}
-            angle={90}
-            color="teal"
-            label="$I$"
-            labelAt={0.5}
-            labelSide="right"
-          />
-        </Group>
-      )),
+    draw: () => (
+      <>
+        <BulbLoop at={[40, 78]} cellCount={1} label="Dim" />
+        <BulbLoop at={[200, 78]} cellCount={2} label="Bright" />
+      </>
+    ),
   },
 
   resistance: {
@@ -251,8 +261,8 @@ export const simpleCircuitsDiagrams: Scenes = {
     animation: { duration: 3, staticPhase: 0 },
     draw: () => (
       <>
-        <ResistorLoop at={[40, 72]} resistance={2} />
-        <ResistorLoop at={[200, 72]} resistance={6} />
+        <ResistorLoop at={[40, 72]} voltage={6} resistance={2} />
+        <ResistorLoop at={[200, 72]} voltage={6} resistance={6} />
       </>
     ),
   },
@@ -267,7 +277,7 @@ export const simpleCircuitsDiagrams: Scenes = {
         <Meter {...TOP_SIDE} symbol="A" color="teal" label="$0.5\ \mathrm{A}$" />
         <Resistor {...RIGHT_SIDE} color="coral" label="$18\ \Omega$" />
         <Wire points={[BOTTOM_LEFT, BOTTOM_RIGHT]} />
-        <Animate>{(phase) => <Current shift={3 * phase} gaps={[[175, 62]]} />}</Animate>
+        <Animate>{(phase) => <LoopCurrent shift={3 * phase} gaps={[TOP_CENTER]} />}</Animate>
       </>
     ),
   },
@@ -289,15 +299,7 @@ export const simpleCircuitsDiagrams: Scenes = {
           labelSide="below"
         />
         <Animate>
-          {(phase) => (
-            <Current
-              shift={3 * phase}
-              gaps={[
-                [175, 62],
-                [175, 214],
-              ]}
-            />
-          )}
+          {(phase) => <LoopCurrent shift={3 * phase} gaps={[TOP_CENTER, BOTTOM_CENTER]} />}
         </Animate>
       </>
     ),
@@ -314,8 +316,8 @@ export const simpleCircuitsDiagrams: Scenes = {
         <Wire points={[SUPPLY_PATH[1], [270, 213]]} />
         <Label at={[114, 57]} text="$1.5\ \mathrm{A}$" side="above" gap={10} color="teal" />
         <Label at={[114, 213]} text="$1.5\ \mathrm{A}$" side="below" gap={10} color="teal" />
-        <ParallelBranch x={166} resistance={18} color="blue" />
-        <ParallelBranch x={270} resistance={9} color="yellow" />
+        <ParallelBranch x={166} voltage={9} resistance={18} color="blue" />
+        <ParallelBranch x={270} voltage={9} resistance={9} color="yellow" />
         <Animate>
           {(phase) => <Flow points={SUPPLY_PATH} shift={6 * phase} gaps={[[62, 135]]} />}
         </Animate>
@@ -329,6 +331,10 @@ export const simpleCircuitsDiagrams: Scenes = {
       'A graph of current against voltage. A resistor gives a straight line. The curve for a filament bulb starts along that line, then flattens as the bulb heats up.',
     draw: () => {
       const plot = createPlot({ x: [0, 9], y: [0, 0.5] });
+      // In ohms. Above 2 V, the filament's resistance approaches a square-root law.
+      const coldResistance = 18;
+      const getBulbResistance = (voltage: number) =>
+        coldResistance * (1 + (voltage / 2) ** 2) ** 0.25;
       return (
         <>
           <Axes
@@ -339,13 +345,18 @@ export const simpleCircuitsDiagrams: Scenes = {
             yTicks={[0.25, 0.5]}
             hasGrid
           />
-          <PlotCurve plot={plot} getY={(voltage) => voltage / 18} color="coral" />
+          <PlotCurve plot={plot} getY={(voltage) => voltage / coldResistance} color="coral" />
           <PlotCurve
             plot={plot}
-            getY={(voltage) => voltage / (18 * (1 + (voltage / 2) ** 2) ** 0.25)}
+            getY={(voltage) => voltage / getBulbResistance(voltage)}
             color="yellow"
           />
-          <Label at={plot.toCanvas(7, 7 / 18)} text="Resistor" side="above-left" color="coral" />
+          <Label
+            at={plot.toCanvas(7, 7 / coldResistance)}
+            text="Resistor"
+            side="above-left"
+            color="coral"
+          />
           <Label at={plot.toCanvas(7.3, 0.14)} text="Hot bulb" color="yellow" />
         </>
       );

@@ -11,6 +11,7 @@ import {
   Curve,
   Dimension,
   Dots,
+  getCosineOscillation,
   getLoopOpacity,
   getOscillation,
   getPoseAlong,
@@ -45,6 +46,16 @@ function Clock({ at, fraction, radius = 24 }: { at: Point; fraction: number; rad
       <Dots points={createRing(at, radius - 6, 12)} radius={1} color="muted" />
       <Line from={at} to={movePoint(at, radius - 4, handAngle)} color="yellow" />
     </>
+  );
+}
+
+/** `progress` is the fraction of the trip covered, and `speed` is relative to the average speed. */
+function MovingCar({ y, progress, speed }: { y: number; progress: number; speed: number }) {
+  return (
+    <Group at={[START_X + 240 * progress, y]}>
+      <Car at={[0, 0]} />
+      <Arrow from={[-20, -48]} length={44 * speed} angle={0} color="teal" />
+    </Group>
   );
 }
 
@@ -122,7 +133,7 @@ export const speedDistanceTimeDiagrams: Scenes = {
                 <Person
                   at={[getX(time), 174]}
                   scale={1.6}
-                  stride={cosDegrees(360 * time)}
+                  stride={getCosineOscillation(time)}
                   opacity={getLoopOpacity(phase)}
                 />
               );
@@ -176,7 +187,7 @@ export const speedDistanceTimeDiagrams: Scenes = {
             tint="blue"
             color="blue"
           />
-          <Curve getPoint={(fraction) => getPathPoint(fraction)} dash="dashed" />
+          <Curve getPoint={getPathPoint} dash="dashed" />
           <Label at={[132, 142]} text="Lake" color="blue" />
           <Label at={[132, 250]} text="One lap: 3 km" color="link" />
           <Label at={[288, 124]} text="20 min" color="yellow" size={15} />
@@ -191,8 +202,8 @@ export const speedDistanceTimeDiagrams: Scenes = {
                     at={getPathPoint(progress)}
                     scale={0.7}
                     color="teal"
-                    facing={Math.abs(progress - 0.5) < 0.25 ? 'left' : 'right'}
-                    stride={cosDegrees(2880 * progress)}
+                    facing={progress > 0.25 && progress < 0.75 ? 'left' : 'right'}
+                    stride={getCosineOscillation(progress, 8)}
                   />
                 </>
               );
@@ -278,6 +289,7 @@ export const speedDistanceTimeDiagrams: Scenes = {
           <Block at={[284, 226]} width={71} height={28} fill="yellow" label="10 s" />
           <Animate>
             {(phase) => {
+              // The climb is half of the distance and three quarters of the time.
               const fraction = (getProgress(phase, 0, 0.75) + getProgress(phase, 0.75, 1)) / 2;
               return (
                 <Group opacity={getLoopOpacity(phase)}>
@@ -313,16 +325,13 @@ export const speedDistanceTimeDiagrams: Scenes = {
         <Animate>
           {(phase) => (
             <Group opacity={getLoopOpacity(phase)}>
-              {[0, 1].map((variation) => {
-                const progress = phase - (variation * getOscillation(phase, 2)) / (4 * Math.PI);
-                const speed = 1 - variation * cosDegrees(720 * phase);
-                return (
-                  <Group key={variation} at={[START_X + 240 * progress, 96 + 120 * variation]}>
-                    <Car at={[0, 0]} />
-                    <Arrow from={[-20, -48]} length={44 * speed} angle={0} color="teal" />
-                  </Group>
-                );
-              })}
+              <MovingCar y={96} progress={phase} speed={1} />
+              {/* progress is the integral of speed over the phase. */}
+              <MovingCar
+                y={216}
+                progress={phase - getOscillation(phase, 2) / (4 * Math.PI)}
+                speed={1 - getCosineOscillation(phase, 2)}
+              />
             </Group>
           )}
         </Animate>

@@ -4,6 +4,7 @@ import {
   Arrow,
   Axes,
   Circle,
+  type ColorToken,
   Container,
   createPlot,
   createRange,
@@ -30,6 +31,10 @@ import {
 
 /** In kJ/(kg·°C). */
 const WATER_SPECIFIC_HEAT = 4.2;
+/** The water of the worked example, in kg and °C. */
+const WATER_MASS = 0.5;
+const ROOM_TEMPERATURE = 20;
+const BOILING_POINT = 100;
 
 /** `at` is the middle of the base. */
 function HeatedPot({ at, level, width = 116 }: { at: Point; level: number; width?: number }) {
@@ -43,6 +48,50 @@ function HeatedPot({ at, level, width = 116 }: { at: Point; level: number; width
   );
 }
 
+type GasBoxProps = { left: number; speed: number; label: string; color: ColorToken };
+
+/** Each particle is followed by three fainter copies at earlier phases, which form its trail. */
+function GasBox({ left, speed, label, color }: GasBoxProps) {
+  return (
+    <Group at={[left, 30]}>
+      <Rect from={[0, 0]} to={[146, 186]} cornerRadius={12} fill="canvas" color="outline" />
+      <Label at={[73, 210]} text={label} color={color} size={15} />
+      <Animate>
+        {(phase) =>
+          [3, 2, 1, 0].map((lagIndex) => (
+            <Particles
+              key={lagIndex}
+              from={[3, 3]}
+              to={[143, 183]}
+              count={12}
+              radius={5}
+              phase={phase - 0.005 * lagIndex}
+              speed={speed}
+              color={color}
+              opacity={0.5 ** lagIndex}
+            />
+          ))
+        }
+      </Animate>
+    </Group>
+  );
+}
+
+type ContactBlockProps = { x: number; color: ColorToken; difference: number };
+
+/**
+ * Fades from `color` to the color of equilibrium as the temperature `difference` falls from 1 to 0.
+ */
+function ContactBlock({ x, color, difference }: ContactBlockProps) {
+  const shape = { from: [-70, -43], to: [70, 43], cornerRadius: 8 } as const;
+  return (
+    <Group at={[x, 183]}>
+      <Rect {...shape} fill="link" opacity={0.35 * (1 - difference)} />
+      <Rect {...shape} fill={color} opacity={0.4 * difference} />
+    </Group>
+  );
+}
+
 export const temperatureHeatDiagrams: Scenes = {
   particles: {
     description:
@@ -50,36 +99,8 @@ export const temperatureHeatDiagrams: Scenes = {
     animation: { duration: 7, staticPhase: 0.07 },
     draw: () => (
       <>
-        {(
-          [
-            { left: 20, speed: 1, label: 'Colder: slower', color: 'blue' },
-            { left: 184, speed: 2, label: 'Hotter: faster', color: 'coral' },
-          ] as const
-        ).map(({ left, speed, label, color }) => (
-          <Group key={label} at={[left, 30]}>
-            <Rect from={[0, 0]} to={[146, 186]} cornerRadius={12} fill="canvas" color="outline" />
-            <Label at={[73, 210]} text={label} color={color} size={15} />
-            <Animate>
-              {(phase) => (
-                <>
-                  {[3, 2, 1, 0].map((lagIndex) => (
-                    <Particles
-                      key={lagIndex}
-                      from={[3, 3]}
-                      to={[143, 183]}
-                      count={12}
-                      radius={5}
-                      phase={phase - 0.005 * lagIndex}
-                      speed={speed}
-                      color={color}
-                      opacity={0.5 ** lagIndex}
-                    />
-                  ))}
-                </>
-              )}
-            </Animate>
-          </Group>
-        ))}
+        <GasBox left={20} speed={1} label="Colder: slower" color="blue" />
+        <GasBox left={184} speed={2} label="Hotter: faster" color="coral" />
       </>
     ),
   },
@@ -98,28 +119,10 @@ export const temperatureHeatDiagrams: Scenes = {
             const difference = Math.exp(-4 * getProgress(phase, 0.06, 0.94));
             return (
               <Group opacity={getLoopOpacity(phase)}>
-                {[-1, 1].map((side) => {
-                  const level = (1 - side * difference) / 2;
-                  return (
-                    <Group key={side} at={[175 + 70 * side, 183]}>
-                      <Rect
-                        from={[-70, -43]}
-                        to={[70, 43]}
-                        cornerRadius={8}
-                        fill="link"
-                        opacity={0.35 * (1 - difference)}
-                      />
-                      <Rect
-                        from={[-70, -43]}
-                        to={[70, 43]}
-                        cornerRadius={8}
-                        fill={side < 0 ? 'coral' : 'blue'}
-                        opacity={0.4 * difference}
-                      />
-                      <Thermometer at={[24 * side, 0]} height={158} level={level} />
-                    </Group>
-                  );
-                })}
+                <ContactBlock x={105} color="coral" difference={difference} />
+                <Thermometer at={[81, 183]} height={158} level={(1 + difference) / 2} />
+                <ContactBlock x={245} color="blue" difference={difference} />
+                <Thermometer at={[269, 183]} height={158} level={(1 - difference) / 2} />
                 <Arrow
                   from={[175 - 60 * difference, 183]}
                   length={120 * difference}
@@ -204,7 +207,7 @@ export const temperatureHeatDiagrams: Scenes = {
         <>
           <HeatedPot at={[175, 216]} level={0.5} width={220} />
           <Label at={[226, 192]} text="0.5 kg" color="foreground" size={15} />
-          {[20, 100].map((temperature) => (
+          {[ROOM_TEMPERATURE, BOILING_POINT].map((temperature) => (
             <Label
               key={temperature}
               at={[150, getY(temperature)]}
@@ -214,8 +217,8 @@ export const temperatureHeatDiagrams: Scenes = {
             />
           ))}
           <Dimension
-            from={[188, getY(100)]}
-            to={[188, getY(20)]}
+            from={[188, getY(BOILING_POINT)]}
+            to={[188, getY(ROOM_TEMPERATURE)]}
             color="coral"
             label="80 °C warmer"
           />
@@ -272,15 +275,18 @@ export const temperatureHeatDiagrams: Scenes = {
     animation: { duration: 3, staticPhase: 0.4 },
     draw: () => {
       const plot = createPlot({ x: [0, 420], y: [0, 110], bottom: 228 });
+      const getTemperature = (heat: number) =>
+        Math.min(BOILING_POINT, ROOM_TEMPERATURE + heat / (WATER_MASS * WATER_SPECIFIC_HEAT));
       return (
         <>
-          <Axes plot={plot} xLabel="Heat added" yLabel="Temperature (°C)" yTicks={[20, 100]} />
-          <PlotCurve
+          <Axes
             plot={plot}
-            getY={(heat) => Math.min(100, 20 + heat / (0.5 * WATER_SPECIFIC_HEAT))}
-            color="coral"
+            xLabel="Heat added"
+            yLabel="Temperature (°C)"
+            yTicks={[ROOM_TEMPERATURE, BOILING_POINT]}
           />
-          <Label at={plot.toCanvas(294, 100)} text="Boiling" side="above" color="coral" />
+          <PlotCurve plot={plot} getY={getTemperature} color="coral" />
+          <Label at={plot.toCanvas(294, BOILING_POINT)} text="Boiling" side="above" color="coral" />
           <Group at={[232, 186]} scale={0.9}>
             <HeatedPot at={[0, 0]} level={0.8} />
             <Animate>

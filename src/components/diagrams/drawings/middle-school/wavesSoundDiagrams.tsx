@@ -11,6 +11,8 @@ import {
   Dots,
   getLoopOpacity,
   getOscillation,
+  getProgress,
+  getTriangleWave,
   Ground,
   Group,
   Label,
@@ -30,7 +32,11 @@ import {
   Wave,
 } from '@/components/diagrams/kit';
 
-import { getTriangleWave } from '../shared/getTriangleWave';
+import { DoubleArrow } from '../shared/DoubleArrow';
+import { jitterPoints } from '../shared/jitterPoints';
+
+/** In seconds. The ropes play in real time. */
+const ROPE_LOOP_DURATION = 2;
 
 /** Speeds of sound in m/s. */
 const MATERIALS = [
@@ -44,11 +50,7 @@ const MATERIALS = [
     name: 'Water',
     speed: 1500,
     color: 'blue',
-    getParticles: () =>
-      createGrid([8, 8], [298, 26], 32, 3).map(([x, y], index): Point => [
-        x + 2 * Math.sin(5 * index),
-        y + 2 * Math.cos(2 * index),
-      ]),
+    getParticles: () => jitterPoints(createGrid([8, 8], [298, 26], 32, 3), [2, 2]),
   },
   {
     name: 'Steel',
@@ -77,6 +79,31 @@ function Speaker({ at, displacement = 0 }: { at: Point; displacement?: number })
         cornerRadius={3}
       />
       <Rect from={[-36, -20]} to={[-17, 20]} fill="brand" />
+    </Group>
+  );
+}
+
+/** Reaches the cliff at phase 0.5 and returns. */
+function EchoPulse({ phase }: { phase: number }) {
+  // A smooth step from 1 to -1 mirrors the pulse. Its zero lies off the keyframe at phase 0.5.
+  const direction = Math.tanh(40 * (0.501 - phase));
+  return (
+    <Group
+      at={[284 - 218 * getTriangleWave(phase), 156]}
+      scale={[direction, 1]}
+      opacity={getLoopOpacity(phase)}
+    >
+      {[24, 34, 44].map((radius) => (
+        <Arc
+          key={radius}
+          at={[-44, 0]}
+          radius={radius}
+          angles={[-40, 40]}
+          color="blue"
+          strokeWidth={3}
+          opacity={radius / 44}
+        />
+      ))}
     </Group>
   );
 }
@@ -114,6 +141,7 @@ export const wavesSoundDiagrams: Scenes = {
             );
           }}
         </Animate>
+        {/* These strips hide the surface points that are clamped to each edge. */}
         {[16, 328].map((x) => (
           <Rect key={x} from={[x, 115]} to={[x + 6, 250]} fill="panel" cornerRadius={0} />
         ))}
@@ -163,14 +191,14 @@ export const wavesSoundDiagrams: Scenes = {
   frequency: {
     description:
       'Waves move along two ropes at the same speed. The bead on the lower rope goes up and down twice as often, and its waves are half as long.',
-    animation: { duration: 2, staticPhase: 0.1 },
+    animation: { duration: ROPE_LOOP_DURATION, staticPhase: 0.1 },
     draw: () => (
       <>
         {[1, 2].map((cycleCount) => (
           <Group key={cycleCount} at={[25, 120 * cycleCount - 32]}>
             <Label
               at={[0, -52]}
-              text={`$f$ = ${cycleCount / 2} Hz`}
+              text={`$f$ = ${cycleCount / ROPE_LOOP_DURATION} Hz`}
               side="right"
               gap={0}
               color="yellow"
@@ -178,7 +206,7 @@ export const wavesSoundDiagrams: Scenes = {
             />
             <Label
               at={[300, -52]}
-              text={`$T$ = ${2 / cycleCount} s`}
+              text={`$T$ = ${ROPE_LOOP_DURATION / cycleCount} s`}
               side="left"
               gap={0}
               size={15}
@@ -248,10 +276,7 @@ export const wavesSoundDiagrams: Scenes = {
       'A vibrating speaker sends crowded bands through a cloud of air particles. One marked particle only rocks back and forth.',
     animation: { duration: 2, staticPhase: 0 },
     draw: () => {
-      const restPoints = createGrid([74, 84], [322, 196], 27, 8).map(([x, y], index): Point => [
-        x + 2.5 * Math.sin(7 * index),
-        y + 5 * Math.sin(2.4 * index),
-      ]);
+      const restPoints = jitterPoints(createGrid([74, 84], [322, 196], 27, 8), [1.5, 4]);
       const getDisplacement = (x: number, phase: number) =>
         11 * getOscillation((x - 70) / 100 - phase);
       return (
@@ -266,22 +291,13 @@ export const wavesSoundDiagrams: Scenes = {
                   color="blue"
                 />
                 <Dot at={[170 + getDisplacement(170, phase), 140]} radius={6} color="yellow" />
-                <Group at={[120 + 100 * phase, 62]} opacity={1 - Math.max(0, 12 * phase - 11)}>
+                <Group at={[120 + 100 * phase, 62]} opacity={1 - getProgress(phase, 11 / 12, 1)}>
                   <Dimension from={[0, 0]} to={[100, 0]} color="coral" label="$\lambda$" />
                 </Group>
               </>
             )}
           </Animate>
-          {[0, 180].map((angle) => (
-            <Arrow
-              key={angle}
-              from={[170, 218]}
-              length={22}
-              angle={angle}
-              color="yellow"
-              strokeWidth={2}
-            />
-          ))}
+          <DoubleArrow at={[170, 218]} length={22} color="yellow" />
           <Label at={[175, 241]} text="Each particle rocks to and fro" color="yellow" />
         </>
       );
@@ -298,9 +314,11 @@ export const wavesSoundDiagrams: Scenes = {
         <Speaker at={[56, 140]} />
         <Label at={[46, 78]} text="170 Hz" color="yellow" size={14} />
         <Lines
-          lines={[88, 176, 264].map((radius) =>
-            sampleArc([30, 140], radius, [-4000 / (radius + 20), 4000 / (radius + 20)]),
-          )}
+          lines={[
+            { radius: 88, halfAngle: 37 },
+            { radius: 176, halfAngle: 20 },
+            { radius: 264, halfAngle: 14 },
+          ].map(({ radius, halfAngle }) => sampleArc([30, 140], radius, [-halfAngle, halfAngle]))}
           color="blue"
           strokeWidth={5}
         />
@@ -336,27 +354,7 @@ export const wavesSoundDiagrams: Scenes = {
           labelSide="above"
         />
         <Dimension from={[66, 232]} to={[284, 232]} color="coral" label="$d$" labelSide="below" />
-        <Animate>
-          {(phase) => (
-            <Group
-              at={[284 - 218 * getTriangleWave(phase), 156]}
-              scale={[Math.tanh(40 * (0.501 - phase)), 1]}
-              opacity={getLoopOpacity(phase)}
-            >
-              {[24, 34, 44].map((radius) => (
-                <Arc
-                  key={radius}
-                  at={[-44, 0]}
-                  radius={radius}
-                  angles={[-40, 40]}
-                  color="blue"
-                  strokeWidth={3}
-                  opacity={radius / 44}
-                />
-              ))}
-            </Group>
-          )}
-        </Animate>
+        <Animate>{(phase) => <EchoPulse phase={phase} />}</Animate>
       </>
     ),
   },

@@ -29,8 +29,14 @@ import {
   toDegrees,
 } from '@/components/diagrams/kit';
 
+import { BrickWall } from '../shared/BrickWall';
+
 const FLOOR_Y = 226;
 const LIFT_HEIGHT = 116;
+/** The work of raising 20 kg by 3 m, in joules. */
+const LIFT_WORK = 588;
+/** In seconds. The two hoists play in real time. */
+const HOIST_LOOP_DURATION = 7;
 
 /** A gantry whose load hangs at `x`, raised by the fraction `progress` of LIFT_HEIGHT. */
 function Hoist({ x, progress }: { x: number; progress: number }) {
@@ -45,6 +51,15 @@ function Hoist({ x, progress }: { x: number; progress: number }) {
   );
 }
 
+function EmptyWorkBar() {
+  return (
+    <>
+      <Label at={[18, 42]} text="Work done" side="right" color="yellow" />
+      <Rect from={[106, 32]} to={[326, 52]} fill="canvas" />
+    </>
+  );
+}
+
 export const workPowerDiagrams: Scenes = {
   push: {
     description:
@@ -53,8 +68,7 @@ export const workPowerDiagrams: Scenes = {
     draw: () => (
       <>
         <Ground from={[16, 206]} to={[334, 206]} />
-        <Label at={[18, 42]} text="Work done" side="right" color="yellow" />
-        <Rect from={[106, 32]} to={[326, 52]} fill="canvas" />
+        <EmptyWorkBar />
         <Animate>
           {(phase) => {
             const x = 78 + 120 * phase;
@@ -188,7 +202,7 @@ export const workPowerDiagrams: Scenes = {
   'two-hoists': {
     description:
       'Two hoists raise equal loads to the same height. One takes 6 seconds and has a power of 98 watts. The other takes 2 seconds and has 294 watts.',
-    animation: { duration: 7, staticPhase: 0.3 },
+    animation: { duration: HOIST_LOOP_DURATION, staticPhase: 0.3 },
     draw: () => (
       <>
         <Ground from={[16, FLOOR_Y]} to={[334, FLOOR_Y]} />
@@ -197,13 +211,13 @@ export const workPowerDiagrams: Scenes = {
           { x: 242, duration: 2 },
         ].map(({ x, duration }) => (
           <Group key={x}>
-            <Label at={[x + 6, 248]} text={`${588 / duration} W`} color="coral" size={15} />
+            <Label at={[x + 6, 248]} text={`${LIFT_WORK / duration} W`} color="coral" size={15} />
             <Rect from={[x + 44, FLOOR_Y - LIFT_HEIGHT]} to={[x + 66, FLOOR_Y - 1]} fill="canvas" />
-            <Label at={[x + 55, 78]} text="588 J" color="yellow" />
+            <Label at={[x + 55, 78]} text={`${LIFT_WORK} J`} color="yellow" />
             <Label at={[x + 55, 97]} text={`in ${duration} s`} color="link" />
             <Animate>
               {(phase) => {
-                const progress = getProgress(7 * phase, 0, duration);
+                const progress = getProgress(HOIST_LOOP_DURATION * phase, 0, duration);
                 return (
                   <Group opacity={getLoopOpacity(phase)}>
                     <Hoist x={x} progress={progress} />
@@ -259,21 +273,9 @@ export const workPowerDiagrams: Scenes = {
       'A person leans hard against a brick wall. The force is large, but the wall does not move, so the bar for the work done stays empty.',
     draw: () => (
       <>
-        <Label at={[18, 42]} text="Work done" side="right" color="yellow" />
-        <Rect from={[106, 32]} to={[326, 52]} fill="canvas" />
+        <EmptyWorkBar />
         <Label at={[108, 42]} text="0 J" side="right" color="yellow" />
-        {createGrid([0, 0], [1, 7], 2, 8).map(([columnIndex, rowIndex], index) => {
-          const edges = [170, rowIndex % 2 === 0 ? 192 : 214, 236];
-          return (
-            <Rect
-              key={index}
-              from={[edges[columnIndex], 78 + 18 * rowIndex]}
-              to={[edges[columnIndex + 1] - 2, 94 + 18 * rowIndex]}
-              cornerRadius={2}
-              fill="coral"
-            />
-          );
-        })}
+        <BrickWall from={[169, 77]} to={[235, 221]} brickWidth={44} rowCount={8} fill="coral" />
         <Ground from={[16, 222]} to={[334, 222]} />
         <Person at={[101, 217]} scale={1.9} color="blue" angle={-22} armAngle={18} stride={0.6} />
         <Arrow
