@@ -15,7 +15,7 @@ const MAX_WINDOW_FRACTION = 0.68;
 
 type InlineMathProps = { tex: string; variant: TextVariant; color: ColorToken };
 
-/** Typeset math inside a Text of `variant`. The line can wrap before each relation. */
+/** Typeset math inside a Text of `variant`. Only a long equation can wrap. */
 export function InlineMath({ tex, variant, color }: InlineMathProps) {
   const fontSize = useScaledFontSize(TYPE_SCALE[variant].fontSize);
   const lineHeight = useScaledFontSize(TYPE_SCALE[variant].lineHeight);

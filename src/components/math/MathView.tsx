@@ -1,6 +1,8 @@
 import { memo, useLayoutEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 
+import { clampNumber } from '@/domain/common/clampNumber';
+import { isContinuationLine } from '@/domain/text/breakTex';
 import { layoutTex } from '@/domain/text/layoutTex';
 import { speakTex } from '@/domain/text/speakTex';
 import { measureTex, typesetTex, UNITS_PER_EM } from '@/domain/text/typesetTex';
@@ -11,8 +13,9 @@ import { DEFAULT_MATH_FONT_SIZE, GLYPH_PADDING, MIN_MATH_FONT_SIZE } from './mat
 import { MathSvg } from './MathSvg';
 import { useScaledFontSize } from './useScaledFontSize';
 
-const ALIGNMENTS = { left: 'flex-start', center: 'center', right: 'flex-end' } as const;
+const ALIGNMENTS = { left: 'flex-start', center: 'center' } as const;
 const LINE_GAP_EM = 0.4;
+const MAX_INDENT_EM = 1;
 const PADDING_EM = (2 * GLYPH_PADDING) / UNITS_PER_EM;
 
 type MathViewProps = {
@@ -24,7 +27,7 @@ type MathViewProps = {
   align?: keyof typeof ALIGNMENTS;
 };
 
-const measureWidthEm = (lines: string[]) => Math.max(...lines.map(measureTex)) + PADDING_EM;
+const measureWidthEm = (lines: string[]) => Math.max(0, ...lines.map(measureTex)) + PADDING_EM;
 
 /** Display math. A long line shrinks and breaks to fit, and scrolls only if it cannot. */
 export const MathView = memo(function MathView({
@@ -50,6 +53,12 @@ export const MathView = memo(function MathView({
     Math.min(1, MIN_MATH_FONT_SIZE / fontSize),
   );
 
+  const fittedFontSize = scaledFontSize * scale;
+  // An indent takes only spare width, so it changes no break.
+  const indentedLines = align === 'left' ? lines.slice(1).filter(isContinuationLine) : [];
+  const spareWidth = availableWidth - measureWidthEm(indentedLines) * fittedFontSize;
+  const indent = Math.floor(clampNumber(spareWidth, 0, MAX_INDENT_EM * fittedFontSize));
+
   const content = (
     <View
       style={{
@@ -58,12 +67,9 @@ export const MathView = memo(function MathView({
       }}
     >
       {lines.map((line, index) => (
-        <MathSvg
-          key={index}
-          math={typesetTex(line)}
-          fontSize={scaledFontSize * scale}
-          color={color}
-        />
+        <View key={index} style={{ marginLeft: indentedLines.includes(line) ? indent : 0 }}>
+          <MathSvg math={typesetTex(line)} fontSize={fittedFontSize} color={color} />
+        </View>
       ))}
     </View>
   );

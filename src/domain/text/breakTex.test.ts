@@ -1,4 +1,4 @@
-import { breakTex } from './breakTex';
+import { breakTex, isContinuationLine } from './breakTex';
 
 describe('breakTex', () => {
   it('starts a continued product with a multiplication sign', () => {
@@ -19,4 +19,9 @@ describe('breakTex', () => {
       expect(breakTex(tex, 6)).toEqual([tex]);
     },
   );
+});
+
+it('tells a continued statement from a new one', () => {
+  const lines = breakTex('12345678=12345678+12345678\\quad y=1', 6);
+  expect(lines.map(isContinuationLine)).toEqual([false, true, true, false]);
 });

@@ -1,5 +1,5 @@
 import { addMultiplicationSign, splitProduct } from './splitProduct';
-import { splitAtRelations, splitTex } from './splitTex';
+import { splitAtRelations, splitTex, startsWithRelation } from './splitTex';
 import { measureTex } from './typesetTex';
 
 type BreakRule = {
@@ -45,6 +45,10 @@ function applyRule(line: string, rule: BreakRule, maxWidth: number): string[] {
   }
   return lines.map(trimLine).filter(Boolean);
 }
+
+/** True if `line`, a result of breakTex, continues the statement of the line before it. */
+export const isContinuationLine = (line: string) =>
+  line.startsWith('{}') || startsWithRelation(line);
 
 /** Breaks `tex` at each `\\`, and then outside its groups to approach `maxWidth` em. */
 export function breakTex(tex: string, maxWidth: number): string[] {

@@ -58,11 +58,17 @@ function convertToken(token: string, previousToken: string): TextRun | undefined
   return text === undefined ? undefined : { kind: 'text', text, font: 'math' };
 }
 
+/** An italic f overhangs on both sides, and would touch the neighboring words. */
+const padOverhangs = (tex: string) => tex.replace(/^f/, '\\,f').replace(/f$/, 'f\\,');
+
+/** The space after a function name belongs after its exponent, as in sin² θ. */
+const moveSpaceAfterExponent = (text: string) => text.replace(/(\u202f)([²³]|⁻¹)/g, '$2$1');
+
 /** Converts TeX that needs no two-dimensional layout to STIX text. Returns null for any other. */
 export function convertSimpleTex(tex: string): TextRun[] | null {
   const runs: TextRun[] = [];
   let previousToken = '';
-  for (const token of tex.match(TOKEN_PATTERN) ?? []) {
+  for (const token of padOverhangs(tex).match(TOKEN_PATTERN) ?? []) {
     const run = convertToken(token, previousToken);
     if (!run) return null;
     const lastRun = runs[runs.length - 1];
@@ -70,5 +76,5 @@ export function convertSimpleTex(tex: string): TextRun[] | null {
     else runs.push(run);
     previousToken = token;
   }
-  return runs;
+  return runs.map((run) => ({ ...run, text: moveSpaceAfterExponent(run.text) }));
 }

@@ -20,4 +20,7 @@ export function splitTex(tex: string, separators: readonly string[]): string[] {
   return splitAtIndices(tex, indices);
 }
 
+export const startsWithRelation = (tex: string) =>
+  RELATIONS.includes(tex.match(TEX_TOKEN)?.[0] ?? '');
+
 export const splitAtRelations = (tex: string) => splitTex(tex, RELATIONS);
