@@ -36,16 +36,18 @@ describe('Diagram', () => {
 
   it('loops over the duration of the scene', () => {
     renderAnimatedDiagram();
+    const startPhase = getPhase();
     advanceSeconds(6);
-    expect(getPhase()).toBeCloseTo(0.2, 1);
+    expect(getPhase() - startPhase).toBeCloseTo(0.2, 1);
   });
 
   it('holds its phase while paused', () => {
     renderAnimatedDiagram();
     advanceSeconds(1);
+    const pausedPhase = getPhase();
     screen.rerender(applyTheme(<Diagram diagramId={DIAGRAM_ID} isPaused />));
     advanceSeconds(2);
-    expect(getPhase()).toBeCloseTo(0.2, 1);
+    expect(getPhase()).toBeCloseTo(pausedPhase);
   });
 
   it('draws the static phase and animates nothing with reduce motion', () => {

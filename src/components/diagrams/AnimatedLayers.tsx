@@ -10,6 +10,9 @@ import { StaticMark } from './StaticMark';
 import { useDiagramClock } from './useDiagramClock';
 import { useSampledTracks } from './useSampledTracks';
 
+/** Just past the fade-in of a one-way motion, whose frame at phase 0 is empty. */
+const START_PHASE = 0.06;
+
 type AnimatedLayersProps = {
   layers: Layer[];
   animation: SceneAnimation;
@@ -19,7 +22,7 @@ type AnimatedLayersProps = {
 
 /** Shows the first frame until sampling ends. Marks that never change keep their native views. */
 export function AnimatedLayers({ layers, animation, isPaused, colors }: AnimatedLayersProps) {
-  const [initialPhase] = useState(isPaused ? animation.staticPhase : 0);
+  const [initialPhase] = useState(isPaused ? animation.staticPhase : START_PHASE);
   const initialTracks = useMemo(
     () => resolveMarks(layers, initialPhase).map((mark): Track => ({ mark, keyframes: null })),
     [layers, initialPhase],
