@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { AnimatedLayers } from '@/components/diagrams/AnimatedLayers';
 import { enterText, pressButton, pressControl, pressFirstButton } from '@test/actions/userActions';
 import { createTestServices } from '@test/fakes/createTestServices';
 import { launchApp, renderApp, restartApp } from '@test/rendering/renderApp';
@@ -81,7 +82,15 @@ describe('atlas', () => {
     await renderApp();
     await searchAtlas('lagrangian');
     await pressButton(/in other stages$/);
-    expect(screen.getByText('Lagrangian mechanics')).toBeOnTheScreen();
+    expect(screen.getByLabelText('All stages')).toBeChecked();
+  });
+
+  it('lists the best match first even if it belongs to another stage', async () => {
+    await renderApp();
+    await searchAtlas('density');
+    expect(screen.getAllByLabelText(/lesson not done$/)[0]).toHaveAccessibleName(
+      /^Density, Middle/,
+    );
   });
 
   it('moves Up next to the following lesson once a lesson is finished', async () => {
@@ -99,6 +108,13 @@ describe('topic', () => {
     await openFrictionTopic();
     await pressFirstButton('Verified');
     expect(screen.getByText(/passes three automated checks/)).toBeOnTheScreen();
+  });
+
+  it('hides the details of its formulas on request', async () => {
+    await renderApp();
+    await openFrictionTopic();
+    await pressButton('Hide details');
+    expect(screen.queryByText('Model ignores')).toBeNull();
   });
 
   it.each([
@@ -139,9 +155,25 @@ describe('lesson', () => {
 
   it('is not done when closed early', async () => {
     await renderApp();
-    await openFrictionLesson();
+    await pressButton('Start lesson: Vectors');
     await pressButton('Close lesson');
-    expect(screen.getByRole('button', { name: 'Start lesson' })).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Vectors.*lesson not done$/)).toBeOnTheScreen();
+  });
+
+  it('continues at the step where it was closed', async () => {
+    await renderApp();
+    await pressButton('Start lesson: Vectors');
+    await pressButton('Next');
+    await pressButton('Close lesson');
+    await pressButton('Continue: Vectors');
+    expect(screen.getByLabelText(/^Step 2 of/)).toBeOnTheScreen();
+  });
+
+  it('pauses its diagram on request', async () => {
+    await renderApp();
+    await openFrictionLesson();
+    await pressButton('Pause animation');
+    expect(screen.UNSAFE_getByType(AnimatedLayers).props.isPaused).toBe(true);
   });
 
   it('animates an animated diagram by default', async () => {

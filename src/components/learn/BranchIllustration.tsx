@@ -7,6 +7,9 @@ import { PALETTES } from '@/theme/colors';
 // The gradient is dark in both themes.
 const colors = PALETTES.dark;
 
+const VIEW_WIDTH = 110;
+const VIEW_HEIGHT = 80;
+
 type Illustration = { solidPath: string; dottedPath: string; dot: { cx: number; cy: number } };
 
 // In order: a thrown ball, a float in a steaming beaker, a wave, a charge's field, an atom.
@@ -35,11 +38,15 @@ const ILLUSTRATIONS: Record<Branch, Illustration> = {
 };
 
 /** A small drawing for a gradient card. */
-export function BranchIllustration({ branch }: { branch: Branch }) {
+export function BranchIllustration({ branch, height }: { branch: Branch; height: number }) {
   const { solidPath, dottedPath, dot } = ILLUSTRATIONS[branch];
   return (
-    <View aria-hidden className="w-1/3">
-      <Svg width="100%" height={80} viewBox="0 0 110 80">
+    <View aria-hidden>
+      <Svg
+        width={(height * VIEW_WIDTH) / VIEW_HEIGHT}
+        height={height}
+        viewBox={`0 0 ${VIEW_WIDTH} ${VIEW_HEIGHT}`}
+      >
         <G fill="none" stroke={colors.onBrand} strokeWidth={2} strokeLinecap="round">
           <Path d={solidPath} strokeOpacity={0.55} />
           <Path d={dottedPath} strokeDasharray="1.5 6" />

@@ -13,7 +13,9 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { VariableTable } from './VariableTable';
 import { VerifiedBadge } from './VerifiedBadge';
 
-export const FormulaCard = memo(function FormulaCard({ formula }: { formula: Formula }) {
+type FormulaCardProps = { formula: Formula; hasDetails: boolean };
+
+export const FormulaCard = memo(function FormulaCard({ formula, hasDetails }: FormulaCardProps) {
   const navigation = useAppNavigation();
   const { tex, speech } = printFormula(formula);
   const openSolver = () =>
@@ -28,11 +30,13 @@ export const FormulaCard = memo(function FormulaCard({ formula }: { formula: For
           </Text>
           <VerifiedBadge />
         </View>
-        <View className="pb-2">
-          <MathView tex={tex} label={speech} />
-        </View>
-        <VariableTable formula={formula} />
-        <ModelIgnores items={formula.ignores} />
+        <MathView tex={tex} label={speech} />
+        {hasDetails && (
+          <View className="gap-2 pt-2">
+            <VariableTable formula={formula} />
+            <ModelIgnores items={formula.ignores} />
+          </View>
+        )}
         <Button
           variant="link"
           label="Solve with this formula"

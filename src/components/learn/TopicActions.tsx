@@ -5,16 +5,19 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import type { Topic } from '@/domain/catalog/topic';
 import { useFinishedLessonIds } from '@/hooks/learn/useFinishedLessonIds';
+import { useLessonPositions } from '@/hooks/learn/useLessonPositions';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 
 /** The primary action is the lesson until that is finished, and practice afterwards. */
 export function TopicActions({ topic }: { topic: Topic }) {
   const navigation = useAppNavigation();
   const isFinished = useFinishedLessonIds().has(topic.id);
+  const isInProgress = useLessonPositions().positions[topic.id] !== undefined;
+  const startLabel = isFinished ? 'Replay lesson' : 'Start lesson';
   const { labId } = topic;
 
   const lessonAction = {
-    label: isFinished ? 'Replay lesson' : 'Start lesson',
+    label: isInProgress ? 'Continue lesson' : startLabel,
     icon: 'play',
     onPress: () => navigation.navigate('Lesson', { lessonId: topic.id }),
   } as const;

@@ -1,12 +1,12 @@
 import { SearchField } from '@/components/ui/SearchField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { buildCatalogIndex } from '@/content/search/searchCatalog';
-import { useTheme } from '@/contexts/ThemeContext';
 import { STAGE_LABELS } from '@/domain/catalog/stages';
 import type { TopicFilter } from '@/hooks/learn/useTopicFilter';
+import { useTotalTextScale } from '@/hooks/useTotalTextScale';
 
 export function TopicFilterControls({ filter }: { filter: TopicFilter }) {
-  const isLargeText = useTheme().textScale > 1;
+  const isLargeText = useTotalTextScale() > 1;
   const options = [
     { value: false, label: STAGE_LABELS[filter.stage] },
     { value: true, label: 'All stages' },

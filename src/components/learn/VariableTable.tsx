@@ -2,7 +2,6 @@ import { View } from 'react-native';
 
 import { MathView } from '@/components/math/MathView';
 import { RichText } from '@/components/math/RichText';
-import { useTheme } from '@/contexts/ThemeContext';
 import type { MathText } from '@/domain/expression/mathText';
 import { printVariable } from '@/domain/expression/printSymbol';
 import type { Formula } from '@/domain/solver/formula';
@@ -10,6 +9,7 @@ import { listFormulaConstants } from '@/domain/solver/listFormulaConstants';
 import { speakTex } from '@/domain/text/speakTex';
 import { formatQuantity, formatQuantitySpeech } from '@/domain/units/formatQuantity';
 import { formatUnit, formatUnitSpeech } from '@/domain/units/formatUnit';
+import { useTotalTextScale } from '@/hooks/useTotalTextScale';
 
 const SYMBOL_COLUMN_WIDTH = 40;
 const CONSTANT_SIG_FIGS = 4;
@@ -49,7 +49,7 @@ type VariableRowProps = {
 };
 
 function VariableRow({ symbol, name, detail, spokenDetail }: VariableRowProps) {
-  const { textScale } = useTheme();
+  const textScale = useTotalTextScale();
   const canWrapDetail = detail.length > MAX_INLINE_DETAIL_LENGTH;
   return (
     <View

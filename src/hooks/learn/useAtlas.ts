@@ -2,43 +2,60 @@ import { useMemo } from 'react';
 
 import type { TopicMatch } from '@/content/search/searchTopics';
 import { topics } from '@/content/topicCatalog';
-import { BRANCHES, type Branch } from '@/domain/catalog/branches';
+import { BRANCH_LABELS, BRANCHES } from '@/domain/catalog/branches';
+import { STAGE_LABELS } from '@/domain/catalog/stages';
 
 import { useFinishedLessonIds } from './useFinishedLessonIds';
+import { useLessonPositions, type LessonPosition } from './useLessonPositions';
 import { useTopicFilter } from './useTopicFilter';
 
-type TopicItem = TopicMatch & { type: 'topic'; isFinished: boolean };
-type BranchItem = { type: 'branch'; branch: Branch; finishedCount: number; topicCount: number };
+export type TopicItem = TopicMatch & {
+  type: 'topic';
+  isFinished: boolean;
+  position?: LessonPosition;
+};
+type HeaderItem = { type: 'header'; title: string; detail?: string };
 
-export type AtlasItem = TopicItem | BranchItem;
+export type AtlasItem = TopicItem | HeaderItem;
+
+function createSection(title: string, items: TopicItem[], detail?: string): AtlasItem[] {
+  return items.length > 0 ? [{ type: 'header', title, detail }, ...items] : [];
+}
 
 function groupByBranch(topicItems: TopicItem[]): AtlasItem[] {
-  return BRANCHES.flatMap((branch): AtlasItem[] => {
+  return BRANCHES.flatMap((branch) => {
     const items = topicItems.filter(({ topic }) => topic.branch === branch);
-    if (items.length === 0) return [];
     const finishedCount = items.filter((item) => item.isFinished).length;
-    return [{ type: 'branch', branch, finishedCount, topicCount: items.length }, ...items];
+    return createSection(BRANCH_LABELS[branch], items, `${finishedCount} of ${items.length} done`);
   });
 }
 
 export function useAtlas() {
   const filter = useTopicFilter();
   const finishedLessonIds = useFinishedLessonIds();
-  const { matches, isSearching, stage } = filter;
+  const { positions } = useLessonPositions();
+  const { matches, hiddenBestMatch, isSearching, stage } = filter;
 
   const items = useMemo(() => {
-    const topicItems = matches.map((match): TopicItem => ({
+    const createItem = (match: TopicMatch): TopicItem => ({
       ...match,
       type: 'topic',
       isFinished: finishedLessonIds.has(match.topic.id),
-    }));
-    // Search results keep their ranking.
-    return isSearching ? topicItems : groupByBranch(topicItems);
-  }, [matches, isSearching, finishedLessonIds]);
+      position: positions[match.topic.id],
+    });
+    const topicItems = matches.map(createItem);
+    if (!isSearching) return groupByBranch(topicItems);
+    if (!hiddenBestMatch) return topicItems;
+    return [
+      ...createSection('Best match', [createItem(hiddenBestMatch)], 'Another stage'),
+      ...createSection(STAGE_LABELS[stage], topicItems),
+    ];
+  }, [matches, hiddenBestMatch, isSearching, stage, finishedLessonIds, positions]);
 
-  const nextTopic = topics.find(
+  const unfinishedTopics = topics.filter(
     (topic) => topic.stage === stage && !finishedLessonIds.has(topic.id),
   );
+  const nextTopic = unfinishedTopics.find(({ id }) => positions[id]) ?? unfinishedTopics.at(0);
 
   return { filter, items, nextTopic };
 }

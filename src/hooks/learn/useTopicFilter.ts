@@ -21,6 +21,11 @@ export function useTopicFilter() {
     () => allStageMatches.filter(({ topic }) => isAllStages || topic.stage === stage),
     [allStageMatches, isAllStages, stage],
   );
+  const bestMatch = allStageMatches.at(0);
+  // A listed topic that has the same formula answers the query as well.
+  const isBestMatchListed = matches.some(
+    (match) => match === bestMatch || (match.formula && match.formula === bestMatch?.formula),
+  );
 
   return {
     stage,
@@ -29,6 +34,8 @@ export function useTopicFilter() {
     isAllStages,
     setIsAllStages,
     matches,
+    /** The best match, if the stage filter removes it from `matches`. */
+    hiddenBestMatch: isBestMatchListed ? undefined : bestMatch,
     isSearching: searchText !== '',
     otherStageMatchCount: allStageMatches.length - matches.length,
   };

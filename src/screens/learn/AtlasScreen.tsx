@@ -24,8 +24,8 @@ export function AtlasScreen() {
         ref={listRef}
         data={items}
         initialNumToRender={FIRST_SCREEN_ROW_COUNT}
-        keyExtractor={(item) => (item.type === 'topic' ? item.topic.id : item.branch)}
-        renderItem={({ item }) => <AtlasRow item={item} />}
+        keyExtractor={(item) => (item.type === 'topic' ? item.topic.id : item.title)}
+        renderItem={({ item }) => <AtlasRow {...item} />}
         ListHeaderComponent={
           <View className="gap-block pb-1">
             <ScreenTitle title="Learn" />

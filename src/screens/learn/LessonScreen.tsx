@@ -1,13 +1,14 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
+import { LessonHeader } from '@/components/learn/LessonHeader';
 import { LessonStepView } from '@/components/learn/LessonStepView';
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
-import { StepBar } from '@/components/ui/StepBar';
 import { findLesson } from '@/content/lessonCatalog';
-import { useFinishLesson } from '@/hooks/learn/useFinishLesson';
-import { useScreenScroll } from '@/hooks/useScreenScroll';
+import { useLessonPlayer } from '@/hooks/learn/useLessonPlayer';
+import { useStepScroll } from '@/hooks/learn/useStepScroll';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function LessonScreen({ route, navigation }: ScreenProps<'Lesson'>) {
@@ -15,32 +16,31 @@ export function LessonScreen({ route, navigation }: ScreenProps<'Lesson'>) {
   const lesson = findLesson(lessonId);
   if (!lesson) throw new Error(`Unknown lessonId "${lessonId}"`);
 
-  const finishLesson = useFinishLesson();
-  const { scrollRef, resetScroll } = useScreenScroll();
-  const [stepIndex, setStepIndex] = useState(0);
-  const isLastStep = stepIndex === lesson.steps.length - 1;
+  const { stepIndex, isLastStep, selectStep, finishLesson } = useLessonPlayer(lesson);
+  const [isPaused, setIsPaused] = useState(false);
+  const { scrollRef, scrollHandlers, isOverflowing, isAtEnd, scrollDown, resetScroll } =
+    useStepScroll();
 
   const showStep = (index: number) => {
-    setStepIndex(index);
+    selectStep(index);
     resetScroll();
   };
   const finishAndReturn = () => {
-    finishLesson(lesson);
+    finishLesson();
     if (opensTopicOnFinish) navigation.replace('Topic', { topicId: lesson.topicId });
     else navigation.goBack();
   };
 
   const header = (
-    <StepBar
-      statuses={lesson.steps.map((_, index) => (index <= stepIndex ? 'active' : 'pending'))}
-      currentIndex={stepIndex}
-      itemName="Step"
-      closeLabel="Close lesson"
-      onClose={() => navigation.goBack()}
+    <LessonHeader
+      steps={lesson.steps}
+      stepIndex={stepIndex}
+      isPaused={isPaused}
+      onTogglePause={() => setIsPaused(!isPaused)}
     />
   );
   const footer = (
-    <View className="flex-row gap-3">
+    <View className="flex-row items-center gap-3">
       <Button
         label="Back"
         variant="secondary"
@@ -48,6 +48,9 @@ export function LessonScreen({ route, navigation }: ScreenProps<'Lesson'>) {
         disabled={stepIndex === 0}
         onPress={() => showStep(stepIndex - 1)}
       />
+      {isOverflowing && (
+        <IconButton icon="arrow-down" label="Scroll down" disabled={isAtEnd} onPress={scrollDown} />
+      )}
       <Button
         label={isLastStep ? 'Finish' : 'Next'}
         className="flex-1"
@@ -57,8 +60,10 @@ export function LessonScreen({ route, navigation }: ScreenProps<'Lesson'>) {
   );
 
   return (
-    <Screen header={header} footer={footer} scrollRef={scrollRef}>
-      <LessonStepView step={lesson.steps[stepIndex]} />
+    <Screen header={header} footer={footer} isScrollable={false}>
+      <ScrollView ref={scrollRef} {...scrollHandlers}>
+        <LessonStepView step={lesson.steps[stepIndex]} isPaused={isPaused} />
+      </ScrollView>
     </Screen>
   );
 }

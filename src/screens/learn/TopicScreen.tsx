@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { FormulaCard } from '@/components/learn/FormulaCard';
+import { FormulaListHeader } from '@/components/learn/FormulaListHeader';
 import { TipList } from '@/components/learn/TipList';
 import { TipsButton } from '@/components/learn/TipsButton';
 import { TopicOverview } from '@/components/learn/TopicOverview';
@@ -24,6 +25,7 @@ export function TopicScreen({ route }: ScreenProps<'Topic'>) {
   if (!topic) throw new Error(`Unknown topicId "${topicId}"`);
 
   const [hasHeaderTitle, setHasHeaderTitle] = useState(false);
+  const [hasDetails, setHasDetails] = useState(true);
   const formulaIds = new Set([firstFormulaId ?? topic.formulaIds[0], ...topic.formulaIds]);
   const header = (
     <ScreenHeader
@@ -44,13 +46,22 @@ export function TopicScreen({ route }: ScreenProps<'Topic'>) {
           setHasHeaderTitle(nativeEvent.contentOffset.y > HEADER_TITLE_OFFSET)
         }
         renderItem={({ item }) => (
-          <View className="pt-block">
-            <FormulaCard formula={item} />
+          <View className="pb-block">
+            <FormulaCard formula={item} hasDetails={hasDetails} />
           </View>
         )}
-        ListHeaderComponent={<TopicOverview topic={topic} />}
+        ListHeaderComponent={
+          <>
+            <TopicOverview topic={topic} />
+            <FormulaListHeader
+              formulaCount={topic.formulaIds.length}
+              hasDetails={hasDetails}
+              onToggleDetails={() => setHasDetails(!hasDetails)}
+            />
+          </>
+        }
         ListFooterComponent={
-          <View className="gap-3 pt-5">
+          <View className="gap-3 pt-1.5">
             <SectionHeader title="Tips" />
             <TipList tips={topic.tips} />
           </View>
