@@ -43,7 +43,9 @@ export function Dimension({
   );
 }
 
-type AngleArcProps = Omit<ArcGeometry, 'radius'> & Labeled & Colored & { radius?: number };
+type AngleArcProps = Omit<ArcGeometry, 'radius'> &
+  Omit<Labeled, 'labelSide'> &
+  Colored & { radius?: number };
 
 export function AngleArc({
   at,
@@ -51,7 +53,6 @@ export function AngleArc({
   radius = 36,
   color = 'yellow',
   label = '',
-  labelSide,
   labelGap,
 }: AngleArcProps) {
   const bisector = (angles[0] + angles[1]) / 2;
@@ -62,7 +63,7 @@ export function AngleArc({
       <Label
         at={movePoint(at, radius, bisector)}
         text={label}
-        side={labelSide ?? bisector}
+        side={bisector}
         gap={labelGap}
         color={color}
       />

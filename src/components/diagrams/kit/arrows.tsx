@@ -31,8 +31,7 @@ export function PathArrow({
   color = 'foreground',
   dash,
   strokeWidth = dash ? 2 : 3,
-  opacity,
-}: Stroke & { points: readonly Point[] }) {
+}: Omit<Stroke, 'opacity'> & { points: readonly Point[] }) {
   const length = getPolylineLength(points);
   if (length === 0) return null;
   const headSize = Math.min(5 + 1.8 * strokeWidth, 0.7 * length);
@@ -41,7 +40,7 @@ export function PathArrow({
   const shaft = points.slice(0, -1);
   while (shaft.length > 1 && getDistance(shaft[shaft.length - 1], tip) < headSize) shaft.pop();
   return (
-    <Group opacity={opacity}>
+    <>
       <Polyline
         points={[...shaft, headBase]}
         color={color}
@@ -50,7 +49,7 @@ export function PathArrow({
         opacity={Math.min(length / strokeWidth, 1)}
       />
       <Arrowhead at={tip} angle={getAngle(headBase, tip)} color={color} size={headSize} />
-    </Group>
+    </>
   );
 }
 
@@ -89,35 +88,23 @@ export function Arrow(props: ArrowProps) {
   );
 }
 
+type CurvedArrowProps = ArcGeometry & { color?: ColorToken; strokeWidth?: number; label?: string };
+
 /** The head is at the second of `angles`. */
 export function CurvedArrow({
   at,
   radius,
   angles,
   color = 'foreground',
+  strokeWidth = 2.5,
   label = '',
-  labelSide,
-  labelGap,
-  opacity,
-  ...stroke
-}: Stroke & Labeled & ArcGeometry) {
+}: CurvedArrowProps) {
   const bisector = (angles[0] + angles[1]) / 2;
   return (
-    <Group opacity={opacity}>
-      <PathArrow
-        points={sampleArc(at, radius, angles)}
-        color={color}
-        strokeWidth={2.5}
-        {...stroke}
-      />
-      <Label
-        at={movePoint(at, radius, bisector)}
-        text={label}
-        side={labelSide ?? bisector}
-        gap={labelGap}
-        color={color}
-      />
-    </Group>
+    <>
+      <PathArrow points={sampleArc(at, radius, angles)} color={color} strokeWidth={strokeWidth} />
+      <Label at={movePoint(at, radius, bisector)} text={label} side={bisector} color={color} />
+    </>
   );
 }
 

@@ -50,7 +50,7 @@ export function OutOfPage({ at, radius = 7, color = 'blue', opacity }: SymbolPro
   );
 }
 
-type FieldLinesProps = Omit<RayProps, 'points'> & {
+type FieldLinesProps = Pick<RayProps, 'arrowsAt'> & {
   field: VectorField;
   /** One line is traced from each point. */
   starts: readonly Point[];
@@ -64,7 +64,7 @@ export function FieldLines({
   starts,
   isReversed = false,
   bounds = expandBox(CANVAS_BOX, -14),
-  ...rayProps
+  arrowsAt,
 }: FieldLinesProps) {
   const tracedField: VectorField = isReversed ? (point) => scaleVector(field(point), -1) : field;
   return starts
@@ -76,18 +76,16 @@ export function FieldLines({
         points={isReversed ? points.reverse() : points}
         color="link"
         strokeWidth={1.4}
-        {...rayProps}
+        arrowsAt={arrowsAt}
       />
     ));
 }
 
-type MagnetProps = { at: Point; width?: number; height?: number; angle?: number };
-
-/** A bar magnet whose north pole points along `angle`. */
-export function Magnet({ at, width = 96, height = 30, angle }: MagnetProps) {
-  const pole = `M0 ${-height / 2}H${width / 2 - 5}q5 0 5 5V${height / 2 - 5}q0 5 -5 5H0Z`;
+/** A bar magnet, 30 high, with its north pole on the right. */
+export function Magnet({ at, width = 96 }: { at: Point; width?: number }) {
+  const pole = `M0 -15H${width / 2 - 5}q5 0 5 5V10q0 5 -5 5H0Z`;
   return (
-    <Group at={at} angle={angle}>
+    <Group at={at}>
       <Path d={pole} fill="coral" />
       <Group angle={180}>
         <Path d={pole} fill="blue" />

@@ -103,32 +103,26 @@ export function Coil({ from, to, turnCount = 6, radius = 18, ...stroke }: HelixP
   );
 }
 
-type PulleyProps = { at: Point; radius?: number; angle?: number; color?: ColorToken };
+type PulleyProps = { at: Point; radius?: number; angle?: number };
 
 /** A spoked wheel; `angle` turns it. */
-export function Pulley({ at, radius = 18, angle = 0, color = 'muted' }: PulleyProps) {
+export function Pulley({ at, radius = 18, angle = 0 }: PulleyProps) {
   const spokes = [0, 60, 120].map((offset) =>
     [-0.7, 0.7].map((fraction) => movePoint(at, fraction * radius, angle + offset)),
   );
   return (
     <>
-      <Circle at={at} radius={radius} fill="canvas" color={color} strokeWidth={2.5} />
+      <Circle at={at} radius={radius} fill="canvas" color="muted" strokeWidth={2.5} />
       <Lines lines={spokes} strokeWidth={1.5} />
-      <Dot at={at} radius={3.5} color={color} />
+      <Dot at={at} radius={3.5} color="muted" />
     </>
   );
 }
 
+type PivotProps = { at: Point; height?: number; fill?: ColorToken };
+
 /** A triangular support whose apex is `at`. */
-export function Pivot({
-  at,
-  height = 32,
-  fill = 'brand',
-}: {
-  at: Point;
-  height?: number;
-  fill?: ColorToken;
-}) {
+export function Pivot({ at, height = 32, fill = 'brand' }: PivotProps) {
   // The apex is raised by the length that rounding cuts from it.
   const corners: Point[] = [
     [0, -1.5],

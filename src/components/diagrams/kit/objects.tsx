@@ -13,13 +13,12 @@ type FigureProps = {
   angle?: number;
   opacity?: number;
 };
-type FacingProps = FigureProps & { facing?: 'left' | 'right' };
 type SphereProps = { at: Point; radius?: number; color?: ColorToken; opacity?: number };
 
 /** 72 wide and 32 high. `at` is on the road, midway between the wheels. */
-export function Car({ color = 'brand', scale = 1, facing = 'right', ...placement }: FacingProps) {
+export function Car({ color = 'brand', ...placement }: Omit<FigureProps, 'angle'>) {
   return (
-    <Group {...placement} scale={[facing === 'right' ? scale : -scale, scale]}>
+    <Group {...placement}>
       <Path
         d="M-32 -6Q-36 -6 -36 -10V-16Q-36 -20 -31 -21L-26 -22L-19 -30Q-17 -32 -13 -32H5Q9 -32 11 -30L19 -21L31 -19Q36 -18 36 -13V-10Q36 -6 32 -6Z"
         fill={color}
@@ -40,7 +39,8 @@ export function Car({ color = 'brand', scale = 1, facing = 'right', ...placement
   );
 }
 
-type PersonProps = FacingProps & {
+type PersonProps = FigureProps & {
+  facing?: 'left' | 'right';
   /** The swing of the limbs, from -1 to 1. Oscillate it for a walk. */
   stride?: number;
   /** Points both arms in this direction: 0 is forward and 90 is up. */
@@ -136,21 +136,21 @@ export function Star({ at, radius = 20, color = 'yellow', opacity }: SphereProps
 }
 
 /** A disc with rays, which reach 1.6 times `radius`. */
-export function Sun({ at, radius = 20, color = 'yellow', opacity }: SphereProps) {
+export function Sun({ at, radius = 20, opacity }: Omit<SphereProps, 'color'>) {
   const tips = createRing(at, 1.6 * radius, 12);
   const rays = createRing(at, 1.3 * radius, 12).map((base, index) => [base, tips[index]]);
   return (
     <Group opacity={opacity}>
-      <Lines lines={rays} color={color} strokeWidth={2.5} />
-      <Dot at={at} radius={radius} color={color} />
+      <Lines lines={rays} color="yellow" strokeWidth={2.5} />
+      <Dot at={at} radius={radius} color="yellow" />
     </Group>
   );
 }
 
 /** 30 high. `at` is its base. */
-export function Flame({ color = 'coral', ...placement }: FigureProps) {
+export function Flame({ at, scale, color = 'coral' }: Pick<FigureProps, 'at' | 'scale' | 'color'>) {
   return (
-    <Group {...placement}>
+    <Group at={at} scale={scale}>
       <Path
         d="M0 0C-13 0 -12 -13 -6 -19C-5 -16 -4 -15 -3 -15C-4 -21 -2 -27 2 -30C2 -22 10 -18 10 -9C10 -3 6 0 0 0Z"
         fill={color}

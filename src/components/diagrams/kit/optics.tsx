@@ -1,6 +1,5 @@
 import { createRange, samplePoints } from '@/domain/geometry/polyline';
 import { addVectors, type Point } from '@/domain/geometry/vectors';
-import type { ColorToken } from '@/theme/colors';
 
 import { Group } from '../scene/nodes';
 import { Arrow, type Stroke } from './arrows';
@@ -86,26 +85,14 @@ export function Photon({
   );
 }
 
-type ElementProps<Kind> = {
-  at: Point;
-  kind: Kind;
-  height?: number;
-  angle?: number;
-  color?: ColorToken;
-};
-
 const LENS_HALF_WIDTHS = {
   converging: { center: 11, edge: 0 },
   diverging: { center: 3, edge: 11 },
 };
 
-export function Lens({
-  at,
-  kind,
-  height = 140,
-  angle,
-  color = 'blue',
-}: ElementProps<keyof typeof LENS_HALF_WIDTHS>) {
+type LensProps = { at: Point; kind: keyof typeof LENS_HALF_WIDTHS; height?: number };
+
+export function Lens({ at, kind, height = 140 }: LensProps) {
   const { center, edge } = LENS_HALF_WIDTHS[kind];
   const face = samplePoints(
     (position) => [center + (edge - center) * position ** 2, (position * height) / 2],
@@ -113,11 +100,11 @@ export function Lens({
     21,
   );
   return (
-    <Group at={at} angle={angle}>
+    <Group at={at}>
       <Polygon
         points={[...face, ...face.map(([x, y]): Point => [-x, -y])]}
-        color={color}
-        tint={color}
+        color="blue"
+        tint="blue"
       />
     </Group>
   );
@@ -125,18 +112,19 @@ export function Lens({
 
 const MIRROR_CURVATURE_SIGNS = { plane: 0, concave: -1, convex: 1 };
 
+type MirrorProps = {
+  at: Point;
+  kind: keyof typeof MIRROR_CURVATURE_SIGNS;
+  focalLength?: number;
+  height?: number;
+  angle?: number;
+};
+
 /**
  * Reflects light that arrives from the left, unless `angle` turns it. `at` is its vertex, and a
  * curved mirror is the parabola whose focus lies `focalLength` from there.
  */
-export function Mirror({
-  at,
-  kind,
-  focalLength = 100,
-  height = 140,
-  angle,
-  color = 'blue',
-}: ElementProps<keyof typeof MIRROR_CURVATURE_SIGNS> & { focalLength?: number }) {
+export function Mirror({ at, kind, focalLength = 100, height = 140, angle }: MirrorProps) {
   function getPoint(position: number): Point {
     const y = (position * height) / 2;
     return [(MIRROR_CURVATURE_SIGNS[kind] * y ** 2) / (4 * focalLength), y];
@@ -147,7 +135,7 @@ export function Mirror({
   return (
     <Group at={at} angle={angle}>
       <Lines lines={hatches} strokeWidth={1.2} opacity={0.6} />
-      <Curve getPoint={getPoint} range={[-1, 1]} sampleCount={21} color={color} strokeWidth={3} />
+      <Curve getPoint={getPoint} range={[-1, 1]} sampleCount={21} color="blue" strokeWidth={3} />
     </Group>
   );
 }

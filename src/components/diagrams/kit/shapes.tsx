@@ -11,7 +11,7 @@ import type { Point } from '@/domain/geometry/vectors';
 import type { ColorToken } from '@/theme/colors';
 
 import { createRoundedOutline } from '../scene/createRoundedOutline';
-import { Group, type Paint, Shape } from '../scene/nodes';
+import { type Paint, Shape } from '../scene/nodes';
 
 export type Segment = { from: Point; to: Point };
 export type ArcGeometry = { at: Point; radius: number; angles: Interval };
@@ -68,13 +68,11 @@ export function Rect({ from, to, ...props }: Paint & Segment & { cornerRadius?: 
   return <Polygon points={corners} cornerRadius={4} {...props} />;
 }
 
-type EllipseProps = Paint & { at: Point; radiusX: number; radiusY: number; angle?: number };
+type EllipseProps = Paint & { at: Point; radiusX: number; radiusY: number };
 
-export function Ellipse({ at, radiusX, radiusY, angle, ...paint }: EllipseProps) {
+export function Ellipse({ radiusX, radiusY, ...props }: EllipseProps) {
   return (
-    <Group at={at} angle={angle}>
-      <Shape outline={transformOutline(UNIT_CIRCLE, [radiusX, 0, 0, radiusY, 0, 0])} {...paint} />
-    </Group>
+    <Shape outline={transformOutline(UNIT_CIRCLE, [radiusX, 0, 0, radiusY, 0, 0])} {...props} />
   );
 }
 
