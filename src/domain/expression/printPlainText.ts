@@ -1,17 +1,8 @@
 import { formatNumber } from '@/domain/units/formatNumber';
 
+import { hasOperator, type BinaryNode, type CallNode, type ExpressionNode } from './expressionNode';
 import {
-  hasOperator,
-  listFactors,
-  type BinaryNode,
-  type CallNode,
-  type ExpressionNode,
-} from './expressionNode';
-import {
-  convertToTextbookCall,
-  getLabel,
   getValueForm,
-  isArgumentAmbiguous,
   isAtomic,
   isBareCall,
   isSumOrSigned,
@@ -20,9 +11,9 @@ import {
   type Labels,
   needsBracketsAsBase,
   needsBracketsAsFactor,
-  needsBracketsAsRightTerm,
   startsWithDigit,
 } from './layoutRules';
+import { printNode, printOperand, type Notation, type PrintContext } from './printNode';
 import { convertToSuperscript } from './unicodeScripts';
 
 const FRACTION_GLYPHS: Partial<Record<string, string>> = {
@@ -46,42 +37,48 @@ const FUNCTION_NAMES: Partial<Record<CallNode['name'], string>> = {
   atanh: 'tanh⁻¹',
 };
 
-function printOperand(node: ExpressionNode, needsBrackets: boolean, labels: Labels): string {
-  return needsBrackets ? `(${printNode(node, labels)})` : printNode(node, labels);
-}
-
-function printCall(node: CallNode, labels: Labels, isFollowed: boolean, power = ''): string {
-  const argument = printNode(node.args[0], labels);
+function printCall(node: CallNode, context: PrintContext, isFollowed: boolean, power = ''): string {
+  const argument = printNode(node.args[0], context);
   if (node.name === 'abs') return `|${argument}|`;
   const name = (FUNCTION_NAMES[node.name] ?? node.name) + power;
-  return isBareCall(node, labels) && !isFollowed ? `${name} ${argument}` : `${name}(${argument})`;
+  return isBareCall(node, context.labels) && !isFollowed
+    ? `${name} ${argument}`
+    : `${name}(${argument})`;
 }
 
-function printPower({ left, right }: BinaryNode, labels: Labels, isFollowed: boolean): string {
-  const compactExponent = printNode(right, labels).replace(/ /g, '');
+function printPower(
+  { left, right }: BinaryNode,
+  context: PrintContext,
+  isFollowed: boolean,
+): string {
+  const compactExponent = printNode(right, context).replace(/ /g, '');
   const superscript = convertToSuperscript(compactExponent);
   if (superscript && isTrigonometricCall(left) && right.type === 'number') {
-    return printCall(left, labels, isFollowed, superscript);
+    return printCall(left, context, isFollowed, superscript);
   }
-  const base = printOperand(left, needsBracketsAsBase(left, labels), labels);
+  const base = printOperand(left, needsBracketsAsBase(left, context.labels), context);
   if (superscript) return base + superscript;
   // Unicode has no superscript for most letters, a decimal point or a slash.
-  return `[${base} to the power ${printOperand(right, !isAtomic(right), labels)}]`;
+  return `[${base} to the power ${printOperand(right, !isAtomic(right), context)}]`;
 }
 
-function printFraction({ left, right }: BinaryNode, labels: Labels): string {
+function printFraction({ left, right }: BinaryNode, context: PrintContext): string {
   const needsBrackets = (part: ExpressionNode) =>
-    isSumOrSigned(part, labels) ||
+    isSumOrSigned(part, context.labels) ||
     hasOperator(part, '/') ||
-    getValueForm(part, labels) === 'quantity';
-  const numerator = printOperand(left, needsBrackets(left), labels);
-  const denominator = printOperand(right, needsBrackets(right) || hasOperator(right, '*'), labels);
+    getValueForm(part, context.labels) === 'quantity';
+  const numerator = printOperand(left, needsBrackets(left), context);
+  const denominator = printOperand(right, needsBrackets(right) || hasOperator(right, '*'), context);
   // Spaces keep the denominator of sin θ / g out of the argument.
   const slash = /\s[^\s)]+$/.test(numerator) ? ' / ' : '/';
   return numerator + slash + denominator;
 }
 
-function getSeparator(previous: ExpressionNode, factor: ExpressionNode, labels: Labels): string {
+function getFactorSeparator(
+  previous: ExpressionNode,
+  factor: ExpressionNode,
+  labels: Labels,
+): string {
   if (startsWithDigit(factor)) return ' × ';
   const base = hasOperator(factor, '^') ? factor.left : factor;
   const startsWithName = base.type === 'call' && !['sqrt', 'cbrt', 'abs'].includes(base.name);
@@ -89,42 +86,26 @@ function getSeparator(previous: ExpressionNode, factor: ExpressionNode, labels: 
   return startsWithName || hasWord ? ' ' : '';
 }
 
-function printProduct(node: BinaryNode, labels: Labels): string {
-  const factors = listFactors(node);
-  const printFactor = (factor: ExpressionNode, index: number) => {
-    const text = printNode(factor, labels, isArgumentAmbiguous(factors[index + 1]));
-    if (hasOperator(factor, '/')) return FRACTION_GLYPHS[text] ?? `(${text})`;
-    return needsBracketsAsFactor(factor, labels) ? `(${text})` : text;
-  };
-  return factors
-    .map((factor, index) => {
-      const separator = index > 0 ? getSeparator(factors[index - 1], factor, labels) : '';
-      return separator + printFactor(factor, index);
-    })
-    .join('');
+function printFactor(factor: ExpressionNode, context: PrintContext, isFollowed: boolean): string {
+  const text = printNode(factor, context, isFollowed);
+  if (hasOperator(factor, '/')) return FRACTION_GLYPHS[text] ?? `(${text})`;
+  return needsBracketsAsFactor(factor, context.labels) ? `(${text})` : text;
 }
 
-function printNode(node: ExpressionNode, labels: Labels, isFollowed = false): string {
-  switch (node.type) {
-    case 'number':
-      return node.value === Math.PI ? 'π' : formatNumber(node.value);
-    case 'variable':
-    case 'constant':
-      return getLabel(node, labels).plain;
-    case 'negation':
-      return `−${printOperand(node.operand, isSumOrSigned(node.operand, labels), labels)}`;
-    case 'call':
-      return printCall(convertToTextbookCall(node), labels, isFollowed);
-    case 'binary': {
-      if (node.operator === '*') return printProduct(node, labels);
-      if (node.operator === '/') return printFraction(node, labels);
-      if (node.operator === '^') return printPower(node, labels, isFollowed);
-      const right = printOperand(node.right, needsBracketsAsRightTerm(node, labels), labels);
-      return `${printNode(node.left, labels)} ${node.operator === '+' ? '+' : '−'} ${right}`;
-    }
-  }
-}
+const PLAIN_TEXT: Notation = {
+  format: 'plain',
+  pi: 'π',
+  negativeSign: '−',
+  operators: { '+': '+', '-': '−' },
+  formatNumber,
+  addBrackets: (text) => `(${text})`,
+  getFactorSeparator,
+  printFactor,
+  printFraction,
+  printPower,
+  printCall,
+};
 
 export function printPlainText(node: ExpressionNode, labels: Labels = {}): string {
-  return printNode(node, labels);
+  return printNode(node, { notation: PLAIN_TEXT, labels, isExponent: false });
 }

@@ -1,22 +1,8 @@
 import { formatNumberSpeech } from '@/domain/units/formatNumber';
 
-import {
-  hasOperator,
-  listFactors,
-  type BinaryNode,
-  type CallNode,
-  type ExpressionNode,
-} from './expressionNode';
-import {
-  convertToTextbookCall,
-  getLabel,
-  isAtomic,
-  isNumericFraction,
-  isSumOrSigned,
-  type Labels,
-  needsBracketsAsBase,
-  needsBracketsAsRightTerm,
-} from './layoutRules';
+import { hasOperator, type BinaryNode, type CallNode, type ExpressionNode } from './expressionNode';
+import { isAtomic, isNumericFraction, type Labels, needsBracketsAsBase } from './layoutRules';
+import { printNode, printOperand, type Notation, type PrintContext } from './printNode';
 
 const FUNCTION_NAMES: Record<CallNode['name'], string> = {
   sqrt: 'square root',
@@ -54,52 +40,45 @@ const FRACTION_NAMES: Partial<Record<string, string>> = {
 
 const POWER_NAMES: Partial<Record<string, string>> = { 2: 'squared', 3: 'cubed' };
 
-function printOperand(node: ExpressionNode, needsBrackets: boolean, labels: Labels): string {
-  const speech = printSpeech(node, labels);
-  return needsBrackets ? `open parenthesis ${speech} close parenthesis` : speech;
-}
-
-function printFraction(node: BinaryNode, labels: Labels): string {
-  const speech = `${printSpeech(node.left, labels)} over ${printSpeech(node.right, labels)}`;
+function printFraction(node: BinaryNode, context: PrintContext): string {
+  const speech = `${printNode(node.left, context)} over ${printNode(node.right, context)}`;
   if (isNumericFraction(node)) return FRACTION_NAMES[speech] ?? speech;
   return isAtomic(node.left) && isAtomic(node.right)
     ? speech
     : `the fraction ${speech}, end fraction`;
 }
 
-function printPower({ left, right }: BinaryNode, labels: Labels): string {
-  const base = printOperand(left, needsBracketsAsBase(left, labels), labels);
-  const exponent = printSpeech(right, labels);
+function printPower({ left, right }: BinaryNode, context: PrintContext): string {
+  const base = printOperand(left, needsBracketsAsBase(left, context.labels), context);
+  const exponent = printNode(right, context);
   const ending = isAtomic(right) ? '' : ', end power';
   return `${base} ${POWER_NAMES[exponent] ?? `to the power ${exponent}${ending}`}`;
 }
 
+function printCall({ name, args: [argument] }: CallNode, context: PrintContext): string {
+  const ending = isAtomic(argument) ? '' : `, end ${FUNCTION_NAMES[name]}`;
+  return `the ${FUNCTION_NAMES[name]} of ${printNode(argument, context)}${ending}`;
+}
+
+function printFactor(factor: ExpressionNode, context: PrintContext): string {
+  return printOperand(factor, hasOperator(factor, '+', '-'), context);
+}
+
+const SPEECH: Notation = {
+  format: 'speech',
+  pi: 'pi',
+  negativeSign: 'negative ',
+  operators: { '+': 'plus', '-': 'minus' },
+  formatNumber: formatNumberSpeech,
+  addBrackets: (speech) => `open parenthesis ${speech} close parenthesis`,
+  getFactorSeparator: () => ' times ',
+  printFactor,
+  printFraction,
+  printPower,
+  printCall,
+};
+
 /** A compound fraction, power or argument ends with a spoken marker, so its extent is audible. */
 export function printSpeech(node: ExpressionNode, labels: Labels = {}): string {
-  switch (node.type) {
-    case 'number':
-      return node.value === Math.PI ? 'pi' : formatNumberSpeech(node.value);
-    case 'variable':
-    case 'constant':
-      return getLabel(node, labels).speech;
-    case 'negation':
-      return `negative ${printOperand(node.operand, isSumOrSigned(node.operand, labels), labels)}`;
-    case 'call': {
-      const name = FUNCTION_NAMES[node.name];
-      const [argument] = convertToTextbookCall(node).args;
-      const ending = isAtomic(argument) ? '' : `, end ${name}`;
-      return `the ${name} of ${printSpeech(argument, labels)}${ending}`;
-    }
-    case 'binary': {
-      if (node.operator === '/') return printFraction(node, labels);
-      if (node.operator === '^') return printPower(node, labels);
-      if (node.operator === '*') {
-        return listFactors(node)
-          .map((factor) => printOperand(factor, hasOperator(factor, '+', '-'), labels))
-          .join(' times ');
-      }
-      const right = printOperand(node.right, needsBracketsAsRightTerm(node, labels), labels);
-      return `${printSpeech(node.left, labels)} ${node.operator === '+' ? 'plus' : 'minus'} ${right}`;
-    }
-  }
+  return printNode(node, { notation: SPEECH, labels, isExponent: false });
 }

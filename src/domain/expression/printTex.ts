@@ -2,31 +2,23 @@ import { formatNumberTex } from '@/domain/units/formatNumber';
 
 import {
   hasOperator,
-  listFactors,
   listNamedNodes,
   type BinaryNode,
   type CallNode,
   type ExpressionNode,
 } from './expressionNode';
 import {
-  convertToTextbookCall,
-  getLabel,
   getValueForm,
-  isArgumentAmbiguous,
   isBareCall,
   isNumericFraction,
-  isSumOrSigned,
   isTrigonometricCall,
   isWordSymbol,
   needsBracketsAsBase,
   needsBracketsAsFactor,
-  needsBracketsAsRightTerm,
   startsWithDigit,
   type Labels,
 } from './layoutRules';
-
-/** Inside an exponent a fraction is written with a slash. */
-type Context = { labels: Labels; isExponent: boolean };
+import { printNode, printOperand, type Notation, type PrintContext } from './printNode';
 
 const FUNCTION_COMMANDS: Partial<Record<CallNode['name'], string>> = {
   log10: '\\log_{10}',
@@ -41,17 +33,11 @@ const FUNCTION_COMMANDS: Partial<Record<CallNode['name'], string>> = {
   log1p: '\\operatorname{log1p}',
 };
 
-const addBrackets = (tex: string) => `\\left(${tex}\\right)`;
-
-function printOperand(node: ExpressionNode, needsBrackets: boolean, context: Context): string {
-  return needsBrackets ? addBrackets(printNode(node, context)) : printNode(node, context);
-}
-
-function printExponent(node: ExpressionNode, context: Context): string {
+function printExponent(node: ExpressionNode, context: PrintContext): string {
   return `^{${printNode(node, { ...context, isExponent: true })}}`;
 }
 
-function printCall(node: CallNode, context: Context, isFollowed: boolean, power = ''): string {
+function printCall(node: CallNode, context: PrintContext, isFollowed: boolean, power = ''): string {
   const argument = printNode(node.args[0], context);
   if (node.name === 'sqrt') return `\\sqrt{${argument}}`;
   if (node.name === 'cbrt') return `\\sqrt[3]{${argument}}`;
@@ -65,10 +51,14 @@ function printCall(node: CallNode, context: Context, isFollowed: boolean, power 
   const command = (FUNCTION_COMMANDS[node.name] ?? `\\${node.name}`) + power;
   return isBareCall(node, context.labels) && !isFollowed
     ? `${command} ${argument}`
-    : command + addBrackets(argument);
+    : command + context.notation.addBrackets(argument);
 }
 
-function printPower({ left, right }: BinaryNode, context: Context, isFollowed: boolean): string {
+function printPower(
+  { left, right }: BinaryNode,
+  context: PrintContext,
+  isFollowed: boolean,
+): string {
   const exponent = printExponent(right, context);
   if (isTrigonometricCall(left) && right.type === 'number') {
     return printCall(left, context, isFollowed, exponent);
@@ -80,7 +70,8 @@ function printPower({ left, right }: BinaryNode, context: Context, isFollowed: b
   return (/['^]/.test(base) ? `{${base}}` : base) + exponent;
 }
 
-function printFraction({ left, right }: BinaryNode, context: Context): string {
+/** Inside an exponent a fraction is written with a slash. */
+function printFraction({ left, right }: BinaryNode, context: PrintContext): string {
   if (!context.isExponent)
     return `\\frac{${printNode(left, context)}}{${printNode(right, context)}}`;
   const numerator = printOperand(left, needsBracketsAsFactor(left, context.labels), context);
@@ -88,7 +79,11 @@ function printFraction({ left, right }: BinaryNode, context: Context): string {
   return `${numerator}/${printOperand(right, isCompound, context)}`;
 }
 
-function getSeparator(previous: ExpressionNode, factor: ExpressionNode, labels: Labels): string {
+function getFactorSeparator(
+  previous: ExpressionNode,
+  factor: ExpressionNode,
+  labels: Labels,
+): string {
   const isMixedNumber = startsWithDigit(previous) && hasOperator(factor, '/');
   if (startsWithDigit(factor) || isMixedNumber) return ' \\times ';
   const isAfterRadical = previous.type === 'call' && previous.name === 'sqrt';
@@ -97,46 +92,29 @@ function getSeparator(previous: ExpressionNode, factor: ExpressionNode, labels: 
     : ' ';
 }
 
-function printProduct(node: BinaryNode, context: Context): string {
-  const factors = listFactors(node);
-  const printFactor = (factor: ExpressionNode, index: number) => {
-    const isSlashed = context.isExponent && hasOperator(factor, '/');
-    if (isSlashed || needsBracketsAsFactor(factor, context.labels)) {
-      return printOperand(factor, true, context);
-    }
-    if (isNumericFraction(factor)) return `\\tfrac{${factor.left.value}}{${factor.right.value}}`;
-    return printNode(factor, context, isArgumentAmbiguous(factors[index + 1]));
-  };
-  return factors
-    .map((factor, index) => {
-      const separator = index > 0 ? getSeparator(factors[index - 1], factor, context.labels) : '';
-      return separator + printFactor(factor, index);
-    })
-    .join('');
+function printFactor(factor: ExpressionNode, context: PrintContext, isFollowed: boolean): string {
+  const isSlashed = context.isExponent && hasOperator(factor, '/');
+  if (isSlashed || needsBracketsAsFactor(factor, context.labels)) {
+    return printOperand(factor, true, context);
+  }
+  if (isNumericFraction(factor)) return `\\tfrac{${factor.left.value}}{${factor.right.value}}`;
+  return printNode(factor, context, isFollowed);
 }
 
-function printNode(node: ExpressionNode, context: Context, isFollowed = false): string {
-  switch (node.type) {
-    case 'number':
-      return node.value === Math.PI ? '\\pi' : formatNumberTex(node.value);
-    case 'variable':
-    case 'constant':
-      return getLabel(node, context.labels).tex;
-    case 'negation':
-      return `-${printOperand(node.operand, isSumOrSigned(node.operand, context.labels), context)}`;
-    case 'call':
-      return printCall(convertToTextbookCall(node), context, isFollowed);
-    case 'binary': {
-      if (node.operator === '*') return printProduct(node, context);
-      if (node.operator === '/') return printFraction(node, context);
-      if (node.operator === '^') return printPower(node, context, isFollowed);
-      const needsBrackets = needsBracketsAsRightTerm(node, context.labels);
-      const right = printOperand(node.right, needsBrackets, context);
-      return `${printNode(node.left, context)} ${node.operator} ${right}`;
-    }
-  }
-}
+const TEX: Notation = {
+  format: 'tex',
+  pi: '\\pi',
+  negativeSign: '-',
+  operators: { '+': '+', '-': '-' },
+  formatNumber: formatNumberTex,
+  addBrackets: (tex) => `\\left(${tex}\\right)`,
+  getFactorSeparator,
+  printFactor,
+  printFraction,
+  printPower,
+  printCall,
+};
 
 export function printTex(node: ExpressionNode, labels: Labels = {}): string {
-  return printNode(node, { labels, isExponent: false });
+  return printNode(node, { notation: TEX, labels, isExponent: false });
 }
