@@ -32,17 +32,22 @@ function acceptsResult(variable: Variable, { source, input }: CarriedResult): bo
   );
 }
 
-/** Lists each variable that can take `result`, those with the name of its source first. */
+/** A variable with the name of the source comes first, and the source itself last. */
+function getRank({ variable }: CarryTarget, { source }: CarriedResult): number {
+  if (variable === source) return 2;
+  return variable.name === source.name ? 0 : 1;
+}
+
+/** Lists each variable that can take `result`, best first. */
 export function listCarryTargets(
   formulas: readonly Formula[],
   result: CarriedResult,
 ): CarryTarget[] {
-  const getRank = ({ variable }: CarryTarget) => (variable.name === result.source.name ? 0 : 1);
   return formulas
     .flatMap((formula) =>
       formula.variables
         .filter((variable) => acceptsResult(variable, result))
         .map((variable) => ({ formula, variable })),
     )
-    .sort((first, second) => getRank(first) - getRank(second));
+    .sort((first, second) => getRank(first, result) - getRank(second, result));
 }

@@ -1,3 +1,4 @@
+import { clampNumber } from '@/domain/common/clampNumber';
 import { joinWithEquals, type MathText } from '@/domain/expression/mathText';
 import { printVariable } from '@/domain/expression/printSymbol';
 import type { SolveRecord } from '@/domain/records/solveRecord';
@@ -25,7 +26,9 @@ export function createSolveRecord(
     const input = problem.inputs[variable.symbol];
     const quantity = parseQuantity(input, variable);
     if (variable === unknown || !quantity.ok) return [];
-    return { ...input, symbol: variable.symbol, value: quantity.value, unitId: quantity.unitId };
+    // JSON cannot hold a typed ∞. Reopening reads `text`, so nothing is lost.
+    const value = clampNumber(quantity.value, -Number.MAX_VALUE, Number.MAX_VALUE);
+    return { ...input, symbol: variable.symbol, value, unitId: quantity.unitId };
   });
   const convertRoots = (unitId: string) =>
     roots.map(({ siValue }) => convertFromSi(siValue, unitId, unknown.kind));

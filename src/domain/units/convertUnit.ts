@@ -1,7 +1,7 @@
 import { areDimensionsEqual } from './dimension';
 import { findUnit } from './getUnit';
 import { quantityKinds, type QuantityKindId } from './quantityKinds';
-import type { Unit } from './unit';
+import { findBareDefinition, type Unit } from './unit';
 
 /** SI value = value × factor + offset. */
 type Conversion = { factor: number; offset: number };
@@ -24,6 +24,8 @@ export function findConversion(unit: Unit, kind: QuantityKindId): Conversion | n
   // The decibel is logarithmic, so no factor converts it to or from a ratio.
   if (siUnit === 'dB' ? unit.id !== 'dB' : containsKind(unit, 'decibelLevel')) return null;
   if (siUnit === 'rad/s' && containsKind(unit, 'frequency')) return null;
+  // A count or a power of a degree is dimensionless too, but is no angle.
+  if (kind === 'angle' && !findBareDefinition(unit.terms)) return null;
   if (kind === 'temperature') {
     return containsKind(unit, 'temperatureDifference') ? null : unit;
   }

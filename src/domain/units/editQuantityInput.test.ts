@@ -33,9 +33,10 @@ it.each([
   ['2.50 m/s²', '2.50'],
   ['2.50 apples', '2.50'],
   ['5 ft 10 in', '70'],
+  ['2.50 km west', '2.50 west'],
   ['4.7×10^', '4.7×10^'],
   ['', ''],
-])('leaves only the number of %j when a unit is selected', (text, expected) => {
+])('removes the typed unit of %j when a unit is selected', (text, expected) => {
   expect(selectUnit({ text, unitId: 'm' }, 'in', length)).toEqual({ text: expected, unitId: 'in' });
 });
 

@@ -1,4 +1,5 @@
 import type { QuantityInput } from './parseQuantity';
+import { findDirection } from './parsing/directionWords';
 import { normalizeQuantityText } from './parsing/normalizeQuantityText';
 import { parseLeadingNumber } from './parsing/parseLeadingNumber';
 import { parseMeasurement } from './parsing/parseMeasurement';
@@ -37,8 +38,12 @@ function removeTypedUnit(text: string, variable: Variable): string {
   // The remainder of `5 ft 10` or `4.7×10^` holds part of the number.
   if (!measurement.ok && measurement.code !== 'unitMismatch' && /\d/.test(number.remainder))
     return text;
-  if (measurement.ok && measurement.value !== number.value) return String(measurement.value);
-  return normalizedText.slice(0, -number.remainder.length).trim();
+  const numberText =
+    measurement.ok && measurement.value !== number.value
+      ? String(measurement.value)
+      : normalizedText.slice(0, -number.remainder.length).trim();
+  const direction = findDirection(normalizedText);
+  return direction ? `${numberText} ${direction}` : numberText;
 }
 
 /** Selects `unitId` and removes any typed unit, which would override it. */

@@ -30,8 +30,14 @@ function selectNotation(value: number, sigFigs: number | undefined): Notation {
     : { mantissa: insertDecimalPoint(digits, 0), exponent };
 }
 
+/** A typed ∞ is exact. With a figure count, an infinite value is a result that has overflowed. */
+function isExactInfinity(value: number, sigFigs: number | undefined): boolean {
+  return sigFigs === undefined && Math.abs(value) === Infinity;
+}
+
 /** Without `sigFigs`, prints up to 10 figures and drops trailing zeros. */
 export function formatNumber(value: number, sigFigs?: number): string {
+  if (isExactInfinity(value, sigFigs)) return value < 0 ? '−∞' : '∞';
   if (!Number.isFinite(value)) return NON_FINITE_TEXT;
   const { mantissa, exponent } = selectNotation(value, sigFigs);
   const power = exponent === null ? '' : ` × 10${formatSuperscript(exponent)}`;
@@ -39,6 +45,7 @@ export function formatNumber(value: number, sigFigs?: number): string {
 }
 
 export function formatNumberTex(value: number, sigFigs?: number): string {
+  if (isExactInfinity(value, sigFigs)) return value < 0 ? '-\\infty' : '\\infty';
   if (!Number.isFinite(value)) return `\\text{${NON_FINITE_TEXT}}`;
   const { mantissa, exponent } = selectNotation(value, sigFigs);
   const power = exponent === null ? '' : ` \\times 10^{${exponent}}`;
@@ -46,6 +53,7 @@ export function formatNumberTex(value: number, sigFigs?: number): string {
 }
 
 export function formatNumberSpeech(value: number, sigFigs?: number): string {
+  if (isExactInfinity(value, sigFigs)) return value < 0 ? 'minus infinity' : 'infinity';
   if (!Number.isFinite(value)) return NON_FINITE_TEXT;
   const { mantissa, exponent } = selectNotation(value, sigFigs);
   const power =

@@ -27,6 +27,7 @@ describe('formatNumber', () => {
     [1500, '1500'],
     [1 / 3, '0.3333333333'],
     [3e8, '3 × 10⁸'],
+    [-Infinity, '−∞'],
   ])('prints unrounded %d as %s', (value, expected) => {
     expect(formatNumber(value)).toBe(expected);
   });

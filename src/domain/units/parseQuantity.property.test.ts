@@ -17,6 +17,10 @@ const FRAGMENTS = [
   'ft',
   'in',
   '1e308',
+  '√',
+  '∞',
+  '\\',
+  ' west',
 ];
 
 function parseUnbounded(text: string, kind: QuantityKindId) {

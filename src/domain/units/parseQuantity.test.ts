@@ -69,6 +69,23 @@ describe('numbers', () => {
     ['π/4', Math.PI / 4, null],
     ['2pi', 2 * Math.PI, null],
     ['0.50π', Math.PI / 2, 2],
+    ['120√2', createCloseMatcher(169.705627485), null],
+    ['1.50 sqrt(2)', createCloseMatcher(2.12132034356), 3],
+    ['-√3/2', createCloseMatcher(-0.866025403784), null],
+    ['1/√2', createCloseMatcher(0.707106781187), null],
+    ['5 root 3', createCloseMatcher(8.66025403784), null],
+    ['√6.25', 2.5, 3],
+    ['3x10e8', 3e8, 1],
+    ['6.67 x 10 -11', 6.67e-11, 3],
+    ['3.0 times 10^8', 3e8, 2],
+    ['$3.0 \\times 10^{8}$', 3e8, 2],
+    ['1\\frac{1}{2}', 1.5, null],
+    ['(−6.2)', -6.2, 2],
+    ['minus 6.2', -6.2, 2],
+    ['about 6.2', 6.2, 2],
+    ['at rest', 0, null],
+    ['40×', 40, 2],
+    ['\u0967\u0968', 12, 2],
   ])('parses %j as %d with figure count %p', (text, siValue, sigFigs) => {
     expect(parseText(text)).toMatchObject({ siValue, sigFigs });
   });
@@ -90,15 +107,23 @@ describe('numbers', () => {
     ['  ', 'empty'],
     ['abc', 'notANumber'],
     ['NaN', 'notANumber'],
-    ['Infinity', 'notANumber'],
+    ['Infinity', 'infinite'],
     ['-', 'notANumber'],
     ['.', 'notANumber'],
     ['--5', 'notANumber'],
     ['1.2.3', 'notANumber'],
     ['1,23,4', 'notANumber'],
     ['5 10', 'notANumber'],
-    ['2+3', 'notANumber'],
-    ['5²', 'notANumber'],
+    ['2+3', 'arithmetic'],
+    ['2x3', 'arithmetic'],
+    ['5²', 'arithmetic'],
+    ['1/2π', 'arithmetic'],
+    ['5-√2', 'arithmetic'],
+    ['5-pi', 'notANumber'],
+    ['5.0 ± 0.1', 'uncertainty'],
+    ['5.0 +/- 0.1', 'uncertainty'],
+    ['√½', 'notANumber'],
+    ['1/√0', 'zeroDenominator'],
     ['1:30', 'notANumber'],
     ['1 000/3', 'notANumber'],
     ['4.7 x 103', 'notANumber'],
@@ -271,10 +296,15 @@ describe('typed units', () => {
     ['5 apples', 'length', 'unknownUnit'],
     ['5 m/', 'length', 'unknownUnit'],
     ['5 constructor', 'length', 'unknownUnit'],
-    ['5 ft 10', 'length', 'unknownUnit'],
+    ['5 ft2', 'length', 'unitMismatch'],
+    ['45*', 'angle', 'unitMismatch'],
+    ['45 grad', 'angle', 'unitMismatch'],
+    ['30 deg-5', 'angle', 'unitMismatch'],
+    ['30° down', 'angle', 'unknownUnit'],
+    ['5 m/s north east', 'velocity', 'unknownUnit'],
+    ['15 f/kWh', 'energyPrice', 'unitMismatch'],
     ['1m80', 'length', 'unknownUnit'],
     ['10 in 5 ft', 'length', 'unknownUnit'],
-    ['1h30', 'time', 'unknownUnit'],
     ['20°', 'temperature', 'ambiguousUnit'],
     ['2 tons', 'mass', 'ambiguousUnit'],
     ['1e308 ly', 'length', 'numberOutOfRange'],
@@ -345,12 +375,32 @@ describe('homework notation', () => {
     ['$0.18/kWh', 'energyPrice', 5e-8],
     ['10 cmHg', 'pressure', 13332.2387415],
     ['2 solar radii', 'length', 1.3914e9],
+    ['5 ft 10', 'length', 1.778],
+    ["5'10", 'length', 1.778],
+    ['1h30', 'time', 5400],
+    ['2m 30s', 'time', 150],
+    ['5.0-kg', 'mass', 5],
+    ['2.0 m long', 'length', 2],
+    ['initial speed = 5 m/s', 'speed', 5],
+    ['60 m.p.h.', 'speed', 26.8224],
+    ['50% of c', 'speed', 149896229],
+    ['9.8 m/s 2', 'acceleration', 9.8],
+    ['9.8 [m s -2]', 'acceleration', 9.8],
+    ['9.8\\,\\mathrm{m/s^{2}}', 'acceleration', 9.8],
+    ['20^\\circ\\text{C}', 'temperature', 293.15],
+    ['1 mm of mercury', 'pressure', 133.322387415],
+    ['18 cents per kWh', 'energyPrice', 5e-8],
+    ['18 c/kWh', 'energyPrice', 5e-8],
+    ['0,18 €/kWh', 'energyPrice', 5e-8],
+    ['28 u', 'molarMass', 0.028],
+    ['1 MeV', 'particleMass', 1.78266192163e-30],
   ])('reads %s as %s', (text, kind, expected) => {
     expect(parseText(text, kind)).toMatchObject({ siValue: createCloseMatcher(expected) });
   });
 
   it.each([
     ['1/8', 0.125],
+    ['1/√4', 0.5],
     ['1/2 %', 0.005],
     ['12 1/2', 0.125],
   ])('reads %s under a percent picker as %d', (text, expected) => {
@@ -372,4 +422,82 @@ describe('homework notation', () => {
   it('does not count the figures of a whole number of elementary charges', () => {
     expect(parseText('2e', 'charge')).toMatchObject({ sigFigs: null });
   });
+});
+
+describe('directions', () => {
+  it.each<[string, QuantityKindId]>([
+    ['5 m/s east', 'velocity'],
+    ['5 N to the right', 'force'],
+    ['5 m/s West', 'speed'],
+    ['5 down', 'gravity'],
+  ])('reads %j as a positive %s', (text, kind) => {
+    expect(parseText(text, kind)).toMatchObject({ siValue: 5 });
+  });
+
+  it.each(['west', 'up', 'downward'])('asks for the sign of %s in a signed field', (direction) => {
+    expect(parseText(`5.0 km/h ${direction}`, 'velocity')).toMatchObject({
+      error: {
+        message: `Is “${direction}” positive or negative here?`,
+        choices: [{ text: '5.0 km/h' }, { text: '-5.0 km/h' }],
+      },
+    });
+  });
+
+  it('keeps the direction in the choices for an ambiguous unit', () => {
+    expect(parseText('5 mn left', 'force')).toMatchObject({
+      error: { choices: [{ text: '5 mN left' }, { text: '5 MN left' }] },
+    });
+  });
+
+  it.each<[string, QuantityKindId, number]>([
+    ['g = −9.8', 'gravity', 9.8],
+    ['-1.6e-19', 'chargeMagnitude', 1.6e-19],
+  ])('drops the sign of %j as a %s', (text, kind, siValue) => {
+    expect(parseText(text, kind)).toMatchObject({ siValue, sigFigs: 2 });
+  });
+
+  it('keeps the sign of gravity in a variable with no minimum', () => {
+    const variable = defineVariable('g', 'Gravity', 'gravity', { min: null });
+    expect(parseQuantity({ text: '-9.8', unitId: 'm/s^2' }, variable)).toMatchObject({
+      siValue: -9.8,
+    });
+  });
+
+  it('says how to correct a negative speed', () => {
+    expect(parseText('-5', 'speed')).toMatchObject({
+      error: { detail: expect.stringContaining('leave out the minus sign') },
+    });
+  });
+});
+
+describe('a field that starts on percent', () => {
+  it.each([
+    ['0.350', '0.350%', '35.0%'],
+    ['0.5', '0.5%', '50%'],
+    ['1', '1%', '100%'],
+  ])('asks whether %s is %s or %s', (text, first, second) => {
+    expect(parseText(text, 'efficiency', '%')).toMatchObject({
+      error: { choices: [{ text: first }, { text: second }] },
+    });
+  });
+
+  it.each([
+    ['0.5%', 0.005],
+    ['1.5', 0.015],
+    ['0', 0],
+  ])('reads %s as %d', (text, siValue) => {
+    expect(parseText(text, 'efficiency', '%')).toMatchObject({ siValue });
+  });
+});
+
+it.each([
+  ['∞', Infinity],
+  ['inf', Infinity],
+  ['Infinity cm', Infinity],
+  ['negative infinity', -Infinity],
+])('reads %j as exact where the variable can be infinite', (text, siValue) => {
+  const variable = defineVariable('d_o', 'Object distance', 'displacement', {
+    canBeInfinite: true,
+  });
+  expect(parseQuantity({ text, unitId: 'm' }, variable)).toMatchObject({ siValue, sigFigs: null });
 });

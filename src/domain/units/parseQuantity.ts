@@ -1,4 +1,5 @@
 import { convertToSi, findConversionById } from './convertUnit';
+import { findAmbiguity } from './findAmbiguity';
 import { findUnit } from './getUnit';
 import { normalizeQuantityText } from './parsing/normalizeQuantityText';
 import { parseMeasurement } from './parsing/parseMeasurement';
@@ -8,7 +9,7 @@ import {
   type QuantityError,
   type QuantityFailure,
 } from './quantityError';
-import { findViolatedBound } from './valueRange';
+import { findViolatedBound, isSigned } from './valueRange';
 import type { Variable } from './variable';
 
 export type QuantityInput = {
@@ -21,6 +22,7 @@ export type QuantityInput = {
 
 export type ParsedQuantity = {
   ok: true;
+  /** Infinite only for a variable with `canBeInfinite`. */
   siValue: number;
   /** In `unitId`. */
   value: number;
@@ -52,12 +54,18 @@ function findUnitFailure(unitId: string, variable: Variable): QuantityFailure | 
 }
 
 function findValueFailure(
+  value: number,
   siValue: number,
   unitId: string,
   variable: Variable,
 ): QuantityFailure | null {
-  if (!Number.isFinite(siValue)) return { ok: false, code: 'numberOutOfRange' };
-  if (variable.isInteger && !Number.isInteger(siValue)) return { code: 'notInteger' };
+  if (!Number.isFinite(value)) {
+    if (!variable.canBeInfinite) return { code: 'infinite' };
+  } else if (!Number.isFinite(siValue)) {
+    return { ok: false, code: 'numberOutOfRange' };
+  } else if (variable.isInteger && !Number.isInteger(siValue)) {
+    return { code: 'notInteger' };
+  }
   const bound = findViolatedBound(siValue, variable);
   return bound && { code: bound === 'min' ? 'belowMin' : 'aboveMax', unitId };
 }
@@ -72,12 +80,14 @@ export function parseQuantity(input: QuantityInput, variable: Variable): Quantit
   if (!measurement.ok) return createFailure(measurement, text, variable);
 
   const unitId = measurement.unit?.id ?? input.unitId;
-  const unitFailure = findUnitFailure(unitId, variable);
-  if (unitFailure) return createFailure(unitFailure, text, variable);
+  const textFailure =
+    findUnitFailure(unitId, variable) ?? findAmbiguity(measurement, input, variable);
+  if (textFailure) return createFailure(textFailure, text, variable);
 
-  const { value } = measurement;
+  const dropsSign = variable.isSignIgnored && !isSigned(variable);
+  const value = dropsSign ? Math.abs(measurement.value) : measurement.value;
   const siValue = convertToSi(value, unitId, variable.kind);
-  const valueFailure = findValueFailure(siValue, unitId, variable);
+  const valueFailure = findValueFailure(value, siValue, unitId, variable);
   if (valueFailure) return createFailure(valueFailure, text, variable);
 
   const isExact =

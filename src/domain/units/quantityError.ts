@@ -1,24 +1,34 @@
 import { printVariable } from '@/domain/expression/printSymbol';
 
+import { describeAmbiguity, type QuantityChoice } from './describeAmbiguity';
 import { describeLimit } from './describeLimit';
+import type { Ambiguity } from './findAmbiguity';
 import { findDefaultKind } from './findDefaultKind';
-import { formatUnit, formatUnitSpeech } from './formatUnit';
+import { formatUnit } from './formatUnit';
 import type { MeasurementFailure } from './parsing/parseMeasurement';
-import { quantityKinds } from './quantityKinds';
+import { quantityKinds, type QuantityKindId } from './quantityKinds';
 import type { Unit } from './unit';
 import type { Variable } from './variable';
 
 export const MAX_QUANTITY_LENGTH = 100;
 const SUGGESTED_UNIT_COUNT = 3;
-const MAX_CHOICE_COUNT = 4;
+const VECTOR_MAGNITUDE_KINDS: readonly QuantityKindId[] = [
+  'speed',
+  'relativisticSpeed',
+  'angularSpeed',
+  'accelerationMagnitude',
+  'gravitationalField',
+  'forceMagnitude',
+  'momentumMagnitude',
+  'electricFieldMagnitude',
+  'magneticFieldMagnitude',
+];
 
 export type QuantityFailure =
   | MeasurementFailure
-  | { code: 'empty' | 'tooLong' | 'notInteger' }
+  | Ambiguity
+  | { code: 'empty' | 'tooLong' | 'notInteger' | 'infinite' }
   | { code: 'belowMin' | 'aboveMax'; unitId: string };
-
-/** `text` replaces the field's whole text. */
-type QuantityChoice = { label: string; text: string };
 
 type ErrorText = {
   message: string;
@@ -44,8 +54,11 @@ function describeMismatch(unit: Unit, variable: Variable): string {
   return `${formatUnit(unit.id)} measures ${label}. ${suggestUnits(variable)}`;
 }
 
-function createChoiceText(choices: QuantityChoice[]): ErrorText {
-  return { message: `${choices.map(({ label }) => label).join(' or ')}?`, choices };
+function describeBelowMin(variable: Variable, unitId: string): ErrorText {
+  const message = describeLimit(variable, 'min', unitId);
+  return variable.min === 0 && VECTOR_MAGNITUDE_KINDS.includes(variable.kind)
+    ? { message, detail: 'This is a size with no direction, so leave out the minus sign.' }
+    : { message };
 }
 
 function describeFailure(failure: QuantityFailure, text: string, variable: Variable): ErrorText {
@@ -57,6 +70,12 @@ function describeFailure(failure: QuantityFailure, text: string, variable: Varia
       return { message: `That is too long: use at most ${MAX_QUANTITY_LENGTH} characters` };
     case 'notANumber':
       return { message: "That isn't a number", detail: 'Write it like 4.7, 3/4 or 4.7e3.' };
+    case 'arithmetic':
+      return { message: 'Enter one number, not a calculation', detail: 'Work it out first.' };
+    case 'uncertainty':
+      return { message: 'Enter one number, without the ± part' };
+    case 'infinite':
+      return { message: "This value can't be infinite" };
     case 'zeroDenominator':
       return { message: "A fraction can't have zero on the bottom" };
     case 'numberOutOfRange':
@@ -64,7 +83,7 @@ function describeFailure(failure: QuantityFailure, text: string, variable: Varia
     case 'notInteger':
       return { message: `${symbol} must be a whole number` };
     case 'belowMin':
-      return { message: describeLimit(variable, 'min', failure.unitId) };
+      return describeBelowMin(variable, failure.unitId);
     case 'aboveMax':
       return { message: describeLimit(variable, 'max', failure.unitId) };
     case 'unknownUnit':
@@ -77,25 +96,8 @@ function describeFailure(failure: QuantityFailure, text: string, variable: Varia
         message: `Units don't match for ${symbol}`,
         detail: describeMismatch(failure.unit, variable),
       };
-    case 'ambiguousNumber':
-      return createChoiceText(
-        ['', '.'].map((separator) => ({
-          label: (text.startsWith('-') ? '−' : '') + failure.digits.replace(',', separator),
-          text: text.replace(',', separator),
-        })),
-      );
-    case 'ambiguousDuration': {
-      const [first, second] = text.split(/\D/);
-      const durations = [`${first} min ${second} s`, `${first} h ${second} min`];
-      return createChoiceText(durations.map((duration) => ({ label: duration, text: duration })));
-    }
-    case 'ambiguousUnit':
-      return createChoiceText(
-        failure.units.slice(0, MAX_CHOICE_COUNT).map(({ id }) => ({
-          label: `${formatUnit(id)} (${formatUnitSpeech(id)})`,
-          text: `${text.slice(0, -failure.unitText.length).trim()} ${formatUnit(id)}`,
-        })),
-      );
+    default:
+      return describeAmbiguity(failure, text);
   }
 }
 

@@ -6,6 +6,10 @@ import type { ValueRange } from './valueRange';
 export type VariableDefaults = Partial<ValueRange> & {
   /** Whole numbers only. Such an input is exact and never limits significant figures. */
   isInteger?: boolean;
+  /** The field accepts ∞, as for a distant object or a flat surface. */
+  canBeInfinite?: boolean;
+  /** A typed minus sign is dropped, since it states a direction that the formulas already hold. */
+  isSignIgnored?: boolean;
   /** The unit id that the picker starts on. */
   defaultUnit?: string;
   /** Prefilled text, in `defaultUnit`. */

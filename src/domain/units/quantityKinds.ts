@@ -195,6 +195,7 @@ export const quantityKinds = {
     min: 0,
     defaultText: '9.81',
     commonValues: 'gravity',
+    isSignIgnored: true,
     limitReason: 'It is the strength of gravity, so it takes no minus sign.',
   }),
   gravitationalField: defineKind(
@@ -395,6 +396,12 @@ export const quantityKinds = {
     commonValues: 'molarMass',
   }),
   molarVolume: defineKind('Molar volume', { L: 3, N: -1 }, 'm^3/mol L/mol cm^3/mol', MAGNITUDE),
+  molarAttraction: defineKind(
+    'Van der Waals attraction',
+    { M: 1, L: 5, T: -2, N: -2 },
+    'Pa*m^6/mol^2 atm*L^2/mol^2 bar*L^2/mol^2',
+    MAGNITUDE,
+  ),
   numberDensity: defineKind('Number density', { L: -3 }, '1/m^3 1/cm^3 1/L', MAGNITUDE),
 
   // Electricity and magnetism
@@ -402,6 +409,7 @@ export const quantityKinds = {
   chargeMagnitude: deriveKind('Charge magnitude', charge, {
     min: 0,
     commonValues: 'chargeMagnitude',
+    isSignIgnored: true,
     limitReason: 'It is the size of the charge, so it takes no minus sign.',
   }),
   linearChargeDensity: defineKind('Linear charge density', { I: 1, T: 1, L: -1 }, 'C/m uC/m nC/m'),

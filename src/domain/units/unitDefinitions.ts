@@ -176,7 +176,7 @@ export const unitDefinitions: readonly UnitDefinition[] = [
     symbol: '°C',
     tex: '{}^{\\circ}C',
     aliases: ['oC'],
-    otherNames: ['celsius', 'centigrade'],
+    otherNames: ['celsius', 'celcius', 'centigrade'],
   }),
   defineUnit('degF', 'degree Fahrenheit', 'temperature', 5 / 9, {
     pluralName: 'degrees Fahrenheit',
@@ -184,7 +184,7 @@ export const unitDefinitions: readonly UnitDefinition[] = [
     symbol: '°F',
     tex: '{}^{\\circ}F',
     aliases: ['oF'],
-    otherNames: ['fahrenheit'],
+    otherNames: ['fahrenheit', 'farenheit'],
   }),
   defineUnit('delta_degC', 'Celsius degree', 'temperatureDifference', 1, {
     symbol: 'Δ°C',

@@ -22,3 +22,7 @@ export function findViolatedBound(siValue: number, range: ValueRange): 'min' | '
   }
   return null;
 }
+
+export function isSigned({ min }: ValueRange): boolean {
+  return min === null || min < 0;
+}

@@ -1,68 +1,20 @@
 import { countSignificantFigures } from '../significantFigures';
+import { getRemainder, NOT_A_NUMBER, type NumberResult } from './leadingNumber';
 import { normalizeDigits } from './normalizeDigits';
-
-export type LeadingNumber = {
-  ok: true;
-  value: number;
-  /** Null for zero and for an exact value. */
-  sigFigs: number | null;
-  /** The trimmed text after the number. */
-  remainder: string;
-  /** A mixed number such as `33 1/3` is not a `fraction`. */
-  form?: 'fraction' | 'piMultiple';
-};
-
-export type NumberFailure =
-  | { ok: false; code: 'notANumber' | 'numberOutOfRange' | 'zeroDenominator' }
-  | { ok: false; code: 'ambiguousNumber'; digits: string };
-
-type NumberResult = LeadingNumber | NumberFailure;
+import { parseSymbolicNumber } from './parseSymbolicNumber';
 
 // Most input: a decimal that cannot overflow, alone or before a word that cannot continue it.
-const SIMPLE_NUMBER = /^(-?(\d+(?:\.\d+)?)(?:e[+-]?\d\d?)?)(?: (?!x|pi|e[^a-z])([a-z].*))?$/i;
+const SIMPLE_NUMBER =
+  /^(-?(\d+(?:\.\d+)?)(?:e[+-]?\d\d?)?)(?: (?!x|pi|sqrt|root|e[^a-z])([a-z].*))?$/i;
 // A short group after a space is part of the number unless it starts a unit such as `1/s`.
 const DIGITS = /^[\d.,]+(?:[ ']\d{3}[\d.,]*| \d\d?(?![\d^]| ?\/))*/;
 const E_EXPONENT = /^[eE] ?([+-]?) ?(\d+)/;
-// Pasting often drops the superscript from 10⁻⁸; the sign still marks the exponent.
+// Pasting often drops the superscript from 10⁻⁸; the sign still marks the exponent. The e of
+// `3 x 10e8` stands for a caret.
 const TEN_EXPONENT =
-  /^(?:[xX*] ?10(?: ?\^ ?|(?=[+-]))|10 ?\^ ?)(?:\( ?([+-]?) ?(\d+) ?\)|([+-]?) ?(\d+))/;
+  /^(?:[xX*] ?10(?: ?\^ ?|[eE]|(?=[+-])| (?=-\d))|10 ?\^ ?)(?:\( ?([+-]?) ?(\d+) ?\)|([+-]?) ?(\d+))/;
 const POWER_OF_TEN = /^10 ?\^/;
-const FRACTION = /^(?:(\d+) )?(\d*\.?\d+) ?\/ ?(\d*\.?\d+)/;
-const PI_MULTIPLE = /^(?:(\d*\.?\d+) ?\*? ?)?(?:π|pi(?![a-z]))(?: ?\/ ?(\d*\.?\d+))?/i;
 const THOUSANDS_OR_DECIMAL = /^[1-9]\d{0,2},\d{3}$/;
-
-const NOT_A_NUMBER: NumberFailure = { ok: false, code: 'notANumber' };
-
-function getRemainder(text: string, match: RegExpExecArray | null): string {
-  return match ? text.slice(match[0].length).trim() : text;
-}
-
-function parseFraction(text: string): NumberResult | null {
-  const match = FRACTION.exec(text);
-  if (!match) return null;
-  const [, whole, numerator, denominator] = match;
-  if (Number(denominator) === 0) return { ok: false, code: 'zeroDenominator' };
-  const fraction = Number(numerator) / Number(denominator);
-  // `1 000/3` has a digit group, not a whole part.
-  if (whole && (fraction >= 1 || !/^[1-9]\d*$/.test(numerator))) return NOT_A_NUMBER;
-  const value = Number(whole ?? 0) + fraction;
-  const form = whole ? undefined : 'fraction';
-  return { ok: true, value, sigFigs: null, remainder: getRemainder(text, match), form };
-}
-
-function parsePiMultiple(text: string): NumberResult | null {
-  const match = PI_MULTIPLE.exec(text);
-  if (!match) return null;
-  const [, coefficient = '1', denominator = '1'] = match;
-  if (Number(denominator) === 0) return { ok: false, code: 'zeroDenominator' };
-  return {
-    ok: true,
-    value: (Number(coefficient) * Math.PI) / Number(denominator),
-    sigFigs: coefficient.includes('.') ? countSignificantFigures(coefficient) : null,
-    remainder: getRemainder(text, match),
-    form: 'piMultiple',
-  };
-}
 
 function parseDecimal(typedDigits: string, suffix: string): NumberResult {
   const exponentMatch =
@@ -82,8 +34,8 @@ function parseDecimal(typedDigits: string, suffix: string): NumberResult {
 }
 
 function parseMagnitude(text: string): NumberResult {
-  const exactResult = parseFraction(text) ?? parsePiMultiple(text);
-  if (exactResult) return exactResult;
+  const symbolicResult = parseSymbolicNumber(text);
+  if (symbolicResult) return symbolicResult;
   const match = DIGITS.exec(text);
   if (!match) return NOT_A_NUMBER;
   if (match[0] === '10' && POWER_OF_TEN.test(text)) return parseDecimal('1', text);

@@ -1,18 +1,34 @@
 import type { QuantityKindId } from '../quantityKinds';
 import { countSignificantFigures, MAX_SIG_FIGS, roundToSigFigs } from '../significantFigures';
 import { findBareDefinition, type Unit } from '../unit';
+import { applyReplacements, type Replacement } from './applyReplacements';
 import type { Measurement } from './parseMeasurement';
 import { parseTypedUnit } from './parseTypedUnit';
 
+const SECOND_PART = /[a-z°'"][., ]*\d/i;
 const MIXED_UNITS = /^-?(?:\d+ ?[a-z°'"]+[.,]? ?(?:and )?)+\d+(?:[.,]\d\d?|\.\d+)? ?[a-z°'"]+$/i;
 const PART = /(\d+(?:[.,]\d+)?) ?([a-z°'"]+)/gi;
 const MIXABLE_KINDS: readonly QuantityKindId[] = ['length', 'time', 'mass', 'angle'];
+/** Short forms that only the field's kind makes clear. The 2 of `5 ft2` remains a power. */
+const SHORT_FORMS: Partial<Record<QuantityKindId, readonly Replacement[]>> = {
+  length: [[/^\d+ ?(?:(?:ft|foot|feet)(?: \d| ?1[01])|' ?(?:\d|1[01]))$/, '$& in']],
+  time: [
+    [/^\d+ ?(?:h|hrs?) ?[0-5]\d$/, '$& min'],
+    [/^\d+ ?min ?[0-5]\d$/, '$& s'],
+    [/(\d ?)m(?![a-z])/, '$1min'],
+  ],
+};
 
 /**
  * Parses parts in descending units, such as `5 ft 10 in` or `1 h 30 min`, as a total in the last
  * unit. Returns null for any other text.
  */
-export function parseMixedUnits(text: string, kind: QuantityKindId | null): Measurement | null {
+export function parseMixedUnits(
+  typedText: string,
+  kind: QuantityKindId | null,
+): Measurement | null {
+  if (!SECOND_PART.test(typedText)) return null;
+  const text = applyReplacements(typedText, (kind && SHORT_FORMS[kind]) ?? []);
   if (!MIXED_UNITS.test(text)) return null;
   let total = 0;
   let decimalCount = 0;

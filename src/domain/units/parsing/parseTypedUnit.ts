@@ -49,6 +49,12 @@ function interpretWord({ word, power, outerPower }: UnitWord, { level, canSplit 
   return [...whole, ...split];
 }
 
+function hasCancelingTerms(terms: Interpretation): boolean {
+  return terms.some(({ definition, power }) =>
+    terms.some((other) => other.definition.kind === definition.kind && other.power * power < 0),
+  );
+}
+
 function listCandidates(words: UnitWord[], pass: MatchPass): Unit[] {
   let candidates: Interpretation[] = [[]];
   for (const word of words) {
@@ -57,7 +63,9 @@ function listCandidates(words: UnitWord[], pass: MatchPass): Unit[] {
       .flatMap((head) => interpretations.map((terms) => [...head, ...terms]))
       .slice(0, MAX_CANDIDATE_COUNT);
   }
-  return candidates.map(createUnit);
+  // Splitting and reinterpreting together would fit `c/kWh` to a price as °C/(K·W·h).
+  const isLoose = pass.canSplit && pass.level !== 'exact';
+  return candidates.filter((terms) => !(isLoose && hasCancelingTerms(terms))).map(createUnit);
 }
 
 function removeEquivalentUnits(units: Unit[]): Unit[] {

@@ -1,15 +1,21 @@
 import { unitDefinitions } from '../unitDefinitions';
+import { applyReplacements, type Replacement } from './applyReplacements';
 import { listUnitNames } from './unitSpellings';
-
-type Replacement = readonly [pattern: RegExp, replacement: string];
 
 const GRAMMAR_REPLACEMENTS: readonly Replacement[] = [
   [/\u03bc ?(?=[A-Za-zΩ])/g, 'u'],
-  [/(?:°|\bdeg(?:ree)?s?\.?) ?(?:c|celsius|centigrade)\b|\bC ?°/gi, '°C'],
-  [/(?:°|\bdeg(?:ree)?s?\.?) ?(?:f|fahrenheit)\b|\bF ?°/gi, '°F'],
+  [/(?:°|\bdeg(?:ree)?s?\.?) ?(?:c|cel[sc]ius|centigrade)\b|\bC ?°/gi, '°C'],
+  [/(?:°|\bdeg(?:ree)?s?\.?) ?(?:f|fah?renheit)\b|\bF ?°/gi, '°F'],
   [/(?:°|\bdeg(?:ree)?s?\.?) ?(?:k|kelvin)\b/gi, 'K'],
   [/\b(pico|nano|micro|milli|centi|kilo|mega|giga)[ -](?!per\b)(?=[a-z])/gi, '$1'],
   [/\b([kM])[ -](?=Ω|[oO]hm)/g, '$1'],
+  [/\b([mkr])\.p\.([hm])\b/gi, '$1p$2'],
+  [/\ba\.u\b/gi, 'au'],
+  [/\b(mm|cm|in) of (?:Hg|mercury)\b/g, '$1Hg'],
+  [/^A°$/, 'Å'],
+  // Pasting from a PDF turns a superscript into a space and a digit.
+  [/([a-z]) (-[1-9])\b/gi, '$1$2'],
+  [/(\/[a-z]+) ([23])$/i, '$1$2'],
   [/\bper ?cent\b/gi, '%'],
   [/\b(?:per|PER|Per)\b| an? (?=[a-z]{3})/g, '/'],
   [/\b(?:square |sq(?!u)\.? ?)([a-z]+)/gi, '$1^2'],
@@ -34,8 +40,5 @@ function getNameReplacements(): Replacement[] {
 
 /** Rewrites multi-word names and spoken operators, so that each remaining word is one unit. */
 export function replaceUnitPhrases(unitText: string): string {
-  return [...getNameReplacements(), ...GRAMMAR_REPLACEMENTS].reduce(
-    (text, [pattern, replacement]) => text.replace(pattern, replacement),
-    unitText,
-  );
+  return applyReplacements(unitText, [...getNameReplacements(), ...GRAMMAR_REPLACEMENTS]);
 }

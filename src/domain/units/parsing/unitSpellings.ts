@@ -64,7 +64,11 @@ export function findExactTerm(word: string): UnitTerm | undefined {
 
 export function findCaseInsensitiveTerms(word: string): UnitTerm[] {
   const { lowerCaseSymbols } = getIndexes();
-  return findTerms(word.toLowerCase(), lowerCaseSymbols, commonPrefixes, ({ id }) =>
+  const terms = findTerms(word.toLowerCase(), lowerCaseSymbols, commonPrefixes, ({ id }) =>
     id.toLowerCase(),
+  );
+  // `grad` is not the gigaradian.
+  return terms.filter(
+    ({ prefix, definition }) => definition.kind !== 'angle' || prefix.factor <= 1,
   );
 }
