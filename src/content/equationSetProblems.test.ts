@@ -194,6 +194,35 @@ const PROBLEM_CASES: ProblemCase[] = [
     { m: '1.20 kg', c: '4186 J/(kg*K)', Delta_T: '78.0 K', P: '2.20 kW', t: '205 s' },
     0.868757,
   ],
+  [
+    'incline-pulley',
+    'a',
+    { m_1: '8.00', m_2: '2.00', theta: '30.0 deg', mu: '0', g: '9.81' },
+    -1.962,
+  ],
+  ['incline-pulley', 'theta', { m_1: '8.00', m_2: '4.00', a: '0', mu: '0', g: '9.81' }, 0.523599],
+  ['two-vehicles', 't', { d: '120 km', u_1: '60 km/h', u_2: '-90 km/h', a_1: '0', a_2: '0' }, 2880],
+  ['two-vehicles', 'v_1', { d: '0', u_1: '0', u_2: '30.0', a_1: '2.50', a_2: '0' }, 60],
+  ['river-crossing', 'v_b', { v: '4.00', v_c: '3.00', phi: '0' }, 5],
+  ['conical-pendulum', 'F_T', { m: '0.500', theta: '60.0 deg', g: '9.81' }, 9.81],
+  ['two-lenses', 'd_i', { f_1: '10 cm', f_2: '-20 cm', L: '20 cm', d_o: '15 cm' }, 0.2],
+  [
+    'two-loop-circuit',
+    'I_1',
+    { emf_1: '12', emf_2: '-6.0', R_1: '4.0', R_2: '2.0', R_3: '6.0' },
+    3,
+  ],
+  [
+    'ice-to-steam',
+    'Q_w',
+    { m: '0.250', T_i: '-10 degC', T_w: '30 degC', c_i: '2090', L_f: '334 kJ/kg', c_w: '4186' },
+    120120,
+  ],
+  ['two-part-trip', 'd_1', { v_1: '2.00', v_2: '5.00', d: '700', t: '200' }, 200],
+  ['lamp-over-table', 'x', { h: '1.00', E_0: '80.0', E: '10.0' }, 1.73205],
+  ['slit-interference', 'Delta_x', { d: '4.00 um', theta: '30.0 deg' }, 2e-6],
+  ['point-charges', 'U', { F: '-0.400', r: '0.250' }, -0.1],
+  ['decaying-inductor-current', 'V', { V_0: '12.0', t: '2.00 ms', tau: '2.00 ms' }, 4.41455],
 ];
 
 function solveProblem(equationSetId: string, unknown: string, inputs: Record<string, string>) {

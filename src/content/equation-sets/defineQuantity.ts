@@ -1,8 +1,6 @@
 import type { BoundFormula } from '@/domain/solver/equationSet';
 import type { Relation } from '@/domain/solver/formula';
 
-type Options = Pick<BoundFormula, 'optionalSymbol'> & Pick<Relation, 'conditions'>;
-
 const IDENTITY: Relation = {
   id: 'definition',
   name: 'Definition',
@@ -17,13 +15,8 @@ const IDENTITY: Relation = {
 export function defineQuantity(
   name: string,
   equation: string,
-  { optionalSymbol, conditions }: Options = {},
+  options: Pick<BoundFormula, 'optionalSymbol'> = {},
 ): BoundFormula {
   const [left, right] = equation.split('=');
-  return {
-    getFormula: () => ({ ...IDENTITY, conditions }),
-    bindings: { left, right },
-    name,
-    optionalSymbol,
-  };
+  return { getFormula: () => IDENTITY, bindings: { left, right }, name, ...options };
 }

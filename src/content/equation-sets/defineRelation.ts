@@ -1,22 +1,20 @@
 import type { BoundFormula } from '@/domain/solver/equationSet';
-import { NUMERIC, type Relation } from '@/domain/solver/formula';
+import { expandSolvable, type SolvableDefinition } from '@/domain/solver/formula';
 
 /**
  * Defines an equation of one situation that `isolateSymbol` cannot rearrange. Its left side is
- * one symbol, and `roots` lists every root of each other symbol.
+ * one symbol, and `roots` lists every root of each other symbol, as a formula's `solvable` does.
  */
 export function defineRelation(
   name: string,
-  equation: string,
-  roots: Record<string, string[] | typeof NUMERIC>,
+  expression: string,
+  roots: SolvableDefinition,
+  noRealSolutionReason?: Record<string, string>,
 ): BoundFormula {
-  const [left, right] = equation.split(' = ');
-  const solvable: Relation['solvable'] = { [left]: [{ expression: right }] };
-  for (const [symbol, forms] of Object.entries(roots)) {
-    solvable[symbol] = forms === NUMERIC ? NUMERIC : forms.map((expression) => ({ expression }));
-  }
+  const [left, right] = expression.split(' = ');
+  const solvable = expandSolvable({ [left]: right, ...roots });
   return {
-    getFormula: () => ({ id: 'relation', name, expression: equation, solvable }),
+    getFormula: () => ({ id: 'relation', name, expression, solvable, noRealSolutionReason }),
     bindings: {},
   };
 }

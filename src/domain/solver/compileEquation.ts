@@ -10,6 +10,7 @@ import { isolateSymbol } from '@/domain/expression/isolateSymbol';
 import { parseEquation, parseExpression } from '@/domain/expression/parseExpression';
 import { substituteSymbols } from '@/domain/expression/substituteSymbols';
 import { areDimensionsEqual } from '@/domain/units/dimension';
+import { isSigned } from '@/domain/units/valueRange';
 import type { Variable } from '@/domain/units/variable';
 
 import { compileCondition, type CompiledCondition } from './condition';
@@ -33,6 +34,7 @@ export type Equation = {
   variables: Variable[];
   rootForms: Record<string, RootForm[] | typeof NUMERIC>;
   noRealSolutionReasons: Record<string, string | undefined>;
+  poleReasons: Record<string, string | undefined>;
   conditions: CompiledCondition[];
 };
 
@@ -53,9 +55,8 @@ function compileSides(source: string, replacements: Replacements): EquationSides
  */
 function addNegativeRoot(rootForms: RootForm[], unknown: Variable): RootForm[] {
   const [form] = rootForms;
-  const isSigned = unknown.min === null || unknown.min < 0;
   const isPrincipalValue = form.node.type === 'call' && ['sqrt', 'acos'].includes(form.node.name);
-  if (rootForms.length > 1 || !isSigned || !isPrincipalValue) return rootForms;
+  if (rootForms.length > 1 || !isSigned(unknown) || !isPrincipalValue) return rootForms;
   const negativeForm = {
     ...form,
     node: createNegation(form.node),
@@ -123,6 +124,7 @@ export function compileEquation(
   const { name, stableExpression, noRealSolutionReason: reason, conditions = [] } = formula;
   const rootForms: Equation['rootForms'] = {};
   const noRealSolutionReasons: Equation['noRealSolutionReasons'] = {};
+  const poleReasons: Equation['poleReasons'] = {};
   for (const unknown of variables) {
     const [formulaSymbol, ...otherSymbols] = formulaSymbols.filter((symbol) =>
       listSymbols(replacements[symbol]).includes(unknown.symbol),
@@ -134,6 +136,7 @@ export function compileEquation(
         : compileRootForms(formula, replacements, variables, { unknown, formulaSymbol });
     noRealSolutionReasons[unknown.symbol] =
       typeof reason === 'string' ? reason : reason?.[formulaSymbol];
+    poleReasons[unknown.symbol] = formula.poleReasons?.[formulaSymbol];
   }
   const stableSides = stableExpression ? compileSides(stableExpression, replacements) : sides;
   return {
@@ -144,6 +147,7 @@ export function compileEquation(
     variables,
     rootForms,
     noRealSolutionReasons,
+    poleReasons,
     conditions: conditions.map((condition) => compileCondition(condition, replacements)),
   };
 }

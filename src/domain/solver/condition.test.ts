@@ -41,3 +41,20 @@ it.each([
   const { results } = getWorkedSolution(getFormula('kinetic-energy'), 'E_k', { m: '2.0', v });
   expect(results[0].notes.map((note) => note.plain)).toEqual(expected);
 });
+
+describe('a force that is weaker than friction', () => {
+  it.each<[string, Record<string, string>]>([
+    ['block-on-incline', { theta: '10°' }],
+    ['block-up-incline', { theta: '10°', F: '20' }],
+    ['pushed-crate', { F: '20' }],
+    ['angled-pull', { theta: '10°', F: '20' }],
+  ])('gives no acceleration from rest in %s', (id, inputs) => {
+    const allInputs = { ...inputs, m: '10', mu: '0.50', g: '10', u: '0' };
+    expect(getErrorText(getEquationSet(id), 'a', allInputs).detail).toMatch(/at rest|too weak/);
+  });
+
+  it('slows a crate that is already sliding', () => {
+    const inputs = { F: '20', m: '10', mu: '0.50', g: '10', u: '4.0' };
+    expect(getAnswers(getEquationSet('pushed-crate'), 'a', inputs)).toEqual(['−3.0 m/s²']);
+  });
+});

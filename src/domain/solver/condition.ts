@@ -11,13 +11,16 @@ export type Condition = {
   constraint: string;
   /** A learner's sentence, shown when `constraint` does not hold. */
   reason: string;
+  /** The condition applies only when this symbol is zero, as for a body that starts from rest. */
+  whenZero?: string;
   /** Marks the limit of an approximation: the result is shown, with `reason` as a note. */
   isWarning?: boolean;
 };
 
 type Predicate = { node: ExpressionNode; isViolatedBy: (value: number) => boolean };
 
-export type CompiledCondition = Condition & Predicate & { symbols: string[] };
+export type CompiledCondition = Condition &
+  Predicate & { whenZeroNode: ExpressionNode; symbols: string[] };
 
 const ODD_SUFFIX = ' is odd';
 // For `<=` and `>=`, rounded values such as 0.511 MeV and 9.11 × 10⁻³¹ kg × c² count as equal.
@@ -48,13 +51,21 @@ export function compileCondition(
 ): CompiledCondition {
   const predicate = parsePredicate(condition.constraint);
   const node = substituteSymbols(predicate.node, replacements);
-  return { ...condition, ...predicate, node, symbols: listSymbols(node) };
+  const whenZeroNode = substituteSymbols(parseExpression(condition.whenZero ?? '0'), replacements);
+  return {
+    ...condition,
+    ...predicate,
+    node,
+    whenZeroNode,
+    symbols: listSymbols(node, whenZeroNode),
+  };
 }
 
 /** False while `scope` lacks one of the condition's symbols. */
 export function isConditionViolated(condition: CompiledCondition, scope: Scope): boolean {
   return (
     condition.symbols.every((symbol) => symbol in scope) &&
+    evaluateExpression(condition.whenZeroNode, scope) === 0 &&
     condition.isViolatedBy(evaluateExpression(condition.node, scope))
   );
 }

@@ -1,3 +1,4 @@
+import { hasOperator } from '@/domain/expression/expressionNode';
 import {
   createSymbolLabels,
   printEquation,
@@ -44,9 +45,10 @@ export function describeSolveError(error: SolveError): SolveErrorText {
     case 'zeroDenominator': {
       const labels = createSymbolLabels(error.equation.variables);
       const denominator = printExpression(error.denominator, labels);
+      const reason = error.equation.poleReasons[error.variable.symbol];
       return {
         message: createProse('No solution: ', denominator, ' cannot be zero'),
-        detail: null,
+        detail: reason && hasOperator(error.denominator, '+', '-') ? createProse(reason) : null,
       };
     }
     case 'noRealSolution': {

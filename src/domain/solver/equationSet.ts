@@ -2,6 +2,7 @@ import type { Branch } from '@/domain/catalog/branches';
 import type { Stage } from '@/domain/catalog/stages';
 import type { Variable } from '@/domain/units/variable';
 
+import type { Condition } from './condition';
 import type { Relation, SolveExample } from './formula';
 
 /** A catalog formula, or a definition, applied to the variables of one equation set. */
@@ -32,5 +33,7 @@ export type EquationSet = {
   diagramId: string;
   variables: Variable[];
   equations: BoundFormula[];
+  /** Limits of the situation, beyond those that it inherits from its formulas. */
+  conditions?: Omit<Condition, 'isWarning'>[];
   example: SolveExample;
 };

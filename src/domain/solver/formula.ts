@@ -37,6 +37,8 @@ export type Relation = {
   solvable: Record<string, Rearrangement[] | typeof NUMERIC>;
   /** The physical reason that follows "No real solution", for all unknowns or keyed by unknown. */
   noRealSolutionReason?: string | Record<string, string>;
+  /** Keyed by unknown: what it means when a sum in the denominator of its root is zero. */
+  poleReasons?: Record<string, string>;
   conditions?: Condition[];
 };
 
@@ -49,27 +51,35 @@ export type Formula = Relation & {
 
 type RearrangementDefinition = string | Rearrangement;
 
-type FormulaDefinition = Omit<Formula, 'solvable'> & {
-  solvable: Record<string, RearrangementDefinition | RearrangementDefinition[]>;
-};
+export type SolvableDefinition = Record<
+  string,
+  RearrangementDefinition | RearrangementDefinition[]
+>;
+
+type FormulaDefinition = Omit<Formula, 'solvable'> & { solvable: SolvableDefinition };
 
 const splitSides = (equation: string) => equation.split('=').map((side) => side.trim());
 
-/** Expands the shorthand of `solvable`. A symbol that stands alone on the left needs no entry. */
-export function defineFormula(definition: FormulaDefinition): Formula {
-  const solvable: Formula['solvable'] = {};
-  const [subject, expression] = splitSides(definition.expression);
-  if (definition.variables.some((variable) => variable.symbol === subject)) {
-    const [stableSubject, stableExpression] = splitSides(definition.stableExpression ?? '');
-    solvable[subject] = [
-      stableSubject === subject ? { expression, stableExpression } : { expression },
-    ];
-  }
-  for (const [symbol, roots] of Object.entries(definition.solvable)) {
+/** Expands a root that is only an expression, and a lone root that is not in an array. */
+export function expandSolvable(definition: SolvableDefinition): Relation['solvable'] {
+  const solvable: Relation['solvable'] = {};
+  for (const [symbol, roots] of Object.entries(definition)) {
     solvable[symbol] =
       roots === NUMERIC
         ? NUMERIC
         : [roots].flat().map((root) => (typeof root === 'string' ? { expression: root } : root));
   }
-  return { ...definition, solvable };
+  return solvable;
+}
+
+/** A symbol that stands alone on the left needs no entry in `solvable`. */
+export function defineFormula(definition: FormulaDefinition): Formula {
+  const subjectRoots: SolvableDefinition = {};
+  const [subject, expression] = splitSides(definition.expression);
+  if (definition.variables.some((variable) => variable.symbol === subject)) {
+    const [stableSubject, stableExpression] = splitSides(definition.stableExpression ?? '');
+    subjectRoots[subject] =
+      stableSubject === subject ? { expression, stableExpression } : expression;
+  }
+  return { ...definition, solvable: expandSolvable({ ...subjectRoots, ...definition.solvable }) };
 }

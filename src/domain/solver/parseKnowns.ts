@@ -1,10 +1,9 @@
 import type { Scope } from '@/domain/expression/evaluateExpression';
 import { parseQuantity } from '@/domain/units/parseQuantity';
 import type { QuantityError } from '@/domain/units/quantityError';
-import { resolveSigFigs } from '@/domain/units/significantFigures';
 import type { Variable } from '@/domain/units/variable';
 
-import type { Known, Solution, SolveRequest } from './solution';
+import type { Known, SolveRequest } from './solution';
 import type { SolveError } from './solveError';
 
 type ParseResult = { ok: true; knowns: Known[]; scope: Scope } | { ok: false; error: SolveError };
@@ -27,9 +26,4 @@ export function parseKnowns(variables: Variable[], inputs: SolveRequest['inputs'
   return inputErrors.length > 0
     ? { ok: false, error: { code: 'invalidInputs', inputErrors } }
     : { ok: true, knowns, scope };
-}
-
-export function resolvePrecision(knowns: Known[]): Pick<Solution, 'sigFigs' | 'limitingKnown'> {
-  const { sigFigs, limitingIndex } = resolveSigFigs(knowns.map(({ quantity }) => quantity.sigFigs));
-  return { sigFigs, limitingKnown: limitingIndex === null ? null : knowns[limitingIndex] };
 }

@@ -23,6 +23,14 @@ describe('chains', () => {
     expect(listChainSymbols('s', { u: '1', F: '4', m: '2', t: '3' })).toEqual(['a', 's']);
   });
 
+  it('takes independent steps in the order of their variables', () => {
+    const heating = getEquationSet('ice-to-steam');
+    const steps = ['Q_1', 'Q_2', 'Q_3', 'Q_4', 'Q_5', 'Q_s'].map((symbol) => ({
+      variable: { symbol },
+    }));
+    expect(solveProblem(heating, 'Q_s', heating.example.inputs)).toMatchObject({ steps });
+  });
+
   it('treats a blank field as not given', () => {
     expect(getAnswers(motion, 'v', { u: '0', a: '9.8', t: '2.0', s: '  ' })).toEqual(['20 m/s']);
   });
@@ -110,6 +118,45 @@ describe('too few inputs', () => {
 
   it('says when one more would not be enough', () => {
     expect(getErrorText(motion, 's', { u: '0' }).detail).toContain('at least two more');
+  });
+});
+
+describe('a variable that cancels', () => {
+  const incline = getEquationSet('block-up-incline');
+  const coasting = { theta: '30.0°', mu: '0', F: '0', g: '10.0', u: '6.00', v: '0' };
+
+  it('answers without it, and says which value the steps use', () => {
+    expect(getWorkedSolution(incline, 's', coasting).results).toMatchObject([
+      { quantity: { plain: '3.60 m' }, notes: [{ plain: expect.stringContaining('1 kg') }] },
+    ]);
+  });
+
+  it('lists no other quantity that depends on it', () => {
+    const { otherQuantities } = getWorkedSolution(incline, 's', coasting);
+    expect(otherQuantities.map(({ variable }) => variable.symbol)).toEqual([
+      'a',
+      'f',
+      'h',
+      't',
+      'W',
+      'W_f',
+    ]);
+  });
+
+  it('can be a length', () => {
+    const inputs = { m: '2.0', M: '8.0', k: '1/2', g: '9.9' };
+    expect(getAnswers(getEquationSet('mass-unwinding-wheel'), 'a', inputs)).toEqual(['3.3 m/s²']);
+  });
+
+  it('is not a mass that only dwarfs an electron', () => {
+    const inputs = { u_1: '500', m_2: '9.11e-31', u_2: '0' };
+    expect(getErrorText(getEquationSet('sticking-collision'), 'v', inputs).detail).toContain(
+      'First mass',
+    );
+  });
+
+  it('asks for it when the answer depends on it', () => {
+    expect(getErrorText(incline, 'N', coasting).detail).toContain('m (Mass)');
   });
 });
 

@@ -150,6 +150,8 @@ describe('errors', () => {
       { n_1: '1.5', n_2: '1.0', theta_1: '60°' },
       'total internal reflection',
     ],
+    ['thin-lens-equation', 'd_i', { f: '10 cm', d_o: '10 cm' }, 'image is at infinity'],
+    ['vertical-throw-height', 't', { u: '0', y: '20', g: '9.8' }, 'has a negative height'],
     ['kinetic-energy', 'E_k', { m: '1e300', v: '1e8' }, 'powers of ten'],
     ['mass-chain-mode-frequency', 'omega_n', { k: '20', m: '0.2', n: '4', N: '3' }, 'only N modes'],
     ['lande-g-factor', 'g_J', { S: '1/2', L: '1', J: '5/2' }, 'at most L + S'],

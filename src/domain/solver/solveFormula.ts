@@ -1,6 +1,7 @@
 import { getEquation } from './compileEquation';
 import type { Formula } from './formula';
-import { parseKnowns, resolvePrecision } from './parseKnowns';
+import { parseKnowns } from './parseKnowns';
+import { resolvePrecision } from './resolvePrecision';
 import type { SolveRequest, SolveResult } from './solution';
 import { solveEquation } from './solveEquation';
 

@@ -5,12 +5,13 @@ export function compareRoots(first: number, second: number): number {
   return Number(first < 0) - Number(second < 0) || Math.abs(first) - Math.abs(second);
 }
 
+export function isSameRoot(first: number, second: number): boolean {
+  return Math.abs(second - first) <= RELATIVE_DUPLICATE_TOLERANCE * Math.abs(first);
+}
+
 export function dropRepeatedRoots<Item extends { siValue: number }>(roots: Item[]): Item[] {
   const findFirstIndex = (siValue: number) =>
-    roots.findIndex(
-      (other) =>
-        Math.abs(other.siValue - siValue) <= RELATIVE_DUPLICATE_TOLERANCE * Math.abs(siValue),
-    );
+    roots.findIndex((other) => isSameRoot(siValue, other.siValue));
   return roots.filter(({ siValue }, index) => findFirstIndex(siValue) === index);
 }
 

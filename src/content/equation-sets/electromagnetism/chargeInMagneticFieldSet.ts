@@ -16,6 +16,8 @@ export const chargeInMagneticFieldSet: EquationSet = {
     'Lorentz force',
     'velocity selector',
     'charge in a field',
+    'electron',
+    'proton',
   ],
   assumptions: [
     'The field is uniform and at right angles to the velocity',

@@ -39,14 +39,13 @@ export const chargedSphereSet: EquationSet = {
     bindFormula('conductor-surface-field', { E: 'E_s' }),
     bindFormula('point-charge-field'),
     bindFormula('point-charge-potential', { V: 'V_r' }),
-    defineQuantity('Potential outside', 'V_r = V*R/r', {
-      conditions: [
-        {
-          constraint: 'r >= R',
-          reason: 'Inside, the field is zero and the potential is that of the sphere.',
-        },
-      ],
-    }),
+    defineQuantity('Potential outside', 'V_r = V*R/r'),
+  ],
+  conditions: [
+    {
+      constraint: 'r >= R',
+      reason: 'Inside, the field is zero and the potential is that of the sphere.',
+    },
   ],
   example: {
     situation:

@@ -38,6 +38,7 @@ export const decayingInductorCurrentSet: EquationSet = {
     bindFormula('ohms-law', { V: 'V_0', I: 'I_0' }),
     bindFormula('inductor-energy'),
     bindFormula('inductor-energy', { U: 'U_0', I: 'I_0' }),
+    defineQuantity('Fraction of the voltage left', 'f = V/V_0'),
   ],
   example: {
     situation:

@@ -45,7 +45,7 @@ export const lcOscillatorSet: EquationSet = {
     defineQuantity('Charge and voltage', 'Q = C*V'),
     defineQuantity('Peak current', 'I_0 = omega*Q_0'),
     defineRelation('Charge against time', 'Q = Q_0*cos(omega*t)', {
-      Q_0: ['Q/cos(omega*t)'],
+      Q_0: 'Q/cos(omega*t)',
       t: PHASES.map((phase) => `${phase}/omega`),
       omega: PHASES.map((phase) => `${phase}/t`),
     }),

@@ -40,6 +40,7 @@ export const pointChargesSet: EquationSet = {
     ),
     defineQuantity('Potential and field of a point charge', 'V = E*r'),
     bindFormula('newtons-second-law'),
+    defineQuantity('Energy and force', 'U = F*r'),
   ],
   example: {
     situation:

@@ -10,7 +10,16 @@ export const seriesRlcSet: EquationSet = {
   branch: 'electromagnetism',
   stage: 'intro-university',
   summary: 'An alternating voltage drives a resistor, an inductor and a capacitor in series.',
-  keywords: ['AC circuit', 'impedance', 'reactance', 'resonance', 'phase angle', 'power factor'],
+  keywords: [
+    'AC circuit',
+    'impedance',
+    'reactance',
+    'resonance',
+    'phase angle',
+    'power factor',
+    'RL',
+    'RC',
+  ],
   assumptions: [
     'The source is sinusoidal and the circuit has settled',
     'The inductor and the capacitor are ideal',

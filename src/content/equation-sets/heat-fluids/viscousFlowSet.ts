@@ -52,9 +52,9 @@ export const viscousFlowSet: EquationSet = {
     defineQuantity('Average speed of viscous flow', 'v = Delta_P*r^2/(8*eta*L)'),
     defineQuantity('Flow resistance', 'R = Delta_P/Q'),
     defineRelation('Resistance of a round tube', 'R = 8*eta*L/(pi*r^4)', {
-      eta: ['pi*r^4*R/(8*L)'],
-      L: ['pi*r^4*R/(8*eta)'],
-      r: ['(8*eta*L/(pi*R))^(1/4)'],
+      eta: 'pi*r^4*R/(8*L)',
+      L: 'pi*r^4*R/(8*eta)',
+      r: '(8*eta*L/(pi*R))^(1/4)',
     }),
     bindFormula('fluid-power', { Delta_p: 'Delta_P' }),
   ],

@@ -1,6 +1,7 @@
 import type { EquationSet } from '@/domain/solver/equationSet';
 import { defineVariable } from '@/domain/units/variable';
 
+import { bindConstantAcceleration } from '../bindConstantAcceleration';
 import { bindFormula } from '../bindFormula';
 import { defineQuantity } from '../defineQuantity';
 import { defineRelation } from '../defineRelation';
@@ -12,7 +13,7 @@ export const angledPullSet: EquationSet = {
   stage: 'high-school',
   summary:
     'A slanted force moves a crate forward and also changes how hard it presses on the floor.',
-  keywords: ['friction', 'rope', 'sled', 'normal force', 'components', 'work'],
+  keywords: ['friction', 'rope', 'sled', 'normal force', 'components', 'work', 'lawn mower'],
   assumptions: [
     'The crate slides forward and stays on the level floor',
     'A push that slants downward has a negative angle',
@@ -53,21 +54,35 @@ export const angledPullSet: EquationSet = {
       'Acceleration with a slanted force',
       'a = F*(cos(theta) + mu*sin(theta))/m - mu*g',
       {
-        F: ['m*(a + mu*g)/(cos(theta) + mu*sin(theta))'],
-        m: ['F*(cos(theta) + mu*sin(theta))/(a + mu*g)'],
-        mu: ['(F*cos(theta) - m*a)/(m*g - F*sin(theta))'],
-        g: ['(F*(cos(theta) + mu*sin(theta)) - m*a)/(mu*m)'],
-        theta: ['-', '+'].map((sign) => `atan(mu) ${sign} acos(m*(a + mu*g)/(F*sqrt(1 + mu^2)))`),
+        F: 'm*(a + mu*g)/(cos(theta) + mu*sin(theta))',
+        m: 'F*(cos(theta) + mu*sin(theta))/(a + mu*g)',
+        mu: '(F*cos(theta) - m*a)/(m*g - F*sin(theta))',
+        g: '(F*(cos(theta) + mu*sin(theta)) - m*a)/(mu*m)',
+        theta: [
+          {
+            expression: 'atan(mu) - acos(m*(a + mu*g)/(F*sqrt(1 + mu^2)))',
+            meaning: 'The lower angle, with more friction.',
+          },
+          {
+            expression: 'atan(mu) + acos(m*(a + mu*g)/(F*sqrt(1 + mu^2)))',
+            meaning: 'The higher angle, with less friction.',
+          },
+        ],
       },
+      { theta: 'The force is too weak for that acceleration at any angle.' },
     ),
-    bindFormula('average-acceleration'),
-    bindFormula('displacement-from-average-velocity'),
-    bindFormula('displacement-constant-acceleration'),
-    bindFormula('velocity-displacement'),
+    ...bindConstantAcceleration(),
     bindFormula('work', { F: 'F_x', d: 's' }),
     bindFormula('work', { W: 'W_f', F: '-f', d: 's' }, { name: 'Work done by friction' }),
     defineQuantity('Net work from its parts', 'W_net = W + W_f'),
     bindFormula('work-energy-theorem', { W: 'W_net' }),
+  ],
+  conditions: [
+    {
+      constraint: 'a >= 0',
+      whenZero: 'u',
+      reason: 'The force is too weak to start the crate, so it stays at rest.',
+    },
   ],
   example: {
     situation:

@@ -1,6 +1,7 @@
 import type { EquationSet } from '@/domain/solver/equationSet';
 import { defineVariable } from '@/domain/units/variable';
 
+import { bindConstantAcceleration } from '../bindConstantAcceleration';
 import { bindFormula } from '../bindFormula';
 import { defineQuantity } from '../defineQuantity';
 
@@ -46,14 +47,18 @@ export const blockOnInclineSet: EquationSet = {
     bindFormula('newtons-second-law', { F: 'F_net' }),
     bindFormula('rough-incline-acceleration'),
     defineQuantity('Height of the slope', 'h = s*sin(theta)'),
-    bindFormula('average-acceleration'),
-    bindFormula('displacement-from-average-velocity'),
-    bindFormula('displacement-constant-acceleration'),
-    bindFormula('velocity-displacement'),
+    ...bindConstantAcceleration(),
     bindFormula('work', { W: 'W_f', F: '-f', d: 's' }, { name: 'Work done by friction' }),
     bindFormula('work', { W: 'Delta_K', F: 'F_net', d: 's' }, { name: 'Net work' }),
     bindFormula('work-energy-theorem', { W: 'Delta_K' }),
     defineQuantity('Energy with friction', 'Delta_K = m*g*h + W_f'),
+  ],
+  conditions: [
+    {
+      constraint: 'a >= 0',
+      whenZero: 'u',
+      reason: 'Friction holds the block at rest on this slope, so its acceleration is 0.',
+    },
   ],
   example: {
     situation:

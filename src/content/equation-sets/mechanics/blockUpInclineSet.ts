@@ -1,6 +1,7 @@
 import type { EquationSet } from '@/domain/solver/equationSet';
 import { defineVariable } from '@/domain/units/variable';
 
+import { bindConstantAcceleration } from '../bindConstantAcceleration';
 import { bindFormula } from '../bindFormula';
 import { defineQuantity } from '../defineQuantity';
 
@@ -14,7 +15,7 @@ export const blockUpInclineSet: EquationSet = {
   assumptions: [
     'The block moves up the slope, which is the positive direction',
     'The push is parallel to the slope',
-    'For a block that coasts, the push is 0 and any mass gives the same motion',
+    'For a block that coasts, the push is 0',
   ],
   diagramId: 'force-situations/block-up-incline',
   variables: [
@@ -46,15 +47,19 @@ export const blockUpInclineSet: EquationSet = {
     bindFormula('newtons-second-law', { F: 'F_net' }),
     bindFormula('force-up-incline', { F: 'F/m - a', m: '1' }, { name: 'Forces per unit mass' }),
     defineQuantity('Height of the slope', 'h = s*sin(theta)'),
-    bindFormula('average-acceleration'),
-    bindFormula('displacement-from-average-velocity'),
-    bindFormula('displacement-constant-acceleration'),
-    bindFormula('velocity-displacement'),
+    ...bindConstantAcceleration(),
     bindFormula('work', { d: 's' }),
     bindFormula('work', { W: 'W_f', F: '-f', d: 's' }, { name: 'Work done by friction' }),
     bindFormula('gravitational-potential-energy', { E_p: 'Delta_U' }),
     bindFormula('work-energy-theorem', { W: 'Delta_K' }),
     defineQuantity('Energy with friction', 'Delta_K = W + W_f - Delta_U'),
+  ],
+  conditions: [
+    {
+      constraint: 'a >= 0',
+      whenZero: 'u',
+      reason: 'The push is too weak to start the block up the slope.',
+    },
   ],
   example: {
     situation:

@@ -11,7 +11,15 @@ export const bouncingCollisionSet: EquationSet = {
   stage: 'high-school',
   summary:
     'Two objects collide head-on and separate. The coefficient of restitution is 1 for an elastic collision.',
-  keywords: ['elastic collision', 'restitution', 'momentum', 'rebound', 'carts'],
+  keywords: [
+    'elastic collision',
+    'restitution',
+    'momentum',
+    'rebound',
+    'carts',
+    'explosion',
+    'push apart',
+  ],
   assumptions: [
     'The motion is along one line, with one direction taken as positive',
     'No outside force acts during the collision',
@@ -24,7 +32,10 @@ export const bouncingCollisionSet: EquationSet = {
     defineVariable('u_2', 'Second velocity before', 'velocity'),
     defineVariable('v_1', 'First velocity after', 'velocity'),
     defineVariable('v_2', 'Second velocity after', 'velocity'),
-    defineVariable('e', 'Coefficient of restitution (1 if elastic)', 'coefficient'),
+    defineVariable('e', 'Coefficient of restitution (1 if elastic)', 'coefficient', {
+      limitReason:
+        'One object would pass through the other. Check the signs, or use Conservation of momentum in Formula mode.',
+    }),
     defineVariable('p', 'Total momentum', 'momentum'),
     defineVariable('v_cm', 'Velocity of the center of mass', 'velocity'),
     defineVariable('u_rel', 'Closing velocity', 'velocity'),

@@ -1,6 +1,7 @@
 import type { EquationSet } from '@/domain/solver/equationSet';
 import { defineVariable } from '@/domain/units/variable';
 
+import { bindConstantAcceleration } from '../bindConstantAcceleration';
 import { bindFormula } from '../bindFormula';
 import { defineQuantity } from '../defineQuantity';
 
@@ -31,10 +32,7 @@ export const constantAccelerationSet: EquationSet = {
     defineVariable('P', 'Average power', 'signedPower'),
   ],
   equations: [
-    bindFormula('average-acceleration'),
-    bindFormula('displacement-from-average-velocity'),
-    bindFormula('displacement-constant-acceleration'),
-    bindFormula('velocity-displacement'),
+    ...bindConstantAcceleration(),
     bindFormula('displacement-from-final-velocity'),
     defineQuantity('Average of the two velocities', 'v_avg = (u + v)/2'),
     bindFormula('average-speed', { v: 'v_avg', d: 's' }, { name: 'Average velocity' }),

@@ -1,6 +1,7 @@
 import type { EquationSet } from '@/domain/solver/equationSet';
 import { defineVariable } from '@/domain/units/variable';
 
+import { bindConstantAcceleration } from '../bindConstantAcceleration';
 import { bindFormula } from '../bindFormula';
 
 export const elevatorSet: EquationSet = {
@@ -34,10 +35,7 @@ export const elevatorSet: EquationSet = {
     bindFormula('weight'),
     bindFormula('net-force-opposing', { F_1: 'N', F_2: 'W' }),
     bindFormula('newtons-second-law', { F: 'F_net' }),
-    bindFormula('average-acceleration'),
-    bindFormula('displacement-from-average-velocity'),
-    bindFormula('displacement-constant-acceleration'),
-    bindFormula('velocity-displacement'),
+    ...bindConstantAcceleration(),
   ],
   example: {
     situation:

@@ -77,9 +77,9 @@ export const glancingCollisionSet: EquationSet = {
     defineQuantity('Forward momentum is conserved', 'p = p_1x + p_2x'),
     defineQuantity('Kinetic energy lost', 'E_lost = K - K_1 - K_2'),
     defineRelation('Momentum from both angles', 'p_1 = p*sin(theta_2)/sin(theta_1 + theta_2)', {
-      p: ['p_1*sin(theta_1 + theta_2)/sin(theta_2)'],
+      p: 'p_1*sin(theta_1 + theta_2)/sin(theta_2)',
       theta_1: ['asin(p*sin(theta_2)/p_1) - theta_2', 'pi - asin(p*sin(theta_2)/p_1) - theta_2'],
-      theta_2: ['atan2(p_1*sin(theta_1), p - p_1*cos(theta_1))'],
+      theta_2: 'atan2(p_1*sin(theta_1), p - p_1*cos(theta_1))',
     }),
     defineRelation(
       'Energy and momentum together',
@@ -93,9 +93,9 @@ export const glancingCollisionSet: EquationSet = {
           (sign) =>
             `((m_1 + m_2)*p_1^2 + 2*m_1*m_2*E_lost)/(m_1*p_1*cos(theta_1) ${sign} sqrt(p_1^2*(m_2^2 - m_1^2) + (m_1*p_1*cos(theta_1))^2 + 2*m_1*m_2*(m_2 - m_1)*E_lost))`,
         ),
-        m_1: ['m_2*(p^2 - p_1^2)/(p^2 + p_1^2 - 2*p*p_1*cos(theta_1) + 2*m_2*E_lost)'],
-        m_2: ['m_1*(p^2 + p_1^2 - 2*p*p_1*cos(theta_1))/(p^2 - p_1^2 - 2*m_1*E_lost)'],
-        theta_1: ['acos(((m_1 - m_2)*p^2 + (m_1 + m_2)*p_1^2 + 2*m_1*m_2*E_lost)/(2*m_1*p*p_1))'],
+        m_1: 'm_2*(p^2 - p_1^2)/(p^2 + p_1^2 - 2*p*p_1*cos(theta_1) + 2*m_2*E_lost)',
+        m_2: 'm_1*(p^2 + p_1^2 - 2*p*p_1*cos(theta_1))/(p^2 - p_1^2 - 2*m_1*E_lost)',
+        theta_1: 'acos(((m_1 - m_2)*p^2 + (m_1 + m_2)*p_1^2 + 2*m_1*m_2*E_lost)/(2*m_1*p*p_1))',
       },
     ),
   ],

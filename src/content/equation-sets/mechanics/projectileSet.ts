@@ -11,7 +11,17 @@ export const projectileSet: EquationSet = {
   stage: 'high-school',
   summary:
     'An object launched at an angle moves steadily sideways while gravity changes its vertical velocity.',
-  keywords: ['launch angle', 'range', 'time of flight', 'trajectory', 'cliff', 'components'],
+  keywords: [
+    'launch angle',
+    'range',
+    'time of flight',
+    'trajectory',
+    'cliff',
+    'components',
+    'rolls off a table',
+    'hit a target',
+    'hang time',
+  ],
   assumptions: [
     'Air resistance is negligible',
     'Up is positive, and positions are measured from the launch point',

@@ -2,7 +2,7 @@ import type { EquationSet } from '@/domain/solver/equationSet';
 import { defineVariable } from '@/domain/units/variable';
 
 import { bindFormula } from '../bindFormula';
-import { defineQuantity } from '../defineQuantity';
+import { bindMotionFromRest } from '../bindMotionFromRest';
 
 export const pulleySet: EquationSet = {
   id: 'pulley',
@@ -38,10 +38,7 @@ export const pulleySet: EquationSet = {
       { N: 'T', m: 'm_1', a: '-a' },
       { name: 'Forces on the falling mass' },
     ),
-    bindFormula('average-acceleration', { u: '0' }),
-    bindFormula('displacement-from-average-velocity', { u: '0' }),
-    defineQuantity('Distance from rest', 's = 1/2*a*t^2'),
-    bindFormula('velocity-displacement', { u: '0' }),
+    ...bindMotionFromRest(),
   ],
   example: {
     situation:

@@ -1,6 +1,7 @@
 import type { EquationSet } from '@/domain/solver/equationSet';
 import { defineVariable } from '@/domain/units/variable';
 
+import { bindConstantAcceleration } from '../bindConstantAcceleration';
 import { bindFormula } from '../bindFormula';
 import { defineQuantity } from '../defineQuantity';
 
@@ -40,15 +41,19 @@ export const pushedCrateSet: EquationSet = {
     bindFormula('net-force-opposing', { F_1: 'F', F_2: 'f' }),
     bindFormula('newtons-second-law', { F: 'F_net' }),
     bindFormula('acceleration-on-rough-floor'),
-    bindFormula('average-acceleration'),
-    bindFormula('displacement-from-average-velocity'),
-    bindFormula('displacement-constant-acceleration'),
-    bindFormula('velocity-displacement'),
+    ...bindConstantAcceleration(),
     bindFormula('work', { d: 's' }),
     bindFormula('work', { W: 'W_net', F: 'F_net', d: 's' }, { name: 'Net work' }),
     bindFormula('work-energy-theorem', { W: 'W_net' }),
     bindFormula('work', { W: 'W_f', F: '-f', d: 's' }, { name: 'Work done by friction' }),
     defineQuantity('Net work from its parts', 'W_net = W + W_f'),
+  ],
+  conditions: [
+    {
+      constraint: 'a >= 0',
+      whenZero: 'u',
+      reason: 'The push is too weak to start the crate, so it stays at rest.',
+    },
   ],
   example: {
     situation:

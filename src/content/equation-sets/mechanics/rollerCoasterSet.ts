@@ -17,6 +17,7 @@ export const rollerCoasterSet: EquationSet = {
     'hill',
     'mechanical energy',
     'loop',
+    'loop the loop',
   ],
   assumptions: [
     'Friction and air resistance are negligible',

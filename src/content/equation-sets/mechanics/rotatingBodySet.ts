@@ -17,6 +17,8 @@ export const rotatingBodySet: EquationSet = {
     'flywheel',
     'disk',
     'rotational energy',
+    'revolutions',
+    'grindstone',
   ],
   assumptions: [
     'The body is rigid and its axis is fixed',

@@ -2,7 +2,7 @@ import type { EquationSet } from '@/domain/solver/equationSet';
 import { defineVariable } from '@/domain/units/variable';
 
 import { bindFormula } from '../bindFormula';
-import { defineQuantity } from '../defineQuantity';
+import { bindMotionFromRest } from '../bindMotionFromRest';
 
 export const tablePulleySet: EquationSet = {
   id: 'table-pulley',
@@ -46,10 +46,7 @@ export const tablePulleySet: EquationSet = {
     ),
     bindFormula('weight', { W: 'N', m: 'm_1' }, { name: 'The table supports the block' }),
     bindFormula('friction-force'),
-    bindFormula('average-acceleration', { u: '0' }),
-    bindFormula('displacement-from-average-velocity', { u: '0' }),
-    defineQuantity('Distance from rest', 's = 1/2*a*t^2'),
-    bindFormula('velocity-displacement', { u: '0' }),
+    ...bindMotionFromRest(),
   ],
   example: {
     situation:

@@ -3,6 +3,7 @@ import { defineVariable } from '@/domain/units/variable';
 
 import { bindFormula } from '../bindFormula';
 import { defineQuantity } from '../defineQuantity';
+import { defineRelation } from '../defineRelation';
 
 export const twoPartTripSet: EquationSet = {
   id: 'two-part-trip',
@@ -39,6 +40,12 @@ export const twoPartTripSet: EquationSet = {
     defineQuantity('Total time', 't = t_1 + t_2'),
     bindFormula('average-speed'),
     bindFormula('two-leg-average-speed'),
+    defineRelation('Share of the time in the first part', 't_1 = t*(v - v_2)/(v_1 - v_2)', {
+      t: 't_1*(v_1 - v_2)/(v - v_2)',
+      v: 'v_2 + (v_1 - v_2)*t_1/t',
+      v_1: 'v_2 + (v - v_2)*t/t_1',
+      v_2: '(v*t - v_1*t_1)/(t - t_1)',
+    }),
   ],
   example: {
     situation:

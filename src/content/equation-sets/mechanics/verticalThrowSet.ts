@@ -9,7 +9,7 @@ export const verticalThrowSet: EquationSet = {
   branch: 'mechanics',
   stage: 'high-school',
   summary: 'An object moves straight up or down with only gravity acting on it.',
-  keywords: ['free fall', 'drop', 'maximum height', 'time to fall'],
+  keywords: ['free fall', 'drop', 'maximum height', 'time to fall', 'dropped ball'],
   assumptions: [
     'Up is positive, and heights are measured from the release point',
     'Air resistance is negligible',

@@ -11,7 +11,15 @@ export const hydrogenTransitionSet: EquationSet = {
   stage: 'intro-university',
   summary:
     'An electron drops from one Bohr orbit to a lower one, and a photon carries off the difference in energy.',
-  keywords: ['Bohr model', 'spectral line', 'Balmer', 'Lyman', 'Rydberg', 'energy level'],
+  keywords: [
+    'Bohr model',
+    'spectral line',
+    'Balmer',
+    'Lyman',
+    'Rydberg',
+    'energy level',
+    'ionization',
+  ],
   assumptions: [
     'The atom is hydrogen, with its nucleus held still',
     'Fine structure is negligible',
@@ -19,7 +27,7 @@ export const hydrogenTransitionSet: EquationSet = {
   ],
   diagramId: 'quantum-situations/hydrogen-transition',
   variables: [
-    defineVariable('n_2', 'Upper level', 'quantumNumber'),
+    defineVariable('n_2', 'Upper level', 'quantumNumber', { canBeInfinite: true }),
     defineVariable('n_1', 'Lower level', 'quantumNumber'),
     defineVariable('lambda', 'Wavelength of the photon', 'wavelength', { defaultUnit: 'nm' }),
     defineVariable('f', 'Frequency of the photon', 'frequency'),

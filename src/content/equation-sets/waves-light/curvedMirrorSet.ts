@@ -20,8 +20,11 @@ export const curvedMirrorSet: EquationSet = {
   variables: [
     defineVariable('R', 'Radius of curvature', 'displacement', { defaultUnit: 'cm' }),
     defineVariable('f', 'Focal length', 'displacement', { defaultUnit: 'cm' }),
-    defineVariable('d_o', 'Object distance', 'length', { defaultUnit: 'cm' }),
-    defineVariable('d_i', 'Image distance', 'displacement', { defaultUnit: 'cm' }),
+    defineVariable('d_o', 'Object distance', 'length', { canBeInfinite: true, defaultUnit: 'cm' }),
+    defineVariable('d_i', 'Image distance', 'displacement', {
+      canBeInfinite: true,
+      defaultUnit: 'cm',
+    }),
     defineVariable('h_o', 'Object height', 'length', { defaultUnit: 'cm' }),
     defineVariable('h_i', 'Image height', 'displacement', { defaultUnit: 'cm' }),
     defineVariable('m', 'Magnification', 'signedRatio'),

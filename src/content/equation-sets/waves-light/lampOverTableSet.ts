@@ -3,6 +3,7 @@ import { defineVariable } from '@/domain/units/variable';
 
 import { bindFormula } from '../bindFormula';
 import { defineQuantity } from '../defineQuantity';
+import { defineRelation } from '../defineRelation';
 
 export const lampOverTableSet: EquationSet = {
   id: 'lamp-over-table',
@@ -42,6 +43,15 @@ export const lampOverTableSet: EquationSet = {
     defineQuantity('Angle of the light', 'x = h*tan(theta)'),
     defineQuantity('Height of the lamp', 'h = d*cos(theta)'),
     defineQuantity('Illuminance from flux', 'E = Phi_A/A'),
+    defineRelation(
+      'Illuminance away from the center',
+      'E = E_0*cos(theta)^3',
+      {
+        E_0: 'E/cos(theta)^3',
+        theta: 'acos(cbrt(E/E_0))',
+      },
+      { theta: 'No patch is brighter than the point directly below the lamp.' },
+    ),
   ],
   example: {
     situation:

@@ -75,6 +75,7 @@ export const slitInterferenceSet: EquationSet = {
     defineQuantity('Double-slit intensity', 'I_rel = cos(phi/2)^2'),
     defineQuantity('Position on the screen', 'y_P = L*tan(theta_P)'),
     defineQuantity('Relative intensity', 'I_rel = I/I_0'),
+    defineQuantity('Path difference at that angle', 'Delta_x = d*sin(theta)'),
   ],
   example: {
     situation:

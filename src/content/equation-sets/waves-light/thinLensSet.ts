@@ -21,6 +21,10 @@ export const thinLensSet: EquationSet = {
     'lenses in contact',
     'f-number',
     'f-stop',
+    'magnifying glass',
+    'projector',
+    'glasses',
+    'plano-convex',
   ],
   assumptions: [
     'The lens is thin and in air, and the rays stay near its axis',
@@ -31,17 +35,22 @@ export const thinLensSet: EquationSet = {
   diagramId: 'optics-situations/thin-lens',
   variables: [
     defineVariable('f', 'Focal length', 'displacement', { defaultUnit: 'cm' }),
-    defineVariable('d_o', 'Object distance', 'length', { defaultUnit: 'cm' }),
-    defineVariable('d_i', 'Image distance', 'displacement', { defaultUnit: 'cm' }),
+    defineVariable('d_o', 'Object distance', 'length', { canBeInfinite: true, defaultUnit: 'cm' }),
+    defineVariable('d_i', 'Image distance', 'displacement', {
+      canBeInfinite: true,
+      defaultUnit: 'cm',
+    }),
     defineVariable('h_o', 'Object height', 'length', { defaultUnit: 'cm' }),
     defineVariable('h_i', 'Image height', 'displacement', { defaultUnit: 'cm' }),
     defineVariable('m', 'Magnification', 'signedRatio'),
     defineVariable('P', 'Power of the lens', 'opticalPower'),
     defineVariable('n', 'Refractive index of the lens', 'refractiveIndex'),
-    defineVariable('R_1', 'Front radius (positive if convex)', 'displacement', {
+    defineVariable('R_1', 'Front radius (positive if convex, infinite if flat)', 'displacement', {
+      canBeInfinite: true,
       defaultUnit: 'cm',
     }),
-    defineVariable('R_2', 'Back radius (negative if convex)', 'displacement', {
+    defineVariable('R_2', 'Back radius (negative if convex, infinite if flat)', 'displacement', {
+      canBeInfinite: true,
       defaultUnit: 'cm',
     }),
     defineVariable('f_1', 'First focal length, for two lenses in contact', 'displacement', {
@@ -70,10 +79,24 @@ export const thinLensSet: EquationSet = {
     defineQuantity('F-number', 'N = f/D', { optionalSymbol: 'N' }),
     defineQuantity('Object to image', 'L = d_o + d_i'),
     defineQuantity('Object to image, from the magnification', 'L = d_o*(1 - m)'),
-    defineRelation('Lens between an object and a screen', 'f = d_o*(L - d_o)/L', {
-      d_o: ['(L - sqrt(L^2 - 4*f*L))/2', '(L + sqrt(L^2 - 4*f*L))/2'],
-      L: ['d_o^2/(d_o - f)'],
-    }),
+    defineRelation(
+      'Lens between an object and a screen',
+      'f = d_o*(L - d_o)/L',
+      {
+        d_o: [
+          {
+            expression: '(L - sqrt(L^2 - 4*f*L))/2',
+            meaning: 'The lens is nearer to the object, and the image is enlarged.',
+          },
+          {
+            expression: '(L + sqrt(L^2 - 4*f*L))/2',
+            meaning: 'The lens is nearer to the screen, and the image is reduced.',
+          },
+        ],
+        L: 'd_o^2/(d_o - f)',
+      },
+      { d_o: 'A sharp image needs at least four focal lengths between the object and the screen.' },
+    ),
   ],
   example: {
     situation:

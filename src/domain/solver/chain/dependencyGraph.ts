@@ -2,7 +2,7 @@ import { memoizeByIdentity } from '@/domain/common/memoizeByIdentity';
 import type { Variable } from '@/domain/units/variable';
 
 import { compileEquation, type Equation } from '../compileEquation';
-import type { CompiledCondition } from '../condition';
+import { compileCondition, type CompiledCondition } from '../condition';
 import type { EquationSet } from '../equationSet';
 import { NUMERIC } from '../formula';
 
@@ -21,7 +21,7 @@ export type Edge = {
 
 export type DependencyGraph = {
   equations: Equation[];
-  /** Of every equation that is not optional. */
+  /** Of the set, and of every equation that is not optional. */
   conditions: CompiledCondition[];
   /** Edges with fewer roots come first, so that they are chosen on a tie. */
   edges: Edge[];
@@ -36,7 +36,8 @@ function getEdgeCost({ equation, variable }: Edge): number {
   return rootForms === NUMERIC ? Number.MAX_SAFE_INTEGER : rootForms.length;
 }
 
-function buildGraph({ id, variables, equations: boundFormulas }: EquationSet): DependencyGraph {
+function buildGraph(equationSet: EquationSet): DependencyGraph {
+  const { id, variables, equations: boundFormulas } = equationSet;
   if (variables.length > MAX_VARIABLE_COUNT) {
     throw new Error(`Equation set "${id}" has more than ${MAX_VARIABLE_COUNT} variables`);
   }
@@ -44,7 +45,9 @@ function buildGraph({ id, variables, equations: boundFormulas }: EquationSet): D
     subset.reduce((mask, variable) => mask | (1 << variables.indexOf(variable)), 0);
 
   const equations: Equation[] = [];
-  const conditions: CompiledCondition[] = [];
+  const conditions = (equationSet.conditions ?? []).map((condition) =>
+    compileCondition(condition, {}),
+  );
   const edges: Edge[] = [];
   for (const { getFormula, bindings, name, optionalSymbol } of boundFormulas) {
     const compiled = compileEquation(getFormula(), variables, bindings);

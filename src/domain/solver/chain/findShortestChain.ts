@@ -62,7 +62,7 @@ export function findShortestChain(
       const nextPendingMask = (pendingMask | edge.inputMask) & ~nextSolvedMask;
       const isCyclic = (edge.inputMask & dependentMask) !== 0;
       if (isCyclic || chain.length + 1 + countBits(nextPendingMask) > maxLength) continue;
-      const result = extendChain([edge, ...chain], nextSolvedMask, nextPendingMask, maxLength);
+      const result = extendChain([...chain, edge], nextSolvedMask, nextPendingMask, maxLength);
       if (result) return result;
     }
     return null;

@@ -16,9 +16,10 @@ type Violation = { equation: Equation; scope: Scope; stepError?: StepError };
 
 type Selection = { ok: true; states: State[] } | { ok: false; error: SolveError };
 
-/** An equation that evaluates to 0/0, such as a = (v − u)/t at t = 0, constrains nothing. */
+/** An equation with an infinite side, or 0/0 as in a = (v − u)/t at t = 0, constrains nothing. */
 function isIndeterminate(equation: Equation, scope: Scope): boolean {
   const failure = diagnoseEquation(equation, scope);
+  if (failure.code === 'overflow') return true;
   return failure.code === 'zeroDenominator' && !failure.hasNonzeroNumerator;
 }
 

@@ -12,7 +12,7 @@ export const formulas = [
     ],
     solvable: { T: 'wienConstant/lambda_max' },
     ignores: ['Emissivity that varies with wavelength', 'Absorption between the source and you'],
-    keywords: ['peak wavelength', 'color temperature', 'star temperature'],
+    keywords: ['peak wavelength', 'color temperature', 'star temperature', "Wien's law"],
     example: {
       situation: 'A halogen filament glows at 3100 K.',
       unknown: 'lambda_max',

@@ -23,6 +23,7 @@ export const topic = defineTopic({
     'potential step',
     'scanning tunneling microscope',
     'density of states',
+    'quantum mechanics',
   ],
   formulaIds: [
     'infinite-well-energy',

@@ -89,7 +89,7 @@ export const formulas = [
     ],
     solvable: { m: 'F_c*r/v^2', v: 'sqrt(F_c*r/m)', r: 'm*v^2/F_c' },
     ignores: ['Any force along the path', 'The size of the object compared with the circle'],
-    keywords: ['net inward force', 'tension in a string', 'turning'],
+    keywords: ['net inward force', 'tension in a string', 'turning', 'centrifugal force'],
     example: {
       situation: 'A thrower whirls a 4.00 kg hammer at 22.0 m/s in a circle of radius 1.80 m.',
       unknown: 'F_c',

@@ -1,6 +1,9 @@
 import { defineFormula } from '@/domain/solver/formula';
 import { defineVariable } from '@/domain/units/variable';
 
+const OUT_OF_REACH_REASON =
+  'The throw is too slow to reach that height. A point below the start has a negative height.';
+
 export const formulas = [
   defineFormula({
     id: 'displacement-constant-acceleration',
@@ -215,9 +218,9 @@ export const formulas = [
       ],
       g: '2*(u*t - y)/t^2',
     },
-    noRealSolutionReason: { t: 'The throw is too slow to reach that height.' },
+    noRealSolutionReason: { t: OUT_OF_REACH_REASON },
     ignores: ['Air resistance', 'The weakening of gravity with height'],
-    keywords: ['free fall', 'thrown upward', 'thrown downward', 'projectile height'],
+    keywords: ['free fall', 'thrown upward', 'thrown downward', 'projectile height', 'ball'],
     example: {
       situation: 'A set of keys is tossed straight up at 9.00 m/s and caught 1.20 s later.',
       unknown: 'y',
@@ -274,7 +277,7 @@ export const formulas = [
       y: '(u^2 - v^2)/(2*g)',
     },
     noRealSolutionReason: {
-      v: 'The throw is too slow to reach that height.',
+      v: OUT_OF_REACH_REASON,
       u: 'Even a dropped object would be moving faster than that after such a fall.',
     },
     ignores: [

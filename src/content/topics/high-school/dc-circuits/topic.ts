@@ -15,7 +15,7 @@ export const topic = defineTopic({
     'internal resistance',
     'emf',
     'terminal voltage',
-    'Kirchhoff',
+    "Kirchhoff's laws",
     'loop rule',
     'junction rule',
     'voltage divider',

@@ -83,7 +83,15 @@ export const formulas = [
     ],
     solvable: { rho: 'F_b/(g*V)', V: 'F_b/(rho*g)', g: 'F_b/(rho*V)' },
     ignores: ['Surface tension', 'An object sealed against the bottom'],
-    keywords: ["Archimedes' principle", 'upthrust', 'displaced fluid', 'balloon lift'],
+    keywords: [
+      "Archimedes' principle",
+      'upthrust',
+      'displaced fluid',
+      'balloon lift',
+      'float',
+      'boat',
+      'buoyancy',
+    ],
     example: {
       situation: 'A 14.0 L beach ball is held under water of density 1000 kg/m³.',
       unknown: 'F_b',

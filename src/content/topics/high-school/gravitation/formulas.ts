@@ -18,7 +18,12 @@ export const formulas = [
       r: 'sqrt(gravitationalConstant*m_1*m_2/F)',
     },
     ignores: ['Bodies that are not spherical', 'The pull of other bodies', 'General relativity'],
-    keywords: ['gravitational force', 'inverse square', 'attraction'],
+    keywords: [
+      'gravitational force',
+      'inverse square',
+      'attraction',
+      'gravity between two objects',
+    ],
     example: {
       situation: 'A 1350 kg probe hovers 920 m from the center of a 7.30 × 10¹⁰ kg asteroid.',
       unknown: 'F',
@@ -233,10 +238,12 @@ export const formulas = [
       defineVariable('M', 'Mass of the planet', 'astronomicalMass'),
       defineVariable('m', 'Mass of the object', 'mass'),
       defineVariable('r_1', 'Initial distance from the center', 'astronomicalDistance', {
+        canBeInfinite: true,
         defaultUnit: 'km',
         commonValues: 'astronomicalRadius',
       }),
       defineVariable('r_2', 'Final distance from the center', 'astronomicalDistance', {
+        canBeInfinite: true,
         defaultUnit: 'km',
         commonValues: 'orbitalRadius',
         limitReason: 'With more than enough energy to escape, there is no final distance.',

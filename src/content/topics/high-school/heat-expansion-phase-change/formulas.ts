@@ -198,7 +198,15 @@ export const formulas = [
       'Warming or cooling before and after the change',
       'Changes of the latent heat with pressure',
     ],
-    keywords: ['melting', 'boiling', 'freezing', 'fusion', 'vaporization', 'Q = mL'],
+    keywords: [
+      'melting',
+      'boiling',
+      'freezing',
+      'fusion',
+      'vaporization',
+      'Q = mL',
+      'energy to boil water',
+    ],
     example: {
       situation: 'A 0.250 kg block of ice at its melting point has a latent heat of 334 kJ/kg.',
       unknown: 'Q',

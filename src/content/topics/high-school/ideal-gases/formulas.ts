@@ -19,7 +19,7 @@ export const formulas = [
       T: 'P*V/(n*gasConstant)',
     },
     ignores: ['The size of the molecules and the forces between them', 'Condensation'],
-    keywords: ['PV = nRT', 'equation of state', 'moles'],
+    keywords: ['PV = nRT', 'equation of state', 'moles', 'STP'],
     example: {
       situation: 'A party balloon holds 9.00 L of helium at 104 kPa and 295 K.',
       unknown: 'n',

@@ -101,7 +101,14 @@ export const formulas = [
       v_2: '(m_1*u_1 + m_2*u_2 - m_1*v_1)/m_2',
     },
     ignores: ['Outside forces during the collision', 'Glancing blows'],
-    keywords: ['collision', 'two bodies', 'before and after'],
+    keywords: [
+      'collision',
+      'two bodies',
+      'before and after',
+      'collide',
+      'car crash',
+      'bullet through a block',
+    ],
     example: {
       situation:
         'A 220 kg bumper car at 2.50 m/s hits a 260 kg one moving at −1.00 m/s and rebounds at −0.400 m/s.',

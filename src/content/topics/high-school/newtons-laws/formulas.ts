@@ -126,7 +126,7 @@ export const formulas = [
       g: 'T*(m_1 + m_2)/(2*m_1*m_2)',
     },
     ignores: ['The mass and friction of the pulley', 'The mass and stretch of the string'],
-    keywords: ['pulley', 'string tension', 'two hanging masses'],
+    keywords: ['pulley', 'string tension', 'two hanging masses', 'tension in a rope'],
     example: {
       situation: 'A 12.0 kg bucket and an 8.00 kg bucket hang freely from one rope over a pulley.',
       unknown: 'T',

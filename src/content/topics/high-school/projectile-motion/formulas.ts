@@ -1,6 +1,9 @@
 import { defineFormula } from '@/domain/solver/formula';
 import { defineVariable } from '@/domain/units/variable';
 
+const OUT_OF_REACH_REASON =
+  'The projectile never climbs that high. A point below the launch has a negative height.';
+
 export const formulas = [
   defineFormula({
     id: 'launch-horizontal-velocity',
@@ -95,7 +98,7 @@ export const formulas = [
     },
     noRealSolutionReason: { theta: 'Even a launch straight up would not reach that height.' },
     ignores: ['Air resistance and spin', 'The height of the launch point above the ground'],
-    keywords: ['peak', 'apex', 'highest point'],
+    keywords: ['peak', 'apex', 'highest point', 'ball'],
     example: {
       situation: 'A fountain sends water out at 8.50 m/s, 65.0° above the horizontal.',
       unknown: 'H',
@@ -194,7 +197,7 @@ export const formulas = [
       g: '2*(v_0*t*sin(theta) - y)/t^2',
     },
     noRealSolutionReason: {
-      t: 'The projectile never climbs that high.',
+      t: OUT_OF_REACH_REASON,
       theta: 'No launch angle puts it at that height at that time.',
     },
     ignores: ['Air resistance and spin', 'Hitting the ground before that time'],
@@ -273,7 +276,7 @@ export const formulas = [
       g: '2*v_0^2*(x*tan(theta) - y)*cos(theta)^2/x^2',
     },
     noRealSolutionReason: {
-      x: 'The projectile never climbs that high.',
+      x: OUT_OF_REACH_REASON,
       theta: 'That point is out of reach at this speed, whatever the angle.',
       v_0: 'The launch is aimed below that point, so no speed is enough.',
     },
@@ -299,7 +302,7 @@ export const formulas = [
     ],
     solvable: { v_0: 'R*sqrt(g/(2*h))', h: 'g*R^2/(2*v_0^2)', g: '2*h*v_0^2/R^2' },
     ignores: ['Air resistance', 'Any upward or downward tilt of the launch'],
-    keywords: ['off a table', 'off a cliff', 'dropped from a plane'],
+    keywords: ['off a table', 'off a cliff', 'dropped from a plane', 'thrown ball'],
     example: {
       situation: 'A marble rolls off a table 0.760 m high at 1.40 m/s.',
       unknown: 'R',

@@ -1,6 +1,11 @@
 import { defineFormula } from '@/domain/solver/formula';
 import { defineVariable } from '@/domain/units/variable';
 
+const FOCAL_POINT_REASONS = {
+  d_i: 'The object is at the focal point, so the rays leave parallel and the image is at infinity.',
+  d_o: 'Only an object at infinity has its image at the focal point.',
+};
+
 export const formulas = [
   defineFormula({
     id: 'snells-law',
@@ -28,7 +33,13 @@ export const formulas = [
       'The part of the light that is reflected',
       'Dispersion, which gives each color its own index',
     ],
-    keywords: ['refraction', 'bending of light', 'angle of incidence', 'index of refraction'],
+    keywords: [
+      'refraction',
+      'bending of light',
+      'angle of incidence',
+      'index of refraction',
+      'n = sin i / sin r',
+    ],
     example: {
       situation: 'Sunlight in air meets a pond of index 1.33 at 50.0° to the normal.',
       unknown: 'theta_2',
@@ -68,14 +79,20 @@ export const formulas = [
     expression: '1/f = 1/d_o + 1/d_i',
     variables: [
       defineVariable('f', 'Focal length (negative if diverging)', 'displacement', {
+        canBeInfinite: true,
         defaultUnit: 'cm',
       }),
-      defineVariable('d_o', 'Object distance', 'displacement', { defaultUnit: 'cm' }),
+      defineVariable('d_o', 'Object distance', 'displacement', {
+        canBeInfinite: true,
+        defaultUnit: 'cm',
+      }),
       defineVariable('d_i', 'Image distance (negative if virtual)', 'displacement', {
+        canBeInfinite: true,
         defaultUnit: 'cm',
       }),
     ],
-    solvable: { f: 'd_o*d_i/(d_o + d_i)', d_o: 'f*d_i/(d_i - f)', d_i: 'f*d_o/(d_o - f)' },
+    solvable: { f: '1/(1/d_o + 1/d_i)', d_o: '1/(1/f - 1/d_i)', d_i: '1/(1/f - 1/d_o)' },
+    poleReasons: FOCAL_POINT_REASONS,
     ignores: [
       'The thickness of the lens',
       'Rays far from the axis',
@@ -87,6 +104,9 @@ export const formulas = [
       'image distance',
       'object distance',
       'focal length',
+      '1/f = 1/u + 1/v',
+      'object at infinity',
+      'focal point',
     ],
     example: {
       situation: 'A candle stands 36.0 cm from a converging lens of focal length 12.0 cm.',
@@ -128,6 +148,7 @@ export const formulas = [
       defineVariable('d_o', 'Object distance', 'displacement', { defaultUnit: 'cm' }),
     ],
     solvable: { f: 'm*d_o/(m - 1)', d_o: 'f*(1 - 1/m)' },
+    poleReasons: { m: FOCAL_POINT_REASONS.d_i },
     ignores: ['The thickness of the lens', 'Distortion near the edge of the image'],
     keywords: [
       'lateral magnification',
@@ -150,14 +171,27 @@ export const formulas = [
     expression: 'P = 1/d_o + 1/d_i',
     variables: [
       defineVariable('P', 'Lens power', 'opticalPower'),
-      defineVariable('d_o', 'Object distance', 'displacement', { defaultUnit: 'cm' }),
+      defineVariable('d_o', 'Object distance', 'displacement', {
+        canBeInfinite: true,
+        defaultUnit: 'cm',
+      }),
       defineVariable('d_i', 'Image distance (negative if virtual)', 'displacement', {
+        canBeInfinite: true,
         defaultUnit: 'cm',
       }),
     ],
-    solvable: { d_o: 'd_i/(P*d_i - 1)', d_i: 'd_o/(P*d_o - 1)' },
+    solvable: { d_o: '1/(P - 1/d_i)', d_i: '1/(P - 1/d_o)' },
+    poleReasons: FOCAL_POINT_REASONS,
     ignores: ['The gap between eyeglasses and the eye', 'Astigmatism', 'The fluid inside the eye'],
-    keywords: ['eye', 'accommodation', 'nearsighted', 'farsighted', 'vision correction', 'diopter'],
+    keywords: [
+      'eye',
+      'accommodation',
+      'nearsighted',
+      'farsighted',
+      'vision correction',
+      'diopter',
+      'glasses',
+    ],
     example: {
       situation: 'A contact lens must give a page 30.0 cm away a virtual image at −75.0 cm.',
       unknown: 'P',
@@ -173,26 +207,31 @@ export const formulas = [
       defineVariable('f', 'Focal length', 'displacement', { defaultUnit: 'cm' }),
       defineVariable('n', 'Index of the lens', 'refractiveIndex'),
       defineVariable('n_0', 'Index of the surroundings', 'refractiveIndex'),
-      defineVariable('R_1', 'Front radius (positive if convex)', 'displacement', {
+      defineVariable('R_1', 'Front radius (positive if convex, infinite if flat)', 'displacement', {
+        canBeInfinite: true,
         defaultUnit: 'cm',
       }),
-      defineVariable('R_2', 'Back radius (negative if convex)', 'displacement', {
+      defineVariable('R_2', 'Back radius (negative if convex, infinite if flat)', 'displacement', {
+        canBeInfinite: true,
         defaultUnit: 'cm',
       }),
     ],
     solvable: {
       f: '1/((n/n_0 - 1)*(1/R_1 - 1/R_2))',
-      n: 'n_0*(1 + R_1*R_2/(f*(R_2 - R_1)))',
-      n_0: 'n/(1 + R_1*R_2/(f*(R_2 - R_1)))',
+      n: 'n_0*(1 + 1/(f*(1/R_1 - 1/R_2)))',
+      n_0: 'n/(1 + 1/(f*(1/R_1 - 1/R_2)))',
       R_1: '1/(n_0/(f*(n - n_0)) + 1/R_2)',
       R_2: '1/(1/R_1 - n_0/(f*(n - n_0)))',
     },
-    ignores: [
-      'The thickness of the lens',
-      'Rays far from the axis',
-      'Exactly flat faces, for which a very large radius will do',
+    ignores: ['The thickness of the lens', 'Rays far from the axis'],
+    keywords: [
+      'lens maker',
+      'radius of curvature',
+      'biconvex',
+      'biconcave',
+      'meniscus',
+      'plano-convex',
     ],
-    keywords: ['lens maker', 'radius of curvature', 'biconvex', 'biconcave', 'meniscus'],
     example: {
       situation: 'A biconvex lens of index 1.52 in air has radii of 18.0 cm and −24.0 cm.',
       unknown: 'f',
@@ -207,17 +246,22 @@ export const formulas = [
     variables: [
       defineVariable('n_1', 'Index on the object side', 'refractiveIndex'),
       defineVariable('n_2', 'Index beyond the surface', 'refractiveIndex'),
-      defineVariable('d_o', 'Object distance', 'displacement', { defaultUnit: 'cm' }),
+      defineVariable('d_o', 'Object distance', 'displacement', {
+        canBeInfinite: true,
+        defaultUnit: 'cm',
+      }),
       defineVariable('d_i', 'Image distance (negative if virtual)', 'displacement', {
+        canBeInfinite: true,
         defaultUnit: 'cm',
       }),
       defineVariable('R', 'Radius (positive if convex toward the object)', 'displacement', {
+        canBeInfinite: true,
         defaultUnit: 'cm',
       }),
     ],
     solvable: {
-      n_1: 'n_2*d_o*(d_i - R)/(d_i*(d_o + R))',
-      n_2: 'n_1*d_i*(d_o + R)/(d_o*(d_i - R))',
+      n_1: 'n_2*(1/R - 1/d_i)/(1/R + 1/d_o)',
+      n_2: 'n_1*(1/R + 1/d_o)/(1/R - 1/d_i)',
       d_o: 'n_1/((n_2 - n_1)/R - n_2/d_i)',
       d_i: 'n_2/((n_2 - n_1)/R - n_1/d_o)',
       R: '(n_2 - n_1)/(n_1/d_o + n_2/d_i)',

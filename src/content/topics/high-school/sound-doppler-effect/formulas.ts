@@ -102,7 +102,7 @@ export const formulas = [
       'Motion across the line to the listener',
       'A source approaching at or above the speed of sound',
     ],
-    keywords: ['siren', 'approaching', 'receding', 'pitch change'],
+    keywords: ['siren', 'approaching', 'receding', 'pitch change', 'ambulance', 'moving away'],
     example: {
       situation:
         'An ambulance with a 760 Hz siren drives toward you at 24.0 m/s, with sound at 343 m/s.',

@@ -15,7 +15,7 @@ export const formulas = [
     solvable: { F: 'W/(d*cos(theta))', d: 'W/(F*cos(theta))', theta: 'acos(W/(F*d))' },
     noRealSolutionReason: { theta: 'That is more work than this force can do over this distance.' },
     ignores: ['Changes in the force along the way', 'A path that bends'],
-    keywords: ['Fd cos θ', 'dot product', 'negative work'],
+    keywords: ['Fd cos θ', 'dot product', 'negative work', 'work done by friction'],
     example: {
       situation: 'A sled is pulled 25.0 m by a rope with a tension of 60.0 N at 35.0° to the snow.',
       unknown: 'W',

@@ -183,7 +183,7 @@ export const formulas = [
       'Stray capacitance and inductance',
       'Resistance, which slows a free oscillation slightly',
     ],
-    keywords: ['resonance', 'tuning', 'tank circuit', 'RLC', 'oscillation'],
+    keywords: ['resonance', 'tuning', 'tank circuit', 'RLC', 'oscillation', 'radio tuning'],
     example: {
       situation: 'A radio with a 240 µH coil is tuned to a station at 880 kHz.',
       unknown: 'C',

@@ -166,7 +166,7 @@ export const formulas = [
     ],
     solvable: { Q: 'T*Delta_S', T: 'Q/Delta_S' },
     ignores: ['Any change in temperature', 'Entropy made by friction or mixing'],
-    keywords: ['Q/T', 'melting', 'reservoir', 'reversible heat'],
+    keywords: ['Q/T', 'melting', 'reservoir', 'reversible heat', 'freezing'],
     example: {
       situation: 'The wax in a warmer absorbs 8.35 kJ as it melts at 331 K.',
       unknown: 'Delta_S',

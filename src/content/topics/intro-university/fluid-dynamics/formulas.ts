@@ -139,7 +139,14 @@ export const formulas = [
       'Compression of the fluid',
       'Pumps between the two points',
     ],
-    keywords: ['pressure', 'speed and height', 'streamline', 'energy in a fluid'],
+    keywords: [
+      'pressure',
+      'speed and height',
+      'streamline',
+      'energy in a fluid',
+      'Torricelli',
+      'draining tank',
+    ],
     example: {
       situation:
         'A ship’s pump sends seawater of density 1025 kg/m³ off at 350 kPa, 1.20 m/s and a height of 0.500 m. On deck it flows at 3.00 m/s at a height of 6.50 m.',

@@ -230,6 +230,7 @@ export const formulas = [
     id: 'spherical-capacitance',
     name: 'Spherical capacitor',
     expression: 'C = 4*pi*vacuumPermittivity*a*b/(b - a)',
+    stableExpression: 'C = 4*pi*vacuumPermittivity*a/(1 - a/b)',
     variables: [
       defineVariable('C', 'Capacitance', 'capacitance', {
         defaultUnit: 'pF',
@@ -237,12 +238,14 @@ export const formulas = [
       }),
       defineVariable('a', 'Inner radius', 'length', { defaultUnit: 'cm' }),
       defineVariable('b', 'Outer radius', 'length', {
+        canBeInfinite: true,
         defaultUnit: 'cm',
         limitReason: 'Any outer shell gives more capacitance than the inner sphere has alone.',
       }),
     ],
     solvable: {
-      a: 'C*b/(C + 4*pi*vacuumPermittivity*b)',
+      C: '4*pi*vacuumPermittivity/(1/a - 1/b)',
+      a: '1/(4*pi*vacuumPermittivity/C + 1/b)',
       b: 'C*a/(C - 4*pi*vacuumPermittivity*a)',
     },
     conditions: [
@@ -252,7 +255,7 @@ export const formulas = [
       },
     ],
     ignores: ['A dielectric in the gap', 'The support and lead of the inner sphere'],
-    keywords: ['concentric spheres', 'capacitance', 'shells'],
+    keywords: ['concentric spheres', 'capacitance', 'shells', 'isolated sphere'],
     example: {
       situation: 'A metal ball of radius 9.00 cm sits at the center of a shell of radius 10.0 cm.',
       unknown: 'C',

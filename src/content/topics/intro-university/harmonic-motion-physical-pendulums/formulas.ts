@@ -201,7 +201,7 @@ export const formulas = [
       },
     ],
     ignores: ['The longer period of wide swings', 'Friction at the pivot'],
-    keywords: ['compound pendulum', 'swinging rod', 'rigid body'],
+    keywords: ['compound pendulum', 'swinging rod', 'rigid body', 'meter stick'],
     example: {
       situation:
         'A 0.900 kg bat swings from a pivot 0.550 m from its center of mass, with a moment of inertia of 0.320 kg·m² about that pivot.',

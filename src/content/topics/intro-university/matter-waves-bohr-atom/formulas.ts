@@ -106,7 +106,7 @@ export const formulas = [
       defineVariable('lambda', 'Wavelength of the line', 'wavelength', { defaultUnit: 'nm' }),
       defineVariable('Z', 'Atomic number', 'quantumNumber'),
       defineVariable('n_1', 'Lower level', 'quantumNumber'),
-      defineVariable('n_2', 'Upper level', 'quantumNumber'),
+      defineVariable('n_2', 'Upper level', 'quantumNumber', { canBeInfinite: true }),
     ],
     solvable: {
       lambda: '1/(rydbergConstant*Z^2*(1/n_1^2 - 1/n_2^2))',
@@ -129,7 +129,7 @@ export const formulas = [
       'Fine structure',
       'Atoms with more than one electron',
     ],
-    keywords: ['hydrogen spectrum', 'Balmer', 'Lyman', 'Paschen', 'spectral line'],
+    keywords: ['hydrogen spectrum', 'Balmer', 'Lyman', 'Paschen', 'spectral line', 'series limit'],
     example: {
       situation:
         'An infrared telescope watches hydrogen near a young star drop from level 7 to level 4.',
@@ -146,7 +146,7 @@ export const formulas = [
       defineVariable('Delta_E', 'Photon energy', 'energyMagnitude', { defaultUnit: 'eV' }),
       defineVariable('Z', 'Atomic number', 'quantumNumber'),
       defineVariable('n_1', 'Lower level', 'quantumNumber'),
-      defineVariable('n_2', 'Upper level', 'quantumNumber'),
+      defineVariable('n_2', 'Upper level', 'quantumNumber', { canBeInfinite: true }),
     ],
     solvable: {
       Z: 'sqrt(Delta_E/(rydbergEnergy*(1/n_1^2 - 1/n_2^2)))',
@@ -164,7 +164,7 @@ export const formulas = [
       },
     ],
     ignores: ['Fine structure', 'Recoil of the atom', 'Atoms with more than one electron'],
-    keywords: ['transition', 'emission', 'absorption', 'excitation energy'],
+    keywords: ['transition', 'emission', 'absorption', 'excitation energy', 'ionization energy'],
     example: {
       situation: 'A helium ion with atomic number 2 drops from level 2 to level 1.',
       unknown: 'Delta_E',

@@ -19,7 +19,12 @@ export const formulas = [
       M: '4*pi^2*a^3/(gravitationalConstant*T^2)',
     },
     ignores: ['The mass of the orbiting body', 'The pull of other bodies'],
-    keywords: ['orbital period', 'geostationary orbit', 'mass of the central body'],
+    keywords: [
+      'orbital period',
+      'geostationary orbit',
+      'mass of the central body',
+      'mass of a planet from its moon',
+    ],
     example: {
       situation: 'A moon orbits 9380 km from the center of Mars, whose mass is 6.42 × 10²³ kg.',
       unknown: 'T',
@@ -280,9 +285,11 @@ export const formulas = [
       defineVariable('v_1', 'Initial speed', 'speed', { defaultUnit: 'km/s' }),
       defineVariable('M', 'Mass of the central body', 'astronomicalMass'),
       defineVariable('r_1', 'Initial distance from its center', 'astronomicalDistance', {
+        canBeInfinite: true,
         defaultUnit: 'km',
       }),
       defineVariable('r_2', 'Final distance from its center', 'astronomicalDistance', {
+        canBeInfinite: true,
         defaultUnit: 'km',
       }),
     ],

@@ -21,6 +21,7 @@ export const formulas = [
       'average acceleration',
       'suvat',
       'kinematics',
+      'acceleration',
     ],
     example: {
       situation: 'A scooter speeds up from 2.00 m/s to 8.00 m/s in 4.00 s.',
@@ -105,7 +106,7 @@ export const formulas = [
     ],
     solvable: { g: '2*h/t^2', t: 'sqrt(2*h/g)' },
     ignores: ['Air resistance', 'Any push at the moment of release'],
-    keywords: ['free fall', 'drop height', 'fall time', 'depth of a well'],
+    keywords: ['free fall', 'drop height', 'fall time', 'depth of a well', 'hit the ground'],
     example: {
       situation: 'An acorn falls from a branch 7.50 m above the ground.',
       unknown: 't',

@@ -40,7 +40,7 @@ export const formulas = [
     ],
     solvable: { m: 'E_p/(g*h)', g: 'E_p/(m*h)', h: 'E_p/(m*g)' },
     ignores: ['The weakening of gravity with height'],
-    keywords: ['GPE', 'mgh', 'height', 'work done lifting'],
+    keywords: ['GPE', 'mgh', 'height', 'work done lifting', 'PE'],
     example: {
       situation: 'A 55.0 kg climber goes 12.0 m up a wall.',
       unknown: 'E_p',

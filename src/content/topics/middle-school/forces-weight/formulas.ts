@@ -13,7 +13,7 @@ export const formulas = [
     ],
     solvable: { m: 'W/g', g: 'W/m' },
     ignores: ['The weakening of gravity with height', 'The small lift from the surrounding air'],
-    keywords: ['force of gravity', 'mass', 'W = mg', 'newtons'],
+    keywords: ['force of gravity', 'mass', 'W = mg', 'newtons', 'gravity'],
     example: {
       situation: 'A full backpack has a mass of 6.50 kg.',
       unknown: 'W',
@@ -32,7 +32,7 @@ export const formulas = [
     ],
     solvable: { m: 'F/a', a: 'F/m' },
     ignores: ['Any change in the mass', 'Effects that appear near the speed of light'],
-    keywords: ['F = ma', 'net force', 'resultant force', 'mass', 'acceleration'],
+    keywords: ['F = ma', 'net force', 'resultant force', 'mass', 'acceleration', 'force'],
     example: {
       situation: 'A net force of 36.0 N acts on a 24.0 kg shopping cart.',
       unknown: 'a',

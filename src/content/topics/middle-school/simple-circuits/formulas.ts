@@ -16,7 +16,7 @@ export const formulas = [
       'Resistance changing as the part heats up',
       'Parts such as diodes, whose current is not proportional to voltage',
     ],
-    keywords: ['voltage', 'current', 'resistance', 'resistor', 'potential difference'],
+    keywords: ['voltage', 'current', 'resistance', 'resistor', 'potential difference', 'pd'],
     example: {
       situation: 'A 9.00 V battery is connected across a 330 Ω resistor.',
       unknown: 'I',

@@ -13,7 +13,7 @@ export const formulas = [
     ],
     solvable: { d: 'v*t', t: 'd/v' },
     ignores: ['Speeding up and slowing down along the way', 'The direction of travel'],
-    keywords: ['speed', 'distance', 'time', 'how fast', 'constant speed'],
+    keywords: ['speed', 'distance', 'time', 'how fast', 'constant speed', 'meters per second'],
     example: {
       situation: 'A cyclist rides 13.5 km to the lake in 45.0 min.',
       unknown: 'v',
