@@ -153,7 +153,7 @@ test('solver multi-step', async ({ page, openApp, saveScreenshot }) => {
   await pressButton(page, 'Solve');
   await expect(page.getByText('Before rounding')).toBeInViewport();
   await saveScreenshot('solver-multi-step-result');
-  await page.getByText('Model assumes').scrollIntoViewIfNeeded();
+  await page.getByText('Your values also give').scrollIntoViewIfNeeded();
   await saveScreenshot('solver-multi-step-others');
   await pressButton(page, /^Net work: /);
   await expect(page.getByRole('heading', { name: 'Net work' })).toBeInViewport();

@@ -6,7 +6,7 @@ import { chooseFormula, chooseSituation, openSolver } from './solverActions';
 
 const scrollToElement = (locator: Locator) =>
   locator.first().evaluate((element) => {
-    element.style.scrollMarginTop = '48px';
+    element.style.scrollMarginTop = '72px';
     element.scrollIntoView();
   });
 
@@ -42,7 +42,7 @@ test('solver long situations', async ({ page, openApp, saveScreenshot }) => {
   await openApp({ hasAd: true });
   await openSolver(page, 'Multi-step');
   await chooseSituation(page, 'Resolving two distant points');
-  await scrollToElement(page.getByRole('textbox'));
+  await page.getByRole('textbox').last().scrollIntoViewIfNeeded();
   await saveScreenshot('solver-long-names');
 
   await chooseSituation(page, 'Glancing collision');

@@ -48,7 +48,13 @@ export function AnswerCard({ workedSolution, onUnitChange }: AnswerCardProps) {
   return (
     <GradientCard className="gap-3">
       <View className="flex-row items-center gap-3">
-        <RichText role="heading" font="medium" color="onBrand" className="flex-1">
+        <RichText
+          role="heading"
+          variant="caption"
+          font="semibold"
+          color="onBrand"
+          className="flex-1"
+        >
           {results.length > 1 ? `${unknown.name}: ${results.length} answers` : unknown.name}
         </RichText>
         <View className="-my-2">

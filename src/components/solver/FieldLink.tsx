@@ -7,7 +7,7 @@ type FieldLinkProps = { text: string; label: string; onPress: () => void };
 export function FieldLink({ text, ...props }: FieldLinkProps) {
   return (
     <Touchable
-      className="-mb-1.5 -mt-3.5 min-h-touch min-w-touch max-w-[36%] items-end justify-center pt-2"
+      className="-mb-1.5 -mt-3.5 min-h-touch min-w-touch max-w-[45%] items-end justify-center pt-2"
       {...props}
     >
       <RichText variant="caption" font="medium" color="link" className="text-right">

@@ -41,7 +41,6 @@ export function ResultCard({ model, outcome, solution, form, onCarry }: ResultCa
       <Card>
         <WorkedSteps steps={steps} />
       </Card>
-      <OtherQuantities quantities={otherQuantities} onSelect={form.solveForSymbol} />
       <ModelIgnores title={assumptionsTitle} items={assumptions} />
       <View className="flex-row flex-wrap gap-2.5">
         <Button
@@ -75,6 +74,7 @@ export function ResultCard({ model, outcome, solution, form, onCarry }: ResultCa
           />
         ))}
       </View>
+      <OtherQuantities quantities={otherQuantities} onSelect={form.solveForSymbol} />
       <Text variant="caption" color="muted" className="text-center">
         {LEARNING_AID_DISCLAIMER}
       </Text>

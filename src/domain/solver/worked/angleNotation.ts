@@ -48,11 +48,17 @@ export function listDegreeVariables({ knowns, steps, unknown }: Solution): Varia
   return candidates.find((angles) => !needsRadians(angles, steps)) ?? [];
 }
 
-/** A calculator's tan⁻¹ covers only x > 0, so atan2(y, x) with x < 0 shows the half turn it adds. */
+/** A calculator's tan⁻¹ covers only x > 0, so atan2(y, x) with x < 0 needs a half turn. */
+export function needsHalfTurn(node: ExpressionNode, scope: Scope): boolean {
+  return (
+    node.type === 'call' && node.name === 'atan2' && evaluateExpression(node.args[1], scope) < 0
+  );
+}
+
+/** Writes out the half turn where `node` needs one. */
 export function resolveQuadrant(node: ExpressionNode, scope: Scope): ExpressionNode {
-  if (node.type !== 'call' || node.name !== 'atan2') return node;
-  const [y, x] = node.args.map((argument) => evaluateExpression(argument, scope));
-  if (x >= 0) return node;
+  if (node.type !== 'call' || !needsHalfTurn(node, scope)) return node;
+  const operator = evaluateExpression(node.args[0], scope) < 0 ? '-' : '+';
   const halfTurn: ExpressionNode = { type: 'variable', name: HALF_TURN_SYMBOL };
-  return createBinary(y < 0 ? '-' : '+', convertToTextbookCall(node), halfTurn);
+  return createBinary(operator, convertToTextbookCall(node), halfTurn);
 }

@@ -78,6 +78,27 @@ it.each<[string, string, Record<string, string>, string]>([
   );
 });
 
+it.each([
+  ['pendulum-max-speed', '√((m/s²)(m)) = [m/s]'],
+  ['mixing-temperature', '(kg)(K)/kg = [K]'],
+])('checks the dimensions of %s without sums of equal terms', (id, expected) => {
+  const formula = getFormula(id);
+  const { unknown, inputs } = formula.example;
+  expect(listStepTexts(getWorkedSolution(formula, unknown, inputs)).at(-1)).toEqual([
+    'Check the dimensions',
+    expected,
+  ]);
+});
+
+it.each([
+  ['3.00', false],
+  ['-3.00', true],
+])('mentions the half turn for x = %s: %s', (x, expected) => {
+  const formula = getFormula('displacement-direction');
+  const { steps } = getWorkedSolution(formula, 'theta', { x, y: '4.00' });
+  expect(steps[0].title.plain.includes('180°')).toBe(expected);
+});
+
 it('lists each constant with two guard figures', () => {
   const solution = getWorkedSolution(getFormula('photon-energy-wavelength'), 'E', {
     lambda: '500 nm',

@@ -6,7 +6,7 @@ import { DIMENSIONLESS_UNIT_ID } from '@/domain/units/unit';
 
 import { createProse, type Prose } from '../prose';
 import type { Known, Solution, SolveStep } from '../solution';
-import { listDegreeVariables } from './angleNotation';
+import { listDegreeVariables, needsHalfTurn } from './angleNotation';
 import { buildStepLines, createLines } from './buildStepLines';
 import { printConstantValue, printKnownAsTyped, printKnownInSi } from './createValueLabels';
 import type { WorkedStep } from './workedSolution';
@@ -45,10 +45,10 @@ function buildPreparationSteps(solution: Solution): WorkedStep[] {
 }
 
 /** Returns a remark on how the root is chosen, or nothing for an ordinary one. */
-function describeMethod({ equation, rootForm }: SolveStep): Prose {
+function describeMethod({ equation, rootForm, scope }: SolveStep): Prose {
   if (!rootForm) return createProse('. It cannot be rearranged, so it is solved numerically');
-  if (rootForm.node.type === 'call' && rootForm.node.name === 'atan2') {
-    return createProse('. Add or subtract 180° if the x component is negative');
+  if (needsHalfTurn(rootForm.node, scope)) {
+    return createProse('. The denominator is negative, so add or subtract 180°');
   }
   if (!rootForm.whenZeroNode) return createProse();
   const zeroTerm = printExpression(rootForm.whenZeroNode, createSymbolLabels(equation.variables));

@@ -4,9 +4,16 @@ import {
   listNamedNodes,
   type ExpressionNode,
 } from '@/domain/expression/expressionNode';
-import { isTrigonometricCall, type Label } from '@/domain/expression/layoutRules';
+import {
+  isAtomic,
+  isTrigonometricCall,
+  type Label,
+  type Labels,
+} from '@/domain/expression/layoutRules';
+import { mapNodes } from '@/domain/expression/mapNodes';
 import { joinWithEquals, type MathText } from '@/domain/expression/mathText';
 import { createSymbolLabels, printExpression } from '@/domain/expression/printExpression';
+import { printTex } from '@/domain/expression/printTex';
 import { formatUnit, formatUnitSpeech, formatUnitTex } from '@/domain/units/formatUnit';
 import { DIMENSIONLESS_UNIT_ID } from '@/domain/units/unit';
 import type { Variable } from '@/domain/units/variable';
@@ -35,12 +42,25 @@ function removePureNumbers(node: ExpressionNode, variables: Variable[]): Express
 
   const reduceChild = (child: ExpressionNode) => removePureNumbers(child, variables);
   if (node.type === 'negation') return reduceChild(node.operand);
-  if (node.type === 'call') return { ...node, args: node.args.map(reduceChild) };
+  if (node.type === 'call') {
+    const args = node.args.map(reduceChild);
+    return args.every((argument) => argument === ONE) ? ONE : { ...node, args };
+  }
   if (node.type !== 'binary') return node;
   const [left, right] = [reduceChild(node.left), reduceChild(node.right)];
-  if (node.operator !== '^') return createBinary(node.operator, left, right);
   if (left === ONE && right === ONE) return ONE;
+  if (node.operator !== '^') return createBinary(node.operator, left, right);
   return left === ONE ? { ...node, right } : { ...node, left };
+}
+
+/** Turns (m − m) into m, since it reads as zero. A sum that would shrink to one unit is kept. */
+function mergeEqualTerms(root: ExpressionNode, labels: Labels): ExpressionNode {
+  const merged = mapNodes(root, (node) =>
+    hasOperator(node, '+', '-') && printTex(node.left, labels) === printTex(node.right, labels)
+      ? node.left
+      : node,
+  );
+  return isAtomic(merged) ? root : merged;
 }
 
 /** Prints `node` with the SI unit of each variable and constant in its place. */
@@ -50,7 +70,7 @@ function printUnits(node: ExpressionNode, variables: Variable[]): MathText {
     const unitId = getLeafUnitId(leaf, variables);
     if (unitId !== DIMENSIONLESS_UNIT_ID) labels[leaf.name] = printUnit(unitId);
   }
-  return printExpression(removePureNumbers(node, variables), labels);
+  return printExpression(mergeEqualTerms(removePureNumbers(node, variables), labels), labels);
 }
 
 /** Gives "m/s + (m/s²)(s) = [m/s]". A numeric root shows the units of both sides instead. */

@@ -1,15 +1,8 @@
 import { evaluateExpression, type Scope } from '@/domain/expression/evaluateExpression';
-import {
-  hasOperator,
-  listChildren,
-  listSymbols,
-  type ExpressionNode,
-} from '@/domain/expression/expressionNode';
-import { isAtomic, type Label, type Labels } from '@/domain/expression/layoutRules';
-import { mapNodes } from '@/domain/expression/mapNodes';
+import { listSymbols, type ExpressionNode } from '@/domain/expression/expressionNode';
+import { type Label, type Labels } from '@/domain/expression/layoutRules';
 import { joinWithEquals, type MathText } from '@/domain/expression/mathText';
 import { createSymbolLabels, printExpression } from '@/domain/expression/printExpression';
-import { printTex } from '@/domain/expression/printTex';
 import { substituteSymbols } from '@/domain/expression/substituteSymbols';
 import { roundToSigFigs } from '@/domain/units/significantFigures';
 
@@ -17,6 +10,7 @@ import type { SolveStep } from '../solution';
 import { estimateBrokenWidth, estimateWidth } from './estimateWidth';
 import { inferUnitId } from './inferUnitId';
 import { GUARD_FIGURE_COUNT, printIntermediate } from './printQuantity';
+import { listSubexpressions, replaceSubexpression } from './subexpressions';
 
 /** In the unit of estimateWidth. It fits the result card of a 360-point phone with large text. */
 const MAX_WIDTH = 33;
@@ -42,16 +36,6 @@ type Split = {
 const getExcessWidth = (node: ExpressionNode, labels: Labels) =>
   Math.max(0, estimateBrokenWidth(node, labels) - MAX_WIDTH);
 
-/** Omits the partial sums of a sum and the partial products of a product. */
-function listSubexpressions(node: ExpressionNode): ExpressionNode[] {
-  return listChildren(node).flatMap((child) => {
-    const isPartial =
-      (hasOperator(node, '*') && hasOperator(child, '*')) ||
-      (hasOperator(node, '+', '-') && hasOperator(child, '+', '-') && child === node.left);
-    return [...(isAtomic(child) || isPartial ? [] : [child]), ...listSubexpressions(child)];
-  });
-}
-
 /** Returns null if `subexpression` has no printable value, or if rounding it changes the result. */
 function createSplit(
   subexpression: ExpressionNode,
@@ -65,11 +49,10 @@ function createSplit(
   const siValue = evaluateExpression(definition, scope);
   if (!unitId || !Number.isFinite(siValue)) return null;
 
-  const tex = printTex(subexpression);
   const name = `subexpression${Object.keys(definitions).length}`;
   const value = printIntermediate(siValue, unitId, sigFigs);
   const remainder: Substitution = {
-    node: mapNodes(node, (child) => (printTex(child) === tex ? { type: 'variable', name } : child)),
+    node: replaceSubexpression(node, subexpression, name),
     labels: { ...labels, [name]: value },
     scope: { ...scope, [name]: roundToSigFigs(siValue, sigFigs + GUARD_FIGURE_COUNT) },
     definitions: { ...definitions, [name]: definition },
@@ -84,14 +67,18 @@ function createSplit(
 function findSplit(substitution: Substitution, step: SolveStep, sigFigs: number) {
   const { node, labels } = substitution;
   if (getExcessWidth(node, labels) === 0) return undefined;
-  const getWidth = ({ subexpression }: Split) => estimateWidth(subexpression, labels);
-  const getCost = ({ subexpression, remainder }: Split) =>
-    getExcessWidth(subexpression, labels) + getExcessWidth(remainder.node, remainder.labels);
-  return listSubexpressions(node)
-    .flatMap((subexpression) => createSplit(subexpression, substitution, step, sigFigs) ?? [])
-    .filter((split) => getWidth(split) > split.value.plain.length)
-    .sort((first, second) => getCost(first) - getCost(second) || getWidth(second) - getWidth(first))
-    .at(0);
+  const candidates = listSubexpressions(node).flatMap((subexpression) => {
+    const split = createSplit(subexpression, substitution, step, sigFigs);
+    const width = estimateWidth(subexpression, labels);
+    if (!split || width <= split.value.plain.length) return [];
+    const { remainder } = split;
+    const excessWidth =
+      getExcessWidth(subexpression, labels) + getExcessWidth(remainder.node, remainder.labels);
+    return { split, width, excessWidth };
+  });
+  return candidates
+    .sort((first, second) => first.excessWidth - second.excessWidth || second.width - first.width)
+    .at(0)?.split;
 }
 
 /**
