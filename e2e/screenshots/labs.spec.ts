@@ -50,7 +50,11 @@ function createPreset({ labType, name, params }: Setup): LabPreset {
   return { id: name, labType, name, params, createdAt: '2027-01-01T12:00:00.000Z' };
 }
 
-const scrollToTop = (locator: Locator) => locator.evaluate((element) => element.scrollIntoView());
+const scrollToTop = (locator: Locator) =>
+  locator.evaluate((element) => {
+    element.style.scrollMarginTop = '12px';
+    element.scrollIntoView();
+  });
 
 async function stepForward(page: Page, pressCount: number) {
   if (pressCount > 0)
@@ -188,6 +192,6 @@ test('dragging a slider and completing a challenge', async ({ page, openApp, sav
     await page.getByRole('button', { name: 'Pause' }).waitFor();
     await waitForLanding();
   }
-  await scrollToTop(page.getByText('1 of 3 done'));
+  await scrollToTop(page.getByText(/^The ball has a mass/));
   await saveScreenshot('labs-challenge');
 });

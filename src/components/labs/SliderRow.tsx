@@ -27,7 +27,7 @@ export function SliderRow({ session, slider, onEdit }: SliderRowProps) {
         <Touchable
           label={`Type ${slider.label.toLowerCase()}`}
           onPress={onEdit}
-          className="min-h-touch min-w-touch justify-end pl-3"
+          className="min-h-touch min-w-touch items-end justify-end pl-3"
         >
           <View className="flex-row items-center gap-1.5">
             <Text color="link" font="medium">

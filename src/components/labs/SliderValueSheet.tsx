@@ -31,6 +31,10 @@ export function SliderValueSheet({ slider, value, onSubmit, onClose }: SliderVal
   };
 
   const submitInput = () => {
+    if (input.text.trim() === '') {
+      onClose();
+      return;
+    }
     const result = parseSliderInput(input, slider);
     if (!result.ok) {
       setError(result.error);

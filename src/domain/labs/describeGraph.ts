@@ -9,5 +9,5 @@ export function describeGraph(
 ): string {
   if (duration === 0) return 'No motion to plot';
   if (min === max) return `Stays at ${formatValue(min, unit)}`;
-  return `Between ${formatValue(min, unit)} and ${formatValue(max, unit)} over ${formatValue(duration, 's')}`;
+  return `${formatValue(min, '')} to ${formatValue(max, unit)} over ${formatValue(duration, 's')}`;
 }

@@ -31,9 +31,11 @@ export function getLiveReadouts(
 
 export function formatReadout({ label, values, unit, peak }: LabReadout) {
   if (values.length === 0) return { label, value: '—', spokenValue: 'none' };
+  const text = values.map((value) => formatLabNumber(value, peak)).join(', ');
   return {
     label,
-    value: appendUnit(values.map((value) => formatLabNumber(value, peak)).join(', '), unit),
+    // Without parentheses, the point "4, 104 m" reads as 4,104 m.
+    value: appendUnit(values.length > 1 ? `(${text})` : text, unit),
     spokenValue: values.map((value) => speakLabQuantity(value, unit, peak)).join(', '),
   };
 }

@@ -35,8 +35,9 @@ export function drawGraph(
   // Rounding the limits outward adds up to one interval, and each needs the height of a label.
   const intervalCount = Math.min(Math.floor((bottom - top) / lineHeight) - 1, MAX_INTERVAL_COUNT);
   const interval = roundUpTickInterval(valueSpan / intervalCount);
-  const min = Math.floor(graph.min / interval) * interval;
-  const max = Math.ceil((graph.min + valueSpan) / interval) * interval;
+  const limitStep = interval / 2;
+  const min = Math.floor(graph.min / limitStep) * limitStep;
+  const max = Math.ceil((graph.min + valueSpan) / limitStep) * limitStep;
   const getY = (value: number) => bottom - ((value - min) / (max - min)) * (bottom - top);
   const yTicks = createTicks({ min, max, interval, unit: '' }, getY);
 

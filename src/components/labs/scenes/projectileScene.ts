@@ -15,7 +15,7 @@ import {
   roundUpExtent,
   roundUpTickInterval,
 } from '../canvas/axes';
-import { addFloatingLabel, createText, getLineHeight } from '../canvas/labels';
+import { addFixedLabel, addFloatingLabel, createText, getLineHeight } from '../canvas/labels';
 import {
   addCircle,
   addPolyline,
@@ -27,8 +27,8 @@ import {
   type ShapeStyle,
 } from '../canvas/scene';
 import { addGround } from './addGround';
-import type { LabScene } from './labScene';
-import { addVectorArrows } from './vectorArrows';
+import type { LabScene, SceneFrame } from './labScene';
+import { addVectorArrows, type VectorLayout } from './vectorArrows';
 import { addLegendRows } from './vectorLegend';
 
 const COMPARISON_RUN_COUNT = 3;
@@ -127,11 +127,37 @@ function addMark(scene: Scene, point: Point, distance: number, labelAngle: numbe
 
 function addFlightMarks(scene: Scene, projection: Projection, params: ProjectileParams): void {
   'worklet';
-  const { launchVelocityX, apexTime, maxHeight, range } = calculateFlight(params);
+  const { launchVelocityX, apexTime, maxHeight, range, flightTime } = calculateFlight(params);
+  if (flightTime === 0) {
+    const anchor = offsetPoint(projection.origin, 0, 2 * BARREL_LENGTH, getLineHeight(scene));
+    addFixedLabel(scene, createText('The ball stays on the ground', 'link'), anchor, 0);
+    return;
+  }
   const apex = projectPoint(projection, launchVelocityX * apexTime, maxHeight);
   const isApexNearAxis = apex.x - projection.origin.x < 2 * getLineHeight(scene);
   if (range > 0) addMark(scene, projectPoint(projection, range, 0), range, Math.PI / 4);
   if (apexTime > 0) addMark(scene, apex, maxHeight, isApexNearAxis ? Math.PI / 4 : Math.PI / 2);
+}
+
+function createVectorLayout(
+  { params, peakMagnitudes, visibility }: SceneFrame<ProjectileParams>,
+  origin: Point,
+  maxLength: number,
+): VectorLayout {
+  'worklet';
+  // The margins need to fit only the velocity's components, so a diagonal arrow can be longer.
+  const { launchVelocityX, landingVelocityY } = calculateFlight(params);
+  const peakComponent = Math.max(launchVelocityX, -landingVelocityY);
+  const velocity = peakComponent > 0 ? peakMagnitudes.velocity / peakComponent : 1;
+  // The acceleration is collinear with the weight, so it moves aside when both are shown.
+  const acceleration = offsetPoint(origin, 0, visibility.force ? -2 * BALL_RADIUS : 0);
+  return {
+    origin,
+    axisAngle: 0,
+    maxLength,
+    lengthFactors: { velocity },
+    originOverrides: { acceleration },
+  };
 }
 
 export const projectileScene: LabScene<ProjectileParams> = {
@@ -142,7 +168,7 @@ export const projectileScene: LabScene<ProjectileParams> = {
     const comparisonRuns = frame.previousRuns
       .filter((run) => !areParamsEqual(run, params))
       .slice(-COMPARISON_RUN_COUNT);
-    const maxLength = scene.height * 0.18;
+    const maxLength = scene.height * 0.21;
     const legendBottom = addLegendRows(scene, frame);
     const lineHeight = getLineHeight(scene);
     const top = Math.max(legendBottom + lineHeight + 10, maxLength);
@@ -153,7 +179,7 @@ export const projectileScene: LabScene<ProjectileParams> = {
       {
         min: 0,
         max: (scene.width - origin.x - 2 * lineHeight) / pointsPerMeter,
-        interval: roundUpTickInterval((lineHeight * 3.8) / pointsPerMeter),
+        interval: roundUpTickInterval((lineHeight * 3.5) / pointsPerMeter),
         unit: 'm',
       },
       (x) => origin.x + x * pointsPerMeter,
@@ -195,7 +221,7 @@ export const projectileScene: LabScene<ProjectileParams> = {
 
     const ball = projectPoint(projection, measurement.values.x, measurement.values.y);
     reserveSquare(scene, ball, BALL_RADIUS);
-    addVectorArrows(scene, frame, { origin: ball, axisAngle: 0, maxLength });
+    addVectorArrows(scene, frame, createVectorLayout(frame, ball, maxLength));
     addCircle(scene, ball, BALL_RADIUS, { color: 'foreground' });
     addTickLabels(scene, xTicks, yTicks, origin);
   },

@@ -4,6 +4,7 @@ import { Skia, type SkPicture } from '@shopify/react-native-skia';
 import { listCornerParams, runSimulation } from '@test/helpers/runSimulation';
 import { loadWorklet, runWorklet } from '@test/helpers/runWorklet';
 
+import type { LabType } from '@/domain/catalog/labTypes';
 import { doBoxesOverlap } from '@/domain/geometry/box';
 import { MIN_CANVAS_HEIGHT } from '@/domain/labs/calculateLabLayout';
 import type { LabParams } from '@/domain/labs/labModel';
@@ -191,24 +192,31 @@ describe.each(Object.values(LAB_REGISTRY))('$title', (lab) => {
 });
 
 describe('scene content', () => {
-  function drawDefaultSetup(
-    labType: keyof typeof LAB_REGISTRY,
-    previousRuns: LabParams[] = [],
+  type SetupOptions = { paramsPatch?: LabParams; previousRuns?: LabParams[]; runFraction?: number };
+
+  function drawSetup(
+    labType: LabType,
+    { paramsPatch, previousRuns = [], runFraction = 0.25 }: SetupOptions = {},
   ): Scene {
     const { model, defaultParams } = LAB_REGISTRY[labType];
     const scene = createScene(viewport);
-    const labScene = SCENE_REGISTRY[labType];
-    loadWorklet(drawSimulation, [scene])(scene, runSimulation(model, defaultParams, 0.25), {
+    drawSimulation(scene, runSimulation(model, { ...defaultParams, ...paramsPatch }, runFraction), {
       model,
-      labScene,
+      labScene: SCENE_REGISTRY[labType],
       previousRuns,
       visibility: ALL_VECTORS,
     });
     return scene;
   }
 
+  it('says that a ball without speed or height stays on the ground', () => {
+    expect(listLabelTexts(drawSetup('projectile', { paramsPatch: { speed: 0 } }))).toContain(
+      'The ball stays on the ground',
+    );
+  });
+
   it('marks the apex and the landing point of the projectile', () => {
-    expect(listLabelTexts(drawDefaultSetup('projectile'))).toEqual(
+    expect(listLabelTexts(drawSetup('projectile'))).toEqual(
       expect.arrayContaining(['23.9 m', '55.2 m']),
     );
   });
@@ -219,25 +227,18 @@ describe('scene content', () => {
       ...defaultParams,
       angleDegrees,
     }));
-    const { shapes } = drawDefaultSetup('projectile', previousRuns);
+    const { shapes } = drawSetup('projectile', { previousRuns });
     expect(shapes.filter(({ kind }) => kind === 'parabola')).toHaveLength(5);
   });
 
   it('decomposes only the forces on the pendulum when every vector is shown', () => {
-    const { model, defaultParams } = LAB_REGISTRY.pendulum;
-    const scene = createScene(viewport);
-    drawSimulation(scene, runSimulation(model, defaultParams, 0.38), {
-      model,
-      labScene: SCENE_REGISTRY.pendulum,
-      previousRuns: [],
-      visibility: ALL_VECTORS,
-    });
+    const scene = drawSetup('pendulum', { runFraction: 0.38 });
     const arrowLabels = listLabelTexts(scene).filter((text) => /^[vaWF][xy]?$/.test(text));
     expect(arrowLabels.sort()).toEqual(['F', 'W', 'Wx', 'Wy', 'a', 'v']);
   });
 
   it('labels the free-body diagram and the slip angle', () => {
-    expect(listLabelTexts(drawDefaultSetup('incline'))).toEqual(
+    expect(listLabelTexts(drawSetup('incline'))).toEqual(
       expect.arrayContaining(['W', 'Wx', 'Wy', 'N', 'f', 'W  19.6 N', 'Slides above 21.8°']),
     );
   });

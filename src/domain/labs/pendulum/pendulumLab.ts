@@ -117,7 +117,7 @@ export const pendulumLab: LabDefinition<PendulumParams, PendulumState> = {
         series: [
           {
             key: 'centripetalAcceleration',
-            label: 'Toward the pivot',
+            label: 'Inward',
             color: 'muted',
             isDashed: true,
           },

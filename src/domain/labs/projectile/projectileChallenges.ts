@@ -11,7 +11,7 @@ export const projectileChallenges: LabChallenge<ProjectileParams>[] = [
     id: 'two-angles',
     prompt: 'Land within 1\u00a0m of 50\u00a0m twice, changing only the angle, by 10° or more.',
     explanation:
-      'A low, fast arc and a high, slow one can reach the same spot. From the ground, the two angles add up to 90°.',
+      'A low, brief flight and a high, long one can reach the same spot. From the ground, the two angles add up to 90°.',
     isCompletedBy: (run, previousRuns) =>
       isOnTarget(run) &&
       previousRuns.some(

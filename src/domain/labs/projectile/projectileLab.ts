@@ -10,6 +10,9 @@ import {
   type ProjectileState,
 } from './projectileModel';
 
+/** Limits each coordinate to two decimals, so that the position does not outgrow its cell. */
+const MIN_POSITION_PEAK = 10;
+
 export const projectileLab: LabDefinition<ProjectileParams, ProjectileState> = {
   type: 'projectile',
   title: 'Projectile',
@@ -69,7 +72,7 @@ export const projectileLab: LabDefinition<ProjectileParams, ProjectileState> = {
       label: 'Position',
       values: [values.x, values.y],
       unit: 'm',
-      peak: Math.max(range, maxHeight),
+      peak: Math.max(range, maxHeight, MIN_POSITION_PEAK),
     };
   },
 
