@@ -58,6 +58,7 @@ export const formulas = [
       'Any flow of the liquid',
     ],
     keywords: [
+      'under water',
       'hydrostatic',
       'water pressure',
       'gauge pressure',

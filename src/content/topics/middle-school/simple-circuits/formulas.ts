@@ -130,7 +130,7 @@ export const formulas = [
     ],
     solvable: { V_1: 'V - V_2', V_2: 'V - V_1' },
     ignores: ['Voltage lost in the wires and inside the battery'],
-    keywords: ['series circuit', 'shared voltage', 'loop rule', 'Kirchhoff'],
+    keywords: ['series circuit', 'shared voltage', 'loop rule', "Kirchhoff's laws"],
     example: {
       situation: 'An LED takes 2.1 V of a 6.0 V supply, and a resistor in series takes the rest.',
       unknown: 'V_2',
@@ -149,7 +149,7 @@ export const formulas = [
     ],
     solvable: { I_1: 'I - I_2', I_2: 'I - I_1' },
     ignores: ['Current leaking away by any other path'],
-    keywords: ['parallel circuit', 'branch current', 'junction rule', 'Kirchhoff'],
+    keywords: ['parallel circuit', 'branch current', 'junction rule', "Kirchhoff's laws"],
     example: {
       situation:
         'A battery supplies 0.75 A to a motor and a bulb in parallel, and the motor takes 0.45 A.',
