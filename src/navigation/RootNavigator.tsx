@@ -1,45 +1,9 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-
 import { useAppStore } from '@/contexts/StoreContext';
-import { useTheme } from '@/contexts/ThemeContext';
 import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
 
-import { LabsStack } from './LabsStack';
-import { LearnStack } from './LearnStack';
-import { MeStack } from './MeStack';
-import { PracticeStack } from './PracticeStack';
-import type { TabRoutes } from './routes';
-import { SolverStack } from './SolverStack';
-import { TabBar } from './TabBar';
-
-const Tab = createBottomTabNavigator<TabRoutes>();
+import { TabNavigator } from './TabNavigator';
 
 export function RootNavigator() {
   const isOnboarded = useAppStore((state) => state.settings.onboarded);
-  const { colors, scheme } = useTheme();
-  if (!isOnboarded) return <OnboardingScreen />;
-
-  const navigationTheme = {
-    ...DefaultTheme,
-    dark: scheme === 'dark',
-    colors: { ...DefaultTheme.colors, background: colors.canvas, card: colors.canvas },
-  };
-
-  // With inline requires, getComponent defers a screen's modules until it is first opened.
-  return (
-    <NavigationContainer theme={navigationTheme}>
-      <Tab.Navigator
-        backBehavior="history"
-        screenOptions={{ headerShown: false }}
-        tabBar={(props) => <TabBar {...props} />}
-      >
-        <Tab.Screen name="LearnTab" getComponent={() => LearnStack} />
-        <Tab.Screen name="SolverTab" getComponent={() => SolverStack} />
-        <Tab.Screen name="LabsTab" getComponent={() => LabsStack} />
-        <Tab.Screen name="PracticeTab" getComponent={() => PracticeStack} />
-        <Tab.Screen name="MeTab" getComponent={() => MeStack} />
-      </Tab.Navigator>
-    </NavigationContainer>
-  );
+  return isOnboarded ? <TabNavigator /> : <OnboardingScreen />;
 }

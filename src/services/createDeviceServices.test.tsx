@@ -26,7 +26,12 @@ jest.mock('expo-notifications', () => ({
   requestPermissionsAsync: jest.fn(async () => ({ status: 'granted' })),
   scheduleNotificationAsync: jest.fn(),
   cancelScheduledNotificationAsync: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(),
+  getLastNotificationResponse: jest.fn(() => null),
+  clearLastNotificationResponse: jest.fn(),
 }));
+
+const PRESS_RESPONSE = { actionIdentifier: 'default' } as Notifications.NotificationResponse;
 
 const { storage, reminders, fileSharer, filePicker, clipboard } = createDeviceServices();
 const notifications = jest.mocked(Notifications);
@@ -73,6 +78,22 @@ describe('reminders', () => {
     );
     expect(identifiers).toEqual(['daily-reminder', 'daily-reminder']);
     expect(notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith('daily-reminder');
+  });
+
+  it('reports a press while the app runs', () => {
+    const listener = jest.fn();
+    reminders.subscribeToPress(listener);
+    const [[emitResponse]] = notifications.addNotificationResponseReceivedListener.mock.calls;
+    emitResponse(PRESS_RESPONSE);
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
+  it('reports and clears the press that launched the app', () => {
+    const listener = jest.fn();
+    notifications.getLastNotificationResponse.mockReturnValueOnce(PRESS_RESPONSE);
+    reminders.subscribeToPress(listener);
+    expect(listener).toHaveBeenCalledTimes(1);
+    expect(notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
   });
 
   it('opens the system settings', async () => {

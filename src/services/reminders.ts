@@ -10,5 +10,10 @@ export type Reminders = {
   /** Schedules the daily notification, replacing any earlier one. */
   scheduleDaily(time: TimeOfDay): Promise<void>;
   cancelDaily(): Promise<void>;
+  /**
+   * Calls `listener` when the notification is pressed, and at once if a press launched the app.
+   * Returns the unsubscribe function.
+   */
+  subscribeToPress(listener: () => void): () => void;
   openSystemSettings(): Promise<void>;
 };

@@ -6,10 +6,12 @@ type RecordingReminders = Reminders & {
   promptResponse: ReminderPermission;
   scheduledTime: TimeOfDay | null;
   /** Names of the methods with a side effect, in call order. */
-  calls: Exclude<keyof Reminders, 'getPermission'>[];
+  calls: Exclude<keyof Reminders, 'getPermission' | 'subscribeToPress'>[];
+  pressNotification(): void;
 };
 
 export function createRecordingReminders(): RecordingReminders {
+  const pressListeners = new Set<() => void>();
   const reminders: RecordingReminders = {
     permission: 'undetermined',
     promptResponse: 'granted',
@@ -29,6 +31,11 @@ export function createRecordingReminders(): RecordingReminders {
       reminders.calls.push('cancelDaily');
       reminders.scheduledTime = null;
     },
+    subscribeToPress(listener) {
+      pressListeners.add(listener);
+      return () => pressListeners.delete(listener);
+    },
+    pressNotification: () => pressListeners.forEach((listener) => listener()),
     async openSystemSettings() {
       reminders.calls.push('openSystemSettings');
     },

@@ -15,6 +15,17 @@ async function createAndroidChannel(): Promise<void> {
   });
 }
 
+function subscribeToPress(listener: () => void): () => void {
+  function handleResponse() {
+    // Otherwise a later subscriber would receive the same response again.
+    Notifications.clearLastNotificationResponse();
+    listener();
+  }
+  const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+  if (Notifications.getLastNotificationResponse()) handleResponse();
+  return () => subscription.remove();
+}
+
 export function createDeviceReminders(): Reminders {
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
@@ -52,6 +63,7 @@ export function createDeviceReminders(): Reminders {
       });
     },
     cancelDaily: () => Notifications.cancelScheduledNotificationAsync(NOTIFICATION_ID),
+    subscribeToPress,
     openSystemSettings: () => Linking.openSettings(),
   };
 }
