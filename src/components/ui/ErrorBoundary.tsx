@@ -17,8 +17,8 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError
         <EmptyState
           icon="construct"
           title="Something went wrong"
-          message="Your saved progress is safe. Try again to go back to the start."
-          action={{ label: 'Try again', onPress: () => this.setState({ hasError: false }) }}
+          message="Your saved progress is safe."
+          action={{ label: 'Back to the start', onPress: () => this.setState({ hasError: false }) }}
         />
       </View>
     );

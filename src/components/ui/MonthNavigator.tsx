@@ -3,7 +3,7 @@ import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths'
 import { format } from 'date-fns/format';
 import { View } from 'react-native';
 
-import { useTheme } from '@/contexts/ThemeContext';
+import { useTotalTextScale } from '@/hooks/useTotalTextScale';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -18,7 +18,7 @@ type MonthNavigatorProps = {
 
 export function MonthNavigator({ month, minMonth, maxMonth, onChange }: MonthNavigatorProps) {
   // A long month name in large text would wrap and move the buttons.
-  const monthFormat = useTheme().textScale > 1 ? 'MMM yyyy' : 'MMMM yyyy';
+  const monthFormat = useTotalTextScale() > 1 ? 'MMM yyyy' : 'MMMM yyyy';
   return (
     <View className="flex-row items-center gap-2">
       <Text role="heading" aria-live="polite" variant="heading" className="flex-1">
