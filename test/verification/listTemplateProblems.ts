@@ -1,5 +1,7 @@
 import { findFormula } from '@/content/formulaCatalog';
+import { evaluateExpression } from '@/domain/expression/evaluateExpression';
 import { buildQuestionSolution } from '@/domain/practice/solution/buildQuestionSolution';
+import { getAcceptedRange, isInRange } from '@/domain/practice/grading/acceptedRange';
 import { gradeNumericAnswer } from '@/domain/practice/grading/gradeAnswer';
 import type { NumericQuestion } from '@/domain/practice/question';
 import { createSeededRandom } from '@/domain/practice/random/seededRandom';
@@ -12,6 +14,7 @@ import {
 import type { ChoiceTemplate, NumericTemplate } from '@/domain/practice/templates/questionTemplate';
 import { sampleQuestion } from '@/domain/practice/templates/sampleQuestion';
 import { splitInlineTex } from '@/domain/text/splitInlineTex';
+import { convertFromSi } from '@/domain/units/convertUnit';
 import { formatNumber } from '@/domain/units/formatNumber';
 
 export const SEED_COUNT = 200;
@@ -19,13 +22,16 @@ export const SEED_COUNT = 200;
 const TYPED_QUESTION_COUNT = 5;
 const ACCEPTANCE_SAMPLE_COUNT = 100;
 const MIN_DISTINCT_ANSWER_COUNT = 3;
+const WORKING_SIG_FIGS = 3;
+/** In m/s². */
+const ROUNDED_GRAVITY = 9.8;
 const MIN_CHOICE_COUNT = 3;
 const MAX_CHOICE_COUNT = 5;
 const SOURCE_NOTATION_PATTERN = /sqrt\(|[*_^\\{}]|\de[+-]?\d/;
 
 // Each read of a global is slow in Jest's sandbox.
 const { abs, max } = Math;
-const { isFinite } = Number;
+const { isFinite, parseFloat } = Number;
 
 /** The text around inline TeX must hold no placeholder and no source notation. */
 export function listNotationProblems(prose: string): string[] {
@@ -57,6 +63,31 @@ function listValueProblems(question: NumericQuestion): string[] {
   return hintRules
     .filter(({ wrongValue }) => !(abs(wrongValue - answer) > tolerance))
     .map((rule) => `${rule.misconceptionId} matches the answer of "${prompt}"`);
+}
+
+/** Repeats the steps with ROUNDED_GRAVITY, rounding each SI result to WORKING_SIG_FIGS. */
+function solveWithRounding({ steps, defaultKnowns, unitId, variable }: NumericQuestion): number {
+  const roundedValues = defaultKnowns
+    .filter((known) => known.variable.symbol === 'g')
+    .map((known) => ({ operand: known.variable, siValue: ROUNDED_GRAVITY }));
+  for (const step of steps) {
+    const scope = { ...step.scope };
+    for (const { operand, siValue } of roundedValues) {
+      if (step.equation.variables.includes(operand)) scope[operand.symbol] = siValue;
+    }
+    const result = step.rootForm ? evaluateExpression(step.rootForm.node, scope) : step.siValue;
+    const siValue = parseFloat(result.toPrecision(WORKING_SIG_FIGS));
+    roundedValues.push({ operand: step.variable, siValue });
+  }
+  return convertFromSi(roundedValues[roundedValues.length - 1].siValue, unitId, variable.kind);
+}
+
+function listRoundingProblems(question: NumericQuestion): string[] {
+  const { answer, prompt } = question;
+  const response = solveWithRounding(question);
+  return isInRange(response, getAcceptedRange(answer, question))
+    ? []
+    : [`Rounded steps give ${response}, outside the tolerance of ${answer}, for "${prompt}"`];
 }
 
 /** The answer and each wrong value, rounded to the figures of the givens, must grade as such. */
@@ -97,14 +128,19 @@ export function listNumericProblems(template: NumericTemplate): string[] {
   const questions = Array.from({ length: SEED_COUNT }, (_, index) =>
     generateQuestion(template, `seed-${index}`, findFormula),
   ).filter((question) => question.type === 'numeric');
-  const answerCount = new Set(questions.map((question) => question.answer.toPrecision(6))).size;
+  const distinctQuestions = [
+    ...new Map(questions.map((question) => [question.prompt, question])).values(),
+  ];
+  const answerCount = new Set(distinctQuestions.map((question) => question.answer.toPrecision(6)))
+    .size;
   return [
     ...(questions[0].hintRules.length === 0 ? ['It has no hint rule'] : []),
     ...(answerCount < MIN_DISTINCT_ANSWER_COUNT ? [`It has only ${answerCount} answer(s)`] : []),
     ...listPlaceholderProblems(template),
     ...listNotationProblems(questions[0].prompt),
     ...listSolutionProblems(questions[0]),
-    ...questions.flatMap(listValueProblems).slice(0, 1),
+    ...distinctQuestions.flatMap(listValueProblems).slice(0, 1),
+    ...distinctQuestions.flatMap(listRoundingProblems).slice(0, 1),
     ...questions.slice(0, TYPED_QUESTION_COUNT).flatMap(listGradingProblems).slice(0, 1),
   ];
 }

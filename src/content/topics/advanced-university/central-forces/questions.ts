@@ -121,6 +121,7 @@ export const questions: QuestionSet = {
         },
       ],
       answerUnit: 'Msun',
+      tolerancePct: 6,
       hintRules: { 'fixed-partner': 'm_1 + m_2' },
     },
     {
@@ -153,6 +154,7 @@ export const questions: QuestionSet = {
         },
       ],
       answerUnit: 'km/s',
+      tolerancePct: 4,
       hintRules: {
         'ignored-barrier': 'sqrt(2*(E + k/r)/mu)',
         'barrier-sign': 'sqrt(2*(E + k/r + L^2/(2*mu*r^2))/mu)',

@@ -75,6 +75,10 @@ export const questions: QuestionSet = {
       title: 'Mixing up magnetization and total field',
       hint: 'The total field contains $1 + \\chi_m$, not $\\chi_m$ alone. How large is each part?',
     },
+    'polarization-is-continuous': {
+      title: 'Taking polarization to be continuous',
+      hint: 'Polarization is each material’s own response. Do two different dielectrics cancel the same share of the applied field?',
+    },
   },
   templates: [
     {
@@ -290,7 +294,7 @@ export const questions: QuestionSet = {
       answer: 'The displacement $D$',
       wrongChoices: {
         'field-is-continuous': 'The electric field $E$',
-        'applied-for-internal': 'The polarization $P$',
+        'polarization-is-continuous': 'The polarization $P$',
       },
       explanation:
         'A Gaussian box across the boundary holds no free charge, so $D$ is the same on both sides. It does hold bound charge, so both $E$ and $P$ jump.',

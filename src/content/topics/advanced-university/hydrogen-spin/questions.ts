@@ -65,7 +65,7 @@ export const questions: QuestionSet = {
     },
     'measurement-flips': {
       title: 'Thinking a measurement reverses the spin',
-      hint: 'A spin along $x$ favors neither direction along $z$. Write it as a sum of up and down.',
+      hint: 'A measurement does not simply reverse a spin. Write the state that leaves the second magnet in the $z$ basis.',
     },
   },
   templates: [

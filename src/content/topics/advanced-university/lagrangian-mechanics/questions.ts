@@ -116,7 +116,7 @@ export const questions: QuestionSet = {
       prompt:
         'An impact tester has a compact hammer on a light {ell} arm. It is released {theta} from the downward vertical. Taking that side as positive, what is its angular acceleration at release?',
       diagramId: 'lagrangian-mechanics/coordinate',
-      parameters: { ell: '0.60 to 0.95 step 0.05 m', theta: '55 to 80 step 5 deg' },
+      parameters: { ell: '0.60 to 0.95 step 0.05 m', theta: '50 to 70 step 5 deg' },
       steps: [
         {
           text: 'The Euler–Lagrange equation for $\\theta$ holds at any angle.',
@@ -136,6 +136,7 @@ export const questions: QuestionSet = {
         r_1: '50 to 70 step 5 cm',
         r_2: '20 to 35 step 5 cm',
       },
+      constraints: ['theta_dot < 20'],
       steps: [
         {
           text: '$L$ does not contain $\\theta$, so its canonical momentum is conserved.',

@@ -115,9 +115,9 @@ export const questions: QuestionSet = {
         'Two {m} carts are each tied to a wall by a {k} spring, and joined by a {k_c} spring. Cart 1 is displaced while cart 2 is held at equilibrium, and both are released. How long does the motion take to pass fully to cart 2?',
       diagramId: 'normal-modes/exchange',
       parameters: {
-        m: '0.40 to 0.90 step 0.10 kg',
-        k: '30 to 50 step 5 N/m',
-        k_c: '1.5 to 4.0 step 0.5 N/m',
+        m: '0.70 to 1.20 step 0.10 kg',
+        k: '40 to 50 step 2 N/m',
+        k_c: '2.5 to 4.0 step 0.5 N/m',
       },
       steps: [
         {
@@ -137,6 +137,7 @@ export const questions: QuestionSet = {
           unknown: 't',
         },
       ],
+      tolerancePct: 5,
       hintRules: { 'full-beat': '2*t' },
     },
     {

@@ -69,7 +69,7 @@ export const questions: QuestionSet = {
     },
     'all-at-fermi-energy': {
       title: 'Giving every electron the Fermi energy',
-      hint: 'The Fermi energy marks the top of the filled states. What lies below it?',
+      hint: 'Only a few states have any one energy. Is there room in them for every electron?',
     },
     'semiconductor-as-metal': {
       title: 'Treating a semiconductor as a poor metal',

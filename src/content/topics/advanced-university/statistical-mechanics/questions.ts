@@ -135,6 +135,7 @@ export const questions: QuestionSet = {
         },
       ],
       answerUnit: '%',
+      tolerancePct: 4,
       hintRules: { unnormalized: 'Z - 1', 'equal-occupation': '1/2' },
     },
     {

@@ -90,6 +90,7 @@ export const questions: QuestionSet = {
         r: '0.040 to 0.080 step 0.010 ohm',
         I: '22 to 38 step 4 A',
       },
+      constraints: ['V > 0.82*emf'],
       steps: [
         {
           text: 'Subtract the voltage dropped inside the battery from the emf.',

@@ -94,7 +94,7 @@ export const questions: QuestionSet = {
       id: 'parked-van',
       prompt:
         'A {m} van is parked on a street that slopes at {theta}. What is the total normal force from the road on its tires?',
-      parameters: { m: '1800 to 3200 step 100 kg', theta: '12 to 19 step 1 deg' },
+      parameters: { m: '1800 to 3200 step 100 kg', theta: '15 to 19 step 1 deg' },
       steps: [
         {
           text: 'The road balances only the part of the weight that presses into it.',
@@ -114,7 +114,7 @@ export const questions: QuestionSet = {
       id: 'cart-on-ramp',
       prompt:
         'A mover holds a {m} cart still on a {theta} loading ramp by pushing parallel to the ramp. Its wheels roll freely. How hard does she push?',
-      parameters: { m: '35 to 85 step 5 kg', theta: '10 to 22 step 2 deg' },
+      parameters: { m: '35 to 85 step 5 kg', theta: '16 to 24 step 2 deg' },
       steps: [
         {
           text: 'Her push balances the part of the weight that acts along the ramp.',
@@ -169,11 +169,11 @@ export const questions: QuestionSet = {
     {
       id: 'winch-up-ramp',
       prompt:
-        'A winch hauls a {m} boat up a {theta} ramp at a steady speed, with its cable parallel to the ramp. The coefficient of kinetic friction is {mu}. What is the tension in the cable?',
+        'A winch hauls a {m} crate up a {theta} ramp at a steady speed, with its cable parallel to the ramp. The coefficient of kinetic friction is {mu}. What is the tension in the cable?',
       parameters: {
         m: '120 to 360 step 20 kg',
-        theta: '12 to 20 step 2 deg',
-        mu: '0.15 to 0.30 step 0.05',
+        theta: '24 to 30 step 2 deg',
+        mu: '0.25 to 0.40 step 0.05',
       },
       constraints: ['F_parallel > f'],
       steps: [
@@ -183,7 +183,7 @@ export const questions: QuestionSet = {
           unknown: 'F_parallel',
         },
         {
-          text: 'The boat moves up the ramp, so friction points down it.',
+          text: 'The crate moves up the ramp, so friction points down it.',
           formulaId: 'incline-friction-force',
           unknown: 'f',
         },

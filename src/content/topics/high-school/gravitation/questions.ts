@@ -70,7 +70,7 @@ export const questions: QuestionSet = {
       prompt:
         'In a tabletop gravity experiment, a {m_1} lead sphere attracts a {m_2} one. Their centers are {r} apart. How large is the force between them?',
       parameters: {
-        m_1: '1.0, 1.5, 2.0 kg',
+        m_1: '1.2, 1.5, 2.0 kg',
         m_2: '15 to 40 step 5 g',
         r: '4.6 to 6.0 step 0.2 cm',
       },

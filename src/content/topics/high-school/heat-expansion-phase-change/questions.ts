@@ -21,7 +21,7 @@ export const questions: QuestionSet = {
     },
     'skipped-phase-change': {
       title: 'Leaving out the latent heat',
-      hint: 'Melting takes energy even though the temperature does not move. Have you counted that energy?',
+      hint: 'A thermometer does not show every transfer of energy. What else happens to the solid, and have you counted it?',
     },
     'skipped-warming': {
       title: 'Leaving out a warming stage',
@@ -238,6 +238,7 @@ export const questions: QuestionSet = {
         },
       ],
       answerUnit: 'degC',
+      absoluteTolerance: 0.7,
       hintRules: {
         'plain-average': '(T_1 + T_2)/2',
         'ignored-specific-heat': '(m_1*T_1 + m_2*T_2)/(m_1 + m_2)',
@@ -263,6 +264,7 @@ export const questions: QuestionSet = {
         },
       ],
       answerUnit: 'degC',
+      absoluteTolerance: 0.7,
       hintRules: {
         'skipped-phase-change': '(m_w*T_w + m_ice*273.15)/(m_w + m_ice)',
         'skipped-warming': 'T_w - m_ice*L/(m_w*c)',

@@ -175,7 +175,7 @@ export const questions: QuestionSet = {
     {
       id: 'astronaut-tool-bag',
       prompt:
-        'An astronaut floats at rest beside a space station. With her suit, her mass is {m_1}. She throws a {m_2} tool bag at {v_2}. Taking the bag’s direction as positive, what is her velocity afterward?',
+        'An astronaut floats at rest beside a space station. With her suit, her mass is {m_1}. She throws a {m_2} tool bag at {v_2} relative to the station. Taking the bag’s direction as positive, what is her velocity afterward?',
       parameters: {
         m_1: '170 to 210 step 10 kg',
         m_2: '6.0 to 14.0 step 2.0 kg',
@@ -254,6 +254,7 @@ export const questions: QuestionSet = {
         },
       ],
       answerUnit: 'kJ',
+      tolerancePct: 3,
       hintRules: { 'remaining-as-lost': '(m_1 + m_2)*v^2/2', 'all-energy-lost': 'm_1*u_1^2/2' },
     },
     {

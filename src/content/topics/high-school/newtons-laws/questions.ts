@@ -65,11 +65,11 @@ export const questions: QuestionSet = {
     },
     'contact-as-gravity-pair': {
       title: 'Pairing forces of different kinds',
-      hint: 'Both forces of a pair are of the same kind. The partner of a gravitational pull is another gravitational pull.',
+      hint: 'Both forces of a pair are of the same kind. Would this force still act if the two objects were not touching?',
     },
     'acceleration-persists': {
       title: 'Thinking acceleration outlasts a force',
-      hint: 'An object keeps its velocity, but not its acceleration. What is $a$ at the instant that the net force becomes zero?',
+      hint: 'Acceleration cannot be stored up for later. What is $a$ at the instant that the net force becomes zero?',
     },
   },
   templates: [

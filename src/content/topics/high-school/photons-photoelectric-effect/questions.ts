@@ -49,7 +49,7 @@ export const questions: QuestionSet = {
     },
     'power-counts-photons': {
       title: 'Thinking equal power means equal photons',
-      hint: 'Power is photons per second times the energy of each. Are the two kinds of photon the same size?',
+      hint: 'Power is photons per second times the energy of each. Do the two kinds of photon carry the same energy?',
     },
     'slope-depends-on-metal': {
       title: 'Thinking the slope depends on the metal',
@@ -257,7 +257,7 @@ export const questions: QuestionSet = {
         'longer-is-stronger': 'Switching to a dim infrared lamp',
       },
       explanation:
-        'A single photon must cover the work function. Only a higher frequency makes each photon larger, and ultraviolet has a higher frequency than green.',
+        'A single photon must cover the work function. Only a higher frequency gives each photon more energy, and ultraviolet has a higher frequency than green.',
     },
     {
       id: 'equal-power-lasers',

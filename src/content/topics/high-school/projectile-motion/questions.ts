@@ -130,7 +130,7 @@ export const questions: QuestionSet = {
       id: 'bike-gap-jump',
       prompt:
         'A BMX rider takes off from a {theta} ramp and must clear a {R} gap to a landing at the same height. Ignoring the air, what is the lowest takeoff speed that works?',
-      parameters: { theta: '24 to 38 step 2 deg', R: '3.5 to 8.0 step 0.5 m' },
+      parameters: { theta: '24 to 34 step 2 deg', R: '3.5 to 8.0 step 0.5 m' },
       steps: [
         {
           text: 'The takeoff and the landing are level, so the range formula applies.',
@@ -146,7 +146,7 @@ export const questions: QuestionSet = {
         'Water leaves a fire hose at {v_0}, {theta} above the horizontal, toward a wall {x} away. Ignoring the air, how far above the nozzle does it hit the wall?',
       parameters: {
         v_0: '18 to 24 step 1 m/s',
-        theta: '40 to 55 step 5 deg',
+        theta: '32, 35, 38, 52, 55 deg',
         x: '10 to 16 step 1 m',
       },
       steps: [

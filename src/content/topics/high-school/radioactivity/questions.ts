@@ -128,7 +128,7 @@ export const questions: QuestionSet = {
       prompt:
         'A Geiger counter beside a fresh sample shows a count rate of {R_1}, and {t} later it reads {R_2}. With no sample it reads {R_b}. What is the sample’s half-life?',
       parameters: {
-        R_1: '420 to 680 step 20 1/min',
+        R_1: '260 to 440 step 20 1/min',
         R_2: '72 to 96 step 4 1/min',
         R_b: '24 to 36 step 2 1/min',
         t: '6.0 to 9.5 step 0.5 min',

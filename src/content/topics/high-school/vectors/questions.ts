@@ -63,6 +63,10 @@ export const questions: QuestionSet = {
       title: 'Ignoring the current when aiming upstream',
       hint: 'Part of the velocity through the water goes into canceling the current. How much is left for crossing?',
     },
+    'side-as-resultant': {
+      title: 'Taking a component for the resultant',
+      hint: 'Draw the two velocities tip to tail. Is either of the given speeds the longest side of that triangle?',
+    },
   },
   templates: [
     {
@@ -130,7 +134,7 @@ export const questions: QuestionSet = {
       id: 'crosswind-drift',
       prompt:
         'A small plane points due east and flies at {v_x} through the air. The wind blows toward the north at {v_y}. At what angle north of east does the plane travel over the ground?',
-      parameters: { v_x: '160 to 240 step 10 km/h', v_y: '28 to 64 step 4 km/h' },
+      parameters: { v_x: '130 to 180 step 10 km/h', v_y: '48 to 68 step 4 km/h' },
       steps: [
         {
           text: 'The airspeed and the wind are the two components of the velocity over the ground.',
@@ -138,7 +142,7 @@ export const questions: QuestionSet = {
           unknown: 'theta',
         },
       ],
-      hintRules: { 'inverted-tangent': 'pi/2 - theta' },
+      hintRules: { 'inverted-tangent': 'pi/2 - theta', 'side-as-resultant': 'asin(v_y/v_x)' },
     },
     {
       id: 'two-tugboats',
@@ -147,7 +151,7 @@ export const questions: QuestionSet = {
       parameters: {
         F_1: '180 to 300 step 20 kN',
         F_2: '150 to 250 step 20 kN',
-        theta: '45 to 70 step 5 deg',
+        theta: '52 to 72 step 4 deg',
       },
       steps: [
         {

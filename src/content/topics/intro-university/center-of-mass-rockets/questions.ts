@@ -193,6 +193,7 @@ export const questions: QuestionSet = {
           unknown: 'a',
         },
       ],
+      tolerancePct: 3,
       hintRules: { 'ignored-gravity': 'a + g' },
     },
     {

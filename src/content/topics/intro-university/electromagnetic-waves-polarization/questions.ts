@@ -169,8 +169,8 @@ export const questions: QuestionSet = {
         'Unpolarized light of intensity {I_u} passes through three ideal polarizers. The axis of the first is vertical. The second is {alpha} from the vertical and the third is {beta} from the vertical, both clockwise. What intensity emerges?',
       parameters: {
         I_u: '400 to 900 step 100 W/m^2',
-        alpha: '20 to 40 step 5 deg',
-        beta: '65 to 85 step 5 deg',
+        alpha: '15 to 35 step 10 deg',
+        beta: '65 to 85 step 10 deg',
       },
       steps: [
         {

@@ -252,6 +252,7 @@ export const questions: QuestionSet = {
         },
       ],
       answerUnit: 'kJ/K',
+      tolerancePct: 4,
       hintRules: {
         'one-side-only': 'Q/T_c',
         'divided-by-gap': 'Q/(T_h - T_c)',

@@ -139,9 +139,9 @@ export const questions: QuestionSet = {
         'Water of density {rho} enters a fire main at street level at {v_1} and a gauge pressure of {P_1}. It flows at {v_2} in a narrower section {h_2} higher up. Ignoring viscosity, what is the gauge pressure there?',
       parameters: {
         rho: '1000 kg/m^3',
-        v_1: '1.5 to 2.5 step 0.5 m/s',
+        v_1: '3.5 to 4.5 step 0.5 m/s',
         P_1: '320 to 420 step 20 kPa',
-        v_2: '7.0 to 9.0 step 0.5 m/s',
+        v_2: '8.0 to 9.5 step 0.5 m/s',
         h_2: '12 to 21 step 3 m',
       },
       steps: [

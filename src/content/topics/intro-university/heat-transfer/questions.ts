@@ -297,7 +297,7 @@ export const questions: QuestionSet = {
       prompt:
         'A black plate is heated from 27 °C to 327 °C. By what factor does the power that it emits grow?',
       answer: 'About 16',
-      wrongChoices: { 'linear-radiation': 'About 2', 'used-celsius': 'About 22,000' },
+      wrongChoices: { 'linear-radiation': 'About 2', 'used-celsius': 'About 22 000' },
       explanation: 'The absolute temperature doubles, from 300 K to 600 K, and $2^4 = 16$.',
     },
     {

@@ -99,7 +99,7 @@ export const questions: QuestionSet = {
       id: 'radio-null',
       prompt:
         'Two radio towers {d} apart broadcast equally strong signals in phase at {f}. Far away, the signal has a maximum along the perpendicular bisector of the line joining them. At what smallest angle from that direction does it vanish?',
-      parameters: { d: '400 to 700 step 50 m', f: '900 to 1500 step 100 kHz' },
+      parameters: { d: '230 to 280 step 10 m', f: '1200 to 1400 step 50 kHz' },
       steps: [
         {
           text: 'Radio waves travel at the speed of light.',
@@ -125,6 +125,7 @@ export const questions: QuestionSet = {
         { element: 'sodium', lambda: '589 nm' },
         { element: 'helium', lambda: '502, 668 nm' },
       ],
+      constraints: ['abs(theta - pi/4) > 0.03'],
       steps: [
         {
           text: 'In the second order, paths from neighboring lines differ by two wavelengths.',

@@ -177,7 +177,7 @@ export const questions: QuestionSet = {
       id: 'perigee-speed',
       prompt:
         'A relay satellite’s distance from Earth’s center varies between {r_p} and {r_a}. How fast does it move at its closest point?',
-      parameters: { r_p: '6800 to 7600 step 100 km', r_a: '28000 to 46000 step 2000 km' },
+      parameters: { r_p: '6800 to 7600 step 100 km', r_a: '16000 to 26000 step 1000 km' },
       steps: [
         {
           text: 'The two extremes span the major axis.',

@@ -55,6 +55,10 @@ export const questions: QuestionSet = {
       title: 'Stretching lengths as times are stretched',
       hint: 'The proper time is the shortest, but the proper length is the longest. Which way does $\\gamma$ act on a length?',
     },
+    'reversed-simultaneity': {
+      title: 'Reversing the order of distant events',
+      hint: 'Transform the time of each event to the other frame. Which sign does the term with $x$ have?',
+    },
   },
   templates: [
     {
@@ -145,7 +149,7 @@ export const questions: QuestionSet = {
       id: 'therapy-proton',
       prompt:
         'A cancer clinic accelerates protons of mass {m} from rest to {v}. How much kinetic energy does each proton gain?',
-      parameters: { m: '938 MeV/c^2', v: '0.450 to 0.600 step 0.010 c' },
+      parameters: { m: '938 MeV/c^2', v: '0.550 to 0.610 step 0.005 c' },
       steps: [
         {
           text: 'Kinetic energy is the total energy less the rest energy.',
@@ -154,6 +158,7 @@ export const questions: QuestionSet = {
         },
       ],
       answerUnit: 'MeV',
+      tolerancePct: 3,
       hintRules: {
         'newtonian-formula': 'm*v^2/2',
         'total-for-kinetic': 'E_k + m*speedOfLight^2',
@@ -263,7 +268,7 @@ export const questions: QuestionSet = {
         'The front and rear doors of a very fast train open at the same moment in the train’s frame. Which opens first in the platform’s frame?',
       answer: 'The rear door',
       wrongChoices: {
-        'approach-for-recession': 'The front door',
+        'reversed-simultaneity': 'The front door',
         'absolute-time': 'They open together',
       },
       explanation:

@@ -53,7 +53,7 @@ export const questions: QuestionSet = {
     },
     'special-pivot': {
       title: 'Thinking only one pivot is allowed',
-      hint: 'A body at rest is not starting to turn about any point at all. What does that say about its torques?',
+      hint: 'Pick some other point. Is the body starting to turn about that one?',
     },
     'constant-friction': {
       title: 'Thinking equal weight means equal risk',
@@ -125,8 +125,8 @@ export const questions: QuestionSet = {
     {
       id: 'slackline',
       prompt:
-        'A {m} student stands still at the middle of a slackline. Each half slopes at {theta} to the horizontal. What is the tension in the line?',
-      parameters: { m: '52 to 84 step 4 kg', theta: '5.0 to 9.5 step 0.5 deg' },
+        'A {m} student stands still at the middle of a loose slackline. Each half slopes at {theta} to the horizontal. What is the tension in the line?',
+      parameters: { m: '52 to 84 step 4 kg', theta: '15.0 to 20.0 step 0.5 deg' },
       steps: [
         {
           text: 'The upward parts of the two tensions together carry the weight.',
@@ -143,7 +143,7 @@ export const questions: QuestionSet = {
         'Campers hang a {m} food bag from two ropes, tied to trees on opposite sides. One rises at {theta_1} above the horizontal and the other at {theta_2}. What is the tension in the steeper rope?',
       parameters: {
         m: '8.0 to 16.0 step 0.5 kg',
-        theta_1: '40 to 60 step 5 deg',
+        theta_1: '32 to 48 step 4 deg',
         theta_2: '12 to 24 step 2 deg',
       },
       steps: [

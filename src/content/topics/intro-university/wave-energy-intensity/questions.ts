@@ -110,7 +110,7 @@ export const questions: QuestionSet = {
         x: '0.600 to 1.800 step 0.300 m',
         t: '0.100 to 0.400 step 0.100 s',
       },
-      constraints: ['abs(y) > 0.4*A'],
+      constraints: ['abs(y) > 0.4*A', 'abs(y) < 0.95*A'],
       steps: [
         {
           text: 'Turn the wavelength into radians per meter.',

@@ -63,7 +63,7 @@ export const questions: QuestionSet = {
         'Joining a highway, a car speeds up steadily from {u} to {v} in {t}. What is its acceleration?',
       parameters: {
         u: '10 to 16 step 2 m/s',
-        v: '24 to 30 step 2 m/s',
+        v: '23 to 31 step 2 m/s',
         t: '6.0 to 9.0 step 1.0 s',
       },
       steps: [
@@ -100,7 +100,7 @@ export const questions: QuestionSet = {
       parameters: {
         u: '10 to 16 step 2 m/s',
         a: '0.20 to 0.50 step 0.10 m/s^2',
-        v: '28 to 40 step 4 m/s',
+        v: '34 to 40 step 2 m/s',
       },
       steps: [
         {
@@ -179,8 +179,8 @@ export const questions: QuestionSet = {
     {
       id: 'coaster-launch',
       prompt:
-        'A roller coaster launches from rest to {v} in {t}. What is its average acceleration, as a multiple of $g$?',
-      parameters: { v: '28 to 40 step 2 m/s', t: '2.0 to 3.0 step 0.2 s' },
+        'A roller coaster launches from rest to {v} in {t}. What is its average acceleration, as a multiple of $g$? Give just the number.',
+      parameters: { v: '34 to 44 step 2 m/s', t: '2.0 to 3.0 step 0.2 s' },
       steps: [
         {
           text: 'Find the acceleration, starting from rest.',

@@ -76,6 +76,7 @@ export const questions: QuestionSet = {
         d_2: '0.80, 0.90, 1.1, 1.2 m',
         F_1: '260 to 340 step 20 N',
       },
+      constraints: ['d_1 < 1.9'],
       steps: [
         {
           text: 'The seesaw balances when the two moments are equal.',

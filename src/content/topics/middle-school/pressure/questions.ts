@@ -45,7 +45,7 @@ export const questions: QuestionSet = {
     },
     'suction-pulls': {
       title: 'Thinking that suction pulls',
-      hint: 'Air can only push, and empty space does nothing at all. What touches the drink outside the straw?',
+      hint: 'Empty space has nothing in it to pull with. What is touching the drink?',
     },
     'reversed-pressure': {
       title: 'Thinking fluids move toward high pressure',

@@ -45,7 +45,7 @@ export const questions: QuestionSet = {
     },
     'cold-flows': {
       title: 'Thinking that cold flows',
-      hint: 'Cold is not a substance or a kind of energy. Something gets colder by losing energy. Where does that go?',
+      hint: 'Cold is not a substance, so nothing can store it or pass it on. What does an object lose when it cools?',
     },
     'temperature-flows': {
       title: 'Mixing up heat and temperature',
