@@ -267,7 +267,7 @@ export const blackbodyRadiationDiagrams: Scenes = {
             dash="dashed"
             strokeWidth={1.5}
           />
-          <Label at={[60, getY(1)]} text="$k_B T$" side="left" color="coral" />
+          <Label at={[60, getY(1)]} text="$k_\mathrm{B} T$" side="left" color="coral" />
           {[
             { left: 68, step: 0.4, title: 'Low frequency' },
             { left: 210, step: 4, title: 'High frequency' },

@@ -298,7 +298,7 @@ export const centralForcesDiagrams: Scenes = {
 
   example: {
     description:
-      'A probe moving sideways at 9 kilometers per second, 7000 kilometers from Earth’s center, follows an ellipse that reaches 17,200 kilometers on the far side.',
+      'A probe moving sideways at 9 kilometers per second, 7000 kilometers from Earth’s center, follows an ellipse that reaches 17200 kilometers on the far side.',
     animation: { duration: 7, staticPhase: 0 },
     draw: () => {
       // One canvas unit is 100 km.
@@ -311,7 +311,7 @@ export const centralForcesDiagrams: Scenes = {
           <Planet at={ORIGIN} radius={earthRadius} />
           <Dimension from={getOrbitPoint(orbit, 180)} to={ORIGIN} color="foreground" />
           <Dimension from={ORIGIN} to={perigee} color="foreground" />
-          <Label at={[-118, -13]} text="17,200 km" color="foreground" />
+          <Label at={[-118, -13]} text="17 200 km" color="foreground" />
           <Label at={[74, 14]} text="7000 km" side="right" color="foreground" />
           <Arrow
             from={perigee}

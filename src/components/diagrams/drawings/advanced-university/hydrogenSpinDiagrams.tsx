@@ -312,7 +312,7 @@ export const hydrogenSpinDiagrams: Scenes = {
                   <Dots points={points} radius={5.5} color="yellow" />
                   <Label
                     at={getLevel(0.35, field)}
-                    text="$\mu_B B$"
+                    text="$\mu_\mathrm{B} B$"
                     side="left"
                     color="yellow"
                     opacity={getProgress(field, 0.6, 0.8)}

@@ -236,9 +236,11 @@ export const starsCosmologyDiagrams: Scenes = {
             plot={plot}
             xLabel="Temperature (K)"
             yLabel="$L/L_\odot$"
-            xTicks={[30000, 10000, 3000].map(
-              (temperature) => [getX(temperature), `${temperature}`] as const,
-            )}
+            xTicks={[
+              [getX(30000), '30 000'],
+              [getX(10000), '10 000'],
+              [getX(3000), '3000'],
+            ]}
             yTicks={[
               [getY(1e-4), '10⁻⁴'],
               [getY(1), '1'],

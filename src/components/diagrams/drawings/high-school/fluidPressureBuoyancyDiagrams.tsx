@@ -46,7 +46,7 @@ const LENGTH_PER_NEWTON = 1.9;
 
 /** `density` is in kg/L, so it is also the submerged fraction of a block that floats. */
 const FLOATING_BLOCKS = [
-  { name: 'Cork', density: 0.24, x: 77 },
+  { name: 'Cork', density: 0.25, x: 77 },
   { name: 'Pine', density: 0.5, x: 175 },
   { name: 'Ice', density: 0.92, x: 273 },
 ];
@@ -288,7 +288,7 @@ export const fluidPressureBuoyancyDiagrams: Scenes = {
 
   example: {
     description:
-      'A rock hangs on a rope under water. Its weight of 49 newtons is balanced by a buoyant force of 20 newtons and a pull of 29 newtons from the rope.',
+      'A rock hangs on a rope underwater. Its weight of 49 newtons is balanced by a buoyant force of 20 newtons and a pull of 29 newtons from the rope.',
     draw: () => (
       <>
         <Tank surfaceY={40} />
@@ -343,7 +343,7 @@ export const fluidPressureBuoyancyDiagrams: Scenes = {
 
   floating: {
     description:
-      'Three equal blocks float in water. Cork has 24 percent of its volume under the surface, pine 50 percent and ice 92 percent.',
+      'Three equal blocks float in water. Cork has 25 percent of its volume under the surface, pine 50 percent and ice 92 percent.',
     draw: () => (
       <>
         <Tank surfaceY={122} />
@@ -371,7 +371,7 @@ export const fluidPressureBuoyancyDiagrams: Scenes = {
 
   'equal-volumes': {
     description:
-      'Equal blocks of pine and aluminum under water have equal buoyant forces. The weight of the pine is half that force, and the weight of the aluminum is 2.7 times it.',
+      'Equal blocks of pine and aluminum underwater have equal buoyant forces. The weight of the pine is half that force, and the weight of the aluminum is 2.7 times it.',
     draw: () => (
       <>
         <Tank surfaceY={28} />

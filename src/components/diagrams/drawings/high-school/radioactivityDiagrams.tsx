@@ -253,7 +253,7 @@ export const radioactivityDiagrams: Scenes = {
 
   dating: {
     description:
-      'The decay curve of carbon-14 beside a campfire. A marker slides down the curve until 18 percent is left, at 14,200 years.',
+      'The decay curve of carbon-14 beside a campfire. A marker slides down the curve until 18 percent is left, at 14200 years.',
     animation: { duration: 5, staticPhase: 0.85 },
     draw: () => {
       const plot = createPlot({ x: [0, 22], y: [0, 100], left: 62, bottom: 208 });
@@ -281,7 +281,7 @@ export const radioactivityDiagrams: Scenes = {
                   <PlotPoint plot={plot} x={time} y={getPercentage(time)} hasGuides />
                   <Label
                     at={plot.toCanvas(age, SAMPLE_CARBON_14_PERCENTAGE)}
-                    text="14,200 years"
+                    text="14 200 years"
                     side="above-right"
                     gap={10}
                     color="yellow"

@@ -383,7 +383,7 @@ export const workEnergyDiagrams: Scenes = {
 
   friction: {
     description:
-      'A cart rolls back and forth in a valley, lower each time. The bar of total energy keeps its length while a growing share of it becomes thermal energy.',
+      'A coaster car rolls back and forth in a valley, lower each time. The bar of total energy keeps its length while a growing share of it becomes thermal energy.',
     animation: { duration: 9, staticPhase: 0.2 },
     draw: () => {
       const startX = 40;

@@ -317,7 +317,7 @@ export const dragTerminalSpeedDiagrams: Scenes = {
               [0, '0.01'],
               [2, '1'],
               [4, '100'],
-              [6, '10,000'],
+              [6, '10 000'],
             ]}
             yTicks={[
               [1, '1'],

@@ -39,7 +39,7 @@ import {
 import { countCombinations } from '../shared/countCombinations';
 import { GasCylinder } from '../shared/GasCylinder';
 
-/** The power station's reservoir temperatures, in K. */
+/** The power plant's reservoir temperatures, in K. */
 const HOT_TEMPERATURE = 800;
 const COLD_TEMPERATURE = 300;
 const CARNOT_EFFICIENCY = 1 - COLD_TEMPERATURE / HOT_TEMPERATURE;
@@ -406,7 +406,7 @@ export const enginesEntropyDiagrams: Scenes = {
 
   example: {
     description:
-      'A power station has a boiler at 800 kelvins and a cooling tower at 300. Of 1000 megawatts of heat, bars show at most 625 becoming work, and 400 in a real plant.',
+      'A power plant has a boiler at 800 kelvins and a cooling tower at 300. Of 1000 megawatts of heat, bars show at most 625 becoming work, and 400 in a real plant.',
     draw: () => (
       <>
         <PowerStation />

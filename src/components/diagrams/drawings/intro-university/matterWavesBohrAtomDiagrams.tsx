@@ -347,7 +347,7 @@ export const matterWavesBohrAtomDiagrams: Scenes = {
               </Group>
             );
           })}
-          <Label at={[186, 156]} text="$-ke^2/r$" side="right" color="blue" />
+          <Label at={[186, 156]} text="$-k_\mathrm{e}e^2/r$" side="right" color="blue" />
           <Electron at={plot.toCanvas(0, getLevelEnergy(1))} />
         </>
       );

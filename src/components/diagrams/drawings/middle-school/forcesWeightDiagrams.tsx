@@ -310,7 +310,7 @@ export const forcesWeightDiagrams: Scenes = {
 
   limits: {
     description:
-      'The pull on one kilogram fades with height above Earth: 9.8 newtons on the ground, 2.4 at 6400 kilometers and 1.1 at 12 800 kilometers.',
+      'The pull on one kilogram fades with height above Earth: 9.8 newtons on the ground, 2.4 at 6400 kilometers and 1.1 at 12800 kilometers.',
     draw: () => {
       const center: Point = [96, 135];
       const radius = 76;

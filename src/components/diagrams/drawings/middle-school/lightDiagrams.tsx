@@ -216,7 +216,7 @@ export const lightDiagrams: Scenes = {
           points={scatterPoints([20, 18], [330, 252], 70, 4).filter(([, y]) => y < 46 || y > 222)}
         />
         <Sun at={[52, 130]} radius={25} />
-        <Dimension from={[80, 78]} to={[295, 78]} color="link" label="240,000,000 km" />
+        <Dimension from={[80, 78]} to={[295, 78]} color="link" label="240 000 000 km" />
         <Line from={[98, 130]} to={[292, 130]} dash="dotted" opacity={0.5} />
         <Lines
           lines={[
@@ -324,7 +324,7 @@ export const lightDiagrams: Scenes = {
 
   'apparent-depth': {
     description:
-      'Two rays from a coin 2 meters under water bend apart at the surface. Traced straight back from the eyes, they meet only 1.5 meters down.',
+      'Two rays from a coin 2 meters underwater bend apart at the surface. Traced straight back from the eyes, they meet only 1.5 meters down.',
     draw: () => {
       const coin: Point = [175, 240];
       const rays = [-10, 10].map((angle) => {

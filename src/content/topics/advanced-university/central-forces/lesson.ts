@@ -38,7 +38,7 @@ export const lesson = defineLesson('central-forces', [
   },
   {
     title: 'From one burn to a whole orbit',
-    text: 'Putting the conic back into the energy fixes $e$. A probe moves sideways at 9.0 km/s, 7000 km from Earth’s center, where $k/\\mu$ = 398,600 km³/s². Then $L/\\mu$ = 63,000 km²/s and $E/\\mu$ = −16.44 km²/s², so it is bound. With $p$ = 9960 km, it climbs to $p/(1 - e)$, or 17,200 km.',
+    text: 'Putting the conic back into the energy fixes $e$. A probe moves sideways at 9.0 km/s, 7000 km from Earth’s center, where $k/\\mu$ = 398 600 km³/s². Then $L/\\mu$ = 63 000 km²/s and $E/\\mu$ = −16.44 km²/s², so it is bound. With $p$ = 9960 km, it climbs to $p/(1 - e)$, or 17 200 km.',
     tex: 'e = \\sqrt{1 + \\frac{2EL^2}{\\mu k^2}} = \\hl{link}{0.42}',
     formulaId: 'eccentricity-from-energy',
     scene: 'example',

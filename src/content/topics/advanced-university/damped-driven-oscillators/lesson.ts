@@ -9,8 +9,8 @@ export const lesson = defineLesson('damped-driven-oscillators', [
   },
   {
     title: 'Try an exponential',
-    text: 'Substitute $x = e^{st}$, and the differential equation becomes a quadratic: $ms^2 + bs + k = 0$. With light damping its roots are complex, $s = -b/2m \\pm i\\omega_d$. The real part shrinks the amplitude by the same factor every cycle. The imaginary part is the frequency, a little below the undamped $\\omega_0 = \\sqrt{k/m}$.',
-    tex: 'x = \\hl{coral}{A_0 e^{-bt/2m}}\\cos\\hl{link}{\\omega_d} t \\\\ \\hl{link}{\\omega_d} = \\sqrt{k/m - (b/2m)^2}',
+    text: 'Substitute $x = e^{st}$, and the differential equation becomes a quadratic: $ms^2 + bs + k = 0$. With light damping its roots are complex, $s = -b/(2m) \\pm i\\omega_d$. The real part shrinks the amplitude by the same factor every cycle. The imaginary part is the frequency, a little below the undamped $\\omega_0 = \\sqrt{k/m}$.',
+    tex: 'x = \\hl{coral}{A_0 e^{-bt/2m}}\\cos\\hl{link}{\\omega_d} t \\\\ \\hl{link}{\\omega_d} = \\sqrt{\\frac{k}{m} - \\left(\\frac{b}{2m}\\right)^2}',
     formulaId: 'damped-angular-frequency',
     scene: 'envelope',
   },

@@ -9,7 +9,7 @@ export const lesson = defineLesson('maxwells-equations-radiation', [
   },
   {
     title: 'Charge conservation repairs it',
-    text: 'A curl has no divergence, yet $\\nabla\\cdot\\mathbf J = -\\partial\\rho/\\partial t$ wherever charge accumulates. Substitute Gauss’s law, $\\rho = \\varepsilon_0\\nabla\\cdot\\mathbf E$, and the sum in parentheses below turns out to have no divergence, always. Its second term is the displacement current density. Across the gap it integrates to $\\varepsilon_0 A\\dot E = I$, so both surfaces agree.',
+    text: 'A curl has no divergence, yet $\\nabla\\cdot\\mathbf J = -\\partial\\rho/\\partial t$ wherever charge accumulates. Substitute Gauss’s law, $\\rho = \\varepsilon_0\\nabla\\cdot\\mathbf E$, and the sum in parentheses turns out to have no divergence, always. Its second term is the displacement current density. Across the gap it integrates to $\\varepsilon_0 A\\dot E = I$, so both surfaces agree.',
     tex: '\\nabla\\times\\hl{blue}{\\mathbf B} = \\mu_0\\left(\\hl{teal}{\\mathbf J} + \\hl{coral}{\\varepsilon_0\\frac{\\partial\\mathbf E}{\\partial t}}\\right)',
     formulaId: 'displacement-current',
     scene: 'displacement-current',

@@ -4,7 +4,7 @@ export const lesson = defineLesson('nuclear-binding-reactions', [
   {
     title: 'Lighter than its parts',
     text: 'Put a helium atom on one pan of a balance. On the other put two hydrogen atoms and two neutrons: the same protons, neutrons and electrons. The loose parts are heavier, by 0.76%. Every atom of mass $M$ that binds $Z$ protons to $N$ neutrons has such a mass defect, and that small difference keeps the Sun shining.',
-    tex: '\\hl{yellow}{\\Delta m} = \\hl{coral}{Zm_\\text{H}} + \\hl{blue}{Nm_n} - M',
+    tex: '\\hl{yellow}{\\Delta m} = \\hl{coral}{Zm_\\text{H}} + \\hl{blue}{Nm_\\mathrm{n}} - M',
     formulaId: 'mass-defect',
     scene: 'balance',
   },
@@ -31,7 +31,7 @@ export const lesson = defineLesson('nuclear-binding-reactions', [
   },
   {
     title: 'Weigh a fusion reaction',
-    text: 'Deuterium and tritium total 5.030151 u. The helium and neutron that they become total 5.011268 u. The lost mass appears as kinetic energy $Q$. The products fly apart with equal momenta, so $K = p^2/2m$ gives the light neutron four fifths of it: 14.1 MeV, against helium’s 3.5 MeV.',
+    text: 'Deuterium and tritium total 5.030151 u. The helium and neutron that they become total 5.011268 u. The lost mass appears as kinetic energy $Q$. The products fly apart with equal momenta, so $K = p^2/(2m)$ gives the light neutron four fifths of it: 14.1 MeV, against helium’s 3.5 MeV.',
     tex: 'Q = 0.018883\\ \\mathrm{u} \\times c^2 \\\\ = \\hl{teal}{17.6\\ \\mathrm{MeV}}',
     formulaId: 'reaction-q-value',
     scene: 'fusion',
@@ -52,7 +52,7 @@ export const lesson = defineLesson('nuclear-binding-reactions', [
   },
   {
     title: 'Allowed does not mean fast',
-    text: 'Masses say whether a reaction can release energy, never how soon. Deuterium and tritium face an electric barrier $U$ that reaches about 400 keV. Even at 100 million kelvins, $k_B T$ is only 9 keV, so the pair, of reduced mass $m$, must tunnel through. The probability $P$ depends exponentially on their energy $E$, which is also why alpha half-lives run from microseconds to billions of years.',
+    text: 'Masses say whether a reaction can release energy, never how soon. Deuterium and tritium face an electric barrier $U$ that reaches about 400 keV. Even at 100 million kelvins, $k_\\mathrm{B} T$ is only 9 keV, so the pair, of reduced mass $m$, must tunnel through. The probability $P$ depends exponentially on their energy $E$, which is also why alpha half-lives run from microseconds to billions of years.',
     tex: 'P \\approx e^{-2\\int \\kappa\\,dr} \\\\ \\hbar\\kappa = \\sqrt{2m(\\hl{coral}{U} - \\hl{teal}{E})}',
     scene: 'barrier',
   },

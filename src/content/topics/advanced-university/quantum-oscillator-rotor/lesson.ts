@@ -9,7 +9,7 @@ export const lesson = defineLesson('quantum-oscillator-rotor', [
   },
   {
     title: 'It can never sit still',
-    text: 'A narrow wave has a large kinetic energy, and a wide one climbs the walls. Try a Gaussian of width $x_0$ as the compromise. In the Schrödinger equation, the terms in $x^2$ cancel only if $x_0 = \\sqrt{\\hbar/\\mu\\omega}$. What remains is the energy $\\tfrac12\\hbar\\omega$, which the molecule keeps even at absolute zero.',
+    text: 'A narrow wave has a large kinetic energy, and a wide one climbs the walls. Try a Gaussian of width $x_0$ as the compromise. In the Schrödinger equation, the terms in $x^2$ cancel only if $x_0 = \\sqrt{\\hbar/(\\mu\\omega)}$. What remains is the energy $\\tfrac12\\hbar\\omega$, which the molecule keeps even at absolute zero.',
     tex: '\\hl{link}{\\psi_0} \\propto e^{-x^2/2x_0^2} \\qquad E_0 = \\hl{yellow}{\\tfrac12\\hbar\\omega}',
     formulaId: 'oscillator-length',
     scene: 'ground-state',
@@ -23,14 +23,14 @@ export const lesson = defineLesson('quantum-oscillator-rotor', [
   },
   {
     title: 'The molecule also tumbles',
-    text: 'Treat the bond as a rigid rod of length $r$, turning about the center of mass with $I = \\mu r^2$. With angular momentum $L$, its energy is $L^2/2I$. The wave function must join up smoothly over the sphere of directions, which allows only $L^2 = J(J + 1)\\hbar^2$ for whole numbers $J$. Nothing confines the direction, so the lowest energy is zero.',
+    text: 'Treat the bond as a rigid rod of length $r$, turning about the center of mass with $I = \\mu r^2$. With angular momentum $L$, its energy is $L^2/(2I)$. The wave function must join up smoothly over the sphere of directions, which allows only $L^2 = J(J + 1)\\hbar^2$ for whole numbers $J$. Nothing confines the direction, so the lowest energy is zero.',
     tex: 'E_J = \\frac{\\hl{teal}{L^2}}{2I} = \\frac{J(J + 1)\\hbar^2}{2I}',
     formulaId: 'rigid-rotor-energy',
     scene: 'rotor',
   },
   {
     title: 'Uneven levels, even lines',
-    text: 'Write $B = \\hbar^2/2I$, and the levels are $0$, $2B$, $6B$, $12B$ and so on. A photon carries one unit of angular momentum, so a polar molecule steps from $J$ to $J - 1$. Each such gap is $2B$ wider than the one below. The spectrum is a comb of evenly spaced lines whose spacing reveals $I$.',
+    text: 'Write $B = \\hbar^2/(2I)$, and the levels are $0$, $2B$, $6B$, $12B$ and so on. A photon carries one unit of angular momentum, so a polar molecule steps from $J$ to $J - 1$. Each such gap is $2B$ wider than the one below. The spectrum is a comb of evenly spaced lines whose spacing reveals $I$.',
     tex: '\\hl{yellow}{\\Delta E} = E_J - E_{J-1} = \\frac{\\hl{teal}{J}\\hbar^2}{I}',
     formulaId: 'rotational-transition-energy',
     scene: 'spectrum',

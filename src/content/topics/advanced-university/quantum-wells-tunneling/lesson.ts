@@ -9,7 +9,7 @@ export const lesson = defineLesson('quantum-wells-tunneling', [
   },
   {
     title: 'Only some waves fit',
-    text: 'Between the walls $U = 0$, and the solutions are sines and cosines of wave number $k$, with $E = \\hbar^2k^2/2m$. The electron cannot enter an infinitely high wall, so $\\psi$ must vanish there. The left wall rules out the cosine. The right wall accepts the sine only if a whole number of half waves fits in the width $L$.',
+    text: 'Between the walls $U = 0$, and the solutions are sines and cosines of wave number $k$, with $E = \\hbar^2k^2/(2m)$. The electron cannot enter an infinitely high wall, so $\\psi$ must vanish there. The left wall rules out the cosine. The right wall accepts the sine only if a whole number of half waves fits in the width $L$.',
     tex: '\\hl{link}{\\psi} = \\sqrt{2/L}\\,\\sin kx \\qquad k\\hl{blue}{L} = n\\pi',
     formulaId: 'free-particle-energy',
     scene: 'boundary',

@@ -30,8 +30,8 @@ export const lesson = defineLesson('relativistic-dynamics', [
   },
   {
     title: 'Square away the unknown',
-    text: "A photon with four-momentum $Q$ strikes a resting electron, $P$. Primes mark the values afterward. The recoil is not measured, so isolate it: $P' = P + Q - Q'$. Now square. Both $P^2$ and $P'^2$ equal $m_e^2c^2$ and cancel, and a photon’s square is zero. Put $h/\\lambda$ for each photon’s momentum, and Compton’s shift falls out.",
-    tex: "P\\cdot(\\hl{yellow}{Q} - \\hl{coral}{Q'}) = \\hl{yellow}{Q}\\cdot\\hl{coral}{Q'} \\\\ \\hl{coral}{\\lambda'} - \\hl{yellow}{\\lambda} = \\frac{h}{m_e c}(1 - \\cos\\theta)",
+    text: "A photon with four-momentum $Q$ strikes a resting electron, $P$. Primes mark the values afterward. The recoil is not measured, so isolate it: $P' = P + Q - Q'$. Now square. Both $P^2$ and $P'^2$ equal $m_\\mathrm{e}^2c^2$ and cancel, and a photon’s square is zero. Put $h/\\lambda$ for each photon’s momentum, and Compton’s shift falls out.",
+    tex: "P\\cdot(\\hl{yellow}{Q} - \\hl{coral}{Q'}) = \\hl{yellow}{Q}\\cdot\\hl{coral}{Q'} \\\\ \\hl{coral}{\\lambda'} - \\hl{yellow}{\\lambda} = \\frac{h}{m_\\mathrm{e} c}(1 - \\cos\\theta)",
     formulaId: 'compton-shift',
     scene: 'compton',
   },

@@ -30,7 +30,7 @@ export const lesson = defineLesson('circular-motion', [
   },
   {
     title: 'Will the tires hold?',
-    text: 'A 1200 kg car takes a flat bend of radius 50 m at 15 m/s. The only thing that can push it inward is static friction, and the turn takes 5400 N. A dry road with $\\mu = 0.80$ can supply up to $\\mu mg$, or 9400 N. A wet one with $\\mu = 0.40$ manages only 4700 N, and the car slides wide.',
+    text: 'A 1200 kg car takes a flat curve of radius 50 m at 15 m/s. The only thing that can push it inward is static friction, and the turn takes 5400 N. A dry road with $\\mu = 0.80$ can supply up to $\\mu mg$, or 9400 N. A wet one with $\\mu = 0.40$ manages only 4700 N, and the car slides wide.',
     tex: 'F_c = \\frac{1200 \\times 15^2}{50} = \\hl{blue}{5400\\ \\mathrm{N}}',
     formulaId: 'centripetal-force',
     scene: 'bend',
@@ -51,7 +51,7 @@ export const lesson = defineLesson('circular-motion', [
   },
   {
     title: 'When the speed changes too',
-    text: 'The acceleration points exactly at the center only if the speed is steady. Speed up in a bend and a second part, $a_t$, appears along the path. The formula $v^2/r$ still gives the inward part, but the total is larger. That is why accelerating or braking in a corner can start a skid.',
+    text: 'The acceleration points exactly at the center only if the speed is steady. Speed up in a curve and a second part, $a_t$, appears along the path. The formula $v^2/r$ still gives the inward part, but the total is larger. That is why accelerating or braking in a corner can start a skid.',
     tex: '\\hl{yellow}{a} = \\sqrt{\\hl{blue}{a_c^2} + \\hl{teal}{a_t^2}}',
     scene: 'speeding-up',
   },

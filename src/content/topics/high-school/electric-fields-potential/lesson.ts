@@ -3,8 +3,8 @@ import { defineLesson } from '@/domain/catalog/lesson';
 export const lesson = defineLesson('electric-fields-potential', [
   {
     title: 'A push across empty space',
-    text: 'Pull off a wool hat and your hairs spread apart. They carry the same kind of charge, and like charges repel without touching. Opposite charges attract. The force grows with each charge, $q_1$ and $q_2$, and fades quickly with distance $r$: twice as far, a quarter as strong. The constant $k_e$ is 8.99 × 10⁹ N·m²/C².',
-    tex: '\\hl{yellow}{F} = \\frac{k_e\\,|q_1 q_2|}{\\hl{link}{r^2}}',
+    text: 'Pull off a wool hat and your hairs spread apart. They carry the same kind of charge, and like charges repel without touching. Opposite charges attract. The force grows with each charge, $q_1$ and $q_2$, and fades quickly with distance $r$: twice as far, a quarter as strong. The constant $k_\\mathrm{e}$ is 8.99 × 10⁹ N·m²/C².',
+    tex: '\\hl{yellow}{F} = \\frac{k_\\mathrm{e}\\,|q_1 q_2|}{\\hl{link}{r^2}}',
     formulaId: 'coulombs-law',
     scene: 'force',
   },
@@ -18,7 +18,7 @@ export const lesson = defineLesson('electric-fields-potential', [
   {
     title: 'Potential is like height',
     text: 'Pushing a positive charge toward a positive $Q$ takes work, like rolling a ball uphill. Let go, and that energy comes back as motion. The energy stored per coulomb is the potential $V$, in volts, counted from zero far away. The field points downhill, and it is strongest where the hill is steepest.',
-    tex: '\\hl{blue}{V} = \\frac{k_e\\,\\hl{coral}{Q}}{r}',
+    tex: '\\hl{blue}{V} = \\frac{k_\\mathrm{e}\\,\\hl{coral}{Q}}{r}',
     formulaId: 'point-charge-potential',
     scene: 'potential',
   },
@@ -46,7 +46,7 @@ export const lesson = defineLesson('electric-fields-potential', [
   {
     title: 'No field, yet plenty of volts',
     text: 'Midway between two equal positive charges, a distance $r$ from each, the two fields point opposite ways and cancel. The potentials do not. Potential has no direction, so the two positive amounts simply add. The midpoint is like a mountain pass: level underfoot, but still high above the plain.',
-    tex: '\\hl{link}{E = 0} \\qquad \\hl{blue}{V = \\frac{2k_eQ}{r}}',
+    tex: '\\hl{link}{E = 0} \\qquad \\hl{blue}{V = \\frac{2k_\\mathrm{e}Q}{r}}',
     formulaId: 'point-charge-potential',
     scene: 'mistake',
   },

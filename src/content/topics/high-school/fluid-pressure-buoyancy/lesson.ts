@@ -4,7 +4,7 @@ export const lesson = defineLesson('fluid-pressure-buoyancy', [
   {
     title: 'Try to sink a beach ball',
     text: 'Push a beach ball into a pool and the water pushes back, harder and harder as more of the ball goes under. That upward push is the buoyant force $F_b$. Once the ball is fully covered, the force stops growing. Water can only press on the ball’s skin, so how does pressing turn into lifting?',
-    tex: '\\hl{blue}{F_b} \\propto V_\\text{under water}',
+    tex: '\\hl{blue}{F_b} \\propto V_\\text{underwater}',
     scene: 'beach-ball',
   },
   {
@@ -16,7 +16,7 @@ export const lesson = defineLesson('fluid-pressure-buoyancy', [
   },
   {
     title: 'The bottom wins',
-    text: 'Now sink a block of height $H$. The pushes on its sides cancel. But its bottom is deeper than its top, so the upward pressure beats the downward one by $\\rho gH$. Lower the block further and both pressures grow by the same amount. Their difference, which gives the lift, stays the same.',
+    text: 'Now sink a block of height $H$. The pushes on its sides cancel. But its bottom is deeper than its top, so the upward pressure beats the downward one by $\\rho gH$. Lower the block farther and both pressures grow by the same amount. Their difference, which gives the lift, stays the same.',
     tex: 'F_b = (\\hl{blue}{P_\\text{bottom}} - \\hl{link}{P_\\text{top}})A \\\\ = \\rho gHA',
     scene: 'pressure-difference',
   },
@@ -28,7 +28,7 @@ export const lesson = defineLesson('fluid-pressure-buoyancy', [
     scene: 'displacement',
   },
   {
-    title: 'Lift a rock under water',
+    title: 'Lift a rock underwater',
     text: 'A 5.0 kg rock weighs 49 N. Its volume is 2.0 L, so in a lake it pushes aside 2.0 kg of water, which weighs about 20 N. The water supplies that much lift, and your rope supplies the rest, the rock’s apparent weight. The full weight comes back as the rock breaks the surface.',
     tex: 'W_\\text{app} = \\hl{coral}{mg} - \\hl{blue}{\\rho Vg} = \\hl{teal}{29\\ \\mathrm{N}}',
     formulaId: 'submerged-apparent-weight',
@@ -43,7 +43,7 @@ export const lesson = defineLesson('fluid-pressure-buoyancy', [
   },
   {
     title: 'Whose density?',
-    text: 'Hold a liter of pine and a liter of aluminum under water. Which gets more lift? Neither: each gets 9.8 N. The water presses on the outside and cannot tell what is within, so $\\rho$ in this formula is always the fluid’s density. The pine rises and the metal sinks because their weights differ.',
+    text: 'Hold a liter of pine and a liter of aluminum underwater. Which gets more lift? Neither: each gets 9.8 N. The water presses on the outside and cannot tell what is within, so $\\rho$ in this formula is always the fluid’s density. The pine rises and the metal sinks because their weights differ.',
     tex: '\\hl{blue}{F_b} = \\rho_\\text{fluid}Vg \\qquad \\hl{coral}{W} = \\rho_\\text{obj}Vg',
     formulaId: 'buoyant-force',
     scene: 'equal-volumes',

@@ -22,8 +22,8 @@ export const lesson = defineLesson('gravitation', [
     scene: 'spreading',
   },
   {
-    title: 'Where 9.8 comes from',
-    text: 'Your weight $mg$ is this very force, with Earth’s mass $M$ as the partner. Cancel your own mass, and what remains is the field strength $g$: the pull on each kilogram. Put in 5.97 × 10²⁴ kg and Earth’s radius, 6.37 × 10⁶ m, and out comes 9.8 N/kg, for a feather and an anvil alike.',
+    title: 'Where 9.81 comes from',
+    text: 'Your weight $mg$ is this very force, with Earth’s mass $M$ as the partner. Cancel your own mass, and what remains is the field strength $g$: the pull on each kilogram. Put in 5.97 × 10²⁴ kg and Earth’s radius, 6.37 × 10⁶ m, and out comes 9.81 N/kg, for a feather and an anvil alike.',
     tex: 'mg = \\frac{GMm}{r^2} \\quad\\Rightarrow\\quad \\hl{coral}{g} = \\frac{GM}{r^2}',
     formulaId: 'gravitational-field',
     scene: 'field',

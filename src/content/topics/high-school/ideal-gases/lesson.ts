@@ -23,7 +23,7 @@ export const lesson = defineLesson('ideal-gases', [
   },
   {
     title: 'Put it all together',
-    text: 'Twice as many molecules also make twice as many hits. We count them in moles $n$, each $6.02 \\times 10^{23}$ molecules. So pressure grows with $n$ and $T$, and falls with $V$. One constant, $R = 8.31\\ \\mathrm{J/(mol\\,K)}$, turns that into an equation. Remarkably, it is the same for helium, air and every other thin gas.',
+    text: 'Twice as many molecules also make twice as many hits. We count them in moles $n$, each 6.02 × 10²³ molecules. So pressure grows with $n$ and $T$, and falls with $V$. One constant, $R$ = 8.31 J/(mol·K), turns that into an equation. Remarkably, it is the same for helium, air and every other thin gas.',
     tex: '\\hl{yellow}{P}V = \\hl{teal}{n}RT',
     formulaId: 'ideal-gas-law',
     scene: 'amount',

@@ -29,7 +29,7 @@ export const lesson = defineLesson('pendulums-springs', [
   },
   {
     title: 'A pendulum is a spring in disguise',
-    text: 'Pull a bob a distance $x$ aside on a string of length $L$. Part of its weight, $mg\\sin\\theta$, pulls it back. For small angles $\\sin\\theta$ is nearly $x/L$, so the force grows in proportion to $x$. That is a spring with $k = mg/L$. Put this stiffness into the spring’s period and you have the pendulum’s.',
+    text: 'Move a bob on a string of length $L$ a distance $x$ along its arc. Part of its weight, $mg\\sin\\theta$, pulls it back. For small angles $\\sin\\theta$ is nearly $x/L$, so the force grows in proportion to $x$. That is a spring with $k = mg/L$. Put this stiffness into the spring’s period and you have the pendulum’s.',
     tex: '\\hl{blue}{F} \\approx -\\frac{mg}{L}\\,\\hl{yellow}{x} \\qquad T = 2\\pi\\sqrt{\\frac{L}{g}}',
     formulaId: 'pendulum-period',
     scene: 'pendulum-force',

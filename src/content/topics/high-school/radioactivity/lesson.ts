@@ -30,8 +30,8 @@ export const lesson = defineLesson('radioactivity', [
   },
   {
     title: 'Dating a campfire',
-    text: 'A living tree keeps topping up its carbon-14. Once it dies, that carbon decays with a half-life of 5730 years. Charcoal from a cave has 18% left. That lies between a quarter and an eighth, so expect two to three half-lives. A logarithm gives the exact count: 2.47.',
-    tex: 't = 5730\\ \\mathrm{yr} \\times \\log_2\\frac{1}{\\hl{teal}{0.18}} \\\\ \\approx \\hl{yellow}{14{,}200\\ \\mathrm{yr}}',
+    text: 'A living tree keeps renewing its carbon-14. Once it dies, that carbon decays with a half-life of 5730 years. Charcoal from a cave has 18% left. That lies between a quarter and an eighth, so expect two to three half-lives. A logarithm gives the exact count: 2.47.',
+    tex: 't = 5730\\ \\mathrm{yr} \\times \\log_2\\frac{1}{\\hl{teal}{0.18}} \\\\ \\approx \\hl{yellow}{14\\,200\\ \\mathrm{yr}}',
     formulaId: 'remaining-fraction',
     scene: 'dating',
   },
@@ -51,7 +51,7 @@ export const lesson = defineLesson('radioactivity', [
   },
   {
     title: 'The smooth curve needs a crowd',
-    text: 'The decay law predicts an average. A dozen nuclei decay in ragged steps, different on every run. A count of $n$ decays typically scatters by about $\\sqrt{n}$, so you need 10,000 counts for 1% precision. The law also assumes that nothing refills the sample, as a decaying parent isotope would.',
+    text: 'The decay law predicts an average. A dozen nuclei decay in ragged steps, different on every run. A count of $n$ decays typically scatters by about $\\sqrt{n}$, so you need 10 000 counts for 1% precision. The law also assumes that nothing refills the sample, as a decaying parent isotope would.',
     tex: '\\hl{teal}{N_\\text{average}} = N_0\\,e^{-\\lambda t}',
     formulaId: 'radioactive-decay-law',
     scene: 'limits',

@@ -52,7 +52,7 @@ export const lesson = defineLesson('work-energy', [
   },
   {
     title: 'Friction takes its cut',
-    text: 'A real cart never quite regains its starting height. Friction and drag are nonconservative forces: their work $W_\\text{nc}$ is negative, and it warms the wheels, the track and the air. No energy is destroyed, but kinetic plus potential is no longer constant. And since a longer route loses more, the path matters again.',
+    text: 'A real coaster never quite regains its starting height. Friction and drag are nonconservative forces: their work $W_\\text{nc}$ is negative, and it warms the wheels, the track and the air. No energy is destroyed, but kinetic plus potential is no longer constant. And since a longer route loses more, the path matters again.',
     tex: '\\hl{blue}{\\Delta E_p} + \\hl{teal}{\\Delta E_k} = \\hl{coral}{W_\\text{nc}}',
     formulaId: 'energy-with-friction',
     scene: 'friction',

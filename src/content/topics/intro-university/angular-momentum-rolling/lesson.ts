@@ -10,14 +10,14 @@ export const lesson = defineLesson('angular-momentum-rolling', [
   },
   {
     title: 'Only a torque changes it',
-    text: 'About any fixed point, a particle has $\\mathbf{L} = \\mathbf{r} \\times m\\mathbf{v}$, even on a straight path. Differentiate: the term $\\mathbf{v} \\times m\\mathbf{v}$ vanishes, leaving $\\mathbf{r} \\times \\mathbf{F}$, the torque. In a spinning body each piece has $v = r\\omega$, so the pieces sum to $I\\omega$. The torques between your arms and the books are internal, so they cancel and leave the total unchanged.',
-    tex: 'L = \\hl{teal}{mv}\\,\\hl{link}{r\\sin\\theta} \\qquad \\frac{d\\mathbf{L}}{dt} = \\boldsymbol{\\tau}',
+    text: 'About any fixed point, a particle has $\\vec L = \\vec r \\times m\\vec v$, even on a straight path. Differentiate: the term $\\vec v \\times m\\vec v$ vanishes, leaving $\\vec r \\times \\vec F$, the torque. In a spinning body each piece has $v = r\\omega$, so the pieces sum to $I\\omega$. The torques between your arms and the books are internal, so they cancel and leave the total unchanged.',
+    tex: 'L = \\hl{teal}{mv}\\,\\hl{link}{r\\sin\\theta} \\qquad \\frac{d\\vec L}{dt} = \\vec\\tau',
     formulaId: 'particle-angular-momentum',
     scene: 'particle',
   },
   {
     title: 'A sideways torque steers it',
-    text: 'A wheel’s angular momentum points along its axle. Support a fast wheel a distance $r$ from its center, and gravity’s torque $Mgr$ is horizontal, at right angles to $\\mathbf{L}$. Each moment it adds a sideways $\\tau\\,dt$, which turns $\\mathbf{L}$ through an angle $\\tau\\,dt/L$. So the wheel circles at a rate $\\Omega$ instead of falling. Only a torque along $\\mathbf{L}$ changes its size.',
+    text: 'A wheel’s angular momentum points along its axle. Support a fast wheel a distance $r$ from its center, and gravity’s torque $Mgr$ is horizontal, at right angles to $\\vec L$. Each moment it adds a sideways $\\tau\\,dt$, which turns $\\vec L$ through an angle $\\tau\\,dt/L$. So the wheel circles at a rate $\\Omega$ instead of falling. Only a torque along $\\vec L$ changes its size.',
     tex: '\\Omega = \\frac{\\hl{yellow}{\\tau}}{\\hl{link}{L}} = \\frac{Mgr}{I\\omega}',
     formulaId: 'gyroscope-precession',
     scene: 'gyroscope',
@@ -52,7 +52,7 @@ export const lesson = defineLesson('angular-momentum-rolling', [
   },
   {
     title: 'Too steep to roll',
-    text: 'Newton’s law along the slope, $Mg\\sin\\theta - f = Ma$, tells you how much friction $f$ rolling needs. The surface can supply only $\\mu_s N$. With $\\mu_s$ = 0.30, a hoop runs out at 31°. On anything steeper it skids as it turns: $v$ exceeds $R\\omega$, energy does become heat, and the rolling formulas no longer hold.',
+    text: 'Newton’s law along the slope, $Mg\\sin\\theta - f = Ma$, tells you how much friction $f$ rolling needs. The surface can supply only $\\mu_s N$. With $\\mu_s = 0.30$, a hoop runs out at 31°. On anything steeper it skids as it turns: $v$ exceeds $R\\omega$, energy does become heat, and the rolling formulas no longer hold.',
     tex: '\\hl{coral}{\\frac{k}{1 + k}Mg\\sin\\theta} \\le \\hl{blue}{\\mu_s Mg\\cos\\theta}',
     scene: 'limits',
   },

@@ -30,7 +30,7 @@ export const lesson = defineLesson('drag-terminal-speed', [
   },
   {
     title: 'One skydiver, two terminal speeds',
-    text: 'An 80 kg skydiver lying flat has $A$ = 0.45 m² and $C$ = 1.0. In air of density 1.2 kg/m³ she levels off at 54 m/s. Her canopy has $A$ = 36 m² and $C$ = 1.4, which makes $CA$ 112 times larger. Her terminal speed falls by a factor of $\\sqrt{112}$, to 5.1 m/s. On both plateaus the drag is the same 785 N: her weight.',
+    text: 'An 80 kg skydiver lying flat has $A$ = 0.45 m² and $C = 1.0$. In air of density 1.2 kg/m³ she levels off at 54 m/s. Her canopy has $A$ = 36 m² and $C = 1.4$, which makes $CA$ 112 times larger. Her terminal speed falls by a factor of $\\sqrt{112}$, to 5.1 m/s. On both plateaus the drag is the same 785 N: her weight.',
     tex: 'v_t = \\sqrt{\\frac{2 \\times 80 \\times 9.81}{1.2 \\times 1.0 \\times 0.45}} \\\\ = \\hl{teal}{54\\ \\mathrm{m/s}}',
     formulaId: 'terminal-speed',
     scene: 'example',
@@ -43,7 +43,7 @@ export const lesson = defineLesson('drag-terminal-speed', [
   },
   {
     title: 'Small and slow is different',
-    text: 'We assumed that the cost of moving is pushing fluid aside. For a fog droplet, the cost is shearing it, which depends on the viscosity $\\eta$. The Reynolds number compares the two for a body of size $L$. From about 1000 to 200,000, a sphere’s $C$ is nearly constant. Below about 1, its drag follows Stokes’ law, proportional to its speed and its radius $r$.',
+    text: 'We assumed that the cost of moving is pushing fluid aside. For a fog droplet, the cost is shearing it, which depends on the viscosity $\\eta$. The Reynolds number compares the two for a body of size $L$. From about 1000 to 200 000, a sphere’s $C$ is nearly constant. Below about 1, its drag follows Stokes’ law, proportional to its speed and its radius $r$.',
     tex: '\\mathrm{Re} = \\frac{\\rho v L}{\\eta} \\qquad F_D = \\hl{yellow}{6\\pi\\eta r v}',
     formulaId: 'stokes-drag',
     scene: 'limits',

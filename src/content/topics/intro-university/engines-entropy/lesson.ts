@@ -17,8 +17,8 @@ export const lesson = defineLesson('engines-entropy', [
   },
   {
     title: 'The law is a matter of odds',
-    text: 'Entropy counts the microscopic arrangements $\\Omega$ that look the same from outside. Twenty molecules can all be on the left in just one way, but can split evenly in 184,756 ways. Random motion drifts toward the bigger count, and energy spreads out for the same reason. With $10^{23}$ molecules, the odds become a certainty.',
-    tex: 'S = k_B\\ln\\hl{yellow}{\\Omega}',
+    text: 'Entropy counts the microscopic arrangements $\\Omega$ that look the same from outside. Twenty molecules can all be on the left in just one way, but can split evenly in 184 756 ways. Random motion drifts toward the bigger count, and energy spreads out for the same reason. With 10²³ molecules, the odds become a certainty.',
+    tex: 'S = k_\\mathrm{B}\\ln\\hl{yellow}{\\Omega}',
     scene: 'microstates',
   },
   {
@@ -36,8 +36,8 @@ export const lesson = defineLesson('engines-entropy', [
     scene: 'carnot-cycle',
   },
   {
-    title: 'Grade a power station',
-    text: 'A power station makes steam at 800 K and condenses it at 300 K. Even a flawless plant would have to discard 300/800 of its heat. From 1000 MW of heat, it could deliver 625 MW at most. A real one delivers about 400 MW. That sounds poor, but it is nearly two thirds of what nature allows.',
+    title: 'Grade a power plant',
+    text: 'A power plant makes steam at 800 K and condenses it at 300 K. Even a flawless plant would have to discard 300/800 of its heat. From 1000 MW of heat, it could deliver 625 MW at most. A real one delivers about 400 MW. That sounds poor, but it is nearly two thirds of what nature allows.',
     tex: '\\eta_\\text{max} = 1 - \\frac{\\hl{blue}{300\\ \\mathrm{K}}}{\\hl{coral}{800\\ \\mathrm{K}}} = \\hl{teal}{62.5\\%}',
     formulaId: 'carnot-efficiency',
     scene: 'example',
@@ -51,7 +51,7 @@ export const lesson = defineLesson('engines-entropy', [
   },
   {
     title: 'A perfect engine has no power',
-    text: 'With no temperature gap, heat flows infinitely slowly, so a true Carnot engine would take forever to do anything. Real engines accept gaps to gain speed. In a simple model where those gaps are the only loss, power peaks at a much lower efficiency. For our power station that is 39%, close to what real plants achieve.',
+    text: 'With no temperature gap, heat flows infinitely slowly, so a true Carnot engine would take forever to do anything. Real engines accept gaps to gain speed. In a simple model where those gaps are the only loss, power peaks at a much lower efficiency. For our power plant that is 39%, close to what real plants achieve.',
     tex: '\\hl{yellow}{\\eta_\\text{peak power}} = 1 - \\sqrt{T_c/T_h}',
     scene: 'finite-power',
   },

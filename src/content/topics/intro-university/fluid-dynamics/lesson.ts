@@ -31,7 +31,7 @@ export const lesson = defineLesson('fluid-dynamics', [
   },
   {
     title: 'A meter with no moving parts',
-    text: 'Water at 0.50 m/s enters a level throat of half the radius, where continuity gives 2.0 m/s. The height terms cancel, so the pressure drops by the gain in $\\tfrac12\\rho v^2$. With $\\rho = 1000\\ \\mathrm{kg/m^3}$, that shows as a 19 cm difference between two upright tubes. A Venturi meter reads this difference to find the flow.',
+    text: 'Water at 0.50 m/s enters a level throat of half the radius, where continuity gives 2.0 m/s. The height terms cancel, so the pressure drops by the gain in $\\tfrac12\\rho v^2$. With $\\rho$ = 1000 kg/m³, that shows as a 19 cm difference between two upright tubes. A Venturi meter reads this difference to find the flow.',
     tex: '\\Delta P = \\tfrac12(1000)(\\hl{teal}{2.0^2 - 0.50^2}) \\\\ = \\hl{yellow}{1.9\\ \\mathrm{kPa}}',
     formulaId: 'bernoulli-level-flow',
     scene: 'example',
@@ -52,7 +52,7 @@ export const lesson = defineLesson('fluid-dynamics', [
   },
   {
     title: 'When streamlines break up',
-    text: 'Bernoulli and Poiseuille both assume smooth, steady flow. The Reynolds number compares inertia with viscosity in a pipe of diameter $d$. Below about 2000, a thread of dye stays a thread. Well above that, eddies tear it apart, and the pipe needs far more pressure than Poiseuille’s law predicts. A garden hose, at around 20,000, is turbulent.',
+    text: 'Bernoulli and Poiseuille both assume smooth, steady flow. The Reynolds number compares inertia with viscosity in a pipe of diameter $d$. Below about 2000, a thread of dye stays a thread. Well above that, eddies tear it apart, and the pipe needs far more pressure than Poiseuille’s law predicts. A garden hose, at around 20 000, is turbulent.',
     tex: '\\mathrm{Re} = \\frac{\\rho\\,\\hl{teal}{v}\\,d}{\\eta}',
     scene: 'turbulence',
   },

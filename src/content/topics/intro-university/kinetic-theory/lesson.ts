@@ -3,7 +3,7 @@ import { defineLesson } from '@/domain/catalog/lesson';
 export const lesson = defineLesson('kinetic-theory', [
   {
     title: 'A steady push from tiny blows',
-    text: 'A few raindrops on an umbrella are separate taps, but a downpour feels like a steady weight. Air does the same to every surface, with about $3 \\times 10^{23}$ hits on each square centimeter every second. Each delivers a little momentum $\\Delta p$. If pressure is just the average of those blows, Newton’s laws should be able to predict it.',
+    text: 'A few raindrops on an umbrella are separate taps, but a downpour feels like a steady weight. Air does the same to every surface, with about 3 × 10²³ hits on each square centimeter every second. Each delivers a little momentum $\\Delta p$. If pressure is just the average of those blows, Newton’s laws should be able to predict it.',
     tex: 'P = \\frac{\\hl{yellow}{\\langle F\\rangle}}{A} = \\frac{1}{A}\\,\\frac{\\sum \\hl{blue}{\\Delta p}}{\\Delta t}',
     scene: 'impacts',
   },
@@ -22,14 +22,14 @@ export const lesson = defineLesson('kinetic-theory', [
   },
   {
     title: 'What temperature measures',
-    text: 'Mechanics has given us $PV = \\tfrac13Nm\\langle v^2\\rangle$. Experiments on gases give $PV = Nk_BT$, where $k_B$ is the Boltzmann constant. Both can be true only if temperature measures the average translational kinetic energy of a molecule. Energy goes as speed squared, so doubling the molecules’ speed takes four times the absolute temperature.',
-    tex: '\\tfrac12 m\\hl{teal}{\\langle v^2\\rangle} = \\tfrac32 k_B\\hl{coral}{T}',
+    text: 'Mechanics has given us $PV = \\tfrac13Nm\\langle v^2\\rangle$. Experiments on gases give $PV = Nk_\\mathrm{B}T$, where $k_\\mathrm{B}$ is the Boltzmann constant. Both can be true only if temperature measures the average translational kinetic energy of a molecule. Energy goes as speed squared, so doubling the molecules’ speed takes four times the absolute temperature.',
+    tex: '\\tfrac12 m\\hl{teal}{\\langle v^2\\rangle} = \\tfrac32 k_\\mathrm{B}\\hl{coral}{T}',
     formulaId: 'mean-molecular-kinetic-energy',
     scene: 'temperature',
   },
   {
     title: 'How fast is the air?',
-    text: 'Per mole, $k_B/m$ becomes $R/M$. Nitrogen has $M = 0.028$ kg/mol, so in the 220 K air around a cruising airliner, its molecules move nearly twice as fast as the plane. Collisions spread the individual speeds into the Maxwell distribution. Its peak lies lower, at 361 m/s, because squaring gives extra weight to the long tail of fast molecules.',
+    text: 'Per mole, $k_\\mathrm{B}/m$ becomes $R/M$. Nitrogen has $M$ = 0.028 kg/mol, so in the 220 K air around a cruising airliner, its molecules move nearly twice as fast as the plane. Collisions spread the individual speeds into the Maxwell distribution. Its peak lies lower, at 361 m/s, because squaring gives extra weight to the long tail of fast molecules.',
     tex: 'v_\\text{rms} = \\sqrt{3RT/M} \\\\ = \\sqrt{\\frac{3(8.314)(220)}{0.028}} = \\hl{yellow}{443\\ \\mathrm{m/s}}',
     formulaId: 'rms-speed-molar',
     scene: 'example',
@@ -44,13 +44,13 @@ export const lesson = defineLesson('kinetic-theory', [
   {
     title: 'Fast, but going nowhere',
     text: 'At such speeds, why does a scent not cross a room at once? A molecule of radius $r$ hits any other whose center comes within $2r$ of its path; the targets’ motion adds the $\\sqrt2$. In air, that happens about every 70 nm, the mean free path $\\lambda$. Its route is a random walk, which gains only a few centimeters in a minute. Drafts do the rest.',
-    tex: '\\hl{teal}{\\lambda} = \\frac{k_BT}{4\\sqrt2\\,\\pi r^2P} \\\\ \\hl{yellow}{x_\\text{rms}} \\propto \\sqrt{t}',
+    tex: '\\hl{teal}{\\lambda} = \\frac{k_\\mathrm{B}T}{4\\sqrt2\\,\\pi r^2P} \\\\ \\hl{yellow}{x_\\text{rms}} \\propto \\sqrt{t}',
     formulaId: 'mean-free-path',
     scene: 'random-walk',
   },
   {
     title: 'Where classical physics fails',
-    text: 'Each direction of travel holds $\\tfrac12k_BT$, and classically so should every other degree of freedom. A hydrogen molecule has $f = 7$: three for travel, two for rotation and two for vibration. Yet its measured heat capacity shows five at room temperature, and only three in deep cold. Rotation and vibration come in quantum steps, which gentle collisions cannot supply.',
+    text: 'Each direction of travel holds $\\tfrac12k_\\mathrm{B}T$, and classically so should every other degree of freedom. A hydrogen molecule has $f = 7$: three for travel, two for rotation and two for vibration. Yet its measured heat capacity shows five at room temperature, and only three in deep cold. Rotation and vibration come in quantum steps, which gentle collisions cannot supply.',
     tex: '\\hl{link}{C_V} = \\frac{f}{2}R',
     formulaId: 'molar-heat-capacity',
     scene: 'heat-capacity',

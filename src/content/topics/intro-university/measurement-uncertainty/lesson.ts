@@ -3,7 +3,7 @@ import { defineLesson } from '@/domain/catalog/lesson';
 export const lesson = defineLesson('measurement-uncertainty', [
   {
     title: 'The stopwatch keeps changing its mind',
-    text: 'You want to measure $g$ with a pendulum, so you time its swing $N$ = 25 times. The readings $x_i$ disagree, because your thumb is sometimes early and sometimes late. Their mean $\\bar{x}$ is your best estimate. Their standard deviation $s$ is the typical miss: in the long run, about two readings in three land within $s$ of the mean. How much of that doubt ends up in $g$?',
+    text: 'You want to measure $g$ with a pendulum, so you time its swing $N = 25$ times. The readings $x_i$ disagree, because your thumb is sometimes early and sometimes late. Their mean $\\bar{x}$ is your best estimate. Their standard deviation $s$ is the typical miss: in the long run, about two readings in three land within $s$ of the mean. How much of that doubt ends up in $g$?',
     tex: '\\hl{yellow}{s^2} = \\frac{1}{N-1}\\sum_i (\\hl{link}{x_i} - \\bar{x})^2',
     scene: 'scatter',
   },

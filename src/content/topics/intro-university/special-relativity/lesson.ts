@@ -29,7 +29,7 @@ export const lesson = defineLesson('special-relativity', [
   },
   {
     title: 'Muons that should not arrive',
-    text: 'Cosmic rays make muons kilometers above you. At rest a muon lasts 2.2 µs on average, enough for only 660 m at $0.995c$. But at that speed $\\gamma = 10$. By our clocks it lasts 22 µs and covers 6.6 km. From that height, 37% reach the ground, instead of one in 22,000.',
+    text: 'Cosmic rays make muons kilometers above you. At rest a muon lasts 2.2 µs on average, enough for only 660 m at $0.995c$. But at that speed $\\gamma = 10$. By our clocks it lasts 22 µs and covers 6.6 km. From that height, 37% reach the ground, instead of one in 22 000.',
     tex: 'd = v\\,\\gamma\\,\\Delta t_0 = 10 \\times \\hl{coral}{660\\ \\mathrm{m}} \\\\ = \\hl{teal}{6.6\\ \\mathrm{km}}',
     formulaId: 'time-dilation',
     scene: 'muons',

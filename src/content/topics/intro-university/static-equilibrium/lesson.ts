@@ -10,13 +10,13 @@ export const lesson = defineLesson('static-equilibrium', [
   {
     title: 'Zero force is not enough',
     text: 'Push the ends of a plank equally hard in opposite directions. The forces cancel and its center stays put, yet it spins faster and faster. To stay at rest, a body needs a second condition: its torques must cancel as well. That is the missing equation.',
-    tex: '\\sum\\hl{blue}{\\mathbf{F}} = 0 \\qquad \\sum\\hl{yellow}{\\boldsymbol{\\tau}} = 0',
+    tex: '\\sum\\hl{blue}{\\vec F} = 0 \\qquad \\sum\\hl{yellow}{\\vec\\tau} = 0',
     formulaId: 'torque',
     scene: 'couple',
   },
   {
     title: 'Put the pivot where it helps',
-    text: 'Torques about which point? Moving the pivot by $\\mathbf{d}$ changes the total by $-\\mathbf{d} \\times \\sum\\mathbf{F}$, which is zero here. So any point will do. Choose support A, where the unknown $F_A$ has no lever arm. Then $F_B$ turns the plank counterclockwise, against the painter at $x$ and against the plank’s own weight, which acts at its center.',
+    text: 'Torques about which point? Moving the pivot by $\\vec d$ changes the total by $-\\vec d \\times \\sum\\vec F$, which is zero here. So any point will do. Choose support A, where the unknown $F_A$ has no lever arm. Then $F_B$ turns the plank counterclockwise, against the painter at $x$ and against the plank’s own weight, which acts at its center.',
     tex: '\\hl{blue}{F_B L} - \\hl{coral}{mgx} - \\hl{link}{Mg\\tfrac{L}{2}} = 0 \\\\ F_B = \\left(\\frac{mx}{L} + \\frac{M}{2}\\right)g',
     formulaId: 'beam-support-force',
     scene: 'pivot',

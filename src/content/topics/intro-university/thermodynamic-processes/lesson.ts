@@ -45,7 +45,7 @@ export const lesson = defineLesson('thermodynamic-processes', [
   },
   {
     title: 'Heat is not temperature',
-    text: 'It is tempting to read “no heat” as “no change in temperature.” Compare two compressions that each take 100 J of work, so $W = -100$ J. In the isothermal one, the temperature holds only because 100 J of heat leaves. In the adiabatic one, no heat leaves, and that is exactly why the gas gets hotter.',
+    text: 'It is tempting to read “no heat” as “no change in temperature.” Compare two compressions that each take 100 J of work, so $W$ = −100 J. In the isothermal one, the temperature holds only because 100 J of heat leaves. In the adiabatic one, no heat leaves, and that is exactly why the gas gets hotter.',
     tex: '\\Delta T = 0\\colon\\ \\hl{coral}{Q} = \\hl{teal}{W} \\\\ Q = 0\\colon\\ \\Delta U = -\\hl{teal}{W}',
     formulaId: 'first-law-thermodynamics',
     scene: 'comparison',

@@ -16,8 +16,8 @@ export const lesson = defineLesson('light', [
   },
   {
     title: 'Fast, but not instant',
-    text: 'In empty space, light covers 300,000 km every second. We call that speed $c$. Say Mars is 240 million km from the Sun. Divide that distance by the speed: the sunlight on a rover set out 800 seconds ago, which is more than 13 minutes. Earth is closer, so ours is about 8 minutes old.',
-    tex: 't = \\frac{\\hl{link}{240{,}000{,}000\\ \\mathrm{km}}}{300{,}000\\ \\mathrm{km/s}} = \\hl{yellow}{800\\ \\mathrm{s}}',
+    text: 'In empty space, light covers 300 000 km every second. We call that speed $c$. Say Mars is 240 million km from the Sun. Divide that distance by the speed: the sunlight on a rover set out 800 seconds ago, which is more than 13 minutes. Earth is closer, so ours is about 8 minutes old.',
+    tex: 't = \\frac{\\hl{link}{240\\,000\\,000\\ \\mathrm{km}}}{300\\,000\\ \\mathrm{km/s}} = \\hl{yellow}{800\\ \\mathrm{s}}',
     formulaId: 'light-travel-time',
     scene: 'travel-time',
   },
@@ -38,7 +38,7 @@ export const lesson = defineLesson('light', [
   {
     title: 'Slowing down makes it turn',
     text: 'Light is slower in water than in air. When a beam enters at a slant, one edge slows first, so the beam swings toward the normal, like a cart with one wheel in sand. This is refraction. The refractive index $n$ compares the speed in empty space with the speed in the material.',
-    tex: 'n = \\frac{\\hl{yellow}{c}}{\\hl{blue}{v}} = \\frac{300{,}000\\ \\mathrm{km/s}}{225{,}000\\ \\mathrm{km/s}} = 1.33',
+    tex: 'n = \\frac{\\hl{yellow}{c}}{\\hl{blue}{v}} = \\frac{300\\,000\\ \\mathrm{km/s}}{225\\,000\\ \\mathrm{km/s}} = 1.33',
     formulaId: 'refractive-index',
     scene: 'refraction',
   },
