@@ -22,14 +22,19 @@ export const getInclination = (getHeight: HeightProfile, x: number) =>
  */
 export function simulateRide({ getHeight, startX, duration, damping = 0 }: Ride) {
   const timeStep = duration / STEP_COUNT;
+  const getAcceleration = (inclination: number, velocity: number) =>
+    -Math.sin(inclination) - damping * velocity;
   const samples: RideSample[] = [];
   let x = startX;
   let velocity = 0;
   while (samples.length <= STEP_COUNT) {
     samples.push({ x, kineticEnergy: velocity ** 2 / 2 });
-    const inclination = getInclination(getHeight, x);
-    velocity -= (Math.sin(inclination) + damping * velocity) * timeStep;
-    x += velocity * Math.cos(inclination) * timeStep;
+    // The midpoint method.
+    const midpointX = x + (velocity * Math.cos(getInclination(getHeight, x)) * timeStep) / 2;
+    const inclination = getInclination(getHeight, midpointX);
+    const midpointVelocity = velocity + (getAcceleration(inclination, velocity) * timeStep) / 2;
+    x += midpointVelocity * Math.cos(inclination) * timeStep;
+    velocity += getAcceleration(inclination, midpointVelocity) * timeStep;
   }
   return (phase: number) => samples[Math.round(phase * STEP_COUNT)];
 }
