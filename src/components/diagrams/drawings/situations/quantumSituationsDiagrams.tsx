@@ -54,7 +54,7 @@ export const quantumSituationsDiagrams: Scenes = {
 
   'compton-scattering': {
     description:
-      'A photon of wavelength lambda hits an electron at rest and leaves at angle theta with a longer wavelength, lambda prime. The electron recoils to the other side with momentum p and kinetic energy K.',
+      'A photon of wavelength lambda hits an electron at rest and leaves at angle theta with a longer wavelength, lambda prime. The electron recoils to the other side, at angle phi, with momentum p and kinetic energy K.',
     draw: () => {
       const impact: Point = [166, 150];
       const scatteringAngle = 54;
@@ -67,6 +67,7 @@ export const quantumSituationsDiagrams: Scenes = {
         -scatteredMomentum,
         scatteringAngle,
       );
+      const recoilAngle = getAngle(impact, recoilTip);
       return (
         <>
           <Line from={impact} to={[326, 150]} dash="dashed" strokeWidth={1.5} />
@@ -77,6 +78,7 @@ export const quantumSituationsDiagrams: Scenes = {
             color="link"
             label="$\theta$"
           />
+          <AngleArc at={impact} angles={[recoilAngle, 0]} radius={36} color="teal" label="$\phi$" />
           <Photon from={[20, 150]} to={[152, 150]} wavelength={wavelength} amplitude={13} />
           <Label at={[82, 116]} text="$\lambda,\ E$" color="yellow" />
           <Photon
@@ -96,7 +98,7 @@ export const quantumSituationsDiagrams: Scenes = {
             labelSide="below-left"
           />
           <Circle at={impact} radius={11} fill="panel" color="blue" dash="dotted" />
-          <Charge at={movePoint(recoilTip, 14, getAngle(impact, recoilTip))} sign="-" />
+          <Charge at={movePoint(recoilTip, 14, recoilAngle)} sign="-" />
         </>
       );
     },

@@ -2,6 +2,7 @@ import {
   Arrow,
   Block,
   Callout,
+  Circle,
   type ColorToken,
   createGrid,
   CurvedArrow,
@@ -110,6 +111,26 @@ function HeatEngine({ name, isReversed = false }: { name: string; isReversed?: b
   );
 }
 
+/** An empty box with a pressure gauge and a thermometer. */
+function GasBox() {
+  return (
+    <>
+      <PressureGauge at={[144, 84]} label="$P$" />
+      <Rect
+        from={[30, 84]}
+        to={[258, 230]}
+        cornerRadius={10}
+        fill="canvas"
+        color="muted"
+        strokeWidth={2.5}
+      />
+      <Label at={[144, 248]} text="$V,\ n$" color="foreground" />
+      <Thermometer at={[298, 216]} height={132} level={0.6} />
+      <Label at={[298, 66]} text="$T$" color="coral" />
+    </>
+  );
+}
+
 export const thermodynamicsSituationsDiagrams: Scenes = {
   'ideal-gas': {
     description:
@@ -121,15 +142,7 @@ export const thermodynamicsSituationsDiagrams: Scenes = {
       );
       return (
         <>
-          <PressureGauge at={[144, 84]} label="$P$" />
-          <Rect
-            from={[30, 84]}
-            to={[258, 230]}
-            cornerRadius={10}
-            fill="canvas"
-            color="muted"
-            strokeWidth={2.5}
-          />
+          <GasBox />
           <Lines
             lines={molecules.map((point, index) => [
               point,
@@ -150,9 +163,39 @@ export const thermodynamicsSituationsDiagrams: Scenes = {
           />
           <Dot at={[124, 162]} radius={6} color="teal" />
           <Label at={[120, 162]} side="left" text="$m_0$" color="teal" />
-          <Label at={[144, 248]} text="$V,\ n$" color="foreground" />
-          <Thermometer at={[298, 216]} height={132} level={0.6} />
-          <Label at={[298, 66]} text="$T$" color="coral" />
+        </>
+      );
+    },
+  },
+
+  'van-der-waals-gas': {
+    description:
+      'Molecules crowd a box of volume V that holds an amount n of gas at pressure P and temperature T. Two of them attract each other, which the constant a measures. A dashed ring around another marks the volume that it excludes, which b measures.',
+    draw: () => {
+      const radius = 10;
+      const outerRows = jitterPoints(createGrid([56, 106], [232, 208], 5, 2), [9, 5]);
+      const pair: Point[] = [
+        [58, 162],
+        [136, 162],
+      ];
+      const excludedCenter: Point = [196, 157];
+      return (
+        <>
+          <GasBox />
+          <Dots points={outerRows} radius={radius} />
+          <Arrow from={pair[0]} length={35} angle={0} color="teal" />
+          <Arrow from={pair[1]} length={35} angle={180} color="teal" />
+          <Dots points={pair} radius={radius} color="teal" />
+          <Label at={[97, 144]} text="$a$" color="teal" />
+          <Circle
+            at={excludedCenter}
+            radius={2 * radius}
+            tint="yellow"
+            color="yellow"
+            dash="dashed"
+          />
+          <Dot at={excludedCenter} radius={radius} color="yellow" />
+          <Label at={excludedCenter} side="right" gap={2 * radius + 8} text="$b$" color="yellow" />
         </>
       );
     },
