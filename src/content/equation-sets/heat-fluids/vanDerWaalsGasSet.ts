@@ -19,7 +19,7 @@ export const vanDerWaalsGasSet: EquationSet = {
     'Below the critical temperature up to three volumes fit, and the largest is the gas',
     'The pressure is absolute, not gauge',
   ],
-  diagramId: 'thermodynamics-situations/ideal-gas',
+  diagramId: 'thermodynamics-situations/van-der-waals-gas',
   variables: [
     defineVariable('n', 'Amount of gas', 'amount'),
     defineVariable('V', 'Volume', 'volume', { defaultUnit: 'L' }),

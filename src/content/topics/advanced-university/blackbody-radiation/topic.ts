@@ -37,7 +37,7 @@ export const topic = defineTopic({
   tips: [
     {
       kind: 'setup',
-      text: 'Work out $hf/k_B T$ first. Well below 1 the classical result holds; well above 1 the spectrum falls exponentially.',
+      text: 'Work out $hf/(k_\\mathrm{B}T)$ first. Well below 1 the classical result holds; well above 1 the spectrum falls exponentially.',
     },
     {
       kind: 'mistake',

@@ -29,7 +29,7 @@ export const formulas = [
     expression: 'L_z = m_l*reducedPlanckConstant',
     variables: [
       defineVariable('L_z', 'Component along the axis', 'angularMomentum', { defaultUnit: 'J*s' }),
-      defineVariable('m_l', 'Magnetic quantum number', 'integer'),
+      defineVariable('m_l', 'Magnetic quantum number', 'integer', { tex: 'm_{\\ell}' }),
     ],
     solvable: { m_l: 'L_z/reducedPlanckConstant' },
     ignores: ['Spin', 'The other two components, which have no definite value'],
@@ -47,7 +47,7 @@ export const formulas = [
     expression: 'cos(theta) = m_l/sqrt(ell*(ell + 1))',
     variables: [
       defineVariable('theta', 'Angle from the axis', 'angle', { min: 0, max: Math.PI }),
-      defineVariable('m_l', 'Magnetic quantum number', 'integer'),
+      defineVariable('m_l', 'Magnetic quantum number', 'integer', { tex: 'm_{\\ell}' }),
       defineVariable('ell', 'Orbital quantum number', 'quantumNumber'),
     ],
     solvable: {

@@ -39,7 +39,7 @@ export const topic = defineTopic({
   tips: [
     {
       kind: 'setup',
-      text: 'Compare each energy gap with $k_B T$, about 0.026 eV at room temperature, before calculating anything.',
+      text: 'Compare each energy gap with $k_\\mathrm{B} T$, about 0.026 eV at room temperature, before calculating anything.',
     },
     {
       kind: 'mistake',
