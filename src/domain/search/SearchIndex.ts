@@ -9,8 +9,8 @@ export type SearchFields<Item> = Record<
   { getText: (item: Item) => string; boost?: number }
 >;
 
-/** An item must match this fraction of a query's words. */
-const MIN_COVERAGE = 0.5;
+/** With a smaller fraction of its words in the index, a query is probably about something else. */
+const MIN_KNOWN_FRACTION = 0.5;
 /** Each of its two words receives this share of the score of a pair. */
 const PAIR_FACTOR = 0.5;
 
@@ -37,9 +37,9 @@ export class SearchIndex<Item> {
   findItems(query: string): Item[] {
     const words = parseSearchQuery(query);
     const typedScores = this.scoreTypedWords(words);
-    // Corrections are guesses, so a query that has nothing else must match in full.
-    const minCoverage = typedScores.some((scores) => scores.size > 0) ? MIN_COVERAGE : 1;
-    return rankItems(this.correctTypos(words, typedScores), minCoverage).map(
+    const knownWordCount = typedScores.filter((scores) => scores.size > 0).length;
+    const allowsPartialMatches = knownWordCount >= words.length * MIN_KNOWN_FRACTION;
+    return rankItems(this.correctTypos(words, typedScores), allowsPartialMatches).map(
       (itemIndex) => this.items[itemIndex],
     );
   }

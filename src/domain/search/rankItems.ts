@@ -7,8 +7,8 @@ type Total = { itemIndex: number; scoreSum: number; wordCount: number };
 
 const getScore = ({ scoreSum, wordCount }: Total) => scoreSum * wordCount;
 
-/** Returns the indices of the items that match the fraction `minCoverage` of the words, best first. */
-export function rankItems(scoresByWord: Weights[], minCoverage: number): number[] {
+/** Returns the indices of the matching items, best first. */
+export function rankItems(scoresByWord: Weights[], allowsPartialMatches: boolean): number[] {
   const totals = new Map<number, Total>();
   for (const scores of scoresByWord) {
     scores.forEach((score, itemIndex) => {
@@ -18,16 +18,14 @@ export function rankItems(scoresByWord: Weights[], minCoverage: number): number[
       totals.set(itemIndex, total);
     });
   }
-  const matches = [...totals.values()]
-    .filter(({ wordCount }) => wordCount >= scoresByWord.length * minCoverage)
-    .sort(
-      (first, second) => getScore(second) - getScore(first) || first.itemIndex - second.itemIndex,
-    );
+  const matches = [...totals.values()].sort(
+    (first, second) => getScore(second) - getScore(first) || first.itemIndex - second.itemIndex,
+  );
   return matches
     .filter(
       (match) =>
         match.wordCount === scoresByWord.length ||
-        getScore(match) >= getScore(matches[0]) * MIN_PARTIAL_SCORE,
+        (allowsPartialMatches && getScore(match) >= getScore(matches[0]) * MIN_PARTIAL_SCORE),
     )
     .map(({ itemIndex }) => itemIndex);
 }

@@ -2,7 +2,7 @@ import { normalizeSearchText } from './normalizeSearchText';
 
 const STOP_WORDS = new Set(
   [
-    'a an and or the its it this that my me you we something thing things',
+    'a an and or not too the its it this that my me you we something thing things',
     'of in on at by for to with from into off about between',
     'is are am be do does did can will go goes get take takes need',
     'what whats how why when where which who much many',
