@@ -80,6 +80,8 @@ test('long texts with an ad', async ({ page, openApp, saveScreenshot }) => {
   await pressButton(page, 'Pause animation');
   await showLastStep(page);
   await saveScreenshot('learn-lesson-long');
+  await pressButton(page, 'Scroll down');
+  await saveScreenshot('learn-lesson-scrolled');
   await pressButton(page, 'Close lesson');
   await saveScreenshot('learn-atlas-long');
 

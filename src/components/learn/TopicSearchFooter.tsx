@@ -22,7 +22,7 @@ export function TopicSearchFooter({ filter }: { filter: TopicFilter }) {
   return hasOtherMatches ? (
     <EmptyState
       icon="search"
-      title={`No topics match in ${STAGE_LABELS[filter.stage]}`}
+      title={`No topics match in ${preventLineBreaks(STAGE_LABELS[filter.stage])}`}
       message="Another stage covers this."
       action={showAllAction}
     />

@@ -26,7 +26,7 @@ export function UpNextCard({ topic }: { topic: Topic | undefined }) {
           navigation.navigate('Lesson', { lessonId: topic.id, opensTopicOnFinish: true }),
       }
     : {
-        caption: 'Every lesson of this stage is done',
+        caption: 'You finished this stage',
         title: 'Keep it fresh',
         actionLabel: 'Go to practice',
         onPress: () => navigation.navigate('PracticeTab'),
