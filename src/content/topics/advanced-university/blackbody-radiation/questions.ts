@@ -150,7 +150,7 @@ export const questions: QuestionSet = {
     {
       id: 'mode-energy',
       prompt:
-        'An infrared cavity is held at {T}. What is the mean thermal energy of one mode of frequency {f}, not counting zero-point energy?',
+        'An infrared cavity is held at {T}. What is the mean thermal energy of one mode of frequency {f}, not counting zero-point energy? Give three significant figures.',
       parameters: { T: '280 to 400 step 20 K', f: '6.00 to 12.00 step 1.00 THz' },
       steps: [
         {
@@ -168,7 +168,7 @@ export const questions: QuestionSet = {
     {
       id: 'calibration-source',
       prompt:
-        'A spectrometer is calibrated against a blackbody furnace at {T}. What spectral radiance, per unit wavelength, should it read at {lambda}?',
+        'A spectrometer is calibrated against a blackbody furnace at {T}. What spectral radiance, per unit wavelength, should it read at {lambda}? Give three significant figures.',
       parameters: { T: '1100 to 1500 step 50 K', lambda: '6.00 to 9.50 step 0.50 um' },
       steps: [
         {
@@ -187,7 +187,7 @@ export const questions: QuestionSet = {
     {
       id: 'exoplanet-temperature',
       prompt:
-        'Starlight reaches a newly found planet with an intensity of {S}, and the planet reflects {A} of it. If it radiates as a blackbody with one temperature all over, what is that temperature?',
+        'Starlight reaches a newly found planet with an intensity of {S}, and the planet reflects {A} of it. If it radiates as a blackbody with one temperature all over, what is that temperature? Give three significant figures.',
       parameters: { S: '600 to 2400 step 100 W/m^2', A: '25.0 to 60.0 step 5.0 %' },
       steps: [
         {

@@ -76,7 +76,7 @@ export const questions: QuestionSet = {
     {
       id: 'motorcycle-bounce',
       prompt:
-        'The rear suspension of a motorcycle carries {m} on a spring of {k}, with a damping coefficient of {b}. At what angular frequency does it bounce after a bump?',
+        'The rear suspension of a motorcycle carries {m} on a spring of {k}, with a damping coefficient of {b}. At what angular frequency does it bounce after a bump? Give three significant figures.',
       parameters: {
         m: '120 to 160 step 10 kg',
         k: '18.0 to 24.0 step 1.0 kN/m',

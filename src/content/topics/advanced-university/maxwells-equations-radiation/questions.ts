@@ -186,7 +186,7 @@ export const questions: QuestionSet = {
     {
       id: 'cable-fault',
       prompt:
-        'A pulse sent down a coaxial cable reflects from a break and returns after {t}. The insulation is nonmagnetic, with a relative permittivity of {epsilon_r}. How far away is the break?',
+        'A pulse sent down a coaxial cable reflects from a break and returns after {t}. The insulation is nonmagnetic, with a relative permittivity of {epsilon_r}. How far away is the break? Give three significant figures.',
       parameters: { t: '240 to 880 step 80 ns', epsilon_r: '1.50, 2.10, 2.25' },
       steps: [
         {

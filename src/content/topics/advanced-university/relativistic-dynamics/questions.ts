@@ -113,7 +113,7 @@ export const questions: QuestionSet = {
     {
       id: 'beam-momentum',
       prompt:
-        'To set a steering magnet, an operator needs the momentum of a proton beam. Each proton has a mass of {m} and a kinetic energy of {K}. What is its momentum?',
+        'To set a steering magnet, an operator needs the momentum of a proton beam. Each proton has a mass of {m} and a kinetic energy of {K}. What is its momentum? Give three significant figures.',
       parameters: { m: '938 MeV/c^2', K: '400 to 1400 step 50 MeV' },
       steps: [
         {
@@ -131,7 +131,7 @@ export const questions: QuestionSet = {
     {
       id: 'time-of-flight',
       prompt:
-        'A {particle} of mass {m} and momentum {p} flies between two counters {d} apart. How long does it take in the lab?',
+        'A {particle} of mass {m} and momentum {p} flies between two counters {d} apart. How long does it take in the lab? Give three significant figures.',
       parameters: { p: '450 to 900 step 50 MeV/c', d: '6.00 to 12.00 step 1.50 m' },
       variants: [
         { particle: 'kaon', m: '494 MeV/c^2' },

@@ -112,7 +112,7 @@ export const questions: QuestionSet = {
     {
       id: 'metal-fermi-energy',
       prompt:
-        'Each atom of {metal} gives up {z} free electrons. Its density is {rho} and its molar mass is {M}. What is its Fermi energy in the free-electron model?',
+        'Each atom of {metal} gives up {z} free electrons. Its density is {rho} and its molar mass is {M}. What is its Fermi energy in the free-electron model? Give three significant figures.',
       parameters: {},
       variants: [
         { metal: 'magnesium', z: '2', rho: '1740 kg/m^3', M: '24.3 g/mol' },

@@ -111,7 +111,7 @@ export const questions: QuestionSet = {
     {
       id: 'studio-flash',
       prompt:
-        'A photographer’s flash charges a {C} capacitor to {V}. How much energy is ready for the next picture?',
+        'A photographer’s flash charges a {C} capacitor to {V}. How much energy is ready for the next picture? Give three significant figures.',
       parameters: { C: '470, 680, 820, 1200 uF', V: '280 to 350 step 10 V' },
       steps: [
         {

@@ -90,7 +90,7 @@ export const questions: QuestionSet = {
     {
       id: 'takeoff-run',
       prompt:
-        'An airliner starts from rest and must reach {v} within {s} of runway. What is the smallest steady acceleration that will do?',
+        'An airliner starts from rest and must reach {v} within {s} of runway. What is the smallest steady acceleration that will do? Give three significant figures.',
       parameters: { v: '240 to 290 step 10 km/h', s: '1300 to 2100 step 100 m' },
       steps: [
         {

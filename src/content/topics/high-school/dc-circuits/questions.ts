@@ -107,7 +107,7 @@ export const questions: QuestionSet = {
     {
       id: 'battery-tester',
       prompt:
-        'A smoke alarm battery reads {emf} with nothing else connected. When a tester draws {I} from it, the reading falls to {V}. What is its internal resistance?',
+        'A smoke alarm battery reads {emf} with nothing else connected. When a tester draws {I} from it, the reading falls to {V}. What is its internal resistance? Give three significant figures.',
       parameters: {
         emf: '9.10 to 9.50 step 0.10 V',
         I: '150 to 300 step 50 mA',
@@ -199,7 +199,7 @@ export const questions: QuestionSet = {
     {
       id: 'oven-probe',
       prompt:
-        'A platinum probe has a resistance of {R_0} in ice water and {R} in an oven. Its temperature coefficient is {alpha}. By how much has its temperature risen?',
+        'A platinum probe has a resistance of {R_0} in ice water and {R} in an oven. Its temperature coefficient is {alpha}. By how much has its temperature risen? Give three significant figures.',
       parameters: { R_0: '100 ohm', R: '146 to 188 step 6 ohm', alpha: '3.85e-3 1/K' },
       steps: [
         {

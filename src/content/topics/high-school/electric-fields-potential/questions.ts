@@ -132,7 +132,7 @@ export const questions: QuestionSet = {
     {
       id: 'electron-gun',
       prompt:
-        'The electron gun of an old oscilloscope accelerates electrons from rest through {V}. How fast do they leave it?',
+        'The electron gun of an old oscilloscope accelerates electrons from rest through {V}. How fast do they leave it? Give three significant figures.',
       parameters: { V: '450 to 1950 step 150 V' },
       steps: [
         {

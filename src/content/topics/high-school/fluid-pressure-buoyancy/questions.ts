@@ -130,7 +130,7 @@ export const questions: QuestionSet = {
     {
       id: 'salvage-cable',
       prompt:
-        'A harbor crew holds a {m} {object} at rest on a cable, fully under water of density {rho}. The {material} has a density of {rho_obj}. What is the tension in the cable?',
+        'A harbor crew holds a {m} {object} at rest on a cable, fully under water of density {rho}. The {material} has a density of {rho_obj}. What is the tension in the cable? Give three significant figures.',
       parameters: { m: '120 to 380 step 20 kg', rho: '1025 kg/m^3' },
       variants: [
         { object: 'paving slab', material: 'granite', rho_obj: '2700 kg/m^3' },
@@ -178,7 +178,7 @@ export const questions: QuestionSet = {
     {
       id: 'river-ferry',
       prompt:
-        'A {m} truck drives onto a ferry whose hull has vertical sides and covers {A} of river. The water has a density of {rho}. How much lower does the ferry float?',
+        'A {m} truck drives onto a ferry whose hull has vertical sides and covers {A} of river. The water has a density of {rho}. How much lower does the ferry float? Give three significant figures.',
       parameters: {
         m: '6500 to 15500 step 1000 kg',
         A: '110 to 190 step 10 m^2',

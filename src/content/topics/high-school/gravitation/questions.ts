@@ -126,7 +126,7 @@ export const questions: QuestionSet = {
     {
       id: 'mapping-orbiter',
       prompt:
-        'A mapping probe circles {h} above {world}, which has a radius of {R} and a mass of {M}. How fast does it travel?',
+        'A mapping probe circles {h} above {world}, which has a radius of {R} and a mass of {M}. How fast does it travel? Give three significant figures.',
       parameters: { h: '450 to 950 step 50 km' },
       variants: [
         { world: 'the Moon', R: '1740 km', M: '7.35e22 kg' },
@@ -198,7 +198,7 @@ export const questions: QuestionSet = {
     {
       id: 'lifting-a-probe',
       prompt:
-        'A rocket lifts a {m} probe from the ground to an altitude of {h}. Earth has a mass of {M} and a radius of {R}. How much potential energy does the probe gain?',
+        'A rocket lifts a {m} probe from the ground to an altitude of {h}. Earth has a mass of {M} and a radius of {R}. How much potential energy does the probe gain? Give three significant figures.',
       parameters: {
         m: '150 to 450 step 50 kg',
         h: '1500 to 4500 step 500 km',

@@ -118,7 +118,7 @@ export const questions: QuestionSet = {
     {
       id: 'crane-lift',
       prompt:
-        'A crane lifts a {m} steel beam with an upward acceleration of {a}. What is the tension in the cable?',
+        'A crane lifts a {m} steel beam with an upward acceleration of {a}. What is the tension in the cable? Give three significant figures.',
       parameters: { m: '350 to 950 step 50 kg', a: '1.10 to 1.80 step 0.10 m/s^2' },
       steps: [
         {
@@ -196,7 +196,7 @@ export const questions: QuestionSet = {
     {
       id: 'trailer-hitch',
       prompt:
-        'A {m_1} car tows a {m_2} trailer along a level road. The road pushes the car forward with {F}. Ignoring all resistance, how hard does the hitch pull on the trailer?',
+        'A {m_1} car tows a {m_2} trailer along a level road. The road pushes the car forward with {F}. Ignoring all resistance, how hard does the hitch pull on the trailer? Give three significant figures.',
       parameters: {
         m_1: '1400 to 2000 step 100 kg',
         m_2: '450 to 850 step 50 kg',

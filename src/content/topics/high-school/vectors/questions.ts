@@ -199,7 +199,7 @@ export const questions: QuestionSet = {
     {
       id: 'buoy-force-direction',
       prompt:
-        'The wind pushes a buoy west with {F_w}, and the tide pushes it north with {F_y}. What is the direction of the combined push, as an angle counterclockwise from east? North is 90°.',
+        'The wind pushes a buoy west with {F_w}, and the tide pushes it north with {F_y}. What is the direction of the combined push, as an angle counterclockwise from east? North is 90°. Give three significant figures.',
       parameters: { F_w: '110 to 260 step 10 N', F_y: '120 to 320 step 20 N' },
       steps: [
         {

@@ -132,7 +132,7 @@ export const questions: QuestionSet = {
     {
       id: 'panpipe-length',
       prompt:
-        'You are making panpipes from narrow tubes that are closed at the bottom. Sound travels at {v}. How long is the tube whose lowest note is {f_n}?',
+        'You are making panpipes from narrow tubes that are closed at the bottom. Sound travels at {v}. How long is the tube whose lowest note is {f_n}? Give three significant figures.',
       parameters: { v: '343 m/s', f_n: '392, 440, 494, 523, 587, 659 Hz' },
       steps: [
         {

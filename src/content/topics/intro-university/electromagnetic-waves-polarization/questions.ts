@@ -134,7 +134,7 @@ export const questions: QuestionSet = {
     {
       id: 'sail-thrust',
       prompt:
-        'A solar sail of area {A} faces sunlight of intensity {I}. It reflects {R} of the light straight back and absorbs the rest. What force does the light exert?',
+        'A solar sail of area {A} faces sunlight of intensity {I}. It reflects {R} of the light straight back and absorbs the rest. What force does the light exert? Give three significant figures.',
       parameters: { A: '80 to 200 step 20 m^2', I: '1360 W/m^2', R: '72.0 to 88.0 step 4.0 %' },
       steps: [
         {

@@ -76,7 +76,7 @@ export const questions: QuestionSet = {
     {
       id: 'mower-engine',
       prompt:
-        'In each cycle, a lawn mower’s engine does {W} of work and gives off {Q_c} of waste heat. What is its efficiency?',
+        'In each cycle, a lawn mower’s engine does {W} of work and gives off {Q_c} of waste heat. What is its efficiency? Give three significant figures.',
       diagramId: 'engines-entropy/engine',
       parameters: { W: '100 to 140 step 10 J', Q_c: '380 to 520 step 20 J' },
       steps: [
@@ -215,7 +215,7 @@ export const questions: QuestionSet = {
     {
       id: 'pizza-stone',
       prompt:
-        'An oven warms a {m} pizza stone, of specific heat {c}, from {T_1} to {T_2}. How much entropy does the stone gain?',
+        'An oven warms a {m} pizza stone, of specific heat {c}, from {T_1} to {T_2}. How much entropy does the stone gain? Give three significant figures.',
       parameters: {
         m: '2.20 to 3.80 step 0.20 kg',
         c: '850 J/(kg*K)',

@@ -98,7 +98,7 @@ export const questions: QuestionSet = {
     {
       id: 'radio-null',
       prompt:
-        'Two radio towers {d} apart broadcast equally strong signals in phase at {f}. Far away, the signal has a maximum along the perpendicular bisector of the line joining them. At what smallest angle from that direction does it vanish?',
+        'Two radio towers {d} apart broadcast equally strong signals in phase at {f}. Far away, the signal has a maximum along the perpendicular bisector of the line joining them. At what smallest angle from that direction does it vanish? Give three significant figures.',
       parameters: { d: '230 to 280 step 10 m', f: '1200 to 1400 step 50 kHz' },
       steps: [
         {
@@ -184,7 +184,7 @@ export const questions: QuestionSet = {
     {
       id: 'lens-coating',
       prompt:
-        'A lens of index {n_g} is coated with a film of index {n}. What is the thinnest film that minimizes the reflection of {lambda} light arriving head-on from air?',
+        'A lens of index {n_g} is coated with a film of index {n}. What is the thinnest film that minimizes the reflection of {lambda} light arriving head-on from air? Give three significant figures.',
       parameters: { n_g: '1.62, 1.70, 1.80', n: '1.38', lambda: '480 to 640 step 20 nm' },
       steps: [
         {
@@ -214,7 +214,7 @@ export const questions: QuestionSet = {
     {
       id: 'piezo-calibration',
       prompt:
-        'A piezoelectric actuator pushes one mirror of a Michelson interferometer lit at {lambda}. The detector counts {m} complete fringe cycles. How far did the mirror move?',
+        'A piezoelectric actuator pushes one mirror of a Michelson interferometer lit at {lambda}. The detector counts {m} complete fringe cycles. How far did the mirror move? Give three significant figures.',
       parameters: { lambda: '532, 633, 780 nm', m: '24 to 96 step 8' },
       steps: [
         {

@@ -160,7 +160,7 @@ export const questions: QuestionSet = {
     {
       id: 'collision-interval',
       prompt:
-        'High in the stratosphere, nitrogen of molar mass {M} is at {T} and has a mean free path of {lambda}. How long does a molecule moving at the mean speed take to cover that path?',
+        'High in the stratosphere, nitrogen of molar mass {M} is at {T} and has a mean free path of {lambda}. How long does a molecule moving at the mean speed take to cover that path? Give three significant figures.',
       diagramId: 'kinetic-theory/random-walk',
       parameters: {
         M: '28.0 g/mol',

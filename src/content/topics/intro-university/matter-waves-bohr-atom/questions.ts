@@ -60,7 +60,7 @@ export const questions: QuestionSet = {
     {
       id: 'surface-diffraction',
       prompt:
-        'To map the atoms on a crystal’s surface, a lab fires electrons at it with a kinetic energy of {K}. What is their wavelength?',
+        'To map the atoms on a crystal’s surface, a lab fires electrons at it with a kinetic energy of {K}. What is their wavelength? Give three significant figures.',
       parameters: { K: '40 to 220 step 10 eV' },
       steps: [
         {

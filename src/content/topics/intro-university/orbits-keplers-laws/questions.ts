@@ -80,7 +80,7 @@ export const questions: QuestionSet = {
     {
       id: 'imaging-satellite',
       prompt:
-        'An imaging satellite circles Earth at an altitude of {h}. How long does one orbit take?',
+        'An imaging satellite circles Earth at an altitude of {h}. How long does one orbit take? Give three significant figures.',
       parameters: { h: '480 to 880 step 20 km' },
       steps: [
         {
@@ -228,7 +228,7 @@ export const questions: QuestionSet = {
     {
       id: 'raising-an-orbit',
       prompt:
-        'A {m} navigation satellite is raised from a circular orbit of radius {a_1} around Earth to one of radius {a_2}. By how much does its total energy increase?',
+        'A {m} navigation satellite is raised from a circular orbit of radius {a_1} around Earth to one of radius {a_2}. By how much does its total energy increase? Give three significant figures.',
       parameters: {
         m: '700 to 1500 step 100 kg',
         a_1: '6800 to 7400 step 100 km',

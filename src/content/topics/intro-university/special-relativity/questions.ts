@@ -168,7 +168,7 @@ export const questions: QuestionSet = {
     {
       id: 'two-beacons',
       prompt:
-        'Beacons A and B are at rest {x} apart. In their frame, B flashes {t} after A. A ship flies from A toward B at {v}. In the ship’s frame, how long after A does B flash?',
+        'Beacons A and B are at rest {x} apart. In their frame, B flashes {t} after A. A ship flies from A toward B at {v}. In the ship’s frame, how long after A does B flash? Give three significant figures.',
       parameters: {
         x: '450 to 900 step 50 m',
         t: '3.50 to 6.00 step 0.50 us',

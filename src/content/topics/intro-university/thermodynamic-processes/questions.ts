@@ -176,7 +176,7 @@ export const questions: QuestionSet = {
     {
       id: 'air-spring',
       prompt:
-        'A bump squeezes a truck’s air spring from {V_1} to {V_2}, too quickly for heat to escape. The air starts at an absolute pressure of {P_1}, and $\\gamma$ = {gamma}. What absolute pressure does it reach?',
+        'A bump squeezes a truck’s air spring from {V_1} to {V_2}, too quickly for heat to escape. The air starts at an absolute pressure of {P_1}, and $\\gamma$ = {gamma}. What absolute pressure does it reach? Give three significant figures.',
       parameters: {
         V_1: '11.0 to 13.0 step 0.5 L',
         V_2: '7.00 to 8.50 step 0.50 L',

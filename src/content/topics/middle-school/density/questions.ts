@@ -71,6 +71,7 @@ export const questions: QuestionSet = {
         },
       ],
       answerUnit: 'g/cm^3',
+      tolerancePct: 5,
       hintRules: { 'inverted-division': '1e6*V/m' },
     },
     {
@@ -163,7 +164,7 @@ export const questions: QuestionSet = {
     {
       id: 'syrup-drink',
       prompt:
-        'You stir {V_1} of syrup, with a density of {rho_1}, into {V_2} of water at {rho_2}. If the volumes simply add, what is the density of the drink?',
+        'You stir {V_1} of syrup, with a density of {rho_1}, into {V_2} of water at {rho_2}. If the volumes simply add, what is the density of the drink? Round to two decimal places.',
       parameters: {
         V_1: '40.0 to 70.0 step 10.0 mL',
         rho_1: '1.30 to 1.38 step 0.02 g/cm^3',

@@ -86,6 +86,7 @@ export const questions: QuestionSet = {
           unknown: 'I',
         },
       ],
+      tolerancePct: 5,
       hintRules: { 'inverted-ratio': 'V/P' },
     },
 
@@ -107,6 +108,7 @@ export const questions: QuestionSet = {
           unknown: 'I',
         },
       ],
+      tolerancePct: 5,
       hintRules: {
         'one-appliance-only': 'P_2/V',
         'shared-voltage': '2*I',
@@ -200,6 +202,7 @@ export const questions: QuestionSet = {
           unknown: 'R',
         },
       ],
+      tolerancePct: 5,
       hintRules: { 'missing-square': 'V/P', 'inverted-ratio': 'P/V^2' },
     },
     {

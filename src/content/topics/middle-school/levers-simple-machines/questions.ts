@@ -137,6 +137,7 @@ export const questions: QuestionSet = {
           unknown: 'F',
         },
       ],
+      tolerancePct: 5,
       hintRules: { 'inverted-advantage': 'W*n', 'pulley-always-halves': 'W/2' },
     },
     {

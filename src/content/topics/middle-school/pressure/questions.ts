@@ -106,6 +106,7 @@ export const questions: QuestionSet = {
           unknown: 'A',
         },
       ],
+      tolerancePct: 5,
       hintRules: { 'inverted-division': 'P/F' },
     },
     {

@@ -84,7 +84,7 @@ export const questions: QuestionSet = {
       parameters: { T_1: '-8.0 to -2.0 step 1.0 degC', T_2: '10 to 15 step 1 degC' },
       steps: [
         {
-          text: 'Subtract the first reading from the second. The change is the same in kelvins as in degrees Celsius.',
+          text: 'Subtract the first reading from the second.',
           formulaId: 'temperature-change',
           unknown: 'Delta_T',
         },
@@ -229,6 +229,7 @@ export const questions: QuestionSet = {
         },
       ],
       answerUnit: 'min',
+      tolerancePct: 5,
       hintRules: { 'ignored-mass': 'L/P', 'unconverted-grams': '1000*t' },
     },
     {

@@ -165,6 +165,7 @@ export const questions: QuestionSet = {
           unknown: 't',
         },
       ],
+      tolerancePct: 5,
       hintRules: { 'one-way-echo': 'd/v', 'sound-speed-multiplied': '2*d*v' },
     },
     {
