@@ -21,11 +21,11 @@ export const questions: QuestionSet = {
     },
     equipartition: {
       title: 'Giving every mode the classical energy',
-      hint: 'A mode holds $k_B T$ only if its steps $hf$ are much smaller than that. Compare the two here.',
+      hint: 'A mode holds $k_\\mathrm{B} T$ only if its steps $hf$ are much smaller than that. Compare the two here.',
     },
     'dropped-minus-one': {
       title: 'Dropping the 1 in Planck’s denominator',
-      hint: 'A bare $e^{-x}$ is good only when $x = hf/k_B T$ is large. Work out $x$ before you approximate.',
+      hint: 'A bare $e^{-x}$ is good only when $x = hf/k_\\mathrm{B} T$ is large. Work out $x$ before you approximate.',
     },
     'disk-for-sphere': {
       title: 'Absorbing and emitting over the same area',
@@ -139,7 +139,7 @@ export const questions: QuestionSet = {
       },
       steps: [
         {
-          text: 'The filament radiates a fraction $\\epsilon$ of a blackbody’s power.',
+          text: 'The filament radiates a fraction $\\varepsilon$ of a blackbody’s power.',
           formulaId: 'stefan-boltzmann-law',
           unknown: 'T',
         },
@@ -154,7 +154,7 @@ export const questions: QuestionSet = {
       parameters: { T: '280 to 400 step 20 K', f: '6.00 to 12.00 step 1.00 THz' },
       steps: [
         {
-          text: 'Here $hf$ is comparable to $k_B T$, so neither limit of Planck’s result will do.',
+          text: 'Here $hf$ is comparable to $k_\\mathrm{B} T$, so neither limit of Planck’s result will do.',
           formulaId: 'planck-mean-energy',
           unknown: 'E',
         },
@@ -245,13 +245,13 @@ export const questions: QuestionSet = {
     {
       id: 'high-frequency-cutoff',
       prompt: 'Why does the spectrum of cavity radiation fall toward zero at high frequency?',
-      answer: 'One quantum there costs far more than $k_B T$',
+      answer: 'One quantum there costs far more than $k_\\mathrm{B} T$',
       wrongChoices: {
         'modes-run-out': 'Few standing waves that short fit in the cavity',
         'walls-set-spectrum': 'The walls absorb those frequencies more strongly',
       },
       explanation:
-        'The number of modes keeps growing as $f^2$, but the chance that one holds even a single photon falls as $e^{-hf/k_B T}$, and the exponential wins.',
+        'The number of modes keeps growing as $f^2$, but the chance that one holds even a single photon falls as $e^{-hf/k_\\mathrm{B} T}$, and the exponential wins.',
     },
     {
       id: 'glowing-pattern',

@@ -116,7 +116,7 @@ export const questions: QuestionSet = {
           kind: 'energyMagnitude',
         },
         {
-          text: 'Without spin, the g-factor is 1 and the shift is $\\mu_B B$.',
+          text: 'Without spin, the g-factor is 1 and the shift is $\\mu_\\mathrm{B} B$.',
           formulaId: 'zeeman-shift',
           unknown: 'B',
           inputs: { g_J: '1', m_J: '1' },

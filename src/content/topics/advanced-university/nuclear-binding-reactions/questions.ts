@@ -73,7 +73,7 @@ export const questions: QuestionSet = {
     },
     'must-unbind-first': {
       title: 'Thinking nuclei must come apart to react',
-      hint: 'Taking deuterium apart needs 2.2 MeV, far above $k_B T$ in a reactor. What smaller obstacle is there?',
+      hint: 'Taking deuterium apart needs 2.2 MeV, far above $k_\\mathrm{B} T$ in a reactor. What smaller obstacle is there?',
     },
   },
   templates: [

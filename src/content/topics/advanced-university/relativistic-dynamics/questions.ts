@@ -307,7 +307,7 @@ export const questions: QuestionSet = {
         'charge-forbids-pair': 'No: the total electric charge would change',
       },
       explanation:
-        'A photon’s invariant mass is zero, while the pair’s is at least $2m_e$. The invariant is conserved, so a nucleus or another photon has to take part.',
+        'A photon’s invariant mass is zero, while the pair’s is at least $2m_\\mathrm{e}$. The invariant is conserved, so a nucleus or another photon has to take part.',
     },
     {
       id: 'compare-compton-shifts',
@@ -319,7 +319,7 @@ export const questions: QuestionSet = {
         'energy-loss-for-shift': 'The gamma ray’s: it hits harder',
       },
       explanation:
-        'At 90° both shift by $h/m_e c$ = 2.43 pm. That costs the X-ray about 3% of its energy and the gamma ray more than half.',
+        'At 90° both shift by $h/m_\\mathrm{e} c$ = 2.43 pm. That costs the X-ray about 3% of its energy and the gamma ray more than half.',
     },
   ],
 };

@@ -45,7 +45,7 @@ export const questions: QuestionSet = {
     },
     'celsius-for-kelvin': {
       title: 'Using degrees Celsius for thermal energy',
-      hint: 'The thermal energy $k_BT$ is measured from absolute zero. Convert the temperature first.',
+      hint: 'The thermal energy $k_\\mathrm{B}T$ is measured from absolute zero. Convert the temperature first.',
     },
     'linear-critical-field': {
       title: 'Letting the critical field fall linearly',
@@ -61,7 +61,7 @@ export const questions: QuestionSet = {
     },
     'thermal-gap': {
       title: 'Equating the gap with the thermal energy',
-      hint: '$k_BT_c$ gives only the scale. BCS theory supplies a numerical factor.',
+      hint: '$k_\\mathrm{B}T_c$ gives only the scale. BCS theory supplies a numerical factor.',
     },
     'classical-electrons': {
       title: 'Treating electrons as a classical gas',

@@ -33,7 +33,7 @@ export const questions: QuestionSet = {
     },
     'celsius-for-kelvin': {
       title: 'Using degrees Celsius for thermal energy',
-      hint: 'The thermal energy $k_BT$ is measured from absolute zero. Convert the temperature first.',
+      hint: 'The thermal energy $k_\\mathrm{B}T$ is measured from absolute zero. Convert the temperature first.',
     },
     'reduced-constant': {
       title: 'Mixing up the two Planck constants',
@@ -45,11 +45,11 @@ export const questions: QuestionSet = {
     },
     'heat-inverts': {
       title: 'Thinking heat empties the ground state',
-      hint: 'See what $e^{-\\epsilon/k_BT}$ tends to as $T$ grows. Can it ever exceed 1?',
+      hint: 'See what $e^{-\\varepsilon/k_\\mathrm{B}T}$ tends to as $T$ grows. Can it ever exceed 1?',
     },
     'ground-always-wins': {
       title: 'Thinking systems always seek lowest energy',
-      hint: 'Low energy is favored only through the Boltzmann factor. How much does a gap matter when $k_BT$ dwarfs it?',
+      hint: 'Low energy is favored only through the Boltzmann factor. How much does a gap matter when $k_\\mathrm{B}T$ dwarfs it?',
     },
     'linear-boltzmann': {
       title: 'Scaling population in step with temperature',
@@ -231,7 +231,7 @@ export const questions: QuestionSet = {
     {
       id: 'very-hot-spins',
       prompt:
-        'A collection of two-state systems is heated until $k_BT$ is far larger than the gap. What fraction is in the upper state?',
+        'A collection of two-state systems is heated until $k_\\mathrm{B}T$ is far larger than the gap. What fraction is in the upper state?',
       answer: 'Just under half',
       wrongChoices: {
         'heat-inverts': 'Nearly all of them',

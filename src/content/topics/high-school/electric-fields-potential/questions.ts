@@ -243,7 +243,7 @@ export const questions: QuestionSet = {
         'voltage-as-field': 'Only the field is zero',
       },
       explanation:
-        'The potentials $+k_eQ/r$ and $-k_eQ/r$ add to zero. Both fields point toward the negative charge, so they reinforce each other.',
+        'The potentials $+k_\\mathrm{e}Q/r$ and $-k_\\mathrm{e}Q/r$ add to zero. Both fields point toward the negative charge, so they reinforce each other.',
     },
     {
       id: 'doubled-test-charge',

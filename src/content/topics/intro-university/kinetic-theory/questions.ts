@@ -99,7 +99,7 @@ export const questions: QuestionSet = {
       parameters: { T: '900 to 1250 step 50 degC' },
       steps: [
         {
-          text: 'Each of the three directions of travel holds $\\tfrac12k_BT$.',
+          text: 'Each of the three directions of travel holds $\\tfrac12k_\\mathrm{B}T$.',
           formulaId: 'mean-molecular-kinetic-energy',
           unknown: 'E_k',
         },
@@ -250,7 +250,7 @@ export const questions: QuestionSet = {
         'faster-means-hotter': 'Faster, with more energy',
       },
       explanation:
-        'Both average $\\tfrac32k_BT$ of translational energy. With an eighth of the mass, helium needs $\\sqrt8$ times the speed to carry it.',
+        'Both average $\\tfrac32k_\\mathrm{B}T$ of translational energy. With an eighth of the mass, helium needs $\\sqrt8$ times the speed to carry it.',
     },
     {
       id: 'dye-in-gel',
