@@ -50,8 +50,6 @@ const FIELDS: SearchFields<CatalogItem> = {
         .join(' '),
   },
   context: { getText: (item) => (isFormula(item) ? getFirstTopic(item).title : item.summary) },
-  // A query of one letter lists first the topics whose title starts with it.
-  initial: { boost: 12, getText: (item) => (isFormula(item) ? '' : item.title[0]) },
 };
 
 /** Favors a formula that several topics list, or that its topic lists early. */

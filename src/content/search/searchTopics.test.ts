@@ -13,6 +13,7 @@ it.each([
   ['centre of mass', 'Center of mass and rockets'],
   ['sig figs', 'Measurement and uncertainty'],
   ['energy', 'Energy and efficiency'],
+  ['v', 'Vectors'],
   ['mgh', 'Energy and efficiency'],
 ])('ranks the intended topic first for "%s"', (query, expectedTitle) => {
   expect(searchTitles(query)[0]).toBe(expectedTitle);

@@ -28,7 +28,9 @@ function rankFormulaTopics({ id }: Formula): Topic[] {
 export function searchTopics(query: string): TopicMatch[] {
   const typedText = normalizeSearchText(query.trim());
   const formulaByTopic = new Map<Topic, Formula | undefined>();
-  for (const item of [...searchCatalog(query), ...listBranchTopics(typedText)]) {
+  // A query of one letter lists first the topics whose title starts with it.
+  const initialMatches = topics.filter(({ title }) => title[0].toLowerCase() === typedText);
+  for (const item of [...initialMatches, ...searchCatalog(query), ...listBranchTopics(typedText)]) {
     const formula = isFormula(item) ? item : undefined;
     for (const topic of isFormula(item) ? rankFormulaTopics(item) : [item]) {
       formulaByTopic.set(topic, formulaByTopic.get(topic) ?? formula);

@@ -7,6 +7,7 @@ it.each([
   ['Newton’s 2nd law', ['newtons', 'second', 'law']],
   ['force = mass x acceleration', ['force', 'mass', 'acceleration']],
   ['centre colour polarisation', ['center', 'color', 'polarization']],
+  ['a 900 kg car at 20 m/s braking', ['car', 'braking']],
   ['kinetic e', ['kinetic']],
   ['V I R', ['v', 'i', 'r']],
   ['for', ['for']],

@@ -19,6 +19,8 @@ const REWRITE_RULES: [RegExp, string][] = [
   [/\b2nd\b/g, 'second'],
   [/\b3rd\b/g, 'third'],
   [/(=.*) x /g, '$1 '],
+  // A value in a word problem, whose unit would otherwise match a symbol.
+  [/ \d[\d.]* ?[a-z]{1,2}(?:\/\S+|\b)/g, ''],
   // British spellings.
   [/(cent|met|lit|fib|diopt)re(s?)\b/g, '$1er$2'],
   [/\b(col|vap)our/g, '$1or'],
