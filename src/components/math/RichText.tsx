@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { Text, type TextProps } from '@/components/ui/Text';
 import { useTheme } from '@/contexts/ThemeContext';
 import { parseRichText } from '@/domain/text/parseRichText';
-import { speakRichText } from '@/domain/text/speakTex';
+import { joinDigitGroups, speakRichText } from '@/domain/text/speakTex';
 import { TYPE_SCALE } from '@/theme/typography';
 
 import { InlineMath } from './InlineMath';
@@ -25,12 +25,13 @@ export function RichText({
   const runs = useMemo(() => parseRichText(children), [children]);
   const { fontSize } = TYPE_SCALE[variant];
   const hasSvg = runs.some((run) => run.kind === 'tex');
+  const hasDigitGroups = joinDigitGroups(children) !== children;
 
   return (
     <Text
       variant={variant}
       color={color}
-      aria-label={hasSvg ? speakRichText(children) : undefined}
+      aria-label={hasSvg || hasDigitGroups ? speakRichText(children) : undefined}
       {...props}
     >
       {runs[0]?.kind === 'tex' && ZERO_WIDTH_NON_JOINER}

@@ -17,6 +17,10 @@ describe('speakTex', () => {
   });
 });
 
+it('speaks grouped digits as one number', () => {
+  expect(speakRichText('300 000 or $1\\,500\\,000$')).toBe('300000 or 1500000');
+});
+
 it('speaks the TeX inside prose', () => {
   expect(speakRichText('Use $\\mu_k$ here.')).toBe('Use mu sub k here.');
 });

@@ -9,6 +9,8 @@ import { SPOKEN_ACCENTS, SPOKEN_SYMBOLS } from './spokenSymbols';
 
 const CACHE_CAPACITY = 300;
 const LARGE_OPERATOR_PATTERN = /^(sum|product|limit|(\w+ )?integral)$/;
+/** A digit and the space, or TeX thin space, that separates it from a group of three. */
+const DIGIT_GROUP_PATTERN = /(\d)(?: |\\,)(?=\d{3}\b)/g;
 const SUFFIX_PATTERN = /^(degrees|(double )?prime|star|dagger)$/;
 
 const getChildren = (node: MmlNode) => node.childNodes as (MmlNode | null)[];
@@ -82,9 +84,12 @@ function speakNode(node: MmlNode | null): string {
   return SPOKEN_SYMBOLS[text] ?? text;
 }
 
+/** A screen reader can read "300 000" as two numbers. */
+export const joinDigitGroups = (text: string) => text.replace(DIGIT_GROUP_PATTERN, '$1');
+
 /** Returns `tex` as English for a screen reader. */
 export const speakTex = memoizeRecent(CACHE_CAPACITY, (tex) =>
-  speakNode(convertTexToMathMl(spellOutUnits(tex)))
+  speakNode(convertTexToMathMl(spellOutUnits(joinDigitGroups(tex))))
     .replace(/\s+/g, ' ')
     .replace(/( ?,)+/g, ',')
     .replace(/^, ?|,$/g, ''),
@@ -93,6 +98,6 @@ export const speakTex = memoizeRecent(CACHE_CAPACITY, (tex) =>
 /** Returns `prose` with each `$TeX$` replaced by its spoken form. */
 export function speakRichText(prose: string): string {
   return splitInlineTex(prose)
-    .map(({ isTex, source }) => (isTex ? speakTex(source) : source))
+    .map(({ isTex, source }) => (isTex ? speakTex(source) : joinDigitGroups(source)))
     .join('');
 }
