@@ -6,7 +6,7 @@ import { formatDateKey } from '@/domain/records/formatDateKey';
 import { speakRichText } from '@/domain/text/speakTex';
 import { DOUBLE_TAP_INTERVAL_MS } from '@/hooks/practice/useDoubleTapGuard';
 
-import { test } from '../fixtures';
+import { expect, test } from '../fixtures';
 import { getButton, openTab, pressButton } from '../pageActions';
 
 const dailySet: DailySet = {
@@ -92,6 +92,9 @@ test('a daily set', async ({ page, openApp, saveScreenshot }) => {
 
   await pressGuardedButton(page, 'Next question');
   await saveScreenshot('question-diagram');
+  await pressGuardedButton(page, 'Enter answer');
+  await expect(page.getByRole('textbox')).toBeFocused();
+  await saveScreenshot('question-focused');
   await submitAnswer(page, 3);
   await pressGuardedButton(page, 'Next question');
   await submitAnswer(page, 4);

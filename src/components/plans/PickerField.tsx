@@ -11,12 +11,21 @@ type PickerFieldProps = {
   placeholder: string;
   icon: IconName;
   value: string;
+  detail?: string;
   error: string | undefined;
   onPress: () => void;
 };
 
 /** A form field whose value is chosen in a sheet. */
-export function PickerField({ label, placeholder, icon, value, error, onPress }: PickerFieldProps) {
+export function PickerField({
+  label,
+  placeholder,
+  icon,
+  value,
+  detail,
+  error,
+  onPress,
+}: PickerFieldProps) {
   const openPicker = () => {
     Keyboard.dismiss();
     onPress();
@@ -28,12 +37,18 @@ export function PickerField({ label, placeholder, icon, value, error, onPress }:
       </Text>
       <Touchable
         label={`${label}: ${value || placeholder}`}
+        accessibilityHint={detail}
         onPress={openPicker}
         className={`flex-row items-center gap-3 rounded-field border px-4 py-[13px] ${error ? 'border-coral' : 'border-outline'}`}
       >
-        <Text color={value ? 'foreground' : 'muted'} className="flex-1">
-          {value || placeholder}
-        </Text>
+        <View className="flex-1">
+          <Text color={value ? 'foreground' : 'muted'}>{value || placeholder}</Text>
+          {detail ? (
+            <Text variant="caption" color="muted">
+              {detail}
+            </Text>
+          ) : null}
+        </View>
         <Icon name={icon} color="link" />
       </Touchable>
       <FieldError message={error} />

@@ -3,20 +3,23 @@ import { useController } from 'react-hook-form';
 
 import { findTopic } from '@/content/topicCatalog';
 import { formatCount } from '@/domain/text/formatCount';
+import { preventLineBreaks } from '@/domain/text/preventLineBreaks';
 import type { PlanFormControl } from '@/hooks/plans/usePlanForm';
 
 import { PickerField } from './PickerField';
 import { TopicPickerSheet } from './TopicPickerSheet';
 
-const MAX_LINE_COUNT = 3;
+const MAX_NAMED_TOPIC_COUNT = 3;
 
-/** Puts each title on its own line. The last line counts the titles that do not fit. */
-function formatTopicList(topicIds: string[]): string {
+function describeTopics(topicIds: string[]): { value: string; detail?: string } {
   const titles = topicIds.flatMap((topicId) => findTopic(topicId)?.title ?? []);
-  if (titles.length <= MAX_LINE_COUNT) return titles.join('\n');
-  const listedTitles = titles.slice(0, MAX_LINE_COUNT - 1);
-  const remainder = `and ${formatCount(titles.length - listedTitles.length, 'more topic')}`;
-  return [...listedTitles, remainder].join('\n');
+  if (titles.length <= 1) return { value: titles[0] ?? '' };
+  const unnamedCount = titles.length - MAX_NAMED_TOPIC_COUNT;
+  const remainder = unnamedCount > 0 ? [preventLineBreaks(`${unnamedCount} more`)] : [];
+  return {
+    value: formatCount(titles.length, 'topic'),
+    detail: [...titles.slice(0, MAX_NAMED_TOPIC_COUNT), ...remainder].join(' · '),
+  };
 }
 
 export function PlanTopicsField({ control }: { control: PlanFormControl }) {
@@ -28,7 +31,7 @@ export function PlanTopicsField({ control }: { control: PlanFormControl }) {
         label="Topics"
         placeholder="Choose topics"
         icon="list-outline"
-        value={formatTopicList(field.value)}
+        {...describeTopics(field.value)}
         error={fieldState.error?.message}
         onPress={() => setIsOpen(true)}
       />

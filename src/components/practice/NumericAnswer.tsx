@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+import type { Ref } from 'react';
+import { View, type TextInput } from 'react-native';
 
 import { QuantityField } from '@/components/quantity/QuantityField';
 import { Text } from '@/components/ui/Text';
@@ -16,6 +17,7 @@ import { AnswerRow } from './AnswerRow';
 const LABEL = 'Your answer';
 
 type NumericAnswerProps = {
+  ref: Ref<TextInput>;
   question: NumericQuestion;
   progress: QuestionProgress;
   value: QuantityInput;

@@ -1,8 +1,8 @@
-import { useMemo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { View, type TextInput } from 'react-native';
 
 import { QuantityToolbar } from '@/components/quantity/QuantityToolbar';
-import { Button } from '@/components/ui/Button';
+import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { generateCatalogQuestion } from '@/content/generateCatalogQuestion';
 import { BLANK_GRADE, type Grade } from '@/domain/practice/grading/gradeAnswer';
@@ -14,6 +14,7 @@ import {
 import { useAnswerForm } from '@/hooks/practice/useAnswerForm';
 import { useDoubleTapGuard } from '@/hooks/practice/useDoubleTapGuard';
 import { useFeedbackScroll } from '@/hooks/practice/useFeedbackScroll';
+import { useIsQuantityFieldFocused } from '@/hooks/quantity/useQuantityKeyboard';
 
 import { ChoiceList } from './ChoiceList';
 import { NumericAnswer } from './NumericAnswer';
@@ -34,6 +35,8 @@ export function QuestionPage({ seed, progress, header, nextAction, onGraded }: Q
   const question = useMemo(() => generateCatalogQuestion(questionId, seed), [questionId, seed]);
   const [isSolutionRequested, setIsSolutionRequested] = useState(false);
   const form = useAnswerForm(question, attempts, submitGrade);
+  const inputRef = useRef<TextInput>(null);
+  const isInputFocused = useIsQuantityFieldFocused();
   const runUnlessDoubleTap = useDoubleTapGuard(attempts.length);
   const { scrollRef, requestFeedbackScroll, handleAnswerLayout, handleFeedbackLayout } =
     useFeedbackScroll(form.error !== null);
@@ -48,9 +51,16 @@ export function QuestionPage({ seed, progress, header, nextAction, onGraded }: Q
     setIsSolutionRequested(true);
   }
 
-  const action = isQuestionFinished(progress)
-    ? nextAction
-    : { label: 'Check answer', disabled: !form.canSubmit, onPress: form.submitAnswer };
+  function getAction(): ButtonProps {
+    if (isQuestionFinished(progress)) return nextAction;
+    // On a small screen the empty field can be below the visible area.
+    if (question.type === 'numeric' && !form.hasAnswer && !isInputFocused) {
+      return { label: 'Enter answer', onPress: () => inputRef.current?.focus() };
+    }
+    return { label: 'Check answer', disabled: !form.hasAnswer, onPress: form.submitAnswer };
+  }
+
+  const action = getAction();
   const footer = (
     <>
       <QuantityToolbar />
@@ -71,6 +81,7 @@ export function QuestionPage({ seed, progress, header, nextAction, onGraded }: Q
           />
         ) : (
           <NumericAnswer
+            ref={inputRef}
             question={question}
             progress={progress}
             value={form.input}

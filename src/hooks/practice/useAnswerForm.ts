@@ -47,6 +47,6 @@ export function useAnswerForm(
     }
   }
 
-  const canSubmit = question.type === 'numeric' || choice !== null;
-  return { input, error, choice, canSubmit, changeInput, selectChoice: setChoice, submitAnswer };
+  const hasAnswer = input.text.trim() !== '' || choice !== null;
+  return { input, error, choice, hasAnswer, changeInput, selectChoice: setChoice, submitAnswer };
 }
