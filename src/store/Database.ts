@@ -44,6 +44,11 @@ export class Database {
     };
   }
 
+  get hasUnreadRecords(): boolean {
+    if (!this.isOpen) return this.openMode === 'load';
+    return Object.values(this.tables).some((table) => table.hasUnreadShards);
+  }
+
   getTable<Name extends CollectionName>(entity: Name): EntityTable<Name> {
     return this.tables[entity];
   }

@@ -14,9 +14,11 @@ export class EntityTable<Name extends EntityName> {
   records: EntityRecords[Name][] = [];
 
   private readonly recordsByIdentity = new Map<string, EntityRecords[Name]>();
-  /** A record has several shards only if it was saved while its first shard was unreadable. */
+  /** A record has several shards only if it was saved again after a storage failure. */
   private readonly shardsByIdentity = new Map<string, Shard<Name>[]>();
   private readonly changedIdentities = new Set<string>();
+  /** Kept after the removal is written, because an unread shard may hold another copy. */
+  private readonly removedIdentities = new Set<string>();
   private readonly unreadShards = new Set<Shard<Name>>();
   private readonly dirtyShards = new Set<Shard<Name>>();
   private lastShard: Shard<Name>;
@@ -36,6 +38,10 @@ export class EntityTable<Name extends EntityName> {
     return this.changedIdentities.size > 0;
   }
 
+  get hasUnreadShards(): boolean {
+    return this.unreadShards.size > 0;
+  }
+
   upsertRecords(records: readonly EntityRecords[Name][]): void {
     if (records.length === 0) return;
     for (const record of records) {
@@ -50,7 +56,9 @@ export class EntityTable<Name extends EntityName> {
 
   removeRecords(identities: readonly string[]): void {
     for (const identity of identities) {
-      if (this.recordsByIdentity.delete(identity)) this.changedIdentities.add(identity);
+      if (!this.recordsByIdentity.delete(identity)) continue;
+      this.changedIdentities.add(identity);
+      this.removedIdentities.add(identity);
     }
     if (this.recordsByIdentity.size !== this.records.length) this.rebuildRecords();
   }
@@ -104,9 +112,9 @@ export class EntityTable<Name extends EntityName> {
       this.shardsByIdentity.set(identity, otherShards ? [...otherShards, shard] : [shard]);
 
       const current = this.recordsByIdentity.get(identity);
-      const hasPendingRemoval = !current && this.changedIdentities.has(identity);
-      if (hasPendingRemoval) return;
-      this.recordsByIdentity.set(identity, current ? this.mergeRecord(stored, current) : stored);
+      if (current) this.recordsByIdentity.set(identity, this.mergeRecord(stored, current));
+      else if (this.removedIdentities.has(identity)) this.changedIdentities.add(identity);
+      else this.recordsByIdentity.set(identity, stored);
     });
   }
 

@@ -15,6 +15,7 @@ export class Shard<Name extends EntityName> {
   private serializedLength = 0;
   /** The stored text, while it contains data that did not load and has no backup. */
   private textToBackUp: string | null = null;
+  private hasFailedRead = false;
 
   constructor(
     private readonly storage: KeyValueStorage,
@@ -35,7 +36,7 @@ export class Shard<Name extends EntityName> {
 
   /** Loads the valid records. Rejects only when the storage read fails. */
   async read(): Promise<void> {
-    const text = await this.storage.getItem(this.key);
+    const text = await this.readText();
     if (text === null) return;
 
     const { schema, getIdentity } = ENTITIES[this.entity];
@@ -58,5 +59,17 @@ export class Shard<Name extends EntityName> {
     this.serializedLength = text.length;
     if (this.records.size === 0) await this.storage.removeItem(this.key);
     else await this.storage.setItem(this.key, text);
+  }
+
+  private async readText(): Promise<string | null> {
+    const text = await this.storage.getItem(this.key).catch((error: unknown) => {
+      this.hasFailedRead = true;
+      throw error;
+    });
+    // After a failed read, AsyncStorage on iOS returns null for the key although its file remains.
+    if (text === null && this.hasFailedRead) {
+      throw new Error(`Key "${this.key}" is missing after a failed read`);
+    }
+    return text;
   }
 }

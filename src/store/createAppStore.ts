@@ -9,6 +9,8 @@ import { Database } from './Database';
 
 export type AppStoreState = UserData & {
   isLoaded: boolean;
+  /** Whether the last `synchronizeStorage` call left a key unread, so that records may be missing. */
+  hasUnreadRecords: boolean;
   /** Incremented by each save that leaves a change unwritten. */
   saveFailureCount: number;
   /** Mirrors the system's state and is not persisted. Null until it is known. */
@@ -48,6 +50,7 @@ export function createAppStore(storage: KeyValueStorage): AppStore {
       set(({ saveFailureCount }) => ({
         ...database.getUserData(),
         isLoaded: true,
+        hasUnreadRecords: database.hasUnreadRecords,
         saveFailureCount: saveFailureCount + (isSaved ? 0 : 1),
       }));
       return isSaved;
@@ -68,6 +71,7 @@ export function createAppStore(storage: KeyValueStorage): AppStore {
     return {
       ...database.getUserData(),
       isLoaded: false,
+      hasUnreadRecords: true,
       saveFailureCount: 0,
       reminderPermission: null,
       setReminderPermission: (reminderPermission) => set({ reminderPermission }),

@@ -2,24 +2,14 @@ import fc from 'fast-check';
 
 import { buildAttempt, buildAttempts, buildDailySet, buildLabPreset } from '@test/builders/records';
 import { createMemoryStorage } from '@test/fakes/createMemoryStorage';
-import { loadUserData, openStore } from '@test/helpers/openStore';
+import { loadUserData, openFailingStore, openStore } from '@test/helpers/openStore';
 
 import { seedStorage } from '../../dev/seedStorage';
-import { upsertUserData, type PartialUserData } from './upsertUserData';
+import { upsertUserData } from './upsertUserData';
 
 const ATTEMPTS_KEY = 'fulcrum:v1:attempts';
 const BACKUP_KEY = 'fulcrum:v1:attempts:backup:1';
 const newAttempt = buildAttempt({ id: 'new' });
-
-async function openFailingStore(
-  operation: 'read' | 'write' | 'listKeys',
-  data: PartialUserData = {},
-) {
-  const storage = createMemoryStorage();
-  await seedStorage(storage, data);
-  storage.failures[operation] = true;
-  return { storage, store: await openStore(storage) };
-}
 
 describe('a failed write', () => {
   it('keeps the state in memory and counts each failure', async () => {
@@ -116,6 +106,13 @@ it('retries a failed read once before it finishes loading', async () => {
   expect((await loadUserData(storage)).settings.onboarded).toBe(true);
 });
 
+it('does not overwrite a key that reads as missing after a failed read', async () => {
+  const { storage, store } = await openFailingStore('read', { attempts: buildAttempts(3) });
+  jest.spyOn(storage, 'getItem').mockResolvedValue(null);
+  await upsertUserData(store, { attempts: [newAttempt] });
+  expect(storage.items.get(ATTEMPTS_KEY)).toBe(JSON.stringify(buildAttempts(3)));
+});
+
 describe('unusable stored text', () => {
   it.each(['[{"id":', '', 'null', '42', '{"id":"a"}', '"text"', '[null]', '[{"id":"a"}]'])(
     'loads %j as empty and backs it up before rewriting the key',
@@ -150,13 +147,28 @@ describe('unusable stored text', () => {
   });
 });
 
-it('removes a record from every key that holds a copy', async () => {
+describe('a record with a copy in two keys', () => {
   const text = JSON.stringify([newAttempt]);
-  const storage = createMemoryStorage({ [ATTEMPTS_KEY]: text, [`${ATTEMPTS_KEY}:1`]: text });
-  const { removeRecords, synchronizeStorage } = (await openStore(storage)).getState();
-  removeRecords('attempts', [newAttempt.id]);
-  await synchronizeStorage();
-  expect(storage.items.size).toBe(0);
+  const items = { [ATTEMPTS_KEY]: text, [`${ATTEMPTS_KEY}:1`]: text };
+
+  it('is removed from both', async () => {
+    const storage = createMemoryStorage(items);
+    const { removeRecords, synchronizeStorage } = (await openStore(storage)).getState();
+    removeRecords('attempts', [newAttempt.id]);
+    await synchronizeStorage();
+    expect(storage.items.size).toBe(0);
+  });
+
+  it('is removed from a key that becomes readable after the removal', async () => {
+    const storage = createMemoryStorage(items);
+    storage.failures.read = (key) => key === ATTEMPTS_KEY;
+    const { removeRecords, synchronizeStorage } = (await openStore(storage)).getState();
+    removeRecords('attempts', [newAttempt.id]);
+    await synchronizeStorage();
+    storage.failures.read = false;
+    await synchronizeStorage();
+    expect(storage.items.size).toBe(0);
+  });
 });
 
 it('loses no saved record under any sequence of failures and restarts', async () => {

@@ -1,5 +1,7 @@
 import type { FilePicker, PickedFile } from '@/services/filePicker';
 
+import { buildPickedFile } from '../builders/buildPickedFile';
+
 type FakeFilePicker = FilePicker & {
   cachedFileNames: Set<string>;
   /** Sets the file that `pickFile` returns. Until then the picker is canceled. */
@@ -17,12 +19,7 @@ export function createFakeFilePicker(): FakeFilePicker {
     },
     removeCachedFiles: async () => cachedFileNames.clear(),
     setFile(text, overrides) {
-      file = {
-        name: 'fulcrum-export.json',
-        sizeInBytes: Buffer.byteLength(text),
-        readText: async () => text,
-        ...overrides,
-      };
+      file = buildPickedFile(text, overrides);
     },
   };
 }

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { upsertUserData } from '@/store/upsertUserData';
+import { buildExamPlan, buildPlanTask, buildUserData } from '@test/builders/records';
 import { userDataArbitrary } from '@test/builders/userDataArbitrary';
 import { createMemoryStorage } from '@test/fakes/createMemoryStorage';
 import formatOneExport from '@test/fixtures/format-1/export.json';
@@ -47,6 +48,18 @@ it('changes nothing when a file is imported twice', async () => {
     }),
     { seed: 1, numRuns: 30 },
   );
+});
+
+it('completes an import whose plan was saved without its tasks', async () => {
+  const data = buildUserData({ examPlans: [buildExamPlan()], planTasks: [buildPlanTask()] });
+  const text = formatJsonExport(data, new Date(0));
+  const storage = createMemoryStorage();
+  storage.failures.write = (key) => key === 'fulcrum:v1:planTasks';
+  await importExportText(await openStore(storage), text);
+
+  storage.failures.write = false;
+  await importExportText(await openStore(storage), text);
+  expect(await loadUserData(storage)).toEqual(data);
 });
 
 // Learners' phones and backups hold these formats. Never regenerate the fixtures.

@@ -5,7 +5,7 @@ export const MAX_IMPORT_MEGABYTES = 50;
 
 export type ImportError =
   | { code: 'tooLarge' | 'unreadable' | 'empty' | 'csvExport' | 'notAnExport' | 'invalidJson' }
-  | { code: 'newerFormat' }
+  | { code: 'newerFormat' | 'storageUnreadable' }
   | { code: 'invalidEntity'; entity: EntityName }
   | { code: 'invalidRecord'; entity: EntityName; index: number; field?: string };
 
@@ -27,6 +27,8 @@ export function describeImportError(error: ImportError): string {
       return `This export is cut off or is no longer valid JSON. ${EXPORT_AGAIN}`;
     case 'newerFormat':
       return 'This export comes from a newer version of Fulcrum. Update the app, then try again.';
+    case 'storageUnreadable':
+      return 'Some of the data already on this phone couldn’t be read. Restart Fulcrum, then try again.';
     case 'invalidEntity':
       return `The “${ENTITY_LABELS[error.entity]}” part of this export is missing or damaged. ${EXPORT_AGAIN}`;
     case 'invalidRecord': {

@@ -60,6 +60,22 @@ describe('an existing plan', () => {
     expect(planImport(current, imported).counts).toEqual([]);
   });
 
+  it('regains no task that an edit regenerated', () => {
+    const imported = buildUserData({
+      examPlans: current.examPlans,
+      planTasks: [buildPlanTask({ id: 'replaced' })],
+    });
+    expect(planImport(current, imported).counts).toEqual([]);
+  });
+
+  it('regains no task that an earlier test date removed', () => {
+    const imported = buildUserData({
+      examPlans: [buildExamPlan({ testDate: '2027-04-01' })],
+      planTasks: [...current.planTasks, buildPlanTask({ id: 'removed', date: '2027-03-20' })],
+    });
+    expect(planImport(current, imported).counts).toEqual([]);
+  });
+
   it('gains done tasks and loses none', () => {
     const imported = buildUserData({
       examPlans: [buildExamPlan()],

@@ -33,7 +33,7 @@ export function planImport(current: UserData, imported: UserData): ImportPlan {
     return records;
   }
 
-  const currentPlanIds = new Set(current.examPlans.map((plan) => plan.id));
+  const divergedPlanIds = findDivergedPlanIds(current, imported);
   const changes: UserData = {
     settings: { ...imported.settings, onboarded: true },
     lessonProgress: selectChanges('lessonProgress'),
@@ -42,14 +42,29 @@ export function planImport(current: UserData, imported: UserData): ImportPlan {
     attempts: selectChanges('attempts'),
     dailySets: selectChanges('dailySets'),
     examPlans: selectChanges('examPlans'),
-    // An existing plan keeps its schedule: its tasks can become done, but none is added.
-    planTasks: selectChanges('planTasks', (task) => !currentPlanIds.has(task.planId)),
+    // A diverged plan keeps its schedule: its tasks can become done, but none is added.
+    planTasks: selectChanges('planTasks', (task) => !divergedPlanIds.has(task.planId)),
   };
   const changesSettings = settingsSchema
     .keyof()
     .options.some((key) => changes.settings[key] !== current.settings[key]);
 
   return { changes, counts, changesSettings };
+}
+
+/**
+ * Finds the current plans that differ from the file in a field, or have a task that it lacks.
+ * Any other plan lacks a task of the file only if a write failed or was interrupted.
+ */
+function findDivergedPlanIds(current: Collections, imported: Collections): Set<string> {
+  const importedPlanTexts = new Set(imported.examPlans.map((plan) => JSON.stringify(plan)));
+  const importedTaskIds = new Set(imported.planTasks.map((task) => task.id));
+  const divergedPlans = current.examPlans.filter(
+    (plan) =>
+      !importedPlanTexts.has(JSON.stringify(plan)) ||
+      current.planTasks.some((task) => task.planId === plan.id && !importedTaskIds.has(task.id)),
+  );
+  return new Set(divergedPlans.map((plan) => plan.id));
 }
 
 function diffCollection<Name extends CollectionName>(
