@@ -4,6 +4,8 @@ import type { NumericQuestion } from '../question';
 
 // Keeps the bounds inclusive in floating point, where 5.15 - 5 exceeds 0.03 * 5.
 const RELATIVE_ROUNDING_ERROR = 1e-12;
+// The share of `tolerancePct` that g = 9.8 m/s² or a step rounded to three figures may use up.
+const WORKING_ERROR_SHARE = 0.25;
 
 type Tolerance = Pick<NumericQuestion, 'sigFigs' | 'tolerancePct' | 'absoluteTolerance'>;
 type AcceptedRange = { min: number; max: number };
@@ -21,6 +23,14 @@ export function getAcceptedRange(
     min: min(target - tolerance, roundedTarget) - margin,
     max: max(target + tolerance, roundedTarget) + margin,
   };
+}
+
+/** Near a rounding boundary a correct calculation may round either way: 14.51 to 14 or 15. */
+export function listRoundedValues(target: number, { sigFigs, tolerancePct }: Tolerance): number[] {
+  const workingError = (target * tolerancePct * WORKING_ERROR_SHARE) / 100;
+  return [target - workingError, target + workingError].map((value) =>
+    roundToSigFigs(value, sigFigs),
+  );
 }
 
 export function isInRange(value: number, { min, max }: AcceptedRange): boolean {

@@ -58,6 +58,15 @@ describe('tolerance', () => {
     );
   });
 
+  it.each([
+    ['14', true],
+    ['15', true],
+    ['14.1', false],
+  ])('allows rounding either way at a boundary: %s for 14.52 is %s', (text, expectedCorrect) => {
+    const question = buildQuestionFor('3.3 m', '4.4*x', 'length');
+    expect(gradeText(question, text).correct).toBe(expectedCorrect);
+  });
+
   it('passes any answer that is rounded to the figures of the givens, in any unit', () => {
     const factors = { 'm/s': 1, 'km/h': 3.6, mph: 3600 / 1609.344 };
     const property = fc.property(

@@ -122,9 +122,10 @@ it.each<[string, Partial<NumericTemplate>, string[]]>([
 });
 
 it.each([
-  ['middle-school', '49 m', '590 J'],
-  ['middle-school', '49000 m', '590 000 J'],
-  ['middle-school', '4.9e7 m', '5.9 × 10⁸ J'],
+  ['middle-school', '50 m', '600 J'],
+  ['middle-school', '49 m', '588 J ≈ 590 J'],
+  ['middle-school', '49000 m', '588 000 J ≈ 590 000 J'],
+  ['middle-school', '4.9e7 m', '5.88 × 10⁸ J ≈ 5.9 × 10⁸ J'],
   ['high-school', '49 m', '5.9 × 10² J'],
 ] as const)('in %s, prints 12 N over %s as %s', (stage, d, expectedAnswer) => {
   const [line] = printCalculation({
@@ -173,6 +174,18 @@ it('lists g and the constants as reference values', () => {
     'g = 9.81 m/s²',
     'c = 2.998 × 10⁸ m/s',
   ]);
+});
+
+it.each([
+  ['J', ['1 eV = 1.602 × 10⁻¹⁹ J']],
+  ['eV', []],
+])('lists the size of a unit only if it is converted: keV to %s', (answerUnit, expectedLines) => {
+  const question = buildNumericQuestion({
+    parameters: { K: '2.5 keV' },
+    steps: [createStep('2*K', 'energy')],
+    answerUnit,
+  });
+  expect(listReferenceValues(question).map((value) => value.plain)).toEqual(expectedLines);
 });
 
 it('lists a mass constant in u beside a mass in u', () => {

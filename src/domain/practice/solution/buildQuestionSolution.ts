@@ -16,7 +16,7 @@ import type { Variable } from '@/domain/units/variable';
 import type { NumericQuestion } from '../question';
 import { getUnitChoice, listOperands, type UnitPlan } from './planUnits';
 import { prepareSolution, type PreparedStep } from './prepareSolution';
-import { printRoundedAnswer, printSolutionValue, usesPlainNotation } from './printSolutionValue';
+import { printFinalResult, printSolutionValue, usesPlainNotation } from './printSolutionValue';
 
 /** A given keeps the figures that the prompt shows, and an exact one is not padded. */
 function printInUnit(
@@ -60,7 +60,7 @@ function printResults({ variable, siValue }: SolveStep, plan: UnitPlan, question
   const { sourceUnitId, targetUnitId } = getUnitChoice(plan, variable);
   const isAnswer = variable === question.steps[question.steps.length - 1].variable;
   const result = isAnswer
-    ? printRoundedAnswer(question)
+    ? printFinalResult(question)
     : printInUnit(variable, siValue, targetUnitId, question);
   if (sourceUnitId === targetUnitId) return [result];
   return [printInUnit(variable, siValue, sourceUnitId, question), result];

@@ -1,7 +1,11 @@
 import type { Label } from '@/domain/expression/layoutRules';
 import type { MathText } from '@/domain/expression/mathText';
 import { printResultQuantity } from '@/domain/solver/worked/buildWorkedResult';
-import { printIntermediate, printQuantity } from '@/domain/solver/worked/printQuantity';
+import {
+  GUARD_FIGURE_COUNT,
+  printIntermediate,
+  printQuantity,
+} from '@/domain/solver/worked/printQuantity';
 import { formatNumber, formatNumberSpeech, formatNumberTex } from '@/domain/units/formatNumber';
 import { MIN_SIG_FIGS, roundToSigFigs } from '@/domain/units/significantFigures';
 
@@ -49,4 +53,19 @@ export function printRoundedAnswer(question: NumericQuestion): MathText {
   return usesPlainNotation(question) && !variable.isInteger
     ? printSolutionValue(roundToSigFigs(answer, sigFigs), unitId, question)
     : printResultQuantity(siValue, variable, unitId, sigFigs);
+}
+
+/** Plain notation shows the rounding, as in 1452 J ≈ 1500 J, which otherwise reads as an error. */
+export function printFinalResult(question: NumericQuestion): MathText {
+  const rounded = printRoundedAnswer(question);
+  const { answer, unitId, sigFigs } = question;
+  const isExact =
+    roundToSigFigs(answer, sigFigs + GUARD_FIGURE_COUNT) === roundToSigFigs(answer, sigFigs);
+  if (isExact || !usesPlainNotation(question)) return rounded;
+  const precise = printSolutionValue(answer, unitId, question);
+  return {
+    tex: `${precise.tex} \\approx ${rounded.tex}`,
+    plain: `${precise.plain} ≈ ${rounded.plain}`,
+    speech: `${precise.speech}, or about ${rounded.speech}`,
+  };
 }
