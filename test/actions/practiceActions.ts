@@ -3,9 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { generateCatalogQuestion } from '@/content/generateCatalogQuestion';
 import type { PracticeSession } from '@/domain/practice/sessions/practiceSession';
 import { speakRichText } from '@/domain/text/speakTex';
-import { DOUBLE_TAP_INTERVAL_MS } from '@/hooks/practice/useDoubleTapGuard';
 
-import { advanceTime } from '../rendering/renderApp';
+import { pressGuardedButton } from './pressGuardedButton';
 import { enterText, openTab, pressButton, pressControl } from './userActions';
 
 type RenderedNode = ReturnType<typeof screen.getByRole> | string;
@@ -14,12 +13,6 @@ const getText = (node: RenderedNode): string =>
   typeof node === 'string' ? node : node.children.map(getText).join('');
 
 export const readPrompt = () => getText(screen.getAllByRole('heading')[0]);
-
-/** Waits until a press no longer counts as the second half of a double tap. */
-export async function pressGuardedButton(name: string | RegExp) {
-  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
-  await pressButton(name);
-}
 
 export async function openDailySet() {
   await openTab('Practice');

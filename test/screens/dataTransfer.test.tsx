@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressGuardedButton } from '@test/actions/pressGuardedButton';
 import { navigateToSettings, openSettings } from '@test/actions/settingsActions';
 import { pressButton, pressControl } from '@test/actions/userActions';
 import { buildAttempt, buildLessonProgress } from '@test/builders/records';
@@ -102,9 +103,10 @@ describe('import', () => {
 });
 
 describe('reset', () => {
-  it('deletes nothing when canceled', async () => {
+  it('deletes nothing when a double tap opens the confirmation and it is canceled', async () => {
     const { storage } = await openSettings({ data: { attempts: [buildAttempt()] } });
     await pressButton(/^Reset all data/);
+    await pressButton('Delete everything');
     await pressButton('Cancel');
     expect((await loadUserData(storage)).attempts).toHaveLength(1);
   });
@@ -116,7 +118,7 @@ describe('reset', () => {
     const expectedData = await loadUserData(storage);
     await pressButton(/^Export JSON/);
     await pressButton(/^Reset all data/);
-    await pressButton('Delete everything');
+    await pressGuardedButton('Delete everything');
     expect(storage.items.size).toBe(0);
     expect(fileSharer.cachedFileNames.size).toBe(0);
 

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { KeyboardController, KeyboardEvents } from 'react-native-keyboard-controller';
 
+import { pressGuardedButton } from '@test/actions/pressGuardedButton';
 import { returnToForeground } from '@test/actions/returnToForeground';
 import { openSettings } from '@test/actions/settingsActions';
 import { openTab, pressButton, pressControl } from '@test/actions/userActions';
@@ -122,7 +123,7 @@ describe('reminders', () => {
     const reminders = await openWithReminder('granted');
     expect(reminders.scheduledTime).not.toBeNull();
     await pressButton(rowName);
-    await pressButton(buttonName);
+    await pressGuardedButton(buttonName);
     expect(reminders.scheduledTime).toBeNull();
   });
 

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressGuardedButton } from '@test/actions/pressGuardedButton';
 import { enterText, openTab, pressButton, pressControl } from '@test/actions/userActions';
 import { buildExamPlan, buildPlanTask } from '@test/builders/records';
 import { renderApp, restartApp } from '@test/rendering/renderApp';
@@ -150,7 +151,7 @@ describe('plan detail', () => {
   it('deletes the plan and its tasks after confirmation', async () => {
     const { services } = await renderPlanDetail();
     await pressButton('Delete plan');
-    await pressButton('Delete');
+    await pressGuardedButton('Delete');
     expect(screen.getByText('No plans yet')).toBeOnTheScreen();
     expect([...services.storage.items.values()].join()).not.toContain(plan.id);
   });

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { GradientCard } from '@/components/ui/GradientCard';
 import { Text } from '@/components/ui/Text';
-import { useTheme } from '@/contexts/ThemeContext';
 import { formatCountdown } from '@/domain/plans/formatCountdown';
 import { formatDay } from '@/domain/text/formatDay';
+import { useTotalTextScale } from '@/hooks/useTotalTextScale';
 
 import { PlanProgressRing } from './PlanProgressRing';
 import type { ScheduleProps } from './scheduleProps';
@@ -13,7 +13,7 @@ import type { ScheduleProps } from './scheduleProps';
 type CountdownCardProps = ScheduleProps & { planName?: string; footer: ReactNode };
 
 export function CountdownCard({ tasks, testDate, today, planName, footer }: CountdownCardProps) {
-  const isLargeText = useTheme().textScale > 1;
+  const isLargeText = useTotalTextScale() > 1;
   return (
     <GradientCard className="gap-3">
       <View className="flex-row items-center gap-3">

@@ -5,11 +5,13 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import type { ExamPlan } from '@/domain/records/examPlan';
 import { useDeletePlan } from '@/hooks/plans/useDeletePlan';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 
 export function DeletePlanButton({ plan }: { plan: ExamPlan }) {
   const navigation = useAppNavigation();
   const deletePlan = useDeletePlan();
   const [isConfirming, setIsConfirming] = useState(false);
+  const runUnlessDoubleTap = useDoubleTapGuard(isConfirming);
 
   const deleteAndReturn = () => {
     setIsConfirming(false);
@@ -30,7 +32,7 @@ export function DeletePlanButton({ plan }: { plan: ExamPlan }) {
         title="Delete this plan?"
         message={`“${plan.name}” and its schedule will be removed. Your finished lessons and answers stay.`}
         confirmLabel="Delete"
-        onConfirm={deleteAndReturn}
+        onConfirm={() => runUnlessDoubleTap(deleteAndReturn)}
         onClose={() => setIsConfirming(false)}
       />
     </>

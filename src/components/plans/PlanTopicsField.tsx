@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 
 import { findTopic } from '@/content/topicCatalog';
 import { formatCount } from '@/domain/text/formatCount';
-import { preventLineBreaks } from '@/domain/text/preventLineBreaks';
+import { NO_BREAK_SPACE } from '@/domain/text/preventLineBreaks';
 import type { PlanFormControl } from '@/hooks/plans/usePlanForm';
 
 import { PickerField } from './PickerField';
@@ -15,10 +15,10 @@ function describeTopics(topicIds: string[]): { value: string; detail?: string } 
   const titles = topicIds.flatMap((topicId) => findTopic(topicId)?.title ?? []);
   if (titles.length <= 1) return { value: titles[0] ?? '' };
   const unnamedCount = titles.length - MAX_NAMED_TOPIC_COUNT;
-  const remainder = unnamedCount > 0 ? [preventLineBreaks(`${unnamedCount} more`)] : [];
+  const remainder = unnamedCount > 0 ? [`${unnamedCount}${NO_BREAK_SPACE}more`] : [];
   return {
     value: formatCount(titles.length, 'topic'),
-    detail: [...titles.slice(0, MAX_NAMED_TOPIC_COUNT), ...remainder].join(' · '),
+    detail: [...titles.slice(0, MAX_NAMED_TOPIC_COUNT), ...remainder].join(`${NO_BREAK_SPACE}· `),
   };
 }
 

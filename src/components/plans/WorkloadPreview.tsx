@@ -20,7 +20,7 @@ export function WorkloadPreview({ schedule, isEditing }: WorkloadPreviewProps) {
       )}
       {isEditing && (
         <Text variant="caption" color="muted">
-          Done tasks, earlier days and today stay as they are.
+          Done tasks, earlier days and today are kept.
         </Text>
       )}
     </Card>

@@ -10,6 +10,7 @@ import { useDailySet } from '@/hooks/practice/useDailySet';
 import { useSessionProgress } from '@/hooks/practice/useSessionProgress';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useToday';
+import { useTotalTextScale } from '@/hooks/useTotalTextScale';
 
 import { ScoreHeader } from './ScoreHeader';
 import { WeekStrip } from './WeekStrip';
@@ -23,12 +24,13 @@ const ACTIONS: Record<DailySetState, { label: string; spokenLabel: string }> = {
 export function DailySetSection() {
   const navigation = useAppNavigation();
   const today = useToday();
+  const isLargeText = useTotalTextScale() > 1;
   const dailySet = useDailySet(today);
   const progress = useSessionProgress(dailySet);
   const finishedCount = progress.filter(isQuestionFinished).length;
   const details =
     dailySet.state === 'done'
-      ? [`${progress.filter(isQuestionCorrect).length} correct`, 'New set tomorrow']
+      ? [`Done, ${progress.filter(isQuestionCorrect).length} correct`, 'More tomorrow']
       : [formatCount(progress.length, 'question'), STAGE_LABELS[dailySet.stage]];
 
   return (
@@ -37,7 +39,7 @@ export function DailySetSection() {
         <ScoreHeader
           caption={formatDay(today, today)}
           title="Today’s set"
-          detail={details.map(preventLineBreaks).join(' · ')}
+          detail={details.map(preventLineBreaks).join(isLargeText ? '\n' : ' · ')}
           count={finishedCount}
           totalCount={progress.length}
           countLabel="questions finished"

@@ -12,9 +12,9 @@ import {
   type QuestionProgress,
 } from '@/domain/practice/sessions/practiceSession';
 import { useAnswerForm } from '@/hooks/practice/useAnswerForm';
-import { useDoubleTapGuard } from '@/hooks/practice/useDoubleTapGuard';
 import { useFeedbackScroll } from '@/hooks/practice/useFeedbackScroll';
 import { useIsQuantityFieldFocused } from '@/hooks/quantity/useQuantityKeyboard';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 
 import { ChoiceList } from './ChoiceList';
 import { NumericAnswer } from './NumericAnswer';

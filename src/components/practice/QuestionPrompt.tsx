@@ -3,12 +3,12 @@ import { View } from 'react-native';
 
 import { Diagram } from '@/components/diagrams/Diagram';
 import { RichText } from '@/components/math/RichText';
-import { useScaledFontSize } from '@/components/math/useScaledFontSize';
 import { Badge } from '@/components/ui/Badge';
 import { findTopic } from '@/content/topicCatalog';
 import type { Question } from '@/domain/practice/question';
 import { speakRichText } from '@/domain/text/speakTex';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useTotalTextScale } from '@/hooks/useTotalTextScale';
 
 import { ReferenceValues } from './ReferenceValues';
 
@@ -18,7 +18,7 @@ const MAX_HEADING_PROMPT_LENGTH = 160;
 export const QuestionPrompt = memo(function QuestionPrompt({ question }: { question: Question }) {
   const topic = findTopic(question.topicId);
   // The area of a text grows with the square of its scale.
-  const scaledLength = question.prompt.length * useScaledFontSize(1) ** 2;
+  const scaledLength = question.prompt.length * useTotalTextScale() ** 2;
   const variant = scaledLength > MAX_HEADING_PROMPT_LENGTH ? 'body' : 'heading';
   useAnnouncement(speakRichText(question.prompt));
 

@@ -12,14 +12,20 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 type ResultNoticeProps = { question: Question; progress: QuestionProgress };
 
+function listParagraphs(question: Question, progress: QuestionProgress): string[] {
+  if (question.type === 'choice') {
+    const { answer, explanation } = question;
+    return isQuestionCorrect(progress) ? [explanation] : [`Answer: ${answer}`, explanation];
+  }
+  const answerText = describeAnswer(question).rich;
+  const misconception = findMisconception(progress.attempts.at(-1)?.misconceptionId ?? '');
+  return misconception ? [answerText, misconception.hintText] : [answerText];
+}
+
 export function ResultNotice({ question, progress }: ResultNoticeProps) {
   const isCorrect = isQuestionCorrect(progress);
   const title = isCorrect ? 'Correct' : 'Not this time';
-  const misconception = findMisconception(progress.attempts.at(-1)?.misconceptionId ?? '');
-  const paragraphs =
-    question.type === 'choice'
-      ? [question.explanation]
-      : [describeAnswer(question).rich, misconception?.hintText ?? []].flat();
+  const paragraphs = listParagraphs(question, progress);
   useAnnouncement(`${title}. ${speakRichText(paragraphs.join(' '))}`);
 
   return (

@@ -9,9 +9,9 @@ import {
   isQuestionCorrect,
   type QuestionProgress,
 } from '@/domain/practice/sessions/practiceSession';
-import { useDoubleTapGuard } from '@/hooks/practice/useDoubleTapGuard';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import type { PracticeSessionParams } from '@/navigation/routes';
 
 import { NextSessionButton } from './NextSessionButton';
@@ -29,6 +29,7 @@ type SessionSummaryProps = {
 
 function describeOutcome(progress: QuestionProgress[]): string {
   const missedCount = progress.filter(({ status }) => status === 'revealed').length;
+  if (missedCount === progress.length) return 'A tough one. Try again.';
   const hintedCount = progress.filter(({ status }) => status === 'correctAfterHint').length;
   const remarks = [
     ...(hintedCount > 0 ? [`${hintedCount} with a hint`] : []),

@@ -2,13 +2,13 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useTheme } from '@/contexts/ThemeContext';
 import { formatCount } from '@/domain/text/formatCount';
 import { useStreak } from '@/hooks/progress/useStreak';
+import { useTotalTextScale } from '@/hooks/useTotalTextScale';
 
 export function StreakBadge() {
   const streak = useStreak();
-  const isLargeText = useTheme().textScale > 1;
+  const isLargeText = useTotalTextScale() > 1;
   const label = streak > 0 ? `${streak}-day streak` : 'No streak yet';
   return (
     <View className="flex-row items-center gap-1.5 rounded-full bg-panel px-3.5 py-2">

@@ -1,16 +1,16 @@
 import { View } from 'react-native';
 
 import { KpiRow } from '@/components/ui/KpiRow';
-import { useTheme } from '@/contexts/ThemeContext';
 import { NOT_ENOUGH_DATA } from '@/domain/progress/describeProgress';
 import type { ProgressSummary } from '@/domain/progress/summarizeProgress';
 import { useStreak } from '@/hooks/progress/useStreak';
+import { useTotalTextScale } from '@/hooks/useTotalTextScale';
 
 import { AccuracyRing } from './AccuracyRing';
 
 export function ProgressKpis({ summary }: { summary: ProgressSummary }) {
   const streak = useStreak();
-  const isLargeText = useTheme().textScale > 1;
+  const isLargeText = useTotalTextScale() > 1;
   const { attemptCount, accuracyPct } = summary;
   const accuracy =
     accuracyPct === null

@@ -19,7 +19,7 @@ const DEFAULT_TIME: TimeOfDay = { hour: 18, minute: 0 };
 function describeReminder(time: TimeOfDay | null, isDenied: boolean): string {
   if (!time) return 'Off';
   const timeText = formatTimeOfDay(time);
-  return isDenied ? `${timeText}, but not allowed` : `Every day at ${timeText}`;
+  return isDenied ? `${timeText} · Needs permission` : `Every day at ${timeText}`;
 }
 
 /** Shows the daily reminder's time and opens the sheet that sets or clears it. */
