@@ -105,7 +105,7 @@ export const questions: QuestionSet = {
     {
       id: 'binary-companion',
       prompt:
-        'A star of mass {m_1} and its companion orbit each other every {T}. The semi-major axis of their separation is {a}. What is the companion’s mass? (1 M☉ = 1.988 × 10³⁰ kg, 1 au = 1.496 × 10¹¹ m)',
+        'A star of mass {m_1} and its companion orbit each other every {T}. The semi-major axis of their separation is {a}. What is the companion’s mass?',
       diagramId: 'central-forces/binary',
       parameters: {
         m_1: '1.40 to 2.00 step 0.10 Msun',
@@ -247,7 +247,7 @@ export const questions: QuestionSet = {
     {
       id: 'star-near-black-hole',
       prompt:
-        'A star orbits a black hole of mass {M}, with a semi-major axis of {a} and an eccentricity of {e}. By what angle does general relativity advance its closest point on each orbit? (1 M☉ = 1.988 × 10³⁰ kg, 1 au = 1.496 × 10¹¹ m)',
+        'A star orbits a black hole of mass {M}, with a semi-major axis of {a} and an eccentricity of {e}. By what angle does general relativity advance its closest point on each orbit?',
       parameters: { M: '4.3e6 Msun', a: '800 to 1600 step 100 au', e: '0.70 to 0.90 step 0.02' },
       steps: [
         {

@@ -200,7 +200,7 @@ export const questions: QuestionSet = {
     {
       id: 'transfer-time',
       prompt:
-        'A probe coasts from Earth’s orbit, {r_p} from the Sun, out to {target} at {r_a}. These are the closest and farthest points of its ellipse. How long does the trip take? (1 au = 1.496 × 10¹¹ m)',
+        'A probe coasts from Earth’s orbit, {r_p} from the Sun, out to {target} at {r_a}. These are the closest and farthest points of its ellipse. How long does the trip take?',
       parameters: { r_p: '1.00 au' },
       variants: [
         { target: 'Vesta', r_a: '2.36 au' },
