@@ -75,6 +75,17 @@ test('solver limits and conditions', async ({ page, openApp, saveScreenshot }) =
   await saveScreenshot('solver-condition');
 });
 
+test('solver infinite value', async ({ page, openApp, saveScreenshot }) => {
+  await openApp();
+  await openSolver(page);
+  await chooseFormula(page, 'Thin lens and mirror equation');
+  await pressButton(page, 'Set Object distance to infinity');
+  await saveScreenshot('solver-infinite');
+  await page.getByRole('textbox').last().fill('12.0');
+  await pressButton(page, 'Hide keyboard and solve');
+  await expect(page.getByText('Before rounding: 12.0 cm')).toBeInViewport();
+});
+
 test('solver toolbar keeps the focus', async ({ page, openApp, saveScreenshot }) => {
   await openApp();
   await openSolver(page, 'Convert');
@@ -148,7 +159,10 @@ test('solver multi-step', async ({ page, openApp, saveScreenshot }) => {
   await pressButton(page, /^Find: /);
   await saveScreenshot('solver-multi-step-unknowns');
   await pressButton(page, 'Close');
+  // The browser returns the focus when the sheet has faded out, which cancels a running scroll.
+  await expect(getButton(page, 'Close')).toBeHidden();
   await pressButton(page, 'Try an example');
+  await expect(getField(page, 'Final velocity')).toBeInViewport();
   await saveScreenshot('solver-multi-step-example');
   await pressButton(page, 'Solve');
   await expect(page.getByText('Before rounding')).toBeInViewport();

@@ -80,11 +80,12 @@ describe('multi-step mode', () => {
     expect(screen.getByText('Before rounding: −6000 N')).toBeOnTheScreen();
   });
 
-  it('solves for another quantity that the values give', async () => {
-    await enterBrakingProblem({ Mass: '1200' });
+  it("solves for another listed quantity without the previous unknown's hidden text", async () => {
+    await enterBrakingProblem({ Time: '9.00' });
+    await pressControl('radio', 'Find Time');
     await pressButton('Solve');
-    await pressButton('Time: t equals 4.00 seconds');
-    expect(screen.getByText('Before rounding: 4.00 s')).toBeOnTheScreen();
+    await pressButton(/^Average velocity: .* 10\.0 meters per second$/);
+    expect(screen.getByText('Before rounding: 10.0 m/s')).toBeOnTheScreen();
   });
 
   it('names a quantity that would be enough for the picked unknown', async () => {

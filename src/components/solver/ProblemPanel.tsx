@@ -13,6 +13,9 @@ import { SolveButtons } from './SolveButtons';
 import { SolveErrorNotice } from './SolveErrorNotice';
 import { VariableRows } from './VariableRows';
 
+/** In points. It keeps the end of the form in view above an error. */
+const ERROR_TOP_MARGIN = 176;
+
 type ProblemPanelProps = {
   model: SolverModel;
   form: SolverForm;
@@ -49,7 +52,12 @@ export function ProblemPanel({
       <VariableRows key={model.id} model={model} form={form} />
       {hasSolveButtons && <SolveButtons form={form} />}
       {outcome && (
-        <View key={outcome.id} onLayout={(event) => onBlockLayout(outcome.id, event)}>
+        <View
+          key={outcome.id}
+          onLayout={(event) =>
+            onBlockLayout(outcome.id, event, outcome.result.ok ? undefined : ERROR_TOP_MARGIN)
+          }
+        >
           {outcome.result.ok ? (
             <ResultCard
               model={model}

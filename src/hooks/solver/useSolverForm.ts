@@ -130,7 +130,10 @@ export function useSolverForm(getInitialModel: () => SolverModel | null) {
     playHaptic();
   }
 
+  /** Solves from the same knowns, so text hidden under the previous unknown must not return. */
   function solveForSymbol(symbol: string) {
+    const { unknown, inputs } = form.getValues();
+    form.setValue(`inputs.${unknown}`, { text: '', unitId: inputs[unknown].unitId });
     markUnknown(symbol);
     submitProblem();
   }
