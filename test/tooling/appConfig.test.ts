@@ -50,6 +50,14 @@ describe('withoutPushEntitlement', () => {
   });
 });
 
+it('turns off the exclusion from iPhone backups that the installed AsyncStorage reads', () => {
+  const plistKey = 'RCTAsyncStorageExcludeFromBackup';
+  expect(appConfig.ios.infoPlist[plistKey]).toBe(false);
+  expect(
+    readPackageFile('@react-native-async-storage/async-storage/ios/RNCAsyncStorage.mm'),
+  ).toContain(`objectForInfoDictionaryKey:@"${plistKey}"`);
+});
+
 it.each([
   'ios/DocumentPickerModule.swift',
   'android/src/main/java/expo/modules/documentpicker/DocumentPickerModule.kt',
