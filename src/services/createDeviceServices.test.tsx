@@ -103,27 +103,31 @@ describe('reminders', () => {
 });
 
 describe('files', () => {
-  it('overwrites the cached file and shares it with its type', async () => {
+  it('overwrites an earlier export of the same name', async () => {
     await fileSharer.shareFile({
       name: 'export.csv',
       mimeType: 'text/csv',
       text: 'earlier export',
     });
     await fileSharer.shareFile({ name: 'export.csv', mimeType: 'text/csv', text: 'later' });
+    expect(await new File(Paths.cache, 'exports', 'export.csv').text()).toBe('later');
+  });
+
+  it('shares the cached file with its type', async () => {
+    await fileSharer.shareFile({ name: 'export.csv', mimeType: 'text/csv', text: '' });
     const file = new File(Paths.cache, 'exports', 'export.csv');
-    expect(await file.text()).toBe('later');
     expect(shareAsync).toHaveBeenLastCalledWith(file.uri, {
       mimeType: 'text/csv',
       UTI: 'public.comma-separated-values-text',
     });
   });
 
-  it('reads a picked file whose provider reports no size', async () => {
+  it('takes a picked file’s size and text from its cached copy', async () => {
     const file = new File(Paths.cache, 'picked');
     file.write('{"µ":1}');
     jest.mocked(getDocumentAsync).mockResolvedValue({
       canceled: false,
-      assets: [{ name: 'backup.json', uri: file.uri, lastModified: 0 }],
+      assets: [{ name: 'backup.json', uri: file.uri, size: 0, lastModified: 0 }],
     });
     const pickedFile = await filePicker.pickFile();
     expect(pickedFile).toMatchObject({ name: 'backup.json', sizeInBytes: 8 });

@@ -5,7 +5,7 @@ export const MAX_IMPORT_MEGABYTES = 50;
 
 export type ImportError =
   | { code: 'tooLarge' | 'unreadable' | 'empty' | 'csvExport' | 'notAnExport' | 'invalidJson' }
-  | { code: 'newerFormat' | 'storageUnreadable' }
+  | { code: 'invalidVersion' | 'newerFormat' | 'storageUnreadable' }
   | { code: 'invalidEntity'; entity: EntityName }
   | { code: 'invalidRecord'; entity: EntityName; index: number; field?: string };
 
@@ -25,6 +25,8 @@ export function describeImportError(error: ImportError): string {
       return 'This file isn’t a Fulcrum export. Choose a file made with Export JSON in Settings.';
     case 'invalidJson':
       return `This export is cut off or is no longer valid JSON. ${EXPORT_AGAIN}`;
+    case 'invalidVersion':
+      return `This export has a missing or invalid “formatVersion”. ${EXPORT_AGAIN}`;
     case 'newerFormat':
       return 'This export comes from a newer version of Fulcrum. Update the app, then try again.';
     case 'storageUnreadable':

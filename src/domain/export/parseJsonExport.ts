@@ -17,10 +17,8 @@ import { normalizeTimestamps } from './normalizeTimestamps';
 /** In UTF-16 code units of JSON. A larger record could make its storage key unreadable. */
 const MAX_RECORD_LENGTH = 50_000;
 
-const envelopeSchema = z.looseObject({
-  app: z.literal(EXPORT_APP_ID),
-  formatVersion: z.int().positive(),
-});
+const envelopeSchema = z.looseObject({ app: z.literal(EXPORT_APP_ID) });
+const formatVersionSchema = z.int().positive();
 
 export type ParseExportResult = { ok: true; data: UserData } | { ok: false; error: ImportError };
 
@@ -49,7 +47,9 @@ export function parseJsonExport(fileText: string): ParseExportResult {
 
   const { data: envelope } = envelopeSchema.safeParse(value);
   if (!envelope) return { ok: false, error: { code: 'notAnExport' } };
-  if (envelope.formatVersion > FORMAT_VERSION) return { ok: false, error: { code: 'newerFormat' } };
+  const { data: formatVersion } = formatVersionSchema.safeParse(envelope.formatVersion);
+  if (!formatVersion) return { ok: false, error: { code: 'invalidVersion' } };
+  if (formatVersion > FORMAT_VERSION) return { ok: false, error: { code: 'newerFormat' } };
   if (findRecordError('settings', [envelope.settings])) {
     return { ok: false, error: { code: 'invalidEntity', entity: 'settings' } };
   }

@@ -34,6 +34,7 @@ it.each([
   ['JSON of another app', '{"formatVersion":7}', 'isn’t a Fulcrum export'],
   ['a CSV export', formatCsvExport(data.attempts), 'This is a CSV export'],
   ['a truncated export', exportText.slice(0, -40), 'cut off'],
+  ['a quoted version', editExport({ formatVersion: '1' }), 'invalid “formatVersion”'],
   ['a newer format', editExport({ formatVersion: 2, attempts: {} }), 'newer version of Fulcrum'],
   ['a missing entity', editExport({ examPlans: undefined }), 'The “Exam plans” part'],
   [

@@ -15,7 +15,8 @@ export const deviceFilePicker: FilePicker = {
 
     const [asset] = result.assets;
     const file = new File(asset.uri);
-    return { name: asset.name, sizeInBytes: asset.size ?? file.size, readText: () => file.text() };
+    // On Android, asset.size is what the provider reports, which can be missing or stale.
+    return { name: asset.name, sizeInBytes: file.size, readText: () => file.text() };
   },
   removeCachedFiles: () => removeCacheDirectory(PICKER_DIRECTORY_NAME),
 };
