@@ -11,7 +11,7 @@ import { findViolatedBound } from '@/domain/units/valueRange';
 import type { Variable } from '@/domain/units/variable';
 
 import { listExampleStates } from './formulaStates';
-import { varyValue } from './sampleStates';
+import { varyValue } from './varyValue';
 
 const SPREAD = { maxFactor: 2, canChangeSign: true };
 const MAX_ATTEMPT_COUNT = 20;

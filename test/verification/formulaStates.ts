@@ -8,7 +8,7 @@ import { solveEquation } from '@/domain/solver/solveEquation';
 import { solveFormula } from '@/domain/solver/solveFormula';
 
 import { areSidesEqual } from './areSidesEqual';
-import { varyValue, type Spread } from './sampleStates';
+import { varyValue, type Spread } from './varyValue';
 
 export const solveExample = (formula: Formula) =>
   solveFormula(formula, createExampleRequest(formula.variables, formula.example));

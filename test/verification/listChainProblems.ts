@@ -1,48 +1,19 @@
 import type { Scope } from '@/domain/expression/evaluateExpression';
 import type { RandomSource } from '@/domain/practice/random/createMulberry32';
-import { shuffleItems } from '@/domain/practice/random/seededRandom';
 import { getDependencyGraph } from '@/domain/solver/chain/dependencyGraph';
 import type { Equation } from '@/domain/solver/compileEquation';
 import type { EquationSet } from '@/domain/solver/equationSet';
 import type { Solution } from '@/domain/solver/solution';
 import { solveEquationSet } from '@/domain/solver/solveEquationSet';
-import type { Variable } from '@/domain/units/variable';
 
 import { areSidesEqual } from './areSidesEqual';
 import { createConsistentState } from './createConsistentState';
-import { describeResult } from './listExampleProblems';
-import { createRequest, hasRoot } from './sampleStates';
+import { createRequest } from './createRequest';
+import { describeResult } from './describeResult';
+import { hasRoot } from './hasRoot';
+import { pickGivens } from './pickGivens';
 
 const RECOVERY_TOLERANCE = 1e-5;
-
-/** Forward chaining on lists, independent of the solver's dependency graph. */
-function listReachable(equations: Equation[], knowns: Variable[]): Variable[] {
-  const unknowns = equations
-    .map((equation) => equation.variables.filter((variable) => !knowns.includes(variable)))
-    .find((variables) => variables.length === 1);
-  return unknowns ? listReachable(equations, [...knowns, ...unknowns]) : knowns;
-}
-
-/** Adds variables in random order until one-unknown steps reach `unknown`. Some are redundant. */
-export function pickGivens(
-  equationSet: EquationSet,
-  state: Scope,
-  unknown: Variable,
-  random: RandomSource,
-) {
-  const { equations } = getDependencyGraph(equationSet);
-  const isTypable = ({ symbol, isInteger }: Variable) =>
-    symbol in state && (!isInteger || Number.isInteger(state[symbol]));
-  const candidates = equationSet.variables.filter(
-    (variable) => variable !== unknown && isTypable(variable),
-  );
-  const givens: Variable[] = [];
-  for (const variable of shuffleItems(candidates, random)) {
-    givens.push(variable);
-    if (listReachable(equations, givens).includes(unknown)) return givens;
-  }
-  return null;
-}
 
 /** True when one choice among the listed values of the other quantities satisfies every equation. */
 function satisfiesAllEquations(equations: Equation[], scope: Scope, solution: Solution): boolean {

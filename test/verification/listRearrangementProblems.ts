@@ -8,9 +8,9 @@ import { solveEquation } from '@/domain/solver/solveEquation';
 import type { Variable } from '@/domain/units/variable';
 
 import { areSidesEqual } from './areSidesEqual';
+import { describeResult } from './describeResult';
 import { listExampleStates, listRandomStates, satisfiesFormula } from './formulaStates';
-import { describeResult } from './listExampleProblems';
-import { hasRoot } from './sampleStates';
+import { hasRoot } from './hasRoot';
 
 const NARROW_SPREAD = { maxFactor: 1.5, canChangeSign: false };
 const WIDE_SPREAD = { maxFactor: 100, canChangeSign: true };
