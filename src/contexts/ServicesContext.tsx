@@ -7,11 +7,11 @@ const ServicesContext = createContext<Services | null>(null);
 type ServicesProviderProps = { services: Services; children: ReactNode };
 
 export function ServicesProvider({ services, children }: ServicesProviderProps) {
-  return <ServicesContext.Provider value={services}>{children}</ServicesContext.Provider>;
+  return <ServicesContext value={services}>{children}</ServicesContext>;
 }
 
 export function useServices(): Services {
   const services = useContext(ServicesContext);
-  if (!services) throw new Error('useServices must be called inside ServicesProvider');
+  if (!services) throw new Error('useServices requires a ServicesProvider');
   return services;
 }

@@ -20,13 +20,13 @@ export function StoreProvider({ children }: { children: ReactNode }) {
     return subscribeToForeground(synchronizeStorage);
   }, [store]);
 
-  return <StoreContext.Provider value={store}>{isLoaded ? children : null}</StoreContext.Provider>;
+  return <StoreContext value={store}>{isLoaded ? children : null}</StoreContext>;
 }
 
 /** Returns the store without subscribing to it, for reading state in event handlers. */
 export function useStoreApi(): AppStore {
   const store = useContext(StoreContext);
-  if (!store) throw new Error('useStoreApi must be called inside StoreProvider');
+  if (!store) throw new Error('useStoreApi requires a StoreProvider');
   return store;
 }
 

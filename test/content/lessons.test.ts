@@ -40,14 +40,21 @@ describe.each(topicCases)('%s', (topicId, stage) => {
   const getTopic = () => requireExport<Topic>('topic');
   const getSteps = () => requireExport<Lesson>('lesson').steps;
 
-  it('has the id and stage of its directory, and an icon that exists', () => {
+  it('has the id and stage of its directory', () => {
     expect(getTopic()).toMatchObject({ id: topicId, stage });
+  });
+
+  it('has an icon that exists', () => {
     expect(iconGlyphs[getTopic().icon]).toBeDefined();
   });
 
-  it('lists 3 to 10 distinct formulas that exist', () => {
+  it('lists distinct formulas that exist', () => {
     const { formulaIds } = getTopic();
     expect(formulaIds).toEqual(Array.from(new Set(formulaIds)).filter(findFormula));
+  });
+
+  it('lists 3 to 10 formulas', () => {
+    const { formulaIds } = getTopic();
     expect(formulaIds.length).toBeGreaterThanOrEqual(3);
     expect(formulaIds.length).toBeLessThanOrEqual(10);
   });
@@ -58,8 +65,11 @@ describe.each(topicCases)('%s', (topicId, stage) => {
     expect(kinds).toEqual(expect.arrayContaining(['setup', 'mistake']));
   });
 
-  it('has a lesson of 5 to 8 steps', () => {
+  it('has a lesson with the same id', () => {
     expect(requireExport<Lesson>('lesson')).toMatchObject({ id: topicId, topicId });
+  });
+
+  it('has a lesson of 5 to 8 steps', () => {
     expect(getSteps().length).toBeGreaterThanOrEqual(5);
     expect(getSteps().length).toBeLessThanOrEqual(8);
   });

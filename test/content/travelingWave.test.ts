@@ -1,16 +1,7 @@
-import { findFormula } from '@/content/formulaCatalog';
-import { solveFormula } from '@/domain/solver/solveFormula';
+import { getFormula, solveProblem } from '@test/helpers/solveProblem';
 
 function solveTravelingWave(unknown: string, siTexts: Record<string, string>) {
-  const formula = findFormula('traveling-wave');
-  if (!formula) throw new Error('Formula "traveling-wave" is not in the catalog');
-  const inputs = Object.fromEntries(
-    formula.variables.map(({ symbol, siUnit }) => [
-      symbol,
-      { text: siTexts[symbol] ?? '', unitId: siUnit },
-    ]),
-  );
-  const result = solveFormula(formula, { unknown, inputs });
+  const result = solveProblem(getFormula('traveling-wave'), unknown, siTexts);
   return result.ok ? result.roots.map(({ siValue }) => siValue) : result.error.code;
 }
 

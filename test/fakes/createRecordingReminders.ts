@@ -7,11 +7,13 @@ type RecordingReminders = Reminders & {
   scheduledTime: TimeOfDay | null;
   /** Names of the methods with a side effect, in call order. */
   calls: Exclude<keyof Reminders, 'getPermission' | 'subscribeToPress'>[];
+  /** Without a subscriber, the press launches the app and goes to the first one. */
   pressNotification(): void;
 };
 
 export function createRecordingReminders(): RecordingReminders {
   const pressListeners = new Set<() => void>();
+  let hasPendingPress = false;
   const reminders: RecordingReminders = {
     permission: 'undetermined',
     promptResponse: 'granted',
@@ -33,9 +35,13 @@ export function createRecordingReminders(): RecordingReminders {
     },
     subscribeToPress(listener) {
       pressListeners.add(listener);
+      if (hasPendingPress) reminders.pressNotification();
       return () => pressListeners.delete(listener);
     },
-    pressNotification: () => pressListeners.forEach((listener) => listener()),
+    pressNotification() {
+      hasPendingPress = pressListeners.size === 0;
+      pressListeners.forEach((listener) => listener());
+    },
     async openSystemSettings() {
       reminders.calls.push('openSystemSettings');
     },

@@ -23,6 +23,9 @@ export async function startAdServer() {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}/ad.json`,
     requests: [] as IncomingMessage[],
     respond: (response: ServerResponse): unknown => response.end(JSON.stringify(SAMPLE_AD)),
+    serveAd(overrides: object) {
+      adServer.respond = (response) => response.end(JSON.stringify({ ...SAMPLE_AD, ...overrides }));
+    },
     close() {
       server.close();
       server.closeAllConnections();

@@ -1,7 +1,5 @@
-import { createFixedClock } from '@test/fakes/createFixedClock';
 import { SAMPLE_AD, startAdServer, type AdServer } from '@test/helpers/startAdServer';
 
-import { createSponsorAdLoader } from './createSponsorAdLoader';
 import { fetchSponsorAd } from './fetchSponsorAd';
 
 let server: AdServer;
@@ -10,18 +8,14 @@ beforeEach(async () => {
 });
 afterEach(() => server.close());
 
-function serveAd(overrides: object) {
-  server.respond = (response) => response.end(JSON.stringify({ ...SAMPLE_AD, ...overrides }));
-}
-
 describe('fetchSponsorAd', () => {
   it('returns the known fields of a valid ad', async () => {
-    serveAd({ trackingPixel: 'https://example.com/pixel' });
+    server.serveAd({ trackingPixel: 'https://example.com/pixel' });
     expect(await fetchSponsorAd(server.url)).toEqual(SAMPLE_AD);
   });
 
   it.each([undefined, null])('accepts an ad whose image is %s', async (image) => {
-    serveAd({ image });
+    server.serveAd({ image });
     expect(await fetchSponsorAd(server.url)).toEqual({ ...SAMPLE_AD, image });
   });
 
@@ -42,7 +36,7 @@ describe('fetchSponsorAd', () => {
     { title: 'x'.repeat(61) },
     { text: 42 },
   ])('rejects an ad with %p', async (overrides) => {
-    serveAd(overrides);
+    server.serveAd(overrides);
     expect(await fetchSponsorAd(server.url)).toBeNull();
   });
 
@@ -63,24 +57,4 @@ describe('fetchSponsorAd', () => {
     server.respond = respond;
     expect(await fetchSponsorAd(server.url, 100)).toBeNull();
   });
-});
-
-describe('createSponsorAdLoader', () => {
-  it.each([
-    ['an ad', {}, '10:29', 1],
-    ['an ad', {}, '10:30', 2],
-    ['a failure', { link: null }, '10:00:59', 1],
-    ['a failure', { link: null }, '10:01', 2],
-  ])(
-    'after %s at 10:00 (%j) and a reload at %s has made %i requests',
-    async (_, overrides, time, expectedCount) => {
-      serveAd(overrides);
-      const clock = createFixedClock('2027-03-01T10:00');
-      const loadAd = createSponsorAdLoader(server.url, clock);
-      await loadAd();
-      clock.setTime(`2027-03-01T${time}`);
-      await loadAd();
-      expect(server.requests).toHaveLength(expectedCount);
-    },
-  );
 });
