@@ -52,9 +52,18 @@ function createPreset({ labType, name, params }: Setup): LabPreset {
 
 const scrollToTop = (locator: Locator) =>
   locator.evaluate((element) => {
-    element.style.scrollMarginTop = '12px';
+    element.style.scrollMarginTop = '8px';
     element.scrollIntoView();
   });
+
+/** A scene mounts its canvas only after its fonts have loaded. */
+const waitForCanvases = (page: Page, count: number) =>
+  expect(page.locator('canvas')).toHaveCount(count);
+
+async function openLab(page: Page, buttonName: string) {
+  await pressButton(page, buttonName);
+  await waitForCanvases(page, 1);
+}
 
 async function stepForward(page: Page, pressCount: number) {
   if (pressCount > 0)
@@ -73,7 +82,7 @@ test('labs list and presets, while an ad is available', async ({
   await scrollToTop(page.getByRole('button', { name: 'Pendulum lab' }));
   await saveScreenshot('labs-list-end');
 
-  await pressButton(page, 'Load Grandfather clock');
+  await openLab(page, 'Load Grandfather clock');
   await expect(page.getByText('Ad placeholder')).toHaveCount(0);
   await pressButton(page, 'Presets');
   await pressButton(page, 'Save preset');
@@ -97,7 +106,7 @@ test('long preset names and values', async ({ page, openApp, saveScreenshot }) =
   await openApp({ data: { labPresets, settings: { reduceMotion: true } } });
   await openTab(page, 'Labs');
   await saveScreenshot('labs-list-long');
-  await pressButton(page, `Load ${names[0]}`);
+  await openLab(page, `Load ${names[0]}`);
   await scrollToTop(page.getByRole('button', { name: 'Type launch height' }));
   await saveScreenshot('labs-setup-long');
   await pressButton(page, 'Presets');
@@ -112,7 +121,7 @@ test('each lab mid-run, with every panel', async ({ page, openApp, saveScreensho
     ['pendulum', 'Pendulum', 78],
     ['incline', 'Inclined plane', 28],
   ] as const) {
-    await pressButton(page, `${title} lab`);
+    await openLab(page, `${title} lab`);
     await stepForward(page, stepPressCount);
     await saveScreenshot(`labs-${labType}`);
     if (labType === 'pendulum') {
@@ -123,6 +132,7 @@ test('each lab mid-run, with every panel', async ({ page, openApp, saveScreensho
     }
     for (const panel of ['Graphs', 'Energy', 'Model', 'Vectors']) {
       await openTab(page, panel);
+      await waitForCanvases(page, panel === 'Graphs' ? 2 : 1);
       if (panel === 'Vectors' && labType !== 'incline') {
         await pressButton(page, 'Show forces');
         await pressButton(page, 'Show components');
@@ -145,7 +155,7 @@ test('corners of the ranges', async ({ page, openApp, saveScreenshot }) => {
   await expandButtons.last().click();
   await expandButtons.click();
   for (const { labType, name, stepPressCount } of CORNERS) {
-    await pressButton(page, `Load ${name}`);
+    await openLab(page, `Load ${name}`);
     await stepForward(page, stepPressCount);
     await saveScreenshot(`labs-corner-${labType}-${name}`);
     await pressButton(page, 'Go back');
@@ -155,7 +165,7 @@ test('corners of the ranges', async ({ page, openApp, saveScreenshot }) => {
 test('the canvas, tabs and results stay in view beside each slider', async ({ page, openApp }) => {
   await openApp({ data: { settings: { reduceMotion: true } } });
   await openTab(page, 'Labs');
-  await pressButton(page, 'Projectile lab');
+  await openLab(page, 'Projectile lab');
   const fixedElements = [
     page.getByRole('img', { name: /A ball is launched/ }),
     page.getByRole('tab', { name: 'Model' }),
@@ -173,7 +183,7 @@ test('the canvas, tabs and results stay in view beside each slider', async ({ pa
 test('dragging a slider and completing a challenge', async ({ page, openApp, saveScreenshot }) => {
   await openApp();
   await openTab(page, 'Labs');
-  await pressButton(page, 'Projectile lab');
+  await openLab(page, 'Projectile lab');
   await page.getByLabel(/^(2|Change from 1) times speed/).click();
   const waitForLanding = () =>
     page.getByRole('button', { name: 'Play', exact: true }).waitFor({ timeout: 90_000 });

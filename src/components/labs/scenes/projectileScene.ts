@@ -38,6 +38,8 @@ const MAX_COMPARISON_ZOOM = 2;
 const MIN_VIEW_HEIGHT = 1;
 const BALL_RADIUS = 6.5;
 const BARREL_LENGTH = 18;
+/** A longer velocity arrow would reach the canvas's rounded corner on landing. */
+const MAX_VELOCITY_LENGTH_FACTOR = 1.2;
 
 interface Projection {
   origin: Point;
@@ -148,14 +150,14 @@ function createVectorLayout(
   // The margins need to fit only the velocity's components, so a diagonal arrow can be longer.
   const { launchVelocityX, landingVelocityY } = calculateFlight(params);
   const peakComponent = Math.max(launchVelocityX, -landingVelocityY);
-  const velocity = peakComponent > 0 ? peakMagnitudes.velocity / peakComponent : 1;
+  const lengthFactor = peakComponent > 0 ? peakMagnitudes.velocity / peakComponent : 1;
   // The acceleration is collinear with the weight, so it moves aside when both are shown.
   const acceleration = offsetPoint(origin, 0, visibility.force ? -2 * BALL_RADIUS : 0);
   return {
     origin,
     axisAngle: 0,
     maxLength,
-    lengthFactors: { velocity },
+    lengthFactors: { velocity: Math.min(lengthFactor, MAX_VELOCITY_LENGTH_FACTOR) },
     originOverrides: { acceleration },
   };
 }

@@ -39,7 +39,7 @@ export const pendulumLab: LabDefinition<PendulumParams, PendulumState> = {
     {
       key: 'amplitudeDegrees',
       label: 'Amplitude',
-      symbol: 'theta',
+      symbol: 'theta_0',
       kind: 'angle',
       unit: '°',
       min: 1,

@@ -23,7 +23,7 @@ export const projectileLab: LabDefinition<ProjectileParams, ProjectileState> = {
     {
       key: 'speed',
       label: 'Speed',
-      symbol: 'v',
+      symbol: 'v_0',
       kind: 'speed',
       unit: 'm/s',
       min: 0,
@@ -69,7 +69,7 @@ export const projectileLab: LabDefinition<ProjectileParams, ProjectileState> = {
   getPositionReadout({ values }, params) {
     const { range, maxHeight } = calculateFlight(params);
     return {
-      label: 'Position',
+      label: 'Position (x, y)',
       values: [values.x, values.y],
       unit: 'm',
       peak: Math.max(range, maxHeight, MIN_POSITION_PEAK),
@@ -126,7 +126,10 @@ export const projectileLab: LabDefinition<ProjectileParams, ProjectileState> = {
     'Bouncing and rolling after the landing',
   ],
 
-  getEquations: () => ['x = v t \\cos\\theta', 'y = h + v t \\sin\\theta - \\tfrac{1}{2} g t^2'],
+  getEquations: () => [
+    'x = v_0 t \\cos\\theta',
+    'y = h + v_0 t \\sin\\theta - \\tfrac{1}{2} g t^2',
+  ],
 
   getSolverSetup: ({ speed, angleDegrees, height, gravity }) => ({
     formulaId: 'projectile-range-from-height',
