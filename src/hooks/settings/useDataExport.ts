@@ -18,7 +18,15 @@ export function useDataExport() {
   async function exportData(format: ExportFormat) {
     setIsSharing(true);
     try {
-      await fileSharer.shareFile(createExportFile(format, store.getState(), clock.now()));
+      await store.getState().synchronizeStorage();
+      const state = store.getState();
+      await fileSharer.shareFile(createExportFile(format, state, clock.now()));
+      if (state.hasUnreadRecords) {
+        showToast({
+          message: 'This export is incomplete. Restart Fulcrum and export again.',
+          tone: 'error',
+        });
+      }
     } catch {
       showToast({
         message: 'Couldn’t export. Check your free storage and try again.',

@@ -4,9 +4,9 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useStoreApi } from '@/contexts/StoreContext';
 import { useToast } from '@/contexts/ToastContext';
 import type { ImportError } from '@/domain/export/importError';
-import { planImport, type ImportPlan } from '@/domain/export/planImport';
-import { readExportFile } from '@/domain/export/readExportFile';
+import type { ImportPlan } from '@/domain/export/planImport';
 import { useReminderPermission } from '@/hooks/reminders/useReminderPermission';
+import { prepareImport } from '@/store/prepareImport';
 import { upsertUserData } from '@/store/upsertUserData';
 
 export type ImportPreview =
@@ -28,12 +28,10 @@ export function useDataImport() {
   async function loadPreview(): Promise<ImportPreview | null> {
     const file = await filePicker.pickFile();
     if (!file) return null;
-    const result = await readExportFile(file);
+    const result = await prepareImport(store, file);
     // A copy that cannot be removed does not affect the import, and Reset tries again.
     await filePicker.removeCachedFiles().catch(() => undefined);
-    return result.ok
-      ? { ok: true, fileName: file.name, plan: planImport(store.getState(), result.data) }
-      : { ...result, fileName: file.name };
+    return { ...result, fileName: file.name };
   }
 
   async function chooseFile() {
