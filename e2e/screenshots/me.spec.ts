@@ -23,6 +23,12 @@ async function chooseFile(page: Page, buttonName: string | RegExp, name: string,
   await (await fileChooser).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(text) });
 }
 
+/** A toast covers the header, and is mounted again when the sheet that showed it closes. */
+async function waitForToastToHide(page: Page) {
+  await getButton(page, 'Close').waitFor({ state: 'hidden' });
+  await page.getByRole('alert').waitFor({ state: 'hidden' });
+}
+
 test('a new learner', async ({ page, openApp, saveScreenshot }) => {
   await openApp();
   await openTab(page, 'Me');
@@ -67,7 +73,7 @@ test('import', async ({ page, openApp, saveScreenshot, largeText }) => {
   await saveScreenshot('import-preview');
   await pressButton(page, 'Import');
   await saveScreenshot('import-complete');
-  await page.getByRole('alert').waitFor({ state: 'hidden' });
+  await waitForToastToHide(page);
   await chooseFile(page, /^Import JSON/, 'fulcrum-2027-03-01.json', exportText);
   await saveScreenshot('import-nothing-new');
 });
@@ -106,6 +112,7 @@ test('a long streak', async ({ page, openApp, saveScreenshot, largeText }) => {
   await chooseFile(page, /^Import JSON/, 'fulcrum.json', exportText);
   await pressButton(page, 'Import');
   await page.getByText('Import complete').waitFor();
+  await waitForToastToHide(page);
   await pressButton(page, 'Go back');
   await getButton(page, /^Change stage/).scrollIntoViewIfNeeded();
   await saveScreenshot('me-long-streak');
@@ -130,7 +137,7 @@ test('a failed save and a rendering error', async ({ page, openApp, saveScreensh
   await page.getByRole('switch', { name: 'Reduce motion' }).click();
   await page.getByText(/^Couldn.t save/).waitFor();
   await saveScreenshot('settings-save-failed');
-  await page.getByRole('alert').waitFor({ state: 'hidden' });
+  await waitForToastToHide(page);
 
   // The Practice screen calls Math.imul while rendering, to hash the seed of the daily set.
   await page.evaluate(() => {

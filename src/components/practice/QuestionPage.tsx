@@ -2,7 +2,7 @@ import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { View, type TextInput } from 'react-native';
 
 import { QuantityToolbar } from '@/components/quantity/QuantityToolbar';
-import { Button, type ButtonProps } from '@/components/ui/Button';
+import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { generateCatalogQuestion } from '@/content/generateCatalogQuestion';
 import { BLANK_GRADE, type Grade } from '@/domain/practice/grading/gradeAnswer';
@@ -51,20 +51,23 @@ export function QuestionPage({ seed, progress, header, nextAction, onGraded }: Q
     setIsSolutionRequested(true);
   }
 
-  function getAction(): ButtonProps {
-    if (isQuestionFinished(progress)) return nextAction;
-    // On a small screen the empty field can be below the visible area.
-    if (question.type === 'numeric' && !form.hasAnswer && !isInputFocused) {
-      return { label: 'Enter answer', onPress: () => inputRef.current?.focus() };
-    }
-    return { label: 'Check answer', disabled: !form.hasAnswer, onPress: form.submitAnswer };
-  }
-
-  const action = getAction();
+  const isFinished = isQuestionFinished(progress);
+  const isInputShown = question.type === 'numeric' && !isFinished;
+  const action = isFinished
+    ? nextAction
+    : { label: 'Check answer', disabled: !form.hasAnswer, onPress: form.submitAnswer };
   const footer = (
     <>
       <QuantityToolbar />
-      <Button {...action} onPress={() => runUnlessDoubleTap(action.onPress)} />
+      {isInputShown && !form.hasAnswer && !isInputFocused ? (
+        // On a small screen the empty field can be below the visible area.
+        <Button
+          label="Enter answer"
+          onPress={() => runUnlessDoubleTap(() => inputRef.current?.focus())}
+        />
+      ) : (
+        <Button {...action} onPress={() => runUnlessDoubleTap(action.onPress)} />
+      )}
     </>
   );
 
@@ -101,7 +104,7 @@ export function QuestionPage({ seed, progress, header, nextAction, onGraded }: Q
           />
         </View>
       )}
-      {question.type === 'numeric' && !isQuestionFinished(progress) && (
+      {isInputShown && (
         <Button
           variant="link"
           label={attempts.length === 0 ? 'I don’t know' : 'Give up and see the solution'}
