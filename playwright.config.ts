@@ -16,6 +16,7 @@ export default defineConfig<AppOptions>({
     baseURL: `http://localhost:${PORT}`,
     actionTimeout: 15_000,
     viewport: { width: 390, height: 844 },
+    safeAreaInsets: { top: 47, bottom: 34 },
     deviceScaleFactor: 2,
     launchOptions: { executablePath: findChromium() },
   },
@@ -26,7 +27,12 @@ export default defineConfig<AppOptions>({
     {
       name: 'small',
       testDir: 'e2e/screenshots',
-      use: { colorScheme: 'dark', viewport: { width: 360, height: 640 }, largeText: true },
+      use: {
+        colorScheme: 'dark',
+        viewport: { width: 360, height: 640 },
+        safeAreaInsets: { top: 24, bottom: 24 },
+        largeText: true,
+      },
     },
   ],
   webServer: {

@@ -4,7 +4,11 @@ import type { PreviewOptions } from '../dev/readPreviewOptions';
 
 const TRANSITION_DURATION_MS = 400;
 
-export type AppOptions = { largeText: boolean };
+export type AppOptions = {
+  largeText: boolean;
+  /** The heights of the status bar and the home bar, in points. */
+  safeAreaInsets: { top: number; bottom: number };
+};
 
 type AppFixtures = {
   /** Opens the preview for an onboarded learner, without an ad unless `options` asks for one. */
@@ -15,6 +19,7 @@ type AppFixtures = {
 
 export const test = baseTest.extend<AppOptions & AppFixtures>({
   largeText: [false, { option: true }],
+  safeAreaInsets: [{ top: 0, bottom: 0 }, { option: true }],
 
   openApp: async ({ page, largeText }, provide) => {
     const pageErrors: Error[] = [];
@@ -32,7 +37,10 @@ export const test = baseTest.extend<AppOptions & AppFixtures>({
     expect(pageErrors).toEqual([]);
   },
 
-  saveScreenshot: async ({ page }, provide, { project }) => {
+  saveScreenshot: async ({ page, context, safeAreaInsets }, provide, { project }) => {
+    const devTools = await context.newCDPSession(page);
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
+
     await provide(async (name) => {
       await page.waitForTimeout(TRANSITION_DURATION_MS);
       await page.screenshot({ path: `artifacts/screenshots/${project.name}/${name}.png` });
