@@ -8,6 +8,8 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useScrollOverflow } from '@/hooks/useScrollOverflow';
+
 /** Points kept visible under the focused field's caret, enough for the field's error message. */
 const FOCUSED_FIELD_MARGIN = 72;
 
@@ -28,6 +30,7 @@ export function Screen({ children, header, footer, isScrollable = true, scrollRe
   const insets = useSafeAreaInsets();
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const [footerHeight, setFooterHeight] = useState(0);
+  const { hasOverflow, overflowProps } = useScrollOverflow();
   // The tab bar includes the bottom inset, so only a screen outside the tabs adds it.
   const paddingBottom = tabBarHeight === undefined ? insets.bottom : 0;
 
@@ -41,6 +44,7 @@ export function Screen({ children, header, footer, isScrollable = true, scrollRe
           keyboardShouldPersistTaps="handled"
           style={{ flex: 1 }}
           contentContainerStyle={{ flexGrow: 1 }}
+          {...overflowProps}
         >
           <View className="grow gap-block px-screen pb-screen pt-2">{children}</View>
         </KeyboardAwareScrollView>
@@ -50,7 +54,7 @@ export function Screen({ children, header, footer, isScrollable = true, scrollRe
       {footer ? (
         <KeyboardStickyView offset={{ opened: tabBarHeight ?? insets.bottom }}>
           <View
-            className="gap-2 bg-canvas px-screen pb-3 pt-2"
+            className={`gap-2 border-t bg-canvas px-screen pb-3 pt-2 ${hasOverflow ? 'border-divider' : 'border-canvas'}`}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           >
             {footer}
