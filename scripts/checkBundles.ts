@@ -19,6 +19,8 @@ execFileSync(
   [
     require.resolve('expo/bin/cli'),
     'export',
+    // As in the store builds, a source map moves the debug information out of the bytecode.
+    // It also lists the bundled modules.
     '--source-maps',
     '--output-dir',
     OUTPUT_DIRECTORY,

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { expo as appConfig } from '../../app.json';
 import withAsyncStorageSize from '../../plugins/withAsyncStorageSize';
+import withIosSourceMap from '../../plugins/withIosSourceMap';
 import withoutPushEntitlement from '../../plugins/withoutPushEntitlement';
 
 const createBaseConfig = () => ({ name: appConfig.name, slug: appConfig.slug });
@@ -28,6 +29,27 @@ describe('withAsyncStorageSize', () => {
     expect(
       readPackageFile('@react-native-async-storage/async-storage/android/config.gradle'),
     ).toContain(`'${PROPERTY_KEY}'`);
+  });
+});
+
+describe('withIosSourceMap', () => {
+  it('sets a quoted source map path for the Release configuration', async () => {
+    const config = withIosSourceMap(createBaseConfig());
+    const addBuildProperty = jest.fn();
+    await Reflect.get(config, 'mods').ios.xcodeproj({
+      ...config,
+      modRequest: {},
+      modResults: { addBuildProperty },
+    });
+    expect(addBuildProperty.mock.calls).toEqual([
+      ['SOURCEMAP_FILE', '"$(PROJECT_DIR)/main.jsbundle.map"', 'Release'],
+    ]);
+  });
+
+  it('sets the variable that the installed React Native reads', () => {
+    expect(readPackageFile('react-native/scripts/react-native-xcode.sh')).toContain(
+      '"$SOURCEMAP_FILE"',
+    );
   });
 });
 
