@@ -16,6 +16,7 @@ import {
   Dots,
   Ellipse,
   FieldLines,
+  getAngle,
   getDistance,
   getLoopOpacity,
   getPingPong,
@@ -170,19 +171,22 @@ export const electricFieldsPotentialDiagrams: Scenes = {
           />
           <Charge at={positive} sign="+" radius={15} />
           <Charge at={negative} sign="-" radius={15} />
+          <Label at={[175, 135]} text="$E$" color="link" />
           <Animate>
             {(phase) => {
               const at: Point = [
                 175 + 122 * cosDegrees(360 * phase),
                 135 - 66 * sinDegrees(360 * phase),
               ];
+              const tip = addVectors(at, scaleVector(field(at), lengthPerFieldUnit));
               return (
                 <>
-                  <Arrow
-                    from={at}
-                    to={addVectors(at, scaleVector(field(at), lengthPerFieldUnit))}
+                  <Arrow from={at} to={tip} color="yellow" strokeWidth={3.5} />
+                  <Label
+                    at={movePoint(tip, 17, getAngle(at, tip) - 110)}
+                    text="$F$"
                     color="yellow"
-                    strokeWidth={3.5}
+                    backdrop="panel"
                   />
                   <Charge at={at} sign="+" radius={7} color="teal" />
                 </>

@@ -84,6 +84,8 @@ export const gravitationDiagrams: Scenes = {
             fill="muted"
           />
           <Planet at={CENTER} radius={earthRadius} />
+          <Arrow from={[16, 24]} length={18} angle={0} color="teal" label="Speed" />
+          <Arrow from={[16, 246]} length={18} angle={0} color="coral" label="Falling" />
           <Animate>
             {(phase) => (
               <Group at={CENTER} angle={-360 * phase}>
@@ -175,6 +177,8 @@ export const gravitationDiagrams: Scenes = {
               />
             )),
         )}
+        <Label at={CENTER} text="$M$" backdrop="panel" />
+        <Label at={movePoint(CENTER, 88, 0)} text="$g$" color="coral" />
       </>
     ),
   },
@@ -202,12 +206,16 @@ export const gravitationDiagrams: Scenes = {
                       length={46 / Math.sqrt(radiusRatio)}
                       angle={180}
                       color="teal"
+                      label={orbitCount === 2 ? '$v$' : undefined}
+                      labelGap={3}
                     />
                     <Arrow
                       from={movePoint(at, 6, -90)}
                       length={14 / radiusRatio ** 2}
                       angle={-90}
                       color="coral"
+                      label={orbitCount === 2 ? '$F$' : undefined}
+                      labelAt={0.55}
                     />
                     <Satellite at={at} />
                   </Group>

@@ -3,6 +3,7 @@ import {
   Arrow,
   Axes,
   Block,
+  Callout,
   createPlot,
   createRange,
   Curve,
@@ -73,6 +74,7 @@ export const centerOfMassRocketsDiagrams: Scenes = {
           {createRange(0, 1, 5).map((time) => (
             <Hammer key={time} {...getPose(time)} opacity={0.3} />
           ))}
+          <Callout from={[232, 44]} to={getPose(0.64).at} label="Center of mass" color="yellow" />
           <Animate>
             {(phase) => <Hammer {...getPose(phase)} opacity={getLoopOpacity(phase)} />}
           </Animate>

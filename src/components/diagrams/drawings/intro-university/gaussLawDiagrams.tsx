@@ -105,10 +105,13 @@ export const gaussLawDiagrams: Scenes = {
                   radius={4.5}
                   color="yellow"
                 />
+                <Label at={movePoint(CENTER, radius + 14, 180)} text="$A$" color="teal" />
               </>
             );
           }}
         </Animate>
+        <Label at={movePoint(CENTER, 31, 0)} text="$q$" color="coral" />
+        <Label at={[286, 46]} text="$E$" color="link" />
         <Charge at={CENTER} sign="+" radius={15} />
       </>
     ),
@@ -180,10 +183,13 @@ export const gaussLawDiagrams: Scenes = {
               <>
                 <Polygon points={samplePoints(getPoint, [0, 355], 72)} tint="teal" color="teal" />
                 <Dots points={LINE_ANGLES.map(getPoint)} radius={4.5} color="yellow" />
+                <Label at={getPoint(180)} side="left" gap={10} text="$A$" color="teal" />
               </>
             );
           }}
         </Animate>
+        <Label at={movePoint(CENTER, 56, 0)} text="$Q_\text{enc}$" color="coral" />
+        <Label at={[286, 46]} text="$\vec E$" color="link" />
         <Charge at={CENTER} sign="+" radius={15} />
       </>
     ),
@@ -351,6 +357,8 @@ export const gaussLawDiagrams: Scenes = {
               strokeWidth={2}
             />
           ))}
+          <Label at={[231, 135]} side="right" text="$dq$" color="coral" />
+          <Label at={[266, 42]} text="$\vec E$" color="link" />
         </>
       );
     },

@@ -131,6 +131,9 @@ export const interferenceDiffractionDiagrams: Scenes = {
             )}
           </Animate>
           <Barrier x={56} slits={slits} />
+          <Label at={[32, 40]} text="$E_1$" color="teal" />
+          <Label at={[32, 230]} text="$E_2$" color="coral" />
+          <Label at={[312, 22]} text="$I$" color="yellow" />
           <IntensityProfile
             x={56 + screenDistance}
             getWidth={(offset) =>

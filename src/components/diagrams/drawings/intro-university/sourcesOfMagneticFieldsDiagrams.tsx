@@ -277,6 +277,9 @@ export const sourcesOfMagneticFieldsDiagrams: Scenes = {
             }}
           </Animate>
           <WireSection at={CENTER} />
+          <Label at={movePoint(CENTER, 23, 180)} text="$I$" color="teal" />
+          <Arrow from={[16, 26]} length={22} angle={0} color="link" label="$\vec B$" />
+          <Arrow from={[16, 246]} length={22} angle={0} color="yellow" label="$d\vec l$" />
         </>
       );
     },
