@@ -9,6 +9,7 @@ import { findConstant } from '@/domain/units/constants';
 import { formulas } from '../formulaCatalog';
 import { listFormulaTopics } from '../listFormulaTopics';
 import { topics } from '../topicCatalog';
+import { findMainFormula } from './findMainFormula';
 
 type CatalogItem = Topic | Formula;
 
@@ -104,5 +105,7 @@ export function buildCatalogIndex() {
 
 /** Searches topics and formulas in the one index that the atlas and the formula picker share. */
 export function searchCatalog(query: string): CatalogItem[] {
-  return buildCatalogIndex()(query);
+  const matches = buildCatalogIndex()(query);
+  const mainFormula = findMainFormula(query);
+  return mainFormula ? [...new Set([mainFormula, ...matches])] : matches;
 }

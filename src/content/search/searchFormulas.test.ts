@@ -16,6 +16,9 @@ it.each([
   ['how fast does it fall', 'Speed of a dropped object'],
   ['my weight on the moon', 'Weight on another world'],
   ['block sliding down a ramp', 'Acceleration on a rough incline'],
+  ['momentum of a hockey puck', 'Momentum'],
+  ['force', "Newton's second law"],
+  ['voltage', "Ohm's law"],
   ['current', 'Electric current'],
   ['presure', 'Pressure'],
 ])('ranks the intended formula first for "%s"', (query, expectedName) => {

@@ -4,6 +4,7 @@ const searchTitles = (query: string) => searchTopics(query).map(({ topic }) => t
 
 it.each([
   ['radioactivty', 'Radioactivity'],
+  ['sircit', 'Simple circuits'],
   ['halflife', 'Radioactivity'],
   ['freefall', 'Acceleration and motion graphs'],
   ['photo electric', 'Photons and the photoelectric effect'],
@@ -19,7 +20,7 @@ it.each([
   expect(searchTitles(query)[0]).toBe(expectedTitle);
 });
 
-it.each(['asdfgh', 'hello', 'pizza recipe', 'how do i bake a cake', 'xyz=abc'])(
+it.each(['asdfgh', 'banana', 'pizza recipe', 'how do i bake a cake', 'xyz=abc'])(
   'finds no topic for "%s"',
   (query) => {
     expect(searchTitles(query)).toEqual([]);

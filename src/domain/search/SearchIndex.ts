@@ -10,7 +10,9 @@ export type SearchFields<Item> = Record<
 >;
 
 /** With a smaller fraction of its words in the index, a query is probably about something else. */
-const MIN_KNOWN_FRACTION = 0.5;
+const MIN_KNOWN_FRACTION = 1 / 3;
+/** Among other words, a shorter unknown one is often no typo: "density of honey" is not about money. */
+const MIN_LONG_WORD_LENGTH = 7;
 /** Each of its two words receives this share of the score of a pair. */
 const PAIR_FACTOR = 0.5;
 
@@ -61,7 +63,8 @@ export class SearchIndex<Item> {
     const correctedScores = [...typedScores];
     for (const [index, word] of words.entries()) {
       if (typedScores[index].size > 0) continue;
-      correctedScores[index] = this.sumScores(this.terms.findCorrections(word), []);
+      const isStrict = words.length > 1 && word.length < MIN_LONG_WORD_LENGTH;
+      correctedScores[index] = this.sumScores(this.terms.findCorrections(word, isStrict), []);
       // Beside a word that resembles none in the index, another unknown word is rarely a typo.
       if (correctedScores[index].size === 0) return typedScores;
     }

@@ -43,8 +43,9 @@ export class TermIndex {
     return mergeWeights(completions, COMPLETION_FACTOR, this.findTerm(word));
   }
 
-  findCorrections(word: string): Weights {
-    return mergeWeights(this.vocabulary.listCorrections(word).map((stem) => this.getWeights(stem)));
+  findCorrections(word: string, isStrict: boolean): Weights {
+    const stems = this.vocabulary.listCorrections(word, isStrict);
+    return mergeWeights(stems.map((stem) => this.getWeights(stem)));
   }
 
   private getWeights(stem: string): Weights {

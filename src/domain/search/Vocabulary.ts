@@ -3,9 +3,8 @@ import SearchableMap from 'minisearch/SearchableMap';
 import { stemWord } from './stemWord';
 
 /** A shorter word is a symbol or an abbreviation, which must match as typed. */
-const MIN_CORRECTED_LENGTH = 4;
-/** From this length, a word may have two edits or a wrong first letter. */
-const MIN_LONG_WORD_LENGTH = 7;
+const MIN_LENGTH_FOR_ONE_EDIT = 4;
+const MIN_LENGTH_FOR_TWO_EDITS = 5;
 
 function listTranspositions(word: string): string[] {
   return [...word.slice(1)].map(
@@ -13,13 +12,15 @@ function listTranspositions(word: string): string[] {
   );
 }
 
-function listWithinDistance(tree: SearchableMap<string>, word: string, editDistance: number) {
-  return Array.from(tree.fuzzyGet(word, editDistance).values(), ([stem]) => stem);
+function listWithinDistance(trees: SearchableMap<string>[], word: string, editDistance: number) {
+  return trees.flatMap((tree) =>
+    Array.from(tree.fuzzyGet(word, editDistance).values(), ([stem]) => stem),
+  );
 }
 
 /** The indexed words. Every method returns stems. */
 export class Vocabulary {
-  /** With one tree for each first letter, a fuzzy lookup visits a small part of the words. */
+  /** With one tree for each first letter, most fuzzy lookups visit a small part of the words. */
   private readonly treesByInitial = new Map<string, SearchableMap<string>>();
 
   addWord(word: string): string {
@@ -31,19 +32,22 @@ export class Vocabulary {
     return prefix.length > 1 ? [...this.getTree(prefix).atPrefix(prefix).values()] : [];
   }
 
-  /** Lists only the closest words, so "lnes" gives "lens" and not also "lines". */
-  listCorrections(word: string): string[] {
-    if (word.length < MIN_CORRECTED_LENGTH) return [];
+  /**
+   * Lists only the closest words, so "lnes" gives "lens" and not also "lines".
+   * `isStrict` allows no second edit and no other first letter.
+   */
+  listCorrections(word: string, isStrict: boolean): string[] {
+    if (word.length < MIN_LENGTH_FOR_ONE_EDIT) return [];
+    const trees = isStrict ? [this.getTree(word)] : [...this.treesByInitial.values()];
     const lookups = [
       () => listTranspositions(word).flatMap((text) => this.getTree(text).get(text) ?? []),
       () => this.listCompletions(stemWord(word)),
-      () => listWithinDistance(this.getTree(word), word, 1),
+      () => listWithinDistance(trees, word, 1),
     ];
-    if (word.length >= MIN_LONG_WORD_LENGTH) {
+    if (!isStrict && word.length >= MIN_LENGTH_FOR_TWO_EDITS) {
       lookups.push(
-        () => listWithinDistance(this.getTree(word), word, 2),
-        () =>
-          [...this.treesByInitial.values()].flatMap((tree) => listWithinDistance(tree, word, 1)),
+        () => listWithinDistance([this.getTree(word)], word, 2),
+        () => listWithinDistance(trees, word, 2),
       );
     }
     for (const listStems of lookups) {
