@@ -19,6 +19,7 @@ export function RichText({
   children,
   variant = 'body',
   color = 'foreground',
+  className = '',
   ...props
 }: RichTextProps) {
   const { textScale } = useTheme();
@@ -32,6 +33,8 @@ export function RichText({
       variant={variant}
       color={color}
       aria-label={hasSvg || hasDigitGroups ? speakRichText(children) : undefined}
+      // A Text clips by default, and on iOS that cuts off math which extends beyond its last line.
+      className={hasSvg && !props.numberOfLines ? `overflow-visible ${className}` : className}
       {...props}
     >
       {runs[0]?.kind === 'tex' && ZERO_WIDTH_NON_JOINER}
