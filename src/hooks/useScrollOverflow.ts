@@ -1,12 +1,15 @@
 import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
-/** Reports whether the content is higher than the scroll view that receives `overflowProps`. */
+/** Reports whether, and by how much, the content exceeds the scroll view that receives `overflowProps`. */
 export function useScrollOverflow() {
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
+  const overflowHeight = Math.max(0, Math.round(contentHeight - viewportHeight));
   return {
-    hasOverflow: Math.round(contentHeight - viewportHeight) > 0,
+    viewportHeight,
+    overflowHeight,
+    hasOverflow: overflowHeight > 0,
     overflowProps: {
       onLayout: (event: LayoutChangeEvent) => setViewportHeight(event.nativeEvent.layout.height),
       onContentSizeChange: (_width: number, height: number) => setContentHeight(height),

@@ -1,5 +1,5 @@
 import { memo, useMemo } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { useTheme } from '@/contexts/ThemeContext';
@@ -10,9 +10,14 @@ import { flattenDrawing } from './scene/flattenDrawing';
 import { CANVAS_HEIGHT, CANVAS_WIDTH } from './scene/scene';
 import { StaticLayers } from './StaticLayers';
 
-type DiagramProps = { diagramId: string; isPaused?: boolean };
+type DiagramProps = {
+  diagramId: string;
+  isPaused?: boolean;
+  /** Replaces the canvas's aspect ratio. The drawing is scaled to fit, and centered. */
+  size?: Pick<ViewStyle, 'height' | 'maxHeight' | 'flexGrow'>;
+};
 
-export const Diagram = memo(function Diagram({ diagramId, isPaused = false }: DiagramProps) {
+export const Diagram = memo(function Diagram({ diagramId, isPaused = false, size }: DiagramProps) {
   const { colors, isReduceMotionEnabled } = useTheme();
   const scene = findScene(diagramId);
   if (!scene) throw new Error(`Unknown diagramId "${diagramId}"`);
@@ -27,7 +32,7 @@ export const Diagram = memo(function Diagram({ diagramId, isPaused = false }: Di
       aria-label={scene.description}
       testID={animation ? 'diagram-animated' : 'diagram-static'}
       className="w-full overflow-hidden rounded-card bg-panel"
-      style={{ aspectRatio: CANVAS_WIDTH / CANVAS_HEIGHT }}
+      style={size ?? { aspectRatio: CANVAS_WIDTH / CANVAS_HEIGHT }}
     >
       <Svg
         key={diagramId}

@@ -3,40 +3,36 @@ import type { ScrollView, ScrollViewProps } from 'react-native';
 
 import { useTheme } from '@/contexts/ThemeContext';
 
-/** In points. Less than this below the viewport is only padding. */
-const MIN_HIDDEN_HEIGHT = 20;
+import { useScrollOverflow } from '../useScrollOverflow';
+
+/** In points. An overflow of up to this height hides only padding. */
+const PADDING_HEIGHT = 12;
 /** The fraction of the viewport by which `scrollDown` moves. */
 const PAGE_FRACTION = 0.75;
 
-/** Tracks how much of a lesson step lies below the ScrollView that receives `scrollRef` and `scrollHandlers`. */
+/** Pages through a lesson step in the ScrollView that receives `scrollRef` and `scrollHandlers`. */
 export function useStepScroll() {
   const { isReduceMotionEnabled } = useTheme();
+  const { viewportHeight, overflowHeight, overflowProps } = useScrollOverflow();
   const scrollRef = useRef<ScrollView>(null);
-  const metricsRef = useRef({ offset: 0, viewportHeight: Infinity, contentHeight: 0 });
-  const [isOverflowing, setIsOverflowing] = useState(false);
-  const [isAtEnd, setIsAtEnd] = useState(true);
+  const offsetRef = useRef(0);
+  const [isAtEnd, setIsAtEnd] = useState(false);
 
-  const updateMetrics = (patch: Partial<typeof metricsRef.current>) => {
-    metricsRef.current = { ...metricsRef.current, ...patch };
-    const { offset, viewportHeight, contentHeight } = metricsRef.current;
-    const endOffset = contentHeight - viewportHeight - MIN_HIDDEN_HEIGHT;
-    setIsOverflowing(endOffset > 0);
-    setIsAtEnd(offset >= endOffset);
-  };
   const scrollHandlers: ScrollViewProps = {
-    onScroll: ({ nativeEvent }) => updateMetrics({ offset: nativeEvent.contentOffset.y }),
-    onLayout: ({ nativeEvent }) => updateMetrics({ viewportHeight: nativeEvent.layout.height }),
-    onContentSizeChange: (_width, contentHeight) => updateMetrics({ contentHeight }),
+    ...overflowProps,
+    onScroll({ nativeEvent: { contentOffset } }) {
+      offsetRef.current = contentOffset.y;
+      setIsAtEnd(contentOffset.y > Math.max(0, overflowHeight - PADDING_HEIGHT));
+    },
   };
 
   return {
     scrollRef,
     scrollHandlers,
-    isOverflowing,
+    isOverflowing: overflowHeight > PADDING_HEIGHT,
     isAtEnd,
     scrollDown() {
-      const { offset, viewportHeight } = metricsRef.current;
-      const y = offset + viewportHeight * PAGE_FRACTION;
+      const y = offsetRef.current + viewportHeight * PAGE_FRACTION;
       scrollRef.current?.scrollTo({ y, animated: !isReduceMotionEnabled });
     },
     resetScroll: () => scrollRef.current?.scrollTo({ y: 0, animated: false }),

@@ -61,7 +61,7 @@ export function LessonScreen({ route, navigation }: ScreenProps<'Lesson'>) {
 
   return (
     <Screen header={header} footer={footer} isScrollable={false}>
-      <ScrollView ref={scrollRef} {...scrollHandlers}>
+      <ScrollView ref={scrollRef} contentContainerStyle={{ flexGrow: 1 }} {...scrollHandlers}>
         <LessonStepView step={lesson.steps[stepIndex]} isPaused={isPaused} />
       </ScrollView>
     </Screen>
