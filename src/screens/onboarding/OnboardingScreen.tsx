@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { StageOptions } from '@/components/onboarding/StageOptions';
 import { Button } from '@/components/ui/Button';
@@ -8,17 +8,17 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useAppStore } from '@/contexts/StoreContext';
 import type { Stage } from '@/domain/catalog/stages';
-import { useTotalTextScale } from '@/hooks/useTotalTextScale';
+import { useRelativeSafeAreaHeight } from '@/hooks/learn/useRelativeSafeAreaHeight';
 
-// In points at the default text size. A shorter window needs a smaller header to show all four stages.
-const MIN_HEIGHT_FOR_LARGE_LOGO = 760;
-const MIN_HEIGHT_FOR_LOGO = 620;
+// A shorter safe area needs a smaller header to show all four stages.
+const MIN_HEIGHT_FOR_LARGE_LOGO = 680;
+const MIN_HEIGHT_FOR_LOGO = 600;
 
 export function OnboardingScreen() {
   const completeOnboarding = useAppStore((state) => state.completeOnboarding);
   const [stage, setStage] = useState<Stage | null>(null);
-  const windowHeight = useWindowDimensions().height / useTotalTextScale();
-  const hasLogo = windowHeight >= MIN_HEIGHT_FOR_LOGO;
+  const height = useRelativeSafeAreaHeight();
+  const hasLogo = height >= MIN_HEIGHT_FOR_LOGO;
 
   const submitStage = () => {
     if (stage) completeOnboarding(stage);
@@ -26,9 +26,13 @@ export function OnboardingScreen() {
 
   return (
     <Screen footer={<Button label="Start learning" disabled={!stage} onPress={submitStage} />}>
-      <View className="grow justify-center gap-2 py-2">
-        {hasLogo && <Logo height={windowHeight >= MIN_HEIGHT_FOR_LARGE_LOGO ? 124 : 64} />}
-        <Text role="heading" variant={hasLogo ? 'title' : 'subtitle'} className="pt-3 text-center">
+      <View className="grow justify-center gap-2">
+        {hasLogo && (
+          <View className="py-3">
+            <Logo height={height >= MIN_HEIGHT_FOR_LARGE_LOGO ? 124 : 64} />
+          </View>
+        )}
+        <Text role="heading" variant={hasLogo ? 'title' : 'subtitle'} className="text-center">
           Welcome to Fulcrum
         </Text>
         <Text color="muted" className="text-center">
