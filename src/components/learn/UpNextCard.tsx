@@ -6,8 +6,8 @@ import { Touchable } from '@/components/ui/Touchable';
 import { BRANCH_LABELS } from '@/domain/catalog/branches';
 import type { Topic } from '@/domain/catalog/topic';
 import { useLessonPositions } from '@/hooks/learn/useLessonPositions';
-import { useTotalTextScale } from '@/hooks/useTotalTextScale';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useTotalTextScale } from '@/hooks/useTotalTextScale';
 
 import { BranchIllustration } from './BranchIllustration';
 

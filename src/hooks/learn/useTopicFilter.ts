@@ -24,7 +24,8 @@ export function useTopicFilter() {
   const bestMatch = allStageMatches.at(0);
   // A listed topic that has the same formula answers the query as well.
   const isBestMatchListed = matches.some(
-    (match) => match === bestMatch || (match.formula && match.formula === bestMatch?.formula),
+    ({ topic }) =>
+      topic === bestMatch?.topic || topic.formulaIds.some((id) => id === bestMatch?.formula?.id),
   );
 
   return {

@@ -33,7 +33,7 @@ export function AtlasScreen() {
             {!filter.isSearching && <UpNextCard topic={nextTopic} />}
           </View>
         }
-        ListFooterComponent={<TopicSearchFooter filter={filter} />}
+        ListFooterComponent={<TopicSearchFooter filter={filter} hasRows={items.length > 0} />}
       />
     </Screen>
   );

@@ -12,6 +12,7 @@ import { ScreenList } from '@/components/ui/ScreenList';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { findFormula } from '@/content/formulaCatalog';
 import { findTopic } from '@/content/topicCatalog';
+import { useScrollPastOverview } from '@/hooks/learn/useScrollPastOverview';
 import type { ScreenProps } from '@/navigation/routes';
 
 /** The scroll offset, in points, past which the header repeats the title. */
@@ -26,6 +27,7 @@ export function TopicScreen({ route }: ScreenProps<'Topic'>) {
 
   const [hasHeaderTitle, setHasHeaderTitle] = useState(false);
   const [hasDetails, setHasDetails] = useState(true);
+  const { listRef, onOverviewLayout } = useScrollPastOverview(firstFormulaId !== undefined);
   const formulaIds = new Set([firstFormulaId ?? topic.formulaIds[0], ...topic.formulaIds]);
   const header = (
     <ScreenHeader
@@ -38,6 +40,7 @@ export function TopicScreen({ route }: ScreenProps<'Topic'>) {
   return (
     <Screen header={header} isScrollable={false}>
       <ScreenList
+        ref={listRef}
         data={[...formulaIds].flatMap((formulaId) => findFormula(formulaId) ?? [])}
         keyExtractor={(formula) => formula.id}
         initialNumToRender={CARDS_PER_BATCH}
@@ -52,7 +55,9 @@ export function TopicScreen({ route }: ScreenProps<'Topic'>) {
         )}
         ListHeaderComponent={
           <>
-            <TopicOverview topic={topic} />
+            <View onLayout={onOverviewLayout}>
+              <TopicOverview topic={topic} />
+            </View>
             <FormulaListHeader
               formulaCount={topic.formulaIds.length}
               hasDetails={hasDetails}
