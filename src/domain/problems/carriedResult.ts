@@ -28,7 +28,7 @@ function acceptsResult(variable: Variable, { source, input }: CarriedResult): bo
   return (
     variable.allowedUnits.includes(source.siUnit) &&
     (variable.kind === 'temperature') === (source.kind === 'temperature') &&
-    parseQuantity(input, variable).ok
+    parseQuantity(input, { ...variable, isSignIgnored: false }).ok
   );
 }
 

@@ -3,6 +3,8 @@ import { formatQuantity } from './formatQuantity';
 import { formatUnit, formatUnitSpeech } from './formatUnit';
 import { removeDirection } from './parsing/directionWords';
 import type { MeasurementFailure } from './parsing/parseMeasurement';
+import { isSigned } from './valueRange';
+import type { Variable } from './variable';
 
 const MAX_CHOICE_COUNT = 4;
 
@@ -13,7 +15,10 @@ export type QuantityChoice = { label: string; text: string };
 
 const createChoice = (text: string): QuantityChoice => ({ label: text, text });
 
-function listChoices(failure: AmbiguousFailure, text: string): QuantityChoice[] {
+function listChoices(
+  failure: Exclude<AmbiguousFailure, { code: 'ambiguousDirection' }>,
+  text: string,
+): QuantityChoice[] {
   switch (failure.code) {
     case 'ambiguousNumber':
       return ['', '.'].map((separator) => ({
@@ -32,13 +37,6 @@ function listChoices(failure: AmbiguousFailure, text: string): QuantityChoice[] 
         text: `${text.slice(0, unitIndex).trim()} ${formatUnit(id)}${ending}`,
       }));
     }
-    case 'ambiguousDirection': {
-      const magnitudeText = removeDirection(text).replace(/^[+-] ?/, '');
-      return [
-        { label: 'Positive', text: magnitudeText },
-        { label: 'Negative', text: `-${magnitudeText}` },
-      ];
-    }
     case 'ambiguousPercentage': {
       const percentage = 100 * failure.value;
       // Every integer digit counts, so that 0.5 gives 50% and not 5 × 10¹%.
@@ -51,12 +49,30 @@ function listChoices(failure: AmbiguousFailure, text: string): QuantityChoice[] 
   }
 }
 
+function describeDirection(direction: string, text: string, variable: Variable) {
+  const magnitudeText = removeDirection(text).replace(/^[+-] ?/, '');
+  if (!isSigned(variable)) {
+    return {
+      message: 'This is a size, with no direction',
+      detail: 'Check that the formula fits the directions in your problem.',
+      choices: [{ label: `Leave out “${direction}”`, text: magnitudeText }],
+    };
+  }
+  return {
+    message: `Is “${direction}” positive or negative here?`,
+    detail: 'A sign only tells opposite directions apart. Any other angle needs components.',
+    choices: [
+      { label: 'Positive', text: magnitudeText },
+      { label: 'Negative', text: `-${magnitudeText}` },
+    ],
+  };
+}
+
 /** Returns a question about normalized `text`, and a choice for each of its meanings. */
-export function describeAmbiguity(failure: AmbiguousFailure, text: string) {
+export function describeAmbiguity(failure: AmbiguousFailure, text: string, variable: Variable) {
+  if (failure.code === 'ambiguousDirection') {
+    return describeDirection(failure.direction, text, variable);
+  }
   const choices = listChoices(failure, text);
-  const message =
-    failure.code === 'ambiguousDirection'
-      ? `Is “${failure.direction}” positive or negative here?`
-      : `${choices.map(({ label }) => label).join(' or ')}?`;
-  return { message, choices };
+  return { message: `${choices.map(({ label }) => label).join(' or ')}?`, choices };
 }

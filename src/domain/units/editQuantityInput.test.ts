@@ -35,6 +35,7 @@ it.each([
   ['5 ft 10 in', '70'],
   ['2.50 km west', '2.50 west'],
   ['4.7×10^', '4.7×10^'],
+  ['1/2π', '1/2π'],
   ['', ''],
 ])('removes the typed unit of %j when a unit is selected', (text, expected) => {
   expect(selectUnit({ text, unitId: 'm' }, 'in', length)).toEqual({ text: expected, unitId: 'in' });

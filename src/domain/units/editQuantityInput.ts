@@ -35,8 +35,8 @@ function removeTypedUnit(text: string, variable: Variable): string {
   const number = parseLeadingNumber(normalizedText);
   if (!number.ok || number.remainder === '') return text;
   const measurement = parseMeasurement(normalizedText, variable.kind);
-  // The remainder of `5 ft 10` or `4.7×10^` holds part of the number.
-  if (!measurement.ok && measurement.code !== 'unitMismatch' && /\d/.test(number.remainder))
+  // The remainder of `1/2π` or `4.7×10^` holds part of the number.
+  if (!measurement.ok && measurement.code !== 'unitMismatch' && /[\dπ]/.test(number.remainder))
     return text;
   const numberText =
     measurement.ok && measurement.value !== number.value

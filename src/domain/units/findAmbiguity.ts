@@ -1,7 +1,5 @@
 import type { QuantityInput } from './parseQuantity';
-import { isPositiveByConvention } from './parsing/directionWords';
 import type { Measurement } from './parsing/parseMeasurement';
-import { isSigned } from './valueRange';
 import type { Variable } from './variable';
 
 export type Ambiguity =
@@ -14,9 +12,8 @@ export function findAmbiguity(
   input: QuantityInput,
   variable: Variable,
 ): Ambiguity | null {
-  if (direction && isSigned(variable) && !isPositiveByConvention(direction)) {
-    return { code: 'ambiguousDirection', direction };
-  }
+  // What a direction means depends on the formula's axes and on the other fields.
+  if (direction) return { code: 'ambiguousDirection', direction };
   // An efficiency typed as 0.35 rarely means 0.35%. A carried result has `input.sigFigs`.
   const isDefaultPercent =
     input.unitId === '%' && variable.defaultUnit === '%' && !unit && input.sigFigs === undefined;

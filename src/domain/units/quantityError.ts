@@ -97,7 +97,7 @@ function describeFailure(failure: QuantityFailure, text: string, variable: Varia
         detail: describeMismatch(failure.unit, variable),
       };
     default:
-      return describeAmbiguity(failure, text);
+      return describeAmbiguity(failure, text, variable);
   }
 }
 

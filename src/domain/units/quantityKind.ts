@@ -8,7 +8,7 @@ export type VariableDefaults = Partial<ValueRange> & {
   isInteger?: boolean;
   /** The field accepts ∞, as for a distant object or a flat surface. */
   canBeInfinite?: boolean;
-  /** A typed minus sign is dropped, since it states a direction that the formulas already hold. */
+  /** A typed minus sign is dropped. Set this only where no result depends on that sign. */
   isSignIgnored?: boolean;
   /** The unit id that the picker starts on. */
   defaultUnit?: string;

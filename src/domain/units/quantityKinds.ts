@@ -409,7 +409,6 @@ export const quantityKinds = {
   chargeMagnitude: deriveKind('Charge magnitude', charge, {
     min: 0,
     commonValues: 'chargeMagnitude',
-    isSignIgnored: true,
     limitReason: 'It is the size of the charge, so it takes no minus sign.',
   }),
   linearChargeDensity: defineKind('Linear charge density', { I: 1, T: 1, L: -1 }, 'C/m uC/m nC/m'),

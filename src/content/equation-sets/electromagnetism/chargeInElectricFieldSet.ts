@@ -23,7 +23,7 @@ export const chargeInElectricFieldSet: EquationSet = {
   ],
   diagramId: 'electrostatics-situations/charge-in-electric-field',
   variables: [
-    defineVariable('q', 'Size of the charge', 'chargeMagnitude'),
+    defineVariable('q', 'Size of the charge', 'chargeMagnitude', { isSignIgnored: true }),
     defineVariable('m', 'Mass', 'particleMass'),
     defineVariable('V', 'Voltage crossed', 'voltageMagnitude'),
     defineVariable('d', 'Distance', 'length', { defaultUnit: 'cm' }),

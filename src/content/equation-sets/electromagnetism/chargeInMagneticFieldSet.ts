@@ -25,7 +25,7 @@ export const chargeInMagneticFieldSet: EquationSet = {
   ],
   diagramId: 'magnetism-situations/charge-in-magnetic-field',
   variables: [
-    defineVariable('q', 'Size of the charge', 'chargeMagnitude'),
+    defineVariable('q', 'Size of the charge', 'chargeMagnitude', { isSignIgnored: true }),
     defineVariable('m', 'Mass', 'particleMass'),
     defineVariable('B', 'Magnetic field', 'magneticFieldMagnitude'),
     defineVariable('v', 'Speed', 'speed'),

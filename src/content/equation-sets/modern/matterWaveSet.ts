@@ -18,7 +18,7 @@ export const matterWaveSet: EquationSet = {
     defineVariable('lambda', 'De Broglie wavelength', 'wavelength', { defaultUnit: 'nm' }),
     defineVariable('K', 'Kinetic energy', 'energyMagnitude', { defaultUnit: 'eV' }),
     defineVariable('p', 'Momentum', 'momentumMagnitude'),
-    defineVariable('q', 'Size of the charge', 'chargeMagnitude'),
+    defineVariable('q', 'Size of the charge', 'chargeMagnitude', { isSignIgnored: true }),
     defineVariable('V', 'Accelerating voltage', 'voltageMagnitude'),
     defineVariable('k', 'Wave number', 'wavenumber'),
     defineVariable('T', 'Temperature with this mean kinetic energy', 'temperature'),

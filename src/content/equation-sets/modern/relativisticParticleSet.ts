@@ -36,7 +36,7 @@ export const relativisticParticleSet: EquationSet = {
     defineVariable('Delta_t', 'Time in the lab', 'time'),
     defineVariable('L_0', 'Distance in the lab', 'length'),
     defineVariable('L', 'Distance as the particle sees it', 'length'),
-    defineVariable('q', 'Size of the charge', 'chargeMagnitude'),
+    defineVariable('q', 'Size of the charge', 'chargeMagnitude', { isSignIgnored: true }),
     defineVariable('V', 'Voltage that accelerated it from rest', 'voltageMagnitude'),
   ],
   equations: [

@@ -1,7 +1,5 @@
 const TRAILING_DIRECTION =
   /,? \(?(?:to the |due )?((?:east|west|north|south|left|right|up|down)(?:wards?)?|(?:for|back)wards?)\)?$/i;
-// Up is not among them, since problems about falling often take down as positive.
-const POSITIVE_DIRECTION = /^(?:east|north|right|forward)/;
 
 /** Returns `east` for `5 m/s due East`. */
 export function findDirection(text: string): string | undefined {
@@ -10,8 +8,4 @@ export function findDirection(text: string): string | undefined {
 
 export function removeDirection(text: string): string {
   return text.replace(TRAILING_DIRECTION, '');
-}
-
-export function isPositiveByConvention(direction: string): boolean {
-  return POSITIVE_DIRECTION.test(direction);
 }

@@ -5,7 +5,7 @@ const TEX_REPLACEMENTS: readonly Replacement[] = [
   [/\\[,;: ]/g, ' '],
   [/\^\{\\circ\}|\^\\circ/g, '°'],
   [/\^\{([^{}]*)\}/g, '^($1)'],
-  [/\\sqrt\{([\d.]+)\}/g, '√$1'],
+  [/\\sqrt\{([\d.]+)\}(?!\d)/g, '√$1'],
   [/\\pi/g, 'π'],
   // A digit before the fraction is the whole part of a mixed number.
   [/\\[dt]?frac\{([\d.√π]+)\}\{([\d.√]+)\}/g, ' $1/$2'],

@@ -73,7 +73,10 @@ export const formulas = [
     name: 'Charge induced on a dielectric',
     expression: 'Q_i = Q*(1 - 1/kappa)',
     variables: [
-      defineVariable('Q_i', 'Size of the induced charge', 'chargeMagnitude', { defaultUnit: 'nC' }),
+      defineVariable('Q_i', 'Size of the induced charge', 'chargeMagnitude', {
+        defaultUnit: 'nC',
+        isSignIgnored: true,
+      }),
       defineVariable('Q', 'Free charge on the plate', 'chargeMagnitude', { defaultUnit: 'nC' }),
       defineVariable('kappa', 'Dielectric constant', 'relativePermittivity'),
     ],

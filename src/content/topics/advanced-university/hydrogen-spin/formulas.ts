@@ -148,7 +148,7 @@ export const formulas = [
     variables: [
       defineVariable('f', 'Precession frequency', 'frequency', { defaultUnit: 'MHz' }),
       defineVariable('g_s', 'Size of the g-factor', 'coefficient'),
-      defineVariable('q', 'Size of the charge', 'chargeMagnitude'),
+      defineVariable('q', 'Size of the charge', 'chargeMagnitude', { isSignIgnored: true }),
       defineVariable('B', 'Magnetic field', 'magneticFieldMagnitude'),
       defineVariable('m', 'Mass', 'particleMass'),
     ],

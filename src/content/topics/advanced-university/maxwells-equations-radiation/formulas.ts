@@ -126,7 +126,7 @@ export const formulas = [
     expression: 'P = q^2*a^2/(6*pi*vacuumPermittivity*speedOfLight^3)',
     variables: [
       defineVariable('P', 'Radiated power', 'power'),
-      defineVariable('q', 'Size of the charge', 'chargeMagnitude'),
+      defineVariable('q', 'Size of the charge', 'chargeMagnitude', { isSignIgnored: true }),
       defineVariable('a', 'Acceleration', 'accelerationMagnitude'),
     ],
     solvable: {

@@ -239,7 +239,7 @@ export const formulas = [
     name: 'Charged drop held still between plates',
     expression: 'q*V/d = m*g',
     variables: [
-      defineVariable('q', 'Size of the charge', 'chargeMagnitude'),
+      defineVariable('q', 'Size of the charge', 'chargeMagnitude', { isSignIgnored: true }),
       defineVariable('V', 'Voltage between the plates', 'voltageMagnitude'),
       defineVariable('d', 'Plate separation', 'length', { defaultUnit: 'mm' }),
       defineVariable('m', 'Mass of the drop', 'mass'),
@@ -262,7 +262,7 @@ export const formulas = [
     expression: 'p = q*d',
     variables: [
       defineVariable('p', 'Dipole moment', 'electricDipoleMoment', { min: 0 }),
-      defineVariable('q', 'Size of each charge', 'chargeMagnitude'),
+      defineVariable('q', 'Size of each charge', 'chargeMagnitude', { isSignIgnored: true }),
       defineVariable('d', 'Separation', 'length'),
     ],
     solvable: { q: 'p/d', d: 'p/q' },

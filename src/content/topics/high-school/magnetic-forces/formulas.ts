@@ -139,7 +139,7 @@ export const formulas = [
     variables: [
       defineVariable('T', 'Time for one circle', 'time', { defaultUnit: 'ns' }),
       defineVariable('m', 'Mass', 'particleMass'),
-      defineVariable('q', 'Size of the charge', 'chargeMagnitude'),
+      defineVariable('q', 'Size of the charge', 'chargeMagnitude', { isSignIgnored: true }),
       defineVariable('B', 'Magnetic field', 'magneticFieldMagnitude'),
     ],
     solvable: { m: 'T*q*B/(2*pi)', q: '2*pi*m/(B*T)', B: '2*pi*m/(q*T)' },
@@ -178,7 +178,7 @@ export const formulas = [
     expression: 'm = q*B^2*r^2/(2*V)',
     variables: [
       defineVariable('m', 'Mass of the ion', 'particleMass', { defaultUnit: 'u' }),
-      defineVariable('q', 'Size of the charge', 'chargeMagnitude'),
+      defineVariable('q', 'Size of the charge', 'chargeMagnitude', { isSignIgnored: true }),
       defineVariable('B', 'Magnetic field', 'magneticFieldMagnitude'),
       defineVariable('r', 'Radius of the path', 'length', { defaultUnit: 'cm' }),
       defineVariable('V', 'Accelerating voltage', 'voltageMagnitude'),

@@ -163,7 +163,7 @@ export const formulas = [
     name: 'Charge of many electrons',
     expression: 'Q = N*elementaryCharge',
     variables: [
-      defineVariable('Q', 'Size of the charge', 'chargeMagnitude'),
+      defineVariable('Q', 'Size of the charge', 'chargeMagnitude', { isSignIgnored: true }),
       defineVariable('N', 'Number of electrons', 'coefficient'),
     ],
     solvable: { N: 'Q/elementaryCharge' },
