@@ -258,6 +258,53 @@ it('rejects a point inside a charged sphere', () => {
   });
 });
 
+it.each<[string, string, Record<string, string>, string]>([
+  [
+    'two-lenses',
+    'd_i',
+    { f_1: '10 cm', f_2: '15 cm', L: '35 cm', d_o: '10 cm' },
+    'parallel rays reach the second',
+  ],
+  [
+    'ice-to-steam',
+    'T_w',
+    { m: '0.300', Q_1: '0', Q_w: '60.0 kJ', L_f: '334 kJ/kg', c_w: '4186' },
+    'Not all of the ice melts',
+  ],
+  [
+    'incline-pulley',
+    'a',
+    { m_1: '5.0', m_2: '3.0', theta: '37 deg', mu: '0.25', g: '9.81' },
+    'stays still',
+  ],
+  [
+    'two-vehicles',
+    't',
+    { d: '100', u_1: '10', a_1: '0', u_2: '10', a_2: '-5.0' },
+    'front vehicle stops',
+  ],
+])('%s gives no %s where its model ends', (equationSetId, unknown, inputs, expectedReason) => {
+  expect(solveProblem(equationSetId, unknown, inputs)).toMatchObject({
+    error: { reason: expect.stringContaining(expectedReason) },
+  });
+});
+
+describe('a negative charge', () => {
+  it('is rejected where its sign would change the answer', () => {
+    const inputs = { Q_0: '-5.0 uC', L: '1.0 H', C: '1.0 uF', t: '1.0 ms' };
+    expect(solveProblem('lc-oscillator', 'Q', inputs)).toMatchObject({
+      error: { inputErrors: [{ code: 'belowMin' }] },
+    });
+  });
+
+  it('counts by its size where the field asks for the size', () => {
+    const inputs = { q: '-2.0 uC', m: '1.0 mg', v: '30', B: '0.50' };
+    expect(solveProblem('charge-in-magnetic-field', 'r', inputs)).toMatchObject({
+      roots: [{ siValue: expect.closeTo(30) }],
+    });
+  });
+});
+
 describe('an overdamped oscillator', () => {
   const inputs = { m: '1.00 kg', k: '1.00 N/m', b: '10.0 kg/s' };
 

@@ -53,6 +53,14 @@ describe('a force that is weaker than friction', () => {
     expect(getErrorText(getEquationSet(id), 'a', allInputs).detail).toMatch(/at rest|too weak/);
   });
 
+  it('gives the normal force, and nothing that assumes sliding', () => {
+    const inputs = { theta: '30°', F: '20', m: '10', mu: '0.50', g: '10', u: '0' };
+    expect(getWorkedSolution(getEquationSet('angled-pull'), 'N', inputs)).toMatchObject({
+      results: [{ quantity: { plain: '90 N' } }],
+      otherQuantities: [{ variable: { symbol: 'F_x' } }],
+    });
+  });
+
   it('slows a crate that is already sliding', () => {
     const inputs = { F: '20', m: '10', mu: '0.50', g: '10', u: '4.0' };
     expect(getAnswers(getEquationSet('pushed-crate'), 'a', inputs)).toEqual(['−3.0 m/s²']);

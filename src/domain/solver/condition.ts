@@ -13,6 +13,8 @@ export type Condition = {
   reason: string;
   /** The condition applies only when this symbol is zero, as for a body that starts from rest. */
   whenZero?: string;
+  /** The variables of a set that are still valid when `constraint` does not hold. */
+  exemptSymbols?: string[];
   /** Marks the limit of an approximation: the result is shown, with `reason` as a note. */
   isWarning?: boolean;
 };

@@ -1,6 +1,7 @@
 import {
   getAnswers,
   getEquationSet,
+  getErrorText,
   getFormula,
   getWorkedSolution,
 } from '@test/helpers/solveProblem';
@@ -27,9 +28,16 @@ it.each<Case>([
   ['thin-lens', 'P', { d_o: '∞', d_i: '-40 cm' }, '−2.5 D'],
   ['thin-lens', 'd_o', { P: '20 D', d_i: '-∞' }, '5.0 cm'],
   ['curved-mirror', 'd_i', { R: '90 cm', d_o: '∞' }, '45 cm'],
+  ['two-lenses', 'd_i', { f_1: '20 cm', f_2: '-10 cm', L: '15 cm', d_o: '∞' }, '10 cm'],
+  ['two-lenses', 'L', { f_1: '1.0 cm', f_2: '5.0 cm', d_o: '1.1 cm', d_i: '∞' }, '16 cm'],
   ['hydrogen-transition', 'lambda', { n_1: '1', n_2: '∞' }, '91.13 nm'],
 ])('solves the situation %s for %s from %j', (id, unknown, inputs, expected) => {
   expect(getAnswers(getEquationSet(id), unknown, inputs)).toEqual([expected]);
+});
+
+it('reports a finite distance from an object at infinity as a contradiction', () => {
+  const inputs = { f: '10 cm', d_o: '∞', L: '50 cm' };
+  expect(getErrorText(getEquationSet('thin-lens'), 'd_i', inputs).message).toContain('contradict');
 });
 
 it('prints ∞ in the substitution', () => {

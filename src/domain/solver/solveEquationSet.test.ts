@@ -155,6 +155,13 @@ describe('a variable that cancels', () => {
     );
   });
 
+  it('is not a length that may be the zero factor of a product', () => {
+    const inputs = { E_p: '0', g: '9.81' };
+    expect(getErrorText(getEquationSet('brake-heating'), 'M', inputs).message).toContain(
+      'Not enough',
+    );
+  });
+
   it('asks for it when the answer depends on it', () => {
     expect(getErrorText(incline, 'N', coasting).detail).toContain('m (Mass)');
   });

@@ -55,7 +55,10 @@ export const iceToSteamSet: EquationSet = {
     defineVariable('c_s', 'Specific heat of steam', 'specificHeatCapacity', {
       defaultText: '2020',
     }),
-    defineVariable('Q_1', 'Heat to warm the ice', 'energyMagnitude', IN_KILOJOULES),
+    defineVariable('Q_1', 'Heat to warm the ice', 'energyMagnitude', {
+      ...IN_KILOJOULES,
+      limitReason: 'The later stages alone take more heat than that.',
+    }),
     defineVariable('Q_2', 'Heat to melt it', 'energyMagnitude', IN_KILOJOULES),
     defineVariable(
       'Q_3',
@@ -64,7 +67,10 @@ export const iceToSteamSet: EquationSet = {
       IN_KILOJOULES,
     ),
     defineVariable('Q_4', 'Heat to boil it', 'energyMagnitude', IN_KILOJOULES),
-    defineVariable('Q_5', 'Heat to warm the steam', 'energyMagnitude', IN_KILOJOULES),
+    defineVariable('Q_5', 'Heat to warm the steam', 'energyMagnitude', {
+      ...IN_KILOJOULES,
+      limitReason: 'That is too little heat to boil all of the water.',
+    }),
   ],
   equations: [
     bindWarming('Warming the ice', { Q: 'Q_1', c: 'c_i', T_1: 'T_i', T_2: 'icePointTemperature' }),
@@ -87,7 +93,8 @@ export const iceToSteamSet: EquationSet = {
     { constraint: 'icePointTemperature - T_i >= 0', reason: 'Ice cannot be warmer than 0 °C.' },
     {
       constraint: 'T_w - icePointTemperature >= 0',
-      reason: 'Below 0 °C, or with less heat than melting takes, it does not end as water.',
+      reason:
+        'Not all of the ice melts. Partly melted ice stays at 0 °C, and below that it is all ice.',
     },
     { constraint: 'T_b - T_w >= 0', reason: 'Water cannot get hotter than its boiling point.' },
     { constraint: 'T_s - T_b >= 0', reason: 'Steam cannot be cooler than the boiling point.' },

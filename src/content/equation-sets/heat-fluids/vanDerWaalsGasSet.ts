@@ -26,7 +26,9 @@ export const vanDerWaalsGasSet: EquationSet = {
     defineVariable('T', 'Temperature', 'temperature'),
     defineVariable('a', 'Attraction constant', 'molarAttraction'),
     defineVariable('b', 'Excluded volume per mole', 'molarVolume'),
-    defineVariable('P', 'Pressure', 'pressure'),
+    defineVariable('P', 'Pressure', 'pressure', {
+      limitReason: 'A gas this cold and dense would condense.',
+    }),
     defineVariable('V_m', 'Volume per mole', 'molarVolume'),
     defineVariable('P_ideal', 'Pressure of an ideal gas', 'pressure'),
     defineVariable('Z', 'Compressibility factor', 'coefficient'),

@@ -81,6 +81,7 @@ export const angledPullSet: EquationSet = {
     {
       constraint: 'a >= 0',
       whenZero: 'u',
+      exemptSymbols: ['N', 'F_x'],
       reason: 'The force is too weak to start the crate, so it stays at rest.',
     },
   ],

@@ -57,6 +57,7 @@ export const blockOnInclineSet: EquationSet = {
     {
       constraint: 'a >= 0',
       whenZero: 'u',
+      exemptSymbols: ['N', 'W', 'F_parallel'],
       reason: 'Friction holds the block at rest on this slope, so its acceleration is 0.',
     },
   ],

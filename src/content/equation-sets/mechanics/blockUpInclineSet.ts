@@ -58,6 +58,7 @@ export const blockUpInclineSet: EquationSet = {
     {
       constraint: 'a >= 0',
       whenZero: 'u',
+      exemptSymbols: ['N', 'F_parallel'],
       reason: 'The push is too weak to start the block up the slope.',
     },
   ],

@@ -63,6 +63,7 @@ export const inclinePulleySet: EquationSet = {
   conditions: [
     {
       constraint: 'mu*a >= 0',
+      exemptSymbols: ['N', 'F_parallel'],
       reason:
         'The hanging mass is too light to pull the block up, so the block stays still or slides down.',
     },

@@ -52,6 +52,7 @@ export const pushedCrateSet: EquationSet = {
     {
       constraint: 'a >= 0',
       whenZero: 'u',
+      exemptSymbols: ['N'],
       reason: 'The push is too weak to start the crate, so it stays at rest.',
     },
   ],

@@ -5,6 +5,7 @@ import { bindFormula } from '../bindFormula';
 import { defineQuantity } from '../defineQuantity';
 
 const IN_CENTIMETERS = { defaultUnit: 'cm' };
+const UP_TO_INFINITY = { ...IN_CENTIMETERS, canBeInfinite: true };
 
 export const twoLensesSet: EquationSet = {
   id: 'two-lenses',
@@ -30,12 +31,12 @@ export const twoLensesSet: EquationSet = {
     defineVariable('f_1', 'First focal length', 'displacement', IN_CENTIMETERS),
     defineVariable('f_2', 'Second focal length', 'displacement', IN_CENTIMETERS),
     defineVariable('L', 'Distance between the lenses', 'length', IN_CENTIMETERS),
-    defineVariable('d_o', 'Object distance from the first lens', 'length', IN_CENTIMETERS),
+    defineVariable('d_o', 'Object distance from the first lens', 'length', UP_TO_INFINITY),
     defineVariable(
       'd_i',
       'Final image distance from the second lens',
       'displacement',
-      IN_CENTIMETERS,
+      UP_TO_INFINITY,
     ),
     defineVariable(
       'd_i1',
@@ -60,6 +61,13 @@ export const twoLensesSet: EquationSet = {
     bindFormula('magnification-heights'),
     bindFormula('magnification-focal-length', { m: 'm_1', f: 'f_1' }),
     bindFormula('magnification-focal-length', { m: 'm_2', f: 'f_2', d_o: 'd_o2' }),
+  ],
+  conditions: [
+    {
+      constraint: 'abs(d_o - f_1) > 0',
+      reason:
+        'The object is at the focal point of the first lens, so parallel rays reach the second, and the final image is at its focal point.',
+    },
   ],
   example: {
     situation:

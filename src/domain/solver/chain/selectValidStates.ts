@@ -4,7 +4,7 @@ import type { Variable } from '@/domain/units/variable';
 import type { Equation } from '../compileEquation';
 import { findViolatedCondition } from '../condition';
 import { holdsWithinPrecision } from '../holdsWithinPrecision';
-import { satisfiesEquation } from '../satisfiesEquation';
+import { calculateResidual, satisfiesEquation } from '../satisfiesEquation';
 import type { Known } from '../solution';
 import { diagnoseEquation } from '../solveEquation';
 import type { SolveError, StepError } from '../solveError';
@@ -16,10 +16,10 @@ type Violation = { equation: Equation; scope: Scope; stepError?: StepError };
 
 type Selection = { ok: true; states: State[] } | { ok: false; error: SolveError };
 
-/** An equation with an infinite side, or 0/0 as in a = (v − u)/t at t = 0, constrains nothing. */
+/** An equation that reads ∞ = ∞, or has 0/0 as in a = (v − u)/t at t = 0, constrains nothing. */
 function isIndeterminate(equation: Equation, scope: Scope): boolean {
   const failure = diagnoseEquation(equation, scope);
-  if (failure.code === 'overflow') return true;
+  if (failure.code === 'overflow') return Number.isNaN(calculateResidual(equation, scope));
   return failure.code === 'zeroDenominator' && !failure.hasNonzeroNumerator;
 }
 

@@ -1,5 +1,6 @@
 import type { Variable } from '@/domain/units/variable';
 
+import { findViolatedCondition } from '../condition';
 import type { EquationSet } from '../equationSet';
 import { resolvePrecision } from '../resolvePrecision';
 import type { DerivedQuantity, Known, Root, SolveResult } from '../solution';
@@ -29,6 +30,14 @@ function collectRoots(
   };
 }
 
+function listConditions({ conditions }: DependencyGraph, { symbol }: Variable) {
+  return conditions.filter(({ exemptSymbols }) => !exemptSymbols?.includes(symbol));
+}
+
+function hasValidValue(graph: DependencyGraph, { scope }: State, variable: Variable): boolean {
+  return variable.symbol in scope && !findViolatedCondition(listConditions(graph, variable), scope);
+}
+
 /** A root means what the first step that no other root shares means. */
 function addMeanings(roots: Root[]): Root[] {
   if (roots.length === 1) return roots;
@@ -52,7 +61,8 @@ export function solveChain(
   const knownMask = graph.getMask(inputs.map(({ variable }) => variable));
   const targetMask = graph.getMask([unknown]);
   const allStates = deriveStates(graph.edges, { scope, knownMask }, targetMask);
-  const selection = selectValidStates(graph, inputs, allStates, targetMask);
+  const conditions = listConditions(graph, unknown);
+  const selection = selectValidStates({ ...graph, conditions }, inputs, allStates, targetMask);
   if (!selection.ok) return selection;
 
   // Sorting the states lists the values of every other quantity in the order of the roots.
@@ -61,7 +71,7 @@ export function solveChain(
   );
   const otherQuantities = equationSet.variables
     .filter((variable) => variable !== unknown && !(variable.symbol in scope))
-    .filter(({ symbol }) => states.every((state) => symbol in state.scope))
+    .filter((variable) => states.every((state) => hasValidValue(graph, state, variable)))
     .map((variable): DerivedQuantity => {
       const { roots, knowns } = collectRoots(graph, inputs, states, variable);
       const siValues = roots.map((root) => root.siValue);

@@ -46,7 +46,8 @@ export function solveWithCancelingVariable(
       { variable, quantity: { ok: true, siValue, value: siValue, unitId, sigFigs: null } },
     ]);
   const solution = solveAt(DISPLAYED_SI_VALUE);
-  if (!solution.ok) return null;
+  // From mgh = 0, every trial h gives m = 0, although it may be h that is zero.
+  if (!solution.ok || solution.roots.some(({ siValue }) => siValue === 0)) return null;
 
   let { otherQuantities } = solution;
   for (const siValue of listTrialValues(variable, inputs)) {

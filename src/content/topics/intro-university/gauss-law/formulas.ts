@@ -244,8 +244,8 @@ export const formulas = [
       }),
     ],
     solvable: {
-      C: '4*pi*vacuumPermittivity/(1/a - 1/b)',
-      a: '1/(4*pi*vacuumPermittivity/C + 1/b)',
+      C: '4*pi*vacuumPermittivity*a/(1 - a/b)',
+      a: 'C/(4*pi*vacuumPermittivity + C/b)',
       b: 'C*a/(C - 4*pi*vacuumPermittivity*a)',
     },
     conditions: [
