@@ -51,10 +51,26 @@ export function estimateWidth(node: ExpressionNode, labels: Labels): number {
   }
 }
 
+function estimateBrokenProductWidth(node: ExpressionNode, labels: Labels): number {
+  const product = node.type === 'negation' ? node.operand : node;
+  return hasOperator(product, '*')
+    ? Math.max(...listFactorWidths(product, labels))
+    : estimateWidth(node, labels);
+}
+
+/** A fraction breaks between the factors of its numerator and of its denominator. */
+function estimateBrokenTermWidth(term: ExpressionNode, labels: Labels): number {
+  const fraction = term.type === 'negation' ? term.operand : term;
+  if (!hasOperator(fraction, '/')) return estimateBrokenProductWidth(term, labels);
+  const widths = [fraction.left, fraction.right].map((part) =>
+    estimateBrokenProductWidth(part, labels),
+  );
+  return Math.max(...widths) + FRACTION_MARGIN;
+}
+
 /** Estimates the width of `node` when it breaks between its top-level terms and factors. */
 export function estimateBrokenWidth(node: ExpressionNode, labels: Labels): number {
-  if (node.type === 'negation') return Math.max(...listFactorWidths(node.operand, labels));
-  if (!hasOperator(node, '+', '-')) return Math.max(...listFactorWidths(node, labels));
+  if (!hasOperator(node, '+', '-')) return estimateBrokenTermWidth(node, labels);
   const rightWidth = needsBracketsAsRightTerm(node, labels)
     ? estimateOperandWidth(node.right, true, labels)
     : estimateBrokenWidth(node.right, labels);

@@ -22,6 +22,11 @@ it('evaluates the discriminant once for both roots', () => {
   ]);
 });
 
+it('substitutes into a fraction of products in one line', () => {
+  const lines = listSubstitutions('photon-energy-wavelength', 'E', { lambda: '500 nm' });
+  expect(lines).toHaveLength(1);
+});
+
 it('does not round a subexpression whose leading digits then cancel', () => {
   // u² + 2as is 810000.0196 m²/s², and with five figures the numerator would be 0.
   const inputs = { s: '0.00100', u: '900', a: '9.80' };
@@ -33,24 +38,24 @@ it('does not round a subexpression whose leading digits then cancel', () => {
 it.each<[string, string, string, Record<string, string>, string]>([
   [
     "its operands' units",
-    'photon-energy-wavelength',
-    'E',
-    { lambda: '500 nm' },
-    '1.9864 × 10⁻²⁵ J·m',
+    'de-broglie-kinetic-energy',
+    'lambda',
+    { m: '9.11e-31 kg', K: '2.00e-17 J' },
+    '3.644 × 10⁻⁴⁷ kg·J',
   ],
   [
     'base units if they are fewer',
     'orbital-speed',
     'v',
     { M: '5.97e24', r: '7.20e6' },
-    '3.9846 × 10¹⁴ m³/s²',
+    '5.5341 × 10⁷ m²/s²',
   ],
   [
     "a variable's unit",
-    'relativistic-total-energy',
-    'E',
-    { m: '1.884e-28', v: '2.9829e8' },
-    '1.69325 × 10⁻¹¹ J',
+    'energy-momentum-relation',
+    'm',
+    { E: '8.33e-11 J', p: '2.00e-19 kg*m/s' },
+    '5.9958 × 10⁻¹¹ J',
   ],
   [
     'radians for a phase',

@@ -13,7 +13,7 @@ import { GUARD_FIGURE_COUNT, printIntermediate } from './printQuantity';
 import { listSubexpressions, replaceSubexpression } from './subexpressions';
 
 /** In the unit of estimateWidth. It fits the result card of a 360-point phone with large text. */
-const MAX_WIDTH = 33;
+const MAX_WIDTH = 36;
 
 /** An expression with the printed and the numeric value of each operand. */
 type Substitution = {
@@ -82,8 +82,8 @@ function findSplit(substitution: Substitution, step: SolveStep, sigFigs: number)
 }
 
 /**
- * Prints `substitution`. A fraction, radical or bracket cannot break across lines, so while one is
- * too wide, a subexpression is evaluated beforehand in one of `subexpressionLines`.
+ * Prints `substitution`. While a radical, a bracket or a sum in a fraction is too wide for one line,
+ * a subexpression is evaluated beforehand in one of `subexpressionLines`.
  */
 export function splitSubstitution(
   substitution: Substitution,
