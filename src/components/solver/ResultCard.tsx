@@ -58,7 +58,7 @@ export function ResultCard({ model, outcome, solution, form, onCarry }: ResultCa
           onPress={copySolution}
           className="grow"
         />
-        {results.map(({ siValue, quantity }) => (
+        {results.map(({ siValue, distinctQuantity: quantity }) => (
           <Button
             key={siValue}
             variant="secondary"

@@ -12,7 +12,9 @@ const DIMENSION_FONT_SIZE = 16;
 /** In a narrower window, the lines also take the width under the step number. */
 const MIN_INDENTED_WINDOW_EM = 21;
 
-function StepLine({ line: { role, tex, speech } }: { line: WorkedLine }) {
+type StepLineProps = { line: WorkedLine; isOnlyLine: boolean };
+
+function StepLine({ line: { role, tex, speech }, isOnlyLine }: StepLineProps) {
   if (role !== 'dimensionCheck') {
     return <MathView tex={tex} label={speech} fontSize={LINE_FONT_SIZE} align="left" />;
   }
@@ -22,7 +24,7 @@ function StepLine({ line: { role, tex, speech } }: { line: WorkedLine }) {
         tex={tex}
         label={speech}
         fontSize={DIMENSION_FONT_SIZE}
-        color="muted"
+        color={isOnlyLine ? 'foreground' : 'muted'}
         align="left"
       />
       <View accessible role="img" aria-label="Dimensions match">
@@ -36,9 +38,9 @@ export function WorkedSteps({ steps }: { steps: readonly WorkedStep[] }) {
   const { width } = useWindowDimensions();
   const isIndented = width / useScaledFontSize(LINE_FONT_SIZE) >= MIN_INDENTED_WINDOW_EM;
   return (
-    <View className="gap-4">
+    <View className="gap-block">
       {steps.map(({ title, lines }, stepIndex) => (
-        <View key={stepIndex} className="gap-1.5">
+        <View key={stepIndex} className={isIndented ? 'gap-0.5' : 'gap-2'}>
           <View className="flex-row items-start gap-3">
             <View className="min-h-7 min-w-7 items-center justify-center rounded-full bg-panel">
               <Text
@@ -56,7 +58,7 @@ export function WorkedSteps({ steps }: { steps: readonly WorkedStep[] }) {
           </View>
           <View className={`gap-3 ${isIndented ? 'pl-10' : 'pl-0'}`}>
             {lines.map((line, lineIndex) => (
-              <StepLine key={lineIndex} line={line} />
+              <StepLine key={lineIndex} line={line} isOnlyLine={lines.length === 1} />
             ))}
           </View>
         </View>

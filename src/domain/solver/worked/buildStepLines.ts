@@ -9,10 +9,11 @@ import { printVariable } from '@/domain/expression/printSymbol';
 
 import type { Solution, SolveStep } from '../solution';
 import { HALF_TURN_SYMBOL, isInverseCircularStep, resolveQuadrant } from './angleNotation';
-import { printResultQuantity } from './buildWorkedResult';
+import { createRootSet } from './buildWorkedResult';
 import { createValueLabels, printDerivedValue } from './createValueLabels';
 import { printDimensionCheck } from './printDimensionCheck';
 import { printIntermediate, printQuantity } from './printQuantity';
+import { printRoot } from './printRoot';
 import { splitSubstitution } from './splitSubstitution';
 import type { WorkedLine } from './workedSolution';
 
@@ -29,7 +30,7 @@ function printStepValues(step: SolveStep, solution: Solution, unitId: string): M
   const { variable, siValue } = step;
   if (variable !== solution.unknown) return [printDerivedValue(variable, siValue, solution)];
   const intermediate = printIntermediate(siValue, variable.siUnit, solution.sigFigs);
-  const result = printResultQuantity(siValue, variable, unitId, solution.sigFigs);
+  const result = printRoot(siValue, createRootSet(solution, unitId));
   const isDirect = unitId === variable.siUnit || (unitId === 'deg' && isInverseCircularStep(step));
   return isDirect ? [result] : [intermediate, result];
 }

@@ -8,30 +8,31 @@ import type { Variable } from '@/domain/units/variable';
 import { createProse, type Prose } from '../prose';
 import type { Root, Solution } from '../solution';
 import { listResultNotes } from './listResultNotes';
-import { findExactFigureCount, printQuantity, printUnrounded } from './printQuantity';
+import { findExactFigureCount, printUnrounded } from './printQuantity';
+import {
+  isSmallCount,
+  isWholeNumber,
+  printDistinctRoot,
+  printRoot,
+  printRoundedRoot,
+  type RootSet,
+} from './printRoot';
 import type { WorkedResult } from './workedSolution';
 
 const UNROUNDED_FIGURE_COUNT = 7;
-// A larger count, such as a number of atoms, is a measurement like any other.
-const MAX_EXACT_COUNT = 99999;
-const INTEGER_TOLERANCE = 1e-7;
 
-const isSmallCount = (value: number, variable: Variable) =>
-  variable.isInteger && Math.abs(value) <= MAX_EXACT_COUNT;
+export function createRootSet({ unknown, roots, sigFigs }: Solution, unitId: string): RootSet {
+  return { variable: unknown, siValues: roots.map((root) => root.siValue), unitId, sigFigs };
+}
 
-const isWholeNumber = (value: number) => Math.abs(value - Math.round(value)) < INTEGER_TOLERANCE;
-
-/** Rounds once, in `unitId`. A count that comes out whole is exact and is not rounded. */
+/** Prints the only value of `variable`. */
 export function printResultQuantity(
   siValue: number,
   variable: Variable,
   unitId: string,
   sigFigs: number,
 ): MathText {
-  const value = convertFromSi(siValue, unitId, variable.kind);
-  return isSmallCount(value, variable) && isWholeNumber(value)
-    ? printQuantity(Math.round(value), unitId)
-    : printQuantity(value, unitId, sigFigs);
+  return printRoundedRoot(siValue, { variable, siValues: [siValue], unitId, sigFigs });
 }
 
 function describeFractionalCount(value: number, { unknown, sigFigs }: Solution): Prose[] {
@@ -49,14 +50,15 @@ function describeFractionalCount(value: number, { unknown, sigFigs }: Solution):
 export function buildWorkedResult(root: Root, solution: Solution, unitId: string): WorkedResult {
   const { unknown, sigFigs } = solution;
   const { siValue } = root;
-  const quantity = printResultQuantity(siValue, unknown, unitId, sigFigs);
+  const rootSet = createRootSet(solution, unitId);
   const value = convertFromSi(siValue, unitId, unknown.kind);
   const maxFigureCount = Math.max(UNROUNDED_FIGURE_COUNT, sigFigs + 1);
   const figureCount = findExactFigureCount(value, sigFigs, maxFigureCount) ?? maxFigureCount;
   return {
     siValue,
-    equation: joinWithEquals(printVariable(unknown), quantity),
-    quantity,
+    equation: joinWithEquals(printVariable(unknown), printRoot(siValue, rootSet)),
+    quantity: printRoundedRoot(siValue, rootSet),
+    distinctQuantity: printDistinctRoot(siValue, rootSet),
     unrounded: printUnrounded(value, unitId, figureCount),
     notes: [...listResultNotes(root), ...describeFractionalCount(siValue, solution)],
   };

@@ -48,6 +48,17 @@ it('brackets a negative value after an operator', () => {
   expect(listStepTexts(solution).flat()).toContain('a = (4.0 m/s − (−2.0 m/s))/(3.0 s) = 2.0 m/s²');
 });
 
+it('tells apart two roots that round to the same text', () => {
+  const solution = getWorkedSolution(getFormula('beat-frequency'), 'f_2', {
+    f_beat: '4',
+    f_1: '440',
+  });
+  expect(solution.results.map(({ equation }) => equation.plain)).toEqual([
+    'f₂ = 436 Hz ≈ 4.4 × 10² Hz',
+    'f₂ = 444 Hz ≈ 4.4 × 10² Hz',
+  ]);
+});
+
 it('converts the unrounded SI result to the chosen unit', () => {
   const solution = getWorkedSolution(velocity, 'v', { u: '0', a: '9.8', t: '2.0' }, 'km/h');
   expect(listStepTexts(solution).flat()).toContain(

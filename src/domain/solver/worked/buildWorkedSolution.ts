@@ -5,9 +5,10 @@ import type { EquationSet } from '../equationSet';
 import type { Formula } from '../formula';
 import { createProse, type Prose } from '../prose';
 import type { DerivedQuantity, Solution } from '../solution';
-import { buildWorkedResult, printResultQuantity } from './buildWorkedResult';
+import { buildWorkedResult } from './buildWorkedResult';
 import { buildChainSteps, buildFormulaSteps } from './buildWorkedSteps';
 import { printQuantity } from './printQuantity';
+import { printRoot } from './printRoot';
 import type { WorkedSolution } from './workedSolution';
 
 function explainSigFigs({ limitingKnown, sigFigs }: Solution): Prose {
@@ -21,10 +22,10 @@ function explainSigFigs({ limitingKnown, sigFigs }: Solution): Prose {
   );
 }
 
-function printDerivedQuantity({ variable, siValues, sigFigs }: DerivedQuantity): MathText {
-  const values = siValues.map((siValue) =>
-    printResultQuantity(siValue, variable, variable.defaultUnit, sigFigs),
-  );
+function printDerivedQuantity(quantity: DerivedQuantity): MathText {
+  const { variable, siValues } = quantity;
+  const rootSet = { ...quantity, unitId: variable.defaultUnit };
+  const values = siValues.map((siValue) => printRoot(siValue, rootSet));
   return joinWithEquals(printVariable(variable), {
     tex: values.map((value) => value.tex).join('\\ \\text{or}\\ {}'),
     plain: values.map((value) => value.plain).join(' or '),

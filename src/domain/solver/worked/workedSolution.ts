@@ -16,6 +16,8 @@ export type WorkedResult = {
   equation: MathText;
   /** "1.74 s" */
   quantity: MathText;
+  /** `quantity`, with more figures if another root rounds to the same text. */
+  distinctQuantity: MathText;
   /** "1.737305 s" */
   unrounded: MathText;
   /** What the root means, and remarks on a limit, an approximation or a fractional count. */
