@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { RichText } from '@/components/math/RichText';
 import { useScaledFontSize } from '@/components/math/useScaledFontSize';
 import { Chip } from '@/components/ui/Chip';
 import { FieldError } from '@/components/ui/FieldError';
 import { Text } from '@/components/ui/Text';
 import { TextInput, type TextInputProps } from '@/components/ui/TextInput';
+import { describeDroppedSign } from '@/domain/solver/worked/describeDroppedSign';
 import { findTypedUnitId, selectUnit } from '@/domain/units/editQuantityInput';
 import { parseQuantity, type QuantityInput } from '@/domain/units/parseQuantity';
 import type { QuantityError } from '@/domain/units/quantityError';
@@ -47,6 +49,7 @@ export function QuantityField({
   const { isFocused, inputProps } = useQuantityKeyboard(variable.symbol, value.text, changeText);
   const quantity = isFocused || value.text.trim() === '' ? null : parseQuantity(value, variable);
   const visibleError = error ?? (quantity && !quantity.ok ? quantity.error : null);
+  const signNote = describeDroppedSign(value, variable);
   const minInputWidth = useScaledFontSize(MIN_INPUT_WIDTH);
   const neutralBorderClass = isFocused ? 'border-link' : 'border-outline';
   const validBorderClass = hasWarning ? 'border-yellow' : neutralBorderClass;
@@ -78,6 +81,11 @@ export function QuantityField({
         </View>
         {trailing}
       </View>
+      {signNote ? (
+        <RichText variant="caption" color="yellow">
+          {signNote}
+        </RichText>
+      ) : null}
       <FieldError message={visibleError?.message} />
       {visibleError?.detail ? (
         <Text variant="caption" color="muted">
