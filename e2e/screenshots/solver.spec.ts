@@ -58,6 +58,23 @@ test('solver errors and roots', async ({ page, openApp, saveScreenshot }) => {
   await saveScreenshot('solver-no-solution');
 });
 
+test('solver close roots and a dropped sign', async ({ page, openApp, saveScreenshot }) => {
+  await openApp();
+  await openSolver(page);
+  await chooseFormula(page, 'Beat frequency');
+  await page.getByRole('radio', { name: 'Find Second frequency' }).click();
+  await getField(page, 'Beat frequency').fill('4');
+  await getField(page, 'First frequency').fill('440');
+  await pressButton(page, 'Hide keyboard and solve');
+  await expect(page.getByText('Before rounding: 436 Hz')).toBeInViewport();
+  await saveScreenshot('solver-close-roots');
+
+  await chooseFormula(page, 'Period of a simple pendulum');
+  await getField(page, 'Gravitational acceleration').fill('-9.8');
+  await page.getByText(/^Read as 9.8/).scrollIntoViewIfNeeded();
+  await saveScreenshot('solver-dropped-sign');
+});
+
 test('solver limits and conditions', async ({ page, openApp, saveScreenshot }) => {
   await openApp({ hasAd: true });
   await openSolver(page);
@@ -156,6 +173,9 @@ test('solver multi-step', async ({ page, openApp, saveScreenshot }) => {
   await pressButton(page, 'Close');
   await chooseSituation(page, 'Constant acceleration');
   await saveScreenshot('solver-multi-step-form');
+  await pressButton(page, 'Diagram and assumptions');
+  await saveScreenshot('solver-multi-step-details');
+  await pressButton(page, 'Hide details');
   await pressButton(page, /^Find: /);
   await saveScreenshot('solver-multi-step-unknowns');
   await pressButton(page, 'Close');

@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { expect, test } from '../fixtures';
-import { getField, pressButton } from '../pageActions';
+import { getButton, getField, pressButton } from '../pageActions';
 import { chooseFormula, chooseSituation, openSolver } from './solverActions';
 
 const scrollToElement = (locator: Locator) =>
@@ -42,7 +42,7 @@ test('solver long situations', async ({ page, openApp, saveScreenshot }) => {
   await openApp({ hasAd: true });
   await openSolver(page, 'Multi-step');
   await chooseSituation(page, 'Resolving two distant points');
-  await page.getByRole('textbox').last().scrollIntoViewIfNeeded();
+  await getButton(page, 'Add another quantity').scrollIntoViewIfNeeded();
   await saveScreenshot('solver-long-names');
 
   await chooseSituation(page, 'Glancing collision');
@@ -51,4 +51,27 @@ test('solver long situations', async ({ page, openApp, saveScreenshot }) => {
   await saveScreenshot('solver-long-chain-answer');
   await scrollToElement(page.getByLabel('Step 3'));
   await saveScreenshot('solver-long-chain');
+});
+
+test('solver added quantities', async ({ page, openApp, saveScreenshot }) => {
+  await openApp();
+  await openSolver(page, 'Multi-step');
+  await chooseSituation(page, 'Rotating body');
+  await pressButton(page, 'Add another quantity');
+  await saveScreenshot('solver-add-quantity');
+  await page.getByRole('radio', { name: 'Diameter', exact: true }).click();
+  await expect(getButton(page, 'Close')).toBeHidden();
+  await getField(page, 'Diameter').fill('0.50');
+  await getField(page, 'Diameter').blur();
+  await pressButton(page, 'Clear values');
+  await expect(getField(page, 'Diameter')).toBeHidden();
+  await pressButton(page, 'Undo');
+  await expect(getField(page, 'Diameter')).toHaveValue('0.50');
+
+  await pressButton(page, 'Clear values');
+  await page.getByRole('radio', { name: 'Find Radius' }).click();
+  await pressButton(page, 'Solve');
+  await pressButton(page, 'Enter Diameter');
+  await expect(getField(page, 'Diameter')).toBeFocused();
+  await expect(getField(page, 'Diameter')).toHaveValue('');
 });

@@ -94,6 +94,7 @@ describe('multi-step mode', () => {
     await pressControl('radio', 'Net work');
     await pressButton('Solve');
     expect(screen.getByRole('alert')).toHaveTextContent(/find W.*would be enough.*Mass/);
+    expect(screen.getByLabelText('Net work is the unknown')).toBeOnTheScreen();
   });
 
   it('names contradictory values and gives no answer', async () => {

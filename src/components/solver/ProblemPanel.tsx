@@ -41,7 +41,7 @@ export function ProblemPanel({
       {exampleId !== null && (
         <View
           key={exampleId}
-          // A situation's card fills the screen, so its example would appear out of view.
+          // Most fields that a situation's example fills are otherwise out of view.
           onLayout={isFormula(model) ? undefined : (event) => onBlockLayout(exampleId, event)}
         >
           <Notice tone="info" icon="bulb">

@@ -16,7 +16,7 @@ import type { SolveResult } from '@/domain/solver/solution';
 import { createId } from '@/services/createId';
 import { playHaptic } from '@/services/playHaptic';
 
-import { createFocusActions } from './createFocusActions';
+import { useVariableRows } from './useVariableRows';
 
 export type SolveOutcome = {
   /** Differs for every press of Solve. */
@@ -39,12 +39,13 @@ export function useSolverForm(getInitialModel: () => SolverModel | null) {
   const [exampleId, setExampleId] = useState<string | null>(null);
   const hasTypedValuesRef = useRef(false);
   const form = useForm<Problem>({ defaultValues: model ? createProblem(model) : undefined });
-  const { focusInput, focusNextInput } = createFocusActions(form, model?.variables ?? []);
+  const { resetRows, ...rows } = useVariableRows(form, model);
 
   function replaceProblem(nextModel: SolverModel, problem: Problem, hasTypedValues = false) {
     hasTypedValuesRef.current = hasTypedValues;
     form.reset(problem, { keepFieldsRef: nextModel === model });
     setModel(nextModel);
+    resetRows(nextModel, problem);
     setOutcome(null);
     setExampleId(null);
   }
@@ -87,6 +88,7 @@ export function useSolverForm(getInitialModel: () => SolverModel | null) {
 
   function markUnknown(symbol: string) {
     if (symbol === form.getValues('unknown')) return;
+    rows.addRow(symbol);
     form.setValue('unknown', symbol);
     form.setValue('resultUnitId', form.getValues('inputs')[symbol].unitId);
     form.clearErrors(`inputs.${symbol}`);
@@ -105,8 +107,7 @@ export function useSolverForm(getInitialModel: () => SolverModel | null) {
       return;
     }
     markUnknown(blankVariable.symbol);
-    // The field mounts in the render that this press causes.
-    setTimeout(() => focusInput(unknown));
+    rows.focusInput(unknown);
   }
 
   function submitProblem() {
@@ -139,6 +140,7 @@ export function useSolverForm(getInitialModel: () => SolverModel | null) {
   }
 
   return {
+    ...rows,
     model,
     control: form.control,
     outcome,
@@ -150,8 +152,6 @@ export function useSolverForm(getInitialModel: () => SolverModel | null) {
     handleInputEdit,
     markUnknown,
     editUnknown,
-    focusInput,
-    focusNextInput,
     submitProblem,
     solveForSymbol,
   };
