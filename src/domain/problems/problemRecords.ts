@@ -3,9 +3,10 @@ import { joinWithEquals, type MathText } from '@/domain/expression/mathText';
 import { printVariable } from '@/domain/expression/printSymbol';
 import type { SolveRecord } from '@/domain/records/solveRecord';
 import type { Solution } from '@/domain/solver/solution';
-import { printResultQuantity } from '@/domain/solver/worked/buildWorkedResult';
+import { printRoot } from '@/domain/solver/worked/printRoot';
 import { convertFromSi, convertToSi } from '@/domain/units/convertUnit';
-import { parseQuantity } from '@/domain/units/parseQuantity';
+import { parseQuantity, type QuantityInput } from '@/domain/units/parseQuantity';
+import { normalizeQuantityText } from '@/domain/units/parsing/normalizeQuantityText';
 import type { Variable } from '@/domain/units/variable';
 
 import {
@@ -49,10 +50,19 @@ export function createSolveRecord(
   };
 }
 
+/** A record can hold a bare 0.35 with unitId `%`. Its result is for 0.35%, so the text says so. */
+function resolvePercentage(input: QuantityInput, variable: Variable): QuantityInput {
+  const quantity = parseQuantity(input, variable);
+  return !quantity.ok && quantity.error.code === 'ambiguousPercentage'
+    ? { ...input, text: `${normalizeQuantityText(input.text)}%` }
+    : input;
+}
+
 export function restoreProblem(model: SolverModel, record: SolveRecord): Problem {
   const inputs = createBlankInputs(model);
   for (const { symbol, text, unitId, sigFigs } of record.inputs) {
-    inputs[symbol] = { text, unitId, sigFigs };
+    const variable = model.variables.find((candidate) => candidate.symbol === symbol);
+    if (variable) inputs[symbol] = resolvePercentage({ text, unitId, sigFigs }, variable);
   }
   return createProblem(model, { inputs, unknown: record.unknown, resultUnitId: record.resultUnit });
 }
@@ -62,11 +72,9 @@ export function printRecordResults(
   { roots, resultUnit, sigFigs }: SolveRecord,
   unknown: Variable,
 ): MathText[] {
-  return roots.map((root) => {
-    const siValue = convertToSi(root, resultUnit, unknown.kind);
-    return joinWithEquals(
-      printVariable(unknown),
-      printResultQuantity(siValue, unknown, resultUnit, sigFigs),
-    );
-  });
+  const siValues = roots.map((root) => convertToSi(root, resultUnit, unknown.kind));
+  const rootSet = { variable: unknown, siValues, unitId: resultUnit, sigFigs };
+  return siValues.map((siValue) =>
+    joinWithEquals(printVariable(unknown), printRoot(siValue, rootSet)),
+  );
 }
