@@ -143,7 +143,7 @@ describe('lesson', () => {
     await renderApp();
     await openFrictionLesson();
     await finishLesson();
-    expect(screen.getByText('Try a few questions to make it stick.')).toBeOnTheScreen();
+    expect(screen.getByText('Practice to make it stick.')).toBeOnTheScreen();
   });
 
   it('stays done after a restart', async () => {

@@ -34,7 +34,7 @@ export function TopicActions({ topic }: { topic: Topic }) {
     <View className="gap-3">
       {isFinished && (
         <Notice tone="success" title="Lesson done">
-          <Text>Try a few questions to make it stick.</Text>
+          <Text>Practice to make it stick.</Text>
         </Notice>
       )}
       <Button {...primaryAction} />
