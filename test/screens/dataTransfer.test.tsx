@@ -39,6 +39,14 @@ describe('export', () => {
     expect(screen.getByRole('button', { name: /^Export CSV/ })).toBeDisabled();
   });
 
+  it('says that it is incomplete while stored records are unreadable', async () => {
+    const services = createSnapshotServices();
+    services.storage.failures.read = (key) => key === 'fulcrum:v1:attempts';
+    await openSettings({ services });
+    await pressButton(/^Export JSON/);
+    expect(screen.getByText(/This export is incomplete/)).toBeVisible();
+  });
+
   it('reports a failure and allows another try', async () => {
     const { fileSharer } = await openSettings({ data: { attempts: [buildAttempt()] } });
     jest.spyOn(fileSharer, 'shareFile').mockRejectedValueOnce(new Error('Disk full'));

@@ -160,6 +160,22 @@ describe('reminders', () => {
   });
 });
 
+describe('a press on the reminder', () => {
+  it('opens Practice while the app runs', async () => {
+    const { services } = await renderApp();
+    act(services.reminders.pressNotification);
+    await advanceTime();
+    expect(screen.getByRole('tab', { name: 'Practice' })).toBeSelected();
+  });
+
+  it('opens Practice when it launches the app', async () => {
+    const services = createTestServices();
+    services.reminders.pressNotification();
+    await renderApp({ services });
+    expect(screen.getByRole('tab', { name: 'Practice' })).toBeSelected();
+  });
+});
+
 describe('ad banner', () => {
   const renderWithAd = () =>
     renderApp({ services: createTestServices({ adSlot: placeholderAdSlot }) });
