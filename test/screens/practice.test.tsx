@@ -92,7 +92,7 @@ describe('a numeric question', () => {
 
 it('gives a wrong choice its own hint, and explains the answer after a second one', async () => {
   await openQuestions(SOFA_ID);
-  expect(screen.getByRole('button', { name: 'Check answer' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Pick one of 4' })).toBeDisabled();
   await submitChoice(/^240/);
   expect(screen.getByText(/^Kinetic friction acts only/)).toBeOnTheScreen();
   expect(screen.getAllByRole('radio')).toHaveLength(3);

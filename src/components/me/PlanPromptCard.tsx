@@ -12,7 +12,7 @@ export function PlanPromptCard() {
         Test coming up?
       </Text>
       <Text variant="caption" color="onBrand">
-        Get a daily schedule that counts down to it.
+        Get a day-by-day schedule.
       </Text>
       <Button
         label="Plan for a test"

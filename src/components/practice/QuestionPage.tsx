@@ -53,9 +53,14 @@ export function QuestionPage({ seed, progress, header, nextAction, onGraded }: Q
 
   const isFinished = isQuestionFinished(progress);
   const isInputShown = question.type === 'numeric' && !isFinished;
+  // The count includes choices below the visible area.
+  const submitLabel =
+    question.type === 'choice' && !form.hasAnswer
+      ? `Pick one of ${question.choices.length - attempts.length}`
+      : 'Check answer';
   const action = isFinished
     ? nextAction
-    : { label: 'Check answer', disabled: !form.hasAnswer, onPress: form.submitAnswer };
+    : { label: submitLabel, disabled: !form.hasAnswer, onPress: form.submitAnswer };
   const footer = (
     <>
       <QuantityToolbar />

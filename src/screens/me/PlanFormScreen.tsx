@@ -65,7 +65,7 @@ export function PlanFormScreen({ route, navigation }: ScreenProps<'PlanForm'>) {
       <WorkloadPreview schedule={previewSchedule} isEditing={isEditing} />
       <ConfirmSheet
         isOpen={guard.isConfirming}
-        title="Discard your changes?"
+        title="Discard changes?"
         message="What you entered here has not been saved."
         confirmLabel="Discard"
         cancelLabel="Keep editing"
