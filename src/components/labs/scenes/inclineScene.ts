@@ -47,7 +47,7 @@ function getRampPoint({ foot, angle }: Ramp, distance: number, height: number): 
 /** Leaves room for the force arrows of a block at either end of the ramp. */
 function fitRamp(scene: Scene, angle: number, right: number, arrowLength: number): Ramp {
   'worklet';
-  const top = 18 + arrowLength * Math.cos(angle) ** 2;
+  const top = 18 + (arrowLength + BLOCK_HEIGHT / 2) * Math.cos(angle) ** 2;
   const availableWidth = right - LEFT_MARGIN;
   const availableHeight = scene.height - arrowLength - top;
   const surfaceLength = Math.min(
@@ -149,8 +149,11 @@ export const inclineScene: LabScene<InclineParams> = {
       origin: center,
       axisAngle: -ramp.angle,
       maxLength,
-      // Only forces touch the block in a free-body diagram.
       originOverrides: {
+        // From the center, a small contact force would end inside the block.
+        normal: getRampPoint(ramp, frontDistance + BLOCK_WIDTH / 2, BLOCK_HEIGHT + 1),
+        friction: getRampPoint(ramp, frontDistance + BLOCK_WIDTH + 1, BLOCK_HEIGHT / 2),
+        // Only forces touch the block in a free-body diagram.
         acceleration: getRampPoint(ramp, frontDistance + 2, BLOCK_HEIGHT + 24),
         velocity: getRampPoint(ramp, frontDistance + 2, BLOCK_HEIGHT + 11),
       },

@@ -21,8 +21,9 @@ const REFERENCE_MAGNITUDES: Record<VectorQuantity, number> = {
 };
 const MIN_PEAK_FRACTION = 0.45;
 const MIN_ARROW_LENGTH = 3;
+const MAX_HEAD_FRACTION = 0.7;
 /** A shorter component would hide under the body, and the other would repeat the vector. */
-const MIN_COMPONENT_LENGTH = 9;
+const MIN_COMPONENT_LENGTH = 11;
 const OBSTACLE_SPACING = 9;
 
 export interface VectorLayout {
@@ -86,7 +87,7 @@ function addArrow(
   { start, angle, length, isComponent, label: { color } }: Arrow,
 ): void {
   'worklet';
-  const headLength = Math.min(isComponent ? 6 : 9, length);
+  const headLength = Math.min(isComponent ? 6 : 9, length * MAX_HEAD_FRACTION);
   const shaftLength = length - headLength;
   addPolyline(
     scene,
