@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { clampNumber } from '@/domain/common/clampNumber';
@@ -23,29 +25,32 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 interface SliderProps {
   definition: LabSliderDefinition;
   value: number;
+  /** Called on every move of a drag, so `value` can repeat. */
   onChange: (value: number) => void;
   /** Called when a drag, a tap or a single-stop adjustment ends. */
   onChangeEnd: () => void;
 }
 
+function isOnThumb(x: number, thumbCenterX: number): boolean {
+  'worklet';
+  return Math.abs(x - thumbCenterX) <= THUMB_TOUCH_RADIUS;
+}
+
 export function Slider({ definition, value, onChange, onChangeEnd }: SliderProps) {
   const { key, label } = definition;
   const [width, setWidth] = useState(0);
-  const [dragOffset, setDragOffset] = useState(0);
+  // Several gesture events can arrive before the next render, so state would be stale.
+  const dragOffset = useSharedValue(0);
   const stops = listSliderStops(definition);
   const { previousStop, nextStop } = findAdjacentStops(stops, value);
   const stopIndex = findNearestStopIndex(stops, value);
   const lastIndex = stops.length - 1;
   const stopSpacing = (width - THUMB_SIZE) / lastIndex;
-
-  const getTouchOffset = (x: number) => {
-    const offset = x - THUMB_SIZE / 2 - stopIndex * stopSpacing;
-    return Math.abs(offset) <= THUMB_TOUCH_RADIUS ? offset : 0;
-  };
+  const thumbCenterX = THUMB_SIZE / 2 + stopIndex * stopSpacing;
 
   const moveThumb = (centerX: number) => {
     const index = clampNumber(Math.round((centerX - THUMB_SIZE / 2) / stopSpacing), 0, lastIndex);
-    if (index !== stopIndex) onChange(stops[index]);
+    onChange(stops[index]);
   };
 
   const selectStop = (stop: number | undefined) => {
@@ -60,16 +65,19 @@ export function Slider({ definition, value, onChange, onChangeEnd }: SliderProps
   // The value changes only once a gesture is recognized, so a scroll that starts here leaves it alone.
   const drag = Gesture.Pan()
     .withTestId(`slider-drag-${key}`)
-    .runOnJS(true)
     .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     .failOffsetY([-SCROLL_THRESHOLD, SCROLL_THRESHOLD])
-    .onBegin(({ x }) => setDragOffset(getTouchOffset(x)))
-    .onUpdate(({ x }) => moveThumb(x - dragOffset))
-    .onEnd(onChangeEnd);
+    .onBegin(({ x }) => {
+      dragOffset.set(isOnThumb(x, thumbCenterX) ? x - thumbCenterX : 0);
+    })
+    .onUpdate(({ x }) => scheduleOnRN(moveThumb, x - dragOffset.get()))
+    .onEnd(() => scheduleOnRN(onChangeEnd));
   const tap = Gesture.Tap()
     .runOnJS(true)
     .maxDistance(DRAG_THRESHOLD)
-    .onStart(({ x }) => moveThumb(x - getTouchOffset(x)))
+    .onStart(({ x }) => {
+      if (!isOnThumb(x, thumbCenterX)) moveThumb(x);
+    })
     .onEnd(onChangeEnd);
 
   return (

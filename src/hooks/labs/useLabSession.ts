@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { LabDefinition } from '@/domain/labs/labDefinition';
 import type { LabParams } from '@/domain/labs/labModel';
-import { normalizeParams } from '@/domain/labs/labParams';
+import { areParamsEqual, normalizeParams } from '@/domain/labs/labParams';
 
 import { usePlayback } from './usePlayback';
 import { useReadoutAnnouncements } from './useReadoutAnnouncements';
@@ -19,6 +19,8 @@ export function useLabSession(lab: LabDefinition, initialParams: LabParams = lab
   const [params, setParams] = useState(() => normalizeParams(lab, initialParams));
   const { playback, reportStore, sendCommand } = usePlayback(lab.model, params);
   const runLog = useRunLog(lab, reportStore);
+  // Ahead of `params` when several slider events arrive before a render.
+  const latestParams = useRef(params);
   const isStoppedByUser = useRef(false);
   useSuspendWhenHidden(sendCommand);
   useReadoutAnnouncements(lab, reportStore);
@@ -29,11 +31,19 @@ export function useLabSession(lab: LabDefinition, initialParams: LabParams = lab
     if (shouldPlayOnMount) sendCommand({ type: 'play' });
   }, [shouldPlayOnMount, sendCommand]);
 
-  /** Shows the changed setup at its release point, as while a slider is held. */
-  const previewParams = (patch: LabParams) => {
-    const nextParams = normalizeParams(lab, { ...params, ...patch });
+  const mergeParams = (patch: LabParams) =>
+    normalizeParams(lab, { ...latestParams.current, ...patch });
+
+  const loadParams = (nextParams: LabParams) => {
+    latestParams.current = nextParams;
     setParams(nextParams);
     sendCommand({ type: 'setParams', params: nextParams });
+  };
+
+  /** Shows a changed setup at its release point, as while a slider is held. */
+  const previewParams = (patch: LabParams) => {
+    const nextParams = mergeParams(patch);
+    if (!areParamsEqual(nextParams, latestParams.current)) loadParams(nextParams);
   };
 
   const startAutoplay = () => {
@@ -41,7 +51,7 @@ export function useLabSession(lab: LabDefinition, initialParams: LabParams = lab
   };
 
   const applyParams = (patch: LabParams) => {
-    previewParams(patch);
+    loadParams(mergeParams(patch));
     startAutoplay();
   };
 
