@@ -13,9 +13,11 @@ import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 import { AnimatedLayers } from '@/components/diagrams/AnimatedLayers';
 import { flattenDrawing } from '@/components/diagrams/scene/flattenDrawing';
+import { useCanvasFonts } from '@/components/labs/canvas/useCanvasFonts';
 import { EnergyPanel } from '@/components/labs/EnergyPanel';
 import { GraphPanel } from '@/components/labs/GraphPanel';
 import { LabCanvas } from '@/components/labs/LabCanvas';
+import { Slider } from '@/components/labs/Slider';
 import { SheetPanel } from '@/components/ui/SheetPanel';
 import { LAB_REGISTRY } from '@/domain/labs/labRegistry';
 import { EMPTY_RUN_LOG } from '@/domain/labs/runLog';
@@ -90,6 +92,9 @@ describe.each(Object.values(LAB_REGISTRY))('$title in an isolated runtime', (lab
     } as LabSession;
   }
 
+  const loadCanvasFonts = () =>
+    renderHook(useCanvasFonts, { wrapper: ({ children }) => applyTheme(children) }).result.current;
+
   function recordPictures(element: ReactNode) {
     render(applyTheme(element));
     fireEvent(screen.getByRole('img'), 'layout', { nativeEvent: { layout: { width: 320 } } });
@@ -111,13 +116,20 @@ describe.each(Object.values(LAB_REGISTRY))('$title in an isolated runtime', (lab
 
   it('records the picture of the canvas', () => {
     const pictures = recordPictures(
-      <LabCanvas session={createSession()} visibility={ALL_VECTORS} height={200} />,
+      <LabCanvas
+        session={createSession()}
+        visibility={ALL_VECTORS}
+        canvasFonts={loadCanvasFonts()}
+        height={200}
+      />,
     );
     expect(pictures[0]).toMatchObject({ __typename__: 'Picture' });
   });
 
   it('records the picture of the graph', () => {
-    const pictures = recordPictures(<GraphPanel session={createSession()} graphHeight={150} />);
+    const pictures = recordPictures(
+      <GraphPanel session={createSession()} canvasFonts={loadCanvasFonts()} graphHeight={150} />,
+    );
     expect(pictures[0]).toMatchObject({ __typename__: 'Picture' });
   });
 
@@ -128,6 +140,27 @@ describe.each(Object.values(LAB_REGISTRY))('$title in an isolated runtime', (lab
     expect(runRecordedWorklets(useAnimatedStyle)).toEqual(
       expectedScales.map((scaleX) => ({ transform: [{ scaleX }] })),
     );
+  });
+});
+
+describe('a slider in an isolated runtime', () => {
+  it('reports the value of a drag, then its end', async () => {
+    const onEvent = jest.fn();
+    const [speedSlider] = LAB_REGISTRY.projectile.sliders;
+    render(
+      applyTheme(
+        <Slider definition={speedSlider} value={25} onChange={onEvent} onChangeEnd={onEvent} />,
+      ),
+    );
+    fireEvent(screen.getByRole('adjustable'), 'layout', {
+      nativeEvent: { layout: { width: 326 } },
+    });
+    const [{ handlers }] = screen.UNSAFE_getByType(GestureDetector).props.gesture.toGestureArray();
+    isolateWorklet(handlers.onBegin)({ x: 100 });
+    isolateWorklet(handlers.onUpdate)({ x: 130 });
+    isolateWorklet(handlers.onEnd)();
+    await flushScheduledCalls();
+    expect(onEvent.mock.calls).toEqual([[35], []]);
   });
 });
 

@@ -56,12 +56,18 @@ const scrollToTop = (locator: Locator) =>
     element.scrollIntoView();
   });
 
-/** A scene mounts its canvas only after its fonts have loaded. */
 const waitForCanvases = (page: Page, count: number) =>
   expect(page.locator('canvas')).toHaveCount(count);
 
+/** Waits for the three canvas fonts, without which a scene has no labels. */
 async function openLab(page: Page, buttonName: string) {
+  let fontCount = 0;
+  const fontsLoaded = page.waitForEvent('requestfinished', (request) => {
+    if (request.resourceType() === 'fetch' && request.url().includes('.ttf')) fontCount += 1;
+    return fontCount === 3;
+  });
   await pressButton(page, buttonName);
+  await fontsLoaded;
   await waitForCanvases(page, 1);
 }
 
@@ -130,14 +136,14 @@ test('each lab mid-run, with every panel', async ({ page, openApp, saveScreensho
       await scrollToTop(page.getByRole('button', { name: 'Moon gravity' }));
       await saveScreenshot('labs-pendulum-warning');
     }
-    for (const panel of ['Graphs', 'Energy', 'Model', 'Vectors']) {
+    for (const panel of ['Graphs', 'Energy', 'Model ignores', 'Vectors']) {
       await openTab(page, panel);
       await waitForCanvases(page, panel === 'Graphs' ? 2 : 1);
       if (panel === 'Vectors' && labType !== 'incline') {
         await pressButton(page, 'Show forces');
         await pressButton(page, 'Show components');
       }
-      await saveScreenshot(`labs-${labType}-${panel.toLowerCase()}`);
+      await saveScreenshot(`labs-${labType}-${panel.split(' ')[0].toLowerCase()}`);
       if (panel === 'Graphs') {
         await openTab(page, labType === 'pendulum' ? 'Acceleration' : 'Velocity');
         await saveScreenshot(`labs-${labType}-graphs-switched`);
@@ -168,7 +174,7 @@ test('the canvas, tabs and results stay in view beside each slider', async ({ pa
   await openLab(page, 'Projectile lab');
   const fixedElements = [
     page.getByRole('img', { name: /A ball is launched/ }),
-    page.getByRole('tab', { name: 'Model' }),
+    page.getByRole('tab', { name: 'Model ignores' }),
     page.getByLabel(/^Range: /),
   ];
   await expect(page.getByRole('slider', { name: 'Speed' })).toBeInViewport({ ratio: 1 });

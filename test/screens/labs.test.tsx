@@ -62,6 +62,18 @@ async function measurePlaybackRate(): Promise<number> {
 
 const getSlider = (name: string) => screen.getByRole('adjustable', { name });
 
+/** Delivers a whole drag through `positions` with no render in between. */
+async function dragSlider(key: string, [startX, ...positions]: number[]) {
+  act(() =>
+    fireGestureHandler(getByGestureTestId(`slider-drag-${key}`), [
+      { state: State.BEGAN, x: startX },
+      ...positions.map((x) => ({ state: State.ACTIVE, x })),
+    ]),
+  );
+  // GestureDetector installs the next render's callbacks in a timer.
+  await advanceFrames(COMMAND_DELAY_MS);
+}
+
 describe('setup', () => {
   it('acceptance check 4: shows a period of 2.01 s for 1 m on Earth in small-angle mode', async () => {
     await openPausedLab('Pendulum');
@@ -80,17 +92,12 @@ describe('setup', () => {
     expect(screen.queryByText(/loses accuracy/)).toBeNull();
   });
 
-  it('follows a slider drag', async () => {
+  it('moves a slider by the distance dragged, also when the events outpace rendering', async () => {
     await openPausedLab('Projectile');
     await layOutLab();
-    act(() =>
-      fireGestureHandler(getByGestureTestId('slider-drag-speed'), [
-        { state: State.BEGAN, x: 88 },
-        { state: State.ACTIVE, x: 80 },
-        { x: 73 },
-        { state: State.END, x: 73 },
-      ]),
-    );
+    // The thumb starts at x = 88, and 3 points are 1 m/s.
+    await dragSlider('speed', [100, 92, 85]);
+    await dragSlider('speed', [73, 80, 130, 73]);
     expect(screen.getByLabelText('Range: 35.3 meters')).toBeOnTheScreen();
   });
 
@@ -139,7 +146,7 @@ describe('panels', () => {
 
   it('lists what the model ignores', async () => {
     await openPausedLab('Projectile');
-    await pressControl('tab', 'Model');
+    await pressControl('tab', 'Model ignores');
     expect(screen.getByText('Air resistance and wind')).toBeOnTheScreen();
   });
 });
@@ -174,8 +181,8 @@ describe('playback', () => {
 
   it('runs at the selected speed', async () => {
     await openPausedLab('Pendulum');
-    await pressControl('radio', '0.5 times speed');
-    expect(await measurePlaybackRate()).toBeCloseTo(0.5, 1);
+    await pressControl('radio', '2 times speed');
+    expect((await measurePlaybackRate()) / 2).toBeCloseTo(1, 1);
   });
 
   it('completes a challenge once the run ends', async () => {
@@ -185,6 +192,7 @@ describe('playback', () => {
     expect(screen.getByText('0 of 3 done')).toBeOnTheScreen();
     await advanceTime(2500);
     expect(screen.getByLabelText(/^Done: Find the amplitude/)).toBeOnTheScreen();
+    expect(screen.getByText('Challenge done: 1 of 3')).toBeOnTheScreen();
   });
 
   it('steps forward and resets', async () => {

@@ -5,7 +5,6 @@ import Animated, {
   type DerivedValue,
 } from 'react-native-reanimated';
 
-import { ChartHeader } from '@/components/charts/ChartHeader';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/contexts/ThemeContext';
 import { formatLabQuantity } from '@/domain/labs/formatLabQuantity';
@@ -14,7 +13,7 @@ import { speakLabQuantity } from '@/domain/labs/speakLabQuantity';
 import type { LabSession } from '@/hooks/labs/useLabSession';
 import { useLiveMeasurement } from '@/hooks/labs/useLiveMeasurement';
 
-import { LiveReadoutRow } from './LiveReadoutRow';
+import { ChartCard } from './ChartCard';
 
 const ENERGY_BARS = [
   { key: 'kinetic', label: 'Kinetic', color: 'teal' },
@@ -54,7 +53,7 @@ function EnergyBar({
     return { transform: [{ scaleX: joules.total > 0 ? joules[key] / joules.total : 0 }] };
   });
   return (
-    <View className="h-2.5 overflow-hidden rounded-full bg-panel">
+    <View className="h-2 overflow-hidden rounded-full bg-panel">
       <Animated.View
         style={[{ flex: 1, transformOrigin: 'left', backgroundColor: colors[color] }, fillStyle]}
       />
@@ -70,9 +69,15 @@ export function EnergyPanel({ session }: { session: LabSession }) {
     return model.measureState(state, params).energy;
   });
   return (
-    <>
-      <View className="gap-2 rounded-card border border-divider px-4 pb-5 pt-3">
-        <ChartHeader title="Where the energy is" summary="The total stays the same." />
+    <ChartCard
+      title="Where the energy is"
+      detail={
+        <Text variant="caption" color="muted">
+          The total stays the same.
+        </Text>
+      }
+    >
+      <View className="gap-2 pb-5 pt-2">
         {ENERGY_BARS.map((bar) => (
           <View key={bar.key} className="gap-0.5">
             <EnergyValue session={session} bar={bar} />
@@ -80,7 +85,6 @@ export function EnergyPanel({ session }: { session: LabSession }) {
           </View>
         ))}
       </View>
-      <LiveReadoutRow session={session} />
-    </>
+    </ChartCard>
   );
 }

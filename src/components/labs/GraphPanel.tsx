@@ -2,7 +2,6 @@ import { useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
-import { ChartHeader } from '@/components/charts/ChartHeader';
 import { TabStrip } from '@/components/ui/TabStrip';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -16,7 +15,8 @@ import type { LabSession } from '@/hooks/labs/useLabSession';
 
 import { DASHED, type Scene } from './canvas/scene';
 import { SceneCanvas } from './canvas/SceneCanvas';
-import { LiveReadoutRow } from './LiveReadoutRow';
+import type { CanvasFonts } from './canvas/useCanvasFonts';
+import { ChartCard } from './ChartCard';
 import { drawGraph } from './scenes/drawGraph';
 
 const formatUnbrokenQuantity = (value: number, unit: LabUnit) =>
@@ -25,12 +25,12 @@ const formatUnbrokenQuantity = (value: number, unit: LabUnit) =>
 function GraphLegend({ series }: Pick<LabGraph, 'series'>) {
   const { colors } = useTheme();
   return (
-    <View aria-hidden className="flex-row flex-wrap justify-center gap-x-4 pb-1">
+    <View aria-hidden className="shrink flex-row flex-wrap gap-x-2.5">
       {series.map(({ key, label, color, isDashed }) => (
-        <View key={key} className="flex-row items-center gap-1.5">
-          <Svg width={22} height={4}>
+        <View key={key} className="flex-row items-center gap-1">
+          <Svg width={13} height={4}>
             <Line
-              x2={22}
+              x2={13}
               y1={2}
               y2={2}
               stroke={colors[color]}
@@ -47,7 +47,13 @@ function GraphLegend({ series }: Pick<LabGraph, 'series'>) {
   );
 }
 
-export function GraphPanel({ session, graphHeight }: { session: LabSession; graphHeight: number }) {
+interface GraphPanelProps {
+  session: LabSession;
+  canvasFonts: CanvasFonts;
+  graphHeight: number;
+}
+
+export function GraphPanel({ session, canvasFonts, graphHeight }: GraphPanelProps) {
   const { lab, params, playback } = session;
   const { model } = lab;
   const [graphIndex, setGraphIndex] = useState(0);
@@ -65,19 +71,18 @@ export function GraphPanel({ session, graphHeight }: { session: LabSession; grap
 
   return (
     <>
-      <View className="rounded-card border border-divider px-4 pb-1 pt-3">
-        <ChartHeader
-          title={`${graph.label} (${graph.unit})`}
-          summary={describeGraph(graph, duration, formatUnbrokenQuantity)}
-        />
+      <ChartCard
+        title={`${graph.label} (${graph.unit})`}
+        detail={<GraphLegend series={graph.series} />}
+      >
         <SceneCanvas
           description={`Graph of ${graph.label.toLowerCase()} against time. ${graph.trend} ${describeGraph(graph, duration, speakLabQuantity)}.`}
           playback={playback}
           drawScene={drawScene}
           background="canvas"
+          canvasFonts={canvasFonts}
           height={graphHeight}
         />
-        <GraphLegend series={graph.series} />
         <TabStrip
           label="Graph"
           indicatorEdge="top"
@@ -85,8 +90,10 @@ export function GraphPanel({ session, graphHeight }: { session: LabSession; grap
           value={graphIndex}
           onChange={setGraphIndex}
         />
-      </View>
-      <LiveReadoutRow session={session} />
+      </ChartCard>
+      <Text variant="caption" color="muted" className="text-center">
+        {describeGraph(graph, duration, formatUnbrokenQuantity)}
+      </Text>
     </>
   );
 }

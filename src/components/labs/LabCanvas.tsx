@@ -6,6 +6,8 @@ import type { LabSession } from '@/hooks/labs/useLabSession';
 
 import type { Scene } from './canvas/scene';
 import { SceneCanvas } from './canvas/SceneCanvas';
+import type { CanvasFonts } from './canvas/useCanvasFonts';
+import { ChallengeBanner } from './ChallengeBanner';
 import { drawSimulation } from './scenes/drawSimulation';
 import type { VectorVisibility } from './scenes/labScene';
 import { SCENE_REGISTRY } from './scenes/sceneRegistry';
@@ -13,14 +15,16 @@ import { SCENE_REGISTRY } from './scenes/sceneRegistry';
 interface LabCanvasProps {
   session: LabSession;
   visibility: VectorVisibility;
+  canvasFonts: CanvasFonts;
   height: number;
 }
 
-export function LabCanvas({ session, visibility, height }: LabCanvasProps) {
+export function LabCanvas({ session, visibility, canvasFonts, height }: LabCanvasProps) {
   const { lab, params, playback, runLog } = session;
   const { model } = lab;
   const labScene = SCENE_REGISTRY[lab.type];
   const previousRuns = runLog.runs;
+  const completedCount = runLog.completedChallengeIds.length;
 
   const drawScene = useCallback(
     (scene: Scene, simulation: Simulation) => {
@@ -37,8 +41,15 @@ export function LabCanvas({ session, visibility, height }: LabCanvasProps) {
         playback={playback}
         drawScene={drawScene}
         background="panel"
+        canvasFonts={canvasFonts}
         height={height}
       />
+      {completedCount > 0 && (
+        <ChallengeBanner
+          key={completedCount}
+          message={`Challenge done: ${completedCount} of ${lab.challenges.length}`}
+        />
+      )}
     </View>
   );
 }

@@ -17,23 +17,13 @@ interface LabHeaderProps {
 export function LabHeader({ session, isCompact, onOpenPresets }: LabHeaderProps) {
   const navigation = useAppNavigation();
   const presetsButton = (
-    <IconButton
-      variant={isCompact ? 'plain' : 'panel'}
-      icon="bookmark-outline"
-      label="Presets"
-      onPress={onOpenPresets}
-    />
+    <IconButton icon="bookmark-outline" label="Presets" onPress={onOpenPresets} />
   );
   if (!isCompact) return <ScreenHeader title={session.lab.title} trailing={presetsButton} />;
 
   return (
-    <View className="-mx-3 flex-row items-center justify-between">
-      <IconButton
-        variant="plain"
-        icon="chevron-back"
-        label="Go back"
-        onPress={() => navigation.goBack()}
-      />
+    <View className="flex-row items-center justify-between gap-2">
+      <IconButton icon="chevron-back" label="Go back" onPress={() => navigation.goBack()} />
       <View className="max-w-60 flex-1">
         <PlaybackControls session={session} isCompact />
       </View>

@@ -8,25 +8,31 @@ import type { LabParams } from '@/domain/labs/labModel';
 import { useLabLayout } from '@/hooks/labs/useLabLayout';
 import { useLabSession } from '@/hooks/labs/useLabSession';
 
+import { useCanvasFonts } from './canvas/useCanvasFonts';
 import { EnergyPanel } from './EnergyPanel';
 import { GraphPanel } from './GraphPanel';
 import { LabCanvas } from './LabCanvas';
 import { LabHeader } from './LabHeader';
+import { LiveReadoutRow } from './LiveReadoutRow';
 import { ModelPanel } from './ModelPanel';
 import { PlaybackControls } from './PlaybackControls';
 import { PresetSheet } from './PresetSheet';
+import { ReadoutCard } from './ReadoutCard';
 import { ResultRow } from './ResultRow';
 import { SCENE_REGISTRY } from './scenes/sceneRegistry';
 import { SetupPanel } from './SetupPanel';
 import { VectorPanel } from './VectorPanel';
 
-const PANELS = [
-  { value: 'setup', label: 'Setup' },
-  { value: 'vectors', label: 'Vectors' },
-  { value: 'graphs', label: 'Graphs' },
-  { value: 'energy', label: 'Energy' },
-  { value: 'model', label: 'Model' },
-] as const;
+type PanelId = 'setup' | 'vectors' | 'graphs' | 'energy' | 'model';
+
+const listPanelOptions = (isCompact: boolean) =>
+  [
+    { value: 'setup', label: 'Setup' },
+    { value: 'vectors', label: 'Vectors' },
+    { value: 'graphs', label: 'Graphs' },
+    { value: 'energy', label: 'Energy' },
+    { value: 'model', label: isCompact ? 'Model' : 'Model ignores', spokenLabel: 'Model ignores' },
+  ] as const;
 
 interface LabWorkspaceProps {
   lab: LabDefinition;
@@ -36,29 +42,53 @@ interface LabWorkspaceProps {
 /** Only the selected panel scrolls, so the canvas and the results stay in view beside any slider. */
 export function LabWorkspace({ lab, initialParams }: LabWorkspaceProps) {
   const session = useLabSession(lab, initialParams);
-  const { canvasHeight, graphHeight, isCompact, areResultsFixed } = useLabLayout();
-  const [panel, setPanel] = useState<(typeof PANELS)[number]['value']>('setup');
+  const { canvasHeight, graphHeight, isHeaderCompact, arePanelsCompact, areResultsFixed } =
+    useLabLayout();
+  const canvasFonts = useCanvasFonts();
+  const [panel, setPanel] = useState<PanelId>('setup');
   const [visibility, setVisibility] = useState(SCENE_REGISTRY[lab.type].defaultVisibility);
   const [isPresetSheetOpen, setIsPresetSheetOpen] = useState(false);
-  const resultRow = panel === 'setup' && <ResultRow session={session} />;
+  // With the card's halves rendered apart, its live readouts can scroll under its results.
+  const isCardSplit = arePanelsCompact && panel === 'setup';
 
   return (
     <Screen isScrollable={false}>
-      <View className={`px-screen ${isCompact ? 'gap-1.5 pt-1.5' : 'gap-2.5 pt-2'}`}>
-        <LabHeader
-          session={session}
-          isCompact={isCompact}
-          onOpenPresets={() => setIsPresetSheetOpen(true)}
+      <View className="px-screen">
+        <View className={isHeaderCompact ? 'gap-1.5 pt-1.5' : 'gap-2 pt-2'}>
+          <LabHeader
+            session={session}
+            isCompact={isHeaderCompact}
+            onOpenPresets={() => setIsPresetSheetOpen(true)}
+          />
+          <LabCanvas
+            session={session}
+            visibility={visibility}
+            canvasFonts={canvasFonts}
+            height={canvasHeight}
+          />
+          {!isHeaderCompact && <PlaybackControls session={session} />}
+          {!arePanelsCompact && <ReadoutCard session={session} />}
+        </View>
+        <TabStrip<PanelId>
+          label="Lab panels"
+          options={listPanelOptions(arePanelsCompact)}
+          value={panel}
+          onChange={setPanel}
+          className={isCardSplit ? 'mb-2' : 'mb-0'}
         />
-        <LabCanvas session={session} visibility={visibility} height={canvasHeight} />
-        {!isCompact && <PlaybackControls session={session} />}
+        {isCardSplit && areResultsFixed && <ResultRow session={session} />}
       </View>
-      <TabStrip label="Lab panels" options={PANELS} value={panel} onChange={setPanel} />
-      {areResultsFixed && resultRow}
       {/* The key opens each panel at its top. A sheet's taps also pass through this scroll view. */}
-      <ScrollView key={panel} keyboardShouldPersistTaps="handled" className="flex-1">
-        {!areResultsFixed && resultRow}
-        <View className="gap-block px-screen pb-screen pt-2.5">
+      <ScrollView
+        key={panel}
+        persistentScrollbar
+        keyboardShouldPersistTaps="handled"
+        className="flex-1"
+        contentContainerClassName="px-screen pb-screen"
+      >
+        {isCardSplit && !areResultsFixed && <ResultRow session={session} />}
+        {isCardSplit && <LiveReadoutRow session={session} />}
+        <View className={`gap-block ${panel === 'setup' ? '' : 'pt-2'}`}>
           {panel === 'setup' && <SetupPanel session={session} />}
           {panel === 'vectors' && (
             <VectorPanel
@@ -67,9 +97,12 @@ export function LabWorkspace({ lab, initialParams }: LabWorkspaceProps) {
               onVisibilityChange={setVisibility}
             />
           )}
-          {panel === 'graphs' && <GraphPanel session={session} graphHeight={graphHeight} />}
+          {panel === 'graphs' && (
+            <GraphPanel session={session} canvasFonts={canvasFonts} graphHeight={graphHeight} />
+          )}
           {panel === 'energy' && <EnergyPanel session={session} />}
           {panel === 'model' && <ModelPanel session={session} />}
+          {arePanelsCompact && !isCardSplit && <ReadoutCard session={session} />}
         </View>
       </ScrollView>
       <PresetSheet

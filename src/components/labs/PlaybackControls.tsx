@@ -25,7 +25,9 @@ export function PlaybackControls({ session, isCompact = false }: PlaybackControl
   const rate = useStore(reportStore, (report) => report.rate);
   const rateIndex = PLAYBACK_RATES.indexOf(rate);
   return (
-    <View className="flex-row items-center gap-1.5">
+    <View
+      className={`flex-row items-center ${isCompact ? 'overflow-hidden rounded-full bg-panel' : 'gap-2'}`}
+    >
       <IconButton
         variant="brand"
         icon={isPlaying ? 'pause' : 'play'}

@@ -12,7 +12,6 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 
 import { ChallengeCard } from './ChallengeCard';
-import { LiveReadoutRow } from './LiveReadoutRow';
 import { SliderRow } from './SliderRow';
 import { SliderValueSheet } from './SliderValueSheet';
 
@@ -33,7 +32,6 @@ export function SetupPanel({ session }: { session: LabSession }) {
   return (
     <>
       <View>
-        <LiveReadoutRow session={session} />
         {lab.sliders.map((slider) => (
           <SliderRow
             key={slider.key}

@@ -11,10 +11,10 @@ type KpiRowProps = { items: Kpi[]; isCompact?: boolean; valueVariant?: TextVaria
 export function KpiRow({
   items,
   isCompact = false,
-  valueVariant = isCompact ? 'caption' : 'subtitle',
+  valueVariant = isCompact ? 'footnote' : 'subtitle',
 }: KpiRowProps) {
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className={`flex-row flex-wrap ${isCompact ? 'gap-1' : 'gap-2'}`}>
       {items.map(({ label, value, spokenValue = value, minWidth }) => (
         <View
           key={label}
@@ -26,7 +26,7 @@ export function KpiRow({
           <Text variant={valueVariant} font={isCompact ? 'semibold' : 'bold'}>
             {value}
           </Text>
-          <Text variant="caption" color="muted">
+          <Text variant={isCompact ? 'footnote' : 'caption'} font="regular" color="muted">
             {label}
           </Text>
         </View>

@@ -38,7 +38,7 @@ export function TabStrip<Value>({
             label={option.spokenLabel ?? option.label}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            className={`min-h-touch grow items-center justify-center px-1.5 ${INDICATOR_CLASSES[indicatorEdge]} ${isSelected ? 'border-link' : 'border-divider'}`}
+            className={`min-h-touch grow items-center justify-center px-1 ${INDICATOR_CLASSES[indicatorEdge]} ${isSelected ? 'border-link' : 'border-divider'}`}
           >
             <Text variant="caption" font="medium" color={isSelected ? 'foreground' : 'muted'}>
               {option.label}

@@ -1,5 +1,5 @@
 import { Canvas, Picture } from '@shopify/react-native-skia';
-import { memo, useMemo, useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 
@@ -7,16 +7,16 @@ import { useTheme } from '@/contexts/ThemeContext';
 import type { Playback } from '@/domain/labs/playback';
 import type { Simulation } from '@/domain/labs/simulation';
 
-import { measureFonts } from './measureFonts';
 import { paintScene, type PaintResources } from './paintScene';
 import { createScene, type Scene } from './scene';
-import { useCanvasFonts } from './useCanvasFonts';
+import type { CanvasFonts } from './useCanvasFonts';
 
 interface SceneSource {
   playback: SharedValue<Playback>;
   /** A memoized worklet; it runs on the UI thread each time `playback` changes. */
   drawScene: (scene: Scene, simulation: Simulation) => void;
   background: PaintResources['background'];
+  canvasFonts: CanvasFonts;
   height: number;
 }
 
@@ -24,12 +24,11 @@ const ScenePicture = memo(function ScenePicture({
   playback,
   drawScene,
   background,
-  fonts,
+  canvasFonts: { fonts, fontMetrics },
   width,
   height,
-}: SceneSource & { fonts: PaintResources['fonts']; width: number }) {
+}: SceneSource & { width: number }) {
   const { colors } = useTheme();
-  const fontMetrics = useMemo(() => measureFonts(fonts), [fonts]);
   const picture = useDerivedValue(() => {
     const scene = createScene({ width, height, fontMetrics });
     drawScene(scene, playback.get().simulation);
@@ -43,7 +42,6 @@ const ScenePicture = memo(function ScenePicture({
 });
 
 export function SceneCanvas({ description, ...source }: SceneSource & { description: string }) {
-  const fonts = useCanvasFonts();
   const [width, setWidth] = useState(0);
   return (
     <View
@@ -53,7 +51,7 @@ export function SceneCanvas({ description, ...source }: SceneSource & { descript
       style={{ height: source.height }}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
-      {fonts && width > 0 && <ScenePicture {...source} fonts={fonts} width={width} />}
+      {width > 0 && <ScenePicture {...source} width={width} />}
     </View>
   );
 }

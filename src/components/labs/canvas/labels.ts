@@ -7,6 +7,8 @@ import { EDGE_INSET, type Point, type Scene, type TextRun } from './scene';
 const CANDIDATE_TURNS = [0, 1, -1, 2, -2, 3, -3, 4].map((octant) => (octant * Math.PI) / 4);
 const CANDIDATE_GAPS = [6, 16];
 const SIDE_MARGIN = 3;
+/** As a fraction of the font size; used until the fonts have loaded. */
+const ESTIMATED_GLYPH_WIDTH = 0.55;
 
 export interface LabelContent {
   runs: TextRun[];
@@ -23,7 +25,9 @@ export function measureRuns({ fontMetrics }: Scene, runs: TextRun[]): number {
   let width = 0;
   for (const { text, font } of runs) {
     const { size, glyphWidths } = fontMetrics[font];
-    for (let index = 0; index < text.length; index += 1) width += glyphWidths[text[index]] ?? size;
+    for (let index = 0; index < text.length; index += 1) {
+      width += glyphWidths[text[index]] ?? size * ESTIMATED_GLYPH_WIDTH;
+    }
   }
   return width;
 }

@@ -21,15 +21,13 @@ export const CANVAS_FONT_SIZES: Record<FontRole, number> = {
 /** Larger labels would leave no room for the drawing; every value is also shown as text. */
 export const MAX_CANVAS_TEXT_SCALE = 1.25;
 
-export function measureFonts(fonts: Record<FontRole, SkFont>): FontMetrics {
+/** While `fonts` is null, the metrics have sizes but no glyph widths. */
+export function measureFonts(fonts: Record<FontRole, SkFont> | null, scale: number): FontMetrics {
   const measureFont = (role: FontRole) => {
-    const font = fonts[role];
     const characters = CANVAS_CHARACTERS[role];
-    const widths = font.getGlyphWidths(font.getGlyphIDs(characters));
-    const entries = characters
-      .split('')
-      .map((character, index) => [character, widths[index]] as const);
-    return { size: font.getSize(), glyphWidths: Object.fromEntries(entries) };
+    const widths = fonts?.[role].getGlyphWidths(fonts[role].getGlyphIDs(characters)) ?? [];
+    const entries = Array.from(widths, (width, index) => [characters[index], width] as const);
+    return { size: CANVAS_FONT_SIZES[role] * scale, glyphWidths: Object.fromEntries(entries) };
   };
   return {
     text: measureFont('text'),

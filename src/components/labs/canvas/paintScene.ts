@@ -20,7 +20,8 @@ export interface PaintResources {
   colors: Palette;
   /** The color behind the canvas; labels get a halo of it. */
   background: ColorToken;
-  fonts: Record<FontRole, SkFont>;
+  /** Null while the fonts load; only the shapes are painted then. */
+  fonts: Record<FontRole, SkFont> | null;
 }
 
 function applyStyle(paint: SkPaint, style: ShapeStyle, colors: Palette): void {
@@ -78,6 +79,7 @@ function paintLabel(
   resources: PaintResources,
 ): void {
   'worklet';
+  if (!resources.fonts) return;
   const { box } = label;
   const baseline = box.top + (box.bottom - box.top) * 0.77;
   for (const style of [

@@ -3,21 +3,22 @@ import { STIXTwoText_400Regular_Italic } from '@expo-google-fonts/stix-two-text/
 import { useFont } from '@shopify/react-native-skia';
 import { useMemo } from 'react';
 
-import { useScaledFontSize } from '@/components/math/useScaledFontSize';
+import { useTotalTextScale } from '@/hooks/useTotalTextScale';
 
-import { CANVAS_FONT_SIZES, MAX_CANVAS_TEXT_SCALE } from './measureFonts';
-import type { PaintResources } from './paintScene';
+import { CANVAS_FONT_SIZES, MAX_CANVAS_TEXT_SCALE, measureFonts } from './measureFonts';
 
-/** Returns null until the bundled fonts have loaded. */
-export function useCanvasFonts(): PaintResources['fonts'] | null {
-  const scale = Math.min(useScaledFontSize(1), MAX_CANVAS_TEXT_SCALE);
+/** Each call reads the font files again, so a screen's canvases share one result. */
+export function useCanvasFonts() {
+  const scale = Math.min(useTotalTextScale(), MAX_CANVAS_TEXT_SCALE);
   const text = useFont(Poppins_400Regular, CANVAS_FONT_SIZES.text * scale);
   const symbol = useFont(STIXTwoText_400Regular_Italic, CANVAS_FONT_SIZES.symbol * scale);
   const subscript = useFont(STIXTwoText_400Regular_Italic, CANVAS_FONT_SIZES.subscript * scale);
   return useMemo(() => {
-    if (!text || !symbol || !subscript) return null;
+    const fonts = text && symbol && subscript && { text, symbol, subscript };
     // Hinted advances round to whole points, which spaces small text unevenly.
-    for (const font of [text, symbol, subscript]) font.setLinearMetrics(true);
-    return { text, symbol, subscript };
-  }, [text, symbol, subscript]);
+    for (const font of [text, symbol, subscript]) font?.setLinearMetrics(true);
+    return { fonts, fontMetrics: measureFonts(fonts, scale) };
+  }, [text, symbol, subscript, scale]);
 }
+
+export type CanvasFonts = ReturnType<typeof useCanvasFonts>;

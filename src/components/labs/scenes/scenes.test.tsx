@@ -6,7 +6,7 @@ import { loadWorklet, runWorklet } from '@test/helpers/runWorklet';
 
 import type { LabType } from '@/domain/catalog/labTypes';
 import { doBoxesOverlap } from '@/domain/geometry/box';
-import { MIN_CANVAS_HEIGHT } from '@/domain/labs/calculateLabLayout';
+import { MIN_CANVAS_HEIGHT, MIN_GRAPH_HEIGHT } from '@/domain/labs/calculateLabLayout';
 import type { LabParams } from '@/domain/labs/labModel';
 import { LAB_REGISTRY } from '@/domain/labs/labRegistry';
 import {
@@ -50,7 +50,11 @@ const fonts = {
   subscript: loadFont(SYMBOL_FONT_FILE, 'subscript'),
 };
 // The canvas of a 360 × 640 phone with large text.
-const viewport = { width: 320, height: MIN_CANVAS_HEIGHT, fontMetrics: measureFonts(fonts) };
+const viewport = {
+  width: 320,
+  height: MIN_CANVAS_HEIGHT,
+  fontMetrics: measureFonts(fonts, MAX_CANVAS_TEXT_SCALE),
+};
 
 const drawScenesInIsolation = loadWorklet(
   (
@@ -59,11 +63,11 @@ const drawScenesInIsolation = loadWorklet(
     options: SimulationDrawOptions & GraphDrawOptions,
   ) => {
     'worklet';
-    return [drawSimulation, drawGraph].map((drawScene) => {
-      const scene = createScene(sceneViewport);
-      drawScene(scene, simulation, options);
-      return scene;
-    });
+    const simulationScene = createScene(sceneViewport);
+    const graphScene = createScene({ ...sceneViewport, height: MIN_GRAPH_HEIGHT });
+    drawSimulation(simulationScene, simulation, options);
+    drawGraph(graphScene, simulation, options);
+    return [simulationScene, graphScene];
   },
 );
 
@@ -130,16 +134,23 @@ describe.each(Object.values(LAB_REGISTRY))('$title', (lab) => {
     );
   });
 
-  it('paints its scene in an isolated runtime', () => {
-    const scene = runWorklet(createScene, viewport);
-    drawSimulation(scene, runSimulation(model, defaultParams, 0.6), options);
-    const picture = loadWorklet(paintScene, [Skia])(scene, {
-      colors: PALETTES.dark,
-      background: 'panel',
-      fonts,
-    });
-    expect(countPaintedPixels(picture)).toBeGreaterThan(3000);
-  });
+  it.each([
+    ['before', null, 2000],
+    ['after', fonts, 3000],
+  ])(
+    'paints its scene in an isolated runtime %s the fonts load',
+    (_timing, loadedFonts, minPixelCount) => {
+      const fontMetrics = measureFonts(loadedFonts, MAX_CANVAS_TEXT_SCALE);
+      const scene = runWorklet(createScene, { ...viewport, fontMetrics });
+      drawSimulation(scene, runSimulation(model, defaultParams, 0.6), options);
+      const picture = loadWorklet(paintScene, [Skia])(scene, {
+        colors: PALETTES.dark,
+        background: 'panel',
+        fonts: loadedFonts,
+      });
+      expect(countPaintedPixels(picture)).toBeGreaterThan(minPixelCount);
+    },
+  );
 
   describe('scenes and graphs drawn in an isolated runtime at every corner of the ranges', () => {
     const frames: { params: LabParams; runFraction: number; scene: Scene }[] = [];
@@ -235,6 +246,18 @@ describe('scene content', () => {
     const scene = drawSetup('pendulum', { runFraction: 0.38 });
     const arrowLabels = listLabelTexts(scene).filter((text) => /^[vaWF][xy]?$/.test(text));
     expect(arrowLabels.sort()).toEqual(['F', 'W', 'Wx', 'Wy', 'a', 'v']);
+  });
+
+  it('draws the contact forces outside the block at 80°', () => {
+    const { shapes } = drawSetup('incline', { paramsPatch: { angleDegrees: 80 } });
+    const listPolylines = (color: string) =>
+      shapes.flatMap((shape) =>
+        shape.kind === 'polyline' && shape.style.color === color ? [shape.points] : [],
+      );
+    const block = Skia.PathBuilder.Make().addPoly(listPolylines('canvas')[0], true).build();
+    const arrowParts = listPolylines('blue');
+    expect(arrowParts).toHaveLength(4);
+    expect(arrowParts.flat().filter(({ x, y }) => block.contains(x, y))).toEqual([]);
   });
 
   it('labels the free-body diagram and the slip angle', () => {
