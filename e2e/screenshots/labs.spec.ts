@@ -90,19 +90,19 @@ test('labs list and presets, while an ad is available', async ({
 
   await openLab(page, 'Load Grandfather clock');
   await expect(page.getByText('Ad placeholder')).toHaveCount(0);
+  await pressButton(page, 'Type length');
+  await saveScreenshot('labs-typed-value-empty');
+  await page.getByRole('textbox', { name: 'Length value' }).fill('12');
+  await pressButton(page, 'Set value');
+  await saveScreenshot('labs-typed-value');
+  await pressButton(page, 'Close');
+
   await pressButton(page, 'Presets');
   await pressButton(page, 'Save preset');
   await saveScreenshot('labs-presets');
   await page.getByRole('textbox', { name: 'Name this setup' }).fill('Playground swing');
   await pressButton(page, 'Delete Grandfather clock');
   await saveScreenshot('labs-presets-empty');
-  await pressButton(page, 'Close');
-
-  await pressButton(page, 'Type length');
-  await saveScreenshot('labs-typed-value-empty');
-  await page.getByRole('textbox', { name: 'Length value' }).fill('12');
-  await pressButton(page, 'Set value');
-  await saveScreenshot('labs-typed-value');
 });
 
 test('long preset names and values', async ({ page, openApp, saveScreenshot }) => {

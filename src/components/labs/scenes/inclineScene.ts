@@ -13,6 +13,7 @@ import {
   addCircle,
   addPolyline,
   DASHED,
+  EDGE_INSET,
   offsetPoint,
   reserveSquare,
   type Point,
@@ -49,7 +50,7 @@ function fitRamp(scene: Scene, angle: number, right: number, arrowLength: number
   'worklet';
   const top = 18 + (arrowLength + BLOCK_HEIGHT / 2) * Math.cos(angle) ** 2;
   const availableWidth = right - LEFT_MARGIN;
-  const availableHeight = scene.height - arrowLength - top;
+  const availableHeight = scene.height - EDGE_INSET - arrowLength - top;
   const surfaceLength = Math.min(
     availableWidth / Math.cos(angle),
     availableHeight / Math.sin(angle),
@@ -131,7 +132,7 @@ export const inclineScene: LabScene<InclineParams> = {
   drawFrame(scene, frame) {
     'worklet';
     const { params, measurement } = frame;
-    const maxLength = scene.height * 0.26;
+    const maxLength = scene.height * 0.24;
     // Five rows would reach the arrows at the foot; the readouts show velocity and acceleration.
     const visibility = { ...frame.visibility, velocity: false, acceleration: false };
     const legendLeft = addLegendColumn(scene, { ...frame, visibility });
@@ -149,11 +150,10 @@ export const inclineScene: LabScene<InclineParams> = {
       origin: center,
       axisAngle: -ramp.angle,
       maxLength,
+      // From the center, a small force would end inside the block.
+      bodySize: { x: BLOCK_WIDTH, y: BLOCK_HEIGHT },
+      // Only forces touch the block in a free-body diagram.
       originOverrides: {
-        // From the center, a small contact force would end inside the block.
-        normal: getRampPoint(ramp, frontDistance + BLOCK_WIDTH / 2, BLOCK_HEIGHT + 1),
-        friction: getRampPoint(ramp, frontDistance + BLOCK_WIDTH + 1, BLOCK_HEIGHT / 2),
-        // Only forces touch the block in a free-body diagram.
         acceleration: getRampPoint(ramp, frontDistance + 2, BLOCK_HEIGHT + 24),
         velocity: getRampPoint(ramp, frontDistance + 2, BLOCK_HEIGHT + 11),
       },

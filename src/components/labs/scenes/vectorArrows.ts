@@ -23,7 +23,7 @@ const MIN_PEAK_FRACTION = 0.45;
 const MIN_ARROW_LENGTH = 3;
 const MAX_HEAD_FRACTION = 0.7;
 /** A shorter component would hide under the body, and the other would repeat the vector. */
-const MIN_COMPONENT_LENGTH = 11;
+const MIN_COMPONENT_LENGTH = 9;
 const OBSTACLE_SPACING = 9;
 
 export interface VectorLayout {
@@ -35,6 +35,8 @@ export interface VectorLayout {
   /** Limits the components that are drawn to those of one quantity. */
   decomposedQuantity?: VectorQuantity;
   origin: Point;
+  /** A rectangle centered on `origin`, along the lab's axes; arrows then start at its outline. */
+  bodySize?: Point;
   /** Origins of the vectors that do not start at `origin`. */
   originOverrides?: Partial<Record<VectorId, Point>>;
 }
@@ -52,6 +54,17 @@ export function getVisibleVectors({ measurement, visibility }: SceneFrame): LabV
   return measurement.vectors.filter(({ id }) => visibility[VECTOR_STYLES[id].quantity]);
 }
 
+/** `direction` is in radians from the lab's x axis. */
+function getArrowStart({ origin, axisAngle, bodySize }: VectorLayout, direction: number): Point {
+  'worklet';
+  if (!bodySize) return origin;
+  const chordLength = Math.min(
+    bodySize.x / Math.abs(Math.cos(direction)),
+    bodySize.y / Math.abs(Math.sin(direction)),
+  );
+  return offsetPoint(origin, axisAngle + direction, chordLength / 2);
+}
+
 function createArrows(vector: LabVector, frame: SceneFrame, layout: VectorLayout): Arrow[] {
   'worklet';
   const { symbol, quantity, color } = VECTOR_STYLES[vector.id];
@@ -64,9 +77,10 @@ function createArrows(vector: LabVector, frame: SceneFrame, layout: VectorLayout
   const createArrow = (x: number, y: number, subscript: string): Arrow => {
     const runs: TextRun[] = [{ text: symbol, font: 'symbol' }];
     if (subscript) runs.push({ text: subscript, font: 'subscript' });
+    const direction = Math.atan2(y, x);
     return {
-      start: layout.originOverrides?.[vector.id] ?? layout.origin,
-      angle: layout.axisAngle + Math.atan2(y, x),
+      start: layout.originOverrides?.[vector.id] ?? getArrowStart(layout, direction),
+      angle: layout.axisAngle + direction,
       length: Math.hypot(x, y) * scale,
       isComponent: subscript !== '',
       label: { runs, color },
