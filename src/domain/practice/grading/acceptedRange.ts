@@ -25,12 +25,20 @@ export function getAcceptedRange(
   };
 }
 
-/** Near a rounding boundary a correct calculation may round either way: 14.51 to 14 or 15. */
-export function listRoundedValues(target: number, { sigFigs, tolerancePct }: Tolerance): number[] {
+/**
+ * Near a rounding boundary a correct calculation may round either way: 14.51 to 14 or 15.
+ * Each range holds one rounded value, with a margin for the error of a unit conversion.
+ */
+export function listRoundedRanges(
+  target: number,
+  { sigFigs, tolerancePct }: Tolerance,
+): AcceptedRange[] {
   const workingError = (target * tolerancePct * WORKING_ERROR_SHARE) / 100;
-  return [target - workingError, target + workingError].map((value) =>
-    roundToSigFigs(value, sigFigs),
-  );
+  return [target - workingError, target + workingError].map((value) => {
+    const roundedValue = roundToSigFigs(value, sigFigs);
+    const margin = Math.abs(roundedValue) * RELATIVE_ROUNDING_ERROR;
+    return { min: roundedValue - margin, max: roundedValue + margin };
+  });
 }
 
 export function isInRange(value: number, { min, max }: AcceptedRange): boolean {

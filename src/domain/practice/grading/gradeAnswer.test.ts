@@ -61,6 +61,8 @@ describe('tolerance', () => {
   it.each([
     ['14', true],
     ['15', true],
+    ['1400 cm', true],
+    ['0.014 km', true],
     ['14.1', false],
   ])('allows rounding either way at a boundary: %s for 14.52 is %s', (text, expectedCorrect) => {
     const question = buildQuestionFor('3.3 m', '4.4*x', 'length');

@@ -10,7 +10,7 @@ import type { QuantityError } from '@/domain/units/quantityError';
 import { roundToSigFigs } from '@/domain/units/significantFigures';
 
 import type { ChoiceQuestion, NumericQuestion } from '../question';
-import { getAcceptedRange, isInRange, listRoundedValues } from './acceptedRange';
+import { getAcceptedRange, isInRange, listRoundedRanges } from './acceptedRange';
 import { generalMisconceptions } from './generalMisconceptions';
 
 /** The graded fields of an Attempt. A wrong answer that no rule matches has no misconceptionId. */
@@ -38,9 +38,6 @@ function matchesTarget(
   target: number,
   question: NumericQuestion,
 ): boolean {
-  if (unitId === question.unitId && listRoundedValues(target, question).includes(value)) {
-    return true;
-  }
   const convertToQuestionUnit = (responseValue: number) =>
     convertValue(responseValue, unitId, question.unitId, question);
   const roundedTarget = convertToQuestionUnit(
@@ -49,6 +46,7 @@ function matchesTarget(
   return [
     getAcceptedRange(target, question),
     getAcceptedRange(target, question, roundedTarget),
+    ...listRoundedRanges(target, question),
   ].some((range) => isInRange(convertToQuestionUnit(value), range));
 }
 

@@ -6,12 +6,7 @@ import { preventLineBreaks } from '@/domain/text/preventLineBreaks';
 import { convertFromSi } from '@/domain/units/convertUnit';
 import { formatQuantity } from '@/domain/units/formatQuantity';
 
-import {
-  doRangesOverlap,
-  getAcceptedRange,
-  isInRange,
-  listRoundedValues,
-} from '../grading/acceptedRange';
+import { doRangesOverlap, getAcceptedRange, listRoundedRanges } from '../grading/acceptedRange';
 import type { NumericQuestion } from '../question';
 import type { RandomSource } from '../random/createMulberry32';
 import { pickIndex, pickItem } from '../random/seededRandom';
@@ -36,16 +31,15 @@ function findGradingDefect(question: NumericQuestion): string | null {
   if (question.answer === 0 && question.absoluteTolerance === 0) {
     return 'The answer is zero, which needs an `absoluteTolerance`';
   }
-  const ranges = [{ name: 'the answer', range: getAcceptedRange(question.answer, question) }];
-  const roundedAnswers = listRoundedValues(question.answer, question);
+  const ranges = [
+    getAcceptedRange(question.answer, question),
+    ...listRoundedRanges(question.answer, question),
+  ].map((range) => ({ name: 'the answer', range }));
   for (const { wrongValue, misconceptionId: name } of question.hintRules) {
     if (!Number.isFinite(wrongValue)) return `The wrong value of ${name} is not finite`;
     const range = getAcceptedRange(wrongValue, question);
     const overlap = ranges.find((other) => doRangesOverlap(other.range, range));
     if (overlap) return `The wrong value of ${name} is within tolerance of ${overlap.name}`;
-    if (roundedAnswers.some((value) => isInRange(value, range))) {
-      return `The wrong value of ${name} is within tolerance of the rounded answer`;
-    }
     ranges.push({ name, range });
   }
   return null;
