@@ -6,7 +6,7 @@ export const DOUBLE_TAP_INTERVAL_MS = 400;
  * For buttons that appear under the learner's finger. The returned function runs its action unless
  * the component mounted, or `resetKey` changed, less than DOUBLE_TAP_INTERVAL_MS ago.
  */
-export function useDoubleTapGuard(resetKey?: number | boolean) {
+export function useDoubleTapGuard(resetKey?: number | boolean, { isDisabled = false } = {}) {
   const isReady = useRef(false);
 
   useEffect(() => {
@@ -16,6 +16,6 @@ export function useDoubleTapGuard(resetKey?: number | boolean) {
   }, [resetKey]);
 
   return (action: () => void) => {
-    if (isReady.current) action();
+    if (isDisabled || isReady.current) action();
   };
 }

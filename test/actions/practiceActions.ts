@@ -21,12 +21,12 @@ export async function openDailySet() {
 
 export async function submitText(text: string) {
   await enterText('Your answer', text);
-  await pressGuardedButton('Check answer');
+  await pressButton('Check answer');
 }
 
 export async function submitChoice(name: string | RegExp) {
   await pressControl('radio', name);
-  await pressGuardedButton('Check answer');
+  await pressButton('Check answer');
 }
 
 async function submitCorrectAnswer(questionId: string, seed: string) {

@@ -66,11 +66,13 @@ describe('a numeric question', () => {
     expect(screen.getByText('Worked solution')).toBeOnTheScreen();
   });
 
-  it('ignores a double tap, so the hint for a wrong answer stays', async () => {
+  it('ignores a double tap, but grades the same answer when it is submitted again later', async () => {
     await openQuestions(CART_ID);
     await submitText('0');
     await pressButton('Check answer');
     expect(screen.getByText(GENERIC_HINT)).toBeOnTheScreen();
+    await pressGuardedButton('Check answer');
+    expect(screen.getByText('Worked solution')).toBeOnTheScreen();
   });
 
   it('still shows the first answer after the learner gives up', async () => {

@@ -37,7 +37,8 @@ export function QuestionPage({ seed, progress, header, nextAction, onGraded }: Q
   const form = useAnswerForm(question, attempts, submitGrade);
   const inputRef = useRef<TextInput>(null);
   const isInputFocused = useIsQuantityFieldFocused();
-  const runUnlessDoubleTap = useDoubleTapGuard(attempts.length);
+  // A press that follows an edit is no double tap, however soon it comes.
+  const runUnlessDoubleTap = useDoubleTapGuard(attempts.length, { isDisabled: form.isEdited });
   const { scrollRef, requestFeedbackScroll, handleAnswerLayout, handleFeedbackLayout } =
     useFeedbackScroll(form.error !== null);
 
@@ -95,7 +96,7 @@ export function QuestionPage({ seed, progress, header, nextAction, onGraded }: Q
             value={form.input}
             error={form.error}
             onChange={form.changeInput}
-            onSubmit={form.submitAnswer}
+            onSubmit={() => runUnlessDoubleTap(form.submitAnswer)}
           />
         )}
       </View>

@@ -26,10 +26,17 @@ export function useAnswerForm(
   const [input, setInput] = useState(() => createInitialInput(question, attempts));
   const [error, setError] = useState<QuantityError | null>(null);
   const [choice, setChoice] = useState<string | null>(null);
+  const [isEdited, setIsEdited] = useState(false);
 
   function changeInput(nextInput: QuantityInput) {
     setInput(nextInput);
     setError(null);
+    setIsEdited(true);
+  }
+
+  function selectChoice(nextChoice: string) {
+    setChoice(nextChoice);
+    setIsEdited(true);
   }
 
   function submitQuantity(numericQuestion: NumericQuestion) {
@@ -39,6 +46,7 @@ export function useAnswerForm(
   }
 
   function submitAnswer() {
+    setIsEdited(false);
     if (question.type === 'numeric') {
       submitQuantity(question);
     } else if (choice !== null) {
@@ -47,6 +55,15 @@ export function useAnswerForm(
     }
   }
 
-  const hasAnswer = input.text.trim() !== '' || choice !== null;
-  return { input, error, choice, hasAnswer, changeInput, selectChoice: setChoice, submitAnswer };
+  return {
+    input,
+    error,
+    choice,
+    hasAnswer: input.text.trim() !== '' || choice !== null,
+    /** Whether the answer has changed since the last submission. */
+    isEdited,
+    changeInput,
+    selectChoice,
+    submitAnswer,
+  };
 }
