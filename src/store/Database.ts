@@ -44,9 +44,9 @@ export class Database {
     };
   }
 
-  get hasUnreadRecords(): boolean {
-    if (!this.isOpen) return this.openMode === 'load';
-    return Object.values(this.tables).some((table) => table.hasUnreadShards);
+  get unreadEntities(): readonly EntityName[] {
+    if (!this.isOpen && this.openMode === 'load') return ENTITY_NAMES;
+    return ENTITY_NAMES.filter((name) => this.tables[name].hasUnreadShards);
   }
 
   getTable<Name extends CollectionName>(entity: Name): EntityTable<Name> {

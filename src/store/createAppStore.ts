@@ -1,6 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { CollectionName, EntityRecords, UserData } from '@/domain/records/entities';
+import type {
+  CollectionName,
+  EntityName,
+  EntityRecords,
+  UserData,
+} from '@/domain/records/entities';
 import type { Settings } from '@/domain/records/settings';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 import type { ReminderPermission } from '@/services/reminders';
@@ -9,8 +14,8 @@ import { Database } from './Database';
 
 export type AppStoreState = UserData & {
   isLoaded: boolean;
-  /** Whether the last `synchronizeStorage` call left a key unread, so that records may be missing. */
-  hasUnreadRecords: boolean;
+  /** The entities that may lack records, because `synchronizeStorage` left a key of theirs unread. */
+  unreadEntities: readonly EntityName[];
   /** Incremented by each save that leaves a change unwritten. */
   saveFailureCount: number;
   /** Mirrors the system's state and is not persisted. Null until it is known. */
@@ -50,7 +55,7 @@ export function createAppStore(storage: KeyValueStorage): AppStore {
       set(({ saveFailureCount }) => ({
         ...database.getUserData(),
         isLoaded: true,
-        hasUnreadRecords: database.hasUnreadRecords,
+        unreadEntities: database.unreadEntities,
         saveFailureCount: saveFailureCount + (isSaved ? 0 : 1),
       }));
       return isSaved;
@@ -71,7 +76,7 @@ export function createAppStore(storage: KeyValueStorage): AppStore {
     return {
       ...database.getUserData(),
       isLoaded: false,
-      hasUnreadRecords: true,
+      unreadEntities: database.unreadEntities,
       saveFailureCount: 0,
       reminderPermission: null,
       setReminderPermission: (reminderPermission) => set({ reminderPermission }),

@@ -18,6 +18,6 @@ export async function prepareImport(
   await store.getState().synchronizeStorage();
   const state = store.getState();
   // An unread record would count as new, and the file's older copy would overwrite it.
-  if (state.hasUnreadRecords) return { ok: false, error: { code: 'storageUnreadable' } };
+  if (state.unreadEntities.length > 0) return { ok: false, error: { code: 'storageUnreadable' } };
   return { ok: true, plan: planImport(state, result.data) };
 }

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { pressGuardedButton } from '@test/actions/pressGuardedButton';
 import { enterText, openTab, pressButton, pressControl } from '@test/actions/userActions';
 import { buildExamPlan, buildPlanTask } from '@test/builders/records';
+import { createTestServices } from '@test/fakes/createTestServices';
 import { renderApp, restartApp } from '@test/rendering/renderApp';
 
 // The test clock starts on Monday, March 1, 2027.
@@ -25,8 +26,15 @@ async function openPlanList() {
   await pressButton(/^Exam plans/);
 }
 
-async function renderPlanDetail({ testDate = plan.testDate, tasks = planTasks } = {}) {
-  const app = await renderApp({ data: { examPlans: [{ ...plan, testDate }], planTasks: tasks } });
+async function renderPlanDetail({
+  testDate = plan.testDate,
+  tasks = planTasks,
+  services = createTestServices(),
+} = {}) {
+  const app = await renderApp({
+    services,
+    data: { examPlans: [{ ...plan, testDate }], planTasks: tasks },
+  });
   await openPlanList();
   await pressButton(/^Midterm/);
   return app;
@@ -146,6 +154,20 @@ describe('plan detail', () => {
   ])('shows a test on %s as "%s"', async (testDate, expectedText) => {
     await renderPlanDetail({ testDate });
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('refuses an edit and a deletion until the stored tasks are readable', async () => {
+    const services = createTestServices();
+    services.storage.failures.read = (key) => key === 'fulcrum:v1:planTasks';
+    await renderPlanDetail({ services });
+    await pressButton('Edit plan');
+    await pressButton('Delete plan');
+    expect(screen.getByText(/^Couldn’t read this plan’s tasks/)).toBeOnTheScreen();
+    expect(screen.queryByText('Delete this plan?')).toBeNull();
+
+    services.storage.failures.read = false;
+    await pressButton('Delete plan');
+    expect(screen.getByText('Delete this plan?')).toBeOnTheScreen();
   });
 
   it('deletes the plan and its tasks after confirmation', async () => {

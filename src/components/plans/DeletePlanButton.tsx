@@ -4,14 +4,14 @@ import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import type { ExamPlan } from '@/domain/records/examPlan';
 import { useDeletePlan } from '@/hooks/plans/useDeletePlan';
+import { useUnreadTasksGuard } from '@/hooks/plans/useUnreadTasksGuard';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 
 export function DeletePlanButton({ plan }: { plan: ExamPlan }) {
   const navigation = useAppNavigation();
   const deletePlan = useDeletePlan();
   const [isConfirming, setIsConfirming] = useState(false);
-  const runUnlessDoubleTap = useDoubleTapGuard(isConfirming);
+  const runIfTasksLoaded = useUnreadTasksGuard();
 
   const deleteAndReturn = () => {
     setIsConfirming(false);
@@ -25,14 +25,14 @@ export function DeletePlanButton({ plan }: { plan: ExamPlan }) {
         label="Delete plan"
         icon="trash-outline"
         variant="secondary"
-        onPress={() => setIsConfirming(true)}
+        onPress={() => runIfTasksLoaded(() => setIsConfirming(true))}
       />
       <ConfirmSheet
         isOpen={isConfirming}
         title="Delete this plan?"
         message={`“${plan.name}” and its schedule will be removed. Your finished lessons and answers stay.`}
         confirmLabel="Delete"
-        onConfirm={() => runUnlessDoubleTap(deleteAndReturn)}
+        onConfirm={deleteAndReturn}
         onClose={() => setIsConfirming(false)}
       />
     </>

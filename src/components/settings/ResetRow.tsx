@@ -3,12 +3,10 @@ import { useState } from 'react';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { ListRow } from '@/components/ui/ListRow';
 import { useDataReset } from '@/hooks/settings/useDataReset';
-import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 
 export function ResetRow() {
   const resetData = useDataReset();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const runUnlessDoubleTap = useDoubleTapGuard(isSheetOpen);
 
   return (
     <>
@@ -24,7 +22,7 @@ export function ResetRow() {
         title="Reset all data?"
         message="This deletes your progress, saved solutions, lab presets, exam plans and settings from this phone. It can’t be undone. To keep a copy, use Export JSON first."
         confirmLabel="Delete everything"
-        onConfirm={() => runUnlessDoubleTap(resetData)}
+        onConfirm={resetData}
         onClose={() => setIsSheetOpen(false)}
       />
     </>

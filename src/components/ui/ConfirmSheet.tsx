@@ -1,3 +1,5 @@
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
+
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
@@ -20,9 +22,10 @@ export function ConfirmSheet({
   onConfirm,
   ...sheetProps
 }: ConfirmSheetProps) {
+  const runUnlessDoubleTap = useDoubleTapGuard(sheetProps.isOpen);
   const footer = (
     <>
-      <Button label={confirmLabel} variant="danger" onPress={onConfirm} />
+      <Button label={confirmLabel} variant="danger" onPress={() => runUnlessDoubleTap(onConfirm)} />
       <Button label={cancelLabel} variant="secondary" onPress={sheetProps.onClose} />
     </>
   );

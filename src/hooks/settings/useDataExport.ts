@@ -21,7 +21,7 @@ export function useDataExport() {
       await store.getState().synchronizeStorage();
       const state = store.getState();
       await fileSharer.shareFile(createExportFile(format, state, clock.now()));
-      if (state.hasUnreadRecords) {
+      if (state.unreadEntities.length > 0) {
         showToast({
           message: 'This export is incomplete. Restart Fulcrum and export again.',
           tone: 'error',

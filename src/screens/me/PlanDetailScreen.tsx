@@ -14,6 +14,7 @@ import { useAppStore } from '@/contexts/StoreContext';
 import { describeDailyLoad } from '@/domain/plans/describeDailyLoad';
 import { formatCount } from '@/domain/text/formatCount';
 import { usePlanTasks } from '@/hooks/plans/usePlanTasks';
+import { useUnreadTasksGuard } from '@/hooks/plans/useUnreadTasksGuard';
 import { useToday } from '@/hooks/useToday';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -25,6 +26,7 @@ export function PlanDetailScreen({ route, navigation }: ScreenProps<'PlanDetail'
   const plan = useAppStore((state) => state.examPlans.find(({ id }) => id === planId));
   const tasks = usePlanTasks(planId);
   const today = useToday();
+  const runIfTasksLoaded = useUnreadTasksGuard();
 
   // A deleted plan's screen stays mounted until its transition ends.
   if (!plan) return null;
@@ -36,7 +38,7 @@ export function PlanDetailScreen({ route, navigation }: ScreenProps<'PlanDetail'
     <IconButton
       icon="create-outline"
       label="Edit plan"
-      onPress={() => navigation.navigate('PlanForm', { planId })}
+      onPress={() => runIfTasksLoaded(() => navigation.navigate('PlanForm', { planId }))}
     />
   );
   const workload = (
