@@ -30,16 +30,17 @@ export function WorkloadPreview({ schedule, isEditing }: WorkloadPreviewProps) {
 function ScheduleSummary({ schedule }: { schedule: Schedule }) {
   const { addedTasks, skippedLessonCount } = schedule;
   const dayCount = new Set(addedTasks.map((task) => task.date)).size;
+  if (dayCount === 0) return <Text color="muted">No days are left to plan after today.</Text>;
+
   const formatTaskCount = (kind: PlanTaskKind) =>
     String(addedTasks.filter((task) => task.kind === kind).length);
   return (
     <>
       <Text color="muted">
-        {dayCount > 0
-          ? `${formatCount(addedTasks.length, 'task')} of ${MINUTES_PER_TASK} minutes over ${formatCount(dayCount, 'day')}.`
-          : 'No days are left to plan after today.'}
+        {formatCount(addedTasks.length, 'task')} of {MINUTES_PER_TASK} minutes over{' '}
+        {formatCount(dayCount, 'day')}.
       </Text>
-      {dayCount > 0 && skippedLessonCount > 0 && (
+      {skippedLessonCount > 0 && (
         <Text color="muted">
           For {formatCount(skippedLessonCount, 'topic')} there is time for review, but not for the
           lesson.

@@ -1,7 +1,7 @@
 import { createPlanFormSchema, type PlanFormInput } from './createPlanFormSchema';
 
-const parseForm = (values: Partial<PlanFormInput>) =>
-  createPlanFormSchema('2027-03-01').safeParse({
+const parseForm = (values: Partial<PlanFormInput>, savedTestDate?: string) =>
+  createPlanFormSchema('2027-03-01', savedTestDate).safeParse({
     name: 'Midterm',
     testDate: '2027-03-11',
     topicIds: ['vectors'],
@@ -34,4 +34,11 @@ it.each([
   [{ dailyMinutes: 'lots' }, 'Enter 5 to 240 minutes'],
 ])('rejects %j', (values, expectedMessage) => {
   expect(parseForm(values).error?.issues[0].message).toBe(expectedMessage);
+});
+
+it.each([
+  ['2027-02-20', true],
+  ['2027-02-21', false],
+])('accepts a past date only if it is the saved one: %s is %s', (testDate, expectedSuccess) => {
+  expect(parseForm({ testDate }, '2027-02-20').success).toBe(expectedSuccess);
 });

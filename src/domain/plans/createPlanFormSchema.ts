@@ -34,7 +34,8 @@ export function getTestDateRange(today: string) {
   };
 }
 
-export function createPlanFormSchema(today: string) {
+/** `savedTestDate` is the edited plan's date, which stays valid once it has passed. */
+export function createPlanFormSchema(today: string, savedTestDate?: string) {
   const { minDate, maxDate } = getTestDateRange(today);
   return z.object({
     name: z
@@ -48,7 +49,7 @@ export function createPlanFormSchema(today: string) {
     testDate: z
       .string()
       .min(1, 'Pick the day of your test')
-      .refine((date) => date >= minDate, 'Pick tomorrow or a later day')
+      .refine((date) => date >= minDate || date === savedTestDate, 'Pick tomorrow or a later day')
       .refine((date) => date <= maxDate, `Pick a day within ${MAX_YEARS_AHEAD} years`),
     topicIds: z.array(z.string()).min(1, 'Choose at least one topic'),
     dailyMinutes: z

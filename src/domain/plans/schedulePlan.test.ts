@@ -101,6 +101,10 @@ describe('an edited plan', () => {
   const editPlan = (plan: Partial<Request['plan']>) =>
     createSchedule(plan, { today: '2027-03-03', existingTasks });
 
+  it.each(['2027-03-03', '2027-03-02'])('changes no task once its date %s has come', (testDate) => {
+    expect(editPlan({ testDate })).toMatchObject({ addedTasks: [], removedTaskIds: [] });
+  });
+
   it('removes only the undone tasks after today', () => {
     expect(editPlan({ topicIds: ['d'] }).removedTaskIds).toEqual(['future-undone']);
   });

@@ -10,7 +10,7 @@ import { MINUTES_PER_TASK, REVIEW_DAY_COUNT } from './planRules';
 export type TaskDraft = Pick<PlanTask, 'date' | 'topicId' | 'kind'>;
 
 type ScheduleRequest = {
-  /** `testDate` must be after `today`, and `topicIds` must not be empty. */
+  /** `topicIds` must not be empty. */
   plan: Pick<ExamPlan, 'testDate' | 'topicIds' | 'dailyMinutes'>;
   today: string;
   /** The plan's current tasks; empty for a new plan. */
@@ -27,6 +27,14 @@ export type Schedule = {
   isOverBudget: boolean;
   /** The number of topics with an unfinished lesson that first come up on a review day. */
   skippedLessonCount: number;
+};
+
+const UNCHANGED_SCHEDULE: Schedule = {
+  addedTasks: [],
+  removedTaskIds: [],
+  tasksPerDay: 0,
+  isOverBudget: false,
+  skippedLessonCount: 0,
 };
 
 type OpenDay = { date: string; isReview: boolean; keptTaskCount: number };
@@ -80,6 +88,8 @@ function assignRoundRobin(slots: OpenDay[], topics: { id: string; needsLesson: b
 /** Schedules a new plan, or replaces the undone tasks after today of an edited one. */
 export function schedulePlan(request: ScheduleRequest): Schedule {
   const { plan, today, existingTasks, finishedLessonIds } = request;
+  if (plan.testDate <= today) return UNCHANGED_SCHEDULE;
+
   const isKept = (task: PlanTask) => task.done || task.date <= today;
   const days = listOpenDays(request, existingTasks.filter(isKept));
 

@@ -30,7 +30,8 @@ export function usePlanForm(planId: string | undefined) {
     () => planTasks.filter((task) => task.planId === planId),
     [planTasks, planId],
   );
-  const schema = useMemo(() => createPlanFormSchema(today), [today]);
+  const savedTestDate = existingPlan?.testDate;
+  const schema = useMemo(() => createPlanFormSchema(today, savedTestDate), [today, savedTestDate]);
 
   const form = useForm({
     resolver: zodResolver(schema),
