@@ -31,6 +31,9 @@ const listColors = (marks: Mark[]) =>
     .filter((mark) => mark.opacity > 0)
     .flatMap((mark) => [mark.style.fill, mark.kind === 'path' && mark.style.stroke]);
 
+const isLabel = (mark: Mark) =>
+  mark.opacity > 0 && (mark.kind === 'text' || Boolean(mark.style.tex));
+
 describe.each(topicCases)('%s', (topicId, stage) => {
   function requireExport<Value>(name: 'topic' | 'lesson'): Value {
     const value = loadTopicExport<Value>(topicId, name);
@@ -92,6 +95,11 @@ describe.each(topicCases)('%s', (topicId, stage) => {
         .map((color) => `${diagramId}: nothing is drawn in ${color}`);
     });
     expect(problems).toEqual([]);
+  });
+
+  it('labels the static frame of each step', () => {
+    const diagramIds = getSteps().map(({ diagramId }) => diagramId);
+    expect(diagramIds.filter((id) => !getStaticMarks(loadScene(id)).some(isLabel))).toEqual([]);
   });
 
   it('has an animated step', () => {
