@@ -77,6 +77,12 @@ test('plan detail', async ({ page, openApp, saveScreenshot }) => {
   await pressButton(page, 'Go back');
   await pressButton(page, /^End-of-term/);
   await saveScreenshot('plans-finished');
+  await pressButton(page, 'Edit plan');
+  await page.getByLabel('Plan name').fill('Winter exam');
+  await page.getByText(/^No days are left/).scrollIntoViewIfNeeded();
+  await saveScreenshot('plans-finished-edit');
+  await pressButton(page, 'Save plan');
+  await expect(page.getByRole('heading', { name: 'Winter exam' })).toBeVisible();
   await pressButton(page, 'Delete plan');
   await saveScreenshot('plans-delete');
 });

@@ -10,9 +10,20 @@ import { useTotalTextScale } from '@/hooks/useTotalTextScale';
 import { PlanProgressRing } from './PlanProgressRing';
 import type { ScheduleProps } from './scheduleProps';
 
-type CountdownCardProps = ScheduleProps & { planName?: string; footer: ReactNode };
+type CountdownCardProps = ScheduleProps & {
+  planName?: string;
+  detail?: string;
+  footer?: ReactNode;
+};
 
-export function CountdownCard({ tasks, testDate, today, planName, footer }: CountdownCardProps) {
+export function CountdownCard({
+  tasks,
+  testDate,
+  today,
+  planName,
+  detail,
+  footer,
+}: CountdownCardProps) {
   const isLargeText = useTotalTextScale() > 1;
   return (
     <GradientCard className="gap-3">
@@ -29,10 +40,15 @@ export function CountdownCard({ tasks, testDate, today, planName, footer }: Coun
           <Text variant="caption" color="onBrand">
             {formatDay(testDate, today)}
           </Text>
+          {detail ? (
+            <Text variant="caption" color="onBrand">
+              {detail}
+            </Text>
+          ) : null}
         </View>
         <PlanProgressRing tasks={tasks} variant="card" />
       </View>
-      <View className="-mb-1.5 border-t border-onBrand/20 pt-3">{footer}</View>
+      {footer ? <View className="-mb-1.5 border-t border-onBrand/20 pt-3">{footer}</View> : null}
     </GradientCard>
   );
 }

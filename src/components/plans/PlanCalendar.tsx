@@ -4,6 +4,7 @@ import { Card } from '@/components/ui/Card';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { getDayStatus } from '@/domain/plans/getDayStatus';
+import { isWithinWeeks } from '@/domain/plans/isWithinWeeks';
 import { formatDay } from '@/domain/text/formatDay';
 
 import { CalendarDay } from './CalendarDay';
@@ -16,7 +17,9 @@ export function PlanCalendar({ tasks, testDate, today }: ScheduleProps) {
   // `sheetDate` outlives `isSheetOpen`, so that the sheet keeps its content while it closes.
   const [sheetDate, setSheetDate] = useState(testDate);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const dates = [...new Set([testDate, ...tasks.map((task) => task.date)])].sort();
+  const initialDate = today < testDate ? today : testDate;
+  const dates = [...new Set([initialDate, testDate, ...tasks.map((task) => task.date)])].sort();
+  const [minDate, maxDate] = [dates[0], dates[dates.length - 1]];
   const listDayTasks = (date: string) => tasks.filter((task) => task.date === date);
 
   const openSheet = (date: string) => {
@@ -25,6 +28,7 @@ export function PlanCalendar({ tasks, testDate, today }: ScheduleProps) {
   };
   const closeSheet = () => setIsSheetOpen(false);
   const renderDay = (date: string) => {
+    if (!isWithinWeeks(date, minDate, maxDate)) return null;
     const status = getDayStatus({ date, tasks: listDayTasks(date) }, testDate, today);
     return (
       <CalendarDay
@@ -42,9 +46,9 @@ export function PlanCalendar({ tasks, testDate, today }: ScheduleProps) {
       <MonthCalendar
         // An edited test date can leave the displayed month out of range.
         key={testDate}
-        initialDate={today < testDate ? today : testDate}
-        minDate={dates[0]}
-        maxDate={dates[dates.length - 1]}
+        initialDate={initialDate}
+        minDate={minDate}
+        maxDate={maxDate}
         renderDay={renderDay}
         // The negative margin keeps a day 44 points wide on a 360-point screen.
         gridClassName="-mx-[15px]"

@@ -9,10 +9,10 @@ import { ReminderRow } from '@/components/reminders/ReminderRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { Text } from '@/components/ui/Text';
 import { useAppStore } from '@/contexts/StoreContext';
 import { describeDailyLoad } from '@/domain/plans/describeDailyLoad';
 import { formatCount } from '@/domain/text/formatCount';
+import { preventLineBreaks } from '@/domain/text/preventLineBreaks';
 import { usePlanTasks } from '@/hooks/plans/usePlanTasks';
 import { useUnreadTasksGuard } from '@/hooks/plans/useUnreadTasksGuard';
 import { useToday } from '@/hooks/useToday';
@@ -41,21 +41,18 @@ export function PlanDetailScreen({ route, navigation }: ScreenProps<'PlanDetail'
       onPress={() => runIfTasksLoaded(() => navigation.navigate('PlanForm', { planId }))}
     />
   );
-  const workload = (
-    <Text variant="caption" color="onBrand">
-      {formatCount(topicIds.length, 'topic')} ·{' '}
-      {describeDailyLoad(
-        dailyMinutes,
-        tasks.filter((task) => task.date >= today),
-      )}
-    </Text>
-  );
+  const upcomingTasks = tasks.filter((task) => task.date >= today);
+  const dailyLoad = preventLineBreaks(describeDailyLoad(dailyMinutes, upcomingTasks));
 
   return (
     <Screen
       header={<ScreenHeader title={hasLongName ? 'Exam plan' : name} trailing={editButton} />}
     >
-      <CountdownCard {...schedule} planName={hasLongName ? name : undefined} footer={workload} />
+      <CountdownCard
+        {...schedule}
+        planName={hasLongName ? name : undefined}
+        detail={`${formatCount(topicIds.length, 'topic')} · ${dailyLoad}`}
+      />
       {today < testDate ? (
         <>
           <ReminderPermissionBanner />
@@ -64,8 +61,8 @@ export function PlanDetailScreen({ route, navigation }: ScreenProps<'PlanDetail'
       ) : (
         <PlanEndNotice {...schedule} />
       )}
-      {today <= testDate && <MissedTasks key={today} tasks={tasks} today={today} />}
       <PlanCalendar {...schedule} />
+      {today <= testDate && <MissedTasks key={today} tasks={tasks} today={today} />}
       {today < testDate && <ReminderRow />}
       <DeletePlanButton plan={plan} />
     </Screen>
