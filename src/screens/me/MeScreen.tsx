@@ -8,18 +8,23 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { useAppStore } from '@/contexts/StoreContext';
 import { sortPlans } from '@/domain/plans/sortPlans';
+import { useRelativeSafeAreaHeight } from '@/hooks/learn/useRelativeSafeAreaHeight';
 import { useToday } from '@/hooks/useToday';
 import type { ScreenProps } from '@/navigation/routes';
+
+/** In points at the default text size. On a shorter screen, two cards would hide the rows. */
+const MIN_HEIGHT_FOR_TWO_CARDS = 680;
 
 export function MeScreen({ navigation }: ScreenProps<'Me'>) {
   const today = useToday();
   const plans = useAppStore((state) => state.examPlans);
   const nextPlan = sortPlans(plans, today).find(({ testDate }) => testDate >= today);
+  const isShortScreen = useRelativeSafeAreaHeight() < MIN_HEIGHT_FOR_TWO_CARDS;
 
   return (
     <Screen>
       <ScreenTitle title="Me" />
-      <LearnerCard />
+      {!isShortScreen && <LearnerCard />}
       {nextPlan ? <NextExamCard plan={nextPlan} today={today} /> : <PlanPromptCard />}
       <View>
         <ListRow
@@ -50,6 +55,7 @@ export function MeScreen({ navigation }: ScreenProps<'Me'>) {
           onPress={() => navigation.navigate('About')}
         />
       </View>
+      {isShortScreen && <LearnerCard />}
     </Screen>
   );
 }
