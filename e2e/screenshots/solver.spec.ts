@@ -70,6 +70,7 @@ test('solver close roots and a dropped sign', async ({ page, openApp, saveScreen
   await saveScreenshot('solver-close-roots');
 
   await chooseFormula(page, 'Period of a simple pendulum');
+  await getField(page, 'Length').fill('2 m down');
   await getField(page, 'Gravitational acceleration').fill('-9.8');
   await page.getByText(/^Read as 9.8/).scrollIntoViewIfNeeded();
   await saveScreenshot('solver-dropped-sign');

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { MathView } from '@/components/math/MathView';
@@ -15,7 +15,7 @@ import { useTotalTextScale } from '@/hooks/useTotalTextScale';
 const ANSWER_FONT_SIZE = 36;
 /** For "436 Hz ≈ 4.4 × 10² Hz", which holds two values. */
 const APPROXIMATION_FONT_SIZE = 26;
-/** The unit picker moves to the header if the answer would be smaller than this beside it. */
+/** The unit picker is in the header if the answer would be smaller than this beside it. */
 const MIN_ANSWER_FONT_SIZE = 30;
 // In points. The padding is that of the screen and the card, on both sides.
 const UNIT_PICKER_WIDTH = 80;
@@ -29,7 +29,7 @@ function Answer({ result, trailing }: AnswerProps) {
   return (
     <View className="gap-1">
       <View className="min-h-touch flex-row items-center gap-3">
-        <View className="flex-1">
+        <View className="flex-1 py-1">
           <MathView
             tex={equation.tex}
             label={equation.speech}
@@ -68,7 +68,10 @@ export function AnswerCard({ workedSolution, onUnitChange }: AnswerCardProps) {
   const hasSeveralResults = results.length > 1;
   const availableWidth = (useWindowDimensions().width - HORIZONTAL_PADDING) / useTotalTextScale();
   const minAnswerWidth = measureTex(results[0].equation.tex) * MIN_ANSWER_FONT_SIZE;
-  const isPickerInHeader = hasSeveralResults || minAnswerWidth + UNIT_PICKER_WIDTH > availableWidth;
+  // Fixed at mount, since moving the picker after a change of unit would unmount its open sheet.
+  const [isPickerInHeader] = useState(
+    hasSeveralResults || minAnswerWidth + UNIT_PICKER_WIDTH > availableWidth,
+  );
   const unitPicker = (
     <UnitPicker
       label="Result unit"

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { isFormula, type SolverModel } from '@/domain/problems/problem';
+import { NO_BREAK_SPACE } from '@/domain/text/preventLineBreaks';
 import type { SolverForm } from '@/hooks/solver/useSolverForm';
 
 import { FormulaConstants } from './FormulaConstants';
@@ -56,7 +57,7 @@ export function VariableRows({ model, form }: { model: SolverModel; form: Solver
         onSelect={form.addRow}
       >
         <Text variant="caption" color="muted" numberOfLines={2}>
-          {otherVariables.map(({ name }) => name).join(' · ')}
+          {otherVariables.map(({ name }) => name).join(`${NO_BREAK_SPACE}· `)}
         </Text>
       </VariablePicker>
     </View>
