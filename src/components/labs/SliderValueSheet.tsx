@@ -62,7 +62,7 @@ export function SliderValueSheet({ slider, value, onSubmit, onClose }: SliderVal
         label={`${slider.label} value`}
         variable={createSliderVariable(slider)}
         value={input}
-        placeholder={formatExactNumber(value)}
+        placeholder={input.unitId === getUnitId(slider.unit) ? formatExactNumber(value) : ''}
         error={error}
         onChange={changeInput}
         onSubmit={submitInput}
