@@ -22,6 +22,8 @@ test('solver formula', async ({ page, openApp, saveScreenshot }) => {
   await pressButton(page, /^Length unit/);
   await saveScreenshot('solver-units');
   await page.getByRole('radio', { name: 'centimeters' }).click();
+  // Playwright scrolls the page while the fading sheet intercepts its click.
+  await expect(getButton(page, 'Close')).toBeHidden();
   await pressButton(page, /^Common values/);
   await saveScreenshot('solver-common-values');
   await page.getByRole('radio', { name: /^Earth/ }).click();
