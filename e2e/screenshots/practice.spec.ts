@@ -47,7 +47,7 @@ async function enterAnswer(page: Page, questionIndex: number, ruleIndex = -1) {
 
 async function submitAnswer(page: Page, questionIndex: number, ruleIndex?: number) {
   await enterAnswer(page, questionIndex, ruleIndex);
-  await pressGuardedButton(page, 'Check answer');
+  await pressButton(page, 'Check answer');
 }
 
 test('a new learner', async ({ page, openApp, saveScreenshot }) => {
@@ -67,7 +67,7 @@ test('a daily set', async ({ page, openApp, saveScreenshot }) => {
   await pressButton(page, /^Continue/);
   await saveScreenshot('question-numeric');
   await page.getByRole('textbox').fill('120 km');
-  await pressGuardedButton(page, 'Check answer');
+  await pressButton(page, 'Check answer');
   await saveScreenshot('question-invalid');
   await submitAnswer(page, 0, 0);
   await saveScreenshot('question-hint');
@@ -87,7 +87,7 @@ test('a daily set', async ({ page, openApp, saveScreenshot }) => {
   await submitAnswer(page, 2, 0);
   await enterAnswer(page, 2);
   await saveScreenshot('question-choice-hint');
-  await pressGuardedButton(page, 'Check answer');
+  await pressButton(page, 'Check answer');
   await saveScreenshot('question-choice-correct');
 
   await pressGuardedButton(page, 'Next question');
@@ -128,7 +128,7 @@ test('long and wide questions above the ad', async ({ page, openApp, saveScreens
     'nuclear-binding-reactions/dismantle-a-nucleus',
     'lagrangian-mechanics/cyclic-angle',
     'blackbody-radiation/high-frequency-cutoff',
-    'maxwells-equations-radiation/cyclotron-emission',
+    'central-forces/star-near-black-hole',
     'density/gold-bar',
   ];
   await openApp({ hasAd: true, data: { dailySets: [{ ...dailySet, questionIds }] } });
@@ -144,7 +144,7 @@ test('long and wide questions above the ad', async ({ page, openApp, saveScreens
       } else {
         const choiceName = speakRichText(question.hintRules[ruleIndex].pattern);
         await page.getByRole('radio', { name: choiceName, exact: true }).click();
-        await pressGuardedButton(page, 'Check answer');
+        await pressButton(page, 'Check answer');
       }
       await saveScreenshot(`${name}-${state}`);
     }

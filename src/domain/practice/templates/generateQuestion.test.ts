@@ -79,6 +79,11 @@ describe('a numeric template', () => {
     ]);
   });
 
+  it('typesets a solar mass as one span, so that no line breaks inside its symbol', () => {
+    const parameters = { m: '1.4 Msun', v: '5.0 m/s' };
+    expect(listPrompts({ prompt: '{m}', parameters })).toEqual(['$1.4\\,\\mathrm{M_{\\odot}}$']);
+  });
+
   it('samples again when a constraint fails', () => {
     const parameters = { m: '2.0 kg', v: '10, 20, 30 m/s' };
     expect(listPrompts({ prompt: '{v}', parameters, constraints: ['E > 100', 'v < 30'] })).toEqual([

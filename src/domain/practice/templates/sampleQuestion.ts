@@ -4,7 +4,7 @@ import { resolvePrecision } from '@/domain/solver/resolvePrecision';
 import type { Known } from '@/domain/solver/solution';
 import { preventLineBreaks } from '@/domain/text/preventLineBreaks';
 import { convertFromSi } from '@/domain/units/convertUnit';
-import { formatQuantity } from '@/domain/units/formatQuantity';
+import { formatQuantity, formatQuantityTex } from '@/domain/units/formatQuantity';
 
 import { doRangesOverlap, getAcceptedRange, listRoundedRanges } from '../grading/acceptedRange';
 import type { NumericQuestion } from '../question';
@@ -17,12 +17,16 @@ import { solveSteps, type Rejection } from './solveSteps';
 
 const DEFAULT_TOLERANCE_PCT = 2;
 
+function formatGiven({ quantity: { value, unitId, sigFigs } }: Known): string {
+  const text = formatQuantity(value, unitId, sigFigs ?? undefined);
+  // In plain text ☉ and ⊕ are inline views, so a line could break inside M☉.
+  if (/[☉⊕]/.test(text)) return `$${formatQuantityTex(value, unitId, sigFigs ?? undefined)}$`;
+  return preventLineBreaks(text);
+}
+
 function createPrompt(prompt: string, words: Record<string, string>, givens: Known[]): string {
   const texts = { ...words };
-  for (const { variable, quantity } of givens) {
-    const text = formatQuantity(quantity.value, quantity.unitId, quantity.sigFigs ?? undefined);
-    texts[variable.symbol] = preventLineBreaks(text);
-  }
+  for (const given of givens) texts[given.variable.symbol] = formatGiven(given);
   return fillPrompt(prompt, texts);
 }
 
