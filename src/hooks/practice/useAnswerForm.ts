@@ -26,17 +26,17 @@ export function useAnswerForm(
   const [input, setInput] = useState(() => createInitialInput(question, attempts));
   const [error, setError] = useState<QuantityError | null>(null);
   const [choice, setChoice] = useState<string | null>(null);
-  const [isEdited, setIsEdited] = useState(false);
+  const [attemptCountAtEdit, setAttemptCountAtEdit] = useState<number | null>(null);
 
   function changeInput(nextInput: QuantityInput) {
     setInput(nextInput);
     setError(null);
-    setIsEdited(true);
+    setAttemptCountAtEdit(attempts.length);
   }
 
   function selectChoice(nextChoice: string) {
     setChoice(nextChoice);
-    setIsEdited(true);
+    setAttemptCountAtEdit(attempts.length);
   }
 
   function submitQuantity(numericQuestion: NumericQuestion) {
@@ -46,7 +46,6 @@ export function useAnswerForm(
   }
 
   function submitAnswer() {
-    setIsEdited(false);
     if (question.type === 'numeric') {
       submitQuantity(question);
     } else if (choice !== null) {
@@ -60,8 +59,8 @@ export function useAnswerForm(
     error,
     choice,
     hasAnswer: input.text.trim() !== '' || choice !== null,
-    /** Whether the answer has changed since the last submission. */
-    isEdited,
+    /** Whether the answer has changed since the last attempt. */
+    isEdited: attemptCountAtEdit === attempts.length,
     changeInput,
     selectChoice,
     submitAnswer,
