@@ -9,7 +9,7 @@ import { RichText } from '@/components/math/RichText';
 import { Card } from '@/components/ui/Card';
 import type { LessonStep } from '@/domain/catalog/lesson';
 import { speakRichText } from '@/domain/text/speakTex';
-import { useRelativeSafeAreaHeight } from '@/hooks/learn/useRelativeSafeAreaHeight';
+import { useRelativeSafeAreaHeight } from '@/hooks/useRelativeSafeAreaHeight';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 /** In a shorter safe area, the text would separate the formula from the diagram by a screen. */

@@ -8,7 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { useAppStore } from '@/contexts/StoreContext';
 import { sortPlans } from '@/domain/plans/sortPlans';
-import { useRelativeSafeAreaHeight } from '@/hooks/learn/useRelativeSafeAreaHeight';
+import { useRelativeSafeAreaHeight } from '@/hooks/useRelativeSafeAreaHeight';
 import { useToday } from '@/hooks/useToday';
 import type { ScreenProps } from '@/navigation/routes';
 

@@ -8,7 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useAppStore } from '@/contexts/StoreContext';
 import type { Stage } from '@/domain/catalog/stages';
-import { useRelativeSafeAreaHeight } from '@/hooks/learn/useRelativeSafeAreaHeight';
+import { useRelativeSafeAreaHeight } from '@/hooks/useRelativeSafeAreaHeight';
 
 // A shorter safe area needs a smaller header to show all four stages.
 const MIN_HEIGHT_FOR_LARGE_LOGO = 680;
