@@ -1,9 +1,5 @@
+import { getEquationSet, solveProblem } from '@test/helpers/solveProblem';
 import { listExampleProblems } from '@test/verification/listExampleProblems';
-
-import { createExampleRequest } from '@/domain/solver/createExampleRequest';
-import { solveEquationSet } from '@/domain/solver/solveEquationSet';
-
-import { findEquationSet } from './equationSetCatalog';
 
 type ProblemCase = [
   equationSetId: string,
@@ -225,35 +221,30 @@ const PROBLEM_CASES: ProblemCase[] = [
   ['decaying-inductor-current', 'V', { V_0: '12.0', t: '2.00 ms', tau: '2.00 ms' }, 4.41455],
 ];
 
-function solveProblem(equationSetId: string, unknown: string, inputs: Record<string, string>) {
-  const equationSet = findEquationSet(equationSetId);
-  if (!equationSet) throw new Error(`Unknown equationSetId "${equationSetId}"`);
-  return solveEquationSet(
-    equationSet,
-    createExampleRequest(equationSet.variables, { unknown, inputs }),
-  );
-}
-
 it.each(PROBLEM_CASES)('%s finds %s from %j', (equationSetId, unknown, inputs, expectedSiValue) => {
   const example = { situation: '', unknown, inputs, expectedSiValues: [expectedSiValue] };
-  expect(listExampleProblems(example, solveProblem(equationSetId, unknown, inputs))).toEqual([]);
+  expect(
+    listExampleProblems(example, solveProblem(getEquationSet(equationSetId), unknown, inputs)),
+  ).toEqual([]);
 });
 
 it('finds a faint single-slit intensity in the central band and in the side band', () => {
-  expect(solveProblem('single-slit', 'beta', { I_rel: '0.0200' })).toMatchObject({
+  expect(solveProblem(getEquationSet('single-slit'), 'beta', { I_rel: '0.0200' })).toMatchObject({
     roots: [2.7432, 3.6907, 5.4116].map((beta) => ({ siValue: expect.closeTo(beta, 3) })),
   });
 });
 
 it('finds both lens positions between an object and a screen', () => {
-  expect(solveProblem('thin-lens', 'd_o', { L: '100 cm', f: '21.0 cm' })).toMatchObject({
+  expect(
+    solveProblem(getEquationSet('thin-lens'), 'd_o', { L: '100 cm', f: '21.0 cm' }),
+  ).toMatchObject({
     roots: [{ siValue: expect.closeTo(0.3, 6) }, { siValue: expect.closeTo(0.7, 6) }],
   });
 });
 
 it('rejects a point inside a charged sphere', () => {
   const inputs = { Q: '5.00 nC', R: '10.0 cm', r: '4.00 cm' };
-  expect(solveProblem('charged-sphere', 'E', inputs)).toMatchObject({
+  expect(solveProblem(getEquationSet('charged-sphere'), 'E', inputs)).toMatchObject({
     error: { code: 'conditionViolated' },
   });
 });
@@ -284,7 +275,7 @@ it.each<[string, string, Record<string, string>, string]>([
     'front vehicle stops',
   ],
 ])('%s gives no %s where its model ends', (equationSetId, unknown, inputs, expectedReason) => {
-  expect(solveProblem(equationSetId, unknown, inputs)).toMatchObject({
+  expect(solveProblem(getEquationSet(equationSetId), unknown, inputs)).toMatchObject({
     error: { reason: expect.stringContaining(expectedReason) },
   });
 });
@@ -292,14 +283,14 @@ it.each<[string, string, Record<string, string>, string]>([
 describe('a negative charge', () => {
   it('is rejected where its sign would change the answer', () => {
     const inputs = { Q_0: '-5.0 uC', L: '1.0 H', C: '1.0 uF', t: '1.0 ms' };
-    expect(solveProblem('lc-oscillator', 'Q', inputs)).toMatchObject({
+    expect(solveProblem(getEquationSet('lc-oscillator'), 'Q', inputs)).toMatchObject({
       error: { inputErrors: [{ code: 'belowMin' }] },
     });
   });
 
   it('counts by its size where the field asks for the size', () => {
     const inputs = { q: '-2.0 uC', m: '1.0 mg', v: '30', B: '0.50' };
-    expect(solveProblem('charge-in-magnetic-field', 'r', inputs)).toMatchObject({
+    expect(solveProblem(getEquationSet('charge-in-magnetic-field'), 'r', inputs)).toMatchObject({
       roots: [{ siValue: expect.closeTo(30) }],
     });
   });
@@ -309,14 +300,18 @@ describe('an overdamped oscillator', () => {
   const inputs = { m: '1.00 kg', k: '1.00 N/m', b: '10.0 kg/s' };
 
   it('has a damping ratio', () => {
-    expect(solveProblem('damped-oscillator', 'zeta', inputs)).toMatchObject({
+    expect(solveProblem(getEquationSet('damped-oscillator'), 'zeta', inputs)).toMatchObject({
       roots: [{ siValue: 5 }],
     });
   });
 
   it('has no later amplitude', () => {
     expect(
-      solveProblem('damped-oscillator', 'A', { ...inputs, A_0: '1.00 m', t: '1.00 s' }).ok,
+      solveProblem(getEquationSet('damped-oscillator'), 'A', {
+        ...inputs,
+        A_0: '1.00 m',
+        t: '1.00 s',
+      }).ok,
     ).toBe(false);
   });
 });

@@ -19,7 +19,7 @@ export type PracticeSessionParams =
   | { mode: 'topic'; topicId: string; planTaskId?: string };
 
 /** Registered in the Learn, Practice and Me stacks, so that Back returns to where they were opened. */
-export type StudyRoutes = {
+type StudyRoutes = {
   /** Finishing returns to the previous screen, unless `opensTopicOnFinish` is set. */
   Lesson: { lessonId: string; opensTopicOnFinish?: boolean };
   PracticeSession: PracticeSessionParams;

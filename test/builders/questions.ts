@@ -17,7 +17,7 @@ export function buildNumericTemplate(overrides: Partial<NumericTemplate> = {}): 
   };
 }
 
-export function buildChoiceTemplate(overrides: Partial<ChoiceTemplate> = {}): ChoiceTemplate {
+export function buildChoiceTemplate(): ChoiceTemplate {
   return {
     id: 'energy/double-speed',
     topicId: 'energy',
@@ -26,7 +26,6 @@ export function buildChoiceTemplate(overrides: Partial<ChoiceTemplate> = {}): Ch
     answer: 'It quadruples',
     wrongChoices: { linear: 'It doubles', constant: 'It stays the same', inverse: 'It halves' },
     explanation: 'It grows with the square of the speed.',
-    ...overrides,
   };
 }
 

@@ -4,7 +4,7 @@ import type { TextVariant } from '@/theme/typography';
 
 import { Text } from './Text';
 
-export type Kpi = { label: string; value: string; spokenValue?: string; minWidth?: DimensionValue };
+type Kpi = { label: string; value: string; spokenValue?: string; minWidth?: DimensionValue };
 
 type KpiRowProps = { items: Kpi[]; isCompact?: boolean; valueVariant?: TextVariant };
 

@@ -8,7 +8,7 @@ const TICK_MANTISSAS = [1, 2, 5, 10];
 const EXTENT_MANTISSAS = [1, 1.3, 1.7, 2.2, 2.8, 3.6, 4.6, 6, 7.7, 10];
 const TICK_LABEL_GAP = 10;
 
-export interface Tick {
+interface Tick {
   /** Canvas coordinate along the tick's axis. */
   position: number;
   text: string;

@@ -21,7 +21,7 @@ export interface ProjectileState extends LabState {
   velocityY: number;
 }
 
-export interface Flight {
+interface Flight {
   launchVelocityX: number;
   launchVelocityY: number;
   apexTime: number;
