@@ -7,13 +7,21 @@ import { Touchable } from '@/components/ui/Touchable';
 type OptionRowProps = {
   title: string;
   detail: string;
+  /** Keeps `detail` beside a long title, which wraps. Otherwise `detail` moves below it. */
+  isDetailShort?: boolean;
   label: string;
   isSelected: boolean;
   onPress: () => void;
 };
 
 /** One choice in a sheet of units or values. */
-export function OptionRow({ title, detail, isSelected, ...props }: OptionRowProps) {
+export function OptionRow({
+  title,
+  detail,
+  isDetailShort = false,
+  isSelected,
+  ...props
+}: OptionRowProps) {
   return (
     <Touchable
       role="radio"
@@ -22,7 +30,9 @@ export function OptionRow({ title, detail, isSelected, ...props }: OptionRowProp
       {...props}
     >
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
-        <RichText font="semibold">{title}</RichText>
+        <RichText font="semibold" className={isDetailShort ? 'flex-1' : ''}>
+          {title}
+        </RichText>
         <RichText variant="caption" color="muted">
           {detail}
         </RichText>

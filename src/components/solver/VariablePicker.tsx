@@ -42,6 +42,7 @@ export function VariablePicker({
               title={variable.name}
               detail={createProse(printVariable(variable)).rich}
               label={variable.name}
+              isDetailShort
               isSelected={variable.symbol === selectedSymbol}
               onPress={() => selectVariable(variable.symbol)}
             />
