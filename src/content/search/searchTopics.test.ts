@@ -35,6 +35,10 @@ it('lists the topics of a branch by its name', () => {
   expect(searchTitles('Modern physics')).toContain('Radioactivity');
 });
 
+it.each(['modern', 'modern physics'])('ranks the branch that "%s" names first', (query) => {
+  expect(searchTopics(query)[0].topic.branch).toBe('modern');
+});
+
 it('names the formula through which a topic matches', () => {
   expect(searchTopics('PV = nRT')[0]).toMatchObject({
     topic: { id: 'ideal-gases' },

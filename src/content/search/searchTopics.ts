@@ -24,19 +24,27 @@ function rankFormulaTopics({ id }: Formula): Topic[] {
   );
 }
 
-/** Lists the matching topics, best first, and then the other topics of a branch that `query` names. */
+/** Lists the matching topics, best first. A branch that `query` names contributes all its topics. */
 export function searchTopics(query: string): TopicMatch[] {
   const typedText = normalizeSearchText(query.trim());
+  const isInTitle = ({ title }: Topic) => normalizeSearchText(title).includes(typedText);
+  const branchTopics = listBranchTopics(typedText);
   const formulaByTopic = new Map<Topic, Formula | undefined>();
   // A query of one letter lists first the topics whose title starts with it.
   const initialMatches = topics.filter(({ title }) => title[0].toLowerCase() === typedText);
-  for (const item of [...initialMatches, ...searchCatalog(query), ...listBranchTopics(typedText)]) {
+  for (const item of [...initialMatches, ...searchCatalog(query), ...branchTopics]) {
     const formula = isFormula(item) ? item : undefined;
     for (const topic of isFormula(item) ? rankFormulaTopics(item) : [item]) {
       formulaByTopic.set(topic, formulaByTopic.get(topic) ?? formula);
     }
   }
-  return Array.from(formulaByTopic, ([topic, formula]) =>
-    normalizeSearchText(topic.title).includes(typedText) ? { topic } : { topic, formula },
+  const matches = Array.from(formulaByTopic, ([topic, formula]) =>
+    isInTitle(topic) ? { topic } : { topic, formula },
   );
+  if (branchTopics.length === 0) return matches;
+
+  // A branch's name need not be in the index, which then corrects "modern" to "modes".
+  const getRank = ({ topic }: TopicMatch) =>
+    branchTopics.includes(topic) || isInTitle(topic) ? 0 : 1;
+  return matches.sort((first, second) => getRank(first) - getRank(second));
 }
