@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Screen } from '@/components/ui/Screen';
@@ -45,6 +45,7 @@ export function LabWorkspace({ lab, initialParams }: LabWorkspaceProps) {
   const { canvasHeight, graphHeight, isHeaderCompact, arePanelsCompact, areResultsFixed } =
     useLabLayout();
   const canvasFonts = useCanvasFonts();
+  const scrollRef = useRef<ScrollView>(null);
   const [panel, setPanel] = useState<PanelId>('setup');
   const [visibility, setVisibility] = useState(SCENE_REGISTRY[lab.type].defaultVisibility);
   const [isPresetSheetOpen, setIsPresetSheetOpen] = useState(false);
@@ -81,7 +82,10 @@ export function LabWorkspace({ lab, initialParams }: LabWorkspaceProps) {
       {/* The key opens each panel at its top. A sheet's taps also pass through this scroll view. */}
       <ScrollView
         key={panel}
+        ref={scrollRef}
+        // A panel can end exactly at a slider. Only Android can keep its scrollbar visible.
         persistentScrollbar
+        onContentSizeChange={() => scrollRef.current?.flashScrollIndicators()}
         keyboardShouldPersistTaps="handled"
         className="flex-1"
         contentContainerClassName="px-screen pb-screen"
