@@ -44,6 +44,8 @@ const STEPS_BY_ROUTE: Record<keyof StackRoutes, Step[]> = {
 };
 
 describe('screen reader', () => {
+  const sampleData = createSampleData(createTestServices().clock.now());
+
   it('has a role and label for everything in Onboarding', async () => {
     await launchApp();
     expect(listAccessibilityProblems()).toEqual([]);
@@ -52,8 +54,7 @@ describe('screen reader', () => {
   it.each(Object.entries(STEPS_BY_ROUTE))(
     'has a role and label for everything in %s',
     async (_, steps) => {
-      const services = createTestServices();
-      await renderApp({ services, data: createSampleData(services.clock.now()) });
+      await renderApp({ data: sampleData });
       for (const step of steps) {
         await (Array.isArray(step) ? pressControl(...step) : pressButton(step));
         expect({ step, problems: listAccessibilityProblems() }).toEqual({ step, problems: [] });
