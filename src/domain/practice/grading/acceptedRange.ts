@@ -29,7 +29,7 @@ export function getAcceptedRange(
  * Near a rounding boundary a correct calculation may round either way: 14.51 to 14 or 15.
  * Each range holds one rounded value, with a margin for the error of a unit conversion.
  */
-export function listRoundedRanges(
+function listRoundedRanges(
   target: number,
   { sigFigs, tolerancePct }: Tolerance,
 ): AcceptedRange[] {
@@ -41,10 +41,17 @@ export function listRoundedRanges(
   });
 }
 
+/** Lists every range in which a response in the question's unit counts as `target`. */
+export function listAcceptedRanges(target: number, tolerance: Tolerance): AcceptedRange[] {
+  return [getAcceptedRange(target, tolerance), ...listRoundedRanges(target, tolerance)];
+}
+
 export function isInRange(value: number, { min, max }: AcceptedRange): boolean {
   return value >= min && value <= max;
 }
 
-export function doRangesOverlap(first: AcceptedRange, second: AcceptedRange): boolean {
-  return first.min <= second.max && second.min <= first.max;
+export function doRangesOverlap(ranges: AcceptedRange[], otherRanges: AcceptedRange[]): boolean {
+  return ranges.some(({ min, max }) =>
+    otherRanges.some((other) => min <= other.max && other.min <= max),
+  );
 }

@@ -10,7 +10,7 @@ import type { QuantityError } from '@/domain/units/quantityError';
 import { roundToSigFigs } from '@/domain/units/significantFigures';
 
 import type { ChoiceQuestion, NumericQuestion } from '../question';
-import { getAcceptedRange, isInRange, listRoundedRanges } from './acceptedRange';
+import { getAcceptedRange, isInRange, listAcceptedRanges } from './acceptedRange';
 import { generalMisconceptions } from './generalMisconceptions';
 
 /** The graded fields of an Attempt. A wrong answer that no rule matches has no misconceptionId. */
@@ -44,9 +44,8 @@ function matchesTarget(
     roundToSigFigs(convertValue(target, question.unitId, unitId, question), question.sigFigs),
   );
   return [
-    getAcceptedRange(target, question),
+    ...listAcceptedRanges(target, question),
     getAcceptedRange(target, question, roundedTarget),
-    ...listRoundedRanges(target, question),
   ].some((range) => isInRange(convertToQuestionUnit(value), range));
 }
 

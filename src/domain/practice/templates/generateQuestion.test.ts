@@ -98,6 +98,13 @@ describe('a numeric template', () => {
     ]);
   });
 
+  it('samples again when a wrong value near a rounding boundary could pass', () => {
+    // At 2.0 m/s the answer is 10 J, and the wrong value of 10.52 J may be rounded to 10 J.
+    const parameters = { m: '5.0 kg', v: '2.0, 4.0 m/s' };
+    const hintRules = { 'extra-term': '0.526*m*v^2' };
+    expect(listPrompts({ prompt: '{v}', parameters, hintRules })).toEqual(['4.0 m/s']);
+  });
+
   it('samples again when an input leaves the range of its variable', () => {
     const parameters = { V: '6.0 V', R: '-10, 10 ohm' };
     expect(listPrompts({ prompt: '{R}', parameters, steps: [CURRENT_STEP] })).toEqual(['10 Ω']);

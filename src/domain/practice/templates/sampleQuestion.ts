@@ -6,7 +6,7 @@ import { preventLineBreaks } from '@/domain/text/preventLineBreaks';
 import { convertFromSi } from '@/domain/units/convertUnit';
 import { formatQuantity, formatQuantityTex } from '@/domain/units/formatQuantity';
 
-import { doRangesOverlap, getAcceptedRange, listRoundedRanges } from '../grading/acceptedRange';
+import { doRangesOverlap, listAcceptedRanges } from '../grading/acceptedRange';
 import type { NumericQuestion } from '../question';
 import type { RandomSource } from '../random/createMulberry32';
 import { pickIndex, pickItem } from '../random/seededRandom';
@@ -35,16 +35,13 @@ function findGradingDefect(question: NumericQuestion): string | null {
   if (question.answer === 0 && question.absoluteTolerance === 0) {
     return 'The answer is zero, which needs an `absoluteTolerance`';
   }
-  const ranges = [
-    getAcceptedRange(question.answer, question),
-    ...listRoundedRanges(question.answer, question),
-  ].map((range) => ({ name: 'the answer', range }));
+  const targets = [{ name: 'the answer', ranges: listAcceptedRanges(question.answer, question) }];
   for (const { wrongValue, misconceptionId: name } of question.hintRules) {
     if (!Number.isFinite(wrongValue)) return `The wrong value of ${name} is not finite`;
-    const range = getAcceptedRange(wrongValue, question);
-    const overlap = ranges.find((other) => doRangesOverlap(other.range, range));
+    const ranges = listAcceptedRanges(wrongValue, question);
+    const overlap = targets.find((target) => doRangesOverlap(target.ranges, ranges));
     if (overlap) return `The wrong value of ${name} is within tolerance of ${overlap.name}`;
-    ranges.push({ name, range });
+    targets.push({ name, ranges });
   }
   return null;
 }
