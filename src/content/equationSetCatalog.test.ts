@@ -8,6 +8,7 @@ import { BRANCHES } from '@/domain/catalog/branches';
 import { STAGES } from '@/domain/catalog/stages';
 import { createMulberry32 } from '@/domain/practice/random/createMulberry32';
 import { getDependencyGraph } from '@/domain/solver/chain/dependencyGraph';
+import { listExtendedSets } from '@/domain/solver/chain/listExtendedSets';
 import { createExampleRequest } from '@/domain/solver/createExampleRequest';
 import { solveEquationSet } from '@/domain/solver/solveEquationSet';
 
@@ -24,7 +25,8 @@ it('covers every branch and stage', () => {
 
 describe.each(equationSets.map((set) => [set.id, set] as const))('%s', (_, equationSet) => {
   const { variables, example } = equationSet;
-  const getEquations = () => getDependencyGraph(equationSet).equations;
+  const models = [equationSet, ...listExtendedSets(equationSet)];
+  const getEquations = () => models.flatMap((model) => getDependencyGraph(model).equations);
   const solveExample = () =>
     solveEquationSet(equationSet, createExampleRequest(variables, example));
 
@@ -34,7 +36,8 @@ describe.each(equationSets.map((set) => [set.id, set] as const))('%s', (_, equat
   });
 
   it('binds only symbols that its formulas have', () => {
-    const unknownSymbols = equationSet.equations.flatMap(({ getFormula, bindings }) =>
+    const boundFormulas = models.flatMap((model) => model.equations);
+    const unknownSymbols = boundFormulas.flatMap(({ getFormula, bindings }) =>
       Object.keys(bindings)
         .filter((symbol) => !(symbol in getFormula().solvable))
         .map((symbol) => `${symbol} in ${getFormula().id}`),
@@ -65,7 +68,8 @@ describe.each(equationSets.map((set) => [set.id, set] as const))('%s', (_, equat
 
   it('recovers every variable of a consistent state, with roots that satisfy all equations', () => {
     const property = fc.property(fc.integer(), (seed) => {
-      expect(listChainProblems(equationSet, createMulberry32(seed))).toEqual([]);
+      const problems = models.flatMap((model) => listChainProblems(model, createMulberry32(seed)));
+      expect(problems).toEqual([]);
     });
     fc.assert(property, { seed: 1, numRuns: 5, endOnFailure: true, includeErrorInReport: true });
   });

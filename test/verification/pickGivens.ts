@@ -8,10 +8,13 @@ import type { Variable } from '@/domain/units/variable';
 
 /** Forward chaining on lists, independent of the solver's dependency graph. */
 function listReachable(equations: Equation[], knowns: Variable[]): Variable[] {
-  const unknowns = equations
-    .map((equation) => equation.variables.filter((variable) => !knowns.includes(variable)))
-    .find((variables) => variables.length === 1);
-  return unknowns ? listReachable(equations, [...knowns, ...unknowns]) : knowns;
+  for (const { variables, unknowns } of equations) {
+    const missing = variables.filter((variable) => !knowns.includes(variable));
+    if (missing.length === 1 && unknowns.includes(missing[0])) {
+      return listReachable(equations, [...knowns, ...missing]);
+    }
+  }
+  return knowns;
 }
 
 /** Adds variables in random order until one-unknown steps reach `unknown`. Some are redundant. */

@@ -32,6 +32,8 @@ export type Equation = {
   sides: EquationSides;
   stableSides: EquationSides;
   variables: Variable[];
+  /** The variables that have `rootForms`. */
+  unknowns: Variable[];
   rootForms: Record<string, RootForm[] | typeof NUMERIC>;
   noRealSolutionReasons: Record<string, string | undefined>;
   poleReasons: Record<string, string | undefined>;
@@ -122,10 +124,13 @@ export function compileEquation(
   });
 
   const { name, stableExpression, noRealSolutionReason: reason, conditions = [] } = formula;
+  const unknowns = variables.filter(
+    ({ symbol }) => formula.unknownSymbols?.includes(symbol) ?? true,
+  );
   const rootForms: Equation['rootForms'] = {};
   const noRealSolutionReasons: Equation['noRealSolutionReasons'] = {};
   const poleReasons: Equation['poleReasons'] = {};
-  for (const unknown of variables) {
+  for (const unknown of unknowns) {
     const [formulaSymbol, ...otherSymbols] = formulaSymbols.filter((symbol) =>
       listSymbols(replacements[symbol]).includes(unknown.symbol),
     );
@@ -145,6 +150,7 @@ export function compileEquation(
     sides,
     stableSides,
     variables,
+    unknowns,
     rootForms,
     noRealSolutionReasons,
     poleReasons,

@@ -33,6 +33,8 @@ export type EquationSet = {
   diagramId: string;
   variables: Variable[];
   equations: BoundFormula[];
+  /** Consequences of `equations`. One is added when no chain reaches the unknown without it. */
+  fallbackEquations?: BoundFormula[];
   /** Limits of the situation, beyond those that it inherits from its formulas. */
   conditions?: Omit<Condition, 'isWarning'>[];
   example: SolveExample;

@@ -35,6 +35,8 @@ export type Relation = {
   /** An equivalent equation without cancellation. It is evaluated and never displayed. */
   stableExpression?: string;
   solvable: Record<string, Rearrangement[] | typeof NUMERIC>;
+  /** The only symbols that the equation is solved for. By default it is solved for each. */
+  unknownSymbols?: string[];
   /** The physical reason that follows "No real solution", for all unknowns or keyed by unknown. */
   noRealSolutionReason?: string | Record<string, string>;
   /** Keyed by unknown: what it means when a sum in the denominator of its root is zero. */

@@ -1,6 +1,7 @@
 import type { Variable } from '@/domain/units/variable';
 
 import { findReachableMask, getDependencyGraph } from './chain/dependencyGraph';
+import { listExtendedSets } from './chain/listExtendedSets';
 import { solveChain } from './chain/solveChain';
 import { solveWithCancelingVariable } from './chain/solveWithCancelingVariable';
 import type { EquationSet } from './equationSet';
@@ -9,6 +10,11 @@ import type { SolveRequest, SolveResult } from './solution';
 
 // A problem leaves out a mass or a length on purpose when it cancels.
 const CANCELING_KINDS: readonly Variable['kind'][] = ['mass', 'length'];
+
+function isReachable(equationSet: EquationSet, givens: Variable[], unknown: Variable): boolean {
+  const { edges, getMask } = getDependencyGraph(equationSet);
+  return (findReachableMask(edges, getMask(givens)) & getMask([unknown])) !== 0;
+}
 
 /** Finds the unknown by the shortest chain of the set's equations. Blank inputs are not given. */
 export function solveEquationSet(equationSet: EquationSet, request: SolveRequest): SolveResult {
@@ -20,20 +26,28 @@ export function solveEquationSet(equationSet: EquationSet, request: SolveRequest
   const parsed = parseKnowns(givenVariables, request.inputs);
   if (!parsed.ok) return parsed;
 
-  const { edges, getMask } = getDependencyGraph(equationSet);
-  const isReachableFrom = (variables: Variable[]) =>
-    (findReachableMask(edges, getMask(variables)) & getMask([unknown])) !== 0;
-  if (isReachableFrom(givenVariables)) return solveChain(equationSet, unknown, parsed.knowns);
+  if (isReachable(equationSet, givenVariables, unknown)) {
+    return solveChain(equationSet, unknown, parsed.knowns);
+  }
 
-  const sufficientVariables = otherVariables.filter((variable) =>
-    isReachableFrom([...givenVariables, variable]),
-  );
+  const isSufficient = (model: EquationSet, variable: Variable) =>
+    isReachable(model, [...givenVariables, variable], unknown);
   for (const kind of CANCELING_KINDS) {
-    const variable = sufficientVariables.find((candidate) => candidate.kind === kind);
+    const variable = otherVariables.find(
+      (candidate) => candidate.kind === kind && isSufficient(equationSet, candidate),
+    );
     const solution =
       variable && solveWithCancelingVariable(equationSet, unknown, parsed.knowns, variable);
     if (solution) return solution;
   }
+
+  const extendedSets = listExtendedSets(equationSet);
+  const extendedSet = extendedSets.find((model) => isReachable(model, givenVariables, unknown));
+  if (extendedSet) return solveChain(extendedSet, unknown, parsed.knowns);
+
+  const sufficientVariables = otherVariables.filter((variable) =>
+    [equationSet, ...extendedSets].some((model) => isSufficient(model, variable)),
+  );
   return {
     ok: false,
     error: { code: 'insufficientInputs', variable: unknown, sufficientVariables },

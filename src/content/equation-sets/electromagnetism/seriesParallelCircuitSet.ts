@@ -2,6 +2,7 @@ import type { EquationSet } from '@/domain/solver/equationSet';
 import { defineVariable } from '@/domain/units/variable';
 
 import { bindFormula } from '../bindFormula';
+import { combineEquations } from '../combineEquations';
 
 export const seriesParallelCircuitSet: EquationSet = {
   id: 'series-parallel-circuit',
@@ -43,6 +44,18 @@ export const seriesParallelCircuitSet: EquationSet = {
     bindFormula('electric-power', { P: 'P_2', V: 'V_p', I: 'I_2' }),
     bindFormula('electric-power', { P: 'P_3', V: 'V_p', I: 'I_3' }),
     bindFormula('electric-power', { P: 'P_1', V: 'V_1' }),
+  ],
+  fallbackEquations: [
+    bindFormula('joule-heating-power'),
+    bindFormula('joule-heating-power', { P: 'P_1', R: 'R_1' }),
+    bindFormula('joule-heating-power', { P: 'P_2', I: 'I_2', R: 'R_2' }),
+    bindFormula('joule-heating-power', { P: 'P_3', I: 'I_3', R: 'R_3' }),
+    combineEquations('The loop through the first branch', 'V = (I_2 + I_3)*R_1 + I_2*R_2', {
+      I_2: '(V - I_3*R_1)/(R_1 + R_2)',
+    }),
+    combineEquations('The loop through the second branch', 'V = (I_2 + I_3)*R_1 + I_3*R_3', {
+      I_3: '(V - I_2*R_1)/(R_1 + R_3)',
+    }),
   ],
   example: {
     situation:

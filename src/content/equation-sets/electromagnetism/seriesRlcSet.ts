@@ -2,6 +2,7 @@ import type { EquationSet } from '@/domain/solver/equationSet';
 import { defineVariable } from '@/domain/units/variable';
 
 import { bindFormula } from '../bindFormula';
+import { combineEquations } from '../combineEquations';
 import { defineQuantity } from '../defineQuantity';
 
 export const seriesRlcSet: EquationSet = {
@@ -77,6 +78,25 @@ export const seriesRlcSet: EquationSet = {
       { name: 'The voltages add as phasors' },
     ),
     defineQuantity('Power factor from the phase angle', 'PF = cos(phi)'),
+  ],
+  fallbackEquations: [
+    combineEquations(
+      'Impedance and both reactances together',
+      'Z = sqrt(R^2 + (omega*L - 1/(omega*C))^2)',
+      {
+        omega: [
+          {
+            expression: '(sqrt(Z^2 - R^2 + 4*L/C) - sqrt(Z^2 - R^2))/(2*L)',
+            meaning: 'Below resonance, where the current leads the voltage.',
+          },
+          {
+            expression: '(sqrt(Z^2 - R^2 + 4*L/C) + sqrt(Z^2 - R^2))/(2*L)',
+            meaning: 'Above resonance, where the current lags the voltage.',
+          },
+        ],
+      },
+      { noRealSolutionReason: 'The impedance cannot be less than the resistance.' },
+    ),
   ],
   example: {
     situation: 'A 12.0 V, 400 Hz source drives 33.0 Ω, 25.0 mH and 10.0 µF in series.',

@@ -2,6 +2,7 @@ import type { EquationSet } from '@/domain/solver/equationSet';
 import { defineVariable } from '@/domain/units/variable';
 
 import { bindFormula } from '../bindFormula';
+import { combineEquations } from '../combineEquations';
 import { defineQuantity } from '../defineQuantity';
 import { defineRelation } from '../defineRelation';
 
@@ -59,6 +60,18 @@ export const twoLoopCircuitSet: EquationSet = {
     ),
     ...[1, 2, 3].map((index) =>
       bindFormula('joule-heating-power', { P: `P_${index}`, I: `I_${index}`, R: `R_${index}` }),
+    ),
+  ],
+  fallbackEquations: [
+    combineEquations(
+      'The first loop and the junction together',
+      'emf_1 = (I_3 - I_2)*R_1 + I_3*R_3',
+      { I_3: '(emf_1 + I_2*R_1)/(R_1 + R_3)' },
+    ),
+    combineEquations(
+      'The second loop and the junction together',
+      'emf_2 = (I_3 - I_1)*R_2 + I_3*R_3',
+      { I_3: '(emf_2 + I_1*R_2)/(R_2 + R_3)' },
     ),
   ],
   example: {

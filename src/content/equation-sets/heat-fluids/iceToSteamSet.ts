@@ -2,10 +2,15 @@ import type { EquationSet } from '@/domain/solver/equationSet';
 import { defineVariable } from '@/domain/units/variable';
 
 import { bindFormula } from '../bindFormula';
+import { combineEquations } from '../combineEquations';
 import { defineQuantity } from '../defineQuantity';
 
 const IN_CELSIUS = { defaultUnit: 'degC' };
 const IN_KILOJOULES = { defaultUnit: 'kJ' };
+
+const MELTING_HEAT_PER_MASS = 'c_i*(icePointTemperature - T_i) + L_f';
+const WATER_HEAT_PER_MASS = `${MELTING_HEAT_PER_MASS} + c_w*(T_w - icePointTemperature)`;
+const STEAM_HEAT_PER_MASS = `${MELTING_HEAT_PER_MASS} + c_w*(T_b - icePointTemperature) + L_v + c_s*(T_s - T_b)`;
 
 const bindWarming = (name: string, bindings: Record<string, string>) =>
   bindFormula('heat-between-temperatures', bindings, { name });
@@ -88,6 +93,14 @@ export const iceToSteamSet: EquationSet = {
       'Q_w = Q_1 + Q_2 + m*c_w*(T_w - icePointTemperature)',
     ),
     defineQuantity('Total heat to end as steam', 'Q_s = Q_1 + Q_2 + Q_3 + Q_4 + Q_5'),
+  ],
+  fallbackEquations: [
+    combineEquations('All three stages together', `Q_w = m*(${WATER_HEAT_PER_MASS})`, {
+      m: `Q_w/(${WATER_HEAT_PER_MASS})`,
+    }),
+    combineEquations('All five stages together', `Q_s = m*(${STEAM_HEAT_PER_MASS})`, {
+      m: `Q_s/(${STEAM_HEAT_PER_MASS})`,
+    }),
   ],
   conditions: [
     { constraint: 'icePointTemperature - T_i >= 0', reason: 'Ice cannot be warmer than 0 °C.' },

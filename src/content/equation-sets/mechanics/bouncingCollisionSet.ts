@@ -2,7 +2,11 @@ import type { EquationSet } from '@/domain/solver/equationSet';
 import { defineVariable } from '@/domain/units/variable';
 
 import { bindFormula } from '../bindFormula';
+import { combineEquations } from '../combineEquations';
 import { defineQuantity } from '../defineQuantity';
+
+const ANY_VELOCITY_REASON =
+  'With these masses, the object leaves at the same velocity however fast it arrives.';
 
 export const bouncingCollisionSet: EquationSet = {
   id: 'bouncing-collision',
@@ -88,6 +92,20 @@ export const bouncingCollisionSet: EquationSet = {
     bindFormula('kinetic-energy', { E_k: 'K_2', m: 'm_2', v: 'u_2' }),
     defineQuantity('Total kinetic energy before', 'K_i = K_1 + K_2'),
     defineQuantity('Total kinetic energy after', 'K_f = K_i + Delta_K'),
+  ],
+  fallbackEquations: [
+    combineEquations(
+      'Momentum and restitution together',
+      '(m_1 + m_2)*v_1 = (m_1 - e*m_2)*u_1 + (1 + e)*m_2*u_2',
+      { u_1: '((m_1 + m_2)*v_1 - (1 + e)*m_2*u_2)/(m_1 - e*m_2)' },
+      { poleReasons: { u_1: ANY_VELOCITY_REASON } },
+    ),
+    combineEquations(
+      'Momentum and restitution together',
+      '(m_1 + m_2)*v_2 = (1 + e)*m_1*u_1 + (m_2 - e*m_1)*u_2',
+      { u_2: '((m_1 + m_2)*v_2 - (1 + e)*m_1*u_1)/(m_2 - e*m_1)' },
+      { poleReasons: { u_2: ANY_VELOCITY_REASON } },
+    ),
   ],
   example: {
     situation:

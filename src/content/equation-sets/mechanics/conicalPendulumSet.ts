@@ -2,6 +2,7 @@ import type { EquationSet } from '@/domain/solver/equationSet';
 import { defineVariable } from '@/domain/units/variable';
 
 import { bindFormula } from '../bindFormula';
+import { combineEquations } from '../combineEquations';
 import { defineQuantity } from '../defineQuantity';
 
 export const conicalPendulumSet: EquationSet = {
@@ -47,6 +48,14 @@ export const conicalPendulumSet: EquationSet = {
     bindFormula('circular-speed'),
     defineQuantity('Angular speed', 'omega = 2*pi/T'),
     bindFormula('pendulum-period', { L: 'h' }, { name: 'Period of a conical pendulum' }),
+  ],
+  fallbackEquations: [
+    combineEquations('Forces and geometry together', 'v^2*h = g*(L^2 - h^2)', {
+      h: {
+        expression: '(sqrt(v^4 + 4*g^2*L^2) - v^2)/(2*g)',
+        stableExpression: '2*g*L^2/(sqrt(v^4 + 4*g^2*L^2) + v^2)',
+      },
+    }),
   ],
   conditions: [
     { constraint: 'h <= L', reason: 'At so slow a turn, the string hangs straight down.' },

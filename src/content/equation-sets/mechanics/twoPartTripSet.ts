@@ -2,6 +2,7 @@ import type { EquationSet } from '@/domain/solver/equationSet';
 import { defineVariable } from '@/domain/units/variable';
 
 import { bindFormula } from '../bindFormula';
+import { combineEquations } from '../combineEquations';
 import { defineQuantity } from '../defineQuantity';
 import { defineRelation } from '../defineRelation';
 
@@ -46,6 +47,24 @@ export const twoPartTripSet: EquationSet = {
       v_1: 'v_2 + (v - v_2)*t/t_1',
       v_2: '(v*t - v_1*t_1)/(t - t_1)',
     }),
+  ],
+  fallbackEquations: [
+    combineEquations(
+      'Both parts together',
+      'v*(t_1 + t_2) = v_1*t_1 + v_2*t_2',
+      {
+        t_1: 't_2*(v - v_2)/(v_1 - v)',
+        t_2: 't_1*(v - v_1)/(v_2 - v)',
+      },
+      {
+        conditions: [
+          {
+            constraint: '(v - v_1)*(v_2 - v) >= 0',
+            reason: 'The average speed must lie between the two speeds.',
+          },
+        ],
+      },
+    ),
   ],
   example: {
     situation:

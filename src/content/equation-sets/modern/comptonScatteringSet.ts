@@ -2,6 +2,7 @@ import type { EquationSet } from '@/domain/solver/equationSet';
 import { defineVariable } from '@/domain/units/variable';
 
 import { bindFormula } from '../bindFormula';
+import { combineEquations } from '../combineEquations';
 import { defineQuantity } from '../defineQuantity';
 
 export const comptonScatteringSet: EquationSet = {
@@ -41,6 +42,23 @@ export const comptonScatteringSet: EquationSet = {
       'Direction of the recoil',
       'cos(phi) = K/(p*speedOfLight)*(1 + electronMass*speedOfLight^2/E)',
       { optionalSymbol: 'phi' },
+    ),
+  ],
+  fallbackEquations: [
+    combineEquations(
+      'Energy given to the electron',
+      'K = E^2*(1 - cos(theta))/(electronMass*speedOfLight^2 + E*(1 - cos(theta)))',
+      { E: 'K/2*(1 + sqrt(1 + 4*electronMass*speedOfLight^2/(K*(1 - cos(theta)))))' },
+    ),
+    combineEquations(
+      'Momentum across and along the beam',
+      'tan(phi) = cos(theta/2)/((1 + E/(electronMass*speedOfLight^2))*sin(theta/2))',
+      {
+        theta: [
+          '2*atan(cos(phi)/((1 + E/(electronMass*speedOfLight^2))*sin(phi)))',
+          { expression: 'pi', whenZero: 'phi' },
+        ],
+      },
     ),
   ],
   example: {

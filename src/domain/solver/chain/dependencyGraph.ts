@@ -54,7 +54,7 @@ function buildGraph(equationSet: EquationSet): DependencyGraph {
     const equation = { ...compiled, name: name ?? compiled.name };
     equations.push(equation);
     if (!optionalSymbol) conditions.push(...equation.conditions);
-    for (const variable of equation.variables) {
+    for (const variable of equation.unknowns) {
       const outputMask = getMask([variable]);
       const inputMask = getMask(equation.variables) & ~outputMask;
       const isOptional = variable.symbol === optionalSymbol;
