@@ -53,6 +53,19 @@ test('solver long situations', async ({ page, openApp, saveScreenshot }) => {
   await saveScreenshot('solver-long-chain');
 });
 
+test('solver combined equation', async ({ page, openApp, saveScreenshot }) => {
+  await openApp();
+  await openSolver(page, 'Multi-step');
+  await chooseSituation(page, 'Heating ice into water or steam');
+  await pressButton(page, 'Try an example');
+  await page.getByRole('radio', { name: 'Find Mass' }).click();
+  await getField(page, 'Total heat to end as steam').fill('900');
+  await getField(page, 'Total heat to end as steam').blur();
+  await solveProblem(page);
+  await scrollToElement(page.getByLabel('Step 3'));
+  await saveScreenshot('solver-combined-equation');
+});
+
 test('solver added quantities', async ({ page, openApp, saveScreenshot }) => {
   await openApp();
   await openSolver(page, 'Multi-step');

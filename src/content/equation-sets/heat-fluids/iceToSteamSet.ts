@@ -95,10 +95,10 @@ export const iceToSteamSet: EquationSet = {
     defineQuantity('Total heat to end as steam', 'Q_s = Q_1 + Q_2 + Q_3 + Q_4 + Q_5'),
   ],
   fallbackEquations: [
-    combineEquations('All three stages together', `Q_w = m*(${WATER_HEAT_PER_MASS})`, {
+    combineEquations('All three stages together', `Q_w/m = ${WATER_HEAT_PER_MASS}`, {
       m: `Q_w/(${WATER_HEAT_PER_MASS})`,
     }),
-    combineEquations('All five stages together', `Q_s = m*(${STEAM_HEAT_PER_MASS})`, {
+    combineEquations('All five stages together', `Q_s/m = ${STEAM_HEAT_PER_MASS}`, {
       m: `Q_s/(${STEAM_HEAT_PER_MASS})`,
     }),
   ],
