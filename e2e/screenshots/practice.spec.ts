@@ -94,6 +94,7 @@ test('a daily set', async ({ page, openApp, saveScreenshot }) => {
   await saveScreenshot('question-diagram');
   await pressGuardedButton(page, 'Enter answer');
   await expect(page.getByRole('textbox')).toBeFocused();
+  await expect(page.getByRole('heading', { name: /flashlight/ })).toBeInViewport({ ratio: 1 });
   await saveScreenshot('question-focused');
   await submitAnswer(page, 3);
   await pressGuardedButton(page, 'Next question');

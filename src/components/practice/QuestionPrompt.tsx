@@ -25,11 +25,12 @@ export const QuestionPrompt = memo(function QuestionPrompt({ question }: { quest
   return (
     <View className="gap-3">
       {topic && <Badge label={topic.title} />}
+      {/* Below the prompt, the diagram would be all that an open keyboard leaves in view. */}
+      {question.diagramId ? <Diagram diagramId={question.diagramId} isPaused /> : null}
       <RichText role="heading" variant={variant} font="medium">
         {question.prompt}
       </RichText>
       {question.type === 'numeric' && <ReferenceValues question={question} />}
-      {question.diagramId ? <Diagram diagramId={question.diagramId} isPaused /> : null}
     </View>
   );
 });
