@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { topics } from '@/content/topicCatalog';
 
-import { test } from '../fixtures';
+import { expect, test } from '../fixtures';
 import { getButton, pressButton } from '../pageActions';
 
 const LONG_TOPIC_ID = 'electromagnetic-waves-polarization';
@@ -79,6 +79,7 @@ test('long texts with an ad', async ({ page, openApp, saveScreenshot }) => {
   await pressButton(page, /^Start lesson/);
   await pressButton(page, 'Pause animation');
   await showLastStep(page);
+  await expect(page.getByLabel(/^tan.* equals/)).toBeInViewport({ ratio: 1 });
   await saveScreenshot('learn-lesson-long');
   await pressButton(page, 'Scroll down');
   await saveScreenshot('learn-lesson-scrolled');

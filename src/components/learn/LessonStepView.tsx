@@ -9,11 +9,11 @@ import { RichText } from '@/components/math/RichText';
 import { Card } from '@/components/ui/Card';
 import type { LessonStep } from '@/domain/catalog/lesson';
 import { speakRichText } from '@/domain/text/speakTex';
-import { useRelativeSafeAreaHeight } from '@/hooks/useRelativeSafeAreaHeight';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useRelativeTabScreenHeight } from '@/hooks/useRelativeTabScreenHeight';
 
-/** In a shorter safe area, the text would separate the formula from the diagram by a screen. */
-const MIN_HEIGHT_FOR_FORMULA_LAST = 720;
+/** In points. On a shorter screen, the text would push the formula out of view. */
+const MIN_HEIGHT_FOR_FORMULA_LAST = 670;
 /** In points: `px-screen` on both sides. */
 const HORIZONTAL_PADDING = 40;
 /** In points. Words in a diagram of this height are 11 points high. */
@@ -33,7 +33,7 @@ export const LessonStepView = memo(function LessonStepView({
 }: LessonStepViewProps) {
   const isFocused = useIsFocused();
   const diagramSize = getFlexibleDiagramSize(useWindowDimensions().width - HORIZONTAL_PADDING);
-  const isCompact = useRelativeSafeAreaHeight() < MIN_HEIGHT_FOR_FORMULA_LAST;
+  const isCompact = useRelativeTabScreenHeight() < MIN_HEIGHT_FOR_FORMULA_LAST;
   useAnnouncement(speakRichText(step.title));
 
   const formula = (
