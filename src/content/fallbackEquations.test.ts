@@ -24,6 +24,10 @@ const PROBLEM_CASES: ProblemCase[] = [
   ['series-parallel-circuit', 'R_2', { V: '24', R_1: '10', R_3: '60', I_2: '0.40' }, [42.8571]],
   ['series-parallel-circuit', 'V', { P: '30', R_1: '10', R_2: '30', R_3: '60' }, [30]],
   ['series-rlc', 'f', { ...RLC, Z: '50.0' }, [118.416, 213.909]],
+  ['series-rlc', 'f', { ...RLC, phi: '5.0 deg', PF: '1.00' }, [164.822]],
+  ['series-rlc', 'f', { ...RLC, phi: '-2.0 deg', Z: '40.0' }, [156.947]],
+  ['series-rlc', 'f', { ...RLC, L: '0', Z: '50.0' }, [265.258]],
+  ['series-rlc', 'f', { ...RLC, L: '0', phi: '-45.0 deg' }, [198.944]],
   [
     'bouncing-collision',
     'u_1',
@@ -34,6 +38,7 @@ const PROBLEM_CASES: ProblemCase[] = [
   ['compton-scattering', 'E', { K: '478 keV', theta: '180 deg' }, [1.06125e-13]],
   ['compton-scattering', 'theta', { E: '662 keV', phi: '30.0 deg' }, [1.2928]],
   ['compton-scattering', 'theta', { E: '662 keV', phi: '0 deg' }, [Math.PI]],
+  ['compton-scattering', 'theta', { E: '662 keV', phi: '90 deg' }, [0]],
 ];
 
 describe.each(PROBLEM_CASES)('%s for %s from %j', (id, unknown, inputs, expectedSiValues) => {
@@ -65,6 +70,19 @@ it('names a missing value that is enough only with a fallback equation', () => {
   expect(detail).toContain('L (Length of the string)');
 });
 
+it('uses a fallback equation when the ordinary chain ends in 0/0', () => {
+  const inputs = { m_1: '1.0', m_2: '3.0', u_2: '0', v_1: '-2.0', e: '1', Delta_K: '0' };
+  expect(solveProblem(getEquationSet('bouncing-collision'), 'u_1', inputs)).toMatchObject({
+    roots: [{ siValue: expect.closeTo(4) }],
+  });
+});
+
+it('asks for another value when the fallback equation ends in 0/0', () => {
+  const inputs = { m_1: '2.0', m_2: '2.0', u_2: '0', v_1: '0', e: '1' };
+  const { detail } = getErrorText(getEquationSet('bouncing-collision'), 'u_1', inputs);
+  expect(detail).toContain('(Second velocity after)');
+});
+
 it.each<[string, string, Record<string, string>, string]>([
   ['series-rlc', 'f', { ...RLC, Z: '30.0' }, 'cannot be less than the resistance'],
   [
@@ -76,7 +94,7 @@ it.each<[string, string, Record<string, string>, string]>([
   [
     'bouncing-collision',
     'u_1',
-    { m_1: '2.0', m_2: '2.0', u_2: '0', v_1: '0', e: '1' },
+    { m_1: '2.0', m_2: '2.0', u_2: '0', v_1: '1.0', e: '1' },
     'however fast it arrives',
   ],
 ])('%s explains why there is no %s', (id, unknown, inputs, expectedReason) => {

@@ -80,6 +80,17 @@ export const seriesRlcSet: EquationSet = {
     defineQuantity('Power factor from the phase angle', 'PF = cos(phi)'),
   ],
   fallbackEquations: [
+    // Listed first to win a tie: near resonance the impedance barely depends on the frequency.
+    combineEquations(
+      'Phase angle and both reactances together',
+      'R*tan(phi) = omega*L - 1/(omega*C)',
+      {
+        omega: [
+          '(R*tan(phi) + sqrt((R*tan(phi))^2 + 4*L/C))/(2*L)',
+          { expression: '-1/(C*R*tan(phi))', whenZero: 'L' },
+        ],
+      },
+    ),
     combineEquations(
       'Impedance and both reactances together',
       'Z = sqrt(R^2 + (omega*L - 1/(omega*C))^2)',
@@ -93,6 +104,7 @@ export const seriesRlcSet: EquationSet = {
             expression: '(sqrt(Z^2 - R^2 + 4*L/C) + sqrt(Z^2 - R^2))/(2*L)',
             meaning: 'Above resonance, where the current lags the voltage.',
           },
+          { expression: '1/(C*sqrt(Z^2 - R^2))', whenZero: 'L' },
         ],
       },
       { noRealSolutionReason: 'The impedance cannot be less than the resistance.' },

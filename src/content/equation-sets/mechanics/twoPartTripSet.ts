@@ -52,11 +52,11 @@ export const twoPartTripSet: EquationSet = {
     combineEquations(
       'Both parts together',
       'v*(t_1 + t_2) = v_1*t_1 + v_2*t_2',
+      { t_1: 't_2*(v - v_2)/(v_1 - v)' },
       {
-        t_1: 't_2*(v - v_2)/(v_1 - v)',
-        t_2: 't_1*(v - v_1)/(v_2 - v)',
-      },
-      {
+        poleReasons: {
+          t_1: 'The second part keeps the average from ever reaching the first speed.',
+        },
         conditions: [
           {
             constraint: '(v - v_1)*(v_2 - v) >= 0',

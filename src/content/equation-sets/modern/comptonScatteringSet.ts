@@ -52,7 +52,7 @@ export const comptonScatteringSet: EquationSet = {
     ),
     combineEquations(
       'Momentum across and along the beam',
-      'tan(phi) = cos(theta/2)/((1 + E/(electronMass*speedOfLight^2))*sin(theta/2))',
+      'cos(phi)*cos(theta/2) = (1 + E/(electronMass*speedOfLight^2))*sin(phi)*sin(theta/2)',
       {
         theta: [
           '2*atan(cos(phi)/((1 + E/(electronMass*speedOfLight^2))*sin(phi)))',
