@@ -29,10 +29,7 @@ export function getAcceptedRange(
  * Near a rounding boundary a correct calculation may round either way: 14.51 to 14 or 15.
  * Each range holds one rounded value, with a margin for the error of a unit conversion.
  */
-function listRoundedRanges(
-  target: number,
-  { sigFigs, tolerancePct }: Tolerance,
-): AcceptedRange[] {
+function listRoundedRanges(target: number, { sigFigs, tolerancePct }: Tolerance): AcceptedRange[] {
   const workingError = (target * tolerancePct * WORKING_ERROR_SHARE) / 100;
   return [target - workingError, target + workingError].map((value) => {
     const roundedValue = roundToSigFigs(value, sigFigs);
